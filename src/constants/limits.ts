@@ -1,0 +1,17 @@
+/** Side length in pixels of a stored photo. */
+export const PHOTO_SIZE = 1024;
+
+/** Side length in pixels of a stored thumbnail. */
+export const THUMBNAIL_SIZE = 384;
+
+/** Position of a centred face in a stored photo, in normalised image coordinates. */
+export const FACE_GUIDE = { pupilDistance: 0.19, eyeLineY: 0.47 } as const;
+
+export const GROUP_SCALE_RANGE = { min: 0.5, max: 2 } as const;
+export const GROUP_ROTATION_RANGE = { min: -30, max: 30 } as const;
+export const HAIR_SCALE_RANGE = { min: 0.5, max: 2 } as const;
+
+/** Maximum length of a project name, in code points. */
+export const MAX_NAME_LENGTH = 40;
+
+export const AUTOSAVE_DEBOUNCE_MS = 1000;

@@ -1,0 +1,40 @@
+import type { Pose } from './animation';
+import type { Base64, EncodedImage } from './binary';
+import type { HeadAppearance } from './project';
+
+/** Everything that the media worker needs to draw one project's head. */
+export interface HeadDescription {
+  mesh: Base64;
+  /** The bare atlas if `appearance.hairStyleId` is set, otherwise the own-hair atlas. */
+  texture: Base64;
+  appearance: HeadAppearance;
+}
+
+/** Camera orbit: angles in degrees, `zoom` as a factor. */
+export interface OrbitView {
+  yaw: number;
+  pitch: number;
+  zoom: number;
+}
+
+export interface ImageShot {
+  view?: OrbitView;
+  pose?: Omit<Pose, 'morphWeights'> & { morphWeights: number[] };
+  /** `head` omits the bundled hairstyle; `hair` draws it alone, with the head as an occluder. */
+  layer?: 'all' | 'head' | 'hair';
+}
+
+export interface RenderImagesRequest {
+  head: HeadDescription;
+  /** Side length in pixels. */
+  size: number;
+  /** CSS colour; null is transparent. */
+  background: string | null;
+  mimeType: EncodedImage['mimeType'];
+  shots: ImageShot[];
+}
+
+export interface RenderJobs {
+  /** Returns one image per entry of `shots`. */
+  renderImages(request: RenderImagesRequest): Promise<EncodedImage[]>;
+}

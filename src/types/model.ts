@@ -1,0 +1,25 @@
+import type { Base64 } from './binary';
+import type { FaceFit } from './layout';
+
+export interface GenerateModelRequest {
+  /** The project's 1024 px JPEG. */
+  photo: Base64;
+  fit: FaceFit;
+  /** The result of `segmentPhoto` for `photo`; null yields a head without the person's own hair. */
+  personMask: Base64 | null;
+}
+
+export interface GeneratedModel {
+  mesh: Base64;
+  /** JPEG atlas with the person's own hair. */
+  texture: Base64;
+  /** JPEG atlas with a bare scalp. */
+  bareTexture: Base64;
+  vertexCount: number;
+}
+
+export interface ModelJobs {
+  /** Returns 256×256 bytes, row-major from the top: the person probability scaled to [0, 255]. */
+  segmentPhoto(request: { photo: Base64 }): Promise<Base64>;
+  generateModel(request: GenerateModelRequest): Promise<GeneratedModel>;
+}

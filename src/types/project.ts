@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { HAIR_SCALE_RANGE, MAX_NAME_LENGTH } from '../constants/limits';
+import { exportRecordSchema } from './export';
+import { storedLayoutSchema } from './layout';
+import { storedSpeechClipSchema } from './speech';
+
+export const SCHEMA_VERSION = 1;
+
+/** The messages are shown to users. */
+export const projectNameSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter a name.')
+  .refine(
+    (name) => [...name].length <= MAX_NAME_LENGTH,
+    `Use ${MAX_NAME_LENGTH} characters or fewer.`,
+  );
+
+const projectSchema = z.object({
+  id: z.string(),
+  name: projectNameSchema,
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+  source: z.enum(['camera', 'library', 'default']),
+  photoPath: z.string().nullable(),
+  thumbPath: z.string(),
+  status: z.enum(['points', 'model']),
+  glassesOn: z.boolean(),
+  /** Null selects the person's own hair. */
+  hairStyleId: z.string().nullable(),
+  /** Null tints the style with the person's own hair colour. */
+  hairColorId: z.string().nullable(),
+  /** Pixels of a 1024 px front render. */
+  hairOffsetX: z.number(),
+  hairOffsetY: z.number(),
+  hairScale: z.number().min(HAIR_SCALE_RANGE.min).max(HAIR_SCALE_RANGE.max),
+});
+
+const faceModelSchema = z.object({
+  projectId: z.string(),
+  meshPath: z.string(),
+  /** The atlas with the person's own hair. */
+  texturePath: z.string(),
+  /** The atlas with a bare scalp, used under a bundled hairstyle. */
+  bareTexturePath: z.string(),
+  vertexCount: z.int(),
+  generatedAt: z.iso.datetime(),
+  pointsHash: z.string(),
+});
+
+/** The JSON value under one project's storage key. All paths are relative to app storage. */
+export const projectRecordSchema = z.object({
+  schemaVersion: z.literal(SCHEMA_VERSION),
+  project: projectSchema,
+  featureGroups: storedLayoutSchema,
+  hasOpenMouth: z.boolean(),
+  /** The state that Reset restores. */
+  initialFit: z.object({ featureGroups: storedLayoutSchema, hasOpenMouth: z.boolean() }),
+  faceModel: faceModelSchema.nullable(),
+  speechClips: z.array(storedSpeechClipSchema),
+  exports: z.array(exportRecordSchema),
+});
+
+export type Project = z.infer<typeof projectSchema>;
+export type FaceModel = z.infer<typeof faceModelSchema>;
+export type ProjectRecord = z.infer<typeof projectRecordSchema>;
+
+export type HeadAppearance = Pick<
+  Project,
+  'glassesOn' | 'hairStyleId' | 'hairColorId' | 'hairOffsetX' | 'hairOffsetY' | 'hairScale'
+>;

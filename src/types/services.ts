@@ -1,0 +1,12 @@
+import type { ExportServices } from './export';
+import type { WorkerServices } from './mediaWorker';
+import type { PhotoServices } from './photo';
+import type { PickerServices } from './picker';
+import type { SpeechServices } from './speech';
+import type { AppStorage } from './storage';
+
+/** Everything that differs between a phone, a browser and a test. */
+export interface Services
+  extends WorkerServices, PickerServices, PhotoServices, SpeechServices, ExportServices {
+  storage: AppStorage;
+}
