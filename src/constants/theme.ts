@@ -16,6 +16,8 @@ export const colors = {
   accentTint: 'rgba(168, 85, 247, 0.16)',
   transparentAccent: 'rgba(168, 85, 247, 0)',
   error: '#EF4444',
+  /** Keeps a contrast ratio of 4.5 on raised cards and on `errorTint`. */
+  errorText: '#F87171',
   errorTint: 'rgba(239, 68, 68, 0.12)',
   warning: '#EAB308',
   success: '#22C55E',

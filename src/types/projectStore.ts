@@ -1,3 +1,4 @@
+import type { StoreApi } from 'zustand';
 import type { Base64 } from './binary';
 import type { FaceFit } from './layout';
 import type { Project, ProjectRecord } from './project';
@@ -46,3 +47,5 @@ export interface ProjectState {
   /** Aborts when deletion of the project starts; jobs use it to cancel themselves. */
   getDeletionSignal(projectId: string): AbortSignal;
 }
+
+export type ProjectStore = StoreApi<ProjectState>;

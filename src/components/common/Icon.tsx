@@ -1,0 +1,16 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ComponentProps, ReactElement } from 'react';
+import { colors, type ColorName } from '../../constants/theme';
+
+export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** A decorative glyph, hidden from screen readers. */
+export function Icon({ name, size = 24, color = 'text' }: IconProps): ReactElement {
+  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
+}

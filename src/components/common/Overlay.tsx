@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { colors, spacing } from '../../constants/theme';
+import { ToastHost } from './ToastHost';
+
+const TRANSITION_MS = 220;
+
+interface OverlayProps {
+  isVisible: boolean;
+  /** The accessible name. */
+  label: string;
+  placement: 'bottom' | 'center';
+  /** A modal overlay covers the window and dims it; any other stays inside its parent view. */
+  isModal: boolean;
+  onClose: () => void;
+  onHidden?: () => void;
+  children: ReactNode;
+}
+
+/** The only importer of react-native-modal. */
+export function Overlay({
+  isVisible,
+  label,
+  placement,
+  isModal,
+  onClose,
+  onHidden,
+  children,
+}: OverlayProps): ReactElement {
+  // react-native-animatable treats a duration of 0 as unset.
+  const durationMs = useReducedMotion() ? 1 : TRANSITION_MS;
+  return (
+    <Modal
+      isVisible={isVisible}
+      aria-label={isModal ? label : undefined}
+      coverScreen={isModal}
+      hasBackdrop={isModal}
+      backdropColor={colors.backdrop}
+      backdropOpacity={1}
+      statusBarTranslucent
+      animationIn={placement === 'bottom' ? 'slideInUp' : 'fadeIn'}
+      animationOut={placement === 'bottom' ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      backdropTransitionInTiming={durationMs}
+      backdropTransitionOutTiming={durationMs}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={() => onHidden?.()}
+      style={styles.modal}
+    >
+      <View style={[styles.content, styles[placement]]}>{children}</View>
+      {/* A native modal hides the root's toasts. */}
+      {isModal && <ToastHost />}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  content: { flex: 1, pointerEvents: 'box-none' },
+  bottom: { justifyContent: 'flex-end' },
+  center: { justifyContent: 'center', paddingHorizontal: spacing.gutter },
+});
