@@ -1,0 +1,13 @@
+import { FACE_GUIDE } from './limits';
+
+// Head space is in decimetres: +X is the subject's left, +Y is up and the face looks along +Z. The
+// origin is on the plane of symmetry, level with the pupils, near the centre of the skull.
+
+/** The generic head's left eyeball. The right one is its mirror image. */
+export const EYEBALL = { centerX: 0.3078, centerY: 0, centerZ: 0.75, radius: 0.155 } as const;
+
+/** Head space units per photo width, for a face at `FACE_GUIDE`. */
+export const HEAD_UNITS_PER_PHOTO = (2 * EYEBALL.centerX) / FACE_GUIDE.pupilDistance;
+
+/** Side length in pixels of the head's texture atlas. */
+export const ATLAS_SIZE = 1024;

@@ -1,0 +1,66 @@
+import { decodeContainer } from './arrayContainer';
+
+/** Base name of the generic head's `.bin` file. */
+export const HEAD_ASSET_NAME = 'head_mesh';
+
+/** Base name of the generic head's atlas, a JPEG. */
+export const GENERIC_ATLAS_NAME = 'head_atlas';
+
+/** Values of `HeadAsset.parts`. The three vertices of a triangle belong to the same part. */
+export const HEAD_PART = {
+  /** Face, ears, scalp and neck: one UV island. */
+  skin: 0,
+  /** The flat underside of the bust. */
+  base: 1,
+  eyeball: 2,
+  /** Mouth cavity, gums, teeth and tongue. Their texels are the same in every atlas. */
+  mouthInterior: 3,
+} as const;
+
+/** The triangles of one draw call. They use only the vertices in the section's range. */
+export interface HeadSection {
+  name: 'face' | 'skull' | 'eyes' | 'teeth';
+  vertexStart: number;
+  vertexEnd: number;
+  indexStart: number;
+  indexEnd: number;
+}
+
+/** The generic head in head space. Every `Uint8Array` holds one value per vertex; 255 stands for 1. */
+export interface HeadAsset {
+  positions: Float32Array;
+  normals: Float32Array;
+  /** V = 0 is the top row of the atlas. */
+  uvs: Float32Array;
+  indices: Uint16Array;
+  sections: HeadSection[];
+  /** For each vertex, the first of its copies along UV seams and section borders. */
+  weldIndices: Uint16Array;
+  /** One vertex per layout point, in the order of `FEATURE_GROUP_IDS` and `POINT_COUNTS`. */
+  controlIndices: Uint16Array;
+  parts: Uint8Array;
+  /** Ambient occlusion under a soft frontal light, as a factor for sRGB values. */
+  occlusion: Uint8Array;
+  /** Upper eyelid skin that an open eye hides, so that no photo shows it. */
+  eyelidWeights: Uint8Array;
+  earWeights: Uint8Array;
+  /** Skin within the generic hairline. */
+  scalpWeights: Uint8Array;
+  /** Skin below the jaw and the skull. */
+  neckWeights: Uint8Array;
+  /** 1 on the lower lip, chin, lower teeth and tongue, and 0 on the upper lip. */
+  jawWeights: Uint8Array;
+  /** 1 where the bust stays still while the head turns. */
+  torsoWeights: Uint8Array;
+  /** Target `t` of `MORPH_TARGET_NAMES` owns the entries from `morphOffsets[t]` to `morphOffsets[t + 1]`. */
+  morphOffsets: Uint32Array;
+  /** One vertex per entry, ascending within a target. */
+  morphVertexIndices: Uint16Array;
+  /** One XYZ position delta per entry. */
+  morphDeltas: Float32Array;
+}
+
+/** Returns views of `bytes` without copying them. */
+export function parseHeadAsset(bytes: Uint8Array): HeadAsset {
+  return decodeContainer<HeadAsset>(bytes);
+}
