@@ -1,0 +1,218 @@
+import { randomUUID } from 'expo-crypto';
+import { createStore } from 'zustand';
+import { AUTOSAVE_DEBOUNCE_MS } from '../constants/limits';
+import {
+  createDefaultName,
+  createProjectRecord,
+  createStoredFit,
+} from '../core/projects/projectRecord';
+import { loadStoredProjects } from '../services/projectLoader';
+import { createProjectFilePath } from '../services/projectPaths';
+import { createProjectWriter } from '../services/projectWriter';
+import type { ProjectRecord } from '../types/project';
+import type {
+  CommitOptions,
+  NewProject,
+  ProjectState,
+  ProjectStore,
+  RecordUpdate,
+} from '../types/projectStore';
+import type { AppStorage, FileWrite } from '../types/storage';
+
+const SAVE_FAILED_MESSAGE = 'Could not save. Your phone may be out of space.';
+const DELETE_FAILED_MESSAGE = 'Could not delete this face. Try again.';
+
+/** The write queue of one project. */
+interface WriteQueue {
+  lastTask: Promise<unknown>;
+  autosaveTimer?: ReturnType<typeof setTimeout>;
+  rollbackCount: number;
+  deletion: AbortController;
+}
+
+function setUpdatedAt(record: ProjectRecord): ProjectRecord {
+  return { ...record, project: { ...record.project, updatedAt: new Date().toISOString() } };
+}
+
+/** `showError` receives one message for the user per failed write. */
+export function createProjectStore(
+  storage: AppStorage,
+  showError: (message: string) => void,
+): ProjectStore {
+  const writer = createProjectWriter(storage);
+  const queues = new Map<string, WriteQueue>();
+  /** Writes wait for it, so that start-up cleanup never sees a half-written project. */
+  let loading = Promise.resolve();
+
+  function getQueue(projectId: string): WriteQueue {
+    const queue = queues.get(projectId) ?? {
+      lastTask: loading,
+      rollbackCount: 0,
+      deletion: new AbortController(),
+    };
+    queues.set(projectId, queue);
+    return queue;
+  }
+
+  function enqueueTask<Result>(projectId: string, task: () => Promise<Result>): Promise<Result> {
+    const queue = getQueue(projectId);
+    const result = Promise.allSettled([queue.lastTask, loading]).then(task);
+    queue.lastTask = result;
+    return result;
+  }
+
+  function getRecord(projectId: string): ProjectRecord | undefined {
+    return getQueue(projectId).deletion.signal.aborted
+      ? undefined
+      : store.getState().records[projectId];
+  }
+
+  function setRecord(projectId: string, record: ProjectRecord | undefined): void {
+    const records = { ...store.getState().records };
+    if (record) records[projectId] = record;
+    else delete records[projectId];
+    store.setState({ records });
+  }
+
+  function rollBackProject(projectId: string, message: string): false {
+    getQueue(projectId).rollbackCount += 1;
+    setRecord(projectId, writer.writtenRecords.get(projectId));
+    showError(message);
+    return false;
+  }
+
+  function saveRecord(record: ProjectRecord, files: readonly FileWrite[] = []): Promise<boolean> {
+    return writer.saveProject(record, files).then(
+      () => true,
+      () => rollBackProject(record.project.id, SAVE_FAILED_MESSAGE),
+    );
+  }
+
+  function flushProject(projectId: string): Promise<boolean> {
+    const queue = getQueue(projectId);
+    clearTimeout(queue.autosaveTimer);
+    const { rollbackCount } = queue;
+    return enqueueTask(projectId, async () => {
+      const record = getRecord(projectId);
+      // A rollback while this task was queued has discarded the edit that it was to write.
+      if (!record || queue.rollbackCount !== rollbackCount) return false;
+      return record === writer.writtenRecords.get(projectId) || saveRecord(record);
+    });
+  }
+
+  function editRecord(projectId: string, update: RecordUpdate): void {
+    const record = getRecord(projectId);
+    if (!record) return;
+    setRecord(projectId, setUpdatedAt(update(record)));
+    const queue = getQueue(projectId);
+    clearTimeout(queue.autosaveTimer);
+    queue.autosaveTimer = setTimeout(() => void flushProject(projectId), AUTOSAVE_DEBOUNCE_MS);
+  }
+
+  function commitRecord(
+    projectId: string,
+    update: RecordUpdate,
+    { files, preservesUpdatedAt }: CommitOptions = {},
+  ): Promise<boolean> {
+    return enqueueTask(projectId, async () => {
+      const baseRecord = getRecord(projectId);
+      if (!baseRecord) return false;
+      const record = preservesUpdatedAt ? update(baseRecord) : setUpdatedAt(update(baseRecord));
+      if (!(await saveRecord(record, files))) return false;
+      // An edit made during the write stays in memory until its own write.
+      const latestRecord = store.getState().records[projectId];
+      setRecord(projectId, latestRecord === baseRecord ? record : update(latestRecord));
+      return true;
+    });
+  }
+
+  function createProject({ source, photo, thumbnail, fit }: NewProject): Promise<string | null> {
+    const id = randomUUID();
+    const thumbnailFile = { path: createProjectFilePath(id, 'thumbnail.jpg'), data: thumbnail };
+    const photoFiles =
+      photo === null ? [] : [{ path: createProjectFilePath(id, 'photo.jpg'), data: photo }];
+    return enqueueTask(id, async () => {
+      const record = createProjectRecord(
+        {
+          id,
+          name: createDefaultName(Object.values(store.getState().records)),
+          createdAt: new Date().toISOString(),
+          source,
+          photoPath: photoFiles.at(0)?.path ?? null,
+          thumbPath: thumbnailFile.path,
+        },
+        fit,
+      );
+      if (!(await saveRecord(record, [...photoFiles, thumbnailFile]))) return null;
+      setRecord(id, record);
+      return id;
+    });
+  }
+
+  async function deleteProject(projectId: string): Promise<boolean> {
+    if (!getRecord(projectId)) return false;
+    const queue = getQueue(projectId);
+    clearTimeout(queue.autosaveTimer);
+    queue.deletion.abort();
+    return enqueueTask(projectId, async () => {
+      try {
+        await writer.removeProject(projectId);
+      } catch {
+        queue.deletion = new AbortController();
+        return rollBackProject(projectId, DELETE_FAILED_MESSAGE);
+      }
+      setRecord(projectId, undefined);
+      return true;
+    });
+  }
+
+  function addLoadedRecords(batch: readonly ProjectRecord[]): void {
+    const records = { ...store.getState().records };
+    for (const record of batch) {
+      writer.writtenRecords.set(record.project.id, record);
+      records[record.project.id] = record;
+    }
+    store.setState({ records, loadState: 'ready' });
+  }
+
+  const store = createStore<ProjectState>()((set, get) => ({
+    loadState: 'loading',
+    records: {},
+    unreadableCount: 0,
+    createProject,
+    commitRecord,
+    deleteProject,
+
+    loadProjects() {
+      set({ loadState: 'loading' });
+      loading = loadStoredProjects(storage, addLoadedRecords).then(
+        (unreadableCount) => {
+          set({ loadState: 'ready', unreadableCount });
+          return writer.updateIndex();
+        },
+        () => set({ loadState: 'failed' }),
+      );
+      return loading;
+    },
+
+    editFit(projectId, fit) {
+      editRecord(projectId, (record) => ({ ...record, ...createStoredFit(projectId, fit) }));
+    },
+
+    updateProject(projectId, changes) {
+      editRecord(projectId, (record) => ({
+        ...record,
+        project: { ...record.project, ...changes },
+      }));
+      return flushProject(projectId);
+    },
+
+    async flushPendingWrites() {
+      const projectIds = [...queues.keys()].filter((projectId) => projectId in get().records);
+      return (await Promise.all(projectIds.map(flushProject))).every(Boolean);
+    },
+
+    getDeletionSignal: (projectId) => getQueue(projectId).deletion.signal,
+  }));
+  return store;
+}

@@ -1,0 +1,20 @@
+import './unitSetup';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// FlashList measures native views, which Jest does not have.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measureScreen = () => ({ x: 0, y: 0, width: 390, height: 844 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measureScreen,
+    measureFirstChildLayout: measureScreen,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 195, height: 240 }),
+  };
+});

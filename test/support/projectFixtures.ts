@@ -1,0 +1,53 @@
+import { TEMPLATE_LAYOUT } from '../../src/data/templateLayout';
+import { createProjectFilePath } from '../../src/services/projectPaths';
+import { createProjectStore } from '../../src/stores/projectStore';
+import { createMemoryStorage } from '../fakes/memoryStorage';
+
+export const encodeText = (text) => Buffer.from(text).toString('base64');
+
+export function createNewProject(overrides = {}) {
+  return {
+    source: 'library',
+    photo: encodeText('photo'),
+    thumbnail: encodeText('thumbnail'),
+    fit: { featureGroups: TEMPLATE_LAYOUT, hasOpenMouth: false },
+    ...overrides,
+  };
+}
+
+/** Returns a loaded project store over `storage`. */
+export async function openProjectStore(storage = createMemoryStorage()) {
+  const showError = jest.fn();
+  const store = createProjectStore(storage, showError);
+  await store.getState().loadProjects();
+  return {
+    storage,
+    store,
+    showError,
+    actions: store.getState(),
+    getRecords: () => store.getState().records,
+  };
+}
+
+/** Commits a model with three new files, as generation does. */
+export function commitModel(actions, projectId, pointsHash = 'hash') {
+  const files = ['mesh.bin', 'texture.jpg', 'bare.jpg'].map((fileName) => ({
+    path: createProjectFilePath(projectId, fileName),
+    data: encodeText(pointsHash),
+  }));
+  const [meshPath, texturePath, bareTexturePath] = files.map(({ path }) => path);
+  const faceModel = {
+    projectId,
+    meshPath,
+    texturePath,
+    bareTexturePath,
+    vertexCount: 3,
+    generatedAt: new Date().toISOString(),
+    pointsHash,
+  };
+  return actions.commitRecord(
+    projectId,
+    (record) => ({ ...record, faceModel, project: { ...record.project, status: 'model' } }),
+    { files },
+  );
+}
