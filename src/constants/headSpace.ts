@@ -11,3 +11,6 @@ export const HEAD_UNITS_PER_PHOTO = (2 * EYEBALL.centerX) / FACE_GUIDE.pupilDist
 
 /** Side length in pixels of the head's texture atlas. */
 export const ATLAS_SIZE = 1024;
+
+/** The square that a render with `framing: 'fixed'` shows at Z = 0, centred on X = 0. */
+export const FIXED_FRAME = { size: 4, centerY: -0.1 } as const;

@@ -17,11 +17,18 @@ export interface OrbitView {
   zoom: number;
 }
 
+/** `head` omits the bundled hairstyle; `hair` draws it alone, with the head as an occluder. */
+export type HeadLayer = 'all' | 'head' | 'hair';
+
+/** `fit` fills the frame with this head and its hair; `fixed` shows `FIXED_FRAME`. */
+export type Framing = 'fit' | 'fixed';
+
 export interface ImageShot {
   view?: OrbitView;
   pose?: Omit<Pose, 'morphWeights'> & { morphWeights: number[] };
-  /** `head` omits the bundled hairstyle; `hair` draws it alone, with the head as an occluder. */
-  layer?: 'all' | 'head' | 'hair';
+  layer?: HeadLayer;
+  /** Defaults to `fit`. */
+  framing?: Framing;
 }
 
 export interface RenderImagesRequest {
