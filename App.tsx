@@ -1,0 +1,51 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ComponentType, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './src/components/common/ErrorBoundary';
+import { ToastHost } from './src/components/common/ToastHost';
+import { colors } from './src/constants/theme';
+import { ProjectStoreContext } from './src/contexts/ProjectStoreContext';
+import { ServicesContext } from './src/contexts/ServicesContext';
+import { useAppFonts } from './src/hooks/useAppFonts';
+import { useProjectPersistence } from './src/hooks/useProjectPersistence';
+import { ScreenStack } from './src/navigation/ScreenStack';
+import { showErrorToast } from './src/services/toast';
+import { createProjectStore } from './src/stores/projectStore';
+import type { Services } from './src/types/services';
+
+/** Returns the root component, which reaches the device only through `services`. */
+export function createApp(services: Services): ComponentType {
+  const projectStore = createProjectStore(services.storage, showErrorToast);
+  const { MediaWorkerHost } = services;
+
+  return function App(): ReactElement | null {
+    const areFontsSettled = useAppFonts();
+    const [isFirstScreenMounted, setIsFirstScreenMounted] = useState(false);
+    useProjectPersistence(projectStore);
+
+    // The splash screen stays until the first view is mounted.
+    if (!areFontsSettled) return null;
+    return (
+      <GestureHandlerRootView style={styles.root}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <ServicesContext value={services}>
+            <ProjectStoreContext value={projectStore}>
+              <StatusBar style="light" />
+              <ErrorBoundary>
+                <ScreenStack onReady={() => setIsFirstScreenMounted(true)} />
+              </ErrorBoundary>
+              {isFirstScreenMounted && <MediaWorkerHost />}
+              <ToastHost />
+            </ProjectStoreContext>
+          </ServicesContext>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  };
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.background },
+});

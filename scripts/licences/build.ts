@@ -1,0 +1,34 @@
+// Writes generated/licences.json: the licence of every npm package that ships in the app.
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { SHIPPED_PACKAGES } from './shippedPackages';
+
+const LICENCE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
+
+/** Joins hard-wrapped lines, so that the text reflows on a phone. */
+function unwrapParagraphs(text: string): string {
+  return text
+    .trim()
+    .split(/\n\s*\n/)
+    .map((paragraph) => paragraph.trim().replace(/\s+/g, ' '))
+    .join('\n\n');
+}
+
+function readLicence(name: string): { name: string; licence: string; text: string } {
+  const directory = path.join('node_modules', name);
+  const readText = (fileName: string): string =>
+    readFileSync(path.join(directory, fileName), 'utf8');
+  const manifest = JSON.parse(readText('package.json')) as { license: string };
+  const texts = readdirSync(directory, { withFileTypes: true })
+    .filter((entry) => entry.isFile() && LICENCE_FILE_PATTERN.test(entry.name))
+    .map((entry) => unwrapParagraphs(readText(entry.name)));
+  return {
+    name,
+    licence: manifest.license,
+    text:
+      texts.join('\n\n') || `Its authors publish ${name} under the ${manifest.license} licence.`,
+  };
+}
+
+mkdirSync('generated', { recursive: true });
+writeFileSync('generated/licences.json', JSON.stringify(SHIPPED_PACKAGES.map(readLicence)));

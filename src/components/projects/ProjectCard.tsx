@@ -1,0 +1,76 @@
+import { format, isThisYear, isToday, isYesterday } from 'date-fns';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, MIN_TOUCH_TARGET } from '../../constants/theme';
+import { useFileUri } from '../../hooks/useFileUri';
+import type { Project } from '../../types/project';
+import { AppText } from '../common/AppText';
+import { cardStyles } from '../common/Card';
+import { IconButton } from '../common/IconButton';
+import { SpringPressable } from '../common/SpringPressable';
+
+/** Half of the gap between two cards. */
+export const CARD_MARGIN = 6;
+
+interface ProjectCardProps {
+  project: Project;
+  onOpen: (project: Project) => void;
+  onOpenMenu: (project: Project) => void;
+}
+
+function formatUpdatedAt(updatedAt: string): string {
+  if (isToday(updatedAt)) return 'Today';
+  if (isYesterday(updatedAt)) return 'Yesterday';
+  return format(updatedAt, isThisYear(updatedAt) ? 'd MMM' : 'd MMM yyyy');
+}
+
+export function ProjectCard({ project, onOpen, onOpenMenu }: ProjectCardProps): ReactElement {
+  const thumbnailUri = useFileUri(project.thumbPath);
+  const updatedDate = formatUpdatedAt(project.updatedAt);
+  const handleOpenMenu = (): void => onOpenMenu(project);
+
+  return (
+    <View style={styles.cell}>
+      <SpringPressable
+        aria-label={project.name}
+        accessibilityHint={`Updated ${updatedDate}`}
+        onPress={() => onOpen(project)}
+        onLongPress={handleOpenMenu}
+        style={[cardStyles.surface, styles.card]}
+      >
+        <Image
+          source={thumbnailUri}
+          alt=""
+          cachePolicy="memory"
+          recyclingKey={project.id}
+          style={styles.thumbnail}
+        />
+        <View style={styles.caption}>
+          <AppText variant="strongSmall" numberOfLines={1}>
+            {project.name}
+          </AppText>
+          <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+            {updatedDate}
+          </AppText>
+        </View>
+      </SpringPressable>
+      <IconButton
+        icon="dots-horizontal"
+        label={`More for ${project.name}`}
+        variant="plain"
+        color="secondaryText"
+        onPress={handleOpenMenu}
+        style={styles.menuButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flex: 1, margin: CARD_MARGIN },
+  card: { overflow: 'hidden' },
+  thumbnail: { aspectRatio: 1, backgroundColor: colors.raisedCard, pointerEvents: 'none' },
+  caption: { gap: 2, paddingVertical: 10, paddingLeft: 12, paddingRight: MIN_TOUCH_TARGET - 6 },
+  menuButton: { position: 'absolute', right: 0, bottom: 7 },
+});

@@ -1,0 +1,55 @@
+export const HELP_SECTIONS = [
+  {
+    icon: 'camera-outline',
+    title: 'Choosing a photo',
+    paragraphs: [
+      'Look straight at the camera in even light, with all of your hair in the picture. Take off hats and spectacles if you can.',
+      'In a group photo, tap the face that you want. Pets and drawings work too, if you position the outlines yourself.',
+    ],
+  },
+  {
+    icon: 'vector-polyline',
+    title: 'Correcting the outlines',
+    paragraphs: [
+      'Tap an outline or its name to select it. Drag to move it, pinch to resize it and twist to turn it, or use the buttons under the photo.',
+      'The eyes and the line between the lips matter most. If a wink or a smile looks wrong, tap Edit Points and check those first.',
+    ],
+  },
+  {
+    icon: 'rotate-3d-variant',
+    title: 'Playing with the head',
+    paragraphs: [
+      'Drag to turn the head, pinch to zoom and double tap to face it again.',
+      'Switch morphs between a plain head and yours. Animation plays six expressions. Eyes winks the left eye, or the right eye if you hold it.',
+    ],
+  },
+  {
+    icon: 'hair-dryer-outline',
+    title: 'Trying hairstyles',
+    paragraphs: [
+      'In Hair, pick a style and a colour, adjust the fit and tap Save. None brings back the hair from your photo.',
+    ],
+  },
+  {
+    icon: 'account-voice',
+    title: 'Making it talk',
+    paragraphs: [
+      'In Speech, pick a phrase, type up to 200 characters of English, or record up to 15 seconds in any language. Your own lines are saved with the face.',
+    ],
+  },
+  {
+    icon: 'movie-open-outline',
+    title: 'Saving and sharing',
+    paragraphs: [
+      'Video saves a clip of 5, 10 or 15 seconds to your photo library. It can also make a GIF, a picture or a 3D file.',
+      'Keep Facelet open while it renders, because leaving the app cancels the export.',
+    ],
+  },
+  {
+    icon: 'pencil-outline',
+    title: 'Renaming and deleting',
+    paragraphs: [
+      'Every change is saved for you. To rename or delete a face, hold its card or tap the three dots.',
+    ],
+  },
+] as const;

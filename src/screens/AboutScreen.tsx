@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import appConfig from '../../app.json';
+import { AppText } from '../components/common/AppText';
+import { Entrance } from '../components/common/Entrance';
+import { OptionRow } from '../components/common/OptionRow';
+import { Screen } from '../components/common/Screen';
+import { spacing } from '../constants/theme';
+import type { ScreenProps } from '../types/navigation';
+
+const PAGES = [
+  { route: 'Help', icon: 'help-circle-outline', description: 'How to get the best likeness' },
+  { route: 'Privacy', icon: 'shield-check-outline', description: 'Facelet collects nothing' },
+  { route: 'Licences', icon: 'text-box-outline', description: 'The work that Facelet builds on' },
+] as const;
+
+export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
+  return (
+    <Screen title="About" onBack={navigation.goBack} isScrollable contentStyle={styles.content}>
+      <Entrance style={styles.identity}>
+        <AppText variant="heading">Facelet</AppText>
+        <AppText color="secondaryText">Your face in 3D</AppText>
+      </Entrance>
+      {PAGES.map(({ route, ...rowProps }, index) => (
+        <Entrance key={route} index={index + 1}>
+          <OptionRow
+            {...rowProps}
+            label={route}
+            trailingIcon="chevron-right"
+            onPress={() => navigation.navigate(route)}
+            style={styles.row}
+          />
+        </Entrance>
+      ))}
+      <AppText variant="small" color="secondaryText" align="center" style={styles.version}>
+        {`Version ${appConfig.expo.version}`}
+      </AppText>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm },
+  identity: { alignItems: 'center', paddingVertical: spacing.lg },
+  row: { paddingVertical: 12 },
+  version: { marginTop: 'auto', paddingTop: spacing.md },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import licences from '../../generated/licences.json';
+import { LicenceRow } from '../components/about/LicenceRow';
+import { SectionCards } from '../components/about/SectionCards';
+import { AppText } from '../components/common/AppText';
+import { Screen } from '../components/common/Screen';
+import { spacing } from '../constants/theme';
+import { CREDIT_SECTIONS } from '../data/creditSections';
+import type { ScreenProps } from '../types/navigation';
+
+export function LicencesScreen({ navigation }: ScreenProps<'Licences'>): ReactElement {
+  return (
+    <Screen title="Licences" onBack={navigation.goBack} contentStyle={styles.screen}>
+      <FlatList
+        data={licences}
+        keyExtractor={({ name }) => name}
+        renderItem={({ item }) => <LicenceRow {...item} />}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <>
+            <SectionCards sections={CREDIT_SECTIONS} />
+            <AppText role="heading" variant="label" color="secondaryText" style={styles.heading}>
+              Licence texts
+            </AppText>
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { paddingHorizontal: 0 },
+  list: { paddingHorizontal: spacing.gutter },
+  heading: { marginTop: spacing.lg, marginBottom: spacing.sm },
+});
