@@ -11,7 +11,7 @@ const MACOS_EXECUTABLE_PATHS = [
 function findChromiumExecutable(): string {
   const searchPaths = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
+    .flatMap((directory: string) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
   const executablePath =
     process.env.CHROMIUM_PATH ?? [...searchPaths, ...MACOS_EXECUTABLE_PATHS].find(existsSync);
   if (!executablePath) {
