@@ -1,0 +1,87 @@
+import { MAX_GAZE_ANGLE, MORPH_TARGET_NAMES } from '../../data/morphTargets';
+import type { Pose, ScheduledTrack, Timeline } from '../../types/animation';
+import { clamp, smoothstep } from '../math';
+import { addExpressionPose } from './expressionTrack';
+import { closeEyelids, computeWinkClosure } from './eyelids';
+import { computeIdleMotion } from './idleMotion';
+import { addTrackPose, createNeutralPose, type TrackPose } from './pose';
+import { addSpeechPose } from './speechTrack';
+import { addSwitchPose } from './switchTrack';
+import { findTrackIndex } from './timeline';
+import { getBlendDuration } from './timing';
+
+const IDLE_FADE_MS = 600;
+
+const GAZE_LEFT_INDEX = MORPH_TARGET_NAMES.indexOf('gazeLeft');
+const GAZE_RIGHT_INDEX = MORPH_TARGET_NAMES.indexOf('gazeRight');
+
+/**
+ * Returns the pose of `tracks[trackIndex]` at `timeMs`. Every track starts from the neutral pose,
+ * so adding the fading pose of its predecessor makes the change of track continuous.
+ */
+function computeTrackPose(
+  tracks: readonly ScheduledTrack[],
+  trackIndex: number,
+  timeMs: number,
+): TrackPose {
+  const pose = { ...createNeutralPose(), expressionWeight: 0 };
+  if (trackIndex < 0) return pose;
+
+  const track = tracks[trackIndex];
+  const elapsedMs = timeMs - track.startMs;
+  if (track.kind === 'switch') addSwitchPose(pose, elapsedMs);
+  if (track.kind === 'expression') addExpressionPose(pose, track, elapsedMs);
+  if (track.kind === 'speech') addSpeechPose(pose, track, elapsedMs);
+
+  const blendMs = trackIndex > 0 ? getBlendDuration(tracks[trackIndex - 1], track) : 0;
+  if (elapsedMs < blendMs) {
+    const replacedPose = computeTrackPose(tracks, trackIndex - 1, track.startMs);
+    addTrackPose(pose, replacedPose, 1 - smoothstep(0, blendMs, elapsedMs));
+  }
+  return pose;
+}
+
+function computeIdleWeight({ idleSeed, loopDurationMs }: Timeline, timeMs: number): number {
+  if (idleSeed === null) return 0;
+  return smoothstep(0, IDLE_FADE_MS, Math.min(timeMs, (loopDurationMs ?? Infinity) - timeMs));
+}
+
+/** Turns the eyes to `gazeYaw` degrees from the front, compensating for the yaw of the head. */
+function directGaze(pose: Pose, gazeYaw: number): void {
+  const leftWeight = Math.tanh((gazeYaw - pose.yaw) / MAX_GAZE_ANGLE);
+  pose.morphWeights[GAZE_LEFT_INDEX] = Math.max(leftWeight, 0);
+  pose.morphWeights[GAZE_RIGHT_INDEX] = Math.max(-leftWeight, 0);
+}
+
+/** Returns the pose of `timeline` at `timeMs`. The result depends on nothing else. */
+export function computePose(timeline: Timeline, timeMs: number): Pose {
+  const { tracks, winks, idleSeed, headTurn } = timeline;
+  const trackIndex = findTrackIndex(tracks, timeMs);
+  const { expressionWeight, ...pose } = computeTrackPose(tracks, trackIndex, timeMs);
+
+  const idleWeight = computeIdleWeight(timeline, timeMs);
+  const idleMotion = computeIdleMotion(idleSeed ?? 0, timeMs);
+  pose.yaw += idleWeight * idleMotion.yaw;
+  pose.pitch += idleWeight * idleMotion.pitch;
+  pose.roll += idleWeight * idleMotion.roll;
+  if (headTurn) {
+    pose.yaw += headTurn.amplitude * Math.sin((2 * Math.PI * timeMs) / headTurn.periodMs);
+  }
+  directGaze(pose, idleWeight * idleMotion.gazeYaw);
+
+  const leftClosure = computeWinkClosure(winks, 'left', timeMs);
+  const rightClosure = computeWinkClosure(winks, 'right', timeMs);
+  // The steep ramp avoids half-closed blinks while an expression or a wink is blending.
+  const blinkWeight =
+    1 - smoothstep(0, 0.2, Math.max(expressionWeight, leftClosure, rightClosure, 1 - idleWeight));
+  closeEyelids(pose, 'both', blinkWeight * idleMotion.blinkClosure);
+  closeEyelids(pose, 'left', leftClosure);
+  closeEyelids(pose, 'right', rightClosure);
+
+  const { morphWeights } = pose;
+  for (let index = 0; index < morphWeights.length; index++) {
+    morphWeights[index] = clamp(morphWeights[index], 0, 1);
+  }
+  pose.genericWeight = clamp(pose.genericWeight, 0, 1);
+  return pose;
+}
