@@ -6,10 +6,45 @@ import type { RenderJobs } from './head';
 import type { ModelJobs } from './model';
 import type { SpeechJobs } from './speech';
 
-/** Requests and results must be JSON-serialisable. */
-export type MediaWorker = DetectionJobs & ModelJobs & RenderJobs & SpeechJobs & ExportJobs;
+/** A job has at most one parameter. Its request and its result must be JSON-serialisable. */
+export type WorkerJobs = DetectionJobs & ModelJobs & RenderJobs & SpeechJobs & ExportJobs;
 
-/** Reads a bundled `.bin` file from `assets/` or `generated/` by its base name. */
+/** The caller's side of a running job. */
+export interface JobOptions {
+  /** Rejects the call immediately with `JobCancelledError` and aborts `JobContext.signal`. */
+  signal?: AbortSignal;
+  onProgress?(ratio: number): void;
+  /** The job waits for the returned promise and fails if it rejects. */
+  onChunk?(data: Base64): Promise<void>;
+}
+
+/** The worker's side of a running job. */
+export interface JobContext {
+  signal: AbortSignal;
+  /** `ratio` is in [0, 1]. */
+  reportProgress(ratio: number): void;
+  sendChunk(data: Base64): Promise<void>;
+}
+
+/** `Jobs` as the app calls them. */
+export type JobCalls<Jobs> = {
+  [Name in keyof Jobs]: Jobs[Name] extends () => infer Result
+    ? (request?: undefined, options?: JobOptions) => Result
+    : Jobs[Name] extends (request: infer Request) => infer Result
+      ? (request: Request, options?: JobOptions) => Result
+      : never;
+};
+
+/** `Jobs` as the worker implements them. */
+export type JobHandlers<Jobs> = {
+  [Name in keyof Jobs]: Jobs[Name] extends (request: infer Request) => infer Result
+    ? (request: Request, context: JobContext) => Result
+    : never;
+};
+
+export type MediaWorker = JobCalls<WorkerJobs>;
+
+/** Reads a bundled `.bin` file from `assets/` or `generated/` by its name without the extension. */
 export interface AssetReader {
   readAsset(name: string): Promise<Base64>;
   readAssetBytes(name: string): Promise<Uint8Array>;

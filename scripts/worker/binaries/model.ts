@@ -1,0 +1,3 @@
+import type { BinaryDeclarations } from '../packageFiles';
+
+export const modelBinaries: BinaryDeclarations = {};

@@ -1,0 +1,67 @@
+import { File } from 'expo-file-system';
+import { createRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { WebView } from 'react-native-webview';
+import { WORKER_PAGE_ASSET, WORKER_PAGE_URL } from '../../constants/mediaWorker';
+import { createDeliveryScript } from '../../core/rpc/rpcChannel';
+import type { WorkerServices } from '../../types/mediaWorker';
+import { createMediaWorkerClient } from '../mediaWorker/client';
+import { createHostComponent, type WorkerPageProps } from '../mediaWorker/createHostComponent';
+import { deviceAssets } from './deviceAssets';
+
+/** A URL outside `originWhitelist` would open in the system browser instead of being blocked. */
+const ALL_ORIGINS = ['*'];
+
+async function readPageHtml(): Promise<string> {
+  return new File(await deviceAssets.getAssetUri(WORKER_PAGE_ASSET)).text();
+}
+
+export function createDeviceWorkerServices(): WorkerServices {
+  const webViewRef = createRef<WebView>();
+  const client = createMediaWorkerClient({
+    assets: deviceAssets,
+    postFrame: (frame) => webViewRef.current?.injectJavaScript(createDeliveryScript(frame)),
+  });
+
+  function handleTermination(): void {
+    client.restartPage('the WebView process terminated');
+  }
+
+  function WorkerWebView({ html, onFrame }: WorkerPageProps): ReactNode {
+    return (
+      <View aria-hidden style={styles.container}>
+        <WebView
+          ref={webViewRef}
+          testID="media-worker"
+          source={{ html, baseUrl: WORKER_PAGE_URL }}
+          originWhitelist={ALL_ORIGINS}
+          onShouldStartLoadWithRequest={({ url }) => url === WORKER_PAGE_URL}
+          onMessage={({ nativeEvent }) => onFrame(nativeEvent.data)}
+          onContentProcessDidTerminate={handleTermination}
+          onRenderProcessGone={handleTermination}
+          domStorageEnabled={false}
+          scrollEnabled={false}
+        />
+      </View>
+    );
+  }
+
+  return {
+    assetReader: deviceAssets,
+    mediaWorker: client.mediaWorker,
+    MediaWorkerHost: createHostComponent(client, readPageHtml, WorkerWebView),
+  };
+}
+
+const styles = StyleSheet.create({
+  // iOS never loads a WebView with `display: none`.
+  container: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    width: 1,
+    height: 1,
+    opacity: 0.01,
+    pointerEvents: 'none',
+  },
+});

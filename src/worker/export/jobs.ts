@@ -1,0 +1,3 @@
+import type { ExportJobs } from '../../types/export';
+
+export const exportJobs = {} as ExportJobs;

@@ -1,0 +1,15 @@
+import type { WorkerJobs } from '../types/mediaWorker';
+import { detectionJobs } from './detection/jobs';
+import { exportJobs } from './export/jobs';
+import { modelJobs } from './model/jobs';
+import { renderJobs } from './render/jobs';
+import { speechJobs } from './speech/jobs';
+import { serveJobs } from './support/hostChannel';
+
+serveJobs<WorkerJobs>({
+  ...detectionJobs,
+  ...modelJobs,
+  ...renderJobs,
+  ...speechJobs,
+  ...exportJobs,
+});

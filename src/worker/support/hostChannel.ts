@@ -1,0 +1,44 @@
+import { createRpcChannel } from '../../core/rpc/rpcChannel';
+import type { JobContext, JobHandlers } from '../../types/mediaWorker';
+import type {
+  AssetRangeReader,
+  HostMethods,
+  PageGlobals,
+  PageMethods,
+} from '../../types/workerProtocol';
+
+type JobHandler = (request: unknown, context: JobContext) => Promise<unknown>;
+
+const pageGlobals = globalThis as unknown as PageGlobals;
+const abortControllers = new Map<number, AbortController>();
+let jobHandlers: Partial<Record<string, JobHandler>> = {};
+
+async function runJob(jobId: number, name: string, request: unknown): Promise<unknown> {
+  const handleJob = jobHandlers[name];
+  if (!handleJob) throw new Error(`job name=${name} has no handler`);
+  const controller = new AbortController();
+  abortControllers.set(jobId, controller);
+  try {
+    return await handleJob(request, {
+      signal: controller.signal,
+      reportProgress: (ratio) => void rpc.reportProgress.asEvent(jobId, ratio),
+      sendChunk: (data) => rpc.writeChunk(jobId, data),
+    });
+  } finally {
+    abortControllers.delete(jobId);
+  }
+}
+
+const { rpc, receiveFrame } = createRpcChannel<HostMethods, PageMethods>(
+  { runJob, cancelJob: (jobId) => abortControllers.get(jobId)?.abort() },
+  (frame) => pageGlobals.ReactNativeWebView.postMessage(frame),
+);
+
+export const hostAssets: AssetRangeReader = rpc;
+
+/** Starts answering the host's calls with `handlers`. A page's entry point calls it once. */
+export function serveJobs<Jobs>(handlers: JobHandlers<Jobs>): void {
+  jobHandlers = handlers as Record<string, JobHandler>;
+  pageGlobals.receiveHostFrame = receiveFrame;
+  void rpc.reportReady.asEvent();
+}
