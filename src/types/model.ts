@@ -1,6 +1,9 @@
 import type { Base64 } from './binary';
 import type { FaceFit } from './layout';
 
+/** An sRGB colour with channels in [0, 255]. */
+export type Rgb = [red: number, green: number, blue: number];
+
 export interface GenerateModelRequest {
   /** The project's 1024 px JPEG. */
   photo: Base64;
@@ -19,7 +22,10 @@ export interface GeneratedModel {
 }
 
 export interface ModelJobs {
-  /** Returns 256×256 bytes, row-major from the top: the person probability scaled to [0, 255]. */
+  /**
+   * Returns 256×256 bytes, row-major from the top: the person probability scaled to [0, 255]. It
+   * also loads everything that `generateModel` needs.
+   */
   segmentPhoto(request: { photo: Base64 }): Promise<Base64>;
   generateModel(request: GenerateModelRequest): Promise<GeneratedModel>;
 }
