@@ -1,5 +1,10 @@
 import type { EncodedImage } from './binary';
 
+export interface ImageSize {
+  width: number;
+  height: number;
+}
+
 /** A picker result that has not been decoded. */
 export interface PickedPhoto {
   uri: string;
@@ -10,7 +15,44 @@ export interface PickedPhoto {
   height: number;
 }
 
-/** An upright, downsampled copy of a picked photo, without metadata. */
+/** An upright, downsampled copy of a picked photo, without metadata. Only a PNG has alpha. */
 export type DecodedPhoto = EncodedImage;
 
-export interface PhotoServices {}
+/** `[a, b, c, d, e, f]` maps (x, y) to (a·x + c·y + e, b·x + d·y + f). */
+export type AffineMatrix = readonly [number, number, number, number, number, number];
+
+/** An oriented square in pixels of a photo. It can extend past the photo's edges. */
+export interface Crop {
+  centerX: number;
+  centerY: number;
+  /** Side length. */
+  size: number;
+  /** Clockwise rotation of the square within the photo, in degrees. */
+  rotation: number;
+  /** True if the square's content is mirrored about its own vertical axis. */
+  isMirrored: boolean;
+}
+
+/** An axis-aligned square inside an image, in integer pixels. */
+export interface SquareRegion {
+  left: number;
+  top: number;
+  size: number;
+}
+
+export interface PhotoDecoder {
+  /** Applies the EXIF orientation and limits both sides to `maxSide`. Rejects if undecodable. */
+  decodePhoto(uri: string, maxSide: number): Promise<DecodedPhoto>;
+  /** Deletes the picker's copy at `uri` and every copy that decoding cached. */
+  deleteCachedCopies(uri: string): Promise<void>;
+}
+
+export interface ImageManipulator {
+  /** Returns `region` (default: the whole image) as a `size`×`size` JPEG without metadata. */
+  createSquareJpeg(image: EncodedImage, size: number, region?: SquareRegion): Promise<EncodedImage>;
+}
+
+export interface PhotoServices {
+  photoDecoder: PhotoDecoder;
+  imageManipulator: ImageManipulator;
+}
