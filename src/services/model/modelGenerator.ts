@@ -1,0 +1,118 @@
+import { memoizeAsync } from '../../core/memoizeAsync';
+import { computePointsHash } from '../../core/mesh/pointsHash';
+import { createTaskQueue } from '../../core/taskQueue';
+import type { Base64 } from '../../types/binary';
+import type { GeneratedModel } from '../../types/model';
+import type { FaceModel, Project, ProjectRecord } from '../../types/project';
+import type { ProjectStore } from '../../types/projectStore';
+import type { Services } from '../../types/services';
+import { WorkerUnavailableError } from '../mediaWorker/errors';
+import { createProjectFilePath } from '../projectPaths';
+import { readProjectPhoto } from '../projectPhoto';
+import { hasModelFiles, hasValidLayout, isModelStale } from './modelStatus';
+
+type GeneratorServices = Pick<Services, 'storage' | 'assetReader' | 'mediaWorker'>;
+
+/**
+ * - `ready`: the stored model is complete and matches the points.
+ * - `invalidLayout`: the points fail validation; an earlier model is kept.
+ * - `notSaved`: the project was deleted, or the write failed and the store has reported it.
+ * - `failed`: the photo is unreadable or the media worker failed.
+ */
+export type GenerationResult = 'ready' | 'invalidLayout' | 'notSaved' | 'failed';
+
+export interface ModelGenerator {
+  /** Starts segmenting the project's photo, so that `ensureModel` finds the mask ready. */
+  prefetchPersonMask(projectId: string): void;
+  /** Generates and stores a model if it is stale or incomplete, or if `isForced`. Never rejects. */
+  ensureModel(projectId: string, options?: { isForced: boolean }): Promise<GenerationResult>;
+}
+
+function commitModel(
+  store: ProjectStore,
+  record: ProjectRecord,
+  model: GeneratedModel,
+): Promise<boolean> {
+  const projectId = record.project.id;
+  const faceModel: FaceModel = {
+    projectId,
+    meshPath: createProjectFilePath(projectId, 'mesh.bin'),
+    texturePath: createProjectFilePath(projectId, 'texture.jpg'),
+    bareTexturePath: createProjectFilePath(projectId, 'bare-texture.jpg'),
+    vertexCount: model.vertexCount,
+    generatedAt: new Date().toISOString(),
+    pointsHash: computePointsHash(record),
+  };
+  const files = [
+    { path: faceModel.meshPath, data: model.mesh },
+    { path: faceModel.texturePath, data: model.texture },
+    { path: faceModel.bareTexturePath, data: model.bareTexture },
+  ];
+  return store.getState().commitRecord(
+    projectId,
+    (latest) => ({ ...latest, faceModel, project: { ...latest.project, status: 'model' } }),
+    // A regeneration is not an edit: the edit of the points has already set `updatedAt`.
+    { files, preservesUpdatedAt: record.faceModel !== null },
+  );
+}
+
+export function createModelGenerator(
+  services: GeneratorServices,
+  store: ProjectStore,
+): ModelGenerator {
+  const enqueueTask = createTaskQueue();
+  /** Holds one project's mask. A project's photo never changes. */
+  let maskCache: { projectId: string; loadMask: () => Promise<Base64> } | null = null;
+
+  function loadPersonMask(project: Project): Promise<Base64> {
+    if (maskCache?.projectId !== project.id) {
+      const loadMask = memoizeAsync(async () => {
+        const signal = store.getState().getDeletionSignal(project.id);
+        const photo = await readProjectPhoto(services, project);
+        return services.mediaWorker.segmentPhoto({ photo: photo.data }, { signal });
+      });
+      maskCache = { projectId: project.id, loadMask };
+    }
+    return maskCache.loadMask();
+  }
+
+  async function generateModel(
+    { project, featureGroups, hasOpenMouth }: ProjectRecord,
+    signal: AbortSignal,
+  ): Promise<GeneratedModel> {
+    const [photo, personMask] = await Promise.all([
+      readProjectPhoto(services, project),
+      loadPersonMask(project).catch((error: unknown) => {
+        // A retry cures a restarted worker. Any other failure would block generation for good.
+        if (error instanceof WorkerUnavailableError) throw error;
+        return null;
+      }),
+    ]);
+    const request = { photo: photo.data, fit: { featureGroups, hasOpenMouth }, personMask };
+    return services.mediaWorker.generateModel(request, { signal });
+  }
+
+  return {
+    prefetchPersonMask(projectId) {
+      const record = store.getState().records[projectId];
+      // A rejection is not cached: `ensureModel` repeats the call and reports its failure.
+      if (record) loadPersonMask(record.project).catch(() => undefined);
+    },
+
+    ensureModel: (projectId, options) =>
+      enqueueTask(async () => {
+        const record = store.getState().records[projectId];
+        if (!record) return 'notSaved';
+        if (!hasValidLayout(record)) return 'invalidLayout';
+        const signal = store.getState().getDeletionSignal(projectId);
+        try {
+          const isReusable = !options?.isForced && !isModelStale(record);
+          if (isReusable && (await hasModelFiles(services.storage, record))) return 'ready';
+          const model = await generateModel(record, signal);
+          return (await commitModel(store, record, model)) ? 'ready' : 'notSaved';
+        } catch {
+          return signal.aborted ? 'notSaved' : 'failed';
+        }
+      }),
+  };
+}
