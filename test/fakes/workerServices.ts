@@ -1,11 +1,12 @@
 import { nodeAssets } from '../../scripts/support/nodeAssets';
 import type { MediaWorker, WorkerServices } from '../../src/types/mediaWorker';
+import { fakeDetectionJobs } from './detectionJobs';
 
 /** Reads the real assets from disk. `mediaWorker` is a plain object, so a test can spy on a job. */
 export function createFakeWorkerServices(jobs: Partial<MediaWorker> = {}): WorkerServices {
   return {
     assetReader: nodeAssets,
-    mediaWorker: { ...jobs } as MediaWorker,
+    mediaWorker: { ...fakeDetectionJobs, ...jobs } as MediaWorker,
     MediaWorkerHost: () => null,
   };
 }
