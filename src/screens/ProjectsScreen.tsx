@@ -11,6 +11,8 @@ import { ProjectMenu } from '../components/projects/ProjectMenu';
 import { spacing } from '../constants/theme';
 import { useProjectStore } from '../contexts/ProjectStoreContext';
 import { sortRecords } from '../core/projects/projectRecord';
+import { usePendingPhoto } from '../hooks/usePendingPhoto';
+import { selectProjectRoute } from '../services/model/modelStatus';
 import type { ScreenProps } from '../types/navigation';
 import type { Project } from '../types/project';
 
@@ -24,9 +26,10 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>): ReactEl
   const { loadState, records, unreadableCount, loadProjects } = useProjectStore((state) => state);
   const sortedRecords = useMemo(() => sortRecords(Object.values(records)), [records]);
   const [menuProject, setMenuProject] = useState<Project | null>(null);
+  usePendingPhoto();
 
   const handleOpen = (project: Project): void => {
-    navigation.navigate(project.status === 'model' ? 'Scene' : 'FeatureEditor', {
+    navigation.navigate(selectProjectRoute(records[project.id]), {
       projectId: project.id,
     });
   };

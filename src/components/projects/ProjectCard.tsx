@@ -1,9 +1,13 @@
-import { format, isThisYear, isToday, isYesterday } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, MIN_TOUCH_TARGET } from '../../constants/theme';
 import { useFileUri } from '../../hooks/useFileUri';
+import { useModelService } from '../../hooks/useModelService';
 import type { Project } from '../../types/project';
 import { AppText } from '../common/AppText';
 import { cardStyles } from '../common/Card';
@@ -27,6 +31,11 @@ function formatUpdatedAt(updatedAt: string): string {
 
 export function ProjectCard({ project, onOpen, onOpenMenu }: ProjectCardProps): ReactElement {
   const thumbnailUri = useFileUri(project.thumbPath);
+  const { repairThumbnail } = useModelService();
+  useEffect(() => {
+    void repairThumbnail(project.id);
+  }, [project.id, repairThumbnail]);
+
   const updatedDate = formatUpdatedAt(project.updatedAt);
   const handleOpenMenu = (): void => onOpenMenu(project);
 

@@ -1,0 +1,2 @@
+import './bundles';
+import './nativeProjects';
