@@ -3,7 +3,7 @@ import type { EncodedImage } from '../types/binary';
 import type { Project } from '../types/project';
 import type { Services } from '../types/services';
 
-export const DEFAULT_PHOTO_ASSET = 'default_photo';
+export const DEFAULT_PHOTO_ASSET = 'default_face';
 
 /** Reads the stored photo, or the bundled one if `photoPath` is null. */
 export async function readProjectPhoto(

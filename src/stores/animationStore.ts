@@ -1,0 +1,77 @@
+import { createStore, type StoreApi } from 'zustand';
+import { computePose } from '../core/animation/computePose';
+import {
+  alignSpeechTrack,
+  appendTrack,
+  appendWink,
+  findPlayingTrack,
+  isTimelineSettled,
+} from '../core/animation/timeline';
+import type { EyeSide, Pose, Timeline, Track } from '../types/animation';
+
+interface AnimationState {
+  /** Changes only when a track starts or ends, so a component can subscribe to it. */
+  playingTrack: Track | null;
+  /** Increments on every request, which restarts an idle render loop. */
+  requestCount: number;
+  /** Replaces the playing track. A speech track follows `getAudioPositionMs`. */
+  playTrack(track: Track, getAudioPositionMs?: () => number): void;
+  /** Blends to the neutral pose; with `kind`, only if the latest track is of that kind. */
+  stopTrack(kind?: Track['kind']): void;
+  playWink(eye: EyeSide): void;
+  /** Returns the current pose; `isSettled` is false while it needs further frames. */
+  samplePose(): { pose: Pose; isSettled: boolean };
+}
+
+export type AnimationStore = StoreApi<AnimationState>;
+
+interface AnimationStoreOptions {
+  idleSeed: number | null;
+  getTimeMs(): number;
+}
+
+/** Turns the 3D Scene's requests into a timeline whose time 0 is the creation of the store. */
+export function createAnimationStore({
+  idleSeed,
+  getTimeMs,
+}: AnimationStoreOptions): AnimationStore {
+  const originMs = getTimeMs();
+  let timeline: Timeline = { tracks: [], winks: [], idleSeed };
+  let getPositionMs: (() => number) | undefined;
+
+  return createStore<AnimationState>()((set, get) => ({
+    playingTrack: null,
+    requestCount: 0,
+
+    playTrack(track, getAudioPositionMs) {
+      timeline = appendTrack(timeline, track, getTimeMs() - originMs);
+      getPositionMs = getAudioPositionMs;
+      set({
+        playingTrack: track.kind === 'rest' ? null : track,
+        requestCount: get().requestCount + 1,
+      });
+    },
+
+    stopTrack(kind) {
+      const latestKind = timeline.tracks.at(-1)?.kind ?? 'rest';
+      if (latestKind !== 'rest' && latestKind === (kind ?? latestKind)) {
+        get().playTrack({ kind: 'rest' });
+      }
+    },
+
+    playWink(eye) {
+      timeline = appendWink(timeline, eye, getTimeMs() - originMs);
+      set({ requestCount: get().requestCount + 1 });
+    },
+
+    samplePose() {
+      const timeMs = getTimeMs() - originMs;
+      if (getPositionMs) timeline = alignSpeechTrack(timeline, timeMs, getPositionMs());
+      if (get().playingTrack && !findPlayingTrack(timeline, timeMs)) set({ playingTrack: null });
+      return {
+        pose: computePose(timeline, timeMs),
+        isSettled: isTimelineSettled(timeline, timeMs),
+      };
+    },
+  }));
+}

@@ -1,0 +1,81 @@
+import { EXPRESSIONS, VISEME_WEIGHTS } from '../../../src/data/expressions';
+import { createAnimationStore } from '../../../src/stores/animationStore';
+import { createExpressionTrack, createSpeechTrack, expectWeights, listTimes } from './poseFixtures';
+
+const MOUTH = { regions: ['mouth'] };
+const SPEECH_TRACK = createSpeechTrack([
+  ['rest', 300],
+  ['A', 300],
+  ['MBP', 80],
+  ['O', 300],
+]);
+
+function createTestStore(idleSeed = null) {
+  const originMs = 50_000;
+  let timeMs = originMs;
+  const store = createAnimationStore({ idleSeed, getTimeMs: () => timeMs });
+  const sampleAt = (elapsedMs) => {
+    timeMs = originMs + elapsedMs;
+    return store.getState().samplePose();
+  };
+  return { store, actions: store.getState(), sampleAt };
+}
+
+describe('animation store', () => {
+  it('notifies subscribers when a track starts and ends, and on no other frame', () => {
+    const { store, actions, sampleAt } = createTestStore();
+    const playingKinds = [];
+    store.subscribe(({ playingTrack }) => playingKinds.push(playingTrack?.kind));
+    actions.playTrack(createExpressionTrack('anger'));
+    listTimes(0, 4000, 16).forEach(sampleAt);
+    expect(playingKinds).toEqual(['expression', undefined]);
+  });
+
+  it('requests frames only while something moves', () => {
+    const { actions, sampleAt } = createTestStore();
+    expect(sampleAt(0).isSettled).toBe(true);
+    actions.playWink('left');
+    expect([299, 300].map((timeMs) => sampleAt(timeMs).isSettled)).toEqual([false, true]);
+    actions.playTrack(createExpressionTrack('anger', { isLooping: true }));
+    expect(sampleAt(60_000).isSettled).toBe(false);
+    actions.stopTrack();
+    expect([60_399, 60_400].map((timeMs) => sampleAt(timeMs).isSettled)).toEqual([false, true]);
+  });
+
+  it('never settles with idle motion', () => {
+    expect(createTestStore(1).sampleAt(60_000).isSettled).toBe(false);
+  });
+
+  it('follows the audio position through a late start, a stalled frame and stalled audio', () => {
+    const { store, actions, sampleAt } = createTestStore();
+    let positionMs = 0;
+    actions.playTrack(SPEECH_TRACK, () => positionMs);
+    expectWeights(sampleAt(450).pose, VISEME_WEIGHTS.rest, MOUTH);
+
+    positionMs = 450;
+    expectWeights(sampleAt(900).pose, VISEME_WEIGHTS.A, MOUTH);
+
+    positionMs = 640;
+    expectWeights(sampleAt(5000).pose, VISEME_WEIGHTS.MBP, MOUTH);
+    expect(store.getState().playingTrack).toBe(SPEECH_TRACK);
+  });
+
+  it('closes the mouth from its last shape when the player stops and rewinds', () => {
+    const { actions, sampleAt } = createTestStore();
+    let positionMs = 450;
+    actions.playTrack(SPEECH_TRACK, () => positionMs);
+    sampleAt(500);
+    positionMs = 0;
+    actions.stopTrack('speech');
+    expectWeights(sampleAt(625).pose, VISEME_WEIGHTS.A, { ...MOUTH, factor: 0.5 });
+    expectWeights(sampleAt(750).pose, {});
+  });
+
+  it('ignores the end of speech that another track has replaced', () => {
+    const { actions, sampleAt } = createTestStore();
+    actions.playTrack(SPEECH_TRACK, () => 0);
+    actions.playTrack(createExpressionTrack('anger'));
+    actions.stopTrack('speech');
+    expectWeights(sampleAt(1000).pose, EXPRESSIONS.anger.morphWeights);
+  });
+});

@@ -1,0 +1,147 @@
+import { computePointsHash } from '../../../src/core/mesh/pointsHash';
+import {
+  JobCancelledError,
+  WorkerUnavailableError,
+} from '../../../src/services/mediaWorker/errors';
+import { readHeadDescription } from '../../../src/services/model/headDescription';
+import { selectProjectRoute } from '../../../src/services/model/modelStatus';
+import { encodeText, openProjectStore } from '../../support/projectFixtures';
+import { createModelFixture, GENERATED_MODEL } from './serviceFixtures';
+
+describe('ensureModel', () => {
+  it('stores the files and the record, with status "model"', async () => {
+    const { ensureModel, projectId, storage, getRecord, readText } = await createModelFixture();
+    expect(selectProjectRoute(getRecord())).toBe('FeatureEditor');
+    expect(await ensureModel(projectId)).toBe('ready');
+
+    const record = (await openProjectStore(storage)).getRecords()[projectId];
+    const { meshPath, texturePath, bareTexturePath, pointsHash } = record.faceModel;
+    expect(record.project.status).toBe('model');
+    expect(pointsHash).toBe(computePointsHash(record));
+    expect([meshPath, texturePath, bareTexturePath].map(readText)).toEqual([
+      'mesh',
+      'own-hair atlas',
+      'bare atlas',
+    ]);
+    expect(selectProjectRoute(record)).toBe('Scene');
+  });
+
+  it('segments once and generates once for a prefetch and a double tap', async () => {
+    const { prefetchPersonMask, ensureModel, projectId, mediaWorker } = await createModelFixture();
+    prefetchPersonMask(projectId);
+    await Promise.all([ensureModel(projectId), ensureModel(projectId)]);
+    expect(mediaWorker.segmentPhoto).toHaveBeenCalledTimes(1);
+    expect(mediaWorker.generateModel.mock.calls.map(([request]) => request)).toMatchObject([
+      { photo: encodeText('photo'), personMask: encodeText('mask') },
+    ]);
+  });
+
+  it('uses the bundled photo for the default face', async () => {
+    const fixture = await createModelFixture({ source: 'default', photo: null });
+    await fixture.ensureModel(fixture.projectId);
+    const [request] = fixture.mediaWorker.generateModel.mock.calls[0];
+    expect(request.photo).toBe(encodeText('default_face'));
+  });
+
+  it('replaces the files after the points change, and preserves updatedAt', async () => {
+    const { ensureModel, projectId, storage, getRecord, translateGroup } =
+      await createModelFixture();
+    await ensureModel(projectId);
+    await translateGroup('nose', 0.01);
+    const staleRecord = getRecord();
+
+    await ensureModel(projectId);
+    expect(getRecord().faceModel.pointsHash).not.toBe(staleRecord.faceModel.pointsHash);
+    expect(getRecord().project.updatedAt).toBe(staleRecord.project.updatedAt);
+    expect(await storage.hasFile(staleRecord.faceModel.meshPath)).toBe(false);
+  });
+
+  it.each(['meshPath', 'texturePath', 'bareTexturePath'])(
+    'restores a missing %s',
+    async (field) => {
+      const { ensureModel, projectId, storage, getRecord } = await createModelFixture();
+      await ensureModel(projectId);
+      await storage.removePath(getRecord().faceModel[field]);
+      await ensureModel(projectId);
+      expect(await storage.hasFile(getRecord().faceModel[field])).toBe(true);
+    },
+  );
+
+  it('leaves the model stale if the points change during generation', async () => {
+    const { ensureModel, projectId, mediaWorker, getRecord, translateGroup } =
+      await createModelFixture();
+    mediaWorker.generateModel.mockImplementationOnce(async () => {
+      await translateGroup('nose', 0.01);
+      return GENERATED_MODEL;
+    });
+    await ensureModel(projectId);
+    expect(getRecord().faceModel.pointsHash).not.toBe(computePointsHash(getRecord()));
+  });
+
+  it('keeps the old model and opens the editor when the changed points are invalid', async () => {
+    const { ensureModel, projectId, getRecord, translateGroup } = await createModelFixture();
+    await ensureModel(projectId);
+    const { faceModel } = getRecord();
+    await translateGroup('eyeL', -0.15);
+    expect(await ensureModel(projectId)).toBe('invalidLayout');
+    expect(getRecord().faceModel).toEqual(faceModel);
+    expect(selectProjectRoute(getRecord())).toBe('FeatureEditor');
+  });
+
+  it.each(['segmentPhoto', 'generateModel'])(
+    'can be retried if the worker dies in %s',
+    async (job) => {
+      const { ensureModel, projectId, mediaWorker, getRecord } = await createModelFixture();
+      mediaWorker[job].mockRejectedValueOnce(new WorkerUnavailableError());
+      expect(await ensureModel(projectId)).toBe('failed');
+      expect(getRecord().project.status).toBe('points');
+      expect(await ensureModel(projectId)).toBe('ready');
+    },
+  );
+
+  it('generates without a mask if segmentation is unavailable', async () => {
+    const { ensureModel, projectId, mediaWorker } = await createModelFixture();
+    mediaWorker.segmentPhoto.mockRejectedValue(new Error('WebAssembly is not defined'));
+    expect(await ensureModel(projectId)).toBe('ready');
+    expect(mediaWorker.generateModel.mock.calls[0][0].personMask).toBeNull();
+  });
+
+  it('keeps the previous state and leaves no file after a failed write', async () => {
+    const { ensureModel, projectId, storage, showError, getRecord } = await createModelFixture();
+    const expectedPaths = [...storage.contents.files.keys()];
+    storage.failWrites(['writeValue']);
+    expect(await ensureModel(projectId)).toBe('notSaved');
+    expect(showError).toHaveBeenCalledTimes(1);
+    expect(getRecord()).toMatchObject({ faceModel: null, project: { status: 'points' } });
+    expect([...storage.contents.files.keys()]).toEqual(expectedPaths);
+  });
+
+  it('cancels the job when the project is deleted', async () => {
+    const { ensureModel, projectId, storage, actions, mediaWorker } = await createModelFixture();
+    mediaWorker.generateModel.mockImplementation(async (_request, { signal }) => {
+      await actions.deleteProject(projectId);
+      if (signal.aborted) throw new JobCancelledError();
+      return GENERATED_MODEL;
+    });
+    expect(await ensureModel(projectId)).toBe('notSaved');
+    expect(mediaWorker.generateModel.mock.calls[0][1].signal.aborted).toBe(true);
+    expect(storage.contents.files.size).toBe(0);
+  });
+});
+
+describe('readHeadDescription', () => {
+  it('selects the bare atlas only under a hairstyle', async () => {
+    const { ensureModel, projectId, storage, getRecord } = await createModelFixture();
+    await ensureModel(projectId);
+    const record = getRecord();
+    const styledAppearance = { ...record.project, hairStyleId: 'bob' };
+    expect(await readHeadDescription(storage, record)).toMatchObject({
+      mesh: GENERATED_MODEL.mesh,
+      texture: GENERATED_MODEL.texture,
+    });
+    expect(await readHeadDescription(storage, record, styledAppearance)).toMatchObject({
+      texture: GENERATED_MODEL.bareTexture,
+      appearance: { hairStyleId: 'bob' },
+    });
+  });
+});
