@@ -1,0 +1,92 @@
+import type { Rgb } from '../../types/model';
+import { smoothstep } from '../math';
+import type { FaceShape } from '../mesh/faceShape';
+import { blurField } from '../raster/blur';
+import { createField } from '../raster/field';
+import { computeLuma, computeTrimmedMean, type RgbaImage } from '../raster/image';
+import { createFaceRegions, type FaceRegions } from './faceRegions';
+import { segmentHair } from './hairSegmentation';
+import {
+  createViewFrame,
+  FRAME_SIZE,
+  listCells,
+  readCellColors,
+  type ViewFrame,
+} from './viewFrame';
+
+export interface PhotoAnalysis {
+  frame: ViewFrame;
+  regions: FaceRegions;
+  /** False if the person mask is missing or does not outline this face. */
+  hasSilhouette: boolean;
+  /** Scalp hair. */
+  hair: Float32Array;
+  /** The face, and skin-coloured cells of the person such as the ears and the neck, less `hair`. */
+  skin: Float32Array;
+  /** The cheek tone. */
+  skinColor: Rgb;
+  hairColor: Rgb;
+}
+
+/** Returns true if the person mask covers the face and leaves background beside or above it. */
+function checkSilhouette({ person }: ViewFrame, { face }: FaceRegions): boolean {
+  const faceCells = listCells(face);
+  const coveredCount = faceCells.filter((cell) => person[cell] > 0.5).length;
+  return coveredCount > 0.85 * faceCells.length;
+}
+
+/** Returns how well each cell matches the hue of `skinColor`, in light or in shadow. */
+function matchSkinHue({ channels }: ViewFrame, skinColor: Rgb): Float32Array {
+  const [red, green, blue] = channels;
+  const skinLuma = computeLuma(...skinColor) + 12;
+  const skinRedness = (skinColor[0] - skinColor[1]) / skinLuma;
+  const skinYellowness = (skinColor[1] - skinColor[2]) / skinLuma;
+  const tolerance = 0.06 + 0.35 * Math.hypot(skinRedness, skinYellowness);
+  return createField(FRAME_SIZE, (cell) => {
+    const luma = computeLuma(red[cell], green[cell], blue[cell]) + 12;
+    const ratio = luma / skinLuma;
+    // Skin in shadow is more saturated.
+    const saturation = ratio < 1 ? 1.4 - 0.4 * ratio : 1;
+    const redness = (red[cell] - green[cell]) / luma - skinRedness * saturation;
+    const yellowness = (green[cell] - blue[cell]) / luma - skinYellowness * saturation;
+    const distance = Math.sqrt(redness * redness + yellowness * yellowness) / tolerance;
+    return (
+      smoothstep(1.2, 0.8, distance) * smoothstep(0.25, 0.4, ratio) * smoothstep(2, 1.6, ratio)
+    );
+  });
+}
+
+/** Separates the hair, the skin and everything else in `photo`. */
+export function analyzePhoto(
+  photo: RgbaImage,
+  personMask: Uint8Array | null,
+  shape: FaceShape,
+): PhotoAnalysis {
+  const frame = createViewFrame(photo, personMask, shape.camera);
+  const regions = createFaceRegions(shape.viewPoints);
+  const hasSilhouette = checkSilhouette(frame, regions);
+  if (!hasSilhouette) frame.person.fill(0);
+  const measureColor = (cells: number[], minQuantile: number, maxQuantile: number): Rgb =>
+    computeTrimmedMean(readCellColors(frame, cells), minQuantile, maxQuantile);
+
+  const cheekCells = listCells(regions.cheeks);
+  const skinColor = measureColor(
+    cheekCells.length ? cheekCells : listCells(regions.face),
+    0.3,
+    0.8,
+  );
+  const hair = segmentHair(frame, regions);
+  const skinHue = blurField(matchSkinHue(frame, skinColor), 1);
+  const skin = createField(FRAME_SIZE, (cell) => {
+    const isInterior = smoothstep(0.55, 0.75, regions.faceProximity[cell]);
+    const isPerson = smoothstep(0.4, 0.8, frame.person[cell]);
+    const membership = Math.max(isInterior, isPerson * Math.max(skinHue[cell], regions.face[cell]));
+    return membership * frame.photoArea[cell] * (1 - hair[cell]);
+  });
+  const hairCells = listCells(hair);
+  // The upper quantiles are highlights, which would turn black hair grey.
+  const hairColor = hairCells.length
+    ? measureColor(hairCells, 0.15, 0.7)
+    : measureColor(listCells(regions.brows), 0.05, 0.3);
+  return { frame, regions, hasSilhouette, hair, skin, skinColor, hairColor };
+}

@@ -1,0 +1,128 @@
+import { smoothstep } from '../math';
+import { blurField } from '../raster/blur';
+import { createField, inpaintFields, selectConnectedCells } from '../raster/field';
+import { computeTrimmedMean } from '../raster/image';
+import { computeColorFeatures, fitColorModel, measureColorDistances } from './colorModel';
+import type { FaceRegions } from './faceRegions';
+import {
+  FRAME_SIZE,
+  getViewX,
+  getViewY,
+  listCells,
+  readCellColors,
+  type ViewFrame,
+} from './viewFrame';
+
+/** Colour distance from the skin model beyond which a cell on the skull's rim counts as hair. */
+const MIN_SEED_DISTANCE = 3;
+
+/** A head is bald if less than this fraction of its rim differs from the skin. */
+const MIN_SEED_RATIO = 0.15;
+
+/** Returns the distance from the head's centre, where 1 is the outline of a large skull. */
+function measureSkullRadius(column: number, row: number): number {
+  return Math.sqrt((getViewX(column) / 0.84) ** 2 + (getViewY(row) / 1.2) ** 2);
+}
+
+/** Returns the band just inside the person's outline above the ears, where any hair shows. */
+function selectRim({ person, photoArea }: ViewFrame, { faceProximity }: FaceRegions): Float32Array {
+  const narrowBlur = blurField(person, 2);
+  const wideBlur = blurField(person, 10);
+  return createField(FRAME_SIZE, (cell, column, row) => {
+    const isInside = narrowBlur[cell] > 0.92 && photoArea[cell] === 1 && faceProximity[cell] < 0.45;
+    const isOuter = wideBlur[cell] < 0.95 || measureSkullRadius(column, row) > 1;
+    return Number(isInside && isOuter && getViewY(row) > 0.2 && Math.abs(getViewX(column)) < 1.1);
+  });
+}
+
+/** Returns the person mask less the cells that have the colour of the background beside them. */
+function removeBackground(frame: ViewFrame, hairCells: number[]): Float32Array {
+  const { channels, person, photoArea } = frame;
+  const personProximity = blurField(person, 3);
+  const background = inpaintFields(
+    channels,
+    createField(FRAME_SIZE, (cell) => (personProximity[cell] < 0.03 ? photoArea[cell] : 0)),
+  );
+  const hairColor = computeTrimmedMean(readCellColors(frame, hairCells), 0.2, 0.8);
+  return createField(FRAME_SIZE, (cell, _, row) => {
+    if (personProximity[cell] < 0.03) return 0;
+    let cellDistance = 0;
+    let hairDistance = 1;
+    for (let channel = 0; channel < 3; channel++) {
+      cellDistance += (channels[channel][cell] - background[channel][cell]) ** 2;
+      hairDistance += (hairColor[channel] - background[channel][cell]) ** 2;
+    }
+    const opacity = smoothstep(0.15, 0.7, Math.sqrt(cellDistance / hairDistance));
+    // Colour cannot separate hair from a background of the same colour, so the mask decides there.
+    // Well inside the top of the head, such a cell is a highlight.
+    const isCrown =
+      smoothstep(0.85, 0.97, personProximity[cell]) * smoothstep(0.1, 0.4, getViewY(row));
+    const confidence = smoothstep(40, 90, Math.sqrt(hairDistance)) * (1 - isCrown);
+    return smoothstep(0.3, 0.7, person[cell]) * (1 - confidence * (1 - opacity));
+  });
+}
+
+/** Returns the chest and the tips of the shoulders, which long hair rarely covers. */
+function listClothingCells({ person }: ViewFrame): number[] {
+  return listCells(
+    createField(FRAME_SIZE, (cell, column, row) => {
+      const distance = Math.abs(getViewX(column));
+      return getViewY(row) < -1.35 && (distance > 1.15 || distance < 0.3) ? person[cell] : 0;
+    }),
+  );
+}
+
+/** Returns the probability of scalp hair for each cell of the frame. */
+export function segmentHair(frame: ViewFrame, regions: FaceRegions): Float32Array {
+  const { cheeks, faceProximity, innerFace, brows } = regions;
+  const features = computeColorFeatures(frame);
+  const measureDistances = (cells: number[]): Float32Array =>
+    measureColorDistances(features, fitColorModel(features, cells), frame.person);
+  const skinDistances = measureDistances(listCells(cheeks));
+  const rim = selectRim(frame, regions);
+  const seeds = createField(FRAME_SIZE, (cell, column, row) =>
+    skinDistances[cell] > MIN_SEED_DISTANCE || measureSkullRadius(column, row) > 1 ? rim[cell] : 0,
+  );
+  const seedCells = listCells(seeds);
+  if (seedCells.length <= MIN_SEED_RATIO * listCells(rim).length) return seeds.fill(0);
+
+  const hairDistances = measureDistances(seedCells);
+  const clothingDistances = measureDistances(listClothingCells(frame));
+  const foreground = removeBackground(frame, seedCells);
+  const scores = createField(FRAME_SIZE, (cell, column, row) => {
+    if (foreground[cell] === 0) return 0;
+    const y = getViewY(row);
+    const lowness = smoothstep(-0.2, -0.7, y);
+    const prior =
+      4 * smoothstep(0.72, 1, measureSkullRadius(column, row)) * smoothstep(0.05, 0.3, y) -
+      0.8 * faceProximity[cell];
+    const clothingDistance = clothingDistances[cell] + 6 * smoothstep(-1, -0.6, y) - 0.3;
+    const otherDistance = Math.min(skinDistances[cell], clothingDistance, 8 - 4.5 * lowness);
+    return smoothstep(-1, 1, otherDistance - hairDistances[cell] + prior) * foreground[cell];
+  });
+  const smoothScores = blurField(scores, 1);
+  const smoothForeground = blurField(foreground, 1);
+  const candidates = createField(FRAME_SIZE, (cell, _, row) => {
+    // Dark cells on the lower face are beard or shadow.
+    const jaw =
+      smoothstep(0.35, 0.55, faceProximity[cell]) * smoothstep(-0.15, -0.35, getViewY(row));
+    const probability = smoothstep(
+      0.25,
+      0.75,
+      smoothScores[cell] / (smoothForeground[cell] + 1e-3),
+    );
+    return probability * foreground[cell] * (1 - Math.max(innerFace[cell], jaw));
+  });
+  // A brow is scalp hair only under a fringe, that is, if the cells above it are hair too.
+  const browHeight = 9 * FRAME_SIZE;
+  for (let cell = browHeight; cell < candidates.length; cell++) {
+    if (brows[cell] > 0) candidates[cell] *= candidates[cell - browHeight];
+  }
+  // An ear can separate the hair that hangs behind it from the rest.
+  const roots = createField(FRAME_SIZE, (cell, column, row) => {
+    const isBelowEar = Math.abs(getViewY(row) + 0.58) < 0.1 && Math.abs(getViewX(column)) < 0.85;
+    return seeds[cell] + Number(isBelowEar && faceProximity[cell] < 0.25);
+  });
+  const connected = blurField(selectConnectedCells(candidates, roots), 2);
+  return candidates.map((value, cell) => value * smoothstep(0, 0.2, connected[cell]));
+}

@@ -1,0 +1,92 @@
+import { lerp, smoothstep } from '../math';
+import { CHART_SIZE, EQUATOR_ROW, getChartPoint } from '../mesh/headChart';
+import type { PhotoAnalysis } from './analyzePhoto';
+import { CELLS_PER_UNIT, sampleFrame } from './viewFrame';
+
+const STEP = 1 / CELLS_PER_UNIT;
+const START_RADIUS = 0.35;
+const END_RADIUS = 1.85;
+
+/** A ray has left the head after this much background. */
+const MAX_GAP = 0.1;
+
+/** Measurements along the chart's rays in the XY plane on one side of the head, one per row. */
+export interface SilhouetteSide {
+  /** Distance to the outline of hair and skin. */
+  outlineRadii: number[];
+  /** Distance to the outer edge of the hair; 0 if there is none. */
+  hairRadii: number[];
+  /** Length of the ray that lies in hair. */
+  hairDepths: number[];
+  /** True where the photo ends before the head does. */
+  isCropped: boolean[];
+  /** 1 if hair hides the ear and 0 if the ear shows. */
+  earCoverage: number;
+}
+
+/** The image's left side, then its right side. */
+export type Silhouette = [SilhouetteSide, SilhouetteSide];
+
+/** Returns the mean of `values` over the rows whose height is from `minY` to `maxY`, at most 0. */
+export function averageRows(values: number[], minY: number, maxY: number): number {
+  const selected = values.filter((_, row) => {
+    const { y } = getChartPoint(0, row, 1);
+    return y >= minY && y <= maxY;
+  });
+  return selected.reduce((sum, value) => sum + value / selected.length, 0);
+}
+
+function measureSide(
+  { hair, skin, frame, regions }: PhotoAnalysis,
+  column: number,
+): SilhouetteSide {
+  const rays = Array.from({ length: CHART_SIZE }, (_, row) => {
+    const origin = getChartPoint(column, row, 0);
+    const unitPoint = getChartPoint(column, row, 1);
+    const ray = {
+      outline: START_RADIUS,
+      hairRadius: 0,
+      hairDepth: 0,
+      earDepth: 0,
+      isCropped: false,
+    };
+    let gap = 0;
+    for (let radius = START_RADIUS; radius < END_RADIUS && gap < MAX_GAP; radius += STEP) {
+      const x = unitPoint.x * radius;
+      const y = lerp(origin.y, unitPoint.y, radius);
+      if (sampleFrame(frame.photoArea, x, y) < 0.5) {
+        ray.isCropped = gap < 3 * STEP;
+        break;
+      }
+      const hairValue = sampleFrame(hair, x, y);
+      const skinValue = sampleFrame(skin, x, y);
+      // Below the ears, a collar or a shadow can lie between the neck and the hair.
+      const isBeforeHair = row > EQUATOR_ROW && ray.hairDepth < STEP && radius < 0.8;
+      const opacity = Math.max(hairValue + skinValue, sampleFrame(regions.face, x, y));
+      gap = opacity > 0.5 || isBeforeHair ? 0 : gap + STEP;
+      ray.outline += opacity * STEP;
+      ray.hairDepth += hairValue * STEP;
+      ray.earDepth += skinValue * (1 - sampleFrame(regions.face, x, y)) * STEP;
+      if (hairValue > 0.5) {
+        ray.hairRadius = row > EQUATOR_ROW ? lerp(ray.outline, radius, 0.5) : ray.outline;
+      }
+    }
+    return ray;
+  });
+  const hairDepths = rays.map((ray) => ray.hairDepth);
+  const earDepths = rays.map((ray) => ray.earDepth);
+  return {
+    outlineRadii: rays.map((ray) => ray.outline),
+    hairRadii: rays.map((ray) => ray.hairRadius),
+    hairDepths,
+    isCropped: rays.map((ray) => ray.isCropped),
+    earCoverage:
+      smoothstep(0.06, 0.11, averageRows(hairDepths, -0.42, -0.15)) *
+      smoothstep(0.07, 0.04, averageRows(earDepths, -0.35, -0.05)),
+  };
+}
+
+export function measureSilhouette(analysis: PhotoAnalysis): Silhouette {
+  const lastColumn = CHART_SIZE - 1;
+  return [measureSide(analysis, lastColumn * 0.25), measureSide(analysis, lastColumn * 0.75)];
+}

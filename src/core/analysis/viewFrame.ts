@@ -1,0 +1,108 @@
+import type { Point } from '../../types/layout';
+import type { Rgb } from '../../types/model';
+import { mapViewToPhoto, type PhotoCamera } from '../mesh/photoCamera';
+import { sampleField } from '../raster/field';
+import { computeLuma, type RgbaImage } from '../raster/image';
+
+// The frame is an upright square of view space, with the same scale for every face.
+
+/** Cells per side of every field of the frame. */
+export const FRAME_SIZE = 256;
+export const CELLS_PER_UNIT = 64;
+
+const ORIGIN_COLUMN = (FRAME_SIZE - 1) / 2;
+const ORIGIN_ROW = 120;
+
+/** Photo samples per cell side. */
+const TAP_COUNT = 3;
+
+/** The photo and its person mask, resampled to the frame. */
+export interface ViewFrame {
+  /** Red, green and blue in [0, 255]. */
+  channels: Float32Array[];
+  /** Standard deviation of the luma within each cell, relative to the cell's luma. */
+  contrast: Float32Array;
+  /** 1 where the photo covers the cell. */
+  photoArea: Float32Array;
+  /** Person probability; 0 everywhere if there is no mask. */
+  person: Float32Array;
+}
+
+export function getFrameColumn(x: number): number {
+  return ORIGIN_COLUMN + x * CELLS_PER_UNIT;
+}
+
+export function getFrameRow(y: number): number {
+  return ORIGIN_ROW - y * CELLS_PER_UNIT;
+}
+
+export function getViewX(column: number): number {
+  return (column - ORIGIN_COLUMN) / CELLS_PER_UNIT;
+}
+
+export function getViewY(row: number): number {
+  return (ORIGIN_ROW - row) / CELLS_PER_UNIT;
+}
+
+export function mapViewToFrame({ x, y }: Point): Point {
+  return { x: getFrameColumn(x), y: getFrameRow(y) };
+}
+
+/** Returns the value of the frame's `field` at the view space position `x`, `y`. */
+export function sampleFrame(field: Float32Array, x: number, y: number): number {
+  return sampleField(field, FRAME_SIZE, getFrameColumn(x), getFrameRow(y));
+}
+
+/** Returns the indices of the cells of `field` above 0.5. */
+export function listCells(field: Float32Array): number[] {
+  const cells: number[] = [];
+  for (let cell = 0; cell < field.length; cell++) if (field[cell] > 0.5) cells.push(cell);
+  return cells;
+}
+
+export function readCellColors({ channels }: ViewFrame, cells: number[]): Rgb[] {
+  return cells.map((cell) => [channels[0][cell], channels[1][cell], channels[2][cell]]);
+}
+
+/** `personMask` is a square of bytes that covers `photo`. */
+export function createViewFrame(
+  { data, width, height }: RgbaImage,
+  personMask: Uint8Array | null,
+  camera: PhotoCamera,
+): ViewFrame {
+  const [red, green, blue, contrast, photoArea, person] = Array.from(
+    { length: 6 },
+    () => new Float32Array(FRAME_SIZE * FRAME_SIZE),
+  );
+  const mask = personMask && Float32Array.from(personMask);
+  const maskSize = Math.sqrt(mask?.length ?? 0);
+  const tapSpacing = Math.hypot(camera.axisX.x, camera.axisX.y) / CELLS_PER_UNIT / TAP_COUNT;
+  const tapWeight = 1 / TAP_COUNT ** 2;
+  for (let cell = 0; cell < red.length; cell++) {
+    const viewPoint = {
+      x: getViewX(cell % FRAME_SIZE),
+      y: getViewY(Math.floor(cell / FRAME_SIZE)),
+    };
+    const { x, y } = mapViewToPhoto(camera, viewPoint);
+    if (Math.min(x, y) <= tapSpacing || Math.max(x, y) >= 1 - tapSpacing) continue;
+    let squaredLumaMean = 0;
+    for (let tapY = -1; tapY <= 1; tapY++) {
+      const rowStart = (((y + tapY * tapSpacing) * height) | 0) * width;
+      for (let tapX = -1; tapX <= 1; tapX++) {
+        const offset = (rowStart + (((x + tapX * tapSpacing) * width) | 0)) * 4;
+        red[cell] += data[offset] * tapWeight;
+        green[cell] += data[offset + 1] * tapWeight;
+        blue[cell] += data[offset + 2] * tapWeight;
+        squaredLumaMean +=
+          computeLuma(data[offset], data[offset + 1], data[offset + 2]) ** 2 * tapWeight;
+      }
+    }
+    const luma = computeLuma(red[cell], green[cell], blue[cell]);
+    contrast[cell] = Math.sqrt(Math.max(0, squaredLumaMean - luma * luma)) / (luma + 20);
+    photoArea[cell] = 1;
+    if (mask) {
+      person[cell] = sampleField(mask, maskSize, x * maskSize - 0.5, y * maskSize - 0.5) / 255;
+    }
+  }
+  return { channels: [red, green, blue], contrast, photoArea, person };
+}

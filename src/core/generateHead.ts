@@ -1,0 +1,81 @@
+import type { FaceFit } from '../types/layout';
+import { analyzePhoto } from './analysis/analyzePhoto';
+import { measureSilhouette } from './analysis/silhouette';
+import { readControls } from './mesh/controls';
+import { computeViewOffsets, deformHead } from './mesh/deformHead';
+import type { FaceMesh } from './mesh/faceMesh';
+import { estimateFaceShape } from './mesh/faceShape';
+import { fitNeck, fitSkull } from './mesh/fitSkull';
+import type { HeadAsset } from './mesh/headAsset';
+import { chartSkull } from './mesh/headChart';
+import { computeVertexNormals } from './mesh/normals';
+import { buildOwnHair } from './ownHair/buildOwnHair';
+import { packHairGeometry } from './ownHair/hairMesh';
+import type { RgbaImage } from './raster/image';
+import { bakeAtlases } from './texture/bakeAtlases';
+import { preparePhoto } from './texture/preparePhoto';
+import { projectSurface } from './texture/projection';
+
+export interface GenericHead {
+  asset: HeadAsset;
+  genericAtlas: RgbaImage;
+}
+
+export interface HeadSource {
+  /** A square photo. */
+  photo: RgbaImage;
+  fit: FaceFit;
+  /** A square of person probabilities in [0, 255] that covers `photo`. */
+  personMask: Uint8Array | null;
+}
+
+export interface GeneratedHead {
+  mesh: FaceMesh;
+  atlas: RgbaImage;
+  bareAtlas: RgbaImage;
+}
+
+/** Builds one person's head. The result depends only on the arguments, which are not modified. */
+export function generateHead(
+  { asset, genericAtlas }: GenericHead,
+  source: HeadSource,
+): GeneratedHead {
+  const shape = estimateFaceShape(readControls(asset.positions, asset.controlIndices), source.fit);
+  const { yaw } = shape.camera;
+  const deformed = deformHead(asset, shape);
+  const photo = preparePhoto(source.photo, shape);
+  const analysis = analyzePhoto(photo, source.personMask, shape);
+
+  let barePositions = deformed.positions;
+  let positions = barePositions;
+  let ownHair = null;
+  if (analysis.hasSilhouette) {
+    const silhouette = measureSilhouette(analysis);
+    barePositions = fitNeck(asset, deformed.positions, silhouette);
+    const { hairThicknesses, ...fitted } = fitSkull(asset, barePositions, silhouette, shape);
+    positions = fitted.positions;
+    const skull = chartSkull(asset, positions);
+    ownHair = buildOwnHair({ analysis, silhouette, skull, hairThicknesses, yaw });
+  }
+
+  const normals = computeVertexNormals(positions, asset.indices, asset.weldIndices);
+  const viewOffsets = computeViewOffsets(asset, shape, deformed.positions);
+  const head = projectSurface(positions, normals, yaw, viewOffsets);
+  const atlases = bakeAtlases({ asset, genericAtlas, photo, shape, analysis, head, ownHair });
+  const { width, height } = genericAtlas;
+  return {
+    mesh: {
+      positions,
+      normals,
+      barePositions,
+      bareNormals: computeVertexNormals(barePositions, asset.indices, asset.weldIndices),
+      morphDeltas: deformed.morphDeltas,
+      ...deformed.grid,
+      ...packHairGeometry(ownHair?.geometry ?? { positions: [], uvs: [], colors: [], indices: [] }),
+      hairColor: analysis.hairColor,
+      skinColor: analysis.skinColor,
+    },
+    atlas: { data: atlases.ownHair, width, height },
+    bareAtlas: { data: atlases.bare, width, height },
+  };
+}

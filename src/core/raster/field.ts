@@ -1,0 +1,103 @@
+import type { Point } from '../../types/layout';
+
+// A field is a square, row-major `Float32Array`. Cell centres are at integer coordinates.
+
+/** Returns the bilinear sample of `field`, which has `size` cells per side, with clamped edges. */
+export function sampleField(field: Float32Array, size: number, x: number, y: number): number {
+  const limit = size - 1.001;
+  const clampedX = x > 0 ? (x < limit ? x : limit) : 0;
+  const clampedY = y > 0 ? (y < limit ? y : limit) : 0;
+  const column = clampedX | 0;
+  const row = clampedY | 0;
+  const ratioX = clampedX - column;
+  const cell = row * size + column;
+  const top = field[cell] + (field[cell + 1] - field[cell]) * ratioX;
+  const bottom = field[cell + size] + (field[cell + size + 1] - field[cell + size]) * ratioX;
+  return top + (bottom - top) * (clampedY - row);
+}
+
+export function createField(
+  size: number,
+  computeValue: (cell: number, column: number, row: number) => number,
+): Float32Array {
+  const field = new Float32Array(size * size);
+  for (let row = 0, cell = 0; row < size; row++) {
+    for (let column = 0; column < size; column++, cell++) {
+      field[cell] = computeValue(cell, column, row);
+    }
+  }
+  return field;
+}
+
+/** Returns a field that is 1 inside any of `polygons` and 0 elsewhere. */
+export function fillPolygons(size: number, polygons: Point[][]): Float32Array {
+  const field = new Float32Array(size * size);
+  for (const polygon of polygons) {
+    for (let row = 0; row < size; row++) {
+      const crossings: number[] = [];
+      let start = polygon[polygon.length - 1];
+      for (const end of polygon) {
+        if (start.y > row !== end.y > row) {
+          const x = start.x + ((row - start.y) * (end.x - start.x)) / (end.y - start.y);
+          crossings.push(row * size + Math.min(size, Math.max(0, Math.ceil(x))));
+        }
+        start = end;
+      }
+      crossings.sort((first, second) => first - second);
+      for (let index = 0; index < crossings.length; index += 2) {
+        field.fill(1, crossings[index], crossings[index + 1]);
+      }
+    }
+  }
+  return field;
+}
+
+/**
+ * Returns `channels` with the cells whose weight is under 1 interpolated from the others, by
+ * push-pull over an image pyramid. The side length must be a power of two.
+ */
+export function inpaintFields(channels: Float32Array[], weights: Float32Array): Float32Array[] {
+  const size = Math.sqrt(weights.length);
+  if (size === 1) return channels;
+  const coarseSize = size / 2;
+  const weightSums = new Float32Array(coarseSize * coarseSize);
+  const coarseChannels = channels.map((channel, channelIndex) => {
+    const sums = new Float32Array(weightSums.length);
+    for (let row = 0, cell = 0; row < size; row++) {
+      for (let column = 0; column < size; column++, cell++) {
+        const coarseCell = (row >> 1) * coarseSize + (column >> 1);
+        sums[coarseCell] += channel[cell] * weights[cell];
+        if (channelIndex === 0) weightSums[coarseCell] += weights[cell];
+      }
+    }
+    return sums.map((sum, cell) => (weightSums[cell] > 0 ? sum / weightSums[cell] : 0));
+  });
+  const coarseWeights = weightSums.map((sum) => Math.min(1, sum / 2));
+  return inpaintFields(coarseChannels, coarseWeights).map((coarse, channelIndex) =>
+    createField(size, (cell, column, row) => {
+      const estimate =
+        size === 2 ? coarse[0] : sampleField(coarse, coarseSize, column / 2 - 0.25, row / 2 - 0.25);
+      return estimate + (channels[channelIndex][cell] - estimate) * weights[cell];
+    }),
+  );
+}
+
+/** Returns 1 for the cells of `field` above 0.5 that are connected to a positive cell of `seeds`. */
+export function selectConnectedCells(field: Float32Array, seeds: Float32Array): Float32Array {
+  const size = Math.sqrt(field.length);
+  const selection = new Float32Array(field.length);
+  const stack: number[] = [];
+  const visitCell = (cell: number): void => {
+    if (cell < 0 || cell >= field.length || selection[cell] === 1 || field[cell] <= 0.5) return;
+    selection[cell] = 1;
+    stack.push(cell);
+  };
+  for (let cell = 0; cell < field.length; cell++) if (seeds[cell] > 0) visitCell(cell);
+  for (let cell = stack.pop(); cell !== undefined; cell = stack.pop()) {
+    if (cell % size > 0) visitCell(cell - 1);
+    if (cell % size < size - 1) visitCell(cell + 1);
+    visitCell(cell - size);
+    visitCell(cell + size);
+  }
+  return selection;
+}

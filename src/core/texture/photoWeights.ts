@@ -1,0 +1,42 @@
+import type { PhotoAnalysis } from '../analysis/analyzePhoto';
+import { lerp, smoothstep } from '../math';
+import { HEAD_PART, type HeadAsset } from '../mesh/headAsset';
+import { blurField } from '../raster/blur';
+import { sampleAtVertex, type ProjectedSurface } from './projection';
+
+/** Returns, per vertex of the head, how well the camera sees it: 0 if it is hidden or edge-on. */
+export function computeHeadPhotoWeights(
+  asset: HeadAsset,
+  head: ProjectedSurface,
+  { regions }: PhotoAnalysis,
+): Float32Array {
+  return head.facings.map((facing, vertex) => {
+    if (asset.parts[vertex] !== HEAD_PART.skin) return 0;
+    const y = head.positions[vertex * 3 + 1];
+    const z = head.positions[vertex * 3 + 2];
+    const faceProximity = sampleAtVertex(regions.faceProximity, head, vertex);
+    // The sides of the nose, the lids and the lips have no better source than the photo.
+    const isFeature = smoothstep(0.8, 0.97, faceProximity) * smoothstep(0.55, 0.7, z);
+    const faceWeight = Math.max(
+      isFeature,
+      smoothstep(0.15, 0.55, facing) * smoothstep(0.15, 0.4, z),
+    );
+    const isOutsideFace = smoothstep(0.5, 0.35, faceProximity);
+    const neckWeight = smoothstep(0.25, 0.75, facing) * isOutsideFace * smoothstep(-1.6, -1.3, y);
+    const weight = lerp(faceWeight, neckWeight, asset.neckWeights[vertex] / 255);
+    return weight * (1 - asset.earWeights[vertex] / 255) * (1 - asset.eyelidWeights[vertex] / 255);
+  });
+}
+
+/** Returns the same for the hair shell, whose rear part the face and the ears can hide. */
+export function computeShellPhotoWeights(
+  shell: ProjectedSurface,
+  { hair }: PhotoAnalysis,
+): Float32Array {
+  const hairProximity = blurField(hair, 2);
+  return shell.facings.map((facing, vertex) => {
+    const isInFront = smoothstep(0.3, 0.5, shell.positions[vertex * 3 + 2]);
+    const isHair = smoothstep(0.6, 0.95, sampleAtVertex(hairProximity, shell, vertex));
+    return smoothstep(0.15, 0.55, facing) * Math.max(isInFront, isHair);
+  });
+}

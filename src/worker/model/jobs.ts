@@ -1,0 +1,48 @@
+import { generateHead, type GenericHead } from '../../core/generateHead';
+import { memoizeAsync } from '../../core/memoizeAsync';
+import { encodeFaceMesh } from '../../core/mesh/faceMesh';
+import { GENERIC_ATLAS_NAME, HEAD_ASSET_NAME, parseHeadAsset } from '../../core/mesh/headAsset';
+import type { ModelJobs } from '../../types/model';
+import { segmentPerson } from '../detection/segmentPerson';
+import { loadAsset } from '../support/assets';
+import { decodeBase64, encodeBase64 } from '../support/base64';
+import { decodeBitmap, decodePixels, encodePixels } from '../support/images';
+
+const loadGenericHead = memoizeAsync(async (): Promise<GenericHead> => {
+  const [asset, genericAtlas] = await Promise.all([
+    loadAsset(HEAD_ASSET_NAME).then(parseHeadAsset),
+    loadAsset(GENERIC_ATLAS_NAME).then((bytes) => decodePixels(bytes)),
+  ]);
+  return { asset, genericAtlas };
+});
+
+export const modelJobs: ModelJobs = {
+  async segmentPhoto({ photo }) {
+    const bitmap = await decodeBitmap(photo);
+    try {
+      const [personMask] = await Promise.all([segmentPerson(bitmap), loadGenericHead()]);
+      return encodeBase64(personMask);
+    } finally {
+      bitmap.close();
+    }
+  },
+
+  async generateModel({ photo, fit, personMask }) {
+    const [genericHead, { data, width, height }] = await Promise.all([
+      loadGenericHead(),
+      decodePixels(photo),
+    ]);
+    const { mesh, atlas, bareAtlas } = generateHead(genericHead, {
+      // The accessors of `ImageData` are too slow for per-texel reads.
+      photo: { data, width, height },
+      fit,
+      personMask: personMask === null ? null : decodeBase64(personMask),
+    });
+    return {
+      mesh: encodeBase64(encodeFaceMesh(mesh)),
+      texture: encodePixels(atlas, 'image/jpeg').data,
+      bareTexture: encodePixels(bareAtlas, 'image/jpeg').data,
+      vertexCount: mesh.positions.length / 3,
+    };
+  },
+};
