@@ -1,0 +1,5 @@
+import type { SpeechServices } from '../../src/types/speech';
+
+export function createBrowserSpeechServices(): SpeechServices {
+  return {};
+}

@@ -1,0 +1,78 @@
+/** Writes assets/phrases/. Requires `festival` with `festvox-us-slt-hts`, and `ffmpeg`. */
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { normalizeLoudness } from '../../../src/core/speech/loudness';
+import { getDurationMs, type Pcm } from '../../../src/core/speech/pcm';
+import { convertPhonesToVisemes, type TimedPhone } from '../../../src/core/speech/phonemes';
+import { trimSilence } from '../../../src/core/speech/trimSilence';
+import type { SpeechClip } from '../../../src/types/speech';
+import { PHRASE_TEXTS } from './phraseTexts';
+
+const OUTPUT_DIRECTORY = join(__dirname, '../../../assets/phrases');
+const MAX_DURATION_MS = 4500;
+/** At this rate the MP3 encoder delay is 23 ms in a decoder that ignores the gapless header. */
+const SAMPLE_RATE = 48_000;
+const PCM_OPTIONS = ['-f', 'f32le', '-ac', '1', '-ar', String(SAMPLE_RATE)];
+const MP3_OPTIONS = ['-c:a', 'libmp3lame', '-b:a', '56k', '-id3v2_version', '0', '-f', 'mp3'];
+
+function runFestival(text: string): { pcm: Pcm; phones: TimedPhone[] } {
+  const directory = mkdtempSync(join(tmpdir(), 'facelet-phrase-'));
+  try {
+    execFileSync('festival', ['--pipe'], {
+      cwd: directory,
+      input: `(voice_cmu_us_slt_arctic_hts)
+        (set! utterance (utt.synth (Utterance Text ${JSON.stringify(text)})))
+        (utt.save.wave utterance "speech.wav" 'riff)
+        (utt.save.segs utterance "speech.segs")`,
+    });
+    const wavPath = join(directory, 'speech.wav');
+    const bytes = execFileSync('ffmpeg', ['-v', 'error', '-i', wavPath, ...PCM_OPTIONS, '-'], {
+      maxBuffer: Infinity,
+    });
+    const segments = readFileSync(join(directory, 'speech.segs'), 'utf8');
+    return {
+      pcm: { samples: new Float32Array(Uint8Array.from(bytes).buffer), sampleRate: SAMPLE_RATE },
+      phones: [...segments.matchAll(/^([\d.]+) \d+ (\S+)$/gm)].map(([, endSeconds, phone]) => ({
+        phone,
+        endMs: Number(endSeconds) * 1000,
+      })),
+    };
+  } finally {
+    rmSync(directory, { recursive: true });
+  }
+}
+
+function buildPhrase({ id, label, text }: (typeof PHRASE_TEXTS)[number]): SpeechClip {
+  const { pcm, phones } = runFestival(text);
+  const speech = trimSilence(pcm, convertPhonesToVisemes(phones));
+  if (!speech) throw new Error(`festival produced no phones for id=${id}`);
+  const durationMs = getDurationMs(speech.pcm);
+  if (durationMs >= MAX_DURATION_MS) {
+    throw new RangeError(`durationMs=${durationMs} of id=${id} is not below ${MAX_DURATION_MS}`);
+  }
+  const audioFile = `phrase_${id}`;
+  const audioPath = join(OUTPUT_DIRECTORY, `${audioFile}.bin`);
+  execFileSync('ffmpeg', ['-v', 'error', ...PCM_OPTIONS, '-i', '-', ...MP3_OPTIONS, audioPath], {
+    input: normalizeLoudness(speech.pcm).samples,
+  });
+  console.log(`${audioFile}: ${durationMs} ms`);
+  const { visemes } = speech;
+  return {
+    id,
+    source: 'bundled',
+    label,
+    audioFile,
+    durationMs,
+    visemes,
+    effect: 'normal',
+    mood: null,
+  };
+}
+
+rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+const indexPath = join(OUTPUT_DIRECTORY, 'phrases.json');
+writeFileSync(indexPath, JSON.stringify(PHRASE_TEXTS.map(buildPhrase)));
+execFileSync('npx', ['prettier', '--write', indexPath]);

@@ -1,0 +1,5 @@
+/** The length of the longest video. */
+export const MAX_SPEECH_DURATION_MS = 15_000;
+
+/** Maximum length of typed text, in code points. */
+export const MAX_SPEECH_TEXT_LENGTH = 200;

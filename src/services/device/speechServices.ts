@@ -1,0 +1,5 @@
+import type { SpeechServices } from '../../types/speech';
+
+export function createDeviceSpeechServices(): SpeechServices {
+  return {};
+}

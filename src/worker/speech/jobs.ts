@@ -1,0 +1,3 @@
+import type { SpeechJobs } from '../../types/speech';
+
+export const speechJobs = {} as SpeechJobs;
