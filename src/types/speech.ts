@@ -50,9 +50,11 @@ export type SpeechRejection = 'empty' | 'notEnglish' | 'tooLong' | 'silent';
 
 export type SpeechResult = { speech: GeneratedSpeech } | { rejection: SpeechRejection };
 
+export type SpeechEngine = 'synthesis' | 'analysis';
+
 export interface SpeechJobs {
   /** Loads an engine ahead of its first job. */
-  prepareSpeechEngine(request: { engine: 'synthesis' | 'analysis' }): Promise<void>;
+  prepareSpeechEngine(request: { engine: SpeechEngine }): Promise<void>;
   /** `text` is the user's unmodified input. */
   synthesizeSpeech(request: { text: string; voiceId: VoiceId }): Promise<SpeechResult>;
   /** `audio` is any file that Web Audio decodes; the result is truncated to `maxDurationMs`. */
@@ -60,4 +62,31 @@ export interface SpeechJobs {
   applyVoiceEffect(request: SpeechAudio): Promise<EncodedAudio>;
 }
 
-export interface SpeechServices {}
+export interface AudioPlayback {
+  /** Returns 0 until the audio starts. It is cheap enough to call on every frame. */
+  getPositionMs(): number;
+  /** Releases the player without calling `onEnd`. Further calls do nothing. */
+  stop(): void;
+}
+
+export interface RecordingStatus {
+  durationMs: number;
+  /** Input level in dBFS. */
+  levelDb: number;
+  /** False after the system has interrupted the recording. */
+  isRecording: boolean;
+}
+
+export interface AudioRecording {
+  getStatus(): RecordingStatus;
+  /** Releases the microphone and returns the recorded file, of which no copy remains on disk. */
+  stop(): Promise<Base64>;
+}
+
+export interface SpeechServices {
+  /** Calls `onEnd` once when the audio finishes, is interrupted by the system, or fails. */
+  playAudio(audio: EncodedAudio, onEnd: (hasFailed: boolean) => void): Promise<AudioPlayback>;
+  /** Prompts on first use; resolves to false after a denial. */
+  requestMicrophonePermission(): Promise<boolean>;
+  startRecording(): Promise<AudioRecording>;
+}

@@ -1,6 +1,6 @@
 /** Mono audio with samples in [-1, 1]. */
 export interface Pcm {
-  samples: Float32Array<ArrayBuffer>;
+  samples: Float32Array;
   sampleRate: number;
 }
 

@@ -21,7 +21,7 @@ function createSincTable(): Float32Array {
 }
 
 /** Returns `length` band-limited samples of `input`, read at intervals of `step`. */
-function resample(input: Float32Array, step: number, length: number): Pcm['samples'] {
+function resample(input: Float32Array, step: number, length: number): Float32Array {
   const table = createSincTable();
   const cutoff = Math.min(1, 1 / step);
   const radius = SINC_RADIUS / cutoff;

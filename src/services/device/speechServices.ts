@@ -1,5 +1,149 @@
-import type { SpeechServices } from '../../types/speech';
+import {
+  AudioModule,
+  createAudioPlayer,
+  getRecordingPermissionsAsync,
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+} from 'expo-audio';
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { createPlaybackClock } from '../../core/speech/playbackClock';
+import type {
+  AudioPlayback,
+  AudioRecording,
+  EncodedAudio,
+  SpeechServices,
+} from '../../types/speech';
+
+const STATUS_INTERVAL_MS = 100;
+const SILENCE_LEVEL_DB = -160;
+
+/** Returns the directory in which expo-audio creates recordings. Playback files share it. */
+function getCacheDirectory(): Directory {
+  return new Directory(Paths.cache, Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio');
+}
+
+function removeEntry(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+function configureAudioSession(allowsRecording: boolean): Promise<void> {
+  // iOS resets an omitted `playsInSilentMode` to false. Android reports interruptions only to an
+  // app that holds audio focus, which `mixWithOthers` does not request.
+  return setAudioModeAsync({
+    allowsRecording,
+    playsInSilentMode: true,
+    interruptionMode: 'doNotMix',
+  });
+}
+
+async function playAudio(
+  { data, format }: EncodedAudio,
+  onEnd: (hasFailed: boolean) => void,
+): Promise<AudioPlayback> {
+  await configureAudioSession(false);
+  // AVPlayer selects its parser by the file extension.
+  const file = new File(getCacheDirectory(), `${randomUUID()}.${format}`);
+  file.create({ intermediates: true });
+  file.write(data, { encoding: 'base64' });
+  const player = createAudioPlayer(file.uri, {
+    updateInterval: STATUS_INTERVAL_MS,
+    // Otherwise iOS deactivates the session 100 ms after a pause, which ends a new recording.
+    keepAudioSessionActive: true,
+  });
+  // On Android, `currentTime` blocks until the main thread responds.
+  const clock = createPlaybackClock(
+    () => player.currentTime * 1000,
+    () => performance.now(),
+  );
+  let hasStarted = false;
+  let isStopped = false;
+
+  const subscription = player.addListener('playbackStatusUpdate', (status) => {
+    if (isStopped) return;
+    const isInterrupted = hasStarted && status.timeControlStatus === 'paused';
+    if (status.didJustFinish || status.error || isInterrupted) {
+      stopPlayer();
+      onEnd(Boolean(status.error));
+    } else if (status.playing) {
+      hasStarted = true;
+      clock.reportPosition(status.currentTime * 1000);
+    }
+  });
+
+  /** A released player is not resumed after an interruption or on return to the foreground. */
+  function stopPlayer(): void {
+    if (isStopped) return;
+    isStopped = true;
+    subscription.remove();
+    player.pause();
+    player.remove();
+    player.release();
+    removeEntry(file);
+  }
+
+  try {
+    player.play();
+  } catch (error) {
+    stopPlayer();
+    throw error;
+  }
+  return { getPositionMs: () => (isStopped ? 0 : clock.getPositionMs()), stop: stopPlayer };
+}
+
+/** Records mono AAC in an MPEG-4 container on both platforms. */
+async function startRecording(): Promise<AudioRecording> {
+  await configureAudioSession(true);
+  const { extension, sampleRate, ios, android } = RecordingPresets.HIGH_QUALITY;
+  // The native constructor takes the platform's options at the top level.
+  const recorder = new AudioModule.AudioRecorder({
+    extension,
+    sampleRate,
+    numberOfChannels: 1,
+    bitRate: 96_000,
+    isMeteringEnabled: true,
+    ...(Platform.OS === 'ios' ? ios : android),
+  });
+  const releaseRecorder = (): void => {
+    const { uri } = recorder;
+    recorder.release();
+    if (uri) removeEntry(new File(uri));
+  };
+
+  try {
+    await recorder.prepareToRecordAsync();
+    recorder.record();
+  } catch (error) {
+    releaseRecorder();
+    throw error;
+  }
+  return {
+    getStatus() {
+      const { durationMillis, metering = SILENCE_LEVEL_DB, isRecording } = recorder.getStatus();
+      return { durationMs: durationMillis, levelDb: metering, isRecording };
+    },
+    async stop() {
+      try {
+        await recorder.stop();
+        return await new File(recorder.uri ?? '').base64();
+      } finally {
+        releaseRecorder();
+      }
+    },
+  };
+}
+
+async function requestMicrophonePermission(): Promise<boolean> {
+  return (
+    (await getRecordingPermissionsAsync()).granted ||
+    (await requestRecordingPermissionsAsync()).granted
+  );
+}
 
 export function createDeviceSpeechServices(): SpeechServices {
-  return {};
+  // Audio remains in the cache only if the process ended during a recording or playback.
+  removeEntry(getCacheDirectory());
+  return { playAudio, requestMicrophonePermission, startRecording };
 }

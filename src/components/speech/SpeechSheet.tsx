@@ -1,0 +1,101 @@
+import { useRef, type ReactElement } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useKeyboardOverlap } from '../../hooks/useKeyboardOverlap';
+import { useSceneActivity } from '../../hooks/useSceneActivity';
+import { useSpeechDraft } from '../../hooks/useSpeechDraft';
+import { useSpeechLibrary } from '../../hooks/useSpeechLibrary';
+import { updateSpeechDraft, type SpeechDraft } from '../../stores/speechDraftStore';
+import type { SpeechPlayback } from '../../stores/speechPlaybackStore';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { Sheet } from '../common/Sheet';
+import { PhrasesSegment } from './PhrasesSegment';
+import { RecordSegment } from './RecordSegment';
+import { SpeechStyleBar } from './SpeechStyleBar';
+import { TypeSegment } from './TypeSegment';
+
+/** The sheet's share of the window height. It is the same in every segment. */
+const HEIGHT_RATIO = 0.35;
+
+const SEGMENTS = [
+  { value: 'phrases', label: 'Phrases' },
+  { value: 'type', label: 'Type' },
+  { value: 'record', label: 'Record' },
+] as const;
+
+interface SpeechSheetProps {
+  projectId: string;
+  playback: SpeechPlayback;
+  isVisible: boolean;
+  onClose: () => void;
+  onLayout: (event: LayoutChangeEvent) => void;
+}
+
+export function SpeechSheet({
+  projectId,
+  playback,
+  ...sheetProps
+}: SpeechSheetProps): ReactElement {
+  const library = useSpeechLibrary(projectId, playback);
+  const segment = useSpeechDraft(projectId, 'segment');
+  const isActive = useSceneActivity().isVisible && sheetProps.isVisible;
+  const height = Math.floor(useWindowDimensions().height * HEIGHT_RATIO);
+  const boundsRef = useRef<View>(null);
+  const keyboardOverlap = useKeyboardOverlap(boundsRef);
+
+  const handleSegmentChange = (value: SpeechDraft['segment']): void => {
+    updateSpeechDraft(projectId, { segment: value, selectedClipId: null });
+  };
+
+  return (
+    <View ref={boundsRef} collapsable={false} style={styles.bounds}>
+      <Sheet
+        {...sheetProps}
+        title="Speech"
+        isTitleHidden
+        isModal={false}
+        style={{ height, marginBottom: keyboardOverlap }}
+        headerAccessory={
+          <SegmentedControl
+            label="Speech source"
+            options={SEGMENTS}
+            value={segment}
+            onChange={handleSegmentChange}
+            style={styles.segments}
+          />
+        }
+      >
+        <ScrollView
+          key={segment}
+          indicatorStyle="white"
+          keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
+          contentContainerStyle={styles.content}
+        >
+          {segment === 'phrases' && <PhrasesSegment library={library} />}
+          {segment === 'type' && <TypeSegment library={library} isActive={isActive} />}
+          {segment === 'record' && <RecordSegment library={library} isActive={isActive} />}
+        </ScrollView>
+        {keyboardOverlap === 0 && <SpeechStyleBar library={library} />}
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bounds: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  segments: { flex: 1 },
+  scrollView: { marginTop: spacing.xs },
+  content: {
+    flexGrow: 1,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+});

@@ -1,0 +1,123 @@
+import { useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { MAX_SPEECH_TEXT_LENGTH } from '../../constants/speech';
+import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
+import { useServices } from '../../contexts/ServicesContext';
+import { VOICE_OPTIONS } from '../../data/speechOptions';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
+import { useSpeechDraft } from '../../hooks/useSpeechDraft';
+import { useSpeechEngine } from '../../hooks/useSpeechEngine';
+import type { SpeechLibrary } from '../../hooks/useSpeechLibrary';
+import { updateSpeechDraft } from '../../stores/speechDraftStore';
+import type { VoiceId } from '../../types/speech';
+import { AppText } from '../common/AppText';
+import { Chip } from '../common/Chip';
+import { PillButton } from '../common/PillButton';
+import { TextField } from '../common/TextField';
+import { SavedClipList } from './SavedClipList';
+
+interface TypeSegmentProps {
+  library: SpeechLibrary;
+  isActive: boolean;
+}
+
+export function TypeSegment({ library, isActive }: TypeSegmentProps): ReactElement {
+  const { projectId } = library;
+  const { mediaWorker } = useServices();
+  const isCompact = useIsCompactHeight();
+  const text = useSpeechDraft(projectId, 'text');
+  const selectedVoiceId = useSpeechDraft(projectId, 'voiceId');
+  const saveResult = useSpeechEngine('synthesis', library, isActive);
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+
+  const label = text.trim().replace(/\s+/g, ' ');
+  const length = [...label].length;
+  // `maxLength` would truncate pasted text silently, and counts UTF-16 units.
+  const isTooLong = length > MAX_SPEECH_TEXT_LENGTH;
+  const errorMessage = isTooLong
+    ? `Use ${MAX_SPEECH_TEXT_LENGTH} characters or fewer. You have ${length}.`
+    : failureMessage;
+  const replacedClipId = library.listClips('typed').find((clip) => clip.label === label)?.id;
+
+  const [synthesizeClip, isBusy] = useExclusiveAction(async (voiceId: VoiceId) => {
+    if (isTooLong) return;
+    Keyboard.dismiss();
+    library.deselectClip();
+    try {
+      const result = await mediaWorker.synthesizeSpeech({ text, voiceId });
+      setFailureMessage(await saveResult(result, { source: 'typed', label, replacedClipId }));
+    } catch {
+      setFailureMessage('Could not read this aloud. Try again.');
+    }
+  });
+
+  const handleSubmit = (): void => void synthesizeClip(selectedVoiceId);
+
+  const handleTextChange = (value: string): void => {
+    setFailureMessage(null);
+    updateSpeechDraft(projectId, { text: value, selectedClipId: null });
+  };
+
+  const handleVoiceChange = (voiceId: VoiceId): void => {
+    updateSpeechDraft(projectId, { voiceId });
+    if (replacedClipId === library.selectedClipId) void synthesizeClip(voiceId);
+  };
+
+  return (
+    <>
+      <View style={styles.row}>
+        <TextField
+          label="Words to say"
+          isLabelHidden
+          placeholder="Words to say"
+          value={text}
+          multiline
+          enterKeyHint="done"
+          submitBehavior="blurAndSubmit"
+          onChangeText={handleTextChange}
+          onSubmitEditing={handleSubmit}
+          containerStyle={styles.field}
+          style={[styles.input, isCompact && styles.compactInput]}
+        />
+        <PillButton
+          label="Say it"
+          isCompact
+          isBusy={isBusy}
+          disabled={isTooLong}
+          onPress={handleSubmit}
+        />
+      </View>
+      {errorMessage && (
+        <AppText role="alert" variant="small" color="errorText">
+          {errorMessage}
+        </AppText>
+      )}
+      <View role="radiogroup" aria-label="Voice" style={styles.row}>
+        {VOICE_OPTIONS.map((voice) => (
+          <Chip
+            key={voice.value}
+            label={voice.label}
+            isSelected={voice.value === selectedVoiceId}
+            disabled={isBusy}
+            onPress={() => handleVoiceChange(voice.value)}
+            style={styles.voice}
+          />
+        ))}
+      </View>
+      <SavedClipList
+        library={library}
+        source="typed"
+        emptyMessage="Type in English. Your clips are kept here, ready for a video."
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  field: { flex: 1 },
+  input: { height: 64, textAlignVertical: 'top' },
+  compactInput: { height: MIN_TOUCH_TARGET },
+  voice: { flexGrow: 1, flexShrink: 1 },
+});
