@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import appConfig from '../../app.json';
@@ -18,6 +19,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
   return (
     <Screen title="About" onBack={navigation.goBack} isScrollable contentStyle={styles.content}>
       <Entrance style={styles.identity}>
+        <Image source={require('../../assets/icons/splash_icon.png')} alt="" style={styles.logo} />
         <AppText variant="heading">Facelet</AppText>
         <AppText color="secondaryText">Your face in 3D</AppText>
       </Entrance>
@@ -42,6 +44,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm },
   identity: { alignItems: 'center', paddingVertical: spacing.lg },
+  logo: { width: 112, height: 112, marginBottom: spacing.sm },
   row: { paddingVertical: 12 },
   version: { marginTop: 'auto', paddingTop: spacing.md },
 });
