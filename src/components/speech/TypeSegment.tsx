@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { MAX_SPEECH_TEXT_LENGTH } from '../../constants/speech';
 import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
+import { collapseWhitespace } from '../../core/speech/whitespace';
 import { VOICE_OPTIONS } from '../../data/speechOptions';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
@@ -31,7 +32,7 @@ export function TypeSegment({ library, isActive }: TypeSegmentProps): ReactEleme
   const saveResult = useSpeechEngine('synthesis', library, isActive);
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
 
-  const label = text.trim().replace(/\s+/g, ' ');
+  const label = collapseWhitespace(text);
   const length = [...label].length;
   // `maxLength` would truncate pasted text silently, and counts UTF-16 units.
   const isTooLong = length > MAX_SPEECH_TEXT_LENGTH;

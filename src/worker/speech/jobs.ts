@@ -1,3 +1,62 @@
-import type { SpeechJobs } from '../../types/speech';
+import { MAX_SPEECH_DURATION_MS } from '../../constants/speech';
+import { normalizeLoudness } from '../../core/speech/loudness';
+import { normalizeSpeechText } from '../../core/speech/normalizeText';
+import { applyHighPass, getDurationMs } from '../../core/speech/pcm';
+import { convertPhonesToVisemes } from '../../core/speech/phonemes';
+import { trimSilence, type TrimmedSpeech } from '../../core/speech/trimSilence';
+import { detectVoiceActivity, gateVisemes } from '../../core/speech/voiceActivity';
+import { encodeWav } from '../../core/speech/wav';
+import type { SpeechJobs, SpeechResult } from '../../types/speech';
+import { decodeBase64, encodeBase64 } from '../support/base64';
+import { decodeAudioFile, decodeSpeechAudio } from './decodeAudio';
+import { loadRecognizer, recognizePhones, RECOGNIZER_SAMPLE_RATE } from './recognizer';
+import { loadSynthesizer, synthesizeText } from './synthesizer';
 
-export const speechJobs = {} as SpeechJobs;
+/** The rate of stored recordings and of played voice effects. */
+const OUTPUT_SAMPLE_RATE = 32_000;
+/** Removes a DC offset and handling noise from a recording. */
+const RECORDING_CUTOFF_HZ = 70;
+
+function encodeSpeech({ pcm, visemes, startMs }: TrimmedSpeech): SpeechResult {
+  const audio = encodeBase64(encodeWav(normalizeLoudness(pcm)));
+  return { speech: { audio, durationMs: getDurationMs(pcm), visemes, trimStartMs: startMs } };
+}
+
+export const speechJobs: SpeechJobs = {
+  async prepareSpeechEngine({ engine }) {
+    await (engine === 'synthesis' ? loadSynthesizer() : loadRecognizer());
+  },
+
+  async synthesizeSpeech({ text, voiceId }) {
+    const normalized = normalizeSpeechText(text);
+    if ('rejection' in normalized) return normalized;
+    const { pcm, phones } = await synthesizeText(normalized.text, voiceId);
+    const speech = trimSilence(pcm, convertPhonesToVisemes(phones));
+    if (!speech) return { rejection: 'notEnglish' };
+    if (getDurationMs(speech.pcm) > MAX_SPEECH_DURATION_MS) return { rejection: 'tooLong' };
+    return encodeSpeech(speech);
+  },
+
+  async analyzeSpeech({ audio, maxDurationMs }) {
+    const file = decodeBase64(audio);
+    const [analysisPcm, outputPcm] = await Promise.all([
+      decodeAudioFile(file, RECOGNIZER_SAMPLE_RATE),
+      decodeAudioFile(file, OUTPUT_SAMPLE_RATE),
+    ]);
+    const intervals = detectVoiceActivity(analysisPcm);
+    if (intervals.length === 0) return { rejection: 'silent' };
+    const phones = await recognizePhones(normalizeLoudness(analysisPcm).samples);
+    const visemes = gateVisemes(convertPhonesToVisemes(phones), intervals);
+    const speech = trimSilence(
+      applyHighPass(outputPcm, RECORDING_CUTOFF_HZ),
+      visemes,
+      maxDurationMs,
+    );
+    return speech ? encodeSpeech(speech) : { rejection: 'silent' };
+  },
+
+  async applyVoiceEffect(audio) {
+    const pcm = await decodeSpeechAudio(audio, OUTPUT_SAMPLE_RATE);
+    return { data: encodeBase64(encodeWav(pcm)), format: 'wav' };
+  },
+};
