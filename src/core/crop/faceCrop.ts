@@ -2,9 +2,10 @@ import { FACE_GUIDE } from '../../constants/limits';
 import type { DetectedFace } from '../../types/detection';
 import type { Point } from '../../types/layout';
 import type { Crop, ImageSize } from '../../types/photo';
+import { getEyeFrame } from '../detection/outlines';
 import { computeCentroid, measureDistance } from '../layout/geometry';
 import { MIN_EYE_DISTANCE } from '../layout/validation';
-import { clamp, RADIANS_PER_DEGREE } from '../math';
+import { clamp } from '../math';
 import { clampCrop } from './cropEditing';
 import { getCropToPhotoMatrix, getPhotoToCropMatrix, transformPoint } from './cropTransform';
 
@@ -19,16 +20,7 @@ const MAX_CHIN_OFFSET = 0.37;
  * face, and extends past the photo's edges instead of cutting the head.
  */
 export function proposeCrop({ outlines }: DetectedFace, photo: ImageSize): Crop {
-  const eyeR = computeCentroid(outlines.eyeR);
-  const eyeL = computeCentroid(outlines.eyeL);
-  // In this frame the eyes are at (0, 0.5) and (1, 0.5).
-  const eyeFrame: Crop = {
-    centerX: (eyeR.x + eyeL.x) / 2,
-    centerY: (eyeR.y + eyeL.y) / 2,
-    size: measureDistance(eyeR, eyeL),
-    rotation: Math.atan2(eyeL.y - eyeR.y, eyeL.x - eyeR.x) / RADIANS_PER_DEGREE,
-    isMirrored: false,
-  };
+  const eyeFrame = getEyeFrame(outlines);
   const photoToFrame = getPhotoToCropMatrix(eyeFrame, 1);
   const contour = outlines.contour.map((point) => transformPoint(photoToFrame, point));
   const chinOffset = Math.max(...contour.map(({ y }) => y)) - 0.5;

@@ -8,8 +8,9 @@ export const DETECTOR_INPUT_SIZE = 128;
 /** Per anchor: centre offset, width, height, then six keypoints that start with the two eyes. */
 const REGRESSOR_STRIDE = 16;
 const MIN_MERGE_IOU = 0.3;
-/** The landmark model expects this ratio of its crop to the face. */
-export const LANDMARK_CROP_RATIO = 1.5;
+/** Size and upward offset of the landmark model's input region, in sides of the detector's box. */
+const CROP_SIZE_RATIO = 1.65;
+const CROP_OFFSET_RATIO = 0.06;
 
 export interface FaceBox {
   /** The landmark model's input region, with the eyes level. */
@@ -54,15 +55,16 @@ function mergeCluster(cluster: AnchorBox[], window: Crop): FaceBox {
   const weightSum = weights.reduce((sum, weight) => sum + weight);
   const computeMean = (key: keyof AnchorBox): number =>
     cluster.reduce((sum, box, index) => sum + box[key] * weights[index], 0) / weightSum;
-  const center = transformPoint(getCropToPhotoMatrix(window, DETECTOR_INPUT_SIZE), {
-    x: computeMean('x'),
-    y: computeMean('y'),
-  });
+  const size = computeMean('size');
   const roll = Math.atan2(computeMean('eyeDeltaY'), computeMean('eyeDeltaX'));
+  const center = transformPoint(getCropToPhotoMatrix(window, DETECTOR_INPUT_SIZE), {
+    x: computeMean('x') + CROP_OFFSET_RATIO * size * Math.sin(roll),
+    y: computeMean('y') - CROP_OFFSET_RATIO * size * Math.cos(roll),
+  });
   const crop: Crop = {
     centerX: center.x,
     centerY: center.y,
-    size: (LANDMARK_CROP_RATIO * computeMean('size') * window.size) / DETECTOR_INPUT_SIZE,
+    size: (CROP_SIZE_RATIO * size * window.size) / DETECTOR_INPUT_SIZE,
     rotation: window.rotation + roll / RADIANS_PER_DEGREE,
     isMirrored: false,
   };

@@ -4,38 +4,17 @@ import type { Crop } from '../../types/photo';
 import { getPhotoToCropMatrix, transformPoint } from '../crop/cropTransform';
 import { createFeatureGroup } from '../layout/featureGroups';
 import { computeCentroid, measureDistance } from '../layout/geometry';
-
-/** Entry `i` is the index of the point that is symmetric to point `i`. */
-const MIRRORED_EYE_INDICES = [4, 3, 2, 1, 0, 7, 6, 5];
-const MIRRORED_NOSE_INDICES = [0, 5, 4, 3, 2, 1, 6];
-const MIRRORED_MOUTH_INDICES = [6, 5, 4, 3, 2, 1, 0, 9, 8, 7, 12, 11, 10, 15, 14, 13];
-
-/** Reorders groups and points so that they follow `POINT_COUNTS` after a reflection. */
-export function swapOutlineSides(outlines: FaceOutlines): FaceOutlines {
-  const reorder = (points: Point[], indices: number[]): Point[] =>
-    indices.map((index) => points[index]);
-  const [forehead, ...sides] = outlines.contour;
-  return {
-    eyeL: reorder(outlines.eyeR, MIRRORED_EYE_INDICES),
-    eyeR: reorder(outlines.eyeL, MIRRORED_EYE_INDICES),
-    browL: [...outlines.browR].reverse(),
-    browR: [...outlines.browL].reverse(),
-    nose: reorder(outlines.nose, MIRRORED_NOSE_INDICES),
-    mouth: reorder(outlines.mouth, MIRRORED_MOUTH_INDICES),
-    contour: [forehead, ...sides.reverse()],
-  };
-}
+import { swapOutlineSides, transformOutlines } from './outlines';
 
 /** Returns the outlines of `face` in normalised coordinates of `crop`. */
 export function createFaceFit(face: DetectedFace, crop: Crop): FaceFit {
-  const matrix = getPhotoToCropMatrix(crop, 1);
-  const outlines = crop.isMirrored ? swapOutlineSides(face.outlines) : face.outlines;
+  const outlines = transformOutlines(
+    crop.isMirrored ? swapOutlineSides(face.outlines) : face.outlines,
+    getPhotoToCropMatrix(crop, 1),
+  );
   return {
     featureGroups: FEATURE_GROUP_IDS.map((groupId) =>
-      createFeatureGroup(
-        groupId,
-        outlines[groupId].map((point) => transformPoint(matrix, point)),
-      ),
+      createFeatureGroup(groupId, outlines[groupId]),
     ),
     hasOpenMouth: face.hasOpenMouth,
   };

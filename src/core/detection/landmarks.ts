@@ -1,12 +1,14 @@
 import type { FaceOutlines } from '../../types/detection';
-import { FEATURE_GROUP_IDS, type FeatureGroupId, type Point } from '../../types/layout';
+import type { FeatureGroupId, Point } from '../../types/layout';
 import type { Crop } from '../../types/photo';
 import { getCropToPhotoMatrix, getPhotoToCropMatrix, transformPoint } from '../crop/cropTransform';
-import { computeBounds, computeCentroid } from '../layout/geometry';
+import { computeBounds, computeCentroid, measureDistance } from '../layout/geometry';
 import { RADIANS_PER_DEGREE } from '../math';
-import { LANDMARK_CROP_RATIO } from './faceBoxes';
+import { createOutlines } from './outlines';
 
 export const LANDMARK_INPUT_SIZE = 192;
+/** The landmark model expects this ratio of its input region to the face. */
+const LANDMARK_CROP_RATIO = 1.5;
 
 /** In pixels of the photo; `z` grows away from the camera. */
 export interface Landmark extends Point {
@@ -54,12 +56,25 @@ export function getLandmarkCrop(landmarks: readonly Landmark[]): Crop {
 }
 
 export function selectOutlines(landmarks: readonly Landmark[]): FaceOutlines {
-  return Object.fromEntries(
-    FEATURE_GROUP_IDS.map((groupId) => [
-      groupId,
-      LANDMARK_INDICES[groupId].map((indices) =>
-        computeCentroid([indices].flat().map((index) => landmarks[index])),
-      ),
-    ]),
-  ) as FaceOutlines;
+  return createOutlines((groupId) =>
+    LANDMARK_INDICES[groupId].map((indices) =>
+      computeCentroid([indices].flat().map((index) => landmarks[index])),
+    ),
+  );
+}
+
+/** Returns the angle in degrees between the image plane and the line from `start` to `end`. */
+function measureDepthAngle(start: Landmark, end: Landmark): number {
+  return Math.atan2(end.z - start.z, measureDistance(start, end)) / RADIANS_PER_DEGREE;
+}
+
+/** Yaw is positive towards the image's right and pitch is positive downwards. */
+export function estimateHeadRotation(landmarks: readonly Landmark[]): {
+  yaw: number;
+  pitch: number;
+} {
+  return {
+    yaw: measureDepthAngle(landmarks[234], landmarks[454]),
+    pitch: measureDepthAngle(landmarks[10], landmarks[152]),
+  };
 }

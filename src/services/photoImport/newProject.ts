@@ -4,6 +4,7 @@ import { createCenteredCrop } from '../../core/crop/cropEditing';
 import { getSquareRegion } from '../../core/crop/cropRegion';
 import { getFaceAdvice } from '../../core/detection/advice';
 import { createFaceFit, findFaceInCrop } from '../../core/detection/faceFit';
+import { DEFAULT_FACE_FIT } from '../../data/defaultFace';
 import { TEMPLATE_LAYOUT } from '../../data/templateLayout';
 import type { EncodedImage } from '../../types/binary';
 import type { DetectedFace } from '../../types/detection';
@@ -11,6 +12,7 @@ import type { FaceFit } from '../../types/layout';
 import type { Crop, DecodedPhoto, PickedPhoto } from '../../types/photo';
 import type { NewProject } from '../../types/projectStore';
 import type { Services } from '../../types/services';
+import { readProjectPhoto } from '../projectPhoto';
 import { findUprightFaces } from './faceSearch';
 
 const TEMPLATE_FIT: FaceFit = { featureGroups: TEMPLATE_LAYOUT, hasOpenMouth: false };
@@ -71,14 +73,10 @@ export async function preparePhotoProject(
   return { project: { source, photo: jpeg.data, thumbnail: thumbnail.data, fit }, notice };
 }
 
-export async function prepareDefaultProject({
-  assetReader,
-  imageManipulator,
-}: Pick<Services, 'assetReader' | 'imageManipulator'>): Promise<NewProject> {
-  const data = await assetReader.readAsset('default_face');
-  const thumbnail = await imageManipulator.createSquareJpeg(
-    { data, mimeType: 'image/jpeg', width: PHOTO_SIZE, height: PHOTO_SIZE },
-    THUMBNAIL_SIZE,
-  );
-  return { source: 'default', photo: null, thumbnail: thumbnail.data, fit: TEMPLATE_FIT };
+export async function prepareDefaultProject(
+  services: Pick<Services, 'assetReader' | 'imageManipulator' | 'storage'>,
+): Promise<NewProject> {
+  const photo = await readProjectPhoto(services, { photoPath: null });
+  const thumbnail = await services.imageManipulator.createSquareJpeg(photo, THUMBNAIL_SIZE);
+  return { source: 'default', photo: null, thumbnail: thumbnail.data, fit: DEFAULT_FACE_FIT };
 }

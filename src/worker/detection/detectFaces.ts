@@ -1,32 +1,74 @@
-import { getLandmarkCrop, selectOutlines } from '../../core/detection/landmarks';
+import { getFaceCircle } from '../../core/crop/faceCrop';
+import { listSearchWindows, listWindowSizes } from '../../core/detection/searchWindows';
+import { isPointInPolygon } from '../../core/layout/geometry';
 import type { DetectedFace } from '../../types/detection';
-import { predictFaceBoxes, predictLandmarks } from './faceModels';
+import type { Point } from '../../types/layout';
+import type { Crop } from '../../types/photo';
+import { yieldToEventLoop } from '../support/yieldToEventLoop';
+import { predictFaceBoxes } from './faceModels';
+import { fitFace } from './fitFace';
 
-export async function detectFaces(bitmap: ImageBitmap): Promise<DetectedFace[]> {
-  const { width, height } = bitmap;
-  const boxLists = [];
-  for (const rotation of [0, 90, 180, 270]) {
-    const size = Math.max(width, height);
-    const window = { centerX: width / 2, centerY: height / 2, size, rotation, isMirrored: false };
-    boxLists.push(await predictFaceBoxes(bitmap, window));
+/** Bounds the time spent on a crowd. */
+const MAX_FIT_COUNT = 24;
+
+/**
+ * A face whose radius is this fraction of the window ends the search, because that level also
+ * finds every face of more than about 40% of its size.
+ */
+const DOMINANT_RADIUS_RATIO = 0.15;
+
+const FALLBACK_ROTATIONS = [180, 90, 270];
+const FALLBACK_LEVEL_COUNT = 2;
+
+interface FaceSearch {
+  bitmap: ImageBitmap;
+  signal: AbortSignal;
+  /** Largest first. */
+  faces: DetectedFace[];
+  fitCount: number;
+}
+
+function isInsideAnyFace(point: Point, faces: DetectedFace[]): boolean {
+  return faces.some(({ outlines }) => isPointInPolygon(point, outlines.contour));
+}
+
+async function searchWindows(search: FaceSearch, windows: Crop[]): Promise<void> {
+  const { bitmap, signal, faces } = search;
+  const boxes = [];
+  for (const window of windows) {
+    await yieldToEventLoop();
+    if (signal.aborted) return;
+    boxes.push(...(await predictFaceBoxes(bitmap, window)));
   }
-  boxLists.sort((first, second) => (second[0]?.logit ?? 0) - (first[0]?.logit ?? 0));
+  for (const { crop } of boxes.sort((first, second) => second.logit - first.logit)) {
+    if (isInsideAnyFace({ x: crop.centerX, y: crop.centerY }, faces)) continue;
+    if (++search.fitCount > MAX_FIT_COUNT) break;
+    const face = await fitFace(bitmap, crop);
+    if (face && !isInsideAnyFace(getFaceCircle(face).center, faces)) faces.push(face);
+  }
+  faces.sort((first, second) => getFaceCircle(second).radius - getFaceCircle(first).radius);
+}
+
+/** Searches the whole photo, then ever smaller tiles, then, if it found nothing, other orientations. */
+export async function detectFaces(
+  bitmap: ImageBitmap,
+  isCropped: boolean,
+  signal: AbortSignal,
+): Promise<DetectedFace[]> {
   const faces: DetectedFace[] = [];
-  for (const { crop } of boxLists[0].sort((first, second) => second.crop.size - first.crop.size)) {
-    const coarse = await predictLandmarks(bitmap, crop);
-    const { landmarks, presenceLogit } = await predictLandmarks(
-      bitmap,
-      getLandmarkCrop(coarse.landmarks),
-    );
-    if (presenceLogit < 0) continue;
-    const outlines = selectOutlines(landmarks);
-    const hasOpenMouth =
-      Math.hypot(
-        outlines.mouth[11].x - outlines.mouth[14].x,
-        outlines.mouth[11].y - outlines.mouth[14].y,
-      ) >
-      crop.size * 0.02;
-    faces.push({ outlines, hasOpenMouth, yaw: 0, pitch: 0, highlightLuma: 1 });
+  const search: FaceSearch = { bitmap, signal, faces, fitCount: 0 };
+  const sizes = listWindowSizes(bitmap);
+  for (const size of sizes) {
+    await searchWindows(search, listSearchWindows(bitmap, size, 0));
+    const hasDominantFace =
+      faces.length > 0 && getFaceCircle(faces[0]).radius >= DOMINANT_RADIUS_RATIO * size;
+    if (isCropped || hasDominantFace) return faces;
+  }
+  for (const size of sizes.slice(0, FALLBACK_LEVEL_COUNT)) {
+    for (const rotation of FALLBACK_ROTATIONS) {
+      if (faces.length > 0) return faces;
+      await searchWindows(search, listSearchWindows(bitmap, size, rotation));
+    }
   }
   return faces;
 }

@@ -23,7 +23,8 @@ async function withBitmap<Result>(
 
 export const detectionJobs: JobHandlers<DetectionJobs> = {
   warmUpDetection: warmUpFaceModels,
-  detectFaces: ({ photo }) => withBitmap(photo, (bitmap) => detectFaces(bitmap)),
+  detectFaces: ({ photo, isCropped = false }, { signal }) =>
+    withBitmap(photo, (bitmap) => detectFaces(bitmap, isCropped, signal)),
   compositeImage: ({ photo, crop, size, fillColor }) =>
     withBitmap(photo, (bitmap) => {
       const { canvas } = drawCrop(bitmap, crop, size, fillColor, 'high');

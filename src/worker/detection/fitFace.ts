@@ -1,0 +1,109 @@
+import { MIN_CROP_SIZE } from '../../core/crop/cropEditing';
+import { getCropToPhotoMatrix, getPhotoToCropMatrix } from '../../core/crop/cropTransform';
+import {
+  FACE_PATCH_SIZE,
+  getFacePatchCrop,
+  measureHighlightLuma,
+} from '../../core/detection/facePatch';
+import {
+  estimateHeadRotation,
+  getLandmarkCrop,
+  selectOutlines,
+} from '../../core/detection/landmarks';
+import { detectOpenMouth } from '../../core/detection/openMouth';
+import {
+  averageOutlines,
+  getEyeFrame,
+  swapOutlineSides,
+  transformOutlines,
+} from '../../core/detection/outlines';
+import { refineOutlines } from '../../core/detection/refineOutlines';
+import { MIN_EYE_DISTANCE } from '../../core/layout/validation';
+import { RADIANS_PER_DEGREE } from '../../core/math';
+import type { DetectedFace, FaceOutlines } from '../../types/detection';
+import type { Crop } from '../../types/photo';
+import { readCropPixels } from './drawCrop';
+import { predictLandmarks, type LandmarkPrediction } from './faceModels';
+
+/** Upright faces score about 25. Upside-down faces, profiles and smileys score up to about 10. */
+const MIN_PRESENCE_LOGIT = 10;
+const UPRIGHT_PRESENCE_LOGIT = 17;
+/** The landmarks of a profile are wrong. */
+const MAX_YAW_DEGREES = 50;
+
+const MAX_ITERATION_COUNT = 3;
+/** The landmark model is accurate within this error of its input region, relative to the side. */
+const CROP_TOLERANCE = 0.1;
+
+function measureCropError(crop: Crop, target: Crop): number {
+  return Math.max(
+    (2 * Math.hypot(crop.centerX - target.centerX, crop.centerY - target.centerY)) / target.size,
+    Math.abs(crop.size / target.size - 1),
+    Math.abs(2 * Math.sin(((crop.rotation - target.rotation) * RADIANS_PER_DEGREE) / 2)),
+  );
+}
+
+/** Runs the landmark model until its input region agrees with its landmarks. */
+async function convergeLandmarks(
+  bitmap: ImageBitmap,
+  initialCrop: Crop,
+): Promise<LandmarkPrediction> {
+  let crop = initialCrop;
+  for (let iterationCount = 1; ; iterationCount++) {
+    const prediction = await predictLandmarks(bitmap, crop);
+    const nextCrop = getLandmarkCrop(prediction.landmarks);
+    const hasConverged = measureCropError(crop, nextCrop) <= CROP_TOLERANCE;
+    if (hasConverged || iterationCount === MAX_ITERATION_COUNT) return prediction;
+    crop = nextCrop;
+  }
+}
+
+/** The detector reports an upside-down face as upright, so a weak result is tried inverted too. */
+async function findUprightLandmarks(bitmap: ImageBitmap, crop: Crop): Promise<LandmarkPrediction> {
+  const upright = await convergeLandmarks(bitmap, crop);
+  if (upright.presenceLogit >= UPRIGHT_PRESENCE_LOGIT) return upright;
+  const inverted = await convergeLandmarks(bitmap, { ...crop, rotation: crop.rotation + 180 });
+  return inverted.presenceLogit > upright.presenceLogit ? inverted : upright;
+}
+
+function analyzeFacePatch(
+  bitmap: ImageBitmap,
+  rawOutlines: FaceOutlines,
+): Omit<DetectedFace, 'yaw' | 'pitch'> {
+  const eyeFrame = getEyeFrame(rawOutlines);
+  const patch = readCropPixels(bitmap, getFacePatchCrop(eyeFrame), FACE_PATCH_SIZE).data;
+  const outlines = transformOutlines(rawOutlines, getPhotoToCropMatrix(eyeFrame, 1));
+  const hasOpenMouth = detectOpenMouth(patch, outlines.mouth);
+  return {
+    outlines: transformOutlines(
+      refineOutlines(patch, outlines, hasOpenMouth),
+      getCropToPhotoMatrix(eyeFrame, 1),
+    ),
+    hasOpenMouth,
+    highlightLuma: measureHighlightLuma(patch),
+  };
+}
+
+/** Returns the face in the detector's `crop`, or null if there is none that can become a head. */
+export async function fitFace(bitmap: ImageBitmap, crop: Crop): Promise<DetectedFace | null> {
+  const { landmarks, presenceLogit } = await findUprightLandmarks(bitmap, crop);
+  const outlines = selectOutlines(landmarks);
+  const headRotation = estimateHeadRotation(landmarks);
+  if (
+    presenceLogit < MIN_PRESENCE_LOGIT ||
+    Math.abs(headRotation.yaw) > MAX_YAW_DEGREES ||
+    getEyeFrame(outlines).size < Math.ceil(MIN_EYE_DISTANCE * MIN_CROP_SIZE)
+  ) {
+    return null;
+  }
+  // The mean with a mirrored prediction cancels the model's left-right bias.
+  const mirrored = await predictLandmarks(bitmap, {
+    ...getLandmarkCrop(landmarks),
+    isMirrored: true,
+  });
+  const meanOutlines = averageOutlines(
+    outlines,
+    swapOutlineSides(selectOutlines(mirrored.landmarks)),
+  );
+  return { ...analyzeFacePatch(bitmap, meanOutlines), ...headRotation };
+}
