@@ -5,9 +5,10 @@ import { readControls } from './mesh/controls';
 import { computeViewOffsets, deformHead } from './mesh/deformHead';
 import type { FaceMesh } from './mesh/faceMesh';
 import { estimateFaceShape } from './mesh/faceShape';
-import { fitNeck, fitSkull } from './mesh/fitSkull';
+import { fitBuild, measureEarCenter } from './mesh/fitBuild';
+import { fitSkull } from './mesh/fitSkull';
 import type { HeadAsset } from './mesh/headAsset';
-import { chartSkull } from './mesh/headChart';
+import { measureSkullRadii } from './mesh/headChart';
 import { computeVertexNormals } from './mesh/normals';
 import { buildOwnHair } from './ownHair/buildOwnHair';
 import { packHairGeometry } from './ownHair/hairMesh';
@@ -41,7 +42,7 @@ export function generateHead(
   source: HeadSource,
 ): GeneratedHead {
   const shape = estimateFaceShape(readControls(asset.positions, asset.controlIndices), source.fit);
-  const { yaw } = shape.camera;
+
   const deformed = deformHead(asset, shape);
   const photo = preparePhoto(source.photo, shape);
   const analysis = analyzePhoto(photo, source.personMask, shape);
@@ -51,16 +52,17 @@ export function generateHead(
   let ownHair = null;
   if (analysis.hasSilhouette) {
     const silhouette = measureSilhouette(analysis);
-    barePositions = fitNeck(asset, deformed.positions, silhouette);
-    const { hairThicknesses, ...fitted } = fitSkull(asset, barePositions, silhouette, shape);
-    positions = fitted.positions;
-    const skull = chartSkull(asset, positions);
-    ownHair = buildOwnHair({ analysis, silhouette, skull, hairThicknesses, yaw });
+    barePositions = fitBuild(asset, deformed.positions, silhouette, shape.symmetry);
+    const skull = fitSkull(asset, barePositions, silhouette, shape);
+    positions = skull.positions;
+    const skullRadii = measureSkullRadii(asset, positions);
+    const earY = measureEarCenter(asset, positions).y;
+    ownHair = buildOwnHair({ analysis, silhouette, shape, skull, skullRadii, earY });
   }
 
   const normals = computeVertexNormals(positions, asset.indices, asset.weldIndices);
   const viewOffsets = computeViewOffsets(asset, shape, deformed.positions);
-  const head = projectSurface(positions, normals, yaw, viewOffsets);
+  const head = projectSurface(positions, normals, shape.camera.yaw, viewOffsets);
   const atlases = bakeAtlases({ asset, genericAtlas, photo, shape, analysis, head, ownHair });
   const { width, height } = genericAtlas;
   return {

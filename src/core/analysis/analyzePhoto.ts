@@ -1,5 +1,5 @@
 import type { Rgb } from '../../types/model';
-import { smoothstep } from '../math';
+import { lerp, smoothstep } from '../math';
 import type { FaceShape } from '../mesh/faceShape';
 import { blurField } from '../raster/blur';
 import { createField } from '../raster/field';
@@ -9,6 +9,8 @@ import { segmentHair } from './hairSegmentation';
 import {
   createViewFrame,
   FRAME_SIZE,
+  getViewX,
+  getViewY,
   listCells,
   readCellColors,
   type ViewFrame,
@@ -28,11 +30,10 @@ export interface PhotoAnalysis {
   hairColor: Rgb;
 }
 
-/** Returns true if the person mask covers the face and leaves background beside or above it. */
-function checkSilhouette({ person }: ViewFrame, { face }: FaceRegions): boolean {
-  const faceCells = listCells(face);
-  const coveredCount = faceCells.filter((cell) => person[cell] > 0.5).length;
-  return coveredCount > 0.85 * faceCells.length;
+/** Returns true if the person mask covers the face. */
+function checkSilhouette({ person }: ViewFrame, { innerFace }: FaceRegions): boolean {
+  const faceCells = listCells(innerFace);
+  return faceCells.filter((cell) => person[cell] > 0.5).length > 0.8 * faceCells.length;
 }
 
 /** Returns how well each cell matches the hue of `skinColor`, in light or in shadow. */
@@ -56,6 +57,16 @@ function matchSkinHue({ channels }: ViewFrame, skinColor: Rgb): Float32Array {
   });
 }
 
+/** Leaves out highlights, and more of them if they dominate, since they would turn black hair grey. */
+function estimateHairColor(colors: Rgb[]): Rgb {
+  const [shadowLuma, middleLuma] = [
+    computeTrimmedMean(colors, 0.03, 0.25),
+    computeTrimmedMean(colors, 0.4, 0.7),
+  ].map((color) => computeLuma(...color) + 10);
+  const glare = smoothstep(1.5, 2.1, middleLuma / shadowLuma);
+  return computeTrimmedMean(colors, lerp(0.15, 0.03, glare), lerp(0.7, 0.45, glare));
+}
+
 /** Separates the hair, the skin and everything else in `photo`. */
 export function analyzePhoto(
   photo: RgbaImage,
@@ -77,16 +88,25 @@ export function analyzePhoto(
   );
   const hair = segmentHair(frame, regions);
   const skinHue = blurField(matchSkinHue(frame, skinColor), 1);
-  const skin = createField(FRAME_SIZE, (cell) => {
-    const isInterior = smoothstep(0.55, 0.75, regions.faceProximity[cell]);
+  const skin = createField(FRAME_SIZE, (cell, column, row) => {
+    const proximity = regions.faceProximity[cell];
+    const isInterior = smoothstep(0.6, 0.85, proximity);
     const isPerson = smoothstep(0.4, 0.8, frame.person[cell]);
-    const membership = Math.max(isInterior, isPerson * Math.max(skinHue[cell], regions.face[cell]));
+    // A beard and the chin's shadow lie below the contour and lack the skin's hue.
+    const isUnderChin =
+      smoothstep(0.01, 0.1, proximity) *
+      smoothstep(-0.7, -0.85, getViewY(row)) *
+      smoothstep(0.55, 0.42, Math.abs(getViewX(column))) *
+      smoothstep(1.1, 0.9, frame.channels[1][cell] / (skinColor[1] + 1));
+    const membership = Math.max(
+      isInterior,
+      isPerson * Math.max(skinHue[cell], regions.face[cell], isUnderChin),
+    );
     return membership * frame.photoArea[cell] * (1 - hair[cell]);
   });
   const hairCells = listCells(hair);
-  // The upper quantiles are highlights, which would turn black hair grey.
   const hairColor = hairCells.length
-    ? measureColor(hairCells, 0.15, 0.7)
+    ? estimateHairColor(readCellColors(frame, hairCells))
     : measureColor(listCells(regions.brows), 0.05, 0.3);
   return { frame, regions, hasSilhouette, hair, skin, skinColor, hairColor };
 }

@@ -1,4 +1,4 @@
-import { smoothstep } from '../math';
+import { lerp, smoothstep } from '../math';
 import { blurField } from '../raster/blur';
 import { createField, inpaintFields, selectConnectedCells } from '../raster/field';
 import { computeTrimmedMean } from '../raster/image';
@@ -30,8 +30,9 @@ function selectRim({ person, photoArea }: ViewFrame, { faceProximity }: FaceRegi
   const wideBlur = blurField(person, 10);
   return createField(FRAME_SIZE, (cell, column, row) => {
     const isInside = narrowBlur[cell] > 0.92 && photoArea[cell] === 1 && faceProximity[cell] < 0.45;
-    const isOuter = wideBlur[cell] < 0.95 || measureSkullRadius(column, row) > 1;
-    return Number(isInside && isOuter && getViewY(row) > 0.2 && Math.abs(getViewX(column)) < 1.1);
+    const radius = measureSkullRadius(column, row);
+    const isOuter = (wideBlur[cell] < 0.95 || radius > 0.88) && radius < 1.3;
+    return Number(isInside && isOuter && getViewY(row) > 0.2);
   });
 }
 
@@ -87,17 +88,25 @@ export function segmentHair(frame: ViewFrame, regions: FaceRegions): Float32Arra
   if (seedCells.length <= MIN_SEED_RATIO * listCells(rim).length) return seeds.fill(0);
 
   const hairDistances = measureDistances(seedCells);
-  const clothingDistances = measureDistances(listClothingCells(frame));
+  const bodyCells = listClothingCells(frame);
+  const clothingCells = bodyCells.filter((cell) => hairDistances[cell] > 1.6);
+  const clothingDistances = measureDistances(clothingCells);
+  const isClothingDistinct = clothingCells.length >= 0.7 * bodyCells.length;
   const foreground = removeBackground(frame, seedCells);
   const scores = createField(FRAME_SIZE, (cell, column, row) => {
     if (foreground[cell] === 0) return 0;
     const y = getViewY(row);
     const lowness = smoothstep(-0.2, -0.7, y);
     const prior =
-      4 * smoothstep(0.72, 1, measureSkullRadius(column, row)) * smoothstep(0.05, 0.3, y) -
+      4 * smoothstep(0.68, 0.95, measureSkullRadius(column, row)) * smoothstep(0.05, 0.3, y) -
       0.8 * faceProximity[cell];
-    const clothingDistance = clothingDistances[cell] + 6 * smoothstep(-1, -0.6, y) - 0.3;
-    const otherDistance = Math.min(skinDistances[cell], clothingDistance, 8 - 4.5 * lowness);
+    // Fair hair has the colour of skin, but there is no skin beyond the ears and beside the neck.
+    const skinHalfWidth =
+      lerp(0.88, 0.66, smoothstep(-0.45, -0.75, y)) + 1.5 * Math.max(0, -1.2 - y);
+    const skinDistance =
+      skinDistances[cell] + 4 * smoothstep(0, 0.12, Math.abs(getViewX(column)) - skinHalfWidth);
+    const clothingDistance = clothingDistances[cell] + 6 * smoothstep(-1, -0.6, y) + 0.3;
+    const otherDistance = Math.min(skinDistance, clothingDistance, 8 - 3.5 * lowness);
     return smoothstep(-1, 1, otherDistance - hairDistances[cell] + prior) * foreground[cell];
   });
   const smoothScores = blurField(scores, 1);
@@ -121,7 +130,7 @@ export function segmentHair(frame: ViewFrame, regions: FaceRegions): Float32Arra
   // An ear can separate the hair that hangs behind it from the rest.
   const roots = createField(FRAME_SIZE, (cell, column, row) => {
     const isBelowEar = Math.abs(getViewY(row) + 0.58) < 0.1 && Math.abs(getViewX(column)) < 0.85;
-    return seeds[cell] + Number(isBelowEar && faceProximity[cell] < 0.25);
+    return seeds[cell] + Number(isClothingDistinct && isBelowEar && faceProximity[cell] < 0.25);
   });
   const connected = blurField(selectConnectedCells(candidates, roots), 2);
   return candidates.map((value, cell) => value * smoothstep(0, 0.2, connected[cell]));

@@ -16,12 +16,18 @@ export interface SilhouetteSide {
   outlineRadii: number[];
   /** Distance to the outer edge of the hair; 0 if there is none. */
   hairRadii: number[];
+  /** Distance to the outer edge of the skin. */
+  skinRadii: number[];
   /** Length of the ray that lies in hair. */
   hairDepths: number[];
   /** True where the photo ends before the head does. */
   isCropped: boolean[];
   /** 1 if hair hides the ear and 0 if the ear shows. */
   earCoverage: number;
+  /** Greatest width of skin beside the face at the height of the ear. */
+  earWidth: number;
+  /** Height of that skin's centroid. */
+  earY: number;
 }
 
 /** The image's left side, then its right side. */
@@ -36,6 +42,16 @@ export function averageRows(values: number[], minY: number, maxY: number): numbe
   return selected.reduce((sum, value) => sum + value / selected.length, 0);
 }
 
+function measureEarHeight(earDepths: number[]): number {
+  let weightSum = 1e-3;
+  let heightSum = -0.25 * weightSum;
+  for (let row = EQUATOR_ROW; row < EQUATOR_ROW + 11; row++) {
+    weightSum += earDepths[row] ** 2;
+    heightSum += earDepths[row] ** 2 * getChartPoint(0, row, 1).y;
+  }
+  return heightSum / weightSum;
+}
+
 function measureSide(
   { hair, skin, frame, regions }: PhotoAnalysis,
   column: number,
@@ -46,6 +62,7 @@ function measureSide(
     const ray = {
       outline: START_RADIUS,
       hairRadius: 0,
+      skinRadius: 0,
       hairDepth: 0,
       earDepth: 0,
       isCropped: false,
@@ -62,11 +79,18 @@ function measureSide(
       const skinValue = sampleFrame(skin, x, y);
       // Below the ears, a collar or a shadow can lie between the neck and the hair.
       const isBeforeHair = row > EQUATOR_ROW && ray.hairDepth < STEP && radius < 0.8;
-      const opacity = Math.max(hairValue + skinValue, sampleFrame(regions.face, x, y));
+      const isForehead =
+        row < EQUATOR_ROW - 4 && ray.hairDepth < STEP && sampleFrame(frame.person, x, y) > 0.97;
+      const opacity = Math.max(
+        hairValue + skinValue,
+        sampleFrame(regions.face, x, y),
+        Number(isForehead),
+      );
       gap = opacity > 0.5 || isBeforeHair ? 0 : gap + STEP;
       ray.outline += opacity * STEP;
       ray.hairDepth += hairValue * STEP;
       ray.earDepth += skinValue * (1 - sampleFrame(regions.face, x, y)) * STEP;
+      if (skinValue > 0.5 && ray.hairDepth < 2 * STEP) ray.skinRadius = radius;
       if (hairValue > 0.5) {
         ray.hairRadius = row > EQUATOR_ROW ? lerp(ray.outline, radius, 0.5) : ray.outline;
       }
@@ -75,14 +99,25 @@ function measureSide(
   });
   const hairDepths = rays.map((ray) => ray.hairDepth);
   const earDepths = rays.map((ray) => ray.earDepth);
+  const hairDepthAtEar = averageRows(hairDepths, -0.5, -0.15);
   return {
     outlineRadii: rays.map((ray) => ray.outline),
     hairRadii: rays.map((ray) => ray.hairRadius),
     hairDepths,
+    skinRadii: rays.map((ray) => ray.skinRadius),
     isCropped: rays.map((ray) => ray.isCropped),
-    earCoverage:
-      smoothstep(0.06, 0.11, averageRows(hairDepths, -0.42, -0.15)) *
-      smoothstep(0.07, 0.04, averageRows(earDepths, -0.35, -0.05)),
+    earWidth: Math.max(...earDepths.slice(EQUATOR_ROW - 1, EQUATOR_ROW + 7)),
+    earY: measureEarHeight(earDepths),
+    earCoverage: smoothstep(
+      0.4,
+      0.6,
+      smoothstep(0.07, 0.13, hairDepthAtEar) *
+        smoothstep(
+          0.07,
+          0.04,
+          averageRows(earDepths, -0.35, -0.05) - 0.5 * Math.max(0, hairDepthAtEar - 0.18),
+        ),
+    ),
   };
 }
 

@@ -1,7 +1,9 @@
+import { colors } from '../../constants/theme';
 import type { Point } from '../../types/layout';
 import type { Rgb } from '../../types/model';
 import { mapViewToPhoto, type PhotoCamera } from '../mesh/photoCamera';
-import { sampleField } from '../raster/field';
+import { blurField } from '../raster/blur';
+import { createField, sampleField, selectConnectedCells } from '../raster/field';
 import { computeLuma, type RgbaImage } from '../raster/image';
 
 // The frame is an upright square of view space, with the same scale for every face.
@@ -15,6 +17,11 @@ const ORIGIN_ROW = 120;
 
 /** Photo samples per cell side. */
 const TAP_COUNT = 3;
+
+const FILL_COLOR = [1, 3, 5].map((start) => parseInt(colors.photoFill.slice(start, start + 2), 16));
+
+/** Sum over the channels of the error that JPEG leaves in a flat colour. */
+const FILL_TOLERANCE = 3.5;
 
 /** The photo and its person mask, resampled to the frame. */
 export interface ViewFrame {
@@ -64,6 +71,21 @@ export function readCellColors({ channels }: ViewFrame, cells: number[]): Rgb[] 
   return cells.map((cell) => [channels[0][cell], channels[1][cell], channels[2][cell]]);
 }
 
+/** Removes from `photoArea` the flat fill that surrounds a photo that is smaller than its crop. */
+function excludePadding({ channels, contrast, photoArea, person }: ViewFrame): void {
+  const isOutside = createField(FRAME_SIZE, (cell) => 1 - photoArea[cell]);
+  const isFill = createField(FRAME_SIZE, (cell) => {
+    let difference = contrast[cell] * 255;
+    for (let channel = 0; channel < 3; channel++)
+      difference += Math.abs(channels[channel][cell] - FILL_COLOR[channel]);
+    return isOutside[cell] + Number(difference < FILL_TOLERANCE);
+  });
+  const padding = blurField(selectConnectedCells(isFill, isOutside), 1);
+  for (let cell = 0; cell < padding.length; cell++) {
+    if (padding[cell] > 0.01) photoArea[cell] = person[cell] = 0;
+  }
+}
+
 /** `personMask` is a square of bytes that covers `photo`. */
 export function createViewFrame(
   { data, width, height }: RgbaImage,
@@ -104,5 +126,7 @@ export function createViewFrame(
       person[cell] = sampleField(mask, maskSize, x * maskSize - 0.5, y * maskSize - 0.5) / 255;
     }
   }
-  return { channels: [red, green, blue], contrast, photoArea, person };
+  const frame = { channels: [red, green, blue], contrast, photoArea, person };
+  excludePadding(frame);
+  return frame;
 }

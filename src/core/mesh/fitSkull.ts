@@ -1,7 +1,7 @@
-import { averageRows, type Silhouette } from '../analysis/silhouette';
+import type { Silhouette } from '../analysis/silhouette';
 import { clamp, lerp, smoothstep } from '../math';
-import { smoothProfile } from '../raster/profile';
-import { getGroupControls, readControls } from './controls';
+import { sampleProfile, smoothProfile } from '../raster/profile';
+
 import type { FaceShape } from './faceShape';
 import type { HeadAsset } from './headAsset';
 import { EQUATOR_ROW, getChartRow } from './headChart';
@@ -10,18 +10,20 @@ import { EQUATOR_ROW, getChartRow } from './headChart';
 const ARC_LENGTH = 2 * EQUATOR_ROW + 1;
 
 const SKULL_SCALE_RANGE = { min: 0.8, max: 1.1 };
-const NECK_SCALE_RANGE = { min: 0.85, max: 1.3 };
 
 /** Distance from the origin within which the skull's fit moves nothing. */
 const FIXED_RADIUS = 0.45;
 
 const MIN_HAIR_THICKNESS = 0.025;
 const MAX_HAIR_THICKNESS = 0.7;
+const MAX_ASYMMETRY = 0.22;
 
 export interface FittedSkull {
   positions: Float32Array;
   /** Arc of distances from the skull to the hair's outline. */
   hairThicknesses: number[];
+  /** Arc of the width of the hair that the photo shows along the outline. */
+  hairDepths: number[];
 }
 
 function getArcPosition(x: number, y: number): number {
@@ -30,8 +32,7 @@ function getArcPosition(x: number, y: number): number {
 
 /** Returns the value of `arc` in the direction `x`, `y`. */
 export function sampleArc(arc: number[], x: number, y: number): number {
-  const position = Math.min(getArcPosition(x, y), ARC_LENGTH - 1.001);
-  return lerp(arc[Math.floor(position)], arc[Math.floor(position) + 1], position % 1);
+  return sampleProfile(arc, getArcPosition(x, y));
 }
 
 /** Joins the upper rows of the image's left and right side into an arc. */
@@ -39,8 +40,17 @@ export function joinArc<Value>([left, right]: Value[][]): Value[] {
   return [...left.slice(1, EQUATOR_ROW + 1).reverse(), ...right.slice(0, EQUATOR_ROW + 1)];
 }
 
+/**
+ * Moves an outline's `value` towards its mirror image. An excess over `MAX_ASYMMETRY` is cut off,
+ * since it is more often an arm, another person or the wind than a hairstyle.
+ */
+export function limitAsymmetry(value: number, mirrorValue: number, symmetry: number): number {
+  const maxValue = Math.min(value, mirrorValue) + MAX_ASYMMETRY * (1 + symmetry);
+  return lerp(Math.min(value, maxValue), Math.min(mirrorValue, maxValue), symmetry / 2);
+}
+
 function symmetrizeArc(arc: number[], symmetry: number): number[] {
-  return arc.map((value, index) => lerp(value, arc[ARC_LENGTH - 1 - index], symmetry / 2));
+  return arc.map((value, index) => limitAsymmetry(value, arc[ARC_LENGTH - 1 - index], symmetry));
 }
 
 /** Returns the arc of the skull's outline as the photo's camera sees it. */
@@ -58,20 +68,13 @@ function measureSkullArc(asset: HeadAsset, positions: Float32Array, yaw: number)
   return smoothProfile(radii, 3).map((radius) => Math.max(radius, FIXED_RADIUS + 0.05));
 }
 
-/** Returns the arc from the skull to the photographed outline, rounded off where it is cropped. */
-function measureMargins(silhouette: Silhouette, skullRadii: number[]): number[] {
-  const isCropped = joinArc(silhouette.map((side) => side.isCropped));
-  const margins = joinArc(silhouette.map((side) => side.outlineRadii)).map(
-    (radius, index) => radius - skullRadii[index],
-  );
-  return margins.map((margin, index) => {
-    if (!isCropped[index]) return margin;
-    const [before, after] = [isCropped.lastIndexOf(false, index), isCropped.indexOf(false, index)];
-    const estimate =
-      before < 0 || after < 0
-        ? (margins[Math.max(before, after)] ?? MIN_HAIR_THICKNESS)
-        : lerp(margins[before], margins[after], (index - before) / (after - before));
-    return Math.max(margin, estimate);
+/** Raises each cropped entry of `arc` to the interpolation of the complete entries beside it. */
+function completeArc(arc: number[], isCropped: boolean[]): number[] {
+  return arc.map((value, index) => {
+    if (!isCropped[index]) return value;
+    const before = Math.max(0, isCropped.lastIndexOf(false, index));
+    const after = (isCropped.indexOf(false, index) + ARC_LENGTH) % ARC_LENGTH;
+    return Math.max(value, lerp(arc[before], arc[after], (index - before) / (after - before)));
   });
 }
 
@@ -83,11 +86,15 @@ export function fitSkull(
   { camera, symmetry }: FaceShape,
 ): FittedSkull {
   const skullRadii = measureSkullArc(asset, positions, camera.yaw);
-  const hairDepths = smoothProfile(joinArc(silhouette.map((side) => side.hairDepths)), 2);
-  const margins = symmetrizeArc(smoothProfile(measureMargins(silhouette, skullRadii), 2), symmetry);
+  const isCropped = joinArc(silhouette.map((side) => side.isCropped));
+  const regularizeArc = (arc: number[]): number[] =>
+    smoothProfile(symmetrizeArc(completeArc(arc, isCropped), symmetry), 2);
+  const outlineRadii = joinArc(silhouette.map((side) => side.outlineRadii));
+  const margins = regularizeArc(outlineRadii.map((radius, index) => radius - skullRadii[index]));
+  const hairDepths = regularizeArc(joinArc(silhouette.map((side) => side.hairDepths)));
   const rawOffsets = margins.map((margin, index) => {
     const depth = hairDepths[index];
-    const offset = margin - clamp(margin, Math.min(depth, MIN_HAIR_THICKNESS), depth);
+    const offset = margin - clamp(margin, Math.min(depth, MIN_HAIR_THICKNESS), 2 * depth);
     const scale = clamp(
       1 + offset / skullRadii[index],
       SKULL_SCALE_RANGE.min,
@@ -108,47 +115,7 @@ export function fitSkull(
     fitted[offset + 1] *= scale;
   }
   const hairThicknesses = margins.map((margin, index) =>
-    clamp(Math.min(margin - offsets[index], hairDepths[index]), 0, MAX_HAIR_THICKNESS),
+    clamp(Math.min(margin - offsets[index], 2 * hairDepths[index]), 0, MAX_HAIR_THICKNESS),
   );
-  return { positions: fitted, hairThicknesses };
-}
-
-/** Returns `positions` with the neck as wide as the photographed one, if the photo shows it. */
-export function fitNeck(
-  asset: HeadAsset,
-  positions: Float32Array,
-  silhouette: Silhouette,
-): Float32Array {
-  const chinY = getGroupControls(readControls(positions, asset.controlIndices), 'contour')[9].y;
-  let halfWidth = 0.1;
-  asset.neckWeights.forEach((weight, vertex) => {
-    if (weight > 127 && Math.abs(positions[vertex * 3 + 1] - chinY) < 0.06) {
-      halfWidth = Math.max(halfWidth, Math.abs(positions[vertex * 3]));
-    }
-  });
-  const [left, right] = silhouette.map(({ outlineRadii, hairDepths }) =>
-    averageRows(
-      outlineRadii.map((radius, row) => radius - hairDepths[row]),
-      chinY - 0.04,
-      chinY + 0.1,
-    ),
-  );
-  const measuredScale = (left + right) / 2 / halfWidth;
-  // A collar or hair hides a neck that seems too thin; a hand or a shoulder widens one side.
-  const confidence =
-    smoothstep(0.36, 0.4, Math.min(left, right)) * smoothstep(0.3, 0.2, Math.abs(left - right));
-  const scale = lerp(
-    1,
-    clamp(measuredScale, NECK_SCALE_RANGE.min, NECK_SCALE_RANGE.max),
-    confidence,
-  );
-  const fitted = positions.slice();
-  asset.neckWeights.forEach((weight, vertex) => {
-    const y = positions[vertex * 3 + 1];
-    const ratio =
-      (weight / 255) * smoothstep(-0.55, -1.05, y) * lerp(0.6, 1, smoothstep(-1.6, -1.2, y));
-    fitted[vertex * 3] *= lerp(1, scale, ratio);
-    fitted[vertex * 3 + 2] += (positions[vertex * 3 + 2] + 0.2) * (scale - 1) * 0.5 * ratio;
-  });
-  return fitted;
+  return { positions: fitted, hairThicknesses, hairDepths };
 }

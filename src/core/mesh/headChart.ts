@@ -58,21 +58,14 @@ export function sampleChart(
   return sampleField(field, CHART_SIZE, chartPoints[vertex * 2], chartPoints[vertex * 2 + 1]);
 }
 
-export interface ChartedSkull {
-  /** Distance along each cell's ray to the outermost skin, without the ears and the shoulders. */
-  radii: Float32Array;
-  /** 1 within the generic hairline. */
-  scalp: Float32Array;
-}
-
-/** Resamples the head with `positions` to the chart. */
-export function chartSkull(asset: HeadAsset, positions: Float32Array): ChartedSkull {
+/** Returns the distance along each cell's ray to the skin, without the ears and the shoulders. */
+export function measureSkullRadii(asset: HeadAsset, positions: Float32Array): Float32Array {
   const points = computeChartPoints(positions);
-  const attributes = new Float32Array(points.length);
+  const attributes = new Float32Array(asset.parts.length);
   const isSkull = asset.parts.map((part, vertex) => {
     const [x, y, z] = [positions[vertex * 3], positions[vertex * 3 + 1], positions[vertex * 3 + 2]];
-    attributes[vertex * 2] = Math.sqrt(x * x + Math.max(0, y) ** 2 + z * z);
-    attributes[vertex * 2 + 1] = asset.scalpWeights[vertex] / 255;
+    attributes[vertex] = Math.sqrt(x * x + Math.max(0, y) ** 2 + z * z);
+
     return Number(part === HEAD_PART.skin && asset.earWeights[vertex] === 0 && y > -1.35);
   });
   const indices: number[] = [];
@@ -82,14 +75,12 @@ export function chartSkull(asset: HeadAsset, positions: Float32Array): ChartedSk
       Math.abs(points[a * 2] - points[b * 2]) + Math.abs(points[a * 2] - points[c * 2]);
     if (isSkull[a] && isSkull[b] && isSkull[c] && columnSpan < CENTER_COLUMN) indices.push(a, b, c);
   }
-  const [radii, scalp] = [0, 1].map(() => new Float32Array(CHART_SIZE * CHART_SIZE));
+  const radii = new Float32Array(CHART_SIZE * CHART_SIZE);
   const mesh = { points, indices, attributes };
   rasterizeMesh(mesh, CHART_SIZE, CHART_SIZE, (start, end, values, steps) => {
     for (let cell = start; cell < end; cell++) {
       radii[cell] = Math.max(radii[cell], values[0] + steps[0] * (cell - start));
-      scalp[cell] = values[1] + steps[1] * (cell - start);
     }
   });
-  const [filledRadii, filledScalp] = inpaintFields([radii, scalp], radii.map(Math.sign));
-  return { radii: filledRadii, scalp: filledScalp };
+  return inpaintFields([radii], radii.map(Math.sign))[0];
 }

@@ -4,8 +4,10 @@ import {
   type HairGeometry,
   type ShellSurface,
 } from './hairMesh';
-import { createHairShell, type HairShell, type HairShellInput } from './hairShell';
+import type { HairInput } from './hairInput';
+import { createHairShell, type HairShell } from './hairShell';
 import { estimateHairTraits, type HairTraits } from './hairTraits';
+import { addHairTufts } from './hairTufts';
 
 export interface OwnHair {
   shell: HairShell;
@@ -15,11 +17,12 @@ export interface OwnHair {
 }
 
 /** Returns the person's own hair, or null if the photo shows none. */
-export function buildOwnHair(input: HairShellInput): OwnHair | null {
+export function buildOwnHair(input: HairInput): OwnHair | null {
   if (!input.analysis.hair.some((value) => value > 0.5)) return null;
   const shell = createHairShell(input);
   const surface = triangulateShell(shell);
-  const traits = estimateHairTraits(input.analysis, shell);
+  const traits = estimateHairTraits(input.analysis, input.silhouette, shell);
   const geometry = createShellGeometry(surface);
+  addHairTufts(geometry, shell, surface, traits);
   return { shell, surface, traits, geometry };
 }

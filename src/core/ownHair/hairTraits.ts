@@ -1,9 +1,12 @@
 import type { PhotoAnalysis } from '../analysis/analyzePhoto';
+import type { Silhouette } from '../analysis/silhouette';
 import { FRAME_SIZE, listCells } from '../analysis/viewFrame';
 import { clamp, lerp, smoothstep } from '../math';
+import { joinArc } from '../mesh/fitSkull';
 import { blurField } from '../raster/blur';
 import { createField } from '../raster/field';
 import { computeLuma } from '../raster/image';
+import { computeMean, smoothProfile } from '../raster/profile';
 import type { HairShell } from './hairShell';
 
 /** What the strands look like where the photo does not show them. */
@@ -16,6 +19,8 @@ export interface HairTraits {
   contrast: number;
   /** Distance that a strand moves backwards per unit that it falls. */
   sweep: number;
+  /** 0 for a sleek outline and 1 for a ragged one. */
+  roughness: number;
 }
 
 /** Returns the mean coherence of the structure tensor over `cells`: 1 if all edges are parallel. */
@@ -36,7 +41,20 @@ function measureCoherence(logLuma: Float32Array, cells: number[]): number {
   );
 }
 
-export function estimateHairTraits({ frame, hair }: PhotoAnalysis, shell: HairShell): HairTraits {
+/** Returns the mean deviation of the outline above the ears from its smoothed version. */
+function measureRaggedness(silhouette: Silhouette): number {
+  const radii = joinArc(silhouette.map((side) => side.outlineRadii)).slice(5, -5);
+  const smoothRadii = smoothProfile(radii, 1);
+  return computeMean(
+    radii.map((radius, index) => Math.min(0.03, Math.abs(radius - smoothRadii[index]))),
+  );
+}
+
+export function estimateHairTraits(
+  { frame, hair }: PhotoAnalysis,
+  silhouette: Silhouette,
+  shell: HairShell,
+): HairTraits {
   const [red, green, blue] = frame.channels;
   const logLuma = createField(FRAME_SIZE, (cell) =>
     hair[cell] > 0 ? Math.log(computeLuma(red[cell], green[cell], blue[cell]) + 20) : 0,
@@ -45,17 +63,25 @@ export function estimateHairTraits({ frame, hair }: PhotoAnalysis, shell: HairSh
     (cell) => cell >= FRAME_SIZE && cell < hair.length - FRAME_SIZE,
   );
   const contrasts = Float32Array.from(interiorCells, (cell) => frame.contrast[cell]).sort();
-  const curl = smoothstep(0.52, 0.3, measureCoherence(logLuma, interiorCells));
+  const roughness = smoothstep(0.002, 0.01, measureRaggedness(silhouette));
+  // Sensor noise in dark hair is incoherent too, so thin hair with a sleek outline is not curly.
+  const maxCurl = lerp(0.55, 1, Math.max(roughness, smoothstep(0.2, 0.35, shell.meanThickness)));
+  const incoherence = smoothstep(0.5, 0.28, measureCoherence(logLuma, interiorCells));
+  const curl = maxCurl * incoherence;
   return {
     curl,
     // Parallel strands that lie flat are long and tied back.
     strandLength: clamp(
-      Math.max(shell.strandLength, lerp(0.6, -0.6, curl)),
-      0.03,
+      Math.max(
+        3 * (shell.meanThickness - 0.015) + shell.hangingLength,
+        lerp(0.6, -0.6, incoherence),
+      ),
+      0.02,
       lerp(0.9, 0.25, curl),
     ),
-    contrast: clamp(2.2 * (contrasts[contrasts.length >> 1] ?? 0.1), 0.04, 0.3),
+    contrast: clamp(3 * (contrasts[contrasts.length >> 1] ?? 0.1), 0.16, 0.26),
     sweep: 0.9 * (1 - shell.looseness),
+    roughness,
   };
 }
 

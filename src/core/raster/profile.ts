@@ -1,4 +1,4 @@
-import { clamp } from '../math';
+import { clamp, lerp } from '../math';
 
 // A profile is a one-dimensional signal. Its filters clamp at both ends.
 
@@ -7,6 +7,12 @@ function readWindow(profile: number[], index: number, radius: number): number[] 
     { length: 2 * radius + 1 },
     (_, offset) => profile[clamp(index + offset - radius, 0, profile.length - 1)],
   );
+}
+
+/** Returns the linear interpolation of `profile` at the fractional index `position`. */
+export function sampleProfile(profile: number[], position: number): number {
+  const index = Math.floor(clamp(position, 0, profile.length - 2));
+  return lerp(profile[index], profile[index + 1], clamp(position - index, 0, 1));
 }
 
 export function computeMean(values: number[]): number {

@@ -9,12 +9,14 @@ import type { RgbaImage } from '../raster/image';
 import { computeHairFill, computeSkinFill, type PhotoSamples } from './colorFill';
 import { createSkinTile, createStrandTile, STRAND_TILE_DENSITY } from './detailTiles';
 import { createLightingCorrection } from './lighting';
+import { mirrorHiddenSide } from './mirrorHiddenSide';
 import { paintEyes } from './paintEyes';
 import {
   ATTRIBUTE,
   ATTRIBUTE_COUNT,
   padIslands,
   paintSurface,
+  type AtlasMesh,
   type AtlasPair,
 } from './paintSurface';
 import { createPhotoMasks } from './photoMasks';
@@ -119,11 +121,15 @@ export function bakeAtlases(input: BakeInput): AtlasPair {
     const hair = { fill, sweep: ownHair.traits.sweep };
     const shellAttributes = createAttributes(samples);
     setHairAttributes(shellAttributes, surface, hair, null);
-    paintSurface({ ...atlases, bare: atlases.ownHair }, sources, {
-      uvs,
-      indices,
-      attributes: shellAttributes,
-    });
+    paintSurface(
+      { ...atlases, bare: atlases.ownHair },
+      { ...sources, masks: { ...sources.masks, ownHair: sources.masks.shell } },
+      {
+        uvs,
+        indices,
+        attributes: shellAttributes,
+      },
+    );
     setHairAttributes(attributes, head, hair, ownHair.shell.coverage);
     asset.earWeights.forEach((earWeight, vertex) => {
       const exposure = Math.max(earWeight, asset.torsoWeights[vertex]) / 255;
@@ -131,14 +137,17 @@ export function bakeAtlases(input: BakeInput): AtlasPair {
     });
   }
 
-  const selectParts = (...parts: number[]): Parameters<typeof paintSurface>[2] => ({
+  const selectPart = (part: number): AtlasMesh => ({
     uvs: asset.uvs,
-    indices: asset.indices.filter((vertex) => parts.includes(asset.parts[vertex])),
+    indices: asset.indices.filter((vertex) => asset.parts[vertex] === part),
     attributes,
   });
-  paintSurface(atlases, sources, selectParts(HEAD_PART.skin, HEAD_PART.base));
+  const skin = selectPart(HEAD_PART.skin);
+  paintSurface(atlases, sources, skin);
+  mirrorHiddenSide(atlases, skin, head, shape);
+  paintSurface(atlases, sources, selectPart(HEAD_PART.base));
   const eyes = [measureEye(photo, shape, 'eyeL'), measureEye(photo, shape, 'eyeR')];
-  paintEyes(atlases, sources, selectParts(HEAD_PART.eyeball), eyes);
+  paintEyes(atlases, sources, selectPart(HEAD_PART.eyeball), eyes);
   padIslands(atlases, ISLAND_PADDING);
   return atlases;
 }

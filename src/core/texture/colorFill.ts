@@ -5,7 +5,7 @@ import { HEAD_PART, type HeadAsset } from '../mesh/headAsset';
 import { CHART_SIZE, sampleChart } from '../mesh/headChart';
 import { blurField } from '../raster/blur';
 import { inpaintFields } from '../raster/field';
-import { computeLuma } from '../raster/image';
+import { computeLuma, computeTrimmedMean } from '../raster/image';
 import { sampleAtVertex, type ProjectedSurface } from './projection';
 
 /** Standard deviation of the brightness of smooth skin, relative to its mean. */
@@ -50,6 +50,25 @@ function diffusePhoto(
   return inpaintFields(means, confidences).map((channel) => blurField(channel, 1));
 }
 
+/** Returns the cheek tone averaged with the skin at the photo's edge, which is less flushed and lit. */
+function estimateSideTone(
+  asset: HeadAsset,
+  { surface, weights, gains }: PhotoSamples,
+  { frame, regions, skinColor }: PhotoAnalysis,
+): number[] {
+  const colors: Rgb[] = [skinColor];
+  weights.forEach((weight, vertex) => {
+    if (weight < 0.3 || sampleAtVertex(regions.innerFace, surface, vertex) > 0.1) return;
+    const gain = (gains[vertex] * 255) / asset.occlusion[vertex];
+    colors.push(
+      frame.channels.map((field) => gain * sampleAtVertex(field, surface, vertex)) as Rgb,
+    );
+  });
+  return computeTrimmedMean(colors, 0.35, 0.85).map((value, channel) =>
+    lerp(skinColor[channel], value, 0.7),
+  );
+}
+
 /**
  * Returns red, green, blue and contrast per vertex of the head. They continue the photo's edge,
  * including a beard along the jaw, and blend to the cheek tone towards the ears and the back.
@@ -61,6 +80,7 @@ export function computeSkinFill(
 ): Float32Array {
   const { positions, chartPoints } = samples.surface;
   const fields = diffusePhoto(samples, analysis, analysis.skinColor);
+  const tone = estimateSideTone(asset, samples, analysis);
   const fill = new Float32Array(asset.parts.length * 4);
   asset.parts.forEach((part, vertex) => {
     const y = positions[vertex * 3 + 1];
@@ -69,7 +89,7 @@ export function computeSkinFill(
     const neckWeight = asset.neckWeights[vertex] / 255;
     const photoRatio =
       Number(part === HEAD_PART.skin) *
-      lerp(smoothstep(0, 0.5, z), smoothstep(-0.35, 0.25, z), neckWeight) *
+      lerp(smoothstep(-0.15, 0.35, z), smoothstep(-0.45, 0.25, z), neckWeight) *
       smoothstep(1.05, 0.5, y) *
       lerp(0.4, 1, smoothstep(-1.7, -1.3, y)) *
       (1 - earWeight);
@@ -78,7 +98,7 @@ export function computeSkinFill(
       // Light that scatters in the skin keeps shadows warm.
       const shade = occlusion ** (0.85 + 0.15 * channel) * lerp(1, EAR_TINT[channel], earWeight);
       const diffused = sampleChart(fields[channel], chartPoints, vertex);
-      fill[vertex * 4 + channel] = lerp(analysis.skinColor[channel] * shade, diffused, photoRatio);
+      fill[vertex * 4 + channel] = lerp(tone[channel] * shade, diffused, photoRatio);
     }
     const contrast = clamp(sampleChart(fields[3], chartPoints, vertex), SKIN_CONTRAST, 0.16);
     const contrastRatio =

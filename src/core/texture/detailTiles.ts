@@ -60,7 +60,7 @@ export function createStrandTile({ curl, strandLength }: HairTraits): Float32Arr
       path[step * 3 + 1] = y += Math.cos(angle);
       path[step * 3 + 2] = Math.sin((Math.PI * (step + 0.5)) / stepCount);
     }
-    const lockBrightness = 0.6 * getSignedRandom();
+    const lockBrightness = Math.min(0.7, 5 * strandLength) * getSignedRandom();
     for (let strand = 0; strand < STRANDS_PER_LOCK; strand++) {
       const offsetX = getSignedRandom() * lockRadius;
       const offsetY = getSignedRandom() * (lockRadius + stepCount / 10);

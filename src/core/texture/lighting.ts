@@ -7,7 +7,7 @@ import { mapViewToPhoto, projectToView } from '../mesh/photoCamera';
 import { blurField } from '../raster/blur';
 import { createField } from '../raster/field';
 import { computeLuma, sampleImage, type RgbaImage } from '../raster/image';
-import { smoothProfile } from '../raster/profile';
+import { sampleProfile, smoothProfile } from '../raster/profile';
 import { sampleAtVertex, type ProjectedSurface } from './projection';
 
 /** Luma of the sclera, or of the head's highlights, in a photo that is just bright enough. */
@@ -90,8 +90,7 @@ export function createLightingCorrection(
   return (surface) =>
     surface.facings.map((_, vertex) => {
       const x = surface.positions[vertex * 3];
-      const column = Math.min(Math.abs(x) / COLUMN_SPACING, COLUMN_COUNT - 1.001);
-      const imbalance = lerp(imbalances[column | 0], imbalances[(column | 0) + 1], column % 1);
+      const imbalance = sampleProfile(imbalances, Math.abs(x) / COLUMN_SPACING);
       const sideGain = (1 + Math.exp(clamp(-Math.sign(x) * imbalance * strength, -1.4, 1.4))) / 2;
       const hairWeight = sampleAtVertex(hairProximity, surface, vertex);
       const hairLuma = sampleAtVertex(hairLumas, surface, vertex) / (hairWeight + 1e-3);

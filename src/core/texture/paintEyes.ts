@@ -5,7 +5,13 @@ import { lerp, smoothstep } from '../math';
 import { mapViewToPhoto } from '../mesh/photoCamera';
 import { sampleImage } from '../raster/image';
 import { rasterizeMesh } from '../raster/rasterize';
-import { ATTRIBUTE, mapUvsToTexels, type AtlasPair, type PaintSources } from './paintSurface';
+import {
+  ATTRIBUTE,
+  mapUvsToTexels,
+  type AtlasMesh,
+  type AtlasPair,
+  type PaintSources,
+} from './paintSurface';
 
 /** Width in head space units of the blend from the photo to the completed eyeball. */
 const LID_BLEND_WIDTH = 0.008;
@@ -17,7 +23,7 @@ const LID_BLEND_WIDTH = 0.008;
 export function paintEyes(
   { ownHair, bare, isPainted }: AtlasPair,
   { photo, camera }: PaintSources,
-  mesh: { uvs: Float32Array; indices: ArrayLike<number>; attributes: Float32Array },
+  mesh: AtlasMesh,
   eyes: EyeAppearance[],
 ): void {
   const color = new Float64Array(3);

@@ -34,6 +34,13 @@ export interface AtlasPair {
   isPainted: Uint8Array;
 }
 
+export interface AtlasMesh {
+  uvs: Float32Array;
+  indices: Uint16Array;
+  /** `ATTRIBUTE_COUNT` values per vertex. */
+  attributes: Float32Array;
+}
+
 export interface PaintSources {
   photo: RgbaImage;
   camera: PhotoCamera;
@@ -57,7 +64,7 @@ function sampleStrands(tile: Float32Array, column: number, row: number): number 
 export function paintSurface(
   { ownHair, bare, isPainted }: AtlasPair,
   { photo, camera, masks, skinTile, strandTile, strandContrast }: PaintSources,
-  mesh: { uvs: Float32Array; indices: ArrayLike<number>; attributes: Float32Array },
+  mesh: AtlasMesh,
 ): void {
   const { origin, axisX } = camera;
   const photoColor = new Float64Array(3);

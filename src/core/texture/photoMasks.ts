@@ -7,7 +7,9 @@ import { computeLuma } from '../raster/image';
 
 /** Fields of the frame: the weight with which each atlas may show the photo. */
 export interface PhotoMasks {
+  /** For the head under the person's own hair. */
   ownHair: Float32Array;
+  shell: Float32Array;
   bare: Float32Array;
   /** The skin whose colour may spread to the parts that the photo does not show. */
   fillSource: Float32Array;
@@ -34,13 +36,22 @@ export function createPhotoMasks({
     return skin[cell] * lerp(1, smoothstep(0.6, 0.8, ratio), isSuspect);
   });
   const skinProximity = blurField(clearSkin, 2, 2);
-  const headProximity = blurField(
-    createField(FRAME_SIZE, (cell) => Math.min(1, hair[cell] + skin[cell])),
-    1,
-    2,
-  );
+  const personProximity = blurField(frame.person, 4);
+  // Above the eyes both layers show the whole head, with the shadow under a fringe.
+  const createLayerMask = (layer: Float32Array): Float32Array => {
+    const membership = createField(FRAME_SIZE, (cell, _, row) => {
+      const head = Math.min(
+        1,
+        hair[cell] + skin[cell] + smoothstep(0.9, 0.98, personProximity[cell]),
+      );
+      return lerp(layer[cell], head, smoothstep(-0.1, 0.1, getViewY(row)));
+    });
+    const proximity = blurField(membership, 1, 2);
+    return createField(FRAME_SIZE, (cell) => smoothstep(0.65, 0.95, proximity[cell]));
+  };
   return {
-    ownHair: createField(FRAME_SIZE, (cell) => smoothstep(0.65, 0.95, headProximity[cell])),
+    ownHair: createLayerMask(skin),
+    shell: createLayerMask(hair),
     bare: createField(FRAME_SIZE, (cell) => {
       const features =
         Math.max(regions.innerFace[cell], regions.brows[cell]) * frame.photoArea[cell];

@@ -27,7 +27,7 @@ export function projectSurface(
     viewPoints[vertex * 2] =
       positions[offset] * cosine + positions[offset + 2] * sine + viewOffsets[offset];
     viewPoints[vertex * 2 + 1] = positions[offset + 1] + viewOffsets[offset + 1];
-    facings[vertex] = normals[offset] * sine + normals[offset + 2] * cosine;
+    facings[vertex] = normals[offset + 2] * cosine - normals[offset] * sine;
   }
   return { positions, normals, viewPoints, chartPoints: computeChartPoints(positions), facings };
 }

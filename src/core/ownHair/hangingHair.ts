@@ -1,0 +1,66 @@
+import type { Silhouette, SilhouetteSide } from '../analysis/silhouette';
+import { limitAsymmetry } from '../mesh/fitSkull';
+import { CHART_SIZE, EQUATOR_ROW, getChartRow } from '../mesh/headChart';
+import { smoothProfile } from '../raster/profile';
+
+const EARLOBE_ROW = Math.round(getChartRow(1, -0.55));
+const JAW_ROW = Math.round(getChartRow(1, -0.75));
+const LAST_ROW = CHART_SIZE - 4;
+
+/** Hair that is thinner than this beside the neck is a few loose strands. */
+const MIN_DEPTH = 0.06;
+
+/** Largest change per row of the outline's radius, outwards and inwards. */
+const MAX_WIDENING = 0.018;
+const MAX_NARROWING = 0.03;
+
+/** The hair below the eyes on one side of the head. */
+export interface HangingHair {
+  /** The last row of the head chart with hair; `EQUATOR_ROW` for short hair. */
+  endRow: number;
+  /** Distance from the Y axis to the hair's outline, per row. */
+  radii: number[];
+  earCoverage: number;
+}
+
+function findEndRow({ hairDepths, earCoverage, isCropped }: SilhouetteSide): number {
+  const depths = smoothProfile(hairDepths, 1);
+  const reachesJaw = depths[JAW_ROW] > MIN_DEPTH;
+  if (!reachesJaw && earCoverage === 0) return EQUATOR_ROW;
+  let endRow = reachesJaw ? JAW_ROW : EQUATOR_ROW;
+  while (
+    endRow < LAST_ROW &&
+    (depths[endRow + 1] > MIN_DEPTH || (reachesJaw && isCropped[endRow + 1]))
+  ) {
+    endRow++;
+  }
+  return endRow;
+}
+
+/** Hair changes width gradually as it falls: a step outwards is a shoulder and a notch is an ear. */
+function limitSlopes(radii: number[], endRow: number, earCoverage: number): number[] {
+  const limited = [...radii].fill(radii[EQUATOR_ROW], 0, EQUATOR_ROW);
+  const narrowing = earCoverage > 0.5 ? MAX_NARROWING / 2 : MAX_NARROWING;
+  for (let row = EQUATOR_ROW + 1; row < CHART_SIZE; row++) {
+    const radius = row > Math.max(endRow, EARLOBE_ROW) ? limited[row - 1] : radii[row];
+    const maxRadius = Math.max(0.8, limited[row - 1] + MAX_WIDENING);
+    limited[row] = Math.max(limited[row - 1] - narrowing, Math.min(radius, maxRadius));
+  }
+  return smoothProfile(limited, 3);
+}
+
+/** Returns the hanging hair on the image's left and right. `symmetry` is that of `FaceShape`. */
+export function measureHangingHair(silhouette: Silhouette, symmetry: number): HangingHair[] {
+  const endRows = silhouette.map(findEndRow);
+  return silhouette.map((side, sideIndex) => {
+    const other = silhouette[1 - sideIndex];
+    // A turned head hides the hair of its far side.
+    const endRow = symmetry > 0.5 ? Math.max(...endRows) : endRows[sideIndex];
+    const earCoverage = Math.max(side.earCoverage, symmetry > 0.5 ? other.earCoverage : 0);
+    const radii = side.hairRadii.map((radius, row) => {
+      const mirrorRadius = Math.max(other.hairRadii[row], row < JAW_ROW ? 0.7 : 0.6);
+      return limitAsymmetry(Math.max(radius, 0.45), mirrorRadius, symmetry);
+    });
+    return { endRow, earCoverage, radii: limitSlopes(radii, endRow, earCoverage) };
+  });
+}
