@@ -1,0 +1,42 @@
+import { createCenteredCrop } from '../../src/core/crop/cropEditing';
+import { getCropToPhotoMatrix, transformPoint } from '../../src/core/crop/cropTransform';
+import { proposeCrop } from '../../src/core/crop/faceCrop';
+import { TEMPLATE_LAYOUT } from '../../src/data/templateLayout';
+import { findFaces } from '../../src/services/photoImport/faceSearch';
+import { loadPhoto } from '../../src/services/photoImport/loadPhoto';
+import { preparePhotoProject } from '../../src/services/photoImport/newProject';
+import type { Point } from '../../src/types/layout';
+import type { MediaWorker } from '../../src/types/mediaWorker';
+import type { NewProject } from '../../src/types/projectStore';
+import type { PhotoPage } from './photoPage';
+
+export interface ImportedFile {
+  project: NewProject;
+  notice?: string;
+  faceCount: number;
+  /** False if `project` has the template's layout. */
+  hasDetectedFit: boolean;
+  /** Maps normalised coordinates of the stored photo to pixels of the upright source file. */
+  convertToSource(point: Point): Point;
+}
+
+/** Imports a file as a user who accepts the proposed crop. Rejects as `loadPhoto` does. */
+export async function importFile(
+  services: PhotoPage & { mediaWorker: MediaWorker },
+  filePath: string,
+): Promise<ImportedFile> {
+  const picked = await services.pickFile(filePath);
+  const photo = await loadPhoto(services, picked);
+  const faces = await findFaces(services, photo);
+  const crop = faces.length > 0 ? proposeCrop(faces[0], photo) : createCenteredCrop(photo);
+  const prepared = await preparePhotoProject(services, { photo, source: 'library', crop, faces });
+  return {
+    ...prepared,
+    faceCount: faces.length,
+    hasDetectedFit: prepared.project.fit.featureGroups !== TEMPLATE_LAYOUT,
+    convertToSource(point) {
+      const { x, y } = transformPoint(getCropToPhotoMatrix(crop, 1), point);
+      return { x: (x * picked.width) / photo.width, y: (y * picked.height) / photo.height };
+    },
+  };
+}
