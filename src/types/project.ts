@@ -69,3 +69,5 @@ export type HeadAppearance = Pick<
   Project,
   'glassesOn' | 'hairStyleId' | 'hairColorId' | 'hairOffsetX' | 'hairOffsetY' | 'hairScale'
 >;
+
+export type HairPlacement = Pick<Project, 'hairOffsetX' | 'hairOffsetY' | 'hairScale'>;

@@ -1,0 +1,91 @@
+import { FIXED_FRAME } from '../../constants/headSpace';
+import { HAIR_ANCHOR_Y, HAIR_RENDER_SIZE } from '../../data/hairStyles';
+import type { HairPlacement } from '../../types/project';
+import { smoothstep } from '../math';
+import { warpPositions, type DeformationGrid } from '../mesh/deformationGrid';
+
+const UNITS_PER_PIXEL = FIXED_FRAME.size / HAIR_RENDER_SIZE;
+const ANCHOR_Y = FIXED_FRAME.centerY + (0.5 - HAIR_ANCHOR_Y) * FIXED_FRAME.size;
+
+/** Minimum distance of a hair vertex from the skull; it covers the sag of a flat triangle. */
+const SKULL_CLEARANCE = 0.022;
+
+/** The radius map is a stereographic projection of directions, centred on +Y. */
+const MAP_SIZE = 32;
+const MAP_EXTENT = 1.6;
+
+/** Calls `visitNode` with the four map nodes around the direction of (`x`, `y`, `z`). */
+function visitMapNodes(
+  x: number,
+  y: number,
+  z: number,
+  visitNode: (nodeIndex: number, weight: number) => void,
+): void {
+  const factor = (MAP_SIZE - 1) / (2 * MAP_EXTENT * (Math.hypot(x, y, z) + y));
+  const column = x * factor + (MAP_SIZE - 1) / 2;
+  const row = z * factor + (MAP_SIZE - 1) / 2;
+  if (!(column >= 0 && row >= 0 && column < MAP_SIZE - 1 && row < MAP_SIZE - 1)) return;
+  const nodeIndex = (row | 0) * MAP_SIZE + (column | 0);
+  const ratioX = column % 1;
+  const ratioZ = row % 1;
+  visitNode(nodeIndex, (1 - ratioX) * (1 - ratioZ));
+  visitNode(nodeIndex + 1, ratioX * (1 - ratioZ));
+  visitNode(nodeIndex + MAP_SIZE, (1 - ratioX) * ratioZ);
+  visitNode(nodeIndex + MAP_SIZE + 1, ratioX * ratioZ);
+}
+
+/** Returns 1 on the cranium, which extends lower at the back, and 0 on the face and the ears. */
+function getCraniumWeight(y: number, z: number): number {
+  return smoothstep(0.05, 0.2, y - Math.min(0, z + 0.2));
+}
+
+/** Moves every vertex of `hair` that is inside the cranium of `head` radially to its surface. */
+function pushOutsideSkull(hair: Float32Array, head: Float32Array): void {
+  const radiusSums = new Float32Array(MAP_SIZE * MAP_SIZE);
+  const weightSums = new Float32Array(MAP_SIZE * MAP_SIZE);
+  let radius = 0;
+  const addSample = (nodeIndex: number, weight: number): void => {
+    radiusSums[nodeIndex] += weight * radius;
+    weightSums[nodeIndex] += weight;
+  };
+  for (let offset = 0; offset < head.length; offset += 3) {
+    if (getCraniumWeight(head[offset + 1], head[offset + 2]) < 0.8) continue;
+    radius = Math.hypot(head[offset], head[offset + 1], head[offset + 2]);
+    visitMapNodes(head[offset], head[offset + 1], head[offset + 2], addSample);
+  }
+
+  for (let offset = 0; offset < hair.length; offset += 3) {
+    const x = hair[offset];
+    const y = hair[offset + 1];
+    const z = hair[offset + 2];
+    let radiusSum = 0;
+    let weightSum = 0;
+    visitMapNodes(x, y, z, (nodeIndex, weight) => {
+      radiusSum += weight * radiusSums[nodeIndex];
+      weightSum += weight * weightSums[nodeIndex];
+    });
+    if (weightSum === 0) continue;
+    const minRadius = radiusSum / weightSum + SKULL_CLEARANCE;
+    const excess = Math.max(0, minRadius / Math.hypot(x, y, z) - 1);
+    // A factor below 1 keeps overlapping layers in their order instead of making them coincide.
+    const scale = 1 + 0.97 * excess * getCraniumWeight(y, z);
+    for (let axis = 0; axis < 3; axis++) hair[offset + axis] *= scale;
+  }
+}
+
+/** Returns a style's generic `positions` on the head `faceMesh`, moved and scaled by `placement`. */
+export function fitHair(
+  positions: Float32Array,
+  faceMesh: DeformationGrid & { barePositions: Float32Array },
+  { hairOffsetX, hairOffsetY, hairScale }: HairPlacement,
+): Float32Array {
+  const fitted = warpPositions(faceMesh, positions);
+  for (let offset = 0; offset < fitted.length; offset += 3) {
+    fitted[offset] = fitted[offset] * hairScale + hairOffsetX * UNITS_PER_PIXEL;
+    fitted[offset + 1] =
+      (fitted[offset + 1] - ANCHOR_Y) * hairScale + ANCHOR_Y - hairOffsetY * UNITS_PER_PIXEL;
+    fitted[offset + 2] *= hairScale;
+  }
+  pushOutsideSkull(fitted, faceMesh.barePositions);
+  return fitted;
+}
