@@ -4,13 +4,16 @@ import { FACE_GUIDE } from './limits';
 // origin is on the plane of symmetry, level with the pupils, near the centre of the skull.
 
 /** The generic head's left eyeball. The right one is its mirror image. */
-export const EYEBALL = { centerX: 0.3078, centerY: 0, centerZ: 0.75, radius: 0.155 } as const;
+export const EYEBALL = { centerX: 0.3078, centerY: 0, centerZ: 0.75, radius: 0.15 } as const;
 
 /** Head space units per photo width, for a face at `FACE_GUIDE`. */
 export const HEAD_UNITS_PER_PHOTO = (2 * EYEBALL.centerX) / FACE_GUIDE.pupilDistance;
 
-/** Side length in pixels of the head's texture atlas. */
+/** Width in pixels of the texture atlas, and the height of the square that holds the head. */
 export const ATLAS_SIZE = 1024;
+
+/** Height in pixels of the texture atlas. The rows from `ATLAS_SIZE` hold the person's own hair. */
+export const ATLAS_HEIGHT = 1536;
 
 /** The square that a render with `framing: 'fixed'` shows at Z = 0, centred on X = 0. */
 export const FIXED_FRAME = { size: 4, centerY: -0.1 } as const;

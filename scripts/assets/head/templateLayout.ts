@@ -1,8 +1,8 @@
 import { format, resolveConfig } from 'prettier';
 import { HEAD_UNITS_PER_PHOTO } from '../../../src/constants/headSpace';
 import { FACE_GUIDE } from '../../../src/constants/limits';
-import { FEATURE_GROUP_IDS, type FeatureGroup } from '../../../src/types/layout';
-import { CONTROL_VERTICES } from '../makehuman/controlVertices';
+import { FEATURE_GROUP_IDS, POINT_COUNTS, type FeatureGroup } from '../../../src/types/layout';
+import type { Vertex } from './surface';
 
 function roundTo(value: number, digitCount: number): number {
   return Number(value.toFixed(digitCount));
@@ -10,13 +10,14 @@ function roundTo(value: number, digitCount: number): number {
 
 /** Returns the source text of the module at `modulePath` that exports `TEMPLATE_LAYOUT`. */
 export async function formatTemplateLayout(
-  basePositions: Float32Array,
+  controls: readonly Vertex[],
   modulePath: string,
 ): Promise<string> {
+  const remainingControls = [...controls];
   const layout = FEATURE_GROUP_IDS.map((groupId): FeatureGroup => {
-    const points = CONTROL_VERTICES[groupId].map((index) => ({
-      x: roundTo(0.5 + basePositions[index * 3] / HEAD_UNITS_PER_PHOTO, 4),
-      y: roundTo(FACE_GUIDE.eyeLineY - basePositions[index * 3 + 1] / HEAD_UNITS_PER_PHOTO, 4),
+    const points = remainingControls.splice(0, POINT_COUNTS[groupId]).map(({ position }) => ({
+      x: roundTo(0.5 + position.x / HEAD_UNITS_PER_PHOTO, 4),
+      y: roundTo(FACE_GUIDE.eyeLineY - position.y / HEAD_UNITS_PER_PHOTO, 4),
     }));
     const centerX = roundTo(points.reduce((sum, { x }) => sum + x, 0) / points.length, 14);
     const centerY = roundTo(points.reduce((sum, { y }) => sum + y, 0) / points.length, 14);

@@ -1,0 +1,31 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { encodeContainer } from '../../../src/core/mesh/arrayContainer';
+import { GENERIC_ATLAS_NAME, HEAD_ASSET_NAME } from '../../../src/core/mesh/headAsset';
+import { paintGenericAtlas } from './genericAtlas';
+import { createHeadSurface } from './headSurface';
+import { computeOcclusion } from './occlusion';
+import { packHeadAsset } from './packAsset';
+import { formatTemplateLayout } from './templateLayout';
+
+const REPOSITORY_ROOT = path.resolve(__dirname, '../../..');
+const TEMPLATE_LAYOUT_PATH = path.join(REPOSITORY_ROOT, 'src/data/templateLayout.ts');
+
+function writeAsset(name: string, bytes: Uint8Array): void {
+  writeFileSync(path.join(REPOSITORY_ROOT, 'assets/head', `${name}.bin`), bytes);
+  console.log(`${name}.bin: ${bytes.byteLength} bytes`);
+}
+
+async function buildHeadAssets(): Promise<void> {
+  const surface = createHeadSurface();
+  const occlusion = computeOcclusion([...surface.shell, ...surface.eyes, ...surface.teeth]);
+  const asset = packHeadAsset(surface, occlusion);
+  const skin = surface.shell.filter(({ part }) => part === 'skin');
+  const atlas = await paintGenericAtlas(skin, occlusion);
+  writeAsset(HEAD_ASSET_NAME, encodeContainer(asset));
+  writeAsset(GENERIC_ATLAS_NAME, atlas);
+  writeFileSync(TEMPLATE_LAYOUT_PATH, await formatTemplateLayout(surface.controls, TEMPLATE_LAYOUT_PATH));
+  console.table(asset.sections);
+}
+
+void buildHeadAssets();

@@ -1,0 +1,30 @@
+import { Vector3 } from 'three';
+import { EYEBALL } from '../../../src/constants/headSpace';
+import { RADIANS_PER_DEGREE } from '../../../src/core/math';
+import { MAX_GAZE_ANGLE } from '../../../src/data/morphTargets';
+import { ATLAS_TILES, mapToAtlas } from './atlasLayout';
+import { createRange } from './curves';
+import { createVertex, triangulateGrid, type TexturedFace } from './surface';
+
+const MAX_LONGITUDE = 1.4;
+const MAX_LATITUDE = 0.85;
+
+/** Returns the visible front of one eyeball. `sign` is 1 for the left eye and -1 for the right. */
+export function createEyeball(sign: 1 | -1): TexturedFace[] {
+  const center = new Vector3(sign * EYEBALL.centerX, EYEBALL.centerY, EYEBALL.centerZ);
+  const tile = sign > 0 ? ATLAS_TILES.leftEye : ATLAS_TILES.rightEye;
+  const rows = createRange(MAX_LATITUDE, -MAX_LATITUDE, 9).map((latitude) =>
+    createRange(-MAX_LONGITUDE, MAX_LONGITUDE, 13).map((longitude) => {
+      const computePosition = (angle: number): Vector3 =>
+        new Vector3().setFromSphericalCoords(EYEBALL.radius, Math.PI / 2 - latitude, angle).add(center);
+      const vertex = createVertex(computePosition(longitude));
+      // The corners stay in place, so that a sideways gaze uncovers nothing that the photo lacks.
+      const gazeAngle = MAX_GAZE_ANGLE * RADIANS_PER_DEGREE * Math.max(0, 1 - (longitude / 1.2) ** 4);
+      vertex.deltas.gazeLeft = computePosition(longitude + gazeAngle).sub(vertex.position);
+      vertex.deltas.gazeRight = computePosition(longitude - gazeAngle).sub(vertex.position);
+      const offset = vertex.position.clone().sub(center).divideScalar(2 * EYEBALL.radius);
+      return { vertex, texel: mapToAtlas(tile, 0.5 + offset.x, 0.5 - offset.y) };
+    }),
+  );
+  return triangulateGrid(rows, 'eyeball');
+}

@@ -1,0 +1,54 @@
+import sharp from 'sharp';
+import { Vector3, type Vector2 } from 'three';
+import { ATLAS_HEIGHT, ATLAS_SIZE } from '../../../src/constants/headSpace';
+import { ATLAS_TILES, mapToTile } from './atlasLayout';
+import { forEachTrianglePixel } from './rasterize';
+import { computeNormals, type TexturedFace, type Vertex } from './surface';
+import { LOWER_ARCH, UPPER_ARCH } from './teeth';
+import { CLAY_COLOR, computeCavityColor, computeEyeColor, computeTeethColor, computeTongueColor } from './tileColors';
+
+const CLAY_SHADOW_COLOR = new Vector3(40, 28, 62);
+const CLAY_LIGHT_DIRECTION = new Vector3(-0.35, 0.5, 0.8).normalize();
+
+const TILE_PAINTERS: Record<keyof typeof ATLAS_TILES, (tileUv: Vector2) => Vector3> = {
+  skin: () => shadeClay(0.6),
+  base: () => shadeClay(0.45),
+  leftEye: computeEyeColor,
+  rightEye: computeEyeColor,
+  upperTeeth: (tileUv) => computeTeethColor(UPPER_ARCH, tileUv),
+  lowerTeeth: (tileUv) => computeTeethColor(LOWER_ARCH, tileUv),
+  tongue: computeTongueColor,
+  cavity: computeCavityColor,
+};
+
+function shadeClay(brightness: number): Vector3 {
+  return CLAY_SHADOW_COLOR.clone().lerp(CLAY_COLOR, brightness);
+}
+
+/** Returns the generic head's atlas as a JPEG. */
+export function paintGenericAtlas(skin: readonly TexturedFace[], occlusion: Map<Vertex, number>): Promise<Buffer> {
+  const pixels = new Uint8ClampedArray(ATLAS_SIZE * ATLAS_SIZE * 3);
+  for (const [tileName, tile] of Object.entries(ATLAS_TILES)) {
+    const computeColor = TILE_PAINTERS[tileName as keyof typeof ATLAS_TILES];
+    for (let y = tile.top; y < tile.top + tile.height; y++) {
+      for (let x = tile.left; x < tile.left + tile.width; x++) {
+        pixels.set([...computeColor(mapToTile(tile, x + 0.5, y + 0.5))], (y * ATLAS_SIZE + x) * 3);
+      }
+    }
+  }
+
+  const normals = computeNormals(skin);
+  for (const { vertices, texels } of skin) {
+    const [first, second, third] = vertices.map(
+      (vertex) => occlusion.get(vertex)! ** 1.3 * (0.82 + 0.2 * normals.get(vertex)!.dot(CLAY_LIGHT_DIRECTION)),
+    );
+    forEachTrianglePixel(texels, ATLAS_SIZE, (pixelIndex, a, b, c) => {
+      pixels.set([...shadeClay(a * first + b * second + c * third)], pixelIndex * 3);
+    });
+  }
+
+  return sharp(pixels, { raw: { width: ATLAS_SIZE, height: ATLAS_SIZE, channels: 3 } })
+    .extend({ bottom: ATLAS_HEIGHT - ATLAS_SIZE, background: 'black' })
+    .jpeg({ quality: 92, chromaSubsampling: '4:4:4' })
+    .toBuffer();
+}
