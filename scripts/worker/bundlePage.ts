@@ -20,7 +20,7 @@ export async function bundlePage({
     bundle: true,
     write: false,
     format: 'iife',
-    target: ['safari16.4', 'chrome90'],
+    target: ['safari16.4', 'chrome100'],
     minifyWhitespace: true,
     minifySyntax: true,
     minifyIdentifiers: !preservesIdentifiers,

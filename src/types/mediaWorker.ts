@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Base64 } from './binary';
 import type { DetectionJobs } from './detection';
-import type { ExportJobs } from './export';
+import type { ExportJobs } from './exportJobs';
 import type { RenderJobs } from './head';
 import type { ModelJobs } from './model';
 import type { SpeechJobs } from './speech';

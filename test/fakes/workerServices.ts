@@ -1,3 +1,4 @@
+import { exportFixedVideo } from '../../dev/services/fixedVideoEncoder';
 import { nodeAssets } from '../../scripts/support/nodeAssets';
 import type { MediaWorker, WorkerServices } from '../../src/types/mediaWorker';
 import { fakeDetectionJobs } from './detectionJobs';
@@ -6,7 +7,7 @@ import { fakeDetectionJobs } from './detectionJobs';
 export function createFakeWorkerServices(jobs: Partial<MediaWorker> = {}): WorkerServices {
   return {
     assetReader: nodeAssets,
-    mediaWorker: { ...fakeDetectionJobs, ...jobs } as MediaWorker,
+    mediaWorker: { ...fakeDetectionJobs, exportMedia: exportFixedVideo, ...jobs } as MediaWorker,
     MediaWorkerHost: () => null,
   };
 }

@@ -1,3 +1,3 @@
-import type { ExportJobs } from '../../types/export';
+import type { ExportJobs } from '../../types/exportJobs';
 
 export const exportJobs = {} as ExportJobs;

@@ -1,0 +1,115 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ExportSelection } from '../../core/export/exportOptions';
+import { EXPRESSION_LABELS } from '../../data/expressionLabels';
+import { EXPRESSION_IDS, type ExpressionId } from '../../types/animation';
+import type { ExportOptions } from '../../types/export';
+import type { SpeechClip } from '../../types/speech';
+import { Chip } from '../common/Chip';
+import { OptionRow } from '../common/OptionRow';
+import { ChipGroup } from './ChipGroup';
+import { PhraseSheet } from './PhraseSheet';
+
+interface AnimationOptionsProps {
+  selection: ExportSelection;
+  clips: readonly SpeechClip[];
+  onChange: (changes: Partial<ExportOptions>) => void;
+}
+
+/** The content of a video or a GIF. */
+export function AnimationOptions({
+  selection,
+  clips,
+  onChange,
+}: AnimationOptionsProps): ReactElement {
+  const { options, speechClip } = selection;
+  const { expressionIds } = options;
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [lastClipId, setLastClipId] = useState(options.speechClipId ?? clips[0].id);
+
+  const handlePhraseSelect = (speechClipId: string): void => {
+    setLastClipId(speechClipId);
+    setIsSheetVisible(false);
+    onChange({ speechClipId });
+  };
+
+  const handleExpressionToggle = (id: ExpressionId): void =>
+    onChange({
+      expressionIds: expressionIds.includes(id)
+        ? expressionIds.filter((otherId) => otherId !== id)
+        : [...expressionIds, id],
+    });
+
+  return (
+    <>
+      {options.format === 'mp4' && (
+        <OptionRow
+          role="checkbox"
+          icon="account-voice"
+          label="Speech phrase"
+          description={speechClip?.label}
+          isSelected={speechClip !== null}
+          onPress={() => onChange({ speechClipId: speechClip ? null : lastClipId })}
+        />
+      )}
+      {speechClip && (
+        <Chip
+          role="button"
+          icon="format-list-bulleted"
+          label="Change phrase"
+          onPress={() => setIsSheetVisible(true)}
+          style={styles.phraseButton}
+        />
+      )}
+      <OptionRow
+        role="checkbox"
+        icon="emoticon-outline"
+        label="Expression sequence"
+        description={expressionIds.map((id) => EXPRESSION_LABELS[id]).join(', ') || undefined}
+        isSelected={expressionIds.length > 0}
+        onPress={() =>
+          onChange({ expressionIds: expressionIds.length > 0 ? [] : [...EXPRESSION_IDS] })
+        }
+      />
+      {expressionIds.length > 0 && (
+        <ChipGroup role="group" aria-label="Expressions">
+          {EXPRESSION_IDS.map((id) => (
+            <Chip
+              key={id}
+              role="checkbox"
+              label={EXPRESSION_LABELS[id]}
+              isSelected={expressionIds.includes(id)}
+              onPress={() => handleExpressionToggle(id)}
+            />
+          ))}
+        </ChipGroup>
+      )}
+      <OptionRow
+        role="checkbox"
+        icon="emoticon-wink-outline"
+        label="Wink"
+        isSelected={options.hasWink}
+        onPress={() => onChange({ hasWink: !options.hasWink })}
+      />
+      <OptionRow
+        role="checkbox"
+        icon="account-convert-outline"
+        label="Morph"
+        description="From a plain head to this face"
+        isSelected={options.hasMorph}
+        onPress={() => onChange({ hasMorph: !options.hasMorph })}
+      />
+      <PhraseSheet
+        isVisible={isSheetVisible}
+        clips={clips}
+        selectedId={options.speechClipId}
+        onSelect={handlePhraseSelect}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  phraseButton: { alignSelf: 'flex-start' },
+});

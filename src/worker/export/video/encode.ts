@@ -1,0 +1,74 @@
+import {
+  EncodedPacket,
+  EncodedVideoPacketSource,
+  Mp4OutputFormat,
+  Output,
+  StreamTarget,
+  type StreamTargetChunk,
+} from 'mediabunny';
+import { VIDEO_FORMAT } from '../../../constants/export';
+import { convertToI420, getI420ByteCount } from '../../../core/export/convertToI420';
+import { CHUNK_BYTE_COUNT } from '../sendBytes';
+import { BT709_COLOR_SPACE, type H264Encoder, type H264Stream } from './h264Encoder';
+import { addSoundtrackRange, createAacSource } from './soundtrack';
+
+const { size, frameRate } = VIDEO_FORMAT;
+
+interface EncodeOptions {
+  /** The result of `createSoundtrack` for the duration of the frames. */
+  soundtrack: Float32Array;
+  createEncoder(): Promise<H264Encoder>;
+  /** Receives consecutive parts of the file. */
+  writeBytes(bytes: Uint8Array): Promise<void>;
+}
+
+async function addVideoStream(source: EncodedVideoPacketSource, stream: H264Stream): Promise<void> {
+  const decoderConfig = { ...stream.decoderConfig, colorSpace: BT709_COLOR_SPACE };
+  for (const [index, { data, type }] of stream.packets.entries()) {
+    const packet = new EncodedPacket(data, type, index / frameRate, 1 / frameRate);
+    await source.add(packet, index === 0 ? { decoderConfig } : undefined);
+  }
+}
+
+/**
+ * Encodes bottom-up RGBA `frames` of `VIDEO_FORMAT` as an MP4 file with its index at the front. It
+ * requests a frame only when the encoders have capacity, and retains only compressed data.
+ */
+export async function encode(
+  frames: AsyncIterable<Uint8Array>,
+  { soundtrack, createEncoder, writeBytes }: EncodeOptions,
+): Promise<void> {
+  const stream = new WritableStream<StreamTargetChunk>({ write: ({ data }) => writeBytes(data) });
+  const output = new Output({
+    // This mode writes sequentially, so chunk positions can be ignored.
+    format: new Mp4OutputFormat({ fastStart: 'in-memory' }),
+    target: new StreamTarget(stream, { chunked: true, chunkSize: CHUNK_BYTE_COUNT }),
+  });
+  const videoSource = new EncodedVideoPacketSource('avc');
+  const audioSource = await createAacSource();
+  output.addVideoTrack(videoSource, { frameRate });
+  output.addAudioTrack(audioSource);
+
+  const encoder = await createEncoder();
+  try {
+    await output.start();
+    const i420 = new Uint8Array(getI420ByteCount(size));
+    let frameIndex = 0;
+    for await (const frame of frames) {
+      convertToI420(frame, size, i420);
+      await encoder.addFrame(i420);
+      await addSoundtrackRange(
+        audioSource,
+        soundtrack,
+        frameIndex / frameRate,
+        (frameIndex + 1) / frameRate,
+      );
+      frameIndex += 1;
+    }
+    await addVideoStream(videoSource, await encoder.finishStream());
+    await output.finalize();
+  } finally {
+    encoder.close();
+    if (output.state === 'started') await output.cancel();
+  }
+}

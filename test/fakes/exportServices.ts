@@ -1,0 +1,29 @@
+import { FIXED_MP4 } from '../../dev/services/fixedVideoEncoder';
+import { JobCancelledError } from '../../src/services/mediaWorker/errors';
+
+export function createFakeExportServices() {
+  return {
+    photoLibrary: {
+      requestPermission: jest.fn(async () => true),
+      saveFile: jest.fn(async (_file) => {}),
+    },
+    shareFile: jest.fn(async (_file) => {}),
+  };
+}
+
+/**
+ * Makes the next `exportMedia` call write one chunk, report 40% and wait for a cancellation.
+ * Resolves at that point, to a function that fails the job instead.
+ */
+export function suspendNextExport(mediaWorker) {
+  return new Promise((resolve) => {
+    jest.spyOn(mediaWorker, 'exportMedia').mockImplementationOnce(async (_request, options) => {
+      await options.onChunk(FIXED_MP4);
+      options.onProgress(0.4);
+      await new Promise((_resolve, failJob) => {
+        options.signal.addEventListener('abort', () => failJob(new JobCancelledError()));
+        resolve({ failJob });
+      });
+    });
+  });
+}

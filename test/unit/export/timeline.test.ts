@@ -1,0 +1,91 @@
+import fc from 'fast-check';
+import { EXPORT_DURATIONS } from '../../../src/constants/export';
+import { computePose } from '../../../src/core/animation/computePose';
+import { getTrackDuration, WINK_DURATION_MS } from '../../../src/core/animation/timing';
+import { createExportTimeline, getMinimumDuration } from '../../../src/core/export/timeline';
+import { EXPRESSION_IDS } from '../../../src/types/animation';
+
+const NO_CONTENT = { hasMorph: false, speechTrack: null, expressionIds: [], hasWink: false };
+
+const createSpeech = (durationMs) => ({ kind: 'speech', durationMs, visemes: [], mood: null });
+
+test('plays the morph, then the speech, then expressions that blend into each other', () => {
+  const content = {
+    hasMorph: true,
+    speechTrack: createSpeech(3000),
+    expressionIds: ['surprise', 'happiness'],
+    hasWink: true,
+  };
+
+  const { tracks, winks } = createExportTimeline(content, 15_000);
+
+  expect(tracks).toMatchObject([
+    { kind: 'switch', startMs: 400 },
+    { kind: 'speech', startMs: 3300 },
+    { expressionId: 'surprise', startMs: 6700, holdMs: 1500 },
+    { expressionId: 'happiness', startMs: 8600, holdMs: 1500 },
+  ]);
+  expect(winks).toEqual([{ eye: 'left', startMs: 9600 }]);
+});
+
+test('six expressions need 4.6 s, at which each hold is 0.3 s', () => {
+  const content = { ...NO_CONTENT, expressionIds: EXPRESSION_IDS };
+
+  expect(getMinimumDuration(content)).toBe(4600);
+  expect(createExportTimeline(content, 4600).tracks.map(({ holdMs }) => holdMs)).toEqual(
+    Array(6).fill(300),
+  );
+});
+
+test('speech can fill the whole clip but is never cut', () => {
+  const content = { ...NO_CONTENT, speechTrack: createSpeech(15_000) };
+
+  expect(createExportTimeline(content, 15_000).tracks[0].startMs).toBe(0);
+  expect(() => createExportTimeline(content, 10_000)).toThrow('minimumMs=15000');
+});
+
+test('any content that fits ends inside the clip, with a head turn within ±25°', () => {
+  const contentArbitrary = fc.record({
+    hasMorph: fc.boolean(),
+    speechTrack: fc.option(fc.integer({ min: 200, max: 15_000 }).map(createSpeech)),
+    expressionIds: fc.shuffledSubarray([...EXPRESSION_IDS]),
+    hasWink: fc.constant(true),
+  });
+  const property = fc.property(
+    contentArbitrary,
+    fc.constantFrom(...EXPORT_DURATIONS),
+    (content, durationS) => {
+      const durationMs = 1000 * durationS;
+      fc.pre(getMinimumDuration(content) <= durationMs);
+      const timeline = createExportTimeline(content, durationMs);
+
+      timeline.tracks.forEach((track, index) => {
+        const nextTrack = track.kind === 'expression' ? undefined : timeline.tracks[index + 1];
+        expect(track.startMs + getTrackDuration(track)).toBeLessThanOrEqual(
+          nextTrack?.startMs ?? durationMs,
+        );
+        expect(track.holdMs ?? 300).toBeGreaterThanOrEqual(300);
+      });
+      expect(timeline.winks[0].startMs + WINK_DURATION_MS).toBeLessThan(durationMs);
+      const yaws = Array.from({ length: 10 * durationS }, (_, index) =>
+        Math.abs(computePose(timeline, 100 * index).yaw),
+      );
+      expect(Math.max(...yaws)).toBeGreaterThan(8);
+      expect(Math.max(...yaws)).toBeLessThanOrEqual(25);
+    },
+  );
+
+  fc.assert(property, { seed: 4 });
+});
+
+test('a clip ends in its first pose, so that it loops', () => {
+  const timeline = createExportTimeline(
+    { ...NO_CONTENT, expressionIds: EXPRESSION_IDS, hasWink: true },
+    5000,
+  );
+  const listChannels = ({ morphWeights, ...pose }) => [...morphWeights, ...Object.values(pose)];
+
+  expect(listChannels(computePose(timeline, 5000))).toEqual(
+    listChannels(computePose(timeline, 0)).map((value) => expect.closeTo(value)),
+  );
+});

@@ -1,0 +1,46 @@
+import { runInNewContext } from 'node:vm';
+import { createDeliveryScript, createRpcChannel } from '../../../src/core/rpc/rpcChannel';
+
+/** Connects two channels through a transport that converts each frame to UTF-8, as a WebView does. */
+function connectChannels(methods) {
+  const frames = [];
+  const transmitFrame = (channel, frame) => {
+    frames.push(frame);
+    channel.receiveFrame(Buffer.from(frame).toString());
+  };
+  const caller = createRpcChannel({}, (frame) => transmitFrame(callee, frame));
+  const callee = createRpcChannel(methods, (frame) => transmitFrame(caller, frame));
+  return { rpc: caller.rpc, frames };
+}
+
+test.each(['', 'x'])(
+  'splits a large message without breaking a surrogate pair (prefix=%j)',
+  async (prefix) => {
+    const { rpc, frames } = connectChannels({ echoValue: (value) => value });
+    const text = prefix + '😀'.repeat(250_000);
+
+    expect((await rpc.echoValue(text)) === text).toBe(true);
+    expect(frames).toHaveLength(6);
+    expect(Math.max(...frames.map(({ length }) => length))).toBeLessThanOrEqual(192 * 1024 + 1);
+  },
+);
+
+test.each([
+  [new RangeError('size=0'), 'RangeError', 'size=0'],
+  ['plain text', 'Error', 'plain text'],
+])('rejects with an Error when the method throws %p', async (thrownValue, name, message) => {
+  const { rpc } = connectChannels({ throwValue: () => Promise.reject(thrownValue) });
+
+  const error = await rpc.throwValue().catch((reason) => reason);
+
+  expect(error).toBeInstanceOf(Error);
+  expect(error).toMatchObject({ name, message });
+});
+
+test('the delivery script passes any text as data', () => {
+  const frame = '.");throw 1;//\\\n</script>\u2028`${x}`';
+  const receiveHostFrame = jest.fn();
+
+  expect(runInNewContext(createDeliveryScript(frame), { window: { receiveHostFrame } })).toBe(true);
+  expect(receiveHostFrame.mock.calls).toEqual([[frame]]);
+});
