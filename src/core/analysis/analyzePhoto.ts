@@ -7,6 +7,7 @@ import { computeLuma, computeTrimmedMean, type RgbaImage } from '../raster/image
 import { createFaceRegions, type FaceRegions } from './faceRegions';
 import { segmentHair } from './hairSegmentation';
 import {
+  CELLS_PER_UNIT,
   createViewFrame,
   FRAME_SIZE,
   getViewX,
@@ -58,13 +59,19 @@ function matchSkinHue({ channels }: ViewFrame, skinColor: Rgb): Float32Array {
 }
 
 /** Leaves out highlights, and more of them if they dominate, since they would turn black hair grey. */
-function estimateHairColor(colors: Rgb[]): Rgb {
+function estimateHairColor(frame: ViewFrame, hairCells: number[], skinColor: Rgb): Rgb {
+  const colors = readCellColors(frame, hairCells);
   const [shadowLuma, middleLuma] = [
     computeTrimmedMean(colors, 0.03, 0.25),
     computeTrimmedMean(colors, 0.4, 0.7),
   ].map((color) => computeLuma(...color) + 10);
-  const glare = smoothstep(1.5, 2.1, middleLuma / shadowLuma);
-  return computeTrimmedMean(colors, lerp(0.15, 0.03, glare), lerp(0.7, 0.45, glare));
+  // Hair that is a thin rim is seen at a grazing angle, where it reflects the most.
+  const thinness = smoothstep(0.65, 0.35, hairCells.length / CELLS_PER_UNIT ** 2);
+  const glare = Math.max(thinness, smoothstep(1.5, 2.1, middleLuma / shadowLuma));
+  const color = computeTrimmedMean(colors, lerp(0.15, 0.03, glare), lerp(0.7, 0.45, glare));
+  return color.map((value, channel) =>
+    lerp(value, Math.min(value, 0.5 * skinColor[channel]), 0.55 * thinness),
+  ) as Rgb;
 }
 
 /** Separates the hair, the skin and everything else in `photo`. */
@@ -106,7 +113,7 @@ export function analyzePhoto(
   });
   const hairCells = listCells(hair);
   const hairColor = hairCells.length
-    ? estimateHairColor(readCellColors(frame, hairCells))
+    ? estimateHairColor(frame, hairCells, skinColor)
     : measureColor(listCells(regions.brows), 0.05, 0.3);
   return { frame, regions, hasSilhouette, hair, skin, skinColor, hairColor };
 }

@@ -11,6 +11,7 @@ import { measureVerticalRange, sampleViewOutline, type VerticalRange } from './f
 const COLUMN_COUNT = 64;
 const ROW_COUNT = 10;
 const RING_COUNT = 6;
+const LID_MARGIN = 0.004;
 
 /** Radius of the iris relative to the distance between the eye's corners. */
 const IRIS_RATIO = 0.215;
@@ -32,6 +33,14 @@ export function getLidRange({ bounds, lidRanges }: EyeAppearance, x: number): Ve
     ((x - bounds.minX) / (bounds.maxX - bounds.minX + 1e-6)) * COLUMN_COUNT,
   );
   return lidRanges[clamp(column, 0, COLUMN_COUNT - 1)];
+}
+
+/** Returns the height nearest to `y` at which the vertical line `x` meets a lid, not the eyeball. */
+export function clampToLids(eye: EyeAppearance, x: number, y: number): number {
+  if (x < eye.bounds.minX || x > eye.bounds.maxX) return y;
+  const { minY, maxY } = getLidRange(eye, x);
+  const margin = Math.min(LID_MARGIN, (maxY - minY) / 4);
+  return y > (minY + maxY) / 2 ? Math.max(y, maxY + margin) : Math.min(y, minY - margin);
 }
 
 export function measureEye(

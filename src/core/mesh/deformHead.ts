@@ -1,7 +1,10 @@
 import { MORPH_TARGET_NAMES, type MorphWeights } from '../../data/morphTargets';
-import { INNER_LIP_PAIRS, readControls } from './controls';
+import type { Point } from '../../types/layout';
+import { measureDistance } from '../layout/geometry';
+import { getControlIndex, getGroupControls, INNER_LIP_PAIRS, readControls } from './controls';
 import type { DeformationGrid } from './deformationGrid';
 import type { FaceShape } from './faceShape';
+import { fitProfile } from './fitProfile';
 import type { HeadAsset } from './headAsset';
 import { projectToView } from './photoCamera';
 import { fitThinPlateSpline } from './thinPlateSpline';
@@ -9,6 +12,9 @@ import { createWarp, type Warp } from './warp';
 
 /** Proportions of the morph targets that part the lips as a smile does. */
 const OPEN_MOUTH_WEIGHTS: MorphWeights = { jawOpen: 0.3, upperLipRaise: 1, lowerLipDrop: 0.8 };
+
+/** The contour's points from one ear over the chin to the other. */
+const JAW_POINT_RANGE = { min: 4, max: 14 };
 
 /** Points around the head at which the texture correction is zero. */
 const ANCHOR_POINTS = Array.from({ length: 10 }, (_, index) => ({
@@ -46,10 +52,38 @@ function warpHeadVertices(
   return warped;
 }
 
+/** Returns the generic controls, with those of the jaw moved onto its outline as seen from the front. */
+function locateWarpSources(asset: HeadAsset): Point[] {
+  const { positions, neckWeights, earWeights } = asset;
+  const sources = readControls(positions, asset.controlIndices);
+  const contour = getGroupControls(sources, 'contour');
+  for (let index = JAW_POINT_RANGE.min; index <= JAW_POINT_RANGE.max; index++) {
+    const [previous, point, next] = contour.slice(index - 1, index + 2);
+    const length = measureDistance(previous, next);
+    const [tangentX, tangentY] = [(next.x - previous.x) / length, (next.y - previous.y) / length];
+    let overshoot = 0;
+    for (let vertex = 0; vertex < neckWeights.length; vertex++) {
+      const x = positions[vertex * 3] - point.x;
+      const y = positions[vertex * 3 + 1] - point.y;
+      const isFace =
+        neckWeights[vertex] < 32 && earWeights[vertex] === 0 && positions[vertex * 3 + 2] > 0.15;
+      if (isFace && Math.abs(x * tangentX + y * tangentY) < 0.05) {
+        overshoot = Math.max(overshoot, y * tangentX - x * tangentY);
+      }
+    }
+    sources[getControlIndex('contour', index)] = {
+      ...point,
+      x: point.x - tangentY * overshoot,
+      y: point.y + tangentX * overshoot,
+    };
+  }
+  return sources;
+}
+
 /** Warps the generic head onto `shape`. A morph delta becomes `warp(base + delta) - warp(base)`. */
 export function deformHead(asset: HeadAsset, shape: FaceShape): DeformedHead {
   const { morphVertexIndices } = asset;
-  const warp = createWarp(readControls(asset.positions, asset.controlIndices), shape.targets);
+  const warp = createWarp(locateWarpSources(asset), shape.targets);
   const addBase = (entries: Float32Array, base: Float32Array, factor: number): Float32Array => {
     for (let entry = 0; entry < morphVertexIndices.length; entry++) {
       for (let axis = 0; axis < 3; axis++) {
@@ -61,7 +95,9 @@ export function deformHead(asset: HeadAsset, shape: FaceShape): DeformedHead {
   const positions = warpHeadVertices(asset, warp, asset.positions);
   const morphed = addBase(asset.morphDeltas.slice(), asset.positions, 1);
   const warpedMorphed = warpHeadVertices(asset, warp, morphed, morphVertexIndices);
-  return { positions, morphDeltas: addBase(warpedMorphed, positions, -1), grid: warp.grid };
+  const morphDeltas = addBase(warpedMorphed, positions, -1);
+  fitProfile(asset, positions, shape.targets);
+  return { positions, morphDeltas, grid: warp.grid };
 }
 
 /** Returns the generic head's per-vertex XYZ displacement that parts its lips by `mouthGap`. */
@@ -91,7 +127,10 @@ export function computeViewOffsets(
 ): Float32Array {
   const offsets = computeMouthOpening(asset, shape.mouthGap);
   const opened = positions.map((value, index) => value + offsets[index]);
-  const controls = readControls(opened, asset.controlIndices);
+  const controls = shape.targets.map(({ x, y }, index) => {
+    const offset = asset.controlIndices[index] * 3;
+    return { x, y: y + offsets[offset + 1], z: positions[offset + 2] };
+  });
   const residuals = controls.map((control, index) => {
     const projected = projectToView(shape.camera.yaw, control);
     const { x, y } = shape.viewPoints[index];

@@ -58,7 +58,7 @@ export function sampleChart(
   return sampleField(field, CHART_SIZE, chartPoints[vertex * 2], chartPoints[vertex * 2 + 1]);
 }
 
-/** Returns the distance along each cell's ray to the skin, without the ears and the shoulders. */
+/** Returns the distance along each cell's ray to the skin, without the ears. */
 export function measureSkullRadii(asset: HeadAsset, positions: Float32Array): Float32Array {
   const points = computeChartPoints(positions);
   const attributes = new Float32Array(asset.parts.length);
@@ -66,7 +66,7 @@ export function measureSkullRadii(asset: HeadAsset, positions: Float32Array): Fl
     const [x, y, z] = [positions[vertex * 3], positions[vertex * 3 + 1], positions[vertex * 3 + 2]];
     attributes[vertex] = Math.sqrt(x * x + Math.max(0, y) ** 2 + z * z);
 
-    return Number(part === HEAD_PART.skin && asset.earWeights[vertex] === 0 && y > -1.35);
+    return Number(part === HEAD_PART.skin && asset.earWeights[vertex] === 0);
   });
   const indices: number[] = [];
   for (let start = 0; start < asset.indices.length; start += 3) {

@@ -1,4 +1,5 @@
 import type { Point } from '../../types/layout';
+import { smoothstep } from '../math';
 import { blurField } from '../raster/blur';
 import {
   GRID_SIZE,
@@ -24,6 +25,11 @@ export interface Warp {
   grid: DeformationGrid;
   /** Returns XYZ `positions` moved by the grid and by the spline of its residuals. */
   transformPositions(positions: Float32Array): Float32Array;
+}
+
+/** Returns the warp's strength at the height `y`. It fades out so that the bust keeps its shape. */
+function getFalloff(y: number): number {
+  return smoothstep(-1.7, -1.15, y);
 }
 
 function computeBlendWeights(sources: readonly Point[]): BlendWeights {
@@ -84,7 +90,10 @@ export function createWarp(sources: readonly Point[], targets: readonly Point[])
       }
       const blurred = blurField(blend, blurRadius, 3);
       const offsets = axis === 'x' ? grid.gridOffsetsX : grid.gridOffsetsY;
-      for (let node = 0; node < NODE_COUNT; node++) offsets[node] += blurred[node];
+      for (let node = 0; node < NODE_COUNT; node++) {
+        offsets[node] +=
+          blurred[node] * getFalloff(getGridCoordinate(Math.floor(node / GRID_SIZE)));
+      }
     }
   }
   const addSpline = fitThinPlateSpline(sources, computeResiduals(grid, sources, targets));
@@ -92,7 +101,13 @@ export function createWarp(sources: readonly Point[], targets: readonly Point[])
     grid,
     transformPositions(positions) {
       const warped = warpPositions(grid, positions);
-      addSpline(positions, warped);
+      const corrections = new Float32Array(positions.length);
+      addSpline(positions, corrections);
+      for (let offset = 0; offset < positions.length; offset += 3) {
+        const falloff = getFalloff(positions[offset + 1]);
+        warped[offset] += corrections[offset] * falloff;
+        warped[offset + 1] += corrections[offset + 1] * falloff;
+      }
       return warped;
     },
   };

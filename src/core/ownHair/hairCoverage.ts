@@ -2,7 +2,13 @@ import { sampleFrame } from '../analysis/viewFrame';
 import { lerp, smoothstep } from '../math';
 import type { Point3 } from '../mesh/controls';
 import { sampleArc } from '../mesh/fitSkull';
-import { CHART_SIZE, EQUATOR_ROW, getChartAzimuth, getChartPoint } from '../mesh/headChart';
+import {
+  CHART_SIZE,
+  EQUATOR_ROW,
+  getChartAzimuth,
+  getChartPoint,
+  getChartRow,
+} from '../mesh/headChart';
 import { projectToView } from '../mesh/photoCamera';
 import { blurField } from '../raster/blur';
 import { createField } from '../raster/field';
@@ -17,6 +23,9 @@ const HAIRLINE_HEIGHTS = [
 
 /** Azimuth in radians of the front edge of hair that hangs behind the ear, and over it. */
 const FRONT_EDGE_AZIMUTH = { behindEar: 1.8, overEar: 1.02 };
+
+/** Long hair ends at the rim of the bust. */
+const MIN_END_HEIGHT = { side: -1.5, back: -1.33 };
 
 /** Returns 1 within the typical hairline of a head whose ears are at the height `earY`. */
 function measureScalpWeight({ y, z }: Point3, earY: number): number {
@@ -48,7 +57,13 @@ export function computeHairCoverage(input: HairInput, hanging: HangingHair[]): F
     const edgeAzimuth =
       lerp(FRONT_EDGE_AZIMUTH.behindEar, FRONT_EDGE_AZIMUTH.overEar, earCoverage) +
       0.12 * smoothstep(0.2, -0.4, point.y);
-    const endRow = lerp(sideEndRow, backEndRow, smoothstep(2.2, 2.7, azimuth));
+    const endRow = Math.min(
+      lerp(sideEndRow, backEndRow, smoothstep(2.2, 2.7, azimuth)),
+      getChartRow(
+        1,
+        MIN_END_HEIGHT.side + (MIN_END_HEIGHT.side - MIN_END_HEIGHT.back) * Math.cos(azimuth),
+      ),
+    );
     const hangingCoverage =
       smoothstep(-0.1, 0.1, azimuth - edgeAzimuth) *
       smoothstep(endRow + 2, endRow, row) *
@@ -64,7 +79,8 @@ export function computeHairCoverage(input: HairInput, hanging: HangingHair[]): F
     const view = projectToView(yaw, point);
     const hairValue = sampleFrame(hair, view.x, view.y);
     const evidence = hairValue + sampleFrame(skin, view.x, view.y);
-    const photographed = (hairValue / Math.max(evidence, 0.5)) * smoothstep(-0.2, 0, point.y);
+    const photographed =
+      smoothstep(0.1, 0.9, hairValue / Math.max(evidence, 0.5)) * smoothstep(-0.2, 0, point.y);
     // The temples are so foreshortened that their shading passes for hair.
     const minDepth = 0.3 + 0.17 * smoothstep(0.4, 0.15, point.y);
     const depth = Math.min(point.z * Math.cos(yaw) - point.x * Math.sin(yaw), point.z + 0.05);

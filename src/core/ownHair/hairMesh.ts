@@ -3,6 +3,7 @@ import { lerp, smoothstep } from '../math';
 import type { OwnHairMesh } from '../mesh/faceMesh';
 import { CHART_SIZE, getChartPoint } from '../mesh/headChart';
 import { computeVertexNormals } from '../mesh/normals';
+import { blurField } from '../raster/blur';
 import type { HairShell } from './hairShell';
 
 /** Margin in pixels around the shell in the atlas. */
@@ -45,19 +46,28 @@ function distributeTexels(positions: Float32Array, quadCells: number[], stride: 
 
 export function triangulateShell({ radii, coverage, thicknesses }: HairShell): ShellSurface {
   const positions = new Float32Array(radii.length * 3);
+  // Only the rim that lies on the skin is translucent: elsewhere the background would show through.
+  const nearbyThicknesses = blurField(thicknesses, 1);
   const opacities = radii.map((radius, cell) => {
+    const opacity = Math.max(
+      smoothstep(0.55, 1, coverage[cell]),
+      smoothstep(0.004, 0.012, nearbyThicknesses[cell]),
+    );
     const { x, y, z } = getChartPoint(cell % CHART_SIZE, Math.floor(cell / CHART_SIZE), radius);
     positions.set([x, y, z], cell * 3);
-    return Math.max(smoothstep(0.55, 1, coverage[cell]), smoothstep(0.02, 0.05, thicknesses[cell]));
+    return opacity;
   });
+  const sumOpacities = (cell: number): number =>
+    opacities[cell] +
+    opacities[cell + 1] +
+    opacities[cell + CHART_SIZE] +
+    opacities[cell + CHART_SIZE + 1];
   const quadCells: number[] = [];
   for (let cell = 0; cell < radii.length - CHART_SIZE; cell++) {
-    const below = cell + CHART_SIZE;
-    const opacity = opacities[cell] + opacities[cell + 1] + opacities[below] + opacities[below + 1];
-    if (cell % CHART_SIZE < CHART_SIZE - 1 && opacity > 0) quadCells.push(cell);
+    if (cell % CHART_SIZE < CHART_SIZE - 1 && sumOpacities(cell) > 0) quadCells.push(cell);
   }
-  // Back to front, so that the translucent hairline blends over the hair behind it.
-  quadCells.sort((first, second) => positions[first * 3 + 2] - positions[second * 3 + 2]);
+  // Opaque quads come first, so that the translucent rim blends over the hair behind it.
+  quadCells.sort((first, second) => sumOpacities(second) - sumOpacities(first));
   const indices = Uint16Array.from(
     quadCells.flatMap((cell) => {
       const below = cell + CHART_SIZE;

@@ -8,8 +8,8 @@ import { computeHairCoverage } from './hairCoverage';
 import type { HairInput } from './hairInput';
 import { measureHangingHair } from './hangingHair';
 
-/** Distance from the skin to the shell's edge, which keeps the two apart in a 16-bit depth buffer. */
-const EDGE_OFFSET = 0.012;
+/** Least distance from the skin to the hair. Beyond the hairline the shell sinks under the skin. */
+const SKIN_CLEARANCE = 0.012;
 
 /** Height of a typical hairline above the ear's centre, from Z = -0.6 in steps of 0.1. */
 const HAIRLINE_HEIGHTS = [
@@ -97,7 +97,14 @@ export function createHairShell(input: HairInput): HairShell {
     (thickness, cell) => thickness * smoothstep(0, 0.9, coverage[cell]),
   );
   return {
-    radii: closeSeams(skullRadii.map((radius, cell) => radius + thicknesses[cell] + EDGE_OFFSET)),
+    radii: closeSeams(
+      skullRadii.map(
+        (radius, cell) =>
+          radius +
+          thicknesses[cell] +
+          SKIN_CLEARANCE * (3 * smoothstep(0, 0.7, coverage[cell]) - 2),
+      ),
+    ),
     coverage,
     thicknesses,
     looseness,

@@ -1,5 +1,5 @@
 import type { PhotoAnalysis } from '../analysis/analyzePhoto';
-import { measureEye } from '../analysis/eyes';
+import { clampToLids, measureEye } from '../analysis/eyes';
 import type { FaceShape } from '../mesh/faceShape';
 import { HEAD_PART, type HeadAsset } from '../mesh/headAsset';
 import { CHART_CELL_SIZE, sampleChart } from '../mesh/headChart';
@@ -103,6 +103,17 @@ export function bakeAtlases(input: BakeInput): AtlasPair {
     gains: computeGains(head),
   };
   const attributes = createAttributes(headSamples);
+  const eyes = [measureEye(photo, shape, 'eyeL'), measureEye(photo, shape, 'eyeR')];
+  asset.parts.forEach((part, vertex) => {
+    if (part !== HEAD_PART.skin) return;
+    const x = head.viewPoints[vertex * 2];
+    const y = head.viewPoints[vertex * 2 + 1];
+    attributes[vertex * ATTRIBUTE_COUNT + ATTRIBUTE.viewY] = clampToLids(
+      eyes[0],
+      x,
+      clampToLids(eyes[1], x, y),
+    );
+  });
   const skinFill = computeSkinFill(
     asset,
     maskSamples(headSamples, sources.masks.fillSource),
@@ -146,7 +157,7 @@ export function bakeAtlases(input: BakeInput): AtlasPair {
   paintSurface(atlases, sources, skin);
   mirrorHiddenSide(atlases, skin, head, shape);
   paintSurface(atlases, sources, selectPart(HEAD_PART.base));
-  const eyes = [measureEye(photo, shape, 'eyeL'), measureEye(photo, shape, 'eyeR')];
+
   paintEyes(atlases, sources, selectPart(HEAD_PART.eyeball), eyes);
   padIslands(atlases, ISLAND_PADDING);
   return atlases;

@@ -12,7 +12,7 @@ import { sampleAtVertex, type ProjectedSurface } from './projection';
 const SKIN_CONTRAST = 0.018;
 
 /** Factors from the cheek tone to the colour of an ear. */
-const EAR_TINT: Rgb = [1, 0.92, 0.91];
+const EAR_TINT: Rgb = [0.98, 0.94, 0.96];
 
 /** The photo as seen on the vertices of `surface`. */
 export interface PhotoSamples {
@@ -78,7 +78,7 @@ export function computeSkinFill(
   samples: PhotoSamples,
   analysis: PhotoAnalysis,
 ): Float32Array {
-  const { positions, chartPoints } = samples.surface;
+  const { positions, normals, chartPoints } = samples.surface;
   const fields = diffusePhoto(samples, analysis, analysis.skinColor);
   const tone = estimateSideTone(asset, samples, analysis);
   const fill = new Float32Array(asset.parts.length * 4);
@@ -93,10 +93,13 @@ export function computeSkinFill(
       smoothstep(1.05, 0.5, y) *
       lerp(0.4, 1, smoothstep(-1.7, -1.3, y)) *
       (1 - earWeight);
-    const occlusion = asset.occlusion[vertex] / 255;
+    // An ear's folds need stronger shading than the ambient occlusion gives.
+    const occlusion =
+      (asset.occlusion[vertex] / 255) ** (1 + 0.8 * earWeight) *
+      (1 + earWeight * (0.05 + 0.16 * normals[vertex * 3 + 1]));
     for (let channel = 0; channel < 3; channel++) {
       // Light that scatters in the skin keeps shadows warm.
-      const shade = occlusion ** (0.85 + 0.15 * channel) * lerp(1, EAR_TINT[channel], earWeight);
+      const shade = occlusion ** (0.92 + 0.08 * channel) * lerp(1, EAR_TINT[channel], earWeight);
       const diffused = sampleChart(fields[channel], chartPoints, vertex);
       fill[vertex * 4 + channel] = lerp(tone[channel] * shade, diffused, photoRatio);
     }
@@ -118,7 +121,7 @@ export function computeHairFill(samples: PhotoSamples, analysis: PhotoAnalysis):
   const photoRatios = red.map((_, cell) => {
     const lumaRatio = (computeLuma(red[cell], green[cell], blue[cell]) + 10) / hairLuma;
     const proximity = smoothstep(-0.4, 0.4, samples.surface.positions[cell * 3 + 2]);
-    return lerp(0.35, 0.9, proximity) / Math.max(1, lumaRatio) ** 1.5;
+    return lerp(0.3, 0.9, proximity) / Math.max(1, lumaRatio) ** 3;
   });
   return [red, green, blue].map((field, channel) =>
     field.map((value, cell) => lerp(hairColor[channel], value, photoRatios[cell])),

@@ -24,7 +24,11 @@ export function computeHeadPhotoWeights(
     const isOutsideFace = smoothstep(0.5, 0.35, faceProximity);
     const neckWeight = smoothstep(0.25, 0.75, facing) * isOutsideFace * smoothstep(-1.6, -1.3, y);
     const weight = lerp(faceWeight, neckWeight, asset.neckWeights[vertex] / 255);
-    return weight * (1 - asset.earWeights[vertex] / 255) * (1 - asset.eyelidWeights[vertex] / 255);
+    const earWeight = 0.85 * smoothstep(0.1, 0.6, facing) * isOutsideFace;
+    return (
+      lerp(weight, earWeight, asset.earWeights[vertex] / 255) *
+      (1 - asset.eyelidWeights[vertex] / 255)
+    );
   });
 }
 

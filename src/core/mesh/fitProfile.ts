@@ -1,0 +1,35 @@
+import type { Point } from '../../types/layout';
+import { lerp, smoothstep } from '../math';
+import { getGroupControls, readControls } from './controls';
+import { HEAD_PART, type HeadAsset } from './headAsset';
+
+function evaluateGaussian(x: number, y: number): number {
+  return Math.exp(-x * x - y * y);
+}
+
+/**
+ * Adjusts the depth of the nose and the lips in `positions`. A front view holds no depth, so this
+ * follows proportions: a long, narrow nose projects further, and so do full lips.
+ */
+export function fitProfile(asset: HeadAsset, positions: Float32Array, targets: Point[]): void {
+  const [nose, mouth] = [getGroupControls(targets, 'nose'), getGroupControls(targets, 'mouth')];
+  const nasalIndex = (nose[1].x - nose[5].x) / Math.max(0.1, nose[0].y - nose[3].y);
+  const lipFullness = smoothstep(0.12, 0.26, mouth[3].y - mouth[8].y);
+  const prominence = (smoothstep(1.1, 0.8, nasalIndex) + 1 - lipFullness) / 2;
+  const noseOffset = lerp(0.01, 0.085, prominence);
+  const lipOffset = lerp(-0.025, 0.035, lipFullness);
+
+  const controls = readControls(asset.positions, asset.controlIndices);
+  const tipY = getGroupControls(controls, 'nose')[6].y;
+  const lipLineY = getGroupControls(controls, 'mouth')[11].y;
+  asset.parts.forEach((part, vertex) => {
+    const x = asset.positions[vertex * 3];
+    const y = asset.positions[vertex * 3 + 1];
+    const z = asset.positions[vertex * 3 + 2];
+    if (part === HEAD_PART.eyeball || z < 0.5) return;
+    const noseWeight =
+      evaluateGaussian(x / 0.13, (y - tipY) / (y > tipY ? 0.3 : 0.15)) * smoothstep(0.9, 1.02, z);
+    const lipWeight = evaluateGaussian(x / 0.28, (y - lipLineY) / 0.16) * smoothstep(0.5, 0.8, z);
+    positions[vertex * 3 + 2] += noseOffset * noseWeight + lipOffset * lipWeight;
+  });
+}
