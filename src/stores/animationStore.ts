@@ -14,8 +14,10 @@ interface AnimationState {
   playingTrack: Track | null;
   /** Increments on every request, which restarts an idle render loop. */
   requestCount: number;
-  /** Replaces the playing track. A speech track follows `getAudioPositionMs`. */
-  playTrack(track: Track, getAudioPositionMs?: () => number): void;
+  /** The player's position, which a speech track follows instead of the clock. */
+  getAudioPositionMs: () => number;
+  /** Replaces the playing track. */
+  playTrack(track: Track): void;
   /** Blends to the neutral pose; with `kind`, only if the latest track is of that kind. */
   stopTrack(kind?: Track['kind']): void;
   playWink(eye: EyeSide): void;
@@ -37,15 +39,14 @@ export function createAnimationStore({
 }: AnimationStoreOptions): AnimationStore {
   const originMs = getTimeMs();
   let timeline: Timeline = { tracks: [], winks: [], idleSeed };
-  let getPositionMs: (() => number) | undefined;
 
   return createStore<AnimationState>()((set, get) => ({
     playingTrack: null,
     requestCount: 0,
+    getAudioPositionMs: () => 0,
 
-    playTrack(track, getAudioPositionMs) {
+    playTrack(track) {
       timeline = appendTrack(timeline, track, getTimeMs() - originMs);
-      getPositionMs = getAudioPositionMs;
       set({
         playingTrack: track.kind === 'rest' ? null : track,
         requestCount: get().requestCount + 1,
@@ -66,7 +67,7 @@ export function createAnimationStore({
 
     samplePose() {
       const timeMs = getTimeMs() - originMs;
-      if (getPositionMs) timeline = alignSpeechTrack(timeline, timeMs, getPositionMs());
+      timeline = alignSpeechTrack(timeline, timeMs, get().getAudioPositionMs());
       if (get().playingTrack && !findPlayingTrack(timeline, timeMs)) set({ playingTrack: null });
       return {
         pose: computePose(timeline, timeMs),

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand';
-import { applyOrbitChange, type OrbitChange } from '../core/animation/orbit';
+import { applyOrbitChange, FRONT_VIEW, type OrbitChange } from '../core/animation/orbit';
 import { lerp } from '../core/math';
 import type { OrbitView } from '../types/head';
 
-const FRONT_VIEW: OrbitView = { yaw: 0, pitch: 0, zoom: 1 };
+const UNSET_INSETS: CanvasInsets = { top: 0, bottom: 0 };
 const TRANSITION_MS = 360;
 
 /** A cubic ease-out over a distance of velocity × this duration starts at that velocity. */
@@ -38,6 +38,7 @@ interface CameraState {
   /** Continues a drag released at `velocity`, in degrees per second. */
   flingView(velocity: { yaw: number; pitch: number }): void;
   resetView(): void;
+  /** Every call after the first starts a transition. */
   setInsets(insets: CanvasInsets): void;
   sampleCamera(): CameraSample;
 }
@@ -45,7 +46,6 @@ interface CameraState {
 export type CameraStore = StoreApi<CameraState>;
 
 interface CameraStoreOptions {
-  insets: CanvasInsets;
   /** True completes every transition immediately. */
   isMotionReduced: boolean;
   getTimeMs(): number;
@@ -67,11 +67,7 @@ function sampleTransition<Key extends string>(
 }
 
 /** Holds the 3D Scene's camera, which the render loop samples on each frame. */
-export function createCameraStore({
-  insets,
-  isMotionReduced,
-  getTimeMs,
-}: CameraStoreOptions): CameraStore {
+export function createCameraStore({ isMotionReduced, getTimeMs }: CameraStoreOptions): CameraStore {
   function startTransition<Key extends string>(
     current: Transition<Record<Key, number>>,
     to: Record<Key, number>,
@@ -83,7 +79,7 @@ export function createCameraStore({
 
   return createStore<CameraState>()((set, get) => ({
     view: holdValues(FRONT_VIEW),
-    insets: holdValues(insets),
+    insets: holdValues(UNSET_INSETS),
 
     moveView(change) {
       set({ view: holdValues(applyOrbitChange(get().sampleCamera().view, change)) });
@@ -98,8 +94,9 @@ export function createCameraStore({
     resetView() {
       set({ view: startTransition(get().view, FRONT_VIEW) });
     },
-    setInsets(targetInsets) {
-      set({ insets: startTransition(get().insets, targetInsets) });
+    setInsets(to) {
+      const { insets } = get();
+      set({ insets: insets.to === UNSET_INSETS ? holdValues(to) : startTransition(insets, to) });
     },
 
     sampleCamera() {

@@ -1,6 +1,8 @@
 import type { OrbitView } from '../../types/head';
 import { clamp } from '../math';
 
+export const FRONT_VIEW: OrbitView = { yaw: 0, pitch: 0, zoom: 1 };
+
 const MAX_YAW = 80;
 const MAX_PITCH = 40;
 const ZOOM_RANGE = { min: 0.6, max: 2 };

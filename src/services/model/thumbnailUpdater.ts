@@ -1,5 +1,6 @@
 import { THUMBNAIL_SIZE } from '../../constants/limits';
 import { colors } from '../../constants/theme';
+import { getThumbnailName, PHOTO_THUMBNAIL_NAME } from '../../core/projects/thumbnailName';
 import { createTaskQueue } from '../../core/taskQueue';
 import type { EncodedImage } from '../../types/binary';
 import type { ProjectRecord } from '../../types/project';
@@ -19,22 +20,8 @@ export interface ThumbnailUpdater {
   repairThumbnail(projectId: string): Promise<void>;
 }
 
-const PHOTO_THUMBNAIL_NAME = 'thumbnail.jpg';
-
 /** A slight turn makes the thumbnail read as 3D. */
 const THUMBNAIL_VIEW = { yaw: 14, pitch: 0, zoom: 1 };
-
-/**
- * Returns the file name of an up-to-date thumbnail of `record`. The name encodes what the image
- * shows, so a refresh that the app's termination interrupted is detected at the next start.
- */
-export function getThumbnailName({ project, faceModel }: ProjectRecord): string {
-  if (!faceModel) return PHOTO_THUMBNAIL_NAME;
-  const { glassesOn, hairStyleId, hairColorId, hairOffsetX, hairOffsetY, hairScale } = project;
-  const hairPlacement = [hairOffsetX, hairOffsetY, hairScale * 100].map(Math.round);
-  const hairFields = hairStyleId === null ? [] : [hairStyleId, hairColorId, ...hairPlacement];
-  return `${['head', faceModel.pointsHash, Number(glassesOn), ...hairFields].join('_')}.jpg`;
-}
 
 export function createThumbnailUpdater(
   services: ThumbnailServices,

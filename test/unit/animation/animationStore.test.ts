@@ -49,7 +49,8 @@ describe('animation store', () => {
   it('follows the audio position through a late start, a stalled frame and stalled audio', () => {
     const { store, actions, sampleAt } = createTestStore();
     let positionMs = 0;
-    actions.playTrack(SPEECH_TRACK, () => positionMs);
+    store.setState({ getAudioPositionMs: () => positionMs });
+    actions.playTrack(SPEECH_TRACK);
     expectWeights(sampleAt(450).pose, VISEME_WEIGHTS.rest, MOUTH);
 
     positionMs = 450;
@@ -61,9 +62,10 @@ describe('animation store', () => {
   });
 
   it('closes the mouth from its last shape when the player stops and rewinds', () => {
-    const { actions, sampleAt } = createTestStore();
+    const { store, actions, sampleAt } = createTestStore();
     let positionMs = 450;
-    actions.playTrack(SPEECH_TRACK, () => positionMs);
+    store.setState({ getAudioPositionMs: () => positionMs });
+    actions.playTrack(SPEECH_TRACK);
     sampleAt(500);
     positionMs = 0;
     actions.stopTrack('speech');
@@ -73,7 +75,7 @@ describe('animation store', () => {
 
   it('ignores the end of speech that another track has replaced', () => {
     const { actions, sampleAt } = createTestStore();
-    actions.playTrack(SPEECH_TRACK, () => 0);
+    actions.playTrack(SPEECH_TRACK);
     actions.playTrack(createExpressionTrack('anger'));
     actions.stopTrack('speech');
     expectWeights(sampleAt(1000).pose, EXPRESSIONS.anger.morphWeights);

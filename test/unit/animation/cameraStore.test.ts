@@ -2,9 +2,7 @@ import { createCameraStore } from '../../../src/stores/cameraStore';
 
 function createTestStore(isMotionReduced = false) {
   let timeMs = 0;
-  const insets = { top: 60, bottom: 0 };
   const actions = createCameraStore({
-    insets,
     isMotionReduced,
     getTimeMs: () => timeMs,
   }).getState();
@@ -48,6 +46,13 @@ describe('camera store', () => {
     sampleAt(50);
     actions.animateView({ yaw: 20 });
     expect(sampleAt(1000).view.yaw).toBe(40);
+  });
+
+  it('applies the first insets immediately and animates later ones', () => {
+    const { actions, sampleAt } = createTestStore();
+    actions.setInsets({ top: 60, bottom: 0 });
+    actions.setInsets({ top: 60, bottom: 200 });
+    expect(sampleAt(180).insets).toEqual({ top: 60, bottom: 175 });
   });
 
   it('has no transition and no inertia under Reduce Motion', () => {

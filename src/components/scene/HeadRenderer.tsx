@@ -1,0 +1,75 @@
+import { useFrame, useThree } from '@react-three/fiber';
+import { useEffect, useRef, useState } from 'react';
+import type { PerspectiveCamera } from 'three';
+import { colors } from '../../constants/theme';
+import type { HeadScene } from '../../rendering/headScene';
+import type { AnimationStore } from '../../stores/animationStore';
+import type { CameraStore } from '../../stores/cameraStore';
+import { CANVAS_SCALE, waitForPreviousFrame } from './androidGl';
+import { updateSceneFrame } from './updateSceneFrame';
+
+export interface HeadRendererProps {
+  /** Null suspends rendering; the canvas keeps its last frame. */
+  head: HeadScene | null;
+  glassesOn: boolean;
+  animationStore: AnimationStore;
+  cameraStore: CameraStore;
+  onFirstFrame: () => void;
+  onContextLost: () => void;
+}
+
+/** The render loop. It requests frames only while the pose or the camera is changing. */
+export function HeadRenderer({
+  head,
+  glassesOn,
+  animationStore,
+  cameraStore,
+  onFirstFrame,
+  onContextLost,
+}: HeadRendererProps): null {
+  const renderer = useThree((state) => state.gl);
+  const invalidate = useThree((state) => state.invalidate);
+  const hasRenderedRef = useRef(false);
+  const [renderError, setRenderError] = useState<unknown>(null);
+
+  useEffect(() => {
+    const canvas = renderer.domElement;
+    canvas.addEventListener('webglcontextlost', onContextLost);
+    return () => canvas.removeEventListener('webglcontextlost', onContextLost);
+  }, [renderer, onContextLost]);
+
+  useEffect(() => {
+    const requestFrame = (): void => invalidate();
+    requestFrame();
+    const subscriptions = [animationStore, cameraStore].map((store) =>
+      store.subscribe(requestFrame),
+    );
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [head, glassesOn, animationStore, cameraStore, invalidate]);
+
+  // A positive priority replaces fiber's own render call.
+  useFrame(({ camera, size }) => {
+    if (!head || size.width === 0) return;
+    try {
+      waitForPreviousFrame(renderer);
+      head.setGlassesOn(glassesOn);
+      const frame = {
+        head,
+        camera: camera as PerspectiveCamera,
+        width: size.width / CANVAS_SCALE,
+        height: size.height / CANVAS_SCALE,
+      };
+      if (!updateSceneFrame(frame, animationStore, cameraStore)) invalidate();
+      renderer.setClearColor(colors.sceneBackground);
+      renderer.render(head.root, camera);
+      if (!hasRenderedRef.current) onFirstFrame();
+      hasRenderedRef.current = true;
+    } catch (error) {
+      // An error boundary catches only what is thrown while React renders.
+      setRenderError(error);
+    }
+  }, 1);
+
+  if (renderError) throw renderError;
+  return null;
+}

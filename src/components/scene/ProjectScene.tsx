@@ -1,0 +1,139 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../../constants/theme';
+import { useProjectStore } from '../../contexts/ProjectStoreContext';
+import { useHeadScene } from '../../hooks/useHeadScene';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
+import { useSceneActivity } from '../../hooks/useSceneActivity';
+import { useSceneSpeech } from '../../hooks/useSceneSpeech';
+import { useSceneStores } from '../../hooks/useSceneStores';
+import { useThumbnailRefresh } from '../../hooks/useThumbnailRefresh';
+import type { EyeSide } from '../../types/animation';
+import type { ProjectRecord } from '../../types/project';
+import { ErrorBoundary } from '../common/ErrorBoundary';
+import { PillButton } from '../common/PillButton';
+import { StatusMessage } from '../common/StatusMessage';
+import { SpeechSheet } from '../speech/SpeechSheet';
+import { AnimationSheet } from './AnimationSheet';
+import { HeadViewport } from './HeadViewport';
+import { SceneBar, type SceneRouteName } from './SceneBar';
+import { SCENE_HEADER_HEIGHT, SceneHeader } from './SceneHeader';
+import { SCENE_SHORTCUTS_HEIGHT, SceneShortcuts } from './SceneShortcuts';
+import type { SceneSheetName, SceneSheetProps } from './sceneSheet';
+import { ViewSheet } from './ViewSheet';
+
+interface ProjectSceneProps {
+  record: ProjectRecord;
+  onBack: () => void;
+  onNavigate: (routeName: SceneRouteName) => void;
+}
+
+export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps): ReactElement {
+  const { id: projectId, name, glassesOn } = record.project;
+  const updateProject = useProjectStore((state) => state.updateProject);
+  const { animationStore, cameraStore } = useSceneStores();
+  const { isVisible, isActive, returnCount } = useSceneActivity();
+  const { head, hasFailed, retryLoad } = useHeadScene(record, isVisible);
+  const speechPlayback = useSceneSpeech(animationStore, isVisible);
+  useThumbnailRefresh(record, isActive && head !== null);
+
+  const [hasWinked, setHasWinked] = useState(false);
+  const [openSheet, setOpenSheet] = useState<SceneSheetName | null>(null);
+  const [sheetHeights, setSheetHeights] = useState<Partial<Record<SceneSheetName, number>>>({});
+
+  // On a short screen an open sheet leaves the head too little room below the title.
+  const isTitleHidden = useIsCompactHeight() && openSheet !== null;
+  const top = useSafeAreaInsets().top + (isTitleHidden ? 0 : SCENE_HEADER_HEIGHT);
+  const bottom = (openSheet && sheetHeights[openSheet]) ?? SCENE_SHORTCUTS_HEIGHT;
+  useEffect(() => cameraStore.getState().setInsets({ top, bottom }), [cameraStore, top, bottom]);
+
+  useEffect(() => {
+    if (!isVisible) animationStore.getState().stopTrack();
+  }, [animationStore, isVisible]);
+
+  const handleToggleSheet = (sheetName: SceneSheetName): void => {
+    setHasWinked(false);
+    setOpenSheet(openSheet === sheetName ? null : sheetName);
+  };
+
+  const handleWink = (eye: EyeSide): void => {
+    animationStore.getState().playWink(eye);
+    setHasWinked(true);
+  };
+
+  const handleNavigate = (routeName: SceneRouteName): void => {
+    // An open sheet would consume Android's back button on the next screen.
+    setOpenSheet(null);
+    setHasWinked(false);
+    onNavigate(routeName);
+  };
+
+  const createSheetProps = (sheetName: SceneSheetName): SceneSheetProps => ({
+    isVisible: openSheet === sheetName,
+    onClose: () => setOpenSheet(null),
+    onLayout: ({ nativeEvent: { layout } }) =>
+      setSheetHeights((heights) => ({ ...heights, [sheetName]: layout.height })),
+  });
+
+  return (
+    <View style={styles.screen}>
+      <View style={styles.content}>
+        {hasFailed ? (
+          <StatusMessage
+            title="Could not show your 3D face"
+            message="Your photo and outlines are safe."
+          >
+            <PillButton label="Try again" onPress={retryLoad} />
+          </StatusMessage>
+        ) : (
+          <ErrorBoundary>
+            <HeadViewport
+              head={head}
+              glassesOn={glassesOn}
+              animationStore={animationStore}
+              cameraStore={cameraStore}
+              isActive={isActive}
+              returnCount={returnCount}
+            />
+          </ErrorBoundary>
+        )}
+        <SceneHeader
+          title={isTitleHidden ? null : name}
+          isViewSheetOpen={openSheet === 'view'}
+          onBack={onBack}
+          onToggleViewSheet={() => handleToggleSheet('view')}
+        />
+        {head && openSheet === null && (
+          <SceneShortcuts
+            animationStore={animationStore}
+            cameraStore={cameraStore}
+            hasRightWink={hasWinked}
+          />
+        )}
+        <ViewSheet cameraStore={cameraStore} {...createSheetProps('view')} />
+        <AnimationSheet animationStore={animationStore} {...createSheetProps('animation')} />
+        <SpeechSheet
+          projectId={projectId}
+          playback={speechPlayback}
+          {...createSheetProps('speech')}
+        />
+      </View>
+      <SceneBar
+        animationStore={animationStore}
+        hasHead={head !== null}
+        glassesOn={glassesOn}
+        openSheet={openSheet}
+        onToggleGlasses={() => void updateProject(projectId, { glassesOn: !glassesOn })}
+        onToggleSheet={handleToggleSheet}
+        onWink={handleWink}
+        onNavigate={handleNavigate}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flex: 1, overflow: 'hidden' },
+});

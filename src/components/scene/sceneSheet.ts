@@ -1,0 +1,10 @@
+import type { LayoutChangeEvent } from 'react-native';
+
+export type SceneSheetName = 'animation' | 'speech' | 'view';
+
+export interface SceneSheetProps {
+  isVisible: boolean;
+  onClose: () => void;
+  /** The scene frames the head above the reported height. */
+  onLayout: (event: LayoutChangeEvent) => void;
+}

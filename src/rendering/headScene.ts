@@ -1,0 +1,116 @@
+import { Group, Matrix4, Mesh, Vector3, type PerspectiveCamera } from 'three';
+import { RADIANS_PER_DEGREE, smoothstep } from '../core/math';
+import { parseFaceMesh } from '../core/mesh/faceMesh';
+import { GENERIC_ATLAS_NAME, HEAD_ASSET_NAME, parseHeadAsset } from '../core/mesh/headAsset';
+import { MORPH_TARGET_NAMES } from '../data/morphTargets';
+import type { Pose } from '../types/animation';
+import type { Framing, HeadLayer, OrbitView } from '../types/head';
+import type { HeadAppearance } from '../types/project';
+import { loadHairStyle } from './hair/hairStyle';
+import { fitCameraFrame, FIXED_CAMERA_FRAME, placeOrbitCamera } from './headCamera';
+import { createSectionGeometry } from './headGeometry';
+import type { HeadLoader } from './headLoader';
+import { createHeadMaterial } from './headMaterial';
+
+/** The top of the spine, about which the head rotates. */
+const NECK_PIVOT = new Vector3(0, -0.55, -0.15);
+
+export interface HeadScene {
+  root: Group;
+  applyPose(pose: Pose): void;
+  setGlassesOn(glassesOn: boolean): void;
+  setLayer(layer: HeadLayer): void;
+  placeCamera(camera: PerspectiveCamera, view: OrbitView, aspect: number, framing?: Framing): void;
+  dispose(): void;
+}
+
+function applyMorphWeights(
+  { morphTargetDictionary, morphTargetInfluences }: Mesh,
+  pose: Pose,
+): void {
+  if (!morphTargetDictionary || !morphTargetInfluences) return;
+  MORPH_TARGET_NAMES.forEach((name, index) => {
+    if (name in morphTargetDictionary) {
+      morphTargetInfluences[morphTargetDictionary[name]] = pose.morphWeights[index];
+    }
+  });
+}
+
+/** Loads the head that the 3D Scene and the media worker both draw, in its neutral pose. */
+export async function loadHeadScene(
+  loader: HeadLoader,
+  appearance: HeadAppearance,
+): Promise<HeadScene> {
+  const hasHairStyle = appearance.hairStyleId !== null;
+  const [asset, faceMesh, atlas, genericAtlas] = await Promise.all([
+    loader.loadAssetBytes(HEAD_ASSET_NAME).then(parseHeadAsset),
+    loader.loadFaceMesh().then(parseFaceMesh),
+    loader.loadAtlas(hasHairStyle ? 'bare' : 'ownHair'),
+    loader.loadAssetTexture(GENERIC_ATLAS_NAME),
+  ]);
+  for (const field of ['positions', 'morphDeltas'] as const) {
+    if (faceMesh[field].length === asset[field].length) continue;
+    throw new RangeError(
+      `Face mesh has ${field}.length=${faceMesh[field].length}, expected ${asset[field].length}`,
+    );
+  }
+  const hair = hasHairStyle
+    ? await loadHairStyle(loader, faceMesh, appearance)
+    : createOwnHair(faceMesh, atlas);
+
+  const shape = hasHairStyle
+    ? { ...faceMesh, positions: faceMesh.barePositions, normals: faceMesh.bareNormals }
+    : faceMesh;
+  const uniforms = {
+    genericMap: { value: genericAtlas },
+    genericWeight: { value: 0 },
+    torsoMatrix: { value: new Matrix4() },
+  };
+  const material = createHeadMaterial(atlas, uniforms);
+  const meshes = asset.sections.map((section) =>
+    Object.assign(new Mesh(createSectionGeometry(asset, shape, section), material), {
+      name: section.name,
+    }),
+  );
+  const head = Object.assign(new Group().add(...meshes), { name: 'head' });
+  if (hair) head.add(hair.object);
+  const fittedFrame = fitCameraFrame(head);
+
+  return {
+    root: new Group().add(head),
+
+    applyPose(pose) {
+      for (const mesh of meshes) applyMorphWeights(mesh, pose);
+      uniforms.genericWeight.value = pose.genericWeight;
+      // Accessories fit only the user's head, so they fade before the shapes diverge.
+      const accessoryOpacity = 1 - smoothstep(0, 0.6, pose.genericWeight);
+      hair?.setOpacity(accessoryOpacity);
+
+      head.rotation.set(
+        pose.pitch * RADIANS_PER_DEGREE,
+        pose.yaw * RADIANS_PER_DEGREE,
+        pose.roll * RADIANS_PER_DEGREE,
+        'YXZ',
+      );
+      head.position.copy(NECK_PIVOT).applyQuaternion(head.quaternion).negate().add(NECK_PIVOT);
+      head.updateMatrix();
+      uniforms.torsoMatrix.value.copy(head.matrix).invert();
+    },
+
+    setGlassesOn() {},
+
+    setLayer(layer) {
+      material.colorWrite = layer !== 'hair';
+      if (hair) hair.object.visible = layer !== (hasHairStyle ? 'head' : 'hair');
+    },
+
+    placeCamera(camera, view, aspect, framing = 'fit') {
+      placeOrbitCamera(camera, view, aspect, framing === 'fit' ? fittedFrame : FIXED_CAMERA_FRAME);
+    },
+
+    dispose() {
+      for (const { geometry } of meshes) geometry.dispose();
+      for (const resource of [material, atlas, genericAtlas, hair]) resource?.dispose();
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../components/common/Screen';
+import { StatusMessage } from '../components/common/StatusMessage';
+import { ProjectScene } from '../components/scene/ProjectScene';
+import { useProjectRecord } from '../contexts/ProjectStoreContext';
+import type { ScreenProps } from '../types/navigation';
+
+export function SceneScreen({ navigation, route }: ScreenProps<'Scene'>): ReactElement {
+  const { projectId } = route.params;
+  const record = useProjectRecord(projectId);
+
+  // A second tap during the transition must not navigate again.
+  const handleBack = (): void => {
+    if (navigation.isFocused()) navigation.goBack();
+  };
+
+  if (!record) {
+    return (
+      <Screen title="Facelet" onBack={handleBack}>
+        <StatusMessage title="This face has been deleted" />
+      </Screen>
+    );
+  }
+  return (
+    <ProjectScene
+      record={record}
+      onBack={handleBack}
+      onNavigate={(routeName) => {
+        if (navigation.isFocused()) navigation.navigate(routeName, { projectId });
+      }}
+    />
+  );
+}
