@@ -1,4 +1,4 @@
-import type { HairStyleId } from '../../../src/data/hairStyles';
+import type { HairStyleId } from '../../../src/constants/hair';
 
 export interface HairSource {
   /** The directory under MakeHuman's `proxies/hair/`. */

@@ -1,5 +1,5 @@
 import { FIXED_FRAME } from '../../constants/headSpace';
-import { HAIR_ANCHOR_Y, HAIR_RENDER_SIZE } from '../../data/hairStyles';
+import { HAIR_ANCHOR_Y, HAIR_RENDER_SIZE } from '../../constants/hair';
 import type { HairPlacement } from '../../types/project';
 import { smoothstep } from '../math';
 import { warpPositions, type DeformationGrid } from '../mesh/deformationGrid';

@@ -11,6 +11,7 @@ import {
   type MeshBasicMaterialParameters,
 } from 'three';
 import { fitHair } from '../../core/hair/fitHair';
+import { selectHairColor } from '../../core/hair/hairColor';
 import {
   getHairAssetName,
   HAIR_TEXTURE_MEAN,
@@ -19,7 +20,6 @@ import {
 } from '../../core/hair/hairMesh';
 import { decodeContainer } from '../../core/mesh/arrayContainer';
 import type { FaceMesh } from '../../core/mesh/faceMesh';
-import { HAIR_COLORS } from '../../data/hairColors';
 import type { HeadAppearance } from '../../types/project';
 import type { HeadAccessory, HeadLoader } from '../headLoader';
 
@@ -39,10 +39,9 @@ export async function loadHairStyle(
   const position = new BufferAttribute(fitHair(hair.positions, faceMesh, appearance), 3);
   const uv = new BufferAttribute(hair.uvs, 2);
   const vertexColor = new BufferAttribute(hair.vertexColors, 4, true);
-  const cssColor =
-    HAIR_COLORS.find(({ id }) => id === hairColorId)?.color ??
-    `rgb(${faceMesh.hairColor.map(Math.round)})`;
-  const color = new Color(cssColor).multiplyScalar(1 / HAIR_TEXTURE_MEAN);
+  const color = new Color(selectHairColor(hairColorId, faceMesh)).multiplyScalar(
+    1 / HAIR_TEXTURE_MEAN,
+  );
 
   function createPass(
     indices: Uint16Array,

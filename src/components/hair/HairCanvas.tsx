@@ -1,0 +1,64 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { colors, radii } from '../../constants/theme';
+import type { HairDraft } from '../../hooks/useHairDraft';
+import { useHairGestures } from '../../hooks/useHairGestures';
+import type { HairImages } from '../../hooks/useHairImages';
+import { HairOverlay } from './HairOverlay';
+
+interface HairCanvasProps {
+  draft: HairDraft;
+  images: HairImages;
+  /** Side length in points. */
+  size: number;
+}
+
+/** The front render with the draggable hairstyle. */
+export function HairCanvas({ draft, images, size }: HairCanvasProps): ReactElement {
+  const gesture = useHairGestures(draft, size);
+  const { ownHairUri, bareUri, overlay, isLoading } = images;
+  const hasHead = (overlay ? bareUri : ownHairUri) !== undefined;
+  const label = draft.style
+    ? `Your face with the ${draft.style.name} hairstyle`
+    : 'Your face with your own hair';
+
+  // Both heads stay mounted, so a change between them decodes nothing.
+  const renderHead = (uri: string | undefined, isVisible: boolean): ReactElement => (
+    <Image
+      source={uri}
+      alt=""
+      cachePolicy="memory"
+      style={[StyleSheet.absoluteFill, !isVisible && styles.hidden]}
+    />
+  );
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        aria-busy={isLoading}
+        testID="hair-canvas"
+        style={[styles.canvas, { width: size, height: size }]}
+      >
+        <View style={styles.layers}>
+          {renderHead(ownHairUri, overlay === null)}
+          {renderHead(bareUri, overlay !== null)}
+          {hasHead && overlay && (
+            <HairOverlay image={overlay} livePlacement={draft.livePlacement} size={size} />
+          )}
+          {!hasHead && <ActivityIndicator aria-hidden color={colors.text} />}
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.sceneBackground },
+  layers: { flex: 1, justifyContent: 'center', pointerEvents: 'none' },
+  hidden: { opacity: 0 },
+});

@@ -1,0 +1,58 @@
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { computeOverlayTransform } from '../../core/hair/placement';
+import type { OverlayImage } from '../../hooks/useHairImages';
+import type { HairPlacement } from '../../types/project';
+
+interface HairOverlayProps {
+  image: OverlayImage;
+  livePlacement: SharedValue<HairPlacement>;
+  /** Side length in points. */
+  size: number;
+}
+
+interface OverlayLayerProps extends HairOverlayProps {
+  onLoad: () => void;
+}
+
+function OverlayLayer({ image, livePlacement, size, onLoad }: OverlayLayerProps): ReactElement {
+  // Worklets copy what they capture, which must not include the image's data.
+  const { placement, anchorY } = image;
+  const animatedStyle = useAnimatedStyle(() => {
+    const { translateX, translateY, scale } = computeOverlayTransform(
+      placement,
+      livePlacement.get(),
+      anchorY,
+    );
+    return {
+      transform: [{ translateX: translateX * size }, { translateY: translateY * size }, { scale }],
+    };
+  });
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
+      <Image
+        source={image.source}
+        alt=""
+        cachePolicy="none"
+        onLoad={onLoad}
+        style={StyleSheet.absoluteFill}
+      />
+    </Animated.View>
+  );
+}
+
+/** Shows `image` at `livePlacement`. The previous image stays until `image` has been decoded. */
+export function HairOverlay({ image, ...layerProps }: HairOverlayProps): ReactElement[] {
+  const [loadedImage, setLoadedImage] = useState(image);
+  const layers = loadedImage.key === image.key ? [image] : [loadedImage, image];
+  return layers.map((layer) => (
+    <OverlayLayer
+      key={layer.key}
+      image={layer}
+      onLoad={() => layer === image && setLoadedImage(image)}
+      {...layerProps}
+    />
+  ));
+}

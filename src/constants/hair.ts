@@ -1,0 +1,32 @@
+import type { HairPlacement } from '../types/project';
+
+/** The bundled hairstyles, in the order of the carousel. */
+export const HAIR_STYLE_IDS = [
+  'crop',
+  'tousled',
+  'slick',
+  'afro',
+  'pixie',
+  'bob',
+  'layered',
+  'long',
+  'ponytail',
+  'braid',
+] as const;
+
+export type HairStyleId = (typeof HAIR_STYLE_IDS)[number];
+
+/** Side length in pixels of the front render to which hair offsets refer. */
+export const HAIR_RENDER_SIZE = 1024;
+
+/** Maximum magnitude of a hair offset in pixels. It keeps part of every style in the frame. */
+export const MAX_HAIR_OFFSET = 256;
+
+/** The point about which every style scales, as a fraction of the front render's height. */
+export const HAIR_ANCHOR_Y = 0.38;
+
+export const DEFAULT_HAIR_PLACEMENT: HairPlacement = {
+  hairOffsetX: 0,
+  hairOffsetY: 0,
+  hairScale: 1,
+};
