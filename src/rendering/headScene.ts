@@ -11,6 +11,7 @@ import { fitCameraFrame, FIXED_CAMERA_FRAME, placeOrbitCamera } from './headCame
 import { createSectionGeometry } from './headGeometry';
 import type { HeadLoader } from './headLoader';
 import { createHeadMaterial } from './headMaterial';
+import { createOwnHair } from './ownHair';
 
 /** The top of the spine, about which the head rotates. */
 const NECK_PIVOT = new Vector3(0, -0.55, -0.15);
