@@ -13,6 +13,7 @@ import { computeVertexNormals } from './mesh/normals';
 import { buildOwnHair } from './ownHair/buildOwnHair';
 import { packHairGeometry } from './ownHair/hairMesh';
 import type { RgbaImage } from './raster/image';
+import { viewAtlasImage } from './texture/atlasPair';
 import { bakeAtlases } from './texture/bakeAtlases';
 import { preparePhoto } from './texture/preparePhoto';
 import { projectSurface } from './texture/projection';
@@ -64,7 +65,7 @@ export function generateHead(
   const viewOffsets = computeViewOffsets(asset, shape, deformed.positions);
   const head = projectSurface(positions, normals, shape.camera.yaw, viewOffsets);
   const atlases = bakeAtlases({ asset, genericAtlas, photo, shape, analysis, head, ownHair });
-  const { width, height } = genericAtlas;
+
   return {
     mesh: {
       positions,
@@ -77,7 +78,7 @@ export function generateHead(
       hairColor: analysis.hairColor,
       skinColor: analysis.skinColor,
     },
-    atlas: { data: atlases.ownHair, width, height },
-    bareAtlas: { data: atlases.bare, width, height },
+    atlas: viewAtlasImage(atlases.ownHair),
+    bareAtlas: viewAtlasImage(atlases.bare),
   };
 }

@@ -2,16 +2,14 @@ import type { Rgb } from '../../types/model';
 import { lerp, smoothstep } from '../math';
 import type { FaceShape } from '../mesh/faceShape';
 import { blurField } from '../raster/blur';
-import { createField } from '../raster/field';
+
 import { computeLuma, computeTrimmedMean, type RgbaImage } from '../raster/image';
 import { createFaceRegions, type FaceRegions } from './faceRegions';
 import { segmentHair } from './hairSegmentation';
 import {
   CELLS_PER_UNIT,
+  createSubjectField,
   createViewFrame,
-  FRAME_SIZE,
-  getViewX,
-  getViewY,
   listCells,
   readCellColors,
   type ViewFrame,
@@ -38,13 +36,13 @@ function checkSilhouette({ person }: ViewFrame, { innerFace }: FaceRegions): boo
 }
 
 /** Returns how well each cell matches the hue of `skinColor`, in light or in shadow. */
-function matchSkinHue({ channels }: ViewFrame, skinColor: Rgb): Float32Array {
-  const [red, green, blue] = channels;
+function matchSkinHue(frame: ViewFrame, skinColor: Rgb): Float32Array {
+  const [red, green, blue] = frame.channels;
   const skinLuma = computeLuma(...skinColor) + 12;
   const skinRedness = (skinColor[0] - skinColor[1]) / skinLuma;
   const skinYellowness = (skinColor[1] - skinColor[2]) / skinLuma;
   const tolerance = 0.06 + 0.35 * Math.hypot(skinRedness, skinYellowness);
-  return createField(FRAME_SIZE, (cell) => {
+  return createSubjectField(frame, (cell) => {
     const luma = computeLuma(red[cell], green[cell], blue[cell]) + 12;
     const ratio = luma / skinLuma;
     // Skin in shadow is more saturated.
@@ -80,8 +78,8 @@ export function analyzePhoto(
   personMask: Uint8Array | null,
   shape: FaceShape,
 ): PhotoAnalysis {
-  const frame = createViewFrame(photo, personMask, shape.camera);
   const regions = createFaceRegions(shape.viewPoints);
+  const frame = createViewFrame(photo, personMask, shape.camera, regions.faceProximity);
   const hasSilhouette = checkSilhouette(frame, regions);
   if (!hasSilhouette) frame.person.fill(0);
   const measureColor = (cells: number[], minQuantile: number, maxQuantile: number): Rgb =>
@@ -95,15 +93,15 @@ export function analyzePhoto(
   );
   const hair = segmentHair(frame, regions);
   const skinHue = blurField(matchSkinHue(frame, skinColor), 1);
-  const skin = createField(FRAME_SIZE, (cell, column, row) => {
+  const skin = createSubjectField(frame, (cell, x, y) => {
     const proximity = regions.faceProximity[cell];
     const isInterior = smoothstep(0.6, 0.85, proximity);
     const isPerson = smoothstep(0.4, 0.8, frame.person[cell]);
     // A beard and the chin's shadow lie below the contour and lack the skin's hue.
     const isUnderChin =
       smoothstep(0.01, 0.1, proximity) *
-      smoothstep(-0.7, -0.85, getViewY(row)) *
-      smoothstep(0.55, 0.42, Math.abs(getViewX(column))) *
+      smoothstep(-0.7, -0.85, y) *
+      smoothstep(0.55, 0.42, Math.abs(x)) *
       smoothstep(1.1, 0.9, frame.channels[1][cell] / (skinColor[1] + 1));
     const membership = Math.max(
       isInterior,

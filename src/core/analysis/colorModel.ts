@@ -14,11 +14,15 @@ const COMPONENT_STRIDE = 2 * FEATURE_COUNT;
 /** Axis-aligned Gaussians, one per luma quartile: their means, then their inverse variances. */
 export type ColorModel = Float64Array;
 
-export function computeColorFeatures({ channels, contrast }: ViewFrame): Float32Array {
+export function computeColorFeatures({
+  channels,
+  contrast,
+  subjectCells,
+}: ViewFrame): Float32Array {
   const [red, green, blue] = channels;
   const smoothContrast = blurField(contrast, 1);
   const features = new Float32Array(red.length * FEATURE_COUNT);
-  for (let cell = 0; cell < red.length; cell++) {
+  for (const cell of subjectCells) {
     const brightness = computeLuma(red[cell], green[cell], blue[cell]) + 16;
     features[cell * FEATURE_COUNT] = Math.log(brightness);
     features[cell * FEATURE_COUNT + 1] = (red[cell] - green[cell]) / brightness;
@@ -53,16 +57,16 @@ export function fitColorModel(features: Float32Array, cells: number[]): ColorMod
   return model;
 }
 
-/** Returns, for each cell in `region`, its Mahalanobis distance to `model`, at most 10. */
+/** Returns, for each of `cells`, its Mahalanobis distance to `model`, at most 10. */
 export function measureColorDistances(
   features: Float32Array,
   model: ColorModel,
-  region: Float32Array,
+  cells: number[],
 ): Float32Array {
-  const distances = new Float32Array(region.length);
-  for (let cell = 0; cell < region.length; cell++) {
+  const distances = new Float32Array(features.length / FEATURE_COUNT);
+  for (const cell of cells) {
     let nearest = 100;
-    for (let start = 0; region[cell] > 0.01 && start < model.length; start += COMPONENT_STRIDE) {
+    for (let start = 0; start < model.length; start += COMPONENT_STRIDE) {
       let sum = 0;
       for (let feature = 0; feature < FEATURE_COUNT; feature++) {
         const difference = features[cell * FEATURE_COUNT + feature] - model[start + feature];

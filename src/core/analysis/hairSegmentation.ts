@@ -5,9 +5,8 @@ import { computeTrimmedMean } from '../raster/image';
 import { computeColorFeatures, fitColorModel, measureColorDistances } from './colorModel';
 import type { FaceRegions } from './faceRegions';
 import {
+  createSubjectField,
   FRAME_SIZE,
-  getViewX,
-  getViewY,
   listCells,
   readCellColors,
   type ViewFrame,
@@ -19,20 +18,25 @@ const MIN_SEED_DISTANCE = 3;
 /** A head is bald if less than this fraction of its rim differs from the skin. */
 const MIN_SEED_RATIO = 0.15;
 
+/** The background's colour is estimated at every fourth cell. */
+const BACKGROUND_STRIDE = 4;
+const BACKGROUND_SIZE = FRAME_SIZE / BACKGROUND_STRIDE;
+
 /** Returns the distance from the head's centre, where 1 is the outline of a large skull. */
-function measureSkullRadius(column: number, row: number): number {
-  return Math.sqrt((getViewX(column) / 0.84) ** 2 + (getViewY(row) / 1.2) ** 2);
+function measureSkullRadius(x: number, y: number): number {
+  return Math.sqrt((x / 0.84) ** 2 + (y / 1.2) ** 2);
 }
 
 /** Returns the band just inside the person's outline above the ears, where any hair shows. */
-function selectRim({ person, photoArea }: ViewFrame, { faceProximity }: FaceRegions): Float32Array {
+function selectRim(frame: ViewFrame, { faceProximity }: FaceRegions): Float32Array {
+  const { person } = frame;
   const narrowBlur = blurField(person, 2);
   const wideBlur = blurField(person, 10);
-  return createField(FRAME_SIZE, (cell, column, row) => {
-    const isInside = narrowBlur[cell] > 0.92 && photoArea[cell] === 1 && faceProximity[cell] < 0.45;
-    const radius = measureSkullRadius(column, row);
+  return createSubjectField(frame, (cell, x, y) => {
+    const isInside = narrowBlur[cell] > 0.92 && faceProximity[cell] < 0.45;
+    const radius = measureSkullRadius(x, y);
     const isOuter = (wideBlur[cell] < 0.95 || radius > 0.88) && radius < 1.3;
-    return Number(isInside && isOuter && getViewY(row) > 0.2);
+    return Number(isInside && isOuter && y > 0.2);
   });
 }
 
@@ -40,35 +44,40 @@ function selectRim({ person, photoArea }: ViewFrame, { faceProximity }: FaceRegi
 function removeBackground(frame: ViewFrame, hairCells: number[]): Float32Array {
   const { channels, person, photoArea } = frame;
   const personProximity = blurField(person, 3);
+  const subsample = (readValue: (cell: number) => number): Float32Array =>
+    createField(BACKGROUND_SIZE, (_, column, row) =>
+      readValue(BACKGROUND_STRIDE * (row * FRAME_SIZE + column)),
+    );
   const background = inpaintFields(
-    channels,
-    createField(FRAME_SIZE, (cell) => (personProximity[cell] < 0.03 ? photoArea[cell] : 0)),
+    channels.map((channel) => subsample((cell) => channel[cell])),
+    subsample((cell) => (personProximity[cell] < 0.03 ? photoArea[cell] : 0)),
   );
   const hairColor = computeTrimmedMean(readCellColors(frame, hairCells), 0.2, 0.8);
-  return createField(FRAME_SIZE, (cell, _, row) => {
-    if (personProximity[cell] < 0.03) return 0;
+  return createSubjectField(frame, (cell, _, y) => {
+    const backgroundCell =
+      Math.floor(cell / FRAME_SIZE / BACKGROUND_STRIDE) * BACKGROUND_SIZE +
+      Math.floor((cell % FRAME_SIZE) / BACKGROUND_STRIDE);
     let cellDistance = 0;
     let hairDistance = 1;
     for (let channel = 0; channel < 3; channel++) {
-      cellDistance += (channels[channel][cell] - background[channel][cell]) ** 2;
-      hairDistance += (hairColor[channel] - background[channel][cell]) ** 2;
+      cellDistance += (channels[channel][cell] - background[channel][backgroundCell]) ** 2;
+      hairDistance += (hairColor[channel] - background[channel][backgroundCell]) ** 2;
     }
     const opacity = smoothstep(0.15, 0.7, Math.sqrt(cellDistance / hairDistance));
     // Colour cannot separate hair from a background of the same colour, so the mask decides there.
     // Well inside the top of the head, such a cell is a highlight.
-    const isCrown =
-      smoothstep(0.85, 0.97, personProximity[cell]) * smoothstep(0.1, 0.4, getViewY(row));
+    const isCrown = smoothstep(0.85, 0.97, personProximity[cell]) * smoothstep(0.1, 0.4, y);
     const confidence = smoothstep(40, 90, Math.sqrt(hairDistance)) * (1 - isCrown);
     return smoothstep(0.3, 0.7, person[cell]) * (1 - confidence * (1 - opacity));
   });
 }
 
 /** Returns the chest and the tips of the shoulders, which long hair rarely covers. */
-function listClothingCells({ person }: ViewFrame): number[] {
+function listClothingCells(frame: ViewFrame): number[] {
   return listCells(
-    createField(FRAME_SIZE, (cell, column, row) => {
-      const distance = Math.abs(getViewX(column));
-      return getViewY(row) < -1.35 && (distance > 1.15 || distance < 0.3) ? person[cell] : 0;
+    createSubjectField(frame, (cell, x, y) => {
+      const distance = Math.abs(x);
+      return y < -1.35 && (distance > 1.15 || distance < 0.3) ? frame.person[cell] : 0;
     }),
   );
 }
@@ -78,11 +87,11 @@ export function segmentHair(frame: ViewFrame, regions: FaceRegions): Float32Arra
   const { cheeks, faceProximity, innerFace, brows } = regions;
   const features = computeColorFeatures(frame);
   const measureDistances = (cells: number[]): Float32Array =>
-    measureColorDistances(features, fitColorModel(features, cells), frame.person);
+    measureColorDistances(features, fitColorModel(features, cells), frame.subjectCells);
   const skinDistances = measureDistances(listCells(cheeks));
   const rim = selectRim(frame, regions);
-  const seeds = createField(FRAME_SIZE, (cell, column, row) =>
-    skinDistances[cell] > MIN_SEED_DISTANCE || measureSkullRadius(column, row) > 1 ? rim[cell] : 0,
+  const seeds = createSubjectField(frame, (cell, x, y) =>
+    skinDistances[cell] > MIN_SEED_DISTANCE || measureSkullRadius(x, y) > 1 ? rim[cell] : 0,
   );
   const seedCells = listCells(seeds);
   if (seedCells.length <= MIN_SEED_RATIO * listCells(rim).length) return seeds.fill(0);
@@ -93,28 +102,26 @@ export function segmentHair(frame: ViewFrame, regions: FaceRegions): Float32Arra
   const clothingDistances = measureDistances(clothingCells);
   const isClothingDistinct = clothingCells.length >= 0.7 * bodyCells.length;
   const foreground = removeBackground(frame, seedCells);
-  const scores = createField(FRAME_SIZE, (cell, column, row) => {
+  const scores = createSubjectField(frame, (cell, x, y) => {
     if (foreground[cell] === 0) return 0;
-    const y = getViewY(row);
+
     const lowness = smoothstep(-0.2, -0.7, y);
     const prior =
-      4 * smoothstep(0.68, 0.95, measureSkullRadius(column, row)) * smoothstep(0.05, 0.3, y) -
+      4 * smoothstep(0.68, 0.95, measureSkullRadius(x, y)) * smoothstep(0.05, 0.3, y) -
       0.8 * faceProximity[cell];
     // Fair hair has the colour of skin, but there is no skin beyond the ears and beside the neck.
     const skinHalfWidth =
       lerp(0.88, 0.66, smoothstep(-0.45, -0.75, y)) + 1.5 * Math.max(0, -1.2 - y);
-    const skinDistance =
-      skinDistances[cell] + 4 * smoothstep(0, 0.12, Math.abs(getViewX(column)) - skinHalfWidth);
+    const skinDistance = skinDistances[cell] + 4 * smoothstep(0, 0.12, Math.abs(x) - skinHalfWidth);
     const clothingDistance = clothingDistances[cell] + 6 * smoothstep(-1, -0.6, y) + 0.3;
     const otherDistance = Math.min(skinDistance, clothingDistance, 8 - 3.5 * lowness);
     return smoothstep(-1, 1, otherDistance - hairDistances[cell] + prior) * foreground[cell];
   });
   const smoothScores = blurField(scores, 1);
   const smoothForeground = blurField(foreground, 1);
-  const candidates = createField(FRAME_SIZE, (cell, _, row) => {
+  const candidates = createSubjectField(frame, (cell, _, y) => {
     // Dark cells on the lower face are beard or shadow.
-    const jaw =
-      smoothstep(0.35, 0.55, faceProximity[cell]) * smoothstep(-0.15, -0.35, getViewY(row));
+    const jaw = smoothstep(0.35, 0.55, faceProximity[cell]) * smoothstep(-0.15, -0.35, y);
     const probability = smoothstep(
       0.25,
       0.75,
@@ -128,10 +135,13 @@ export function segmentHair(frame: ViewFrame, regions: FaceRegions): Float32Arra
     if (brows[cell] > 0) candidates[cell] *= candidates[cell - browHeight];
   }
   // An ear can separate the hair that hangs behind it from the rest.
-  const roots = createField(FRAME_SIZE, (cell, column, row) => {
-    const isBelowEar = Math.abs(getViewY(row) + 0.58) < 0.1 && Math.abs(getViewX(column)) < 0.85;
+  const roots = createSubjectField(frame, (cell, x, y) => {
+    const isBelowEar = Math.abs(y + 0.58) < 0.1 && Math.abs(x) < 0.85;
     return seeds[cell] + Number(isClothingDistinct && isBelowEar && faceProximity[cell] < 0.25);
   });
   const connected = blurField(selectConnectedCells(candidates, roots), 2);
-  return candidates.map((value, cell) => value * smoothstep(0, 0.2, connected[cell]));
+  return createSubjectField(
+    frame,
+    (cell) => candidates[cell] * smoothstep(0, 0.2, connected[cell]),
+  );
 }

@@ -3,7 +3,7 @@ import type { Point } from '../../types/layout';
 import type { Rgb } from '../../types/model';
 import { mapViewToPhoto, type PhotoCamera } from '../mesh/photoCamera';
 import { blurField } from '../raster/blur';
-import { createField, sampleField, selectConnectedCells } from '../raster/field';
+import { sampleField, selectConnectedCells } from '../raster/field';
 import { computeLuma, type RgbaImage } from '../raster/image';
 
 // The frame is an upright square of view space, with the same scale for every face.
@@ -33,6 +33,8 @@ export interface ViewFrame {
   photoArea: Float32Array;
   /** Person probability; 0 everywhere if there is no mask. */
   person: Float32Array;
+  /** The cells on or near the person or the face. Analysis skips all others. */
+  subjectCells: number[];
 }
 
 export function getFrameColumn(x: number): number {
@@ -43,7 +45,7 @@ export function getFrameRow(y: number): number {
   return ORIGIN_ROW - y * CELLS_PER_UNIT;
 }
 
-export function getViewX(column: number): number {
+function getViewX(column: number): number {
   return (column - ORIGIN_COLUMN) / CELLS_PER_UNIT;
 }
 
@@ -60,6 +62,23 @@ export function sampleFrame(field: Float32Array, x: number, y: number): number {
   return sampleField(field, FRAME_SIZE, getFrameColumn(x), getFrameRow(y));
 }
 
+/** Returns a field that is 0 except on `subjectCells`. `x` and `y` are in view space. */
+export function createSubjectField(
+  { subjectCells }: ViewFrame,
+  computeValue: (cell: number, x: number, y: number) => number,
+): Float32Array {
+  const field = new Float32Array(FRAME_SIZE * FRAME_SIZE);
+  for (let index = 0; index < subjectCells.length; index++) {
+    const cell = subjectCells[index];
+    field[cell] = computeValue(
+      cell,
+      getViewX(cell % FRAME_SIZE),
+      getViewY((cell / FRAME_SIZE) | 0),
+    );
+  }
+  return field;
+}
+
 /** Returns the indices of the cells of `field` above 0.5. */
 export function listCells(field: Float32Array): number[] {
   const cells: number[] = [];
@@ -73,13 +92,16 @@ export function readCellColors({ channels }: ViewFrame, cells: number[]): Rgb[] 
 
 /** Removes from `photoArea` the flat fill that surrounds a photo that is smaller than its crop. */
 function excludePadding({ channels, contrast, photoArea, person }: ViewFrame): void {
-  const isOutside = createField(FRAME_SIZE, (cell) => 1 - photoArea[cell]);
-  const isFill = createField(FRAME_SIZE, (cell) => {
+  const isOutside = new Float32Array(photoArea.length);
+  const isFill = new Float32Array(photoArea.length);
+  for (let cell = 0; cell < photoArea.length; cell++) {
     let difference = contrast[cell] * 255;
-    for (let channel = 0; channel < 3; channel++)
+    for (let channel = 0; channel < 3; channel++) {
       difference += Math.abs(channels[channel][cell] - FILL_COLOR[channel]);
-    return isOutside[cell] + Number(difference < FILL_TOLERANCE);
-  });
+    }
+    isOutside[cell] = 1 - photoArea[cell];
+    isFill[cell] = difference < FILL_TOLERANCE ? 1 : isOutside[cell];
+  }
   const padding = blurField(selectConnectedCells(isFill, isOutside), 1);
   for (let cell = 0; cell < padding.length; cell++) {
     if (padding[cell] > 0.01) photoArea[cell] = person[cell] = 0;
@@ -91,12 +113,13 @@ export function createViewFrame(
   { data, width, height }: RgbaImage,
   personMask: Uint8Array | null,
   camera: PhotoCamera,
+  faceProximity: Float32Array,
 ): ViewFrame {
   const [red, green, blue, contrast, photoArea, person] = Array.from(
     { length: 6 },
     () => new Float32Array(FRAME_SIZE * FRAME_SIZE),
   );
-  const mask = personMask && Float32Array.from(personMask);
+  const mask = personMask && new Float32Array(personMask);
   const maskSize = Math.sqrt(mask?.length ?? 0);
   const tapSpacing = Math.hypot(camera.axisX.x, camera.axisX.y) / CELLS_PER_UNIT / TAP_COUNT;
   const tapWeight = 1 / TAP_COUNT ** 2;
@@ -126,7 +149,17 @@ export function createViewFrame(
       person[cell] = sampleField(mask, maskSize, x * maskSize - 0.5, y * maskSize - 0.5) / 255;
     }
   }
-  const frame = { channels: [red, green, blue], contrast, photoArea, person };
+  const frame: ViewFrame = {
+    channels: [red, green, blue],
+    contrast,
+    photoArea,
+    person,
+    subjectCells: [],
+  };
   excludePadding(frame);
+  for (let cell = 0; cell < person.length; cell++) {
+    if (photoArea[cell] === 1 && person[cell] + faceProximity[cell] > 0.05)
+      frame.subjectCells.push(cell);
+  }
   return frame;
 }

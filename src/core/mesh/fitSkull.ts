@@ -113,6 +113,8 @@ export function fitSkull(
     const scale = 1 + (sampleArc(offsets, x, y) * Math.min(ratio, 1.2) ** 1.5) / radius;
     fitted[offset] *= scale;
     fitted[offset + 1] *= scale;
+    // The back of the crown follows, so that a lowered skull stays round in profile.
+    if (positions[offset + 2] < 0) fitted[offset + 2] *= scale;
   }
   const hairThicknesses = margins.map((margin, index) =>
     clamp(Math.min(margin - offsets[index], 2 * hairDepths[index]), 0, MAX_HAIR_THICKNESS),

@@ -1,10 +1,10 @@
 import type { PhotoAnalysis } from '../analysis/analyzePhoto';
 import type { Silhouette } from '../analysis/silhouette';
-import { FRAME_SIZE, listCells } from '../analysis/viewFrame';
+import { createSubjectField, FRAME_SIZE } from '../analysis/viewFrame';
 import { clamp, lerp, smoothstep } from '../math';
 import { joinArc } from '../mesh/fitSkull';
 import { blurField } from '../raster/blur';
-import { createField } from '../raster/field';
+
 import { computeLuma } from '../raster/image';
 import { computeMean, smoothProfile } from '../raster/profile';
 import type { HairShell } from './hairShell';
@@ -56,11 +56,12 @@ export function estimateHairTraits(
   shell: HairShell,
 ): HairTraits {
   const [red, green, blue] = frame.channels;
-  const logLuma = createField(FRAME_SIZE, (cell) =>
+  const logLuma = createSubjectField(frame, (cell) =>
     hair[cell] > 0 ? Math.log(computeLuma(red[cell], green[cell], blue[cell]) + 20) : 0,
   );
-  const interiorCells = listCells(blurField(hair, 2).map((value) => Number(value > 0.97))).filter(
-    (cell) => cell >= FRAME_SIZE && cell < hair.length - FRAME_SIZE,
+  const hairProximity = blurField(hair, 2);
+  const interiorCells = frame.subjectCells.filter(
+    (cell) => hairProximity[cell] > 0.97 && cell >= FRAME_SIZE && cell < hair.length - FRAME_SIZE,
   );
   const contrasts = Float32Array.from(interiorCells, (cell) => frame.contrast[cell]).sort();
   const roughness = smoothstep(0.002, 0.01, measureRaggedness(silhouette));

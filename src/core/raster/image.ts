@@ -36,7 +36,7 @@ export function sampleImage(
 
 /** Returns the mean of the `colors` between two luma quantiles; black if there are none. */
 export function computeTrimmedMean(colors: Rgb[], minQuantile: number, maxQuantile: number): Rgb {
-  const lumas = Float64Array.from(colors, (color) => computeLuma(...color));
+  const lumas = new Float64Array(colors.map((color) => computeLuma(color[0], color[1], color[2])));
   const sorted = lumas.slice().sort();
   const minLuma = sorted[Math.floor(minQuantile * (sorted.length - 1))];
   const maxLuma = sorted[Math.ceil(maxQuantile * (sorted.length - 1))];

@@ -32,11 +32,9 @@ function normalizeTile(tile: Float32Array): Float32Array {
 export function createSkinTile(): Float32Array {
   const getRandom = createRandom(1);
   const pores = createField(TILE_SIZE, () => getRandom() - 0.5);
-  const grain = blurField(pores, 1);
-  const mottling = blurField(grain, 3);
-  return normalizeTile(
-    createField(TILE_SIZE, (cell) => 0.7 * pores[cell] + grain[cell] + 1.5 * mottling[cell]),
-  );
+  const mottling = blurField(pores, 3);
+  for (let cell = 0; cell < pores.length; cell++) pores[cell] += 2.5 * mottling[cell];
+  return normalizeTile(pores);
 }
 
 /** Returns overlapping locks of hair that run down the tile's columns. */

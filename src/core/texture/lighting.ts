@@ -1,6 +1,6 @@
 import type { PhotoAnalysis } from '../analysis/analyzePhoto';
 import { measureEye } from '../analysis/eyes';
-import { FRAME_SIZE, sampleFrame } from '../analysis/viewFrame';
+import { createSubjectField, sampleFrame } from '../analysis/viewFrame';
 import { clamp, lerp, smoothstep } from '../math';
 import type { FaceShape } from '../mesh/faceShape';
 import { mapViewToPhoto, projectToView } from '../mesh/photoCamera';
@@ -76,14 +76,14 @@ export function createLightingCorrection(
   analysis: PhotoAnalysis,
   { camera }: FaceShape,
 ): (surface: ProjectedSurface) => Float32Array {
-  const { hair, hairColor } = analysis;
-  const [red, green, blue] = analysis.frame.channels;
-  const luma = createField(FRAME_SIZE, (cell) => computeLuma(red[cell], green[cell], blue[cell]));
+  const { frame, hair, hairColor } = analysis;
+  const [red, green, blue] = frame.channels;
+  const luma = createSubjectField(frame, (cell) => computeLuma(red[cell], green[cell], blue[cell]));
   const imbalances = measureImbalance(analysis, luma, camera.yaw);
   const strength = 1 - KEPT_IMBALANCE / Math.max(KEPT_IMBALANCE, ...imbalances.map(Math.abs));
   const hairProximity = blurField(hair, 3);
   const hairLumas = blurField(
-    createField(FRAME_SIZE, (cell) => luma[cell] * hair[cell]),
+    createSubjectField(frame, (cell) => luma[cell] * hair[cell]),
     3,
   );
   const glareLuma = 1.4 * computeLuma(...hairColor) + 20;

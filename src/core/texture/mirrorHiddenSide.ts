@@ -1,8 +1,8 @@
-import { ATLAS_HEIGHT, ATLAS_SIZE } from '../../constants/headSpace';
+import { ATLAS_SIZE } from '../../constants/headSpace';
 import { smoothstep } from '../math';
 import type { FaceShape } from '../mesh/faceShape';
-import { rasterizeMesh } from '../raster/rasterize';
-import { mapUvsToTexels, type AtlasMesh, type AtlasPair } from './paintSurface';
+import { blendPixels } from '../raster/packedPixels';
+import { rasterizeAtlas, type AtlasMesh, type AtlasPair } from './atlasPair';
 import type { ProjectedSurface } from './projection';
 
 /**
@@ -27,16 +27,13 @@ export function mirrorHiddenSide(
       smoothstep(0.25, 0.15, Math.abs(y + 0.27));
     return x > 0 ? symmetry * Math.max(smoothstep(0.9, 1.25, viewAzimuth), isBesideNose) : 0;
   });
-  const mesh = { points: mapUvsToTexels(uvs), indices, attributes: weights };
-  rasterizeMesh(mesh, ATLAS_SIZE, ATLAS_HEIGHT, (start, end, values, steps) => {
+  rasterizeAtlas({ uvs, indices, attributes: weights }, (start, end, values, steps) => {
     if (values[0] === 0 && steps[0] === 0) return;
     for (let texel = start; texel < end; texel++) {
-      const weight = values[0] + steps[0] * (texel - start);
-      const mirrorOffset = (ATLAS_SIZE - 1 - 2 * (texel % ATLAS_SIZE)) * 4;
-      for (let offset = texel * 4; offset < texel * 4 + 3; offset++) {
-        ownHair[offset] += (ownHair[offset + mirrorOffset] - ownHair[offset]) * weight;
-        bare[offset] += (bare[offset + mirrorOffset] - bare[offset]) * weight;
-      }
+      const weight = Math.round((values[0] + steps[0] * (texel - start)) * 256);
+      const mirrorTexel = texel + ATLAS_SIZE - 1 - 2 * (texel % ATLAS_SIZE);
+      ownHair[texel] = blendPixels(ownHair[texel], ownHair[mirrorTexel], weight);
+      bare[texel] = blendPixels(bare[texel], bare[mirrorTexel], weight);
     }
   });
 }

@@ -1,0 +1,129 @@
+import { ATLAS_SIZE } from '../../constants/headSpace';
+import { CELLS_PER_UNIT, FRAME_SIZE, getFrameColumn, getFrameRow } from '../analysis/viewFrame';
+import { smoothstep } from '../math';
+import type { PhotoCamera } from '../mesh/photoCamera';
+import { sampleField } from '../raster/field';
+import type { RgbaImage } from '../raster/image';
+import {
+  blendPixels,
+  packPixel,
+  samplePixels,
+  scalePixel,
+  viewPackedPixels,
+} from '../raster/packedPixels';
+import type { SpanShader } from '../raster/rasterize';
+import { rasterizeAtlas, type AtlasMesh, type AtlasPair } from './atlasPair';
+import { TILE_MASK, TILE_SIZE } from './detailTiles';
+
+/** Offsets within the attributes of one vertex. Colours take three values. */
+export const ATTRIBUTE = {
+  viewX: 0,
+  viewY: 1,
+  photoWeight: 2,
+  gain: 3,
+  skinColor: 4,
+  skinContrast: 7,
+  hairColor: 8,
+  hairCoverage: 11,
+  strandColumn: 12,
+  strandRow: 13,
+} as const;
+
+export const ATTRIBUTE_COUNT = 14;
+
+/** Added to the hair colour before the strands modulate it, so that black hair shows them too. */
+const STRAND_SHEEN = 14;
+
+/** Paints `mesh` with each of `layers` in turn. */
+export function paintLayers({ isPainted }: AtlasPair, mesh: AtlasMesh, layers: SpanShader[]): void {
+  rasterizeAtlas(mesh, (start, end, values, steps) => {
+    for (let index = 0; index < layers.length; index++) layers[index](start, end, values, steps);
+    for (let texel = start; texel < end; texel++) isPainted[texel] = 1;
+  });
+}
+
+/** Paints both atlases with the interpolated skin colour, modulated by `tile`. */
+export function createSkinLayer({ ownHair, bare }: AtlasPair, tile: Float32Array): SpanShader {
+  return (start, end, values, steps) => {
+    const { skinColor, skinContrast } = ATTRIBUTE;
+    const rowStart = ((start / ATLAS_SIZE) & TILE_MASK) * TILE_SIZE;
+    for (let texel = start, step = 0; texel < end; texel++, step++) {
+      const factor = 1 + values[skinContrast] * tile[rowStart + (texel & TILE_MASK)];
+      ownHair[texel] = bare[texel] = packPixel(
+        (values[skinColor] + steps[skinColor] * step) * factor,
+        (values[skinColor + 1] + steps[skinColor + 1] * step) * factor,
+        (values[skinColor + 2] + steps[skinColor + 2] * step) * factor,
+      );
+    }
+  };
+}
+
+/** Paints the own-hair atlas with the strands of `tile`. The darkest ones cross the hairline. */
+export function createStrandLayer(
+  { ownHair }: AtlasPair,
+  tile: Float32Array,
+  contrast: number,
+): SpanShader {
+  return (start, end, values, steps) => {
+    const { hairColor, hairCoverage, strandColumn, strandRow } = ATTRIBUTE;
+    if (values[hairCoverage] === 0 && steps[hairCoverage] === 0) return;
+    for (let texel = start, step = 0; texel < end; texel++, step++) {
+      const column = values[strandColumn] + steps[strandColumn] * step;
+      const rowStart = ((values[strandRow] + steps[strandRow] * step) & TILE_MASK) * TILE_SIZE;
+      const left = tile[rowStart + (column & TILE_MASK)];
+      const right = tile[rowStart + ((column + 1) & TILE_MASK)];
+      const strand = left + (right - left) * (column - (column | 0));
+      const factor = 1 + strand * contrast;
+      const sheen = STRAND_SHEEN * strand * contrast;
+      const pixel = packPixel(
+        (values[hairColor] + steps[hairColor] * step) * factor + sheen,
+        (values[hairColor + 1] + steps[hairColor + 1] * step) * factor + sheen,
+        (values[hairColor + 2] + steps[hairColor + 2] * step) * factor + sheen,
+      );
+      const coverage = values[hairCoverage] + steps[hairCoverage] * step;
+      const weight = smoothstep(0.05, 0.95, coverage - 0.8 * strand * coverage * (1 - coverage));
+      ownHair[texel] = blendPixels(ownHair[texel], pixel, (weight * 256) | 0);
+    }
+  };
+}
+
+/** Blends the photo over the pixels of each of `targets`, weighted by its mask in the frame. */
+export function createPhotoLayers(
+  photo: RgbaImage,
+  { origin, axisX }: PhotoCamera,
+  targets: { pixels: Int32Array; mask: Float32Array }[],
+): SpanShader[] {
+  const source = viewPackedPixels(photo.data);
+  const size = photo.width;
+  const spanPixels = new Int32Array(ATLAS_SIZE);
+  const sampleSpan: SpanShader = (start, end, values, steps) => {
+    const { viewX, viewY, photoWeight, gain } = ATTRIBUTE;
+    if (values[photoWeight] === 0 && steps[photoWeight] === 0) return;
+    for (let step = 0; step < end - start; step++) {
+      const x = values[viewX] + steps[viewX] * step;
+      const y = values[viewY] + steps[viewY] * step;
+      const photoX = (origin.x + axisX.x * x + axisX.y * y) * size * 256 - 128;
+      const photoY = (origin.y + axisX.y * x - axisX.x * y) * size * 256 - 128;
+      const pixel = samplePixels(source, size, photoX | 0, photoY | 0);
+      spanPixels[step] = scalePixel(pixel, values[gain] + steps[gain] * step);
+    }
+  };
+  const blendShaders = targets.map(
+    ({ pixels, mask }): SpanShader =>
+      (start, end, values, steps) => {
+        const { viewX, viewY, photoWeight } = ATTRIBUTE;
+        if (values[photoWeight] === 0 && steps[photoWeight] === 0) return;
+        let column = getFrameColumn(values[viewX]);
+        let row = getFrameRow(values[viewY]);
+        for (let texel = start, step = 0; texel < end; texel++, step++) {
+          const weight =
+            (values[photoWeight] + steps[photoWeight] * step) *
+            sampleField(mask, FRAME_SIZE, column, row);
+          pixels[texel] = blendPixels(pixels[texel], spanPixels[step], (weight * 256 + 0.5) | 0);
+          column += steps[viewX] * CELLS_PER_UNIT;
+          row -= steps[viewY] * CELLS_PER_UNIT;
+        }
+      },
+  );
+  return [sampleSpan, ...blendShaders];
+}
