@@ -6,10 +6,11 @@ import { MORPH_TARGET_NAMES } from '../data/morphTargets';
 import type { Pose } from '../types/animation';
 import type { Framing, HeadLayer, OrbitView } from '../types/head';
 import type { HeadAppearance } from '../types/project';
+import { createGlasses } from './glasses/glasses';
 import { loadHairStyle } from './hair/hairStyle';
 import { fitCameraFrame, FIXED_CAMERA_FRAME, placeOrbitCamera } from './headCamera';
 import { createSectionGeometry } from './headGeometry';
-import type { HeadLoader } from './headLoader';
+import type { HeadAccessory, HeadLoader } from './headLoader';
 import { createHeadMaterial } from './headMaterial';
 import { createOwnHair } from './ownHair';
 
@@ -77,6 +78,19 @@ export async function loadHeadScene(
   if (hair) head.add(hair.object);
   const fittedFrame = fitCameraFrame(head);
 
+  let glasses: HeadAccessory | null = null;
+  let accessoryOpacity = 1;
+  function setGlassesOn(glassesOn: boolean): void {
+    if (glassesOn) {
+      glasses ??= createGlasses(asset, shape.positions);
+      glasses.setOpacity(accessoryOpacity);
+      head.add(glasses.object);
+    } else {
+      glasses?.object.removeFromParent();
+    }
+  }
+  setGlassesOn(appearance.glassesOn);
+
   return {
     root: new Group().add(head),
 
@@ -84,8 +98,9 @@ export async function loadHeadScene(
       for (const mesh of meshes) applyMorphWeights(mesh, pose);
       uniforms.genericWeight.value = pose.genericWeight;
       // Accessories fit only the user's head, so they fade before the shapes diverge.
-      const accessoryOpacity = 1 - smoothstep(0, 0.6, pose.genericWeight);
+      accessoryOpacity = 1 - smoothstep(0, 0.6, pose.genericWeight);
       hair?.setOpacity(accessoryOpacity);
+      glasses?.setOpacity(accessoryOpacity);
 
       head.rotation.set(
         pose.pitch * RADIANS_PER_DEGREE,
@@ -98,7 +113,7 @@ export async function loadHeadScene(
       uniforms.torsoMatrix.value.copy(head.matrix).invert();
     },
 
-    setGlassesOn() {},
+    setGlassesOn,
 
     setLayer(layer) {
       material.colorWrite = layer !== 'hair';
@@ -111,7 +126,7 @@ export async function loadHeadScene(
 
     dispose() {
       for (const { geometry } of meshes) geometry.dispose();
-      for (const resource of [material, atlas, genericAtlas, hair]) resource?.dispose();
+      for (const resource of [material, atlas, genericAtlas, hair, glasses]) resource?.dispose();
     },
   };
 }
