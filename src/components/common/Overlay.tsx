@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors, spacing } from '../../constants/theme';
@@ -37,7 +37,10 @@ export function Overlay({
       aria-label={isModal ? label : undefined}
       coverScreen={isModal}
       hasBackdrop={isModal}
-      backdropColor={colors.backdrop}
+      // The default backdrop reads `element.ref`, which React 19 reports as an error.
+      customBackdrop={
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+      }
       backdropOpacity={1}
       statusBarTranslucent
       animationIn={placement === 'bottom' ? 'slideInUp' : 'fadeIn'}
@@ -46,7 +49,6 @@ export function Overlay({
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalHide={() => onHidden?.()}
       style={styles.modal}
@@ -59,6 +61,7 @@ export function Overlay({
 }
 
 const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   modal: { margin: 0 },
   content: { flex: 1, pointerEvents: 'box-none' },
   bottom: { justifyContent: 'flex-end' },
