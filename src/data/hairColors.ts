@@ -1,9 +1,9 @@
 export const HAIR_COLORS = [
-  { id: 'black', name: 'Black', color: '#211D1E' },
-  { id: 'brown', name: 'Brown', color: '#553826' },
-  { id: 'auburn', name: 'Auburn', color: '#8E4524' },
-  { id: 'blonde', name: 'Blonde', color: '#C9A56E' },
-  { id: 'silver', name: 'Silver', color: '#B9B9BE' },
-  { id: 'pink', name: 'Pink', color: '#D2769F' },
-  { id: 'blue', name: 'Blue', color: '#3C62B0' },
+  { id: 'black', name: 'Black', color: '#1C191A' },
+  { id: 'brown', name: 'Brown', color: '#4A3325' },
+  { id: 'auburn', name: 'Auburn', color: '#783B22' },
+  { id: 'blonde', name: 'Blonde', color: '#B8996B' },
+  { id: 'silver', name: 'Silver', color: '#A4A4A9' },
+  { id: 'pink', name: 'Pink', color: '#BA668C' },
+  { id: 'blue', name: 'Blue', color: '#33549A' },
 ] as const;

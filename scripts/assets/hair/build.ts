@@ -1,30 +1,39 @@
-// Writes the mesh and the texture of every bundled hairstyle.
+// Writes the mesh and the texture of the hairstyles named by the arguments, or of all of them.
 import { writeFileSync } from 'node:fs';
-import sharp from 'sharp';
+import { Vector3 } from 'three';
+import { HAIR_STYLE_IDS } from '../../../src/constants/hair';
 import { getHairAssetName } from '../../../src/core/hair/hairMesh';
 import { encodeContainer } from '../../../src/core/mesh/arrayContainer';
+import { HEAD_ASSET_NAME, parseHeadAsset } from '../../../src/core/mesh/headAsset';
+import { nodeAssets } from '../../support/nodeAssets';
 import { readBaseMesh, readProxyMesh } from '../makehuman/meshes';
 import { triangulateMesh } from '../makehuman/triangulate';
-import { createGreyTexture, TEXTURE_SIZE } from './greyTexture';
+import { createGreyTexture, encodeGreyTexture } from './greyTexture';
 import { createHairMesh } from './hairGeometry';
-import { reshapeHair } from './reshape';
+import { createRadiusMap, liftAboveScalp } from './scalpClearance';
 import { HAIR_SOURCES } from './sources';
+import { tessellateHair } from './tessellate';
+import { computeVisibility } from './visibility';
 
-async function buildHairStyles(): Promise<void> {
+async function buildHairStyles(requestedIds: string[]): Promise<void> {
+  const head = parseHeadAsset(await nodeAssets.readAssetBytes(HEAD_ASSET_NAME));
+  const radiusMap = createRadiusMap(head);
   const basePositions = readBaseMesh().positions;
-  for (const [styleId, source] of Object.entries(HAIR_SOURCES)) {
-    const proxy = readProxyMesh(`hair/${source.proxyName}`, basePositions);
-    reshapeHair(proxy.positions, source);
-    const texture = await createGreyTexture(proxy.texturePath);
-    const mesh = createHairMesh(triangulateMesh(proxy), texture);
-    const png = await sharp(texture, { raw: { width: TEXTURE_SIZE, height: TEXTURE_SIZE, channels: 2 } })
-      .toColourspace('b-w')
-      .png({ compressionLevel: 9, adaptiveFiltering: true })
-      .toBuffer();
-    writeFileSync(`assets/hair/${getHairAssetName(styleId, 'texture')}.bin`, png);
-    writeFileSync(`assets/hair/${getHairAssetName(styleId, 'mesh')}.bin`, encodeContainer({ ...mesh }));
+
+  for (const styleId of HAIR_STYLE_IDS) {
+    if (requestedIds.length > 0 && !requestedIds.includes(styleId)) continue;
+    const { proxyName, reshapes = [], volume = 1, strandLength } = HAIR_SOURCES[styleId];
+    const proxy = readProxyMesh(`hair/${proxyName}`, basePositions);
+    const source = triangulateMesh(proxy);
+    const sourcePoints = Array.from(source.sourceIndices, (_, index) => new Vector3().fromArray(source.positions, 3 * index));
+    const points = reshapes.reduce((current, reshape) => reshape(current, source), sourcePoints).map((point) => liftAboveScalp(point, radiusMap, volume));
+    const texture = await createGreyTexture(proxy.texturePath, strandLength);
+    const mesh = createHairMesh(computeVisibility(tessellateHair(points, source), texture, head));
+
+    writeFileSync(`assets/hair/${getHairAssetName(styleId, 'texture')}.bin`, await encodeGreyTexture(texture));
+    writeFileSync(`assets/hair/${getHairAssetName(styleId, 'mesh')}.bin`, encodeContainer(mesh));
     console.log(`${styleId}: ${mesh.solidIndices.length / 3} solid and ${mesh.edgeIndices.length / 3} edge triangles`);
   }
 }
 
-void buildHairStyles();
+void buildHairStyles(process.argv.slice(2));

@@ -7,8 +7,8 @@ import { warpPositions, type DeformationGrid } from '../mesh/deformationGrid';
 const UNITS_PER_PIXEL = FIXED_FRAME.size / HAIR_RENDER_SIZE;
 const ANCHOR_Y = FIXED_FRAME.centerY + (0.5 - HAIR_ANCHOR_Y) * FIXED_FRAME.size;
 
-/** Minimum distance of a hair vertex from the skull; it covers the sag of a flat triangle. */
-const SKULL_CLEARANCE = 0.022;
+/** Hair below `max` above the skull is compressed into this range, so layers keep their order. */
+const CLEARANCE = { min: 0.018, max: 0.04 };
 
 /** The radius map is a stereographic projection of directions, centred on +Y. */
 const MAP_SIZE = 32;
@@ -65,10 +65,11 @@ function pushOutsideSkull(hair: Float32Array, head: Float32Array): void {
       weightSum += weight * weightSums[nodeIndex];
     });
     if (weightSum === 0) continue;
-    const minRadius = radiusSum / weightSum + SKULL_CLEARANCE;
-    const excess = Math.max(0, minRadius / Math.hypot(x, y, z) - 1);
-    // A factor below 1 keeps overlapping layers in their order instead of making them coincide.
-    const scale = 1 + 0.97 * excess * getCraniumWeight(y, z);
+    const distance = Math.hypot(x, y, z);
+    const depth = radiusSum / weightSum + CLEARANCE.max - distance;
+    if (depth <= 0) continue;
+    const lift = depth ** 2 / (depth + CLEARANCE.max - CLEARANCE.min);
+    const scale = 1 + (lift / distance) * getCraniumWeight(y, z);
     for (let axis = 0; axis < 3; axis++) hair[offset + axis] *= scale;
   }
 }

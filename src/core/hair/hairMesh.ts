@@ -1,5 +1,5 @@
 /** Every hairstyle's texture is grey, with this mean in linear light. */
-export const HAIR_TEXTURE_MEAN = 0.25;
+export const HAIR_TEXTURE_MEAN = 0.42;
 
 /** Texels with at least this alpha count as opaque. */
 export const SOLID_ALPHA = 0.9;
@@ -7,15 +7,17 @@ export const SOLID_ALPHA = 0.9;
 /** A bundled hairstyle on the generic head. */
 export interface HairMesh {
   positions: Float32Array;
-  uvs: Float32Array;
-  /** Normalised linear RGBA factors: the baked lighting. */
-  vertexColors: Uint8Array;
+  /** 65535 stands for 1. */
+  uvs: Uint16Array;
+  /** Baked light per vertex, with 255 for 1: scattered by the hair, and reflected by its surface. */
+  diffuseLight: Uint8Array;
+  sheenLight: Uint8Array;
   /** Triangles that contain opaque texels, outermost first. */
   solidIndices: Uint16Array;
   /** Triangles that contain translucent texels, innermost first. */
   edgeIndices: Uint16Array;
 }
 
-export function getHairAssetName(styleId: string, part: 'mesh' | 'texture'): string {
+export function getHairAssetName(styleId: string, part: 'mesh' | 'texture' | 'overlay'): string {
   return `hair_${styleId}_${part}`;
 }

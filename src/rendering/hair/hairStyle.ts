@@ -11,13 +11,8 @@ import {
   type MeshBasicMaterialParameters,
 } from 'three';
 import { fitHair } from '../../core/hair/fitHair';
-import { selectHairColor } from '../../core/hair/hairColor';
-import {
-  getHairAssetName,
-  HAIR_TEXTURE_MEAN,
-  SOLID_ALPHA,
-  type HairMesh,
-} from '../../core/hair/hairMesh';
+import { computeHairVertexColors, selectHairColor } from '../../core/hair/hairColor';
+import { getHairAssetName, SOLID_ALPHA, type HairMesh } from '../../core/hair/hairMesh';
 import { decodeContainer } from '../../core/mesh/arrayContainer';
 import type { FaceMesh } from '../../core/mesh/faceMesh';
 import type { HeadAppearance } from '../../types/project';
@@ -37,11 +32,9 @@ export async function loadHairStyle(
   ]);
   const hair = decodeContainer<HairMesh>(bytes);
   const position = new BufferAttribute(fitHair(hair.positions, faceMesh, appearance), 3);
-  const uv = new BufferAttribute(hair.uvs, 2);
-  const vertexColor = new BufferAttribute(hair.vertexColors, 4, true);
-  const color = new Color(selectHairColor(hairColorId, faceMesh)).multiplyScalar(
-    1 / HAIR_TEXTURE_MEAN,
-  );
+  const uv = new BufferAttribute(hair.uvs, 2, true);
+  const tint = new Color(selectHairColor(hairColorId, faceMesh)).toArray();
+  const vertexColor = new BufferAttribute(computeHairVertexColors(hair, tint), 4);
 
   function createPass(
     indices: Uint16Array,
@@ -52,7 +45,7 @@ export async function loadHairStyle(
       .setAttribute('uv', uv)
       .setAttribute('color', vertexColor)
       .setIndex(new BufferAttribute(indices, 1));
-    const shared = { map, color, vertexColors: true, side: DoubleSide, forceSinglePass: true };
+    const shared = { map, vertexColors: true, side: DoubleSide, forceSinglePass: true };
     return new Mesh(geometry, new MeshBasicMaterial({ ...shared, ...parameters }));
   }
   // Blended triangles cannot be sorted exactly, so opaque texels write depth in a pass of their own.

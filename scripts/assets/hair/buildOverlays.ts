@@ -1,0 +1,38 @@
+// Writes each hairstyle's overlay: its front render, with the generic head as an occluder.
+import sharp from 'sharp';
+import { DEFAULT_HAIR_PLACEMENT, HAIR_STYLE_IDS } from '../../../src/constants/hair';
+import { getHairAssetName } from '../../../src/core/hair/hairMesh';
+import { DEFAULT_FACE_ASSET } from '../../../src/data/defaultFace';
+import { TEMPLATE_LAYOUT } from '../../../src/data/templateLayout';
+import { openMediaWorker } from '../../support/mediaWorker';
+
+const OVERLAY_SIZE = 512;
+
+async function buildOverlays(): Promise<void> {
+  const { mediaWorker, assetReader, close } = await openMediaWorker();
+  try {
+    const { mesh, bareTexture } = await mediaWorker.generateModel({
+      photo: await assetReader.readAsset(DEFAULT_FACE_ASSET),
+      fit: { featureGroups: TEMPLATE_LAYOUT, hasOpenMouth: false },
+      personMask: null,
+    });
+    for (const hairStyleId of HAIR_STYLE_IDS) {
+      const appearance = { glassesOn: false, hairStyleId, hairColorId: 'brown', ...DEFAULT_HAIR_PLACEMENT };
+      const [image] = await mediaWorker.renderImages({
+        head: { mesh, texture: bareTexture, appearance },
+        size: 2 * OVERLAY_SIZE,
+        background: null,
+        mimeType: 'image/png',
+        shots: [{ layer: 'hair', framing: 'fixed' }],
+      });
+      await sharp(Buffer.from(image.data, 'base64'))
+        .resize(OVERLAY_SIZE)
+        .png({ palette: true, dither: 0, compressionLevel: 9 })
+        .toFile(`assets/hair/${getHairAssetName(hairStyleId, 'overlay')}.png`);
+    }
+  } finally {
+    await close();
+  }
+}
+
+void buildOverlays();
