@@ -29,7 +29,7 @@ export function findFaceInCrop(faces: readonly DetectedFace[], crop: Crop): Dete
     const eyeR = transformPoint(matrix, computeCentroid(face.outlines.eyeR));
     const eyeL = transformPoint(matrix, computeCentroid(face.outlines.eyeL));
     const isInside = [eyeR.x, eyeR.y, eyeL.x, eyeL.y].every((value) => value > 0 && value < 1);
-    const isUpright = eyeL.x - eyeR.x > Math.abs(eyeL.y - eyeR.y);
+    const isUpright = (crop.isMirrored ? -1 : 1) * (eyeL.x - eyeR.x) > Math.abs(eyeL.y - eyeR.y);
     const distance = measureDistance(computeCentroid([eyeR, eyeL]), { x: 0.5, y: 0.5 });
     if (isInside && isUpright && distance < minDistance) {
       nearestFace = face;

@@ -23,17 +23,26 @@ import { RADIANS_PER_DEGREE } from '../../core/math';
 import type { DetectedFace, FaceOutlines } from '../../types/detection';
 import type { Crop } from '../../types/photo';
 import { readCropPixels } from './drawCrop';
-import { predictLandmarks, type LandmarkPrediction } from './faceModels';
+import { predictFaceBoxes, predictLandmarks, type LandmarkPrediction } from './faceModels';
 
-/** Upright faces score about 25. Upside-down faces, profiles and smileys score up to about 10. */
+/** Upright faces score about 25. Upside-down faces, profiles and smileys score up to about 14. */
 const MIN_PRESENCE_LOGIT = 10;
 const UPRIGHT_PRESENCE_LOGIT = 17;
+/** Most photos are upright, so an inverted result must be this much stronger. */
+const INVERSION_LOGIT_MARGIN = 5;
 /** The landmarks of a profile are wrong. */
 const MAX_YAW_DEGREES = 50;
 
-const MAX_ITERATION_COUNT = 3;
+/** The detector scores upright faces from about 1.6 and smileys under 1. */
+const MIN_CONFIRMATION_LOGIT = 1.3;
+const CONFIRMATION_WINDOW_RATIO = 1.4;
+
+const MAX_ITERATION_COUNT = 5;
 /** The landmark model is accurate within this error of its input region, relative to the side. */
 const CROP_TOLERANCE = 0.1;
+/** The detector underestimates a large roll, and each iteration corrects only part of the error. */
+const MAX_RELIABLE_ROLL_DEGREES = 20;
+const ROLLED_CROP_TOLERANCE = 0.03;
 
 function measureCropError(crop: Crop, target: Crop): number {
   return Math.max(
@@ -48,11 +57,13 @@ async function convergeLandmarks(
   bitmap: ImageBitmap,
   initialCrop: Crop,
 ): Promise<LandmarkPrediction> {
+  const isRolled = Math.abs(initialCrop.rotation) > MAX_RELIABLE_ROLL_DEGREES;
+  const tolerance = isRolled ? ROLLED_CROP_TOLERANCE : CROP_TOLERANCE;
   let crop = initialCrop;
   for (let iterationCount = 1; ; iterationCount++) {
     const prediction = await predictLandmarks(bitmap, crop);
     const nextCrop = getLandmarkCrop(prediction.landmarks);
-    const hasConverged = measureCropError(crop, nextCrop) <= CROP_TOLERANCE;
+    const hasConverged = measureCropError(crop, nextCrop) <= tolerance;
     if (hasConverged || iterationCount === MAX_ITERATION_COUNT) return prediction;
     crop = nextCrop;
   }
@@ -63,7 +74,24 @@ async function findUprightLandmarks(bitmap: ImageBitmap, crop: Crop): Promise<La
   const upright = await convergeLandmarks(bitmap, crop);
   if (upright.presenceLogit >= UPRIGHT_PRESENCE_LOGIT) return upright;
   const inverted = await convergeLandmarks(bitmap, { ...crop, rotation: crop.rotation + 180 });
-  return inverted.presenceLogit > upright.presenceLogit ? inverted : upright;
+  return inverted.presenceLogit > upright.presenceLogit + INVERSION_LOGIT_MARGIN
+    ? inverted
+    : upright;
+}
+
+/** A weak prediction counts only if the detector agrees when it sees the face upright and centred. */
+async function isFaceConfirmed(
+  bitmap: ImageBitmap,
+  { landmarks, presenceLogit }: LandmarkPrediction,
+): Promise<boolean> {
+  if (presenceLogit >= UPRIGHT_PRESENCE_LOGIT) return true;
+  if (presenceLogit < MIN_PRESENCE_LOGIT) return false;
+  const crop = getLandmarkCrop(landmarks);
+  const boxes = await predictFaceBoxes(bitmap, {
+    ...crop,
+    size: CONFIRMATION_WINDOW_RATIO * crop.size,
+  });
+  return boxes.some(({ logit }) => logit >= MIN_CONFIRMATION_LOGIT);
 }
 
 function analyzeFacePatch(
@@ -86,11 +114,12 @@ function analyzeFacePatch(
 
 /** Returns the face in the detector's `crop`, or null if there is none that can become a head. */
 export async function fitFace(bitmap: ImageBitmap, crop: Crop): Promise<DetectedFace | null> {
-  const { landmarks, presenceLogit } = await findUprightLandmarks(bitmap, crop);
+  const prediction = await findUprightLandmarks(bitmap, crop);
+  const { landmarks } = prediction;
   const outlines = selectOutlines(landmarks);
   const headRotation = estimateHeadRotation(landmarks);
   if (
-    presenceLogit < MIN_PRESENCE_LOGIT ||
+    !(await isFaceConfirmed(bitmap, prediction)) ||
     Math.abs(headRotation.yaw) > MAX_YAW_DEGREES ||
     getEyeFrame(outlines).size < Math.ceil(MIN_EYE_DISTANCE * MIN_CROP_SIZE)
   ) {
