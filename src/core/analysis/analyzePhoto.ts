@@ -68,7 +68,7 @@ function estimateHairColor(frame: ViewFrame, hairCells: number[], skinColor: Rgb
   const glare = Math.max(thinness, smoothstep(1.5, 2.1, middleLuma / shadowLuma));
   const color = computeTrimmedMean(colors, lerp(0.15, 0.03, glare), lerp(0.7, 0.45, glare));
   return color.map((value, channel) =>
-    lerp(value, Math.min(value, 0.5 * skinColor[channel]), 0.55 * thinness),
+    lerp(value, Math.min(value, 0.45 * skinColor[channel]), 0.7 * thinness),
   ) as Rgb;
 }
 
@@ -97,15 +97,18 @@ export function analyzePhoto(
     const proximity = regions.faceProximity[cell];
     const isInterior = smoothstep(0.6, 0.85, proximity);
     const isPerson = smoothstep(0.4, 0.8, frame.person[cell]);
+    const isDarker = smoothstep(1.1, 0.9, frame.channels[2][cell] / (skinColor[2] + 8));
     // A beard and the chin's shadow lie below the contour and lack the skin's hue.
     const isUnderChin =
       smoothstep(0.01, 0.1, proximity) *
       smoothstep(-0.7, -0.85, y) *
       smoothstep(0.55, 0.42, Math.abs(x)) *
-      smoothstep(1.1, 0.9, frame.channels[1][cell] / (skinColor[1] + 1));
+      isDarker;
+    // Where the contour is slightly too wide, it takes in the background.
+    const isFaceEdge = regions.face[cell] * (y > 0.2 ? 1 : isDarker);
     const membership = Math.max(
       isInterior,
-      isPerson * Math.max(skinHue[cell], regions.face[cell], isUnderChin),
+      isPerson * Math.max(skinHue[cell], isFaceEdge, isUnderChin),
     );
     return membership * frame.photoArea[cell] * (1 - hair[cell]);
   });

@@ -1,9 +1,11 @@
 import { MORPH_TARGET_NAMES, type MorphWeights } from '../../data/morphTargets';
 import type { Point } from '../../types/layout';
 import { measureDistance } from '../layout/geometry';
+import { lerp } from '../math';
 import { getControlIndex, getGroupControls, INNER_LIP_PAIRS, readControls } from './controls';
 import type { DeformationGrid } from './deformationGrid';
 import type { FaceShape } from './faceShape';
+import { fitMorphTargets } from './fitMorphTargets';
 import { fitProfile } from './fitProfile';
 import type { HeadAsset } from './headAsset';
 import { projectToView } from './photoCamera';
@@ -15,6 +17,10 @@ const OPEN_MOUTH_WEIGHTS: MorphWeights = { jawOpen: 0.3, upperLipRaise: 1, lower
 
 /** The contour's points from one ear over the chin to the other. */
 const JAW_POINT_RANGE = { min: 4, max: 14 };
+
+const FOREHEAD_CONTROL_INDICES = [16, 17, 0, 1, 2].map((index) =>
+  getControlIndex('contour', index),
+);
 
 /** Points around the head at which the texture correction is zero. */
 const ANCHOR_POINTS = Array.from({ length: 10 }, (_, index) => ({
@@ -28,22 +34,14 @@ export interface DeformedHead {
   grid: DeformationGrid;
 }
 
-/** Warps `positions`, whose entry `i` belongs to the vertex `vertexIndices[i]` or `i`. */
-function warpHeadVertices(
-  asset: HeadAsset,
-  warp: Warp,
-  positions: Float32Array,
-  vertexIndices?: Uint16Array,
-): Float32Array {
+function warpHead(asset: HeadAsset, warp: Warp): Float32Array {
+  const { positions } = asset;
   // The teeth take the displacement of the line between the lips, so thick lips do not stretch them.
   const teeth = asset.sections.find(({ name }) => name === 'teeth')!;
   const lipLineY = asset.positions[asset.controlIndices[INNER_LIP_PAIRS[1].upper] * 3 + 1];
   const samplePositions = positions.slice();
-  for (let index = 0; index < positions.length / 3; index++) {
-    const vertex = vertexIndices ? vertexIndices[index] : index;
-    if (vertex >= teeth.vertexStart && vertex < teeth.vertexEnd) {
-      samplePositions[index * 3 + 1] = lipLineY;
-    }
+  for (let vertex = teeth.vertexStart; vertex < teeth.vertexEnd; vertex++) {
+    samplePositions[vertex * 3 + 1] = lipLineY;
   }
   const warped = warp.transformPositions(samplePositions);
   for (let offset = 1; offset < warped.length; offset += 3) {
@@ -80,22 +78,31 @@ function locateWarpSources(asset: HeadAsset): Point[] {
   return sources;
 }
 
-/** Warps the generic head onto `shape`. A morph delta becomes `warp(base + delta) - warp(base)`. */
+/**
+ * The contour's points on the forehead mark no anatomical feature, and would pinch or stretch the
+ * skull. Returns `targets` with them moved towards a generic forehead of the face's width.
+ */
+function relaxForehead(sources: Point[], targets: Point[]): Point[] {
+  const [sourceWidth, targetWidth] = [sources, targets].map((controls) => {
+    const contour = getGroupControls(controls, 'contour');
+    return contour[3].x + contour[4].x - contour[14].x - contour[15].x;
+  });
+  const relaxed = [...targets];
+  for (const index of FOREHEAD_CONTROL_INDICES) {
+    relaxed[index] = {
+      x: lerp((sources[index].x * targetWidth) / sourceWidth, targets[index].x, 0.25),
+      y: lerp(sources[index].y, targets[index].y, 0.25),
+    };
+  }
+  return relaxed;
+}
+
+/** Warps the generic head onto `shape`.  */
 export function deformHead(asset: HeadAsset, shape: FaceShape): DeformedHead {
-  const { morphVertexIndices } = asset;
-  const warp = createWarp(locateWarpSources(asset), shape.targets);
-  const addBase = (entries: Float32Array, base: Float32Array, factor: number): Float32Array => {
-    for (let entry = 0; entry < morphVertexIndices.length; entry++) {
-      for (let axis = 0; axis < 3; axis++) {
-        entries[entry * 3 + axis] += factor * base[morphVertexIndices[entry] * 3 + axis];
-      }
-    }
-    return entries;
-  };
-  const positions = warpHeadVertices(asset, warp, asset.positions);
-  const morphed = addBase(asset.morphDeltas.slice(), asset.positions, 1);
-  const warpedMorphed = warpHeadVertices(asset, warp, morphed, morphVertexIndices);
-  const morphDeltas = addBase(warpedMorphed, positions, -1);
+  const sources = locateWarpSources(asset);
+  const warp = createWarp(sources, relaxForehead(sources, shape.targets));
+  const positions = warpHead(asset, warp);
+  const morphDeltas = fitMorphTargets(asset, warp, positions);
   fitProfile(asset, positions, shape.targets);
   return { positions, morphDeltas, grid: warp.grid };
 }

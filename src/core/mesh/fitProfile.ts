@@ -28,7 +28,9 @@ export function fitProfile(asset: HeadAsset, positions: Float32Array, targets: P
     const z = asset.positions[vertex * 3 + 2];
     if (part === HEAD_PART.eyeball || z < 0.5) return;
     const noseWeight =
-      evaluateGaussian(x / 0.13, (y - tipY) / (y > tipY ? 0.3 : 0.15)) * smoothstep(0.9, 1.02, z);
+      // The flat top keeps the tip round.
+      Math.tanh(2 * evaluateGaussian(x / 0.115, (y - tipY) / (y > tipY ? 0.27 : 0.14))) *
+      smoothstep(0.9, 1.02, z);
     const lipWeight = evaluateGaussian(x / 0.28, (y - lipLineY) / 0.16) * smoothstep(0.5, 0.8, z);
     positions[vertex * 3 + 2] += noseOffset * noseWeight + lipOffset * lipWeight;
   });

@@ -25,7 +25,7 @@ const HAIRLINE_HEIGHTS = [
 const FRONT_EDGE_AZIMUTH = { behindEar: 1.8, overEar: 1.02 };
 
 /** Long hair ends at the rim of the bust. */
-const MIN_END_HEIGHT = { side: -1.5, back: -1.33 };
+const MIN_END_HEIGHT = { side: -1.42, back: -1.27 };
 
 /** Returns 1 within the typical hairline of a head whose ears are at the height `earY`. */
 function measureScalpWeight({ y, z }: Point3, earY: number): number {
@@ -66,13 +66,19 @@ export function computeHairCoverage(input: HairInput, hanging: HangingHair[]): F
     );
     const hangingCoverage =
       smoothstep(-0.1, 0.1, azimuth - edgeAzimuth) *
-      smoothstep(endRow + 2, endRow, row) *
+      smoothstep(endRow + 2, endRow, row + 0.7 * Math.sin(1.7 * column) * Math.sin(0.6 * column)) *
       smoothstep(EQUATOR_ROW, EQUATOR_ROW + 3, endRow) *
       smoothstep(0.6, 0.4, point.y);
     const rim = sampleArc(rimCoverage, point.x, Math.max(point.y, 0.3));
     const nape = smoothstep(0.6, 0.3, point.y) * smoothstep(0.1, -0.3, point.z);
+    // Sideburns thin out, and long or tied hair has hardly any.
+    const sideburn =
+      1 -
+      smoothstep(0.3, -0.05, point.y - earY) *
+        smoothstep(0, 0.1, point.z) *
+        (backEndRow > EQUATOR_ROW ? 0.8 : 0.4);
     const inferred = Math.max(
-      measureScalpWeight(point, earY) * Math.max(rim, nape),
+      measureScalpWeight(point, earY) * sideburn * Math.max(rim, nape),
       hangingCoverage,
     );
 

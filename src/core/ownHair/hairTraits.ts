@@ -80,7 +80,11 @@ export function estimateHairTraits(
       0.02,
       lerp(0.9, 0.25, curl),
     ),
-    contrast: clamp(3 * (contrasts[contrasts.length >> 1] ?? 0.1), 0.16, 0.26),
+    contrast: clamp(
+      3 * (contrasts[contrasts.length >> 1] ?? 0.1),
+      0.16,
+      Math.min(0.26, 0.14 + shell.meanThickness),
+    ),
     sweep: 0.9 * (1 - shell.looseness),
     roughness,
   };

@@ -89,7 +89,7 @@ export function addHairTufts(
       const tip = getPosition(length, 0);
       const root = getPosition(-2 * halfWidth, 0);
       // Where the shell curves under at the ends of long hair, the tufts keep falling.
-      const isHanging = y < -0.5 && shell.thicknesses[cell] > 0.07;
+      const isHanging = y < -0.5 && y - length > -1.45 && shell.thicknesses[cell] > 0.07;
       if (!isOnShell(root) || !(isHanging || isOnShell(tip))) continue;
       const overhang = isHanging ? Math.max(0, getRadius(root) - getRadius(tip) - 0.05) : 0;
       const start = geometry.positions.length / 3;

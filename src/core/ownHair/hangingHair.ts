@@ -54,8 +54,9 @@ export function measureHangingHair(silhouette: Silhouette, symmetry: number): Ha
   const endRows = silhouette.map(findEndRow);
   return silhouette.map((side, sideIndex) => {
     const other = silhouette[1 - sideIndex];
-    // A turned head hides the hair of its far side.
-    const endRow = symmetry > 0.5 ? Math.max(...endRows) : endRows[sideIndex];
+    // Loose hair is cut to one length, and a turned head hides the hair of its far side.
+    const isLoose = Math.min(side.earCoverage, other.earCoverage) > 0.5;
+    const endRow = isLoose || symmetry > 0.5 ? Math.max(...endRows) : endRows[sideIndex];
     const earCoverage = Math.max(side.earCoverage, symmetry > 0.5 ? other.earCoverage : 0);
     const radii = side.hairRadii.map((radius, row) => {
       const mirrorRadius = Math.max(other.hairRadii[row], row < JAW_ROW ? 0.7 : 0.6);

@@ -8,6 +8,11 @@ export interface RgbaImage {
   height: number;
 }
 
+export function createSolidImage(color: Rgb, size = 2): RgbaImage {
+  const data = new Uint8ClampedArray(size * size * 4).map((_, offset) => color[offset % 4] ?? 255);
+  return { data, width: size, height: size };
+}
+
 export function computeLuma(red: number, green: number, blue: number): number {
   return 0.299 * red + 0.587 * green + 0.114 * blue;
 }

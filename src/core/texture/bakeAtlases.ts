@@ -2,10 +2,10 @@ import type { PhotoAnalysis } from '../analysis/analyzePhoto';
 import { measureEye } from '../analysis/eyes';
 import type { FaceShape } from '../mesh/faceShape';
 import { HEAD_PART, type HeadAsset } from '../mesh/headAsset';
-import { sampleChart } from '../mesh/headChart';
+
 import type { OwnHair } from '../ownHair/buildOwnHair';
 
-import type { RgbaImage } from '../raster/image';
+import { createSolidImage, type RgbaImage } from '../raster/image';
 import type { SpanShader } from '../raster/rasterize';
 import { createAtlasPair, padIslands, type AtlasMesh, type AtlasPair } from './atlasPair';
 import { computeHairFill, computeSkinFill, type PhotoSamples } from './colorFill';
@@ -18,7 +18,12 @@ import { mirrorHiddenSide } from './mirrorHiddenSide';
 import { createPhotoMasks } from './photoMasks';
 import { computeHeadPhotoWeights, computeShellPhotoWeights } from './photoWeights';
 import { projectSurface, sampleAtVertex, type ProjectedSurface } from './projection';
-import { createAttributes, setSkinAttributes, setStrandAttributes } from './vertexAttributes';
+import {
+  computeScalpCoverages,
+  createAttributes,
+  setSkinAttributes,
+  setStrandAttributes,
+} from './vertexAttributes';
 
 export interface BakeInput {
   asset: HeadAsset;
@@ -65,11 +70,9 @@ export function bakeAtlases(input: BakeInput): AtlasPair {
     const fill = computeHairFill(maskSamples(samples, analysis.hair), analysis);
     const hair = { fill, sweep: traits.sweep };
     const mesh = { uvs, indices, attributes: createAttributes(samples) };
-    setStrandAttributes(mesh.attributes, surface, hair, () => 1);
-    setStrandAttributes(attributes, head, hair, (vertex) => {
-      const exposure = Math.max(asset.earWeights[vertex], asset.torsoWeights[vertex]) / 255;
-      return sampleChart(shell.coverage, head.chartPoints, vertex) * (1 - exposure);
-    });
+    setStrandAttributes(mesh.attributes, surface, hair, new Float32Array(weights.length).fill(1));
+    const coverages = computeScalpCoverages(asset, headSamples, shell, masks.ownHair);
+    setStrandAttributes(attributes, head, hair, coverages);
     strandLayers.push(createStrandLayer(atlases, createStrandTile(traits), traits.contrast));
     paintLayers(atlases, mesh, [
       ...strandLayers,
@@ -87,6 +90,12 @@ export function bakeAtlases(input: BakeInput): AtlasPair {
     { pixels: atlases.ownHair, mask: masks.ownHair },
     { pixels: atlases.bare, mask: masks.bare },
   ]);
+  if (masks.hiddenBrows) {
+    const target = { pixels: atlases.bare, mask: masks.hiddenBrows };
+    photoLayers.push(
+      ...createPhotoLayers(createSolidImage(analysis.hairColor), shape.camera, [target]),
+    );
+  }
   paintLayers(atlases, skin, [skinLayer, ...strandLayers, ...photoLayers]);
   mirrorHiddenSide(atlases, skin, head, shape);
   paintLayers(atlases, selectPart(HEAD_PART.base), [skinLayer]);

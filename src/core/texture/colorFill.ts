@@ -9,7 +9,10 @@ import { computeLuma, computeTrimmedMean } from '../raster/image';
 import { sampleAtVertex, type ProjectedSurface } from './projection';
 
 /** Standard deviation of the brightness of smooth skin, relative to its mean. */
-const SKIN_CONTRAST = 0.018;
+const SKIN_CONTRAST = 0.025;
+
+/** Brightness of a closed eyelid relative to the cheek. */
+const LID_SHADE = 0.9;
 
 /** Factors from the cheek tone to the colour of an ear. */
 const EAR_TINT: Rgb = [0.98, 0.94, 0.96];
@@ -87,6 +90,11 @@ export function computeSkinFill(
     const z = positions[vertex * 3 + 2];
     const earWeight = asset.earWeights[vertex] / 255;
     const neckWeight = asset.neckWeights[vertex] / 255;
+    const lidWeight = Math.max(
+      asset.eyelidWeights[vertex] / 255,
+      smoothstep(0.6, 0.7, z) *
+        smoothstep(0, 0.05, sampleAtVertex(analysis.regions.eyes, samples.surface, vertex)),
+    );
     const photoRatio =
       Number(part === HEAD_PART.skin) *
       lerp(smoothstep(-0.15, 0.35, z), smoothstep(-0.45, 0.25, z), neckWeight) *
@@ -101,7 +109,12 @@ export function computeSkinFill(
       // Light that scatters in the skin keeps shadows warm.
       const shade = occlusion ** (0.92 + 0.08 * channel) * lerp(1, EAR_TINT[channel], earWeight);
       const diffused = sampleChart(fields[channel], chartPoints, vertex);
-      fill[vertex * 4 + channel] = lerp(tone[channel] * shade, diffused, photoRatio);
+      const lidColor = lerp(diffused, LID_SHADE * analysis.skinColor[channel], 0.7);
+      fill[vertex * 4 + channel] = lerp(
+        lerp(tone[channel] * shade, diffused, photoRatio),
+        lidColor,
+        lidWeight,
+      );
     }
     const contrast = clamp(sampleChart(fields[3], chartPoints, vertex), SKIN_CONTRAST, 0.16);
     const contrastRatio =

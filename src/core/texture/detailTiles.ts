@@ -32,8 +32,11 @@ function normalizeTile(tile: Float32Array): Float32Array {
 export function createSkinTile(): Float32Array {
   const getRandom = createRandom(1);
   const pores = createField(TILE_SIZE, () => getRandom() - 0.5);
-  const mottling = blurField(pores, 3);
-  for (let cell = 0; cell < pores.length; cell++) pores[cell] += 2.5 * mottling[cell];
+  const grain = blurField(pores, 1);
+  const mottling = blurField(grain, 4);
+  for (let cell = 0; cell < pores.length; cell++) {
+    pores[cell] += 1.5 * grain[cell] + 3.5 * mottling[cell];
+  }
   return normalizeTile(pores);
 }
 

@@ -34,6 +34,11 @@ export const ATTRIBUTE_COUNT = 14;
 /** Added to the hair colour before the strands modulate it, so that black hair shows them too. */
 const STRAND_SHEEN = 14;
 
+/** Up to this `hairCoverage` the hair only casts a shadow on the skin; above it, strands cover it. */
+export const SHADOW_COVERAGE = 0.3;
+const SHADOW_OPACITY = 0.45;
+const SHADOW_PIXEL = packPixel(22, 8, 4);
+
 /** Paints `mesh` with each of `layers` in turn. */
 export function paintLayers({ isPainted }: AtlasPair, mesh: AtlasMesh, layers: SpanShader[]): void {
   rasterizeAtlas(mesh, (start, end, values, steps) => {
@@ -81,8 +86,15 @@ export function createStrandLayer(
         (values[hairColor + 2] + steps[hairColor + 2] * step) * factor + sheen,
       );
       const coverage = values[hairCoverage] + steps[hairCoverage] * step;
-      const weight = smoothstep(0.05, 0.95, coverage - 0.8 * strand * coverage * (1 - coverage));
-      ownHair[texel] = blendPixels(ownHair[texel], pixel, (weight * 256) | 0);
+      if (coverage > 0.99) {
+        ownHair[texel] = pixel;
+        continue;
+      }
+      const hairline = Math.max(0, coverage - SHADOW_COVERAGE) / (1 - SHADOW_COVERAGE);
+      const weight = smoothstep(0.05, 0.95, hairline - 0.8 * strand * hairline * (1 - hairline));
+      const shadow = Math.min(1, coverage / SHADOW_COVERAGE) * SHADOW_OPACITY;
+      const shaded = blendPixels(ownHair[texel], SHADOW_PIXEL, (shadow * 256) | 0);
+      ownHair[texel] = blendPixels(shaded, pixel, (weight * 256) | 0);
     }
   };
 }

@@ -1,9 +1,12 @@
 import type { PhotoAnalysis } from '../analysis/analyzePhoto';
-import { createSubjectField } from '../analysis/viewFrame';
+import { createSubjectField, FRAME_SIZE, listCells } from '../analysis/viewFrame';
 import { lerp, smoothstep } from '../math';
 import { blurField } from '../raster/blur';
 
 import { computeLuma } from '../raster/image';
+import { computeMean } from '../raster/profile';
+
+const BROW_OPACITY = 0.7;
 
 /** Fields of the frame: the weight with which each atlas may show the photo. */
 export interface PhotoMasks {
@@ -11,6 +14,8 @@ export interface PhotoMasks {
   ownHair: Float32Array;
   shell: Float32Array;
   bare: Float32Array;
+  /** Where the bare atlas needs a drawn eyebrow, because a fringe hides the real one. */
+  hiddenBrows: Float32Array | null;
   /** The skin whose colour may spread to the parts that the photo does not show. */
   fillSource: Float32Array;
 }
@@ -21,6 +26,7 @@ export function createPhotoMasks({
   hair,
   skin,
   skinColor,
+  hairColor,
 }: PhotoAnalysis): PhotoMasks {
   const [red, green, blue] = frame.channels;
   const skinLuma = computeLuma(...skinColor) + 10;
@@ -36,7 +42,30 @@ export function createPhotoMasks({
     return skin[cell] * lerp(1, smoothstep(0.6, 0.8, ratio), isSuspect);
   });
   const skinProximity = blurField(clearSkin, 2, 2);
+  const wideSkinProximity = blurField(skinProximity, 6);
+  const getSkinWeight = (cell: number, y: number): number =>
+    smoothstep(0.7, 0.99, skinProximity[cell]) *
+    lerp(1, smoothstep(0.65, 1, wideSkinProximity[cell]), smoothstep(0.05, 0.25, y));
+  // A fringe that reaches a brow covers the cells just above it.
+  const browCells = listCells(regions.brows);
+  const hiddenBrowRatios = [false, true].map((isRight) =>
+    computeMean(
+      browCells
+        .filter((cell) => cell % FRAME_SIZE >= FRAME_SIZE / 2 === isRight)
+        .map((cell) => hair[cell - 7 * FRAME_SIZE] ?? 0),
+    ),
+  );
+  const isBrowHidden = (x: number): boolean => hiddenBrowRatios[Number(x > 0)] > 0.5;
   const personProximity = blurField(frame.person, 4);
+  // Background that shows between hanging strands is finer than a cell.
+  const gapLuma = 1.6 * computeLuma(...hairColor) + 45;
+  const gapProximity = blurField(
+    createSubjectField(frame, (cell) => {
+      const luma = computeLuma(red[cell], green[cell], blue[cell]);
+      return Number(skin[cell] < 0.5 && luma * (1 + 2 * frame.contrast[cell]) > gapLuma);
+    }),
+    2,
+  );
   // Above the eyes both layers show the whole head, with the shadow under a fringe.
   const createLayerMask = (layer: Float32Array): Float32Array => {
     const membership = createSubjectField(frame, (cell, _, y) => {
@@ -51,17 +80,26 @@ export function createPhotoMasks({
   };
   return {
     ownHair: createLayerMask(skin),
-    shell: createLayerMask(hair),
-    bare: createSubjectField(frame, (cell) => {
-      const features =
-        Math.max(regions.innerFace[cell], regions.brows[cell]) * frame.photoArea[cell];
-      return Math.max(features, smoothstep(0.7, 0.99, skinProximity[cell]));
+    shell: createLayerMask(
+      createSubjectField(frame, (cell) => hair[cell] * smoothstep(0.05, 0, gapProximity[cell])),
+    ),
+    bare: createSubjectField(frame, (cell, x, y) => {
+      const brow = isBrowHidden(x) ? 0 : regions.brows[cell] * (1 - hair[cell]);
+      return Math.max(regions.innerFace[cell], brow, getSkinWeight(cell, y));
     }),
+    hiddenBrows:
+      isBrowHidden(-1) || isBrowHidden(1)
+        ? blurField(
+            createSubjectField(frame, (cell, x) =>
+              isBrowHidden(x) && regions.brows[cell] > 0.99 ? BROW_OPACITY : 0,
+            ),
+            1,
+          )
+        : null,
     fillSource: createSubjectField(
       frame,
-      (cell) =>
-        smoothstep(0.75, 0.99, skinProximity[cell]) *
-        smoothstep(0.2, 0, regions.brows[cell] + regions.eyes[cell]),
+      (cell, _, y) =>
+        getSkinWeight(cell, y) ** 2 * smoothstep(0.2, 0, regions.brows[cell] + regions.eyes[cell]),
     ),
   };
 }
