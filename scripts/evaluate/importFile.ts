@@ -2,8 +2,7 @@ import { createCenteredCrop } from '../../src/core/crop/cropEditing';
 import { getCropToPhotoMatrix, transformPoint } from '../../src/core/crop/cropTransform';
 import { proposeCrop } from '../../src/core/crop/faceCrop';
 import { TEMPLATE_LAYOUT } from '../../src/data/templateLayout';
-import { findFaces } from '../../src/services/photoImport/faceSearch';
-import { loadPhoto } from '../../src/services/photoImport/loadPhoto';
+import { openPhoto } from '../../src/services/photoImport/openPhoto';
 import { preparePhotoProject } from '../../src/services/photoImport/newProject';
 import type { Point } from '../../src/types/layout';
 import type { MediaWorker } from '../../src/types/mediaWorker';
@@ -20,16 +19,17 @@ export interface ImportedFile {
   convertToSource(point: Point): Point;
 }
 
-/** Imports a file as a user who accepts the proposed crop. Rejects as `loadPhoto` does. */
+/** Imports a file as a user who accepts the proposed crop. Rejects as `openPhoto` does. */
 export async function importFile(
   services: PhotoPage & { mediaWorker: MediaWorker },
   filePath: string,
 ): Promise<ImportedFile> {
   const picked = await services.pickFile(filePath);
-  const photo = await loadPhoto(services, picked);
-  const faces = await findFaces(services, photo);
+  const opened = await openPhoto(services, picked);
+  const { photo } = opened;
+  const faces = await opened.faceSearch;
   const crop = faces.length > 0 ? proposeCrop(faces[0], photo) : createCenteredCrop(photo);
-  const prepared = await preparePhotoProject(services, { photo, source: 'library', crop, faces });
+  const prepared = await preparePhotoProject(services, { ...opened, crop, faces });
   return {
     ...prepared,
     faceCount: faces.length,

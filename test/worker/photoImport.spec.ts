@@ -140,6 +140,21 @@ test('a 48-megapixel photo is fitted in its own pixel coordinates', async ({ imp
   ).toBeLessThan(120);
 });
 
+test('a small head in a 12-megapixel photo keeps its detail', async ({ importPhoto }) => {
+  const measureSharpness = async (width: number, height: number) => {
+    const imported = await importPhoto(
+      await composePhoto(width, height, [{ left: 96, top: 96, size: 560 }]),
+    );
+    const face = await openStoredPhoto(imported)
+      .extract({ left: 352, top: 400, width: 320, height: 360 })
+      .png()
+      .toBuffer();
+    return (await sharp(face).stats()).sharpness;
+  };
+  const ratio = (await measureSharpness(4032, 3024)) / (await measureSharpness(800, 800));
+  expect(ratio).toBeGreaterThan(0.85);
+});
+
 test('an empty, truncated or non-image file is rejected with its cause', async ({
   importPhoto,
 }) => {

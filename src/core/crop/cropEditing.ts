@@ -6,6 +6,7 @@ import { getCropToPhotoMatrix, transformPoint } from './cropTransform';
 /** Minimum of `Crop.size`, in pixels of the photo. */
 export const MIN_CROP_SIZE = 128;
 const MIN_SHARP_CROP_SIZE = 256;
+const MIN_FULL_DETAIL_CROP_SIZE = 800;
 
 /** A face that fills the photo's short side needs a crop this many times as large. */
 const MAX_CROP_TO_SHORT_SIDE_RATIO = 2.5;
@@ -83,4 +84,19 @@ export function flipCrop(crop: Crop): Crop {
 export function isCropSharp(crop: Crop): boolean {
   'worklet';
   return crop.size >= MIN_SHARP_CROP_SIZE;
+}
+
+/** Returns true if storing `crop` enlarges it enough for more source pixels to be visible. */
+export function isCropUpscaled(crop: Crop): boolean {
+  return crop.size < MIN_FULL_DETAIL_CROP_SIZE;
+}
+
+/** Returns `crop` in pixels of a copy of its photo that is `ratio` times as large. */
+export function scaleCrop(crop: Crop, ratio: number): Crop {
+  return {
+    ...crop,
+    centerX: crop.centerX * ratio,
+    centerY: crop.centerY * ratio,
+    size: crop.size * ratio,
+  };
 }

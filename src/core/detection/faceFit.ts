@@ -1,5 +1,5 @@
-import type { DetectedFace, FaceOutlines } from '../../types/detection';
-import { FEATURE_GROUP_IDS, type FaceFit, type Point } from '../../types/layout';
+import type { DetectedFace } from '../../types/detection';
+import { FEATURE_GROUP_IDS, type FaceFit } from '../../types/layout';
 import type { Crop } from '../../types/photo';
 import { getPhotoToCropMatrix, transformPoint } from '../crop/cropTransform';
 import { createFeatureGroup } from '../layout/featureGroups';

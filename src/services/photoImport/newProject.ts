@@ -1,6 +1,6 @@
 import { PHOTO_SIZE, THUMBNAIL_SIZE } from '../../constants/limits';
 import { colors } from '../../constants/theme';
-import { createCenteredCrop } from '../../core/crop/cropEditing';
+import { createCenteredCrop, isCropUpscaled, scaleCrop } from '../../core/crop/cropEditing';
 import { getSquareRegion } from '../../core/crop/cropRegion';
 import { getFaceAdvice } from '../../core/detection/advice';
 import { createFaceFit, findFaceInCrop } from '../../core/detection/faceFit';
@@ -9,20 +9,27 @@ import { TEMPLATE_LAYOUT } from '../../data/templateLayout';
 import type { EncodedImage } from '../../types/binary';
 import type { DetectedFace } from '../../types/detection';
 import type { FaceFit } from '../../types/layout';
-import type { Crop, DecodedPhoto, PickedPhoto } from '../../types/photo';
+import type { Crop, DecodedPhoto } from '../../types/photo';
 import type { NewProject } from '../../types/projectStore';
 import type { Services } from '../../types/services';
 import { readProjectPhoto } from '../projectPhoto';
 import { findUprightFaces } from './faceSearch';
+import type { OpenedPhoto } from './openPhoto';
 
-const TEMPLATE_FIT: FaceFit = { featureGroups: TEMPLATE_LAYOUT, hasOpenMouth: false };
-const TEMPLATE_NOTICE = 'Facelet did not find a face, so move the outlines into place yourself.';
+interface InitialFit {
+  fit: FaceFit;
+  notice?: string;
+}
+
+const TEMPLATE_FIT: InitialFit = {
+  fit: { featureGroups: TEMPLATE_LAYOUT, hasOpenMouth: false },
+  notice: 'Facelet did not find a face, so move the outlines into place yourself.',
+};
 
 type ImportServices = Pick<Services, 'imageManipulator' | 'mediaWorker'>;
 
-interface CroppedPhoto {
-  photo: DecodedPhoto;
-  source: PickedPhoto['source'];
+interface CroppedPhoto extends Pick<OpenedPhoto, 'photo' | 'source'> {
+  highResolutionPhoto?: OpenedPhoto['highResolutionPhoto'];
   crop: Crop;
   /** The faces found in `photo` so far. */
   faces: readonly DetectedFace[];
@@ -37,7 +44,8 @@ interface PreparedProject {
 /** Returns the stored photo. The worker is needed only to fill, pad, rotate or mirror. */
 async function createCroppedJpeg(
   { imageManipulator, mediaWorker }: ImportServices,
-  { photo, crop }: CroppedPhoto,
+  photo: DecodedPhoto,
+  crop: Crop,
 ): Promise<EncodedImage> {
   const region = photo.mimeType === 'image/jpeg' ? getSquareRegion(crop, photo) : null;
   if (region) return imageManipulator.createSquareJpeg(photo, PHOTO_SIZE, region);
@@ -45,31 +53,31 @@ async function createCroppedJpeg(
   return imageManipulator.createSquareJpeg(await mediaWorker.compositeImage(request), PHOTO_SIZE);
 }
 
-/** Fits a known face if `crop` shows one; otherwise searches `croppedJpeg`, where it is larger. */
-async function fitCroppedPhoto(
-  services: ImportServices,
-  { crop, faces }: CroppedPhoto,
-  croppedJpeg: EncodedImage,
-): Promise<{ fit: FaceFit; notice?: string }> {
-  const knownFace = findFaceInCrop(faces, crop);
-  const faceCrop = knownFace ? crop : createCenteredCrop(croppedJpeg);
-  const face = knownFace ?? findFaceInCrop(await findUprightFaces(services, croppedJpeg), faceCrop);
-  return face
-    ? { fit: createFaceFit(face, faceCrop), notice: getFaceAdvice(face) }
-    : { fit: TEMPLATE_FIT, notice: TEMPLATE_NOTICE };
+function fitFaceInCrop(faces: readonly DetectedFace[], crop: Crop): InitialFit | null {
+  const face = findFaceInCrop(faces, crop);
+  return face && { fit: createFaceFit(face, crop), notice: getFaceAdvice(face) };
 }
 
 /** Returns the stored photo, the thumbnail and the initial fit for a confirmed crop. */
 export async function preparePhotoProject(
   services: ImportServices,
-  croppedPhoto: CroppedPhoto,
+  { photo, highResolutionPhoto, source, crop, faces }: CroppedPhoto,
 ): Promise<PreparedProject> {
-  const jpeg = await createCroppedJpeg(services, croppedPhoto);
-  const [thumbnail, { fit, notice }] = await Promise.all([
+  const bestPhoto = (isCropUpscaled(crop) ? await highResolutionPhoto : null) ?? photo;
+  const jpeg = await createCroppedJpeg(
+    services,
+    bestPhoto,
+    scaleCrop(crop, bestPhoto.width / photo.width),
+  );
+
+  // The stored photo is searched if it can show a face, or detail, that the first search lacked.
+  const knownFit = fitFaceInCrop(faces, crop);
+  const [thumbnail, croppedFaces] = await Promise.all([
     services.imageManipulator.createSquareJpeg(jpeg, THUMBNAIL_SIZE),
-    fitCroppedPhoto(services, croppedPhoto, jpeg),
+    knownFit && bestPhoto === photo ? [] : findUprightFaces(services, jpeg),
   ]);
-  const { source } = croppedPhoto;
+  const { fit, notice } =
+    fitFaceInCrop(croppedFaces, createCenteredCrop(jpeg)) ?? knownFit ?? TEMPLATE_FIT;
   return { project: { source, photo: jpeg.data, thumbnail: thumbnail.data, fit }, notice };
 }
 

@@ -4,7 +4,8 @@ import { validateLayout } from '../../../src/core/layout/validation';
 import { DEFAULT_FACE_FIT } from '../../../src/data/defaultFace';
 import { TEMPLATE_LAYOUT } from '../../../src/data/templateLayout';
 import { findFaces } from '../../../src/services/photoImport/faceSearch';
-import { loadPhoto, PhotoImportError } from '../../../src/services/photoImport/loadPhoto';
+import { PhotoImportError } from '../../../src/services/photoImport/decodePickedPhoto';
+import { openPhoto } from '../../../src/services/photoImport/openPhoto';
 import {
   prepareDefaultProject,
   preparePhotoProject,
@@ -35,7 +36,7 @@ function createServices(jobs: Partial<MediaWorker> = {}) {
 
 const rejectJob = () => Promise.reject(new Error('the worker is unavailable'));
 
-describe('loadPhoto', () => {
+describe('openPhoto', () => {
   test.each([
     [{ byteCount: 101 * 2 ** 20 }, '100 MB'],
     [{ width: 20_000, height: 15_000 }, '200 megapixels'],
@@ -43,7 +44,7 @@ describe('loadPhoto', () => {
     const services = createServices();
     const decodePhoto = jest.spyOn(services.photoDecoder, 'decodePhoto');
     const deleteCachedCopies = jest.spyOn(services.photoDecoder, 'deleteCachedCopies');
-    await expect(loadPhoto(services, { ...PICKED, ...change })).rejects.toThrow(expectedText);
+    await expect(openPhoto(services, { ...PICKED, ...change })).rejects.toThrow(expectedText);
     expect(decodePhoto).not.toHaveBeenCalled();
     expect(deleteCachedCopies).toHaveBeenCalledWith(PICKED.uri);
   });
@@ -55,25 +56,46 @@ describe('loadPhoto', () => {
   ])('decodes %i×%i with maxSide=%i', async (width, height, maxSide) => {
     const services = createServices();
     const decodePhoto = jest.spyOn(services.photoDecoder, 'decodePhoto');
-    await loadPhoto(services, { ...PICKED, width, height });
+    await openPhoto(services, { ...PICKED, width, height });
     expect(decodePhoto).toHaveBeenCalledWith(PICKED.uri, maxSide);
   });
 
   test('applies the minimum size to the decoded photo unless it was downsampled', async () => {
     const services = createServices();
     jest.spyOn(services.photoDecoder, 'decodePhoto').mockResolvedValue({ ...photo, height: 255 });
-    await expect(loadPhoto(services, PICKED)).rejects.toEqual(
+    await expect(openPhoto(services, PICKED)).rejects.toEqual(
       new PhotoImportError('Photo too small'),
     );
     await expect(
-      loadPhoto(services, { ...PICKED, width: 9000, height: 560 }),
-    ).resolves.toMatchObject({ height: 255 });
+      openPhoto(services, { ...PICKED, width: 9000, height: 560 }),
+    ).resolves.toMatchObject({ photo: { height: 255 } });
   });
+
+  test.each([
+    [400, [2365, 4096]],
+    [900, [2365]],
+  ])(
+    'with a head of %i px, decodes at %j and then deletes the copy',
+    async (size, expectedSides) => {
+      const services = createServices({ detectFaces: async () => [createDetectedFace({ size })] });
+      const calls: unknown[] = [];
+      services.photoDecoder = {
+        decodePhoto: async (_uri, maxSide) => {
+          calls.push(maxSide);
+          return photo;
+        },
+        deleteCachedCopies: async (uri) => void calls.push(uri),
+      };
+      const opened = await openPhoto(services, { ...PICKED, width: 3024, height: 4032 });
+      await opened.highResolutionPhoto;
+      expect(calls).toEqual([...expectedSides, PICKED.uri]);
+    },
+  );
 
   test('succeeds when the cached copy cannot be deleted', async () => {
     const services = createServices();
     jest.spyOn(services.photoDecoder, 'deleteCachedCopies').mockRejectedValue(new Error('EACCES'));
-    await expect(loadPhoto(services, PICKED)).resolves.toBe(photo);
+    await expect(openPhoto(services, PICKED)).resolves.toMatchObject({ photo });
   });
 });
 
