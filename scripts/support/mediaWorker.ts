@@ -10,6 +10,8 @@ import { nodeAssets } from './nodeAssets';
 
 /** Scripts submit far larger jobs than the app does. */
 const STALL_TIMEOUT_MS = 600_000;
+/** Chromium's performance notes, and LiteRT's warnings that there is no WebGPU. */
+const IGNORED_OUTPUT = /GL Driver Message|No available adapters|default WebGPU device/;
 
 interface OpenMediaWorkerOptions extends Pick<BundleOptions, 'entryPoint'> {
   /** A running Chromium to use and leave open. By default one is launched. */
@@ -54,7 +56,7 @@ export async function openMediaWorker<Jobs = WorkerJobs>({
   page.on('close', () => client.restartPage('the page closed'));
   page.on('pageerror', (error) => console.error('[worker]', error));
   page.on('console', (message) => {
-    if (!message.text().includes('GL Driver Message')) console.error('[worker]', message.text());
+    if (!IGNORED_OUTPUT.test(message.text())) console.error('[worker]', message.text());
   });
 
   await devTools.send('Runtime.enable');

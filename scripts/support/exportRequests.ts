@@ -1,0 +1,62 @@
+import { exportBackgrounds } from '../../src/constants/theme';
+import { createExportTimeline } from '../../src/core/export/timeline';
+import { createSpeechTrack } from '../../src/core/speech/speechTrack';
+import { DEFAULT_FACE_FIT } from '../../src/data/defaultFace';
+import { SPEECH_PHRASES } from '../../src/data/speechPhrases';
+import type { VideoRequest } from '../../src/types/exportJobs';
+import type { HeadDescription } from '../../src/types/head';
+import type { MediaWorker } from '../../src/types/mediaWorker';
+import type { HeadAppearance } from '../../src/types/project';
+import { nodeAssets } from './nodeAssets';
+
+/** Generates the head of the default face. */
+export async function generateDefaultHead(
+  mediaWorker: Pick<MediaWorker, 'segmentPhoto' | 'generateModel'>,
+  changes: Partial<HeadAppearance> = {},
+): Promise<HeadDescription> {
+  const photo = await nodeAssets.readAsset('default_face');
+  const personMask = await mediaWorker.segmentPhoto({ photo });
+  const { mesh, texture, bareTexture } = await mediaWorker.generateModel({
+    photo,
+    fit: DEFAULT_FACE_FIT,
+    personMask,
+  });
+  const appearance = {
+    glassesOn: false,
+    hairStyleId: null,
+    hairColorId: null,
+    hairOffsetX: 0,
+    hairOffsetY: 0,
+    hairScale: 1,
+    ...changes,
+  };
+  return { mesh, texture: appearance.hairStyleId === null ? texture : bareTexture, appearance };
+}
+
+/** Returns a clip in which `head` says the first bundled phrase, then smiles and winks. */
+export async function createVideoRequest(
+  head: HeadDescription,
+  durationS: number,
+): Promise<VideoRequest> {
+  const [phrase] = SPEECH_PHRASES;
+  const timeline = createExportTimeline(
+    {
+      hasMorph: false,
+      speechTrack: createSpeechTrack(phrase),
+      expressionIds: ['happiness'],
+      hasWink: true,
+    },
+    1000 * durationS,
+  );
+  const data = await nodeAssets.readAsset(phrase.audioFile);
+  return {
+    head,
+    timeline,
+    durationS,
+    background: exportBackgrounds[0].color,
+    speech: {
+      audio: { data, format: 'mp3', effect: 'normal' },
+      startMs: timeline.tracks[0].startMs,
+    },
+  };
+}
