@@ -10,7 +10,7 @@ export interface TimedPhone {
  * Tongue consonants have no lip shape of their own. A `coronal` raises the jaw and keeps the
  * rounding of the adjacent vowel; a `dorsal` takes that vowel's whole shape.
  */
-type Articulation = Exclude<VisemeShape, 'rest'> | 'coronal' | 'dorsal';
+export type Articulation = VisemeShape | 'coronal' | 'dorsal';
 
 const PHONES_BY_ARTICULATION: [Articulation, string][] = [
   ['A', 'AA AE AH AX AY AW'],
@@ -29,13 +29,18 @@ const ARTICULATION_BY_PHONE = new Map(
   ),
 );
 
-function isVowelShape(articulation?: Articulation): articulation is 'A' | 'E' | 'O' | 'U' {
-  return articulation?.length === 1;
+/** `phone` is case-insensitive. */
+export function getArticulation(phone: string): Articulation {
+  return ARTICULATION_BY_PHONE.get(phone.toUpperCase()) ?? 'rest';
 }
 
-function resolveShape(articulations: (Articulation | undefined)[], index: number): VisemeShape {
+function isVowelShape(articulation?: Articulation): articulation is 'A' | 'E' | 'O' | 'U' {
+  return ['A', 'E', 'O', 'U'].some((shape) => shape === articulation);
+}
+
+function resolveShape(articulations: Articulation[], index: number): VisemeShape {
   const articulation = articulations[index];
-  if (articulation !== 'coronal' && articulation !== 'dorsal') return articulation ?? 'rest';
+  if (articulation !== 'coronal' && articulation !== 'dorsal') return articulation;
   const vowel = [articulations[index + 1], articulations[index - 1]].find(isVowelShape) ?? 'E';
   if (articulation === 'dorsal') return vowel;
   return vowel === 'O' || vowel === 'U' ? 'U' : 'E';
@@ -45,9 +50,9 @@ export function mergeRepeatedVisemes(visemes: readonly Viseme[]): Viseme[] {
   return visemes.filter(({ shape }, index) => shape !== visemes[index - 1]?.shape);
 }
 
-/** Returns visemes that start at 0 and end with `rest`. Phone names are case-insensitive. */
+/** Returns visemes that start at 0 and end with `rest`. */
 export function convertPhonesToVisemes(phones: readonly TimedPhone[]): Viseme[] {
-  const articulations = phones.map(({ phone }) => ARTICULATION_BY_PHONE.get(phone.toUpperCase()));
+  const articulations = phones.map(({ phone }) => getArticulation(phone)).concat('rest');
   const startTimesMs = [0, ...phones.map(({ endMs }) => Math.round(endMs))];
   return mergeRepeatedVisemes(
     startTimesMs.map((tMs, index) => ({ tMs, shape: resolveShape(articulations, index) })),
