@@ -1,7 +1,12 @@
-import { Group, Matrix4, Mesh, Vector3, type PerspectiveCamera } from 'three';
+import { Group, Mesh, Vector3, type PerspectiveCamera } from 'three';
 import { RADIANS_PER_DEGREE, smoothstep } from '../core/math';
 import { parseFaceMesh } from '../core/mesh/faceMesh';
-import { GENERIC_ATLAS_NAME, HEAD_ASSET_NAME, parseHeadAsset } from '../core/mesh/headAsset';
+import {
+  CREASE_MAP_NAME,
+  GENERIC_ATLAS_NAME,
+  HEAD_ASSET_NAME,
+  parseHeadAsset,
+} from '../core/mesh/headAsset';
 import { MORPH_TARGET_NAMES } from '../data/morphTargets';
 import type { Pose } from '../types/animation';
 import type { Framing, HeadLayer, OrbitView } from '../types/head';
@@ -44,11 +49,12 @@ export async function loadHeadScene(
   appearance: HeadAppearance,
 ): Promise<HeadScene> {
   const hasHairStyle = appearance.hairStyleId !== null;
-  const [asset, faceMesh, atlas, genericAtlas] = await Promise.all([
+  const [asset, faceMesh, atlas, genericAtlas, creaseMap] = await Promise.all([
     loader.loadAssetBytes(HEAD_ASSET_NAME).then(parseHeadAsset),
     loader.loadFaceMesh().then(parseFaceMesh),
     loader.loadAtlas(hasHairStyle ? 'bare' : 'ownHair'),
     loader.loadAssetTexture(GENERIC_ATLAS_NAME),
+    loader.loadAssetTexture(CREASE_MAP_NAME),
   ]);
   for (const field of ['positions', 'morphDeltas'] as const) {
     if (faceMesh[field].length === asset[field].length) continue;
@@ -63,12 +69,7 @@ export async function loadHeadScene(
   const shape = hasHairStyle
     ? { ...faceMesh, positions: faceMesh.barePositions, normals: faceMesh.bareNormals }
     : faceMesh;
-  const uniforms = {
-    genericMap: { value: genericAtlas },
-    genericWeight: { value: 0 },
-    torsoMatrix: { value: new Matrix4() },
-  };
-  const material = createHeadMaterial(atlas, uniforms);
+  const { material, updateUniforms } = createHeadMaterial({ atlas, genericAtlas, creaseMap });
   const meshes = asset.sections.map((section) =>
     Object.assign(new Mesh(createSectionGeometry(asset, shape, section), material), {
       name: section.name,
@@ -96,7 +97,6 @@ export async function loadHeadScene(
 
     applyPose(pose) {
       for (const mesh of meshes) applyMorphWeights(mesh, pose);
-      uniforms.genericWeight.value = pose.genericWeight;
       // Accessories fit only the user's head, so they fade before the shapes diverge.
       accessoryOpacity = 1 - smoothstep(0, 0.6, pose.genericWeight);
       hair?.setOpacity(accessoryOpacity);
@@ -110,7 +110,7 @@ export async function loadHeadScene(
       );
       head.position.copy(NECK_PIVOT).applyQuaternion(head.quaternion).negate().add(NECK_PIVOT);
       head.updateMatrix();
-      uniforms.torsoMatrix.value.copy(head.matrix).invert();
+      updateUniforms(pose, head.matrix);
     },
 
     setGlassesOn,
@@ -126,7 +126,8 @@ export async function loadHeadScene(
 
     dispose() {
       for (const { geometry } of meshes) geometry.dispose();
-      for (const resource of [material, atlas, genericAtlas, hair, glasses]) resource?.dispose();
+      for (const resource of [material, atlas, genericAtlas, creaseMap, hair, glasses])
+        resource?.dispose();
     },
   };
 }

@@ -2,36 +2,45 @@ import { Vector3 } from 'three';
 import { smoothstep } from '../../../src/core/math';
 import { MORPH_TARGET_NAMES, type MorphTargetName } from '../../../src/data/morphTargets';
 import { blendExpressionUnits } from '../makehuman/targets';
-import { computeFalloff } from './curves';
 import { JAW_OPEN_SCALE } from './jaw';
+import { dipOuterBrow, dropLowerLip, lowerBrow, lowerCorner, pressLips, raiseBrow, raiseCheek, raiseChin, raiseCorner, raiseInnerBrow, raiseUpperLip, roundLips, stretchCorner, tuckLowerLip, type MuscleField } from './muscleFields';
 import type { Vertex } from './surface';
 
-/** The sum of weighted MakeHuman expression `units` and a displacement `field`. */
+/** The sum of weighted MakeHuman expression `units` and weighted muscle `fields`. */
 interface ActionUnit {
   units?: Record<string, number>;
-  field?: (vertex: Vertex) => Vector3;
+  fields?: [field: MuscleField, weight: number][];
+  /** Restricts `fields` to the half of the face with this sign of X. */
+  side?: 1 | -1;
 }
 
+const WINK_FIELDS: ActionUnit['fields'] = [[raiseCheek, 1], [raiseCorner, 0.6], [dipOuterBrow, 1]];
+
 const ACTION_UNITS: Partial<Record<MorphTargetName, ActionUnit>> = {
-  eyeSquintLeft: { units: { 'eye-left-slit': 0.7 } },
-  eyeSquintRight: { units: { 'eye-right-slit': 0.7 } },
-  eyeWideLeft: { units: { 'eye-left-opened-up': 0.7 } },
-  eyeWideRight: { units: { 'eye-right-opened-up': 0.7 } },
-  browRaise: { units: { 'eyebrows-left-up': 0.9, 'eyebrows-right-up': 0.9, 'eyebrows-left-inner-up': 0.5, 'eyebrows-right-inner-up': 0.5 } },
-  browInnerRaise: { units: { 'eyebrows-left-inner-up': 1, 'eyebrows-right-inner-up': 1 } },
-  browLower: { units: { 'eyebrows-left-down': 1, 'eyebrows-right-down': 1 } },
-  noseWrinkle: { units: { 'nose-left-elevation': 1, 'nose-right-elevation': 1 } },
-  cheekRaiseLeft: { units: { 'eyebrows-left-down': 0.3 } },
-  cheekRaiseRight: { units: { 'eyebrows-right-down': 0.3 } },
-  mouthSmile: { units: { 'mouth-corner-puller': 0.8 } },
-  mouthFrown: { units: { 'mouth-depression': 0.8 } },
-  mouthStretch: { units: { 'mouth-retraction': 0.8 } },
-  mouthPucker: { units: { 'mouth-pursing': 0.9 } },
-  mouthPress: { units: { 'mouth-compression': 0.4 } },
-  upperLipRaise: { field: ({ position: { x, y, z }, jawWeight }) => new Vector3(0, 0.05, 0).multiplyScalar((1 - jawWeight) * computeFalloff(x / 0.22, (y + 0.66) / 0.14, (z - 1) / 0.3)) },
-  lowerLipDrop: { field: ({ position: { x, y, z }, jawWeight }) => new Vector3(0, -0.06, 0).multiplyScalar(jawWeight * computeFalloff(x / 0.22, (y + 0.7) / 0.2, (z - 1) / 0.3)) },
-  lowerLipTuck: { units: { 'mouth-eversion': 0.3 } },
+  browRaise: { fields: [[raiseBrow, 1]] },
+  browInnerRaise: { fields: [[raiseInnerBrow, 1]] },
+  browLower: { fields: [[lowerBrow, 1]] },
+  noseWrinkle: { units: { 'nose-left-elevation': 1.1, 'nose-right-elevation': 1.1 }, fields: [[raiseCheek, 0.4]] },
+  cheekRaiseLeft: { fields: WINK_FIELDS, side: 1 },
+  cheekRaiseRight: { fields: WINK_FIELDS, side: -1 },
+  mouthSmile: { fields: [[raiseCorner, 1], [raiseCheek, 1]] },
+  mouthFrown: { fields: [[lowerCorner, 1], [raiseChin, 1]] },
+  mouthStretch: { fields: [[stretchCorner, 1]] },
+  mouthPucker: { units: { 'mouth-pursing': 0.9 }, fields: [[roundLips, 1]] },
+  mouthPress: { fields: [[pressLips, 1]] },
+  upperLipRaise: { fields: [[raiseUpperLip, 1]] },
+  lowerLipDrop: { fields: [[dropLowerLip, 1]] },
+  lowerLipTuck: { fields: [[tuckLowerLip, 1]] },
 };
+
+function addFields(delta: Vector3, { position, jawWeight }: Vertex, { fields = [], side }: ActionUnit): void {
+  const sign = Math.sign(position.x);
+  if (side && side !== sign) return;
+  const mirror = new Vector3(sign, 1, 1);
+  for (const [field, weight] of fields) {
+    delta.addScaledVector(field(position.clone().multiply(mirror), jawWeight).multiply(mirror), weight);
+  }
+}
 
 /** Writes the skin's morph targets and jaw weights. `vertices` is indexed like the base mesh. */
 export function applyActionUnits(vertices: readonly Vertex[]): void {
@@ -41,11 +50,11 @@ export function applyActionUnits(vertices: readonly Vertex[]): void {
     vertex.deltas.jawOpen.fromArray(openDeltas, index * 3).multiply(JAW_OPEN_SCALE);
   });
   for (const name of MORPH_TARGET_NAMES) {
-    const { units = {}, field } = ACTION_UNITS[name] ?? {};
-    const unitDeltas = blendExpressionUnits(units);
+    const actionUnit = ACTION_UNITS[name] ?? {};
+    const unitDeltas = blendExpressionUnits(actionUnit.units ?? {});
     vertices.forEach((vertex, index) => {
       vertex.deltas[name].add(new Vector3().fromArray(unitDeltas, index * 3));
-      if (field) vertex.deltas[name].add(field(vertex));
+      addFields(vertex.deltas[name], vertex, actionUnit);
     });
   }
 }

@@ -22,7 +22,7 @@ function findUvIsland(polygons: readonly Polygon[], seedIndex: number): Polygon[
   return [...island];
 }
 
-/** Returns the quads of the head and shoulders, without the part of each socket behind the eyeball. */
+/** Returns the quads of the head and shoulders, without the sockets, which the eyeballs hide. */
 export function readBaseSurface(): BaseSurface {
   const mesh = readBaseMesh();
   const vertices = Array.from({ length: mesh.positions.length / 3 }, (_, index) =>
@@ -36,11 +36,8 @@ export function readBaseSurface(): BaseSurface {
   );
   const cavity = new Set(findUvIsland(polygons, CAVITY_SEED_INDEX));
   const sockets = new Set(SOCKET_SEED_INDICES.flatMap((index) => findUvIsland(polygons, index)));
-  const outerIndices = new Set(
-    polygons.filter((polygon) => !sockets.has(polygon)).flatMap((polygon) => polygon.vertexIndices),
-  );
   const faces = polygons
-    .filter((polygon) => polygon.vertexIndices.some((index) => outerIndices.has(index)))
+    .filter((polygon) => !sockets.has(polygon))
     .map((polygon): Face => ({
       vertices: polygon.vertexIndices.map((index) => vertices[index]),
       part: cavity.has(polygon) ? 'mouthInterior' : 'skin',

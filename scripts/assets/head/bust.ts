@@ -1,16 +1,29 @@
 import type { Vector3 } from 'three';
+import { smoothstep } from '../../../src/core/math';
 import { ATLAS_TILES, mapToAtlas } from './atlasLayout';
 import {
-  computeMeanPosition, createVertex, findBoundaryLoops, interpolateVertices, listEdges, memoizeByEdge, triangulateFaces, triangulateGrid,
+  computeMeanPosition, createVertex, findBoundaryLoops, interpolateVertices, listEdges, mapSuccessors, memoizeByEdge, triangulateFaces, triangulateGrid,
   type Face, type TexturedFace, type Vertex,
 } from './surface';
 
 /** Radii of the underside's concentric rings, relative to the rim. */
 const BASE_RING_RADII = [1, 0.7, 0.35];
+const SMOOTHING_PASS_COUNT = 8;
 
 /** Returns the height of `position` above the curved surface at which the bust ends. */
 export function measureHeightAboveBase({ x, y, z }: Vector3): number {
-  return y - (-1.78 - 0.33 * z + 0.36 * x * x);
+  return y - (-1.66 - 0.36 * z + 0.24 * x * x);
+}
+
+/** Relaxes the tendons and collarbones near the base, so that the rim is a smooth curve. */
+export function smoothShoulders(faces: readonly Face[]): void {
+  const entries = [...mapSuccessors(faces)];
+  for (let pass = 0; pass < SMOOTHING_PASS_COUNT; pass++) {
+    const means = entries.map(([, neighbors]) => computeMeanPosition(neighbors.map(({ position }) => position)));
+    entries.forEach(([{ position }], index) => {
+      position.lerp(means[index], 0.6 * smoothstep(0.45, 0.15, measureHeightAboveBase(position)));
+    });
+  }
 }
 
 /** Returns the part of `triangles` above the base surface. */

@@ -1,8 +1,20 @@
+import { smoothstep } from '../../../src/core/math';
 import { ATLAS_TILES, mapToAtlas } from './atlasLayout';
-import { findBoundaryLoops, type Face, type TexturedFace } from './surface';
+import { findBoundaryLoops, listVertices, type Face, type TexturedFace } from './surface';
 
 /** The distance from the lips that the cavity's tile covers, from V = 0 to V = 1. */
 const TILE_DEPTH = 0.3;
+
+const PALATE_Y = -0.55;
+
+/** Lowers the cavity's roof, which in the base mesh almost touches the skin beside the nose. */
+export function lowerPalate(faces: readonly Face[]): void {
+  for (const { position } of listVertices(faces.filter(({ part }) => part === 'mouthInterior'))) {
+    const height = Math.max(0, position.y - PALATE_Y);
+    position.y -= 0.8 * height;
+    position.z -= 0.08 * smoothstep(0, 0.12, height);
+  }
+}
 
 /** Maps the mouth cavity by its distance from the lips, so that its tile can be a gradient. */
 export function unwrapCavity(triangles: readonly Face[]): TexturedFace[] {

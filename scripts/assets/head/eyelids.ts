@@ -1,6 +1,6 @@
 import { Vector3 } from 'three';
 import { EYEBALL } from '../../../src/constants/headSpace';
-import { lerp, smoothstep } from '../../../src/core/math';
+import { smoothstep } from '../../../src/core/math';
 import { CONTROL_VERTICES } from '../makehuman/controlVertices';
 import type { BaseSurface } from './baseSurface';
 import { createCurve, evaluateCurve } from './curves';
@@ -8,13 +8,13 @@ import { findNeighbors, traceEdgeLoop } from './edgeLoops';
 import { interpolateVertices, listEdges, type Face, type Vertex } from './surface';
 
 // A column is an edge loop that runs from inside the socket over the lid margin onto the face.
-const MARGIN_ROW = 3;
+const MARGIN_ROW = 2;
 /** The last row of the band that carries the photographed lashes. */
 const LASH_ROW = 6;
 
-/** Each row's share of the margin's rotation. */
-const UPPER_ROW_FACTORS = [1, 1, 1, 1, 1, 0.96, 0.9, 0.14, 0.08, 0.03];
-const LOWER_ROW_FACTORS = [1, 1, 1, 1, 1, 0.8, 0.6, 0.3, 0.1, 0];
+/** Each row's share of the margin's rotation. Only a closing upper lid unfolds. */
+const UNFOLDING_ROW_FACTORS = [1, 1, 1, 1, 1, 0.96, 0.9, 0.14, 0.08, 0.03];
+const SLIDING_ROW_FACTORS = [1, 1, 1, 1, 0.97, 0.88, 0.76, 0.62, 0.46, 0.24];
 
 /** The rows inserted above `LASH_ROW`. They have almost no area until the eye closes. */
 const FOLD_ROWS = [
@@ -25,9 +25,15 @@ const FOLD_ROWS = [
 ];
 const FOLD_ROW_SPACING = 0.02;
 
-/** The share of the eye's opening that the lower lid covers when the eye closes. */
-const LOWER_LID_SHARE = 0.12;
-const LID_OVERLAP = 0.004;
+/** Per action, each lid's travel towards the other, as a share of the eye's opening. */
+const LID_ACTIONS = [
+  { name: 'Close', upper: 0.96, lower: 0.14 },
+  { name: 'Squint', upper: 0.14, lower: 0.34 },
+  { name: 'Wide', upper: -0.24, lower: -0.04 },
+] as const;
+
+/** Index of the outer corner in the margin loop, which starts at the inner corner and runs upwards. */
+const OUTER_CORNER_INDEX = 15;
 
 const X_AXIS = new Vector3(1, 0, 0);
 const HINGE = new Vector3(0, EYEBALL.centerY, EYEBALL.centerZ);
@@ -45,7 +51,7 @@ function computeLidAngle(position: Vector3, targetY: number): number {
 function traceColumn(faces: readonly Face[], margin: Vertex[], marginVertex: Vertex): Vertex[] {
   const [inward, outward] = findNeighbors(faces, marginVertex)
     .filter((vertex) => !margin.includes(vertex))
-    .map((vertex) => traceEdgeLoop(faces, marginVertex, vertex, UPPER_ROW_FACTORS.length - MARGIN_ROW))
+    .map((vertex) => traceEdgeLoop(faces, marginVertex, vertex, UNFOLDING_ROW_FACTORS.length - MARGIN_ROW))
     .sort((first, second) => first.length - second.length);
   return [...inward.slice(1).reverse(), ...outward];
 }
@@ -67,46 +73,47 @@ function insertFoldFaces(faces: Face[], first: Vertex[], second: Vertex[]): void
 }
 
 /**
- * Writes the `eyeClose` target of one eye. The lash band moves almost rigidly, and a fold with its
+ * Writes the eyelid targets of one eye. The lash band moves almost rigidly, and a fold with its
  * own texels opens above it, so that a closed lid shows skin instead of stretched lashes.
  */
 export function rigEyelid({ vertices, faces }: BaseSurface, side: 'Left' | 'Right'): void {
-  const targetName = `eyeClose${side}` as const;
   const controls = CONTROL_VERTICES[side === 'Left' ? 'eyeL' : 'eyeR'].map((index) => vertices[index]);
   const [innerCorner, innerNeighbor] = side === 'Left' ? controls : [controls[4], controls[3]];
   const loop = traceEdgeLoop(faces, innerNeighbor, controls[2]);
   const margin = [...loop.splice(loop.indexOf(innerCorner)), ...loop];
-  const outerCornerIndex = 15;
-  const upperMargin = margin.slice(0, outerCornerIndex + 1);
-  const lowerMargin = [...margin.slice(outerCornerIndex), innerCorner];
+  const upperMargin = margin.slice(0, OUTER_CORNER_INDEX + 1);
+  const lowerMargin = [...margin.slice(OUTER_CORNER_INDEX), innerCorner];
   const [upperCurve, lowerCurve] = [upperMargin, lowerMargin].map((row) =>
     createCurve(row.map((vertex) => vertex.position)),
   );
-  const computeClosedY = (x: number): number =>
-    lerp(evaluateCurve(lowerCurve, x), evaluateCurve(upperCurve, x), LOWER_LID_SHARE);
+
+  function rigVertex(vertex: Vertex, { position }: Vertex, lid: 'upper' | 'lower', getFactor: (actionName: string) => number): void {
+    const oppositeY = evaluateCurve(lid === 'upper' ? lowerCurve : upperCurve, position.x);
+    for (const action of LID_ACTIONS) {
+      const angle = computeLidAngle(position, position.y + action[lid] * (oppositeY - position.y));
+      vertex.deltas[`eye${action.name}${side}`] = computeRotationDelta(vertex, angle * getFactor(action.name));
+    }
+  }
 
   for (const marginVertex of lowerMargin.slice(1, -1)) {
-    const angle = computeLidAngle(marginVertex.position, computeClosedY(marginVertex.position.x));
     traceColumn(faces, margin, marginVertex).forEach((vertex, row) => {
-      vertex.deltas[targetName] = computeRotationDelta(vertex, angle * LOWER_ROW_FACTORS[row]);
+      rigVertex(vertex, marginVertex, 'lower', () => SLIDING_ROW_FACTORS[row]);
     });
   }
 
   const foldColumns = upperMargin.map((marginVertex, columnIndex) => {
     const column = traceColumn(faces, margin, marginVertex);
     const [lashVertex, creaseVertex] = column.slice(LASH_ROW);
-    if (columnIndex === 0 || columnIndex === outerCornerIndex) {
+    if (columnIndex === 0 || columnIndex === OUTER_CORNER_INDEX) {
       return [lashVertex, ...FOLD_ROWS.map(() => lashVertex), creaseVertex];
     }
-    const { position } = marginVertex;
-    const angle = computeLidAngle(position, computeClosedY(position.x) - LID_OVERLAP);
-    column.forEach((vertex, row) => {
-      vertex.deltas[targetName] = computeRotationDelta(vertex, angle * UPPER_ROW_FACTORS[row]);
-    });
+    const rigUpperVertex = (vertex: Vertex, row: number, unfoldingFactor: number): void =>
+      rigVertex(vertex, marginVertex, 'upper', (actionName) => (actionName === 'Close' ? unfoldingFactor : SLIDING_ROW_FACTORS[row]));
+    column.forEach((vertex, row) => rigUpperVertex(vertex, row, UNFOLDING_ROW_FACTORS[row]));
     const foldVertices = FOLD_ROWS.map(({ factor, eyelidWeight }, row) => {
       const vertex = interpolateVertices(lashVertex, creaseVertex, (row + 1) * FOLD_ROW_SPACING);
-      vertex.deltas[targetName] = computeRotationDelta(vertex, angle * factor);
-      vertex.eyelidWeight = eyelidWeight * smoothstep(0, 0.25, angle);
+      rigUpperVertex(vertex, LASH_ROW, factor);
+      vertex.eyelidWeight = eyelidWeight * smoothstep(0, 0.06, marginVertex.deltas[`eyeClose${side}`].length());
       return vertex;
     });
     return [lashVertex, ...foldVertices, creaseVertex];

@@ -8,7 +8,7 @@ import { LOWER_ARCH, UPPER_ARCH } from './teeth';
 import { CLAY_COLOR, computeCavityColor, computeEyeColor, computeTeethColor, computeTongueColor } from './tileColors';
 
 const CLAY_SHADOW_COLOR = new Vector3(40, 28, 62);
-const CLAY_LIGHT_DIRECTION = new Vector3(-0.35, 0.5, 0.8).normalize();
+const CLAY_LIGHT_DIRECTION = new Vector3(-0.25, 0.55, 0.8).normalize();
 
 const TILE_PAINTERS: Record<keyof typeof ATLAS_TILES, (tileUv: Vector2) => Vector3> = {
   skin: () => shadeClay(0.6),
@@ -40,7 +40,7 @@ export function paintGenericAtlas(skin: readonly TexturedFace[], occlusion: Map<
   const normals = computeNormals(skin);
   for (const { vertices, texels } of skin) {
     const [first, second, third] = vertices.map(
-      (vertex) => occlusion.get(vertex)! ** 1.3 * (0.82 + 0.2 * normals.get(vertex)!.dot(CLAY_LIGHT_DIRECTION)),
+      (vertex) => occlusion.get(vertex)! ** 1.5 * (0.66 + 0.36 * normals.get(vertex)!.dot(CLAY_LIGHT_DIRECTION)),
     );
     forEachTrianglePixel(texels, ATLAS_SIZE, (pixelIndex, a, b, c) => {
       pixels.set([...shadeClay(a * first + b * second + c * third)], pixelIndex * 3);

@@ -2,8 +2,8 @@ import { FEATURE_GROUP_IDS } from '../../../src/types/layout';
 import { CONTROL_VERTICES } from '../makehuman/controlVertices';
 import { applyActionUnits } from './actionUnits';
 import { readBaseSurface } from './baseSurface';
-import { clipToBust, createBase, findRim } from './bust';
-import { unwrapCavity } from './cavity';
+import { clipToBust, createBase, findRim, smoothShoulders } from './bust';
+import { lowerPalate, unwrapCavity } from './cavity';
 import { createEyeball } from './eyeballs';
 import { rigEyelid } from './eyelids';
 import { closeLips } from './lips';
@@ -24,8 +24,10 @@ export interface HeadSurface {
 
 export function createHeadSurface(): HeadSurface {
   const surface = readBaseSurface();
+  lowerPalate(surface.faces);
   applyActionUnits(surface.vertices);
   closeLips(surface);
+  smoothShoulders(surface.faces);
   rigEyelid(surface, 'Left');
   rigEyelid(surface, 'Right');
   const triangles = clipToBust(refineSkin(refineSkin(triangulateFaces(surface.faces))));

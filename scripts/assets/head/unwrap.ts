@@ -27,13 +27,14 @@ interface Node {
   links: { node: Node; weight: number }[];
 }
 
-/** True where a spherical projection overlaps itself: ears, eyelids, nose, lips and neck. */
+/** True where a spherical projection overlaps itself: ears, eyelids, nose, lips, jaw and neck. */
 function needsRelaxation(position: Vector3): boolean {
   const { x, y, z } = position;
   const isEar = x > 0.5 && Math.hypot((y + 0.18) / 0.44, z / 0.33) < 1;
   const isEye = Math.hypot((x - EYEBALL.centerX) / 0.23, y / 0.19) < 1;
+  const isJaw = y < -0.92 + 0.9 * x * x;
   const isNoseOrMouth = Math.hypot(x / 0.38, (y + 0.58) / 0.4) < 1;
-  return isEar || (z > 0.6 && (isEye || isNoseOrMouth)) || y < -1.03 || computeNeckWeight(position) > 0;
+  return isEar || (z > 0.6 && (isEye || isNoseOrMouth)) || isJaw || computeNeckWeight(position) > 0;
 }
 
 function projectAzimuth({ x, z }: Vector3, axisZ: number): number {

@@ -6,6 +6,9 @@ export const HEAD_ASSET_NAME = 'head_mesh';
 /** Base name of the generic head's atlas, a JPEG. */
 export const GENERIC_ATLAS_NAME = 'head_atlas';
 
+/** Base name of the map of skin creases that expressions reveal, a PNG in the atlas's layout. */
+export const CREASE_MAP_NAME = 'head_creases';
+
 /** Values of `HeadAsset.parts`. The three vertices of a triangle belong to the same part. */
 export const HEAD_PART = {
   /** Face, ears, scalp and neck: one UV island. */

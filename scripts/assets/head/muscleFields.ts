@@ -1,0 +1,90 @@
+import { Vector3 } from 'three';
+import { EYEBALL } from '../../../src/constants/headSpace';
+import { smoothstep } from '../../../src/core/math';
+import { computeFalloff } from './curves';
+
+/** Returns the displacement of a point of the face's left half, where X is not negative. */
+export type MuscleField = (position: Vector3, jawWeight: number) => Vector3;
+
+const LIP_LINE_Y = -0.674;
+const MOUTH_CORNER_X = 0.255;
+const BROW_Y = 0.2;
+
+function scaleVector(x: number, y: number, z: number, factor: number): Vector3 {
+  return new Vector3(x, y, z).multiplyScalar(factor);
+}
+
+/** 0 on the eyelids, which only the eyelid targets move, and 1 beyond them. */
+function maskEyelids({ x, y }: Vector3): number {
+  return smoothstep(0.85, 1.9, Math.hypot((x - EYEBALL.centerX) / 0.15, (y - 0.005) / 0.085));
+}
+
+function weighBrow(position: Vector3): number {
+  const { x, y, z } = position;
+  const verticalWeight = y > BROW_Y ? smoothstep(0.72, 0.24, y) : smoothstep(-0.08, 0.16, y);
+  return verticalWeight * maskEyelids(position) * smoothstep(0.72, 0.5, x) * smoothstep(0.4, 0.7, z);
+}
+
+/** Moves the mouth corner by `offset`; the lips stretch evenly and bend as a parabola. */
+function pullCorner({ x, y, z }: Vector3, offset: Vector3): Vector3 {
+  const ratio = x / MOUTH_CORNER_X;
+  const reach = ratio / (1 + ratio ** 8) ** (1 / 8);
+  const weight =
+    computeFalloff(Math.max(0, x - MOUTH_CORNER_X) / 0.22, (y - LIP_LINE_Y) / 0.22) * smoothstep(0.3, 0.8, z);
+  return scaleVector(offset.x * reach, offset.y * reach ** 2, offset.z * reach ** 2, weight);
+}
+
+function weighLips({ x, y, z }: Vector3, height: number): number {
+  return computeFalloff((x / 0.235) ** 1.6, (y - LIP_LINE_Y) / height) * smoothstep(0.6, 0.88, z);
+}
+
+export const raiseBrow: MuscleField = (position) =>
+  scaleVector(0, 0.06 + 0.035 * computeFalloff((position.x - 0.32) / 0.22), -0.006, weighBrow(position));
+
+export const raiseInnerBrow: MuscleField = (position) => {
+  const { x } = position;
+  const offsetX = -0.022 * smoothstep(0, 0.14, x) * smoothstep(0.6, 0.2, x);
+  return scaleVector(offsetX, 0.105 * smoothstep(0.52, 0.06, x) - 0.022, 0, weighBrow(position));
+};
+
+export const lowerBrow: MuscleField = (position) => {
+  const { x } = position;
+  const innerWeight = smoothstep(0.62, 0.12, x);
+  return scaleVector(-0.04 * smoothstep(0, 0.16, x), -0.068, 0.016, innerWeight * weighBrow(position));
+};
+
+export const dipOuterBrow: MuscleField = (position) =>
+  scaleVector(0, -0.036, 0.006, smoothstep(0, 0.3, position.x) * weighBrow(position));
+
+export const raiseCheek: MuscleField = (position) => {
+  const { x, y, z } = position;
+  const weight = computeFalloff((x - 0.4) / 0.24, (y + 0.36) / 0.24) * smoothstep(0.2, 0.7, z);
+  return scaleVector(0.022, 0.045, 0.035, weight * maskEyelids(position) * smoothstep(0, 0.15, x));
+};
+
+export const raiseCorner: MuscleField = (position) => pullCorner(position, new Vector3(0.07, 0.078, -0.06));
+
+export const lowerCorner: MuscleField = (position) => pullCorner(position, new Vector3(0.008, -0.075, -0.005));
+
+export const stretchCorner: MuscleField = (position) => pullCorner(position, new Vector3(0.062, -0.012, -0.04));
+
+export const raiseChin: MuscleField = ({ x, y, z }) =>
+  scaleVector(0, 0.016, 0.022, computeFalloff(x / 0.2, (y + 0.78) / 0.2) * smoothstep(0.6, 0.88, z));
+
+export const raiseUpperLip: MuscleField = (position, jawWeight) =>
+  scaleVector(0, 0.065, 0.006, (1 - jawWeight) * weighLips(position, 0.17));
+
+export const dropLowerLip: MuscleField = (position, jawWeight) =>
+  scaleVector(0, -0.095, 0.008, jawWeight * weighLips(position, 0.24));
+
+export const tuckLowerLip: MuscleField = (position, jawWeight) => {
+  const offsetY = 0.5 * (LIP_LINE_Y - position.y) - 0.016;
+  return scaleVector(0, offsetY, -0.04, jawWeight * weighLips(position, 0.17));
+};
+
+export const pressLips: MuscleField = (position) =>
+  scaleVector(0, 0.45 * (LIP_LINE_Y - position.y), -0.012, weighLips(position, 0.17));
+
+/** Parts the middle of the lips, so that a puckered mouth has a round opening. */
+export const roundLips: MuscleField = (position, jawWeight) =>
+  scaleVector(0, 0.006 - 0.026 * jawWeight, 0.02, computeFalloff(position.x / 0.12) * weighLips(position, 0.16));
