@@ -22,13 +22,13 @@ async function buildHairStyles(requestedIds: string[]): Promise<void> {
 
   for (const styleId of HAIR_STYLE_IDS) {
     if (requestedIds.length > 0 && !requestedIds.includes(styleId)) continue;
-    const { proxyName, reshapes = [], volume = 1, strandLength } = HAIR_SOURCES[styleId];
+    const { proxyName, reshapes = [], volume = 1, gloss = 1, strands } = HAIR_SOURCES[styleId];
     const proxy = readProxyMesh(`hair/${proxyName}`, basePositions);
     const source = triangulateMesh(proxy);
     const sourcePoints = Array.from(source.sourceIndices, (_, index) => new Vector3().fromArray(source.positions, 3 * index));
     const points = reshapes.reduce((current, reshape) => reshape(current, source), sourcePoints).map((point) => liftAboveScalp(point, radiusMap, volume));
-    const texture = await createGreyTexture(proxy.texturePath, strandLength);
-    const mesh = createHairMesh(computeVisibility(tessellateHair(points, source), texture, head));
+    const texture = await createGreyTexture(proxy.texturePath, strands);
+    const mesh = createHairMesh(computeVisibility(tessellateHair(points, source), texture, head), gloss);
 
     writeFileSync(`assets/hair/${getHairAssetName(styleId, 'texture')}.bin`, await encodeGreyTexture(texture));
     writeFileSync(`assets/hair/${getHairAssetName(styleId, 'mesh')}.bin`, encodeContainer(mesh));

@@ -2,8 +2,8 @@
 import sharp from 'sharp';
 import { DEFAULT_HAIR_PLACEMENT, HAIR_STYLE_IDS } from '../../../src/constants/hair';
 import { getHairAssetName } from '../../../src/core/hair/hairMesh';
-import { DEFAULT_FACE_ASSET } from '../../../src/data/defaultFace';
 import { TEMPLATE_LAYOUT } from '../../../src/data/templateLayout';
+import { DEFAULT_PHOTO_ASSET } from '../../../src/services/projectPhoto';
 import { openMediaWorker } from '../../support/mediaWorker';
 
 const OVERLAY_SIZE = 512;
@@ -12,7 +12,7 @@ async function buildOverlays(): Promise<void> {
   const { mediaWorker, assetReader, close } = await openMediaWorker();
   try {
     const { mesh, bareTexture } = await mediaWorker.generateModel({
-      photo: await assetReader.readAsset(DEFAULT_FACE_ASSET),
+      photo: await assetReader.readAsset(DEFAULT_PHOTO_ASSET),
       fit: { featureGroups: TEMPLATE_LAYOUT, hasOpenMouth: false },
       personMask: null,
     });

@@ -22,7 +22,7 @@ function computeLayerOrder(triangle: HairTriangle): number {
 }
 
 /** Returns the visible triangles with their baked lighting. */
-export function createHairMesh({ solidTriangles, edgeTriangles, exposures }: HairVisibility): HairMesh {
+export function createHairMesh({ solidTriangles, edgeTriangles, exposures}: HairVisibility, gloss: number): HairMesh {
   const listCorners = (triangles: Set<HairTriangle>, sign: number): HairVertex[] =>
     [...triangles].sort((first, second) => sign * (computeLayerOrder(first) - computeLayerOrder(second))).flat();
   const [solidCorners, edgeCorners] = [listCorners(solidTriangles, -1), listCorners(edgeTriangles, 1)];
@@ -34,7 +34,7 @@ export function createHairMesh({ solidTriangles, edgeTriangles, exposures }: Hai
     positions: Float32Array.from(vertices.flatMap(({ position }) => position.toArray())),
     uvs: Uint16Array.from(vertices.flatMap(({ uv }) => uv.toArray()), (value) => Math.round(65535 * clamp(value, 0, 1))),
     diffuseLight: Uint8Array.from(vertices, (vertex) => 255 * getLight(vertex)),
-    sheenLight: Uint8Array.from(vertices, (vertex) => 255 * computeSheen(vertex) * smoothstep(0.2, 0.9, getLight(vertex))),
+    sheenLight: Uint8Array.from(vertices, (vertex) => 255 * gloss * computeSheen(vertex) * smoothstep(0.2, 0.9, getLight(vertex))),
     solidIndices: Uint16Array.from(solidCorners, (vertex) => indexByVertex.get(vertex)!),
     edgeIndices: Uint16Array.from(edgeCorners, (vertex) => indexByVertex.get(vertex)!),
   };

@@ -10,16 +10,27 @@ const DOWN = new Vector3(0, -1, 0);
 /** Ratio of depth to width of a horizontal section through the hair. */
 const SECTION_ASPECT = 1.3;
 
-/** A connected component that reaches below this height is part of a ponytail or a braid. */
-const TAIL_MAX_Y = -1.05;
+
+
+/** A triangle whose vertices are all here has no area, so it is omitted as invisible. */
+const COLLAPSED_POINT = new Vector3(0, 1, 0);
+
+const MAX_RIBBON_WIDTH = 0.02;
+
+const ROUND_OUTLINE = { center: new Vector3(0, 0.45, -0.08), radii: new Vector3(1.04, 1.08, 1.2) };
 
 const BRAID_SOURCE = { startY: -0.65, endY: -5 };
 const BRAID_PATH = new CatmullRomCurve3(
-  [[0.05, -0.55, -0.8], [0.3, -0.95, -0.7], [0.72, -1.2, -0.25], [0.76, -1.55, 0.2], [0.62, -2.08, 0.42]].map((point) => new Vector3(...point)),
+  [[0.05, -0.55, -0.8], [0.3, -0.95, -0.7], [0.72, -1.2, -0.25], [0.76, -1.55, 0.2], [0.62, -2.02, 0.42]].map((point) => new Vector3(...point)),
 );
 
 /** Long hair hangs vertically below `startY`, at `lengthRatio` of its source length. */
-const LONG_CUT = { startY: -0.45, lengthRatio: 0.255 };
+const LONG_CUT = { startY: -0.45, lengthRatio: 0.265 };
+
+/** Returns true below the nape, where only a ponytail or a braid reaches. */
+function isInTail({ y, z }: Vector3): boolean {
+  return y < -1.05 && z < -0.7;
+}
 
 function listNeighbors({ indices, sourceIndices }: TriangleMesh): number[][] {
   const neighbors = Array.from(sourceIndices, (): number[] => []);
@@ -30,11 +41,12 @@ function listNeighbors({ indices, sourceIndices }: TriangleMesh): number[][] {
   return neighbors;
 }
 
-function selectTailVertices(points: Vector3[], mesh: TriangleMesh): Set<number> {
+/** Returns the vertices of every connected component that contains a seed. */
+function selectConnectedVertices(mesh: TriangleMesh, isSeed: (index: number) => boolean): Set<number> {
   const neighbors = listNeighbors(mesh);
-  const tail = new Set([...points.keys()].filter((index) => points[index].y < TAIL_MAX_Y));
-  for (const index of tail) neighbors[index].forEach((neighbor) => tail.add(neighbor));
-  return tail;
+  const selected = new Set([...neighbors.keys()].filter(isSeed));
+  for (const index of selected) neighbors[index].forEach((neighbor) => selected.add(neighbor));
+  return selected;
 }
 
 /** Uncovers the right eye: rotates the fringe by `angle` radians about Y and raises it by `lift`. */
@@ -50,15 +62,36 @@ export function sweepFringe(angle: number, lift: number): Reshape {
     });
 }
 
+/** Collapses the strands that are modelled as narrow ribbons beside the face; they alias. */
+export const removeLooseStrands: Reshape = (points, mesh) => {
+  const neighbors = listNeighbors(mesh);
+  const isNarrow = (index: number): boolean => neighbors[index].some((neighbor) => points[neighbor].distanceTo(points[index]) < MAX_RIBBON_WIDTH);
+  const kept = selectConnectedVertices(mesh, (index) => isInTail(points[index]) || !isNarrow(index));
+  return points.map((point, index) => (kept.has(index) ? point : COLLAPSED_POINT));
+};
+
+/** Moves the outer part of the hair towards `ROUND_OUTLINE`. */
+export const roundOutline: Reshape = (points) => {
+  const offsets = points.map((point) => point.clone().sub(ROUND_OUTLINE.center).divide(ROUND_OUTLINE.radii));
+  return offsets.map((offset, index) => {
+    const nearby = offsets.filter((other) => other.angleTo(offset) < 0.3);
+    const meanRadius = nearby.reduce((sum, other) => sum + other.length(), 0) / nearby.length;
+    const { y, z } = points[index];
+    // The hairline, which descends towards the back, stays on the skin.
+    const weight = smoothstep(-0.15, 0.4, y - 0.8 * Math.max(z, -0.4));
+    return offset.clone().multiplyScalar(lerp(1, 1 / meanRadius, weight)).multiply(ROUND_OUTLINE.radii).add(ROUND_OUTLINE.center);
+  });
+};
+
 /** Shortens the braid and lays it over the left shoulder, where the front view shows it. */
 export const bendBraid: Reshape = (points, mesh) => {
-  const tail = selectTailVertices(points, mesh);
+  const tail = selectConnectedVertices(mesh, (index) => isInTail(points[index]));
   return points.map((point, index) => {
     if (!tail.has(index)) return point;
     const ratio = clamp((point.y - BRAID_SOURCE.startY) / (BRAID_SOURCE.endY - BRAID_SOURCE.startY), 0, 1);
     const axisZ = lerp(-0.88, -1.16, smoothstep(0, 0.45, ratio));
     return new Vector3(point.x - 0.04, 0, 1.3 * (point.z - axisZ))
-      .multiplyScalar(0.62)
+      .multiplyScalar(0.52)
       .applyQuaternion(new Quaternion().setFromUnitVectors(DOWN, BRAID_PATH.getTangentAt(ratio)))
       .add(BRAID_PATH.getPointAt(ratio));
   });
@@ -66,11 +99,11 @@ export const bendBraid: Reshape = (points, mesh) => {
 
 /** Shortens the ponytail and curves it to the right of the neck, where the front view shows it. */
 export const bendPonytail: Reshape = (points, mesh) => {
-  const tail = selectTailVertices(points, mesh);
+  const tail = selectConnectedVertices(mesh, (index) => isInTail(points[index]));
   return points.map((point, index) => {
     if (!tail.has(index)) return point;
     const bend = smoothstep(0.6, -1.8, point.y);
-    return new Vector3(point.x - 0.68 * bend, point.y + 0.2 * Math.max(0, 0.3 - point.y), point.z + 0.4 * bend);
+    return new Vector3(point.x - 0.8 * bend, point.y + 0.2 * Math.max(0, 0.3 - point.y), point.z + 0.4 * bend);
   });
 };
 
@@ -92,8 +125,11 @@ export const shortenLongHair: Reshape = (points, mesh) => {
     return { root, length: point.distanceTo(root) };
   }
 
+  // The overlaid cards use the right part of the image. Without them the style is one layer.
+  const shell = selectConnectedVertices(mesh, (index) => getUv(index).x < 0.3);
   return points.map((point, index) => {
-    if (point.y >= LONG_CUT.startY) return point;
+    if (!shell.has(index)) return COLLAPSED_POINT;
+    if (point.y >= LONG_CUT.startY) return point.clone().setX(point.x * lerp(1, 1.12, smoothstep(-0.3, 0.9, point.y)));
     const { root, length } = traceStrand(index);
     const azimuth = Math.atan2(root.x, -root.z);
     const drop = length * LONG_CUT.lengthRatio * (1 + 0.03 * Math.sin(9 * azimuth));
@@ -101,4 +137,15 @@ export const shortenLongHair: Reshape = (points, mesh) => {
     const spread = 1 + 0.12 * drop - 0.11 * drop ** 2 + wave;
     return new Vector3(root.x * spread, root.y - drop, root.z * spread);
   });
+};
+
+/** Rewrites `mesh.uvs` so that the shortened shell spans the whole image, at an even density. */
+export const unwrapLongHair: Reshape = (points, { uvs }) => {
+  const indices = [...points.keys()].filter((index) => points[index] !== COLLAPSED_POINT);
+  const [maxU, maxV] = [0, 1].map((axis) => Math.max(...indices.map((index) => uvs[2 * index + axis])));
+  for (const index of indices) {
+    uvs[2 * index] /= maxU;
+    uvs[2 * index + 1] = Math.sqrt(Math.max(0, uvs[2 * index + 1]) / maxV);
+  }
+  return points;
 };

@@ -1,5 +1,6 @@
 import type { HairStyleId } from '../../../src/constants/hair';
-import { bendBraid, bendPonytail, shortenLongHair, sweepFringe, type Reshape } from './reshape';
+import type { StrandOptions } from './strands';
+import { bendBraid, bendPonytail, removeLooseStrands, roundOutline, shortenLongHair, sweepFringe, unwrapLongHair, type Reshape } from './reshape';
 
 interface HairSource {
   /** The directory under MakeHuman's `proxies/hair/`. */
@@ -7,19 +8,20 @@ interface HairSource {
   reshapes?: Reshape[];
   /** Factor for the hair's distance from the scalp. */
   volume?: number;
-  /** Length in texels of the strands that are added to the texture; 0 adds none. */
-  strandLength: number;
+  /** Factor in [0, 1] for the baked sheen. */
+  gloss?: number;
+  strands: StrandOptions;
 }
 
 export const HAIR_SOURCES: Record<HairStyleId, HairSource> = {
-  crop: { proxyName: 'short01', strandLength: 16 },
-  tousled: { proxyName: 'short02', strandLength: 24 },
-  slick: { proxyName: 'short04', volume: 1.3, strandLength: 40 },
-  afro: { proxyName: 'afro01', volume: 1.35, strandLength: 0 },
-  pixie: { proxyName: 'short03', reshapes: [sweepFringe(0.2, 0.17)], strandLength: 60 },
-  bob: { proxyName: 'bob02', reshapes: [sweepFringe(0.58, 0)], strandLength: 60 },
-  layered: { proxyName: 'bob01', reshapes: [sweepFringe(0.75, 0)], volume: 0.85, strandLength: 60 },
-  long: { proxyName: 'long01', reshapes: [shortenLongHair], strandLength: 160 },
-  ponytail: { proxyName: 'ponytail01', reshapes: [bendPonytail], strandLength: 50 },
-  braid: { proxyName: 'Braid01', reshapes: [sweepFringe(0.15, 0.08), bendBraid], strandLength: 50 },
+  crop: { proxyName: 'short01', volume: 0.85, gloss: 0.5, strands: { length: 16, feather: 5 } },
+  tousled: { proxyName: 'short02', gloss: 0.7, strands: { length: 24, feather: 3 } },
+  slick: { proxyName: 'short04', volume: 1.2, strands: { length: 40, feather: 7 } },
+  afro: { proxyName: 'afro01', reshapes: [roundOutline], gloss: 0.1, strands: { length: 10, feather: 2, direction: 'coiled' } },
+  pixie: { proxyName: 'short03', reshapes: [sweepFringe(0.2, 0.17)], strands: { length: 60, feather: 6 } },
+  bob: { proxyName: 'bob02', reshapes: [sweepFringe(0.62, 0)], strands: { length: 60, feather: 1 } },
+  layered: { proxyName: 'bob01', reshapes: [sweepFringe(0.8, 0)], volume: 0.85, strands: { length: 60, feather: 1 } },
+  long: { proxyName: 'long01', reshapes: [shortenLongHair, unwrapLongHair], strands: { length: 220, feather: 1, direction: 'vertical' } },
+  ponytail: { proxyName: 'ponytail01', reshapes: [bendPonytail], strands: { length: 50, feather: 2 } },
+  braid: { proxyName: 'Braid01', reshapes: [removeLooseStrands, sweepFringe(0.15, 0.08), bendBraid], strands: { length: 50, feather: 1 } },
 };

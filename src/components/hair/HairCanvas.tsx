@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { colors, radii } from '../../constants/theme';
@@ -11,12 +11,11 @@ import { HairOverlay } from './HairOverlay';
 interface HairCanvasProps {
   draft: HairDraft;
   images: HairImages;
-  /** Side length in points. */
-  size: number;
 }
 
-/** The front render with the draggable hairstyle. */
-export function HairCanvas({ draft, images, size }: HairCanvasProps): ReactElement {
+/** The front render with the draggable hairstyle. The square render fills the available height. */
+export function HairCanvas({ draft, images }: HairCanvasProps): ReactElement {
+  const [size, setSize] = useState(0);
   const gesture = useHairGestures(draft, size);
   const { ownHairUri, bareUri, overlay, isLoading } = images;
   const hasHead = (overlay ? bareUri : ownHairUri) !== undefined;
@@ -42,9 +41,10 @@ export function HairCanvas({ draft, images, size }: HairCanvasProps): ReactEleme
         aria-label={label}
         aria-busy={isLoading}
         testID="hair-canvas"
-        style={[styles.canvas, { width: size, height: size }]}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout.height)}
+        style={styles.canvas}
       >
-        <View style={styles.layers}>
+        <View style={[styles.layers, { width: size, height: size }]}>
           {renderHead(ownHairUri, overlay === null)}
           {renderHead(bareUri, overlay !== null)}
           {hasHead && overlay && (
@@ -58,7 +58,13 @@ export function HairCanvas({ draft, images, size }: HairCanvasProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  canvas: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.sceneBackground },
-  layers: { flex: 1, justifyContent: 'center', pointerEvents: 'none' },
+  canvas: {
+    flex: 1,
+    alignItems: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.sceneBackground,
+  },
+  layers: { position: 'absolute', justifyContent: 'center', pointerEvents: 'none' },
   hidden: { opacity: 0 },
 });

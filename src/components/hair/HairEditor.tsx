@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { CarouselRef } from 'react-native-reanimated-carousel';
 import { DEFAULT_HAIR_PLACEMENT } from '../../constants/hair';
 import { colors, spacing } from '../../constants/theme';
@@ -18,7 +18,6 @@ import { IconButton } from '../common/IconButton';
 import { PillButton } from '../common/PillButton';
 import { Screen } from '../common/Screen';
 import { StatusMessage } from '../common/StatusMessage';
-import { SquareArea } from '../photo/SquareArea';
 import { HairCanvas } from './HairCanvas';
 import { PlacementButtons } from './PlacementButtons';
 import { STYLE_OPTIONS, StyleCarousel } from './StyleCarousel';
@@ -88,14 +87,10 @@ export function HairEditor({ project, faceModel, onClose }: HairEditorProps): Re
       }
       contentStyle={[styles.content, { gap: isCompact ? spacing.sm : 12 }]}
     >
-      <SquareArea style={styles.inset}>
-        {(size) => (
-          <>
-            <HairCanvas draft={draft} images={images} size={size} />
-            <StyleStepper selectedIndex={selectedIndex} onSelect={handleSelect} />
-          </>
-        )}
-      </SquareArea>
+      <View style={[styles.stage, styles.inset]}>
+        <HairCanvas draft={draft} images={images} />
+        <StyleStepper selectedIndex={selectedIndex} onSelect={handleSelect} />
+      </View>
       {!isCompact && (
         <AppText variant="small" color="secondaryText" align="center" style={styles.inset}>
           {style
@@ -126,7 +121,8 @@ export function HairEditor({ project, faceModel, onClose }: HairEditorProps): Re
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'space-between', paddingHorizontal: 0 },
+  content: { paddingHorizontal: 0 },
+  stage: { flex: 1 },
   inset: { marginHorizontal: spacing.gutter },
   // A swatch is inset by its selection ring.
   swatches: { paddingHorizontal: spacing.gutter - 5 },
