@@ -22,7 +22,7 @@ export interface DetectFacesRequest {
   isCropped?: boolean;
 }
 
-export interface CompositeImageRequest {
+interface CompositeImageRequest {
   photo: EncodedImage;
   crop: Crop;
   /** Side length of the result in pixels. */

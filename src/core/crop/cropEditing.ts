@@ -11,7 +11,7 @@ const MIN_FULL_DETAIL_CROP_SIZE = 800;
 /** A face that fills the photo's short side needs a crop this many times as large. */
 const MAX_CROP_TO_SHORT_SIDE_RATIO = 2.5;
 
-export function getCropSizeRange({ width, height }: ImageSize): { min: number; max: number } {
+function getCropSizeRange({ width, height }: ImageSize): { min: number; max: number } {
   'worklet';
   return {
     min: MIN_CROP_SIZE,

@@ -14,14 +14,15 @@ const UPPER_LID: EdgeModel = {
   brightnessRise: -0.4,
   rednessRise: -0.4,
 };
-/** The bright rim below the sclera. */
+/** The bright, pink rim below the sclera. */
 const LOWER_LID: EdgeModel = {
   maxOffset: 0.048,
-  span: 0.012,
-  offsetCost: 1.6,
+  span: 0.02,
+  offsetCost: 0.35,
   bendingCost: 1.6,
-  darkLine: -1,
-  brightnessRise: -0.25,
+  darkLine: -0.7,
+  brightnessRise: -0.1,
+  rednessRise: 0.6,
 };
 const BROW: EdgeModel = {
   maxOffset: 0.072,
@@ -48,6 +49,11 @@ const BROW_CORRECTION_Y = 0.018;
 const JAW_CENTER = { x: 0.5, y: 1.1 };
 const JAW_START_INDEX = 3;
 const JAW_END_INDEX = 16;
+
+const CHIN_INDEX = 9;
+/** The contour stays this far outside each feature point that is within `FEATURE_RANGE_Y` of it. */
+const FEATURE_MARGIN_X = 0.08;
+const FEATURE_RANGE_Y = 0.3;
 
 /** `noseDirection` is 1 if the nose is to the right of `eye` and -1 otherwise. */
 function refineEye(patch: FacePatch, eye: Point[], noseDirection: number): Point[] {
@@ -85,19 +91,36 @@ function refineContour(patch: FacePatch, contour: Point[]): Point[] {
   ];
 }
 
+/** In a turned head, the model's contour runs behind the far cheek. This moves it to the silhouette. */
+function encloseFeatures(contour: Point[], featurePoints: Point[]): Point[] {
+  return contour.map(({ x, y }, index) => {
+    if (index % CHIN_INDEX === 0) return { x, y };
+    const direction = index < CHIN_INDEX ? 1 : -1;
+    const overhangs = featurePoints.map(
+      (point) =>
+        direction * (point.x - x) +
+        FEATURE_MARGIN_X -
+        Math.max(0, Math.abs(point.y - y) - FEATURE_RANGE_Y),
+    );
+    return { x: x + direction * Math.max(0, ...overhangs), y };
+  });
+}
+
 /** Corrects the landmark model's bias and fits `outlines`, in the eye frame, to edges in `patch`. */
 export function refineOutlines(
   patch: FacePatch,
   outlines: FaceOutlines,
   hasOpenMouth: boolean,
 ): FaceOutlines {
-  return {
+  const features = {
     eyeL: refineEye(patch, outlines.eyeL, -1),
     eyeR: refineEye(patch, outlines.eyeR, 1),
     browL: refineBrow(patch, outlines.browL),
     browR: refineBrow(patch, outlines.browR),
     nose: outlines.nose,
     mouth: refineMouth(patch, outlines.mouth, hasOpenMouth),
-    contour: refineContour(patch, outlines.contour),
   };
+  const featurePoints = [...features.eyeL, ...features.eyeR, ...features.mouth];
+  const contour = refineContour(patch, encloseFeatures(outlines.contour, featurePoints));
+  return { ...features, contour: encloseFeatures(contour, featurePoints) };
 }
