@@ -1,7 +1,7 @@
 import { lerp, smoothstep } from '../math';
 import { blurField } from '../raster/blur';
 import { createField, inpaintFields, selectConnectedCells } from '../raster/field';
-import { computeTrimmedMean } from '../raster/image';
+import { computeLuma, computeTrimmedMean } from '../raster/image';
 import { computeColorFeatures, fitColorModel, measureColorDistances } from './colorModel';
 import type { FaceRegions } from './faceRegions';
 import {
@@ -17,6 +17,9 @@ const MIN_SEED_DISTANCE = 3;
 
 /** A head is bald if less than this fraction of its rim differs from the skin. */
 const MIN_SEED_RATIO = 0.15;
+
+/** About half of the band of scalp that faces the camera. */
+const MIN_SCALP_SEED_COUNT = 1000;
 
 /** The background's colour is estimated at every fourth cell. */
 const BACKGROUND_STRIDE = 4;
@@ -40,6 +43,18 @@ function selectRim(frame: ViewFrame, { faceProximity }: FaceRegions): Float32Arr
   });
 }
 
+/** Returns `cells` less those that are smooth, grey and far brighter than the darkest fifth. */
+function rejectHaze(frame: ViewFrame, cells: number[]): number[] {
+  const colors = readCellColors(frame, cells);
+  const maxLuma = 2 * computeLuma(...computeTrimmedMean(colors, 0.05, 0.2)) + 35;
+  return cells.filter((cell, index) => {
+    const [red, green, blue] = colors[index];
+    return (
+      computeLuma(red, green, blue) < maxLuma || frame.contrast[cell] > 0.08 || red > 1.25 * blue
+    );
+  });
+}
+
 /** Returns the person mask less the cells that have the colour of the background beside them. */
 function removeBackground(frame: ViewFrame, hairCells: number[]): Float32Array {
   const { channels, person, photoArea } = frame;
@@ -53,7 +68,7 @@ function removeBackground(frame: ViewFrame, hairCells: number[]): Float32Array {
     subsample((cell) => (personProximity[cell] < 0.03 ? photoArea[cell] : 0)),
   );
   const hairColor = computeTrimmedMean(readCellColors(frame, hairCells), 0.2, 0.8);
-  return createSubjectField(frame, (cell, _, y) => {
+  return createSubjectField(frame, (cell, x, y) => {
     const backgroundCell =
       Math.floor(cell / FRAME_SIZE / BACKGROUND_STRIDE) * BACKGROUND_SIZE +
       Math.floor((cell % FRAME_SIZE) / BACKGROUND_STRIDE);
@@ -66,7 +81,10 @@ function removeBackground(frame: ViewFrame, hairCells: number[]): Float32Array {
     const opacity = smoothstep(0.15, 0.7, Math.sqrt(cellDistance / hairDistance));
     // Colour cannot separate hair from a background of the same colour, so the mask decides there.
     // Well inside the top of the head, such a cell is a highlight.
-    const isCrown = smoothstep(0.85, 0.97, personProximity[cell]) * smoothstep(0.1, 0.4, y);
+    const isCrown =
+      smoothstep(1.05, 0.9, measureSkullRadius(x, y)) *
+      smoothstep(0.85, 0.97, personProximity[cell]) *
+      smoothstep(0.1, 0.4, y);
     const confidence = smoothstep(40, 90, Math.sqrt(hairDistance)) * (1 - isCrown);
     return smoothstep(0.3, 0.7, person[cell]) * (1 - confidence * (1 - opacity));
   });
@@ -90,11 +108,19 @@ export function segmentHair(frame: ViewFrame, regions: FaceRegions): Float32Arra
     measureColorDistances(features, fitColorModel(features, cells), frame.subjectCells);
   const skinDistances = measureDistances(listCells(cheeks));
   const rim = selectRim(frame, regions);
-  const seeds = createSubjectField(frame, (cell, x, y) =>
+  const rimSeeds = createSubjectField(frame, (cell, x, y) =>
     skinDistances[cell] > MIN_SEED_DISTANCE || measureSkullRadius(x, y) > 1 ? rim[cell] : 0,
   );
-  const seedCells = listCells(seeds);
-  if (seedCells.length <= MIN_SEED_RATIO * listCells(rim).length) return seeds.fill(0);
+  if (listCells(rimSeeds).length <= MIN_SEED_RATIO * listCells(rim).length) return rimSeeds.fill(0);
+
+  // The mask can take in background, so hair on the scalp is a safer sample than the rim.
+  const scalpSeeds = createSubjectField(frame, (cell, x, y) => {
+    const radius = measureSkullRadius(x, y);
+    const isScalp = y > 0.2 && radius > 0.72 && radius < 0.98 && faceProximity[cell] < 0.2;
+    return Number(isScalp && frame.person[cell] > 0.98 && skinDistances[cell] > MIN_SEED_DISTANCE);
+  });
+  const seeds = listCells(scalpSeeds).length > MIN_SCALP_SEED_COUNT ? scalpSeeds : rimSeeds;
+  const seedCells = rejectHaze(frame, listCells(seeds));
 
   const hairDistances = measureDistances(seedCells);
   const bodyCells = listClothingCells(frame);
@@ -114,8 +140,13 @@ export function segmentHair(frame: ViewFrame, regions: FaceRegions): Float32Arra
       lerp(0.88, 0.66, smoothstep(-0.45, -0.75, y)) + 1.5 * Math.max(0, -1.2 - y);
     const skinDistance = skinDistances[cell] + 4 * smoothstep(0, 0.12, Math.abs(x) - skinHalfWidth);
     const clothingDistance = clothingDistances[cell] + 6 * smoothstep(-1, -0.6, y) + 0.3;
-    const otherDistance = Math.min(skinDistance, clothingDistance, 8 - 3.5 * lowness);
-    return smoothstep(-1, 1, otherDistance - hairDistances[cell] + prior) * foreground[cell];
+    const maxDistance = lerp(
+      10,
+      4.5,
+      Math.max(lowness, smoothstep(0.9, 1.05, measureSkullRadius(x, y))),
+    );
+    const otherDistance = Math.min(skinDistance + prior, clothingDistance, maxDistance);
+    return smoothstep(-1, 1, otherDistance - hairDistances[cell]) * foreground[cell];
   });
   const smoothScores = blurField(scores, 1);
   const smoothForeground = blurField(foreground, 1);

@@ -1,4 +1,4 @@
-import { clamp } from '../math';
+import { clamp, smoothstep } from '../math';
 
 /** Nodes per side of the deformation grid. */
 export const GRID_SIZE = 64;
@@ -7,6 +7,12 @@ export const GRID_SIZE = 64;
 const GRID_EXTENT = 2;
 
 const CELL_SIZE = (2 * GRID_EXTENT) / (GRID_SIZE - 1);
+
+/** The generic face lies this much further in front of the ears than an average one. */
+const FACE_DEPTH_EXCESS = 0.12;
+
+/** The generic crown is this much higher than an average one. */
+const CROWN_EXCESS = 0.13;
 
 /** Displacements at the grid's nodes, row-major with Y ascending. */
 export interface DeformationGrid {
@@ -21,7 +27,7 @@ export function getGridCoordinate(index: number): number {
 
 /**
  * Returns XYZ `positions` of the generic head, or of anything fitted to it, moved onto the user's
- * head. Z is unchanged. Beyond the grid, the displacement of the nearest edge applies.
+ * head.  Beyond the grid, the displacement of the nearest edge applies.
  */
 export function warpPositions(grid: DeformationGrid, positions: Float32Array): Float32Array {
   const { gridOffsetsX, gridOffsetsY } = grid;
@@ -34,6 +40,8 @@ export function warpPositions(grid: DeformationGrid, positions: Float32Array): F
     const ratioY = row % 1;
     const lower = (row | 0) * GRID_SIZE + (column | 0);
     const upper = lower + GRID_SIZE;
+    warped[offset + 1] -= CROWN_EXCESS * smoothstep(0.45, 1.35, positions[offset + 1]);
+    warped[offset + 2] -= FACE_DEPTH_EXCESS * smoothstep(0.05, 0.8, positions[offset + 2]);
     for (let axis = 0; axis < 2; axis++) {
       const values = axis === 0 ? gridOffsetsX : gridOffsetsY;
       warped[offset + axis] +=

@@ -67,6 +67,8 @@ function fitEar(
     (width, weight, vertex) => (weight > 127 ? Math.max(width, getProtrusion(vertex)) : width),
     EAR_WIDTH_RANGE.min,
   );
+  // An ear that stands out further tends to be larger.
+  const enlargement = ear.width - 0.04;
   const shift = clamp(ear.y - center.y, -MAX_EAR_SHIFT, MAX_EAR_SHIFT);
   asset.earWeights.forEach((weight, vertex) => {
     const sideWeight = smoothstep(0.3, 0.55, positions[vertex * 3] * sign);
@@ -77,7 +79,10 @@ function fitEar(
       (positions[vertex * 3 + 1] - center.y) / 0.75,
       positions[vertex * 3 + 2] / 0.45,
     );
-    positions[vertex * 3 + 1] += shift * sideWeight * smoothstep(1, 0.4, distance);
+    const falloff = sideWeight * smoothstep(1, 0.4, distance);
+    positions[vertex * 3 + 1] +=
+      (shift + (positions[vertex * 3 + 1] - center.y) * enlargement) * falloff;
+    positions[vertex * 3 + 2] *= 1 + enlargement * falloff;
   });
 }
 

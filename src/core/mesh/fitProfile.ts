@@ -8,7 +8,7 @@ function evaluateGaussian(x: number, y: number): number {
 }
 
 /**
- * Adjusts the depth of the nose and the lips in `positions`. A front view holds no depth, so this
+ * Adjusts the depth of the nose, cheeks and lips in `positions`. A front view holds no depth, so this
  * follows proportions: a long, narrow nose projects further, and so do full lips.
  */
 export function fitProfile(asset: HeadAsset, positions: Float32Array, targets: Point[]): void {
@@ -17,6 +17,7 @@ export function fitProfile(asset: HeadAsset, positions: Float32Array, targets: P
   const lipFullness = smoothstep(0.12, 0.26, mouth[3].y - mouth[8].y);
   const prominence = (smoothstep(1.1, 0.8, nasalIndex) + 1 - lipFullness) / 2;
   const noseOffset = lerp(0.01, 0.085, prominence);
+  const cheekOffset = lerp(-0.02, -0.06, prominence);
   const lipOffset = lerp(-0.025, 0.035, lipFullness);
 
   const controls = readControls(asset.positions, asset.controlIndices);
@@ -26,12 +27,17 @@ export function fitProfile(asset: HeadAsset, positions: Float32Array, targets: P
     const x = asset.positions[vertex * 3];
     const y = asset.positions[vertex * 3 + 1];
     const z = asset.positions[vertex * 3 + 2];
-    if (part === HEAD_PART.eyeball || z < 0.5) return;
+    if (part === HEAD_PART.eyeball) return;
     const noseWeight =
       // The flat top keeps the tip round.
       Math.tanh(2 * evaluateGaussian(x / 0.115, (y - tipY) / (y > tipY ? 0.27 : 0.14))) *
       smoothstep(0.9, 1.02, z);
     const lipWeight = evaluateGaussian(x / 0.28, (y - lipLineY) / 0.16) * smoothstep(0.5, 0.8, z);
-    positions[vertex * 3 + 2] += noseOffset * noseWeight + lipOffset * lipWeight;
+    const cheekWeight =
+      part === HEAD_PART.skin
+        ? evaluateGaussian((Math.abs(x) - 0.42) / 0.18, (y + 0.42) / 0.24) * smoothstep(0.2, 0.6, z)
+        : 0;
+    positions[vertex * 3 + 2] +=
+      noseOffset * noseWeight + lipOffset * lipWeight + cheekOffset * cheekWeight;
   });
 }

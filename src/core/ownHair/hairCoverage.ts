@@ -18,7 +18,7 @@ import type { HangingHair } from './hangingHair';
 
 /** Height of a typical hairline above the ear's centre, from Z = -0.6 in steps of 0.1. */
 const HAIRLINE_HEIGHTS = [
-  -0.45, -0.42, -0.34, -0.18, 0.1, 0.3, 0.32, 0.28, 0.02, 0.08, 0.42, 0.6, 0.85, 0.92, 0.95,
+  -0.45, -0.42, -0.34, -0.18, 0.1, 0.3, 0.32, 0.28, 0.04, 0.06, 0.32, 0.5, 0.78, 0.92, 0.95,
 ];
 
 /** Azimuth in radians of the front edge of hair that hangs behind the ear, and over it. */

@@ -11,6 +11,9 @@ import { sampleAtVertex, type ProjectedSurface } from './projection';
 /** Standard deviation of the brightness of smooth skin, relative to its mean. */
 const SKIN_CONTRAST = 0.025;
 
+/** Darkening of the neck beside the jaw, which outlines the jaw when the head is turned. */
+const JAW_SHADOW = 0.13;
+
 /** Brightness of a closed eyelid relative to the cheek. */
 const LID_SHADE = 0.9;
 
@@ -90,6 +93,12 @@ export function computeSkinFill(
     const z = positions[vertex * 3 + 2];
     const earWeight = asset.earWeights[vertex] / 255;
     const neckWeight = asset.neckWeights[vertex] / 255;
+    const depthBelowJaw = -0.6 - 0.9 * z - y;
+    const jawShadow =
+      neckWeight *
+      smoothstep(0.55, 0.1, depthBelowJaw) *
+      smoothstep(-0.25, 0.05, z) *
+      smoothstep(0.25, 0.45, Math.abs(positions[vertex * 3]));
     const lidWeight = Math.max(
       asset.eyelidWeights[vertex] / 255,
       smoothstep(0.6, 0.7, z) *
@@ -104,14 +113,14 @@ export function computeSkinFill(
     // An ear's folds need stronger shading than the ambient occlusion gives.
     const occlusion =
       (asset.occlusion[vertex] / 255) ** (1 + 0.8 * earWeight) *
-      (1 + earWeight * (0.05 + 0.16 * normals[vertex * 3 + 1]));
+      (1 + earWeight * (0.13 + 0.16 * normals[vertex * 3 + 1]));
     for (let channel = 0; channel < 3; channel++) {
       // Light that scatters in the skin keeps shadows warm.
       const shade = occlusion ** (0.92 + 0.08 * channel) * lerp(1, EAR_TINT[channel], earWeight);
       const diffused = sampleChart(fields[channel], chartPoints, vertex);
       const lidColor = lerp(diffused, LID_SHADE * analysis.skinColor[channel], 0.7);
       fill[vertex * 4 + channel] = lerp(
-        lerp(tone[channel] * shade, diffused, photoRatio),
+        lerp(tone[channel] * shade, diffused, photoRatio) * (1 - JAW_SHADOW * jawShadow),
         lidColor,
         lidWeight,
       );

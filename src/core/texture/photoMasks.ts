@@ -66,6 +66,26 @@ export function createPhotoMasks({
     }),
     2,
   );
+  // Grey glare on dark hair gives way to strands, completely so if it shows none of its own.
+  const glare = blurField(
+    createSubjectField(frame, (cell) => {
+      const excess = smoothstep(
+        0.7,
+        1.1,
+        computeLuma(red[cell], green[cell], blue[cell]) / gapLuma,
+      );
+      const isGrey = smoothstep(1.3, 1.12, red[cell] / (blue[cell] + 1));
+      const smoothness = lerp(0.6, 1, smoothstep(0.1, 0.05, frame.contrast[cell]));
+      return (
+        excess *
+        isGrey *
+        smoothness *
+        (1 - skin[cell]) *
+        smoothstep(0.15, 0.35, hairProximity[cell])
+      );
+    }),
+    2,
+  );
   // Above the eyes both layers show the whole head, with the shadow under a fringe.
   const createLayerMask = (layer: Float32Array): Float32Array => {
     const membership = createSubjectField(frame, (cell, _, y) => {
@@ -76,7 +96,10 @@ export function createPhotoMasks({
       return lerp(layer[cell], head, smoothstep(-0.1, 0.1, y));
     });
     const proximity = blurField(membership, 1, 2);
-    return createSubjectField(frame, (cell) => smoothstep(0.65, 0.95, proximity[cell]));
+    return createSubjectField(
+      frame,
+      (cell) => smoothstep(0.65, 0.95, proximity[cell]) * (1 - glare[cell]),
+    );
   };
   return {
     ownHair: createLayerMask(skin),
