@@ -22,12 +22,6 @@ const FOREHEAD_CONTROL_INDICES = [16, 17, 0, 1, 2].map((index) =>
   getControlIndex('contour', index),
 );
 
-/** Points around the head at which the texture correction is zero. */
-const ANCHOR_POINTS = Array.from({ length: 10 }, (_, index) => ({
-  x: 1.1 * Math.sin((index * Math.PI) / 5),
-  y: 1.3 * Math.cos((index * Math.PI) / 5) - 0.3,
-}));
-
 export interface DeformedHead {
   positions: Float32Array;
   morphDeltas: Float32Array;
@@ -146,9 +140,6 @@ export function computeViewOffsets(
   if (shape.mouthGap === 0) {
     for (const { upper, lower } of INNER_LIP_PAIRS) residuals[lower] = residuals[upper];
   }
-  fitThinPlateSpline(
-    [...controls, ...ANCHOR_POINTS],
-    [...residuals, ...ANCHOR_POINTS.map(() => ({ x: 0, y: 0 }))],
-  )(opened, offsets);
+  fitThinPlateSpline(controls, residuals)(opened, offsets);
   return offsets;
 }

@@ -25,6 +25,11 @@ export function getGridCoordinate(index: number): number {
   return index * CELL_SIZE - GRID_EXTENT;
 }
 
+/** Returns the Z on an average head of a point that has `z` on the generic one. */
+export function correctDepth(z: number): number {
+  return z - FACE_DEPTH_EXCESS * smoothstep(0.05, 0.8, z);
+}
+
 /**
  * Returns XYZ `positions` of the generic head, or of anything fitted to it, moved onto the user's
  * head.  Beyond the grid, the displacement of the nearest edge applies.
@@ -41,7 +46,7 @@ export function warpPositions(grid: DeformationGrid, positions: Float32Array): F
     const lower = (row | 0) * GRID_SIZE + (column | 0);
     const upper = lower + GRID_SIZE;
     warped[offset + 1] -= CROWN_EXCESS * smoothstep(0.45, 1.35, positions[offset + 1]);
-    warped[offset + 2] -= FACE_DEPTH_EXCESS * smoothstep(0.05, 0.8, positions[offset + 2]);
+    warped[offset + 2] = correctDepth(positions[offset + 2]);
     for (let axis = 0; axis < 2; axis++) {
       const values = axis === 0 ? gridOffsetsX : gridOffsetsY;
       warped[offset + axis] +=

@@ -1,10 +1,11 @@
 import type { FaceFit, Point } from '../../types/layout';
 import { clamp, lerp, RADIANS_PER_DEGREE, smoothstep } from '../math';
 import { getGroupControls, INNER_LIP_PAIRS, MIRROR_CONTROL_INDICES, type Point3 } from './controls';
+import { correctDepth } from './deformationGrid';
 import { fitPhotoCamera, mapPhotoToView, type PhotoCamera } from './photoCamera';
 
 /** Yaw in degrees up to which asymmetry counts as the person's own, and from which none does. */
-const SYMMETRY_YAW_RANGE = { min: 4, max: 9 };
+const SYMMETRY_YAW_RANGE = { min: 5.5, max: 10 };
 
 /** Largest gap between the lips that closing the mouth accounts for, in head space units. */
 const MAX_MOUTH_GAP = 0.3;
@@ -61,8 +62,9 @@ function closeMouth(points: Point[], mouthGap: number): void {
   });
 }
 
-/** Removes the camera and the mouth opening from `fit`. `controls` are the generic head's. */
-export function estimateFaceShape(controls: Point3[], fit: FaceFit): FaceShape {
+/** Removes the camera and the mouth opening from `fit`.  */
+export function estimateFaceShape(genericControls: Point3[], fit: FaceFit): FaceShape {
+  const controls = genericControls.map((control) => ({ ...control, z: correctDepth(control.z) }));
   const photoPoints = fit.featureGroups.flatMap((group) => group.points);
   if (!fit.hasOpenMouth) mergeInnerLips(photoPoints);
   const camera = fitPhotoCamera(controls, photoPoints);

@@ -3,6 +3,11 @@ import type { Point } from '../../types/layout';
 /** Keeps the system solvable when two sources coincide, as those of closed lips do. */
 const REGULARIZATION = 2e-5;
 
+const ANCHOR_POINTS = Array.from({ length: 10 }, (_, index) => ({
+  x: 1.1 * Math.sin((index * Math.PI) / 5),
+  y: 1.35 * Math.cos((index * Math.PI) / 5) - 0.3,
+}));
+
 function evaluateKernel(squaredDistance: number): number {
   return squaredDistance * Math.log(squaredDistance + 1e-12);
 }
@@ -30,11 +35,13 @@ function solveLinearSystem(rows: number[][]): void {
 /** For each XYZ vertex of `positions`, adds the spline's value there to X and Y in `output`. */
 type SplineAccumulator = (positions: Float32Array, output: Float32Array) => void;
 
-/** Returns the smoothest XY field whose value at each of `sources` is the entry of `values`. */
+/** Returns the smoothest XY field that has `controlValues` at `controls` and is 0 around the head. */
 export function fitThinPlateSpline(
-  sources: readonly Point[],
-  values: readonly Point[],
+  controls: readonly Point[],
+  controlValues: readonly Point[],
 ): SplineAccumulator {
+  const sources = [...controls, ...ANCHOR_POINTS];
+  const values = [...controlValues, ...ANCHOR_POINTS.map(() => ({ x: 0, y: 0 }))];
   const count = sources.length;
   const sourcesX = Float64Array.from(sources, ({ x }) => x);
   const sourcesY = Float64Array.from(sources, ({ y }) => y);

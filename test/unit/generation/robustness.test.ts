@@ -1,0 +1,68 @@
+import fc from 'fast-check';
+import { generateHead } from '../../../src/core/generateHead';
+import {
+  createFeatureGroup,
+  rotateFeatureGroup,
+  scaleFeatureGroup,
+  translateFeatureGroup,
+} from '../../../src/core/layout/featureGroups';
+import { validateLayout } from '../../../src/core/layout/validation';
+import { createSolidImage } from '../../../src/core/raster/image';
+import { createGenericFit, genericHead } from './headFixtures';
+
+const signedRatio = fc.noBias(fc.integer({ min: -100, max: 100 })).map((value) => value / 100);
+
+/** Any position, scale and rotation that the editor accepts. */
+const validFit = fc
+  .record({
+    hasOpenMouth: fc.boolean(),
+    featureGroups: fc
+      .array(fc.tuple(signedRatio, signedRatio, signedRatio, signedRatio), {
+        minLength: 7,
+        maxLength: 7,
+      })
+      .map((changes) =>
+        createGenericFit({ mouthGap: 0.08 }).featureGroups.map((group, index) => {
+          const [x, y, scale, rotation] = changes[index];
+          const translated = translateFeatureGroup(group, 0.25 * x, 0.25 * y);
+          return rotateFeatureGroup(scaleFeatureGroup(translated, 2 ** scale), 30 * rotation);
+        }),
+      ),
+  })
+  .filter(({ featureGroups }) => validateLayout(featureGroups).length === 0);
+
+/** The upper third is dark, so that most layouts get hair. */
+const photo = createSolidImage([190, 140, 115], 128);
+photo.data.fill(30, 0, 128 * 42 * 4);
+
+function listInvalidFields(fit, source = photo) {
+  const { mesh } = generateHead(genericHead, {
+    photo: source,
+    fit,
+    personMask: new Uint8Array(256 * 256).fill(255),
+  });
+  return Object.keys(mesh).filter((name) => !mesh[name].every(Number.isFinite));
+}
+
+test('any valid layout gives a finite mesh', () => {
+  fc.assert(
+    fc.property(validFit, (fit) => {
+      expect(listInvalidFields(fit)).toEqual([]);
+    }),
+    { seed: 2, numRuns: 12, endOnFailure: true },
+  );
+});
+
+test('outlines that collapse to points give a finite mesh', () => {
+  const featureGroups = createGenericFit().featureGroups.map(({ groupId, points }) =>
+    createFeatureGroup(
+      groupId,
+      points.map(() => points[0]),
+    ),
+  );
+  expect(listInvalidFields({ featureGroups, hasOpenMouth: true })).toEqual([]);
+});
+
+test('a black photo gives a finite mesh', () => {
+  expect(listInvalidFields(createGenericFit(), createSolidImage([0, 0, 0], 128))).toEqual([]);
+});

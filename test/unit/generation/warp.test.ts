@@ -1,0 +1,139 @@
+import fc from 'fast-check';
+import { FACE_GUIDE } from '../../../src/constants/limits';
+import {
+  rotateFeatureGroup,
+  scaleFeatureGroup,
+  translateFeatureGroup,
+} from '../../../src/core/layout/featureGroups';
+import { measureDistance } from '../../../src/core/layout/geometry';
+import { RADIANS_PER_DEGREE } from '../../../src/core/math';
+import {
+  getGroupControls,
+  INNER_LIP_PAIRS,
+  MIRROR_CONTROL_INDICES,
+  readControls,
+} from '../../../src/core/mesh/controls';
+import { warpPositions } from '../../../src/core/mesh/deformationGrid';
+import { deformHead } from '../../../src/core/mesh/deformHead';
+import { estimateFaceShape } from '../../../src/core/mesh/faceShape';
+import { mapViewToPhoto, projectToView } from '../../../src/core/mesh/photoCamera';
+import { DEFAULT_FACE_FIT } from '../../../src/data/defaultFace';
+import { asset, createGenericFit, genericControls } from './headFixtures';
+
+const { pupilDistance } = FACE_GUIDE;
+const signedRatio = fc.noBias(fc.integer({ min: -100, max: 100 })).map((value) => value / 100);
+
+/** Each group is within 5% of the pupil distance, 20% in scale and 6° of the default face's fit. */
+const plausibleFit = fc
+  .array(fc.tuple(signedRatio, signedRatio, signedRatio, signedRatio), {
+    minLength: 7,
+    maxLength: 7,
+  })
+  .map((changes) => ({
+    hasOpenMouth: false,
+    featureGroups: DEFAULT_FACE_FIT.featureGroups.map((group, index) => {
+      const [distance, direction, scale, rotation] = changes[index];
+      const offset = {
+        x: 0.05 * pupilDistance * distance * Math.cos(Math.PI * direction),
+        y: 0.05 * pupilDistance * distance * Math.sin(Math.PI * direction),
+      };
+      const scaled = scaleFeatureGroup(
+        translateFeatureGroup(group, offset.x, offset.y),
+        1 + 0.2 * scale,
+      );
+      return rotateFeatureGroup(scaled, 6 * rotation);
+    }),
+  }));
+
+function computeTriangleNormal(positions, start) {
+  const [a, b, c] = readControls(positions, asset.indices.subarray(start, start + 3));
+  return [
+    (b.y - a.y) * (c.z - a.z) - (b.z - a.z) * (c.y - a.y),
+    (b.z - a.z) * (c.x - a.x) - (b.x - a.x) * (c.z - a.z),
+    (b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x),
+  ];
+}
+
+const genericNormals = Array.from({ length: asset.indices.length / 3 }, (_, triangle) =>
+  computeTriangleNormal(asset.positions, triangle * 3),
+);
+
+function countFlippedTriangles(positions) {
+  return genericNormals.filter(([x, y, z], triangle) => {
+    const normal = computeTriangleNormal(positions, triangle * 3);
+    return !(normal[0] * x + normal[1] * y + normal[2] * z >= 0);
+  }).length;
+}
+
+describe('plausible layouts', () => {
+  const heads = fc.sample(plausibleFit, { seed: 1, numRuns: 60 }).map((fit) => {
+    const shape = estimateFaceShape(genericControls, fit);
+    const { positions } = deformHead(asset, shape);
+    return { fit, shape, positions, controls: readControls(positions, asset.controlIndices) };
+  });
+
+  test('flip no triangle', () => {
+    expect(heads.map(({ positions }) => countFlippedTriangles(positions))).toEqual(
+      heads.map(() => 0),
+    );
+  });
+
+  test('keep the lips closed', () => {
+    const gaps = heads.flatMap(({ controls }) =>
+      INNER_LIP_PAIRS.map(({ upper, lower }) => controls[upper].y - controls[lower].y),
+    );
+    expect(Math.max(...gaps)).toBeLessThan(0.001);
+  });
+
+  test('put the eye and mouth controls within 1% of the pupil distance of their points', () => {
+    const errors = heads.flatMap(({ fit, shape: { camera }, controls }) =>
+      fit.featureGroups
+        .filter(({ groupId }) => ['eyeL', 'eyeR', 'mouth'].includes(groupId))
+        .flatMap(({ groupId, points }) =>
+          getGroupControls(controls, groupId).map((control, index) =>
+            measureDistance(
+              mapViewToPhoto(camera, projectToView(camera.yaw, control)),
+              points[index],
+            ),
+          ),
+        ),
+    );
+    expect(Math.max(...errors) / pupilDistance).toBeLessThan(0.01);
+  });
+});
+
+test('the deformation grid follows the scalp to within 4 mm', () => {
+  const { positions, grid } = deformHead(
+    asset,
+    estimateFaceShape(genericControls, DEFAULT_FACE_FIT),
+  );
+  const errors = warpPositions(grid, asset.positions).map((value, offset) =>
+    asset.positions[offset - (offset % 3) + 1] > 0.5 ? Math.abs(value - positions[offset]) : 0,
+  );
+  expect(Math.max(...errors)).toBeLessThan(0.04);
+});
+
+test.each([-15, 15])('a head turned by %d° gives a symmetric shape', (yaw) => {
+  const fit = createGenericFit({ yaw });
+  fit.featureGroups[0] = scaleFeatureGroup(fit.featureGroups[0], 0.9);
+  const { camera, targets } = estimateFaceShape(genericControls, fit);
+  expect(Math.abs(camera.yaw / RADIANS_PER_DEGREE - yaw)).toBeLessThan(2.5);
+  targets.forEach(({ x, y }, index) => {
+    expect(measureDistance({ x: -x, y }, targets[MIRROR_CONTROL_INDICES[index]])).toBeLessThan(
+      0.003,
+    );
+  });
+});
+
+test('an open mouth is closed without changing the thickness of the lips', () => {
+  const { targets, mouthGap } = estimateFaceShape(
+    genericControls,
+    createGenericFit({ mouthGap: 0.1 }),
+  );
+  const [mouth, genericMouth] = [targets, genericControls].map((list) =>
+    getGroupControls(list, 'mouth'),
+  );
+  expect(mouthGap).toBeGreaterThan(0.08);
+  expect(mouth[11].y - mouth[14].y).toBeLessThan(0.001);
+  expect((mouth[3].y - mouth[8].y) / (genericMouth[3].y - genericMouth[8].y)).toBeCloseTo(1, 1);
+});
