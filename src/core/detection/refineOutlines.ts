@@ -18,10 +18,9 @@ const UPPER_LID: EdgeModel = {
 const LOWER_LID: EdgeModel = {
   maxOffset: 0.048,
   span: 0.02,
-  offsetCost: 0.35,
+  offsetCost: 1,
   bendingCost: 1.6,
   darkLine: -0.7,
-  brightnessRise: -0.1,
   rednessRise: 0.6,
 };
 const BROW: EdgeModel = {
