@@ -24,7 +24,7 @@ function createCrease(width: number, depth: number, knots: [number, number][]): 
     const [start, end] = [samples[nearestIndex], samples[nearestIndex + 1]];
     const offset = end.clone().sub(start).normalize().cross(point.clone().sub(start)) / width;
     const taper = Math.sin((Math.PI * nearestIndex) / (CURVE_SEGMENT_COUNT - 1));
-    return depth * taper * (0.22 * computeFalloff((Math.abs(offset) - 2.2) / 1.3) - computeFalloff(offset));
+    return depth * taper * (0.16 * computeFalloff((Math.abs(offset) - 2.2) / 1.3) - computeFalloff(offset));
   };
 }
 
@@ -33,11 +33,11 @@ function createPatch(change: number, [x, y]: [number, number], [width, height]: 
 }
 
 function createForeheadLine(y: number, depth: number): Shade {
-  return createCrease(0.011, depth, [[-0.55, y - 0.05], [-0.3, y + 0.02], [0, y], [0.3, y + 0.02], [0.55, y - 0.05]]);
+  return createCrease(0.015, depth, [[-0.55, y - 0.05], [-0.3, y + 0.02], [0, y], [0.3, y + 0.02], [0.55, y - 0.05]]);
 }
 
 function createWorryLine(y: number, depth: number): Shade {
-  return createCrease(0.011, depth, [[-0.34, y - 0.01], [-0.12, y + 0.004], [0, y - 0.004], [0.12, y + 0.004], [0.34, y - 0.01]]);
+  return createCrease(0.015, depth, [[-0.34, y - 0.01], [-0.12, y + 0.004], [0, y - 0.004], [0.12, y + 0.004], [0.34, y - 0.01]]);
 }
 
 const SMILE_FOLD: [number, number][] = [[0.14, -0.28], [0.22, -0.41], [0.3, -0.56], [0.325, -0.7], [0.27, -0.92]];
@@ -47,12 +47,12 @@ const SNEER_FOLD: [number, number][] = [[0.11, -0.24], [0.2, -0.36], [0.28, -0.5
 const CHANNEL_SHADES: Shade[][] = [
   [
     // browRaise
-    createForeheadLine(0.37, 0.26),
-    createForeheadLine(0.46, 0.3),
-    createForeheadLine(0.55, 0.2),
+    createForeheadLine(0.37, 0.19),
+    createForeheadLine(0.46, 0.22),
+    createForeheadLine(0.55, 0.14),
     // mouthSmile
-    createCrease(0.015, 0.24, SMILE_FOLD),
-    createCrease(0.05, 0.2, SMILE_FOLD),
+    createCrease(0.018, 0.13, SMILE_FOLD),
+    createCrease(0.055, 0.22, SMILE_FOLD),
     createPatch(0.13, [0.39, -0.3], [0.13, 0.11]),
     createPatch(-0.3, [0.262, -0.672], [0.03, 0.035]),
     createCrease(0.016, 0.17, [[0.19, -0.08], [0.33, -0.125], [0.53, -0.07]]),
@@ -61,8 +61,8 @@ const CHANNEL_SHADES: Shade[][] = [
   ],
   [
     // browLower
-    createCrease(0.014, 0.52, [[0.05, 0.03], [0.055, 0.17], [0.085, 0.36]]),
-    createCrease(0.011, 0.3, [[-0.11, 0.04], [0, 0.06], [0.11, 0.04]]),
+    createCrease(0.02, 0.4, [[0.05, 0.03], [0.055, 0.17], [0.085, 0.36]]),
+    createCrease(0.016, 0.2, [[-0.11, 0.04], [0, 0.06], [0.11, 0.04]]),
     createPatch(-0.3, [0.22, 0.08], [0.16, 0.06]),
     // mouthFrown
     createCrease(0.022, 0.28, [[0.24, -0.6], [0.285, -0.71], [0.3, -0.88]]),
@@ -70,15 +70,15 @@ const CHANNEL_SHADES: Shade[][] = [
   ],
   [
     // browInnerRaise
-    createWorryLine(0.31, 0.28),
-    createWorryLine(0.4, 0.3),
-    createWorryLine(0.49, 0.22),
+    createWorryLine(0.31, 0.2),
+    createWorryLine(0.4, 0.22),
+    createWorryLine(0.49, 0.16),
     // noseWrinkle
-    createCrease(0.015, 0.3, SNEER_FOLD),
+    createCrease(0.018, 0.15, SNEER_FOLD),
     createCrease(0.05, 0.2, SNEER_FOLD),
-    createCrease(0.01, 0.34, [[-0.11, -0.01], [0, 0.015], [0.11, -0.01]]),
-    createCrease(0.009, 0.36, [[0.15, -0.01], [0.08, -0.05], [0.02, -0.12]]),
-    createCrease(0.009, 0.32, [[0.18, -0.07], [0.11, -0.12], [0.06, -0.21]]),
+    createCrease(0.015, 0.24, [[-0.11, -0.01], [0, 0.015], [0.11, -0.01]]),
+    createCrease(0.014, 0.26, [[0.15, -0.01], [0.08, -0.05], [0.02, -0.12]]),
+    createCrease(0.014, 0.22, [[0.18, -0.07], [0.11, -0.12], [0.06, -0.21]]),
   ],
 ];
 

@@ -35,7 +35,7 @@ function pullCorner({ x, y, z }: Vector3, offset: Vector3): Vector3 {
 }
 
 function weighLips({ x, y, z }: Vector3, height: number): number {
-  return computeFalloff((x / 0.235) ** 1.6, (y - LIP_LINE_Y) / height) * smoothstep(0.6, 0.88, z);
+  return computeFalloff((x / 0.235) ** 1.6, (Math.abs(y - LIP_LINE_Y) / height) ** 1.3) * smoothstep(0.6, 0.88, z);
 }
 
 export const raiseBrow: MuscleField = (position) =>
@@ -62,9 +62,9 @@ export const raiseCheek: MuscleField = (position) => {
   return scaleVector(0.022, 0.045, 0.035, weight * maskEyelids(position) * smoothstep(0, 0.15, x));
 };
 
-export const raiseCorner: MuscleField = (position) => pullCorner(position, new Vector3(0.07, 0.078, -0.06));
+export const raiseCorner: MuscleField = (position) => pullCorner(position, new Vector3(0.07, 0.092, -0.06));
 
-export const lowerCorner: MuscleField = (position) => pullCorner(position, new Vector3(0.008, -0.075, -0.005));
+export const lowerCorner: MuscleField = (position) => pullCorner(position, new Vector3(0.008, -0.066, -0.005));
 
 export const stretchCorner: MuscleField = (position) => pullCorner(position, new Vector3(0.062, -0.012, -0.04));
 

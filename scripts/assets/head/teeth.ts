@@ -45,6 +45,7 @@ export const LOWER_ARCH: DentalArch = {
 export const ARCH_HEIGHT = 0.17;
 
 const ARCH_DEPTH = 0.42;
+const PUCKER_RETREAT = 0.04;
 const COLUMN_RATIOS = [0, 0.12, 0.5, 0.88];
 
 interface ToothLocation {
@@ -90,8 +91,11 @@ export function createTeeth(arch: DentalArch): TexturedFace[] {
         arch.edgeY + rootDirection * height,
         point.y - inset * tangent.x,
       );
+      const vertex = rootDirection > 0 ? createVertex(position) : createJawVertex(position);
+      // Puckered lips shade the teeth. The material is unlit, so the teeth recede instead.
+      vertex.deltas.mouthPucker.y = rootDirection * PUCKER_RETREAT;
       return {
-        vertex: rootDirection > 0 ? createVertex(position) : createJawVertex(position),
+        vertex,
         texel: mapToAtlas(arch.tile, 0.5 + signedDistance / (2 * archLength), Math.max(0, height) / ARCH_HEIGHT),
       };
     });

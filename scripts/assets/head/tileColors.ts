@@ -8,10 +8,10 @@ import { ARCH_HEIGHT, locateTooth, type DentalArch } from './teeth';
 /** The generic head is a clay bust, so that no skin tone stands for the default. */
 export const CLAY_COLOR = new Vector3(214, 205, 222);
 
-const ENAMEL_COLOR = new Vector3(226, 217, 203);
-const DENTINE_COLOR = new Vector3(205, 184, 158);
+const ENAMEL_COLOR = new Vector3(218, 205, 190);
+const DENTINE_COLOR = new Vector3(196, 170, 146);
 const GUM_COLOR = new Vector3(168, 92, 92);
-const TONGUE_COLOR = new Vector3(186, 98, 102);
+const TONGUE_COLOR = new Vector3(166, 88, 92);
 const INNER_LIP_COLOR = new Vector3(118, 54, 56);
 const THROAT_COLOR = new Vector3(34, 12, 14);
 const SCLERA_COLOR = new Vector3(232, 228, 236);
@@ -25,11 +25,11 @@ export function computeTeethColor(arch: DentalArch, { x: u, y: v }: Vector2): Ve
   const { toothIndex, offset } = locateTooth(arch, distance);
   const gumHeight = 0.112 - 0.004 * toothIndex - 0.036 * Math.abs(offset) ** 2.5;
   const gap = smoothstep(0.74, 1.04, Math.abs(offset));
-  const depthShadow = smoothstep(0.06, 0.56, distance);
+  const depthShadow = smoothstep(0.02, 0.52, distance);
   return ENAMEL_COLOR.clone()
     .lerp(DENTINE_COLOR, 0.7 * smoothstep(0.02, 0.12, height) + 0.25 * offset ** 2)
     .lerp(HIGHLIGHT_COLOR, 0.3 * computeFalloff((offset + 0.15) / 0.35, (height - 0.042) / 0.02))
-    .lerp(INNER_LIP_COLOR, 0.42 * gap)
+    .lerp(INNER_LIP_COLOR, 0.36 * gap + 0.45 * depthShadow)
     .lerp(GUM_COLOR, smoothstep(-0.005, 0.005, height - gumHeight))
     .lerp(THROAT_COLOR, 0.5 * smoothstep(0.07, 0.17, height))
     .lerp(THROAT_COLOR, lerp(arch.rootDirection > 0 ? 0 : 0.16, 0.92, depthShadow));

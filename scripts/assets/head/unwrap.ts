@@ -12,11 +12,12 @@ import { computeMeanPosition, computePosedPosition, findBoundaryLoops, listEdges
 const UNWRAP_POSE: MorphWeights = { eyeCloseLeft: 0.6, eyeCloseRight: 0.6, jawOpen: 0.25 };
 
 const PROJECTION_CENTER_Y = -0.1;
-const ITERATION_COUNT = 3000;
+const ITERATION_COUNT = 2000;
+const MAX_PASS_COUNT = 12;
 
 /** From degrees to tile coordinates. The face has about the texel density of a photo. */
 const U_BY_AZIMUTH: Curve = { inputs: [0, 30, 60, 100, 180], outputs: [0, 0.185, 0.305, 0.405, 0.5] };
-const V_BY_POLAR_ANGLE: Curve = { inputs: [0, 40, 65, 125, 140], outputs: [0, 0.11, 0.25, 0.73, 0.84] };
+const V_BY_POLAR_ANGLE: Curve = { inputs: [0, 40, 65, 122, 150], outputs: [0, 0.11, 0.25, 0.68, 0.86] };
 
 interface Node {
   position: Vector3;
@@ -32,7 +33,7 @@ function needsRelaxation(position: Vector3): boolean {
   const { x, y, z } = position;
   const isEar = x > 0.5 && Math.hypot((y + 0.18) / 0.44, z / 0.33) < 1;
   const isEye = Math.hypot((x - EYEBALL.centerX) / 0.23, y / 0.19) < 1;
-  const isJaw = y < -0.92 + 0.9 * x * x;
+  const isJaw = y < -1.03;
   const isNoseOrMouth = Math.hypot(x / 0.38, (y + 0.58) / 0.4) < 1;
   return isEar || (z > 0.6 && (isEye || isNoseOrMouth)) || isJaw || computeNeckWeight(position) > 0;
 }
@@ -56,6 +57,10 @@ function linkTriangle(nodes: Node[]): void {
     const tangent = Math.tan(edges[0].angleTo(edges[1]) / 2);
     others.forEach((other, side) => node.links.push({ node: other, weight: tangent / edges[side].length() }));
   });
+}
+
+function isFlipped([a, b, c]: Node[]): boolean {
+  return b.uv.clone().sub(a.uv).cross(c.uv.clone().sub(a.uv)) >= 0;
 }
 
 function relaxNodes(nodes: readonly Node[]): void {
@@ -108,7 +113,17 @@ export function unwrapSkin(triangles: readonly Face[]): TexturedFace[] {
     listEdges(loopNodes).forEach((edge) => linkTriangle([...edge, center]));
     return center;
   });
-  relaxNodes([...nodes.values(), ...mirroredSeamNodes.values(), ...holeCenters]);
+  const allNodes = [...nodes.values(), ...mirroredSeamNodes.values(), ...holeCenters];
+  const interiorNodes = new Set(vertices.filter((vertex) => !rim.has(vertex) && !isOnSeam(vertex)).map((vertex) => nodes.get(vertex)));
+  for (let pass = 0; ; pass++) {
+    relaxNodes(allNodes);
+    const flippedTriangles = triangleNodes.filter(isFlipped);
+    if (flippedTriangles.length === 0) break;
+    if (pass === MAX_PASS_COUNT) throw new Error(`Unwrapping left flippedCount=${flippedTriangles.length} after pass=${pass}`);
+    for (const { node } of flippedTriangles.flat().flatMap(({ links }) => links)) {
+      if (interiorNodes.has(node)) node.isFreeU = node.isFreeV = true;
+    }
+  }
 
   return triangles.map((triangle, index) => ({
     ...triangle,
