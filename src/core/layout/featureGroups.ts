@@ -79,6 +79,7 @@ export function rotateFeatureGroup(group: FeatureGroup, degrees: number): Featur
  * and clamped to their ranges.
  */
 export function createFeatureGroup(groupId: FeatureGroupId, points: Point[]): FeatureGroup {
+  'worklet';
   const templatePoints = getFeatureGroup(TEMPLATE_LAYOUT, groupId).points;
   if (points.length !== templatePoints.length) {
     throw new RangeError(

@@ -35,14 +35,14 @@ export function findGroupAtPoint(
   return nearestGroupId;
 }
 
-/** Returns the index of the nearest of `points` within `maxDistance` of `target`, or -1. */
+/** Returns the index of the nearest of `points` within `maxDistance` of `target`, or null. */
 export function findNearestPointIndex(
   points: readonly Point[],
   target: Point,
   maxDistance: number,
-): number {
+): number | null {
   'worklet';
-  let nearestIndex = -1;
+  let nearestIndex: number | null = null;
   let nearestDistance = maxDistance;
   for (let index = 0; index < points.length; index++) {
     const distance = measureDistance(points[index], target);

@@ -1,15 +1,11 @@
-import type { FeatureGroupId, FeatureLayout } from '../../types/layout';
+import type { LayoutViolation } from '../../types/editor';
+import type { FeatureLayout } from '../../types/layout';
 import { getFeatureGroup, getGroupCenter } from './featureGroups';
 import { isPointInPolygon, measureDistance } from './geometry';
 import { sampleOutline } from './outline';
 
 /** Minimum distance between the eye centres, as a fraction of the image width. */
 export const MIN_EYE_DISTANCE = 0.15;
-
-export interface LayoutViolation {
-  rule: 'insideImage' | 'eyeOrder' | 'eyeDistance' | 'noseHeight' | 'mouthInsideContour';
-  groupIds: FeatureGroupId[];
-}
 
 /** Returns every violated rule with its offending groups; empty if `layout` is valid. */
 export function validateLayout(layout: FeatureLayout): LayoutViolation[] {

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { isFineTuning } from '../../core/layout/selection';
+import type { EditorSelection } from '../../types/editor';
+import { Chip } from '../common/Chip';
+
+interface CanvasControlsProps {
+  selection: EditorSelection;
+  hasOpenMouth: boolean;
+  onSelect: (selection: EditorSelection) => void;
+  onToggleOpenMouth: () => void;
+}
+
+/** The selected group's options, over the bottom edge of the photo. */
+export function CanvasControls({
+  selection,
+  hasOpenMouth,
+  onSelect,
+  onToggleOpenMouth,
+}: CanvasControlsProps): ReactElement {
+  const isZoomed = isFineTuning(selection);
+  return (
+    <View style={styles.row}>
+      {selection.groupId === 'mouth' && (
+        <Chip
+          role="checkbox"
+          aria-checked={hasOpenMouth}
+          icon={hasOpenMouth ? 'check-circle' : 'circle-outline'}
+          label="Open mouth"
+          onPress={onToggleOpenMouth}
+          style={styles.openMouth}
+        />
+      )}
+      <Chip
+        role="button"
+        icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+        label={isZoomed ? 'Zoom out' : 'Fine-tune'}
+        onPress={() => onSelect({ ...selection, handleIndex: isZoomed ? null : 0 })}
+        style={styles.fineTune}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.sm,
+    bottom: spacing.xs,
+    flexDirection: 'row',
+    gap: spacing.xs,
+    pointerEvents: 'box-none',
+  },
+  openMouth: { flexShrink: 1 },
+  fineTune: { marginLeft: 'auto' },
+});

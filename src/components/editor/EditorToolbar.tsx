@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { PillButton } from '../common/PillButton';
+import { ToolButton } from '../common/ToolButton';
+
+interface EditorToolbarProps {
+  canUndo: boolean;
+  canResetGroup: boolean;
+  canResetAll: boolean;
+  isGenerating: boolean;
+  onUndo: () => void;
+  onResetGroup: () => void;
+  onResetAll: () => void;
+  onNext: () => void;
+}
+
+export function EditorToolbar({
+  canUndo,
+  canResetGroup,
+  canResetAll,
+  isGenerating,
+  onUndo,
+  onResetGroup,
+  onResetAll,
+  onNext,
+}: EditorToolbarProps): ReactElement {
+  return (
+    <View style={styles.toolbar}>
+      <ToolButton icon="undo" label="Undo" disabled={!canUndo || isGenerating} onPress={onUndo} />
+      <ToolButton
+        icon="backup-restore"
+        label="Reset group"
+        disabled={!canResetGroup || isGenerating}
+        onPress={onResetGroup}
+        style={styles.wideButton}
+      />
+      <ToolButton
+        icon="restart"
+        label="Reset all"
+        disabled={!canResetAll || isGenerating}
+        onPress={onResetAll}
+      />
+      <PillButton label="Next" isBusy={isGenerating} onPress={onNext} style={styles.next} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: -spacing.md,
+    marginRight: -spacing.sm,
+  },
+  wideButton: { flex: 1.4 },
+  next: { flex: 2, marginLeft: spacing.sm, paddingHorizontal: 0 },
+});

@@ -1,0 +1,29 @@
+import type { LayoutViolation } from '../types/editor';
+import type { FeatureGroupId } from '../types/layout';
+
+export const FEATURE_GROUP_LABELS: Record<FeatureGroupId, string> = {
+  eyeL: 'Left eye',
+  eyeR: 'Right eye',
+  browL: 'Left brow',
+  browR: 'Right brow',
+  nose: 'Nose',
+  mouth: 'Mouth',
+  contour: 'Face contour',
+};
+
+export const VIOLATION_MESSAGES: Record<LayoutViolation['rule'], string> = {
+  insideImage: 'An outline is outside the photo. Move it back inside.',
+  eyeDistance: 'The eyes are too close together. Move them further apart.',
+  eyeOrder: 'The eyes have swapped sides. Move each one back.',
+  noseHeight: 'Move the nose so that it sits between the eyes and the mouth.',
+  mouthInsideContour: 'The mouth must fit inside the face contour. Move or resize either one.',
+};
+
+export const EDITOR_HINTS = {
+  noSelection: 'If the outlines match the face, tap Next. Tap one to adjust it.',
+  group: 'Drag to move it. Use two fingers to resize or turn it.',
+  closedMouth: 'Put the middle line between the lips. If teeth show, tap Open mouth.',
+  openMouth: 'Match the inner outline to the gap between the lips.',
+  fineTuning: 'Drag any dot to reshape the outline.',
+  missingPhoto: 'The photo for this face is missing. Go back and make a new face.',
+} as const;

@@ -1,0 +1,150 @@
+import { useEffect, useMemo } from 'react';
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { MIN_TOUCH_TARGET } from '../constants/theme';
+import {
+  getFeatureGroup,
+  replaceFeatureGroup,
+  rotateFeatureGroup,
+  scaleFeatureGroup,
+  translateFeatureGroup,
+} from '../core/layout/featureGroups';
+import { translateHandle } from '../core/layout/fineTuning';
+import { resolveDrag, resolveTap, type EditorTouch } from '../core/layout/selection';
+import { unprojectPoint, type Viewport } from '../core/layout/viewport';
+import { RADIANS_PER_DEGREE } from '../core/math';
+import type { DragTarget, EditorSelection } from '../types/editor';
+import type { FeatureGroup, Point } from '../types/layout';
+import type { AnimatedLayout } from './useAnimatedLayout';
+
+/** A touch that travels this many points is a drag, not a tap. */
+const DRAG_THRESHOLD = 6;
+
+interface EditorGestureOptions extends Omit<AnimatedLayout, 'displayedLayout'> {
+  viewport: SharedValue<Viewport>;
+  selection: EditorSelection | null;
+  hasOpenMouth: boolean;
+  onSelect: (selection: EditorSelection | null) => void;
+  /** Called once, when the last of the simultaneous gestures ends. */
+  onEditGroup: (group: FeatureGroup) => void;
+}
+
+interface EditorGestures {
+  gesture: ComposedGesture;
+  /** Null unless a gesture is editing a group. */
+  dragTarget: SharedValue<DragTarget | null>;
+}
+
+/** Tap, drag, pinch and rotate. Each frame runs on the UI thread and renders no component. */
+export function useEditorGestures({
+  targetLayout,
+  activeGestureCount,
+  viewport,
+  selection,
+  hasOpenMouth,
+  onSelect,
+  onEditGroup,
+}: EditorGestureOptions): EditorGestures {
+  const currentSelection = useSharedValue(selection);
+  useEffect(() => currentSelection.set(selection), [currentSelection, selection]);
+  const touchStart = useSharedValue<Point>({ x: 0, y: 0 });
+  const dragTarget = useSharedValue<DragTarget | null>(null);
+
+  const gesture = useMemo(() => {
+    const createTouch = (viewPoint: Point): EditorTouch => {
+      'worklet';
+      return {
+        fit: { featureGroups: targetLayout.get(), hasOpenMouth },
+        selection: currentSelection.get(),
+        point: unprojectPoint(viewport.get(), viewPoint),
+        targetSize: MIN_TOUCH_TARGET / viewport.get().scale,
+      };
+    };
+
+    const updateSelection = (next: EditorSelection | null): void => {
+      'worklet';
+      const previous = currentSelection.get();
+      if (next?.groupId === previous?.groupId && next?.handleIndex === previous?.handleIndex)
+        return;
+      currentSelection.set(next);
+      scheduleOnRN(onSelect, next);
+    };
+
+    const startEdit = ({ numberOfPointers }: { numberOfPointers: number }): void => {
+      'worklet';
+      activeGestureCount.set(activeGestureCount.get() + 1);
+      if (activeGestureCount.get() > 1) return;
+      const drag = resolveDrag(createTouch(touchStart.get()), numberOfPointers);
+      dragTarget.set(drag.target);
+      updateSelection(drag.selection);
+    };
+
+    const updateGroup = (
+      update: (group: FeatureGroup, target: DragTarget) => FeatureGroup,
+    ): void => {
+      'worklet';
+      const target = dragTarget.get();
+      if (target === null) return;
+      const layout = targetLayout.get();
+      targetLayout.set(
+        replaceFeatureGroup(layout, update(getFeatureGroup(layout, target.groupId), target)),
+      );
+    };
+
+    const endEdit = (): void => {
+      'worklet';
+      activeGestureCount.set(Math.max(0, activeGestureCount.get() - 1));
+      const target = dragTarget.get();
+      if (activeGestureCount.get() > 0 || target === null) return;
+      dragTarget.set(null);
+      scheduleOnRN(onEditGroup, getFeatureGroup(targetLayout.get(), target.groupId));
+    };
+
+    const tap = Gesture.Tap().onEnd(({ x, y }, isSuccessful) => {
+      if (isSuccessful) updateSelection(resolveTap(createTouch({ x, y })));
+    });
+
+    const pan = Gesture.Pan()
+      .minDistance(DRAG_THRESHOLD)
+      .averageTouches(true)
+      .onBegin(({ x, y }) => touchStart.set({ x, y }))
+      .onStart(startEdit)
+      .onChange(({ changeX, changeY }) => {
+        const deltaX = changeX / viewport.get().scale;
+        const deltaY = changeY / viewport.get().scale;
+        updateGroup((group, { handleIndex }) =>
+          handleIndex === null
+            ? translateFeatureGroup(group, deltaX, deltaY)
+            : translateHandle(group, hasOpenMouth, handleIndex, deltaX, deltaY),
+        );
+      })
+      .onEnd(endEdit);
+
+    const pinch = Gesture.Pinch()
+      .onStart(startEdit)
+      .onChange(({ scaleChange }) => updateGroup((group) => scaleFeatureGroup(group, scaleChange)))
+      .onEnd(endEdit);
+
+    const rotation = Gesture.Rotation()
+      .onStart(startEdit)
+      .onChange(({ rotationChange }) =>
+        updateGroup((group) => rotateFeatureGroup(group, rotationChange / RADIANS_PER_DEGREE)),
+      )
+      .onEnd(endEdit);
+
+    return Gesture.Race(Gesture.Simultaneous(pan, pinch, rotation), tap);
+  }, [
+    activeGestureCount,
+    currentSelection,
+    dragTarget,
+    hasOpenMouth,
+    onEditGroup,
+    onSelect,
+    targetLayout,
+    touchStart,
+    viewport,
+  ]);
+
+  return { gesture, dragTarget };
+}

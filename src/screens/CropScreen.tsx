@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { PillButton } from '../components/common/PillButton';
+import { Screen } from '../components/common/Screen';
+import { StatusMessage } from '../components/common/StatusMessage';
+import { CropForm } from '../components/photo/CropForm';
+import { usePhotoImport } from '../hooks/usePhotoImport';
+import type { ScreenProps } from '../types/navigation';
+
+export function CropScreen({ navigation, route }: ScreenProps<'Crop'>): ReactElement {
+  const picked = route.params.photo;
+  const photoImport = usePhotoImport(picked);
+
+  return (
+    <Screen title="Centre the face" step={2} onBack={navigation.goBack}>
+      {photoImport.status === 'loading' && <StatusMessage isLoading title="Opening your photo" />}
+      {photoImport.status === 'failed' && (
+        <StatusMessage
+          icon="image-off-outline"
+          title="Could not use this photo"
+          message={photoImport.message}
+        >
+          <PillButton label="Choose another photo" onPress={navigation.goBack} />
+        </StatusMessage>
+      )}
+      {photoImport.status === 'ready' && (
+        <CropForm
+          photo={photoImport.photo}
+          source={picked.source}
+          faceSearch={photoImport.faceSearch}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,121 @@
+import { createStore, type StoreApi } from 'zustand';
+import { getFeatureGroup, replaceFeatureGroup } from '../core/layout/featureGroups';
+import { getHandlePoints, toggleOpenMouth } from '../core/layout/fineTuning';
+import { validateLayout } from '../core/layout/validation';
+import { createStoredFit } from '../core/projects/projectRecord';
+import type { EditorSelection } from '../types/editor';
+import type { FaceFit, FeatureGroup, FeatureGroupId } from '../types/layout';
+import type { ProjectRecord } from '../types/project';
+import type { ProjectStore } from '../types/projectStore';
+
+const MAX_UNDO_STEP_COUNT = 20;
+
+/** The project store holds the current fit; this store holds what lasts for one visit. */
+export interface EditorState {
+  selection: EditorSelection | null;
+  /** Earlier fits, oldest first. */
+  undoStack: readonly FaceFit[];
+  /** True if the layout was invalid when the editor opened or at the last `submitLayout`. */
+  areViolationsVisible: boolean;
+
+  setSelection(selection: EditorSelection | null): void;
+  /** Applies `update` as one undo step, unless it changes nothing. */
+  editFit(update: (record: ProjectRecord) => FaceFit): void;
+  editGroup(group: FeatureGroup): void;
+  toggleMouth(): void;
+  undoEdit(): void;
+  resetSelectedGroup(): void;
+  resetAllGroups(): void;
+  /** Clears the selection and returns true if the layout is valid. */
+  submitLayout(): boolean;
+  /** Drops undo steps that a failed write has reverted, and a selected handle that no longer exists. */
+  reconcileWithRecord(): void;
+}
+
+/** Compares two fits at the precision with which they are stored. */
+export function areFitsEqual(first: FaceFit, second: FaceFit): boolean {
+  return JSON.stringify(createStoredFit('', first)) === JSON.stringify(createStoredFit('', second));
+}
+
+/** Returns the fit of `record` with one group, and for the mouth `hasOpenMouth`, as initially fitted. */
+export function resetGroup(record: ProjectRecord, groupId: FeatureGroupId): FaceFit {
+  const { initialFit } = record;
+  const initialGroup = getFeatureGroup(initialFit.featureGroups, groupId);
+  return {
+    featureGroups: replaceFeatureGroup(record.featureGroups, initialGroup),
+    hasOpenMouth: (groupId === 'mouth' ? initialFit : record).hasOpenMouth,
+  };
+}
+
+export function createEditorStore(
+  projectStore: ProjectStore,
+  projectId: string,
+): StoreApi<EditorState> {
+  const getRecord = (): ProjectRecord | undefined => projectStore.getState().records[projectId];
+
+  function isLayoutValid(): boolean {
+    const record = getRecord();
+    return record !== undefined && validateLayout(record.featureGroups).length === 0;
+  }
+
+  return createStore<EditorState>()((set, get) => ({
+    selection: null,
+    undoStack: [],
+    areViolationsVisible: !isLayoutValid(),
+
+    setSelection: (selection) => set({ selection }),
+
+    editFit(update) {
+      const record = getRecord();
+      if (!record) return;
+      const fit = update(record);
+      if (areFitsEqual(fit, record)) return;
+      projectStore.getState().editFit(projectId, fit);
+      set({ undoStack: [...get().undoStack, record].slice(-MAX_UNDO_STEP_COUNT) });
+    },
+
+    editGroup(group) {
+      get().editFit(({ featureGroups, hasOpenMouth }) => ({
+        featureGroups: replaceFeatureGroup(featureGroups, group),
+        hasOpenMouth,
+      }));
+    },
+
+    toggleMouth: () => get().editFit(toggleOpenMouth),
+
+    undoEdit() {
+      const previousFit = get().undoStack.at(-1);
+      if (!previousFit) return;
+      set({ undoStack: get().undoStack.slice(0, -1) });
+      projectStore.getState().editFit(projectId, previousFit);
+    },
+
+    resetSelectedGroup() {
+      const { selection, editFit } = get();
+      if (selection) editFit((record) => resetGroup(record, selection.groupId));
+    },
+
+    resetAllGroups: () => get().editFit(({ initialFit }) => initialFit),
+
+    submitLayout() {
+      const isValid = isLayoutValid();
+      set({ selection: null, areViolationsVisible: !isValid });
+      return isValid;
+    },
+
+    reconcileWithRecord() {
+      const record = getRecord();
+      if (!record) return;
+      const { undoStack, selection } = get();
+      // Only a rollback restores an earlier `featureGroups` array by identity.
+      const stepIndex = undoStack.findIndex((fit) => fit.featureGroups === record.featureGroups);
+      if (stepIndex >= 0) set({ undoStack: undoStack.slice(0, stepIndex) });
+
+      if (selection === null || selection.handleIndex === null) return;
+      const group = getFeatureGroup(record.featureGroups, selection.groupId);
+      if (selection.handleIndex >= getHandlePoints(group, record.hasOpenMouth).length) {
+        set({ selection: { ...selection, handleIndex: 0 } });
+      }
+    },
+  }));
+}
