@@ -9,6 +9,8 @@ const CAMERA_DISTANCE = 24;
 const CLIP_RADIUS = 6;
 /** Size of a fitted frame relative to the head. */
 const FIT_MARGIN = 1.1;
+/** Hair below this height may leave the frame, so that long hair does not shrink the face. */
+const MIN_FRAME_Y = -2.2;
 /** Height of the nose, towards which zooming in moves the centre of the view. */
 const FACE_CENTER_Y = -0.2;
 
@@ -36,6 +38,7 @@ export function fitCameraFrame(object: Object3D): CameraFrame {
     for (let offset = 0; offset < array.length; offset += 3) {
       const y = array[offset + 1];
       const squaredRadius = array[offset] ** 2 + array[offset + 2] ** 2;
+      if (y < MIN_FRAME_Y) continue;
       if (y < minY) minY = y;
       if (y > maxY) maxY = y;
       if (squaredRadius > maxSquaredRadius) maxSquaredRadius = squaredRadius;

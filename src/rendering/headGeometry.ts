@@ -26,7 +26,7 @@ function createMorphAttributes(
   });
 }
 
-/** Returns the geometry of `section`, with the two extra attributes that the head material reads. */
+/** Returns the geometry of `section`, with the extra attributes that the head material reads. */
 export function createSectionGeometry(
   asset: HeadAsset,
   shape: HeadShape,
@@ -35,20 +35,19 @@ export function createSectionGeometry(
   const { vertexStart, vertexEnd, indexStart, indexEnd } = section;
   const sliceAttribute = (values: Float32Array, itemSize: number): BufferAttribute =>
     new BufferAttribute(values.subarray(vertexStart * itemSize, vertexEnd * itemSize), itemSize);
+  const sliceWeights = (weights: Uint8Array): BufferAttribute =>
+    new BufferAttribute(weights.subarray(vertexStart, vertexEnd), 1, true);
 
   const indices = asset.indices.slice(indexStart, indexEnd);
   for (let index = 0; index < indices.length; index++) indices[index] -= vertexStart;
-  const torsoWeights = Float32Array.from(
-    asset.torsoWeights.subarray(vertexStart, vertexEnd),
-    (weight) => weight / 255,
-  );
 
   const geometry = new BufferGeometry()
     .setAttribute('position', sliceAttribute(shape.positions, 3))
     .setAttribute('normal', sliceAttribute(shape.normals, 3))
     .setAttribute('uv', sliceAttribute(asset.uvs, 2))
     .setAttribute('genericPosition', sliceAttribute(asset.positions, 3))
-    .setAttribute('torsoWeight', new BufferAttribute(torsoWeights, 1))
+    .setAttribute('torsoWeight', sliceWeights(asset.torsoWeights))
+    .setAttribute('lashWeight', sliceWeights(asset.lashWeights))
     .setIndex(new BufferAttribute(indices, 1));
   const morphAttributes = createMorphAttributes(asset, shape.morphDeltas, section);
   if (morphAttributes.length > 0) geometry.morphAttributes.position = morphAttributes;

@@ -17,20 +17,25 @@ interface HeadMaterial {
 const VERTEX_DECLARATIONS = /* glsl */ `
 attribute vec3 genericPosition;
 attribute float torsoWeight;
+attribute float lashWeight;
 uniform float genericWeight;
 uniform mat4 torsoMatrix;
 uniform vec3 upperCreaseWeights;
 uniform vec3 lowerCreaseWeights;
 uniform vec2 cheekWeights;
+uniform vec2 eyeClosures;
 varying vec3 vCreaseWeights;
+varying float vLashShade;
 `;
 
 // Each channel of the crease map holds an upper-face pattern above a height and a lower-face one below.
 const VERTEX_DEFORMATION = /* glsl */ `
 transformed += genericWeight * (genericPosition - position);
 transformed = mix(transformed, (torsoMatrix * vec4(transformed, 1.0)).xyz, torsoWeight);
+vec2 side = genericPosition.x > 0.0 ? vec2(1.0, 0.0) : vec2(0.0, 1.0);
+vLashShade = lashWeight * dot(side, eyeClosures);
 vec3 lowerWeights = lowerCreaseWeights;
-lowerWeights.r = max(lowerWeights.r, genericPosition.x > 0.0 ? cheekWeights.x : cheekWeights.y);
+lowerWeights.r = max(lowerWeights.r, dot(side, cheekWeights));
 vCreaseWeights = mix(lowerWeights, upperCreaseWeights, step(vec3(0.2, -0.3, 0.15), genericPosition.yyy));
 #include <project_vertex>`;
 
@@ -39,6 +44,7 @@ uniform sampler2D genericMap;
 uniform sampler2D creaseMap;
 uniform float genericWeight;
 varying vec3 vCreaseWeights;
+varying float vLashShade;
 `;
 
 // Red light scatters furthest in skin, so a crease changes red least.
@@ -47,7 +53,8 @@ if (genericWeight > 0.0) {
   diffuseColor.rgb = mix(diffuseColor.rgb, texture2D(genericMap, vMapUv).rgb, genericWeight);
 }
 float creaseShade = dot(texture2D(creaseMap, vMapUv).rgb * (255.0 / 128.0) - 1.0, vCreaseWeights);
-diffuseColor.rgb *= 1.0 + creaseShade * vec3(0.9, 1.05, 1.08);`;
+diffuseColor.rgb *= 1.0 + creaseShade * vec3(0.9, 1.05, 1.08);
+diffuseColor.rgb *= 1.0 - 0.8 * saturate(vLashShade);`;
 
 /** Returns an unlit material, since `atlas` has its lighting baked in. */
 export function createHeadMaterial({ atlas, genericAtlas, creaseMap }: HeadTextures): HeadMaterial {
@@ -60,6 +67,7 @@ export function createHeadMaterial({ atlas, genericAtlas, creaseMap }: HeadTextu
     upperCreaseWeights: { value: new Vector3() },
     lowerCreaseWeights: { value: new Vector3() },
     cheekWeights: { value: new Vector2() },
+    eyeClosures: { value: new Vector2() },
   };
   const material = new MeshBasicMaterial({ map: atlas });
   material.onBeforeCompile = (shader): void => {
@@ -89,6 +97,7 @@ export function createHeadMaterial({ atlas, genericAtlas, creaseMap }: HeadTextu
         getWeight('noseWrinkle'),
       );
       uniforms.cheekWeights.value.set(getWeight('cheekRaiseLeft'), getWeight('cheekRaiseRight'));
+      uniforms.eyeClosures.value.set(getWeight('eyeCloseLeft'), getWeight('eyeCloseRight'));
     },
   };
 }

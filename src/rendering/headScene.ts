@@ -82,6 +82,7 @@ export async function loadHeadScene(
   let glasses: HeadAccessory | null = null;
   let accessoryOpacity = 1;
   function setGlassesOn(glassesOn: boolean): void {
+    if (glassesOn === Boolean(glasses?.object.parent)) return;
     if (glassesOn) {
       glasses ??= createGlasses(asset, shape.positions);
       glasses.setOpacity(accessoryOpacity);

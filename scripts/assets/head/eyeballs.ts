@@ -8,6 +8,7 @@ import { createVertex, triangulateGrid, type TexturedFace } from './surface';
 
 const MAX_LONGITUDE = 1.4;
 const MAX_LATITUDE = 0.85;
+const WIDE_STRETCH = 0.22;
 
 /** Returns the visible front of one eyeball. `sign` is 1 for the left eye and -1 for the right. */
 export function createEyeball(sign: 1 | -1): TexturedFace[] {
@@ -22,6 +23,9 @@ export function createEyeball(sign: 1 | -1): TexturedFace[] {
       const gazeAngle = MAX_GAZE_ANGLE * RADIANS_PER_DEGREE * Math.max(0, 1 - (longitude / 1.2) ** 4);
       vertex.deltas.gazeLeft = computePosition(longitude + gazeAngle).sub(vertex.position);
       vertex.deltas.gazeRight = computePosition(longitude - gazeAngle).sub(vertex.position);
+      // A widening eye stretches the photographed part of the eyeball along with its lids.
+      const stretch = WIDE_STRETCH * Math.max(0, 1 - (latitude / MAX_LATITUDE) ** 2);
+      vertex.deltas[sign > 0 ? 'eyeWideLeft' : 'eyeWideRight'].y = stretch * (vertex.position.y - center.y + 0.02);
       const offset = vertex.position.clone().sub(center).divideScalar(2 * EYEBALL.radius);
       return { vertex, texel: mapToAtlas(tile, 0.5 + offset.x, 0.5 - offset.y) };
     }),

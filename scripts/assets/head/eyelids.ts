@@ -25,11 +25,15 @@ const FOLD_ROWS = [
 ];
 const FOLD_ROW_SPACING = 0.02;
 
+const LASH_WEIGHTS = [1, 1, 1, 1, 0.9, 0.3];
+/** Distance by which a closed upper lid moves forwards, so that it covers the lower lid's edge. */
+const LASH_OVERHANG = 0.009;
+
 /** Per action, each lid's travel towards the other, as a share of the eye's opening. */
 const LID_ACTIONS = [
-  { name: 'Close', upper: 0.96, lower: 0.14 },
+  { name: 'Close', upper: 0.92, lower: 0.13 },
   { name: 'Squint', upper: 0.14, lower: 0.34 },
-  { name: 'Wide', upper: -0.24, lower: -0.04 },
+  { name: 'Wide', upper: -0.2, lower: -0.08 },
 ] as const;
 
 /** Index of the outer corner in the margin loop, which starts at the inner corner and runs upwards. */
@@ -110,6 +114,12 @@ export function rigEyelid({ vertices, faces }: BaseSurface, side: 'Left' | 'Righ
     const rigUpperVertex = (vertex: Vertex, row: number, unfoldingFactor: number): void =>
       rigVertex(vertex, marginVertex, 'upper', (actionName) => (actionName === 'Close' ? unfoldingFactor : SLIDING_ROW_FACTORS[row]));
     column.forEach((vertex, row) => rigUpperVertex(vertex, row, UNFOLDING_ROW_FACTORS[row]));
+    LASH_WEIGHTS.forEach((weight, row) => {
+      const closeDelta = column[row].deltas[`eyeClose${side}`];
+      const lashWeight = weight * smoothstep(0, 0.05, closeDelta.length());
+      column[row].lashWeight = lashWeight;
+      closeDelta.z += LASH_OVERHANG * lashWeight;
+    });
     const foldVertices = FOLD_ROWS.map(({ factor, eyelidWeight }, row) => {
       const vertex = interpolateVertices(lashVertex, creaseVertex, (row + 1) * FOLD_ROW_SPACING);
       rigUpperVertex(vertex, LASH_ROW, factor);

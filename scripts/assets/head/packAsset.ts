@@ -3,7 +3,7 @@ import { ATLAS_HEIGHT, ATLAS_SIZE } from '../../../src/constants/headSpace';
 import { HEAD_PART, type HeadAsset, type HeadSection } from '../../../src/core/mesh/headAsset';
 import { MORPH_TARGET_NAMES, type MorphTargetName } from '../../../src/data/morphTargets';
 import type { HeadSurface } from './headSurface';
-import { computeEarWeight, computeNeckWeight, computeScalpWeight, computeTorsoWeight } from './regions';
+import { computeEarWeight, computeNeckWeight,  computeTorsoWeight } from './regions';
 import { computeNormals, type Face, type TexturedFace, type Vertex } from './surface';
 
 /** Shorter morph deltas are omitted. */
@@ -85,9 +85,8 @@ export function packHeadAsset({ shell, eyes, teeth, controls }: HeadSurface, occ
     parts: Uint8Array.from(packedVertices, ({ part }) => HEAD_PART[part]),
     occlusion: packWeights((vertex) => occlusion.get(vertex)!),
     eyelidWeights: packWeights((vertex) => vertex.eyelidWeight),
-    jawWeights: packWeights((vertex) => vertex.jawWeight),
+    lashWeights: packWeights((vertex) => vertex.lashWeight),
     earWeights: packWeights(({ position }) => computeEarWeight(position), ['skin']),
-    scalpWeights: packWeights(({ position }) => computeScalpWeight(position), ['skin']),
     neckWeights: packWeights(({ position }) => computeNeckWeight(position), ['skin', 'base']),
     torsoWeights: packWeights(({ position }) => computeTorsoWeight(position), ['skin', 'base']),
     ...packMorphTargets(packedVertices),

@@ -3,12 +3,6 @@ import { smoothstep } from '../../../src/core/math';
 import { measureHeightAboveBase } from './bust';
 import { evaluateCurve, type Curve } from './curves';
 
-/** Y of the generic hairline as a function of Z. */
-const HAIRLINE: Curve = {
-  inputs: [-0.5, -0.25, -0.12, 0.1, 0.2, 0.32, 0.45, 0.62, 0.8],
-  outputs: [-0.62, -0.4, 0.14, 0.14, -0.1, -0.05, 0.3, 0.62, 0.7],
-};
-
 /** Y of the border between the head and the neck as a function of Z. */
 const JAWLINE: Curve = {
   inputs: [-0.6, 0, 0.2, 0.5, 0.8, 1],
@@ -23,11 +17,6 @@ export function computeEarWeight({ x, y, z }: Vector3): number {
   const skullX = 0.715 + 0.16 * y + 0.1 * z;
   const radius = Math.hypot((y + 0.18) / 0.3, z / 0.19);
   return smoothstep(1.2, 1, radius) * smoothstep(-0.02, 0.03, Math.abs(x) - skullX + 0.2 * smoothstep(0.65, 0.45, radius));
-}
-
-export function computeScalpWeight(position: Vector3): number {
-  const height = position.y - evaluateCurve(HAIRLINE, position.z);
-  return smoothstep(-0.06, 0.06, height) * (1 - computeEarWeight(position));
 }
 
 export function computeNeckWeight(position: Vector3): number {

@@ -6,6 +6,8 @@ export interface Vertex {
   position: Vector3;
   deltas: Record<MorphTargetName, Vector3>;
   eyelidWeight: number;
+  lashWeight: number;
+  /** 1 on the lower lip and the chin, and 0 on the upper lip. */
   jawWeight: number;
 }
 
@@ -22,7 +24,7 @@ export interface TexturedFace extends Face {
 
 export function createVertex(position: Vector3): Vertex {
   const deltas = Object.fromEntries(MORPH_TARGET_NAMES.map((name) => [name, new Vector3()]));
-  return { position, deltas: deltas as Vertex['deltas'], eyelidWeight: 0, jawWeight: 0 };
+  return { position, deltas: deltas as Vertex['deltas'], eyelidWeight: 0, lashWeight: 0, jawWeight: 0 };
 }
 
 export function interpolateVertices(start: Vertex, end: Vertex, ratio: number): Vertex {
@@ -30,7 +32,7 @@ export function interpolateVertices(start: Vertex, end: Vertex, ratio: number): 
   for (const name of MORPH_TARGET_NAMES) {
     vertex.deltas[name].lerpVectors(start.deltas[name], end.deltas[name], ratio);
   }
-  for (const name of ['eyelidWeight', 'jawWeight'] as const) {
+  for (const name of ['eyelidWeight', 'lashWeight', 'jawWeight'] as const) {
     vertex[name] = start[name] + (end[name] - start[name]) * ratio;
   }
   return vertex;

@@ -13,7 +13,7 @@ export const CREASE_MAP_NAME = 'head_creases';
 export const HEAD_PART = {
   /** Face, ears, scalp and neck: one UV island. */
   skin: 0,
-  /** The flat underside of the bust. */
+  /** The underside of the bust. */
   base: 1,
   eyeball: 2,
   /** Mouth cavity, gums, teeth and tongue. Their texels are the same in every atlas. */
@@ -46,13 +46,11 @@ export interface HeadAsset {
   occlusion: Uint8Array;
   /** Upper eyelid skin that an open eye hides, so that no photo shows it. */
   eyelidWeights: Uint8Array;
+  /** The edge of the upper eyelid, which the lashes darken when the eye is closed. */
+  lashWeights: Uint8Array;
   earWeights: Uint8Array;
-  /** Skin within the generic hairline. */
-  scalpWeights: Uint8Array;
   /** Skin below the jaw and the skull. */
   neckWeights: Uint8Array;
-  /** 1 on the lower lip, chin, lower teeth and tongue, and 0 on the upper lip. */
-  jawWeights: Uint8Array;
   /** 1 where the bust stays still while the head turns. */
   torsoWeights: Uint8Array;
   /** Target `t` of `MORPH_TARGET_NAMES` owns the entries from `morphOffsets[t]` to `morphOffsets[t + 1]`. */
