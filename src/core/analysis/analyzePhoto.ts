@@ -64,12 +64,14 @@ function estimateHairColor(frame: ViewFrame, hairCells: number[], skinColor: Rgb
     computeTrimmedMean(colors, 0.4, 0.7),
   ].map((color) => computeLuma(...color) + 10);
   // Hair that is a thin rim is seen at a grazing angle, where it reflects the most.
-  const thinness = smoothstep(0.65, 0.35, hairCells.length / CELLS_PER_UNIT ** 2);
+  const thinness = smoothstep(0.8, 0.55, hairCells.length / CELLS_PER_UNIT ** 2);
   const glare = Math.max(thinness, smoothstep(1.5, 2.1, middleLuma / shadowLuma));
   const color = computeTrimmedMean(colors, lerp(0.15, 0.03, glare), lerp(0.7, 0.45, glare));
-  return color.map((value, channel) =>
-    lerp(value, Math.min(value, 0.45 * skinColor[channel]), 0.7 * thinness),
-  ) as Rgb;
+  // A dark grey rim is glare on dark hair; a lighter one is grey or fair hair.
+  const lumaRatio = computeLuma(...color) / (computeLuma(...skinColor) + 1);
+  const isDark = smoothstep(110, 80, computeLuma(...color));
+  const maxScale = 0.42 / Math.max(0.42, lumaRatio);
+  return color.map((value) => value * lerp(1, maxScale, 0.9 * thinness * isDark)) as Rgb;
 }
 
 /** Separates the hair, the skin and everything else in `photo`. */
@@ -91,7 +93,7 @@ export function analyzePhoto(
     0.3,
     0.8,
   );
-  const hair = segmentHair(frame, regions);
+  const hair = segmentHair(frame, regions, skinColor);
   const skinHue = blurField(matchSkinHue(frame, skinColor), 1);
   const skin = createSubjectField(frame, (cell, x, y) => {
     const proximity = regions.faceProximity[cell];

@@ -77,9 +77,10 @@ export function createFaceRegions(viewPoints: Point[]): FaceRegions {
     offsetPoint(eyeR[1], -0.02, 0.05),
     offsetPoint(eyeL[3], 0.02, 0.05),
     offsetPoint(eyeL[4], 0.06, 0.02),
-    offsetPoint(mouth[6], 0.2, 0),
-    ...contour.slice(7, 12),
-    offsetPoint(mouth[0], -0.2, 0),
+    offsetPoint(mouth[6], 0.08, 0),
+    offsetPoint(contour[8], -0.05, 0.06),
+    offsetPoint(contour[10], 0.05, 0.06),
+    offsetPoint(mouth[0], -0.08, 0),
   ];
   const browPolygons = [
     createBrowPolygon(sampleViewOutline(viewPoints, 'browL')),
@@ -91,7 +92,11 @@ export function createFaceRegions(viewPoints: Point[]): FaceRegions {
   return {
     face,
     faceProximity,
-    innerFace: blurField(fillViewPolygons([innerFacePolygon]), 1, 2),
+    innerFace: blurField(
+      fillViewPolygons([innerFacePolygon]).map((value, cell) => value * face[cell]),
+      1,
+      2,
+    ),
     brows: blurField(fillViewPolygons(browPolygons), 1),
     eyes: blurField(fillViewPolygons([eyeL, eyeR]), 2),
     cheeks: createField(FRAME_SIZE, (cell, _, row) => {

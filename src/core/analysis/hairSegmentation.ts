@@ -1,12 +1,15 @@
+import type { Rgb } from '../../types/model';
 import { lerp, smoothstep } from '../math';
 import { blurField } from '../raster/blur';
 import { createField, inpaintFields, selectConnectedCells } from '../raster/field';
 import { computeLuma, computeTrimmedMean } from '../raster/image';
+import { computeMean } from '../raster/profile';
 import { computeColorFeatures, fitColorModel, measureColorDistances } from './colorModel';
 import type { FaceRegions } from './faceRegions';
 import {
   createSubjectField,
   FRAME_SIZE,
+  getFrameRow,
   listCells,
   readCellColors,
   type ViewFrame,
@@ -101,12 +104,14 @@ function listClothingCells(frame: ViewFrame): number[] {
 }
 
 /** Returns the probability of scalp hair for each cell of the frame. */
-export function segmentHair(frame: ViewFrame, regions: FaceRegions): Float32Array {
+export function segmentHair(frame: ViewFrame, regions: FaceRegions, skinColor: Rgb): Float32Array {
   const { cheeks, faceProximity, innerFace, brows } = regions;
   const features = computeColorFeatures(frame);
   const measureDistances = (cells: number[]): Float32Array =>
     measureColorDistances(features, fitColorModel(features, cells), frame.subjectCells);
-  const skinDistances = measureDistances(listCells(cheeks));
+  const skinDistances = measureDistances(
+    listCells(cheeks).filter((cell) => frame.channels[0][cell] > 0.45 * skinColor[0]),
+  );
   const rim = selectRim(frame, regions);
   const rimSeeds = createSubjectField(frame, (cell, x, y) =>
     skinDistances[cell] > MIN_SEED_DISTANCE || measureSkullRadius(x, y) > 1 ? rim[cell] : 0,
@@ -150,9 +155,22 @@ export function segmentHair(frame: ViewFrame, regions: FaceRegions): Float32Arra
   });
   const smoothScores = blurField(scores, 1);
   const smoothForeground = blurField(foreground, 1);
+  const chinScores = frame.subjectCells
+    .filter((cell) => innerFace[cell] > 0.5 && cell > getFrameRow(-0.85) * FRAME_SIZE)
+    .map((cell) => scores[cell]);
+  const hasBeard = computeMean(chinScores) > 0.15;
+  const looseHairProximity = blurField(
+    createSubjectField(frame, (cell, _, y) =>
+      y < -0.3 && faceProximity[cell] < 0.3 ? scores[cell] : 0,
+    ),
+    16,
+  );
   const candidates = createSubjectField(frame, (cell, _, y) => {
-    // Dark cells on the lower face are beard or shadow.
-    const jaw = smoothstep(0.35, 0.55, faceProximity[cell]) * smoothstep(-0.15, -0.35, y);
+    // Dark cells on the lower face are beard or shadow, unless loose hair hangs beside them.
+    const jaw =
+      smoothstep(0.35, 0.55, faceProximity[cell]) *
+      smoothstep(-0.15, -0.35, y) *
+      (hasBeard ? 1 : smoothstep(0.1, 0.04, looseHairProximity[cell]));
     const probability = smoothstep(
       0.25,
       0.75,

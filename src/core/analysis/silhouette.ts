@@ -115,7 +115,9 @@ function measureSide(
         smoothstep(
           0.07,
           0.04,
-          averageRows(earDepths, -0.35, -0.05) - 0.5 * Math.max(0, hairDepthAtEar - 0.18),
+          averageRows(earDepths, -0.35, -0.05) -
+            0.5 *
+              Math.max(0, Math.min(hairDepthAtEar, averageRows(hairDepths, -1.1, -0.85)) - 0.18),
         ),
     ),
   };

@@ -16,7 +16,7 @@ export function fitProfile(asset: HeadAsset, positions: Float32Array, targets: P
   const nasalIndex = (nose[1].x - nose[5].x) / Math.max(0.1, nose[0].y - nose[3].y);
   const lipFullness = smoothstep(0.12, 0.26, mouth[3].y - mouth[8].y);
   const prominence = (smoothstep(1.1, 0.8, nasalIndex) + 1 - lipFullness) / 2;
-  const noseOffset = lerp(0.01, 0.085, prominence);
+  const noseOffset = lerp(0.015, 0.075, prominence);
   const cheekOffset = lerp(-0.02, -0.06, prominence);
   const lipOffset = lerp(-0.025, 0.035, lipFullness);
 
@@ -30,7 +30,7 @@ export function fitProfile(asset: HeadAsset, positions: Float32Array, targets: P
     if (part === HEAD_PART.eyeball) return;
     const noseWeight =
       // The flat top keeps the tip round.
-      Math.tanh(2 * evaluateGaussian(x / 0.115, (y - tipY) / (y > tipY ? 0.27 : 0.14))) *
+      Math.tanh(2 * evaluateGaussian(x / 0.115, (y - tipY) / (y > tipY ? 0.29 : 0.16))) *
       smoothstep(0.9, 1.02, z);
     const lipWeight = evaluateGaussian(x / 0.28, (y - lipLineY) / 0.16) * smoothstep(0.5, 0.8, z);
     const cheekWeight =

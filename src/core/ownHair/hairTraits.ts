@@ -21,6 +21,8 @@ export interface HairTraits {
   sweep: number;
   /** 0 for a sleek outline and 1 for a ragged one. */
   roughness: number;
+  /** Luma of the highlight that circles the crown of smooth hair. */
+  sheen: number;
 }
 
 /** Returns the mean coherence of the structure tensor over `cells`: 1 if all edges are parallel. */
@@ -87,6 +89,7 @@ export function estimateHairTraits(
     ),
     sweep: 0.9 * (1 - shell.looseness),
     roughness,
+    sheen: 16 * (1 - incoherence),
   };
 }
 

@@ -68,7 +68,7 @@ export function bakeAtlases(input: BakeInput): AtlasPair {
     const weights = computeShellPhotoWeights(surface, analysis);
     const samples = { surface, weights, gains: computeGains(surface) };
     const fill = computeHairFill(maskSamples(samples, analysis.hair), analysis);
-    const hair = { fill, sweep: traits.sweep };
+    const hair = { ...traits, fill };
     const mesh = { uvs, indices, attributes: createAttributes(samples) };
     setStrandAttributes(mesh.attributes, surface, hair, new Float32Array(weights.length).fill(1));
     const coverages = computeScalpCoverages(asset, headSamples, shell, masks.ownHair);

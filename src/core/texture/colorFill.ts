@@ -106,7 +106,11 @@ export function computeSkinFill(
     );
     const photoRatio =
       Number(part === HEAD_PART.skin) *
-      lerp(smoothstep(-0.15, 0.35, z), smoothstep(-0.45, 0.25, z), neckWeight) *
+      lerp(
+        smoothstep(-0.15, lerp(0.35, 0.2, smoothstep(-0.4, -0.7, y)), z),
+        smoothstep(-0.45, 0.25, z),
+        neckWeight,
+      ) *
       smoothstep(1.05, 0.5, y) *
       lerp(0.4, 1, smoothstep(-1.7, -1.3, y)) *
       (1 - earWeight);
@@ -143,7 +147,7 @@ export function computeHairFill(samples: PhotoSamples, analysis: PhotoAnalysis):
   const photoRatios = red.map((_, cell) => {
     const lumaRatio = (computeLuma(red[cell], green[cell], blue[cell]) + 10) / hairLuma;
     const proximity = smoothstep(-0.4, 0.4, samples.surface.positions[cell * 3 + 2]);
-    return lerp(0.3, 0.9, proximity) / Math.max(1, lumaRatio) ** 3;
+    return lerp(0.3, 0.9, proximity) / Math.max(1, lumaRatio) ** 4;
   });
   return [red, green, blue].map((field, channel) =>
     field.map((value, cell) => lerp(hairColor[channel], value, photoRatios[cell])),

@@ -21,6 +21,10 @@ export function createEyeLayer(
   eyes: EyeAppearance[],
 ): SpanShader {
   const color = new Float64Array(3);
+  // Lashes or shadow can darken the estimate of one eye.
+  const scleraColor = eyes[0].scleraColor.map((value, channel) =>
+    Math.max(value, eyes[1].scleraColor[channel]),
+  );
   const middleX = (eyes[0].irisCenter.x + eyes[1].irisCenter.x) / 2;
   return (start, end, values, steps) => {
     for (let texel = start; texel < end; texel++) {
@@ -39,7 +43,7 @@ export function createEyeLayer(
       const irisColor = eye.irisColors[Math.min(ringCount - 1, Math.floor(irisRatio * ringCount))];
       const scleraWeight = smoothstep(0.92, 1.1, irisRatio);
       for (let channel = 0; channel < 3; channel++) {
-        const completed = lerp(irisColor[channel], eye.scleraColor[channel], scleraWeight);
+        const completed = lerp(irisColor[channel], scleraColor[channel], scleraWeight);
         color[channel] = lerp(completed, color[channel], photoWeight) * values[ATTRIBUTE.gain];
       }
       ownHair[texel] = bare[texel] = packPixel(color[0], color[1], color[2]);

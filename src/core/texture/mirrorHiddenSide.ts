@@ -20,12 +20,13 @@ export function mirrorHiddenSide(
   const weights = facings.map((facing, vertex) => {
     const x = positions[vertex * 3] * hiddenSign;
     const y = positions[vertex * 3 + 1];
-    const viewAzimuth = Math.atan2(x, positions[vertex * 3 + 2] - 0.3) + Math.abs(camera.yaw);
-    const isBesideNose =
+    const viewAzimuth = Math.atan2(x, positions[vertex * 3 + 2] - 0.25) + Math.abs(camera.yaw);
+    // The side of the nose and the edge of the chin; the eyelids keep their own texels.
+    const isEdgeOn =
       smoothstep(0.55, 0.25, facing) *
-      smoothstep(0.3, 0.6, normals[vertex * 3] * hiddenSign) *
-      smoothstep(0.25, 0.15, Math.abs(y + 0.27));
-    return x > 0 ? symmetry * Math.max(smoothstep(0.9, 1.25, viewAzimuth), isBesideNose) : 0;
+      smoothstep(0.25, 0.5, normals[vertex * 3] * hiddenSign) *
+      smoothstep(-0.02, -0.12, y);
+    return x > 0 ? symmetry * Math.max(smoothstep(0.9, 1.25, viewAzimuth), isEdgeOn) : 0;
   });
   rasterizeAtlas({ uvs, indices, attributes: weights }, (start, end, values, steps) => {
     if (values[0] === 0 && steps[0] === 0) return;

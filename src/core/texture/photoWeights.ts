@@ -8,8 +8,9 @@ import { sampleAtVertex, type ProjectedSurface } from './projection';
 export function computeHeadPhotoWeights(
   asset: HeadAsset,
   head: ProjectedSurface,
-  { regions }: PhotoAnalysis,
+  { regions, skin }: PhotoAnalysis,
 ): Float32Array {
+  const skinProximity = blurField(skin, 6);
   return head.facings.map((facing, vertex) => {
     if (asset.parts[vertex] !== HEAD_PART.skin) return 0;
     const y = head.positions[vertex * 3 + 1];
@@ -22,7 +23,11 @@ export function computeHeadPhotoWeights(
       smoothstep(0.15, 0.55, facing) * smoothstep(0.15, 0.4, z),
     );
     const isOutsideFace = smoothstep(0.5, 0.35, faceProximity);
-    const neckWeight = smoothstep(0.25, 0.75, facing) * isOutsideFace * smoothstep(-1.6, -1.3, y);
+    const neckWeight =
+      smoothstep(0.25, 0.75, facing) *
+      isOutsideFace *
+      smoothstep(-1.6, -1.3, y) *
+      smoothstep(0.55, 0.9, sampleAtVertex(skinProximity, head, vertex));
     const weight = lerp(faceWeight, neckWeight, asset.neckWeights[vertex] / 255);
     const earWeight = 0.85 * smoothstep(0.1, 0.6, facing) * isOutsideFace;
     return (
@@ -37,10 +42,12 @@ export function computeShellPhotoWeights(
   shell: ProjectedSurface,
   { hair }: PhotoAnalysis,
 ): Float32Array {
-  const hairProximity = blurField(hair, 2);
+  const hairProximity = blurField(hair, 3);
   return shell.facings.map((facing, vertex) => {
     const isInFront = smoothstep(0.3, 0.5, shell.positions[vertex * 3 + 2]);
     const isHair = smoothstep(0.6, 0.95, sampleAtVertex(hairProximity, shell, vertex));
-    return smoothstep(0.15, 0.55, facing) * Math.max(isInFront, isHair);
+    // Hanging hair is seen from the side over a large area, where stretched texels would show.
+    const minFacing = lerp(0.15, 0.42, smoothstep(0.3, -0.1, shell.positions[vertex * 3 + 1]));
+    return smoothstep(minFacing, minFacing + 0.4, facing) * Math.max(isInFront, isHair);
   });
 }

@@ -67,15 +67,16 @@ export function computeScalpCoverages(
 export function setStrandAttributes(
   attributes: Float32Array,
   { positions, normals, chartPoints }: ProjectedSurface,
-  hair: { fill: Float32Array[]; sweep: number },
+  hair: { fill: Float32Array[]; sweep: number; sheen: number },
   coverages: Float32Array,
 ): void {
   for (let vertex = 0, start = 0; start < attributes.length; vertex++, start += ATTRIBUTE_COUNT) {
     const offset = vertex * 3;
     const shade = 1 + 0.3 * normals[offset + 1];
+    const sheen = hair.sheen * smoothstep(0.3, 0, Math.abs(normals[offset + 1] - 0.42));
     for (let channel = 0; channel < 3; channel++) {
       attributes[start + ATTRIBUTE.hairColor + channel] =
-        shade * sampleChart(hair.fill[channel], chartPoints, vertex);
+        shade * sampleChart(hair.fill[channel], chartPoints, vertex) + sheen;
     }
     const azimuth = getStrandAzimuth(
       positions[offset],
