@@ -8,7 +8,7 @@ export const FEATURE_GROUP_LABELS: Record<FeatureGroupId, string> = {
   browR: 'Right brow',
   nose: 'Nose',
   mouth: 'Mouth',
-  contour: 'Face contour',
+  contour: 'Face shape',
 };
 
 export const VIOLATION_MESSAGES: Record<LayoutViolation['rule'], string> = {
@@ -16,13 +16,13 @@ export const VIOLATION_MESSAGES: Record<LayoutViolation['rule'], string> = {
   eyeDistance: 'The eyes are too close together. Move them further apart.',
   eyeOrder: 'The eyes have swapped sides. Move each one back.',
   noseHeight: 'Move the nose so that it sits between the eyes and the mouth.',
-  mouthInsideContour: 'The mouth must fit inside the face contour. Move or resize either one.',
+  mouthInsideContour: 'The mouth must fit inside the face shape. Move or resize either one.',
 };
 
 export const EDITOR_HINTS = {
-  noSelection: 'If the outlines match the face, tap Next. Tap one to adjust it.',
+  noSelection: 'If the outlines match the face, tap Next.\nTap one to adjust it.',
   group: 'Drag to move it. Use two fingers to resize or turn it.',
-  closedMouth: 'Put the middle line between the lips. If teeth show, tap Open mouth.',
+  closedMouth: 'Put the middle line between the lips.\nIf teeth show, tap Open mouth.',
   openMouth: 'Match the inner outline to the gap between the lips.',
   fineTuning: 'Drag any dot to reshape the outline.',
   missingPhoto: 'The photo for this face is missing. Go back and make a new face.',

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../constants/theme';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, MIN_TOUCH_TARGET, radii, spacing } from '../../constants/theme';
 import {
   getFeatureGroup,
   rotateFeatureGroup,
@@ -21,6 +21,9 @@ const ROTATION_STEP = 2;
 const GROUP_TRANSLATION_STEP = 0.005;
 const HANDLE_TRANSLATION_STEP = 0.002;
 
+/** A narrower window shows one cluster of four buttons at a time. */
+const MIN_TWO_CLUSTER_WIDTH = 8 * MIN_TOUCH_TARGET + spacing.xs;
+
 interface AdjustmentButtonsProps {
   fit: FaceFit;
   selection: EditorSelection | null;
@@ -35,6 +38,8 @@ export function AdjustmentButtons({
   onSelect,
   onEditGroup,
 }: AdjustmentButtonsProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < MIN_TWO_CLUSTER_WIDTH;
+  const [showsMoveCluster, setShowsMoveCluster] = useState(false);
   const selectedGroup = selection && getFeatureGroup(fit.featureGroups, selection.groupId);
   const handleIndex = selection?.handleIndex ?? null;
 
@@ -96,46 +101,53 @@ export function AdjustmentButtons({
     );
   };
 
-  return (
-    <ScrollView
-      horizontal
-      tabIndex={0}
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.row}
-    >
-      {selectedGroup && handleIndex !== null ? (
-        renderHandleStepper(selectedGroup, handleIndex)
-      ) : (
-        <View style={styles.cluster}>
-          {renderButton('minus', 'Smaller', (group) =>
-            onEditGroup(scaleFeatureGroup(group, 1 / SCALE_STEP)),
-          )}
-          {renderButton('plus', 'Larger', (group) =>
-            onEditGroup(scaleFeatureGroup(group, SCALE_STEP)),
-          )}
-          {renderButton('rotate-left', 'Rotate left', (group) =>
-            onEditGroup(rotateFeatureGroup(group, -ROTATION_STEP)),
-          )}
-          {renderButton('rotate-right', 'Rotate right', (group) =>
-            onEditGroup(rotateFeatureGroup(group, ROTATION_STEP)),
-          )}
-        </View>
-      )}
+  const shapeCluster =
+    selectedGroup && handleIndex !== null ? (
+      renderHandleStepper(selectedGroup, handleIndex)
+    ) : (
       <View style={styles.cluster}>
-        {renderMoveButton('left', -1, 0)}
-        {renderMoveButton('up', 0, -1)}
-        {renderMoveButton('down', 0, 1)}
-        {renderMoveButton('right', 1, 0)}
+        {renderButton('minus', 'Smaller', (group) =>
+          onEditGroup(scaleFeatureGroup(group, 1 / SCALE_STEP)),
+        )}
+        {renderButton('plus', 'Larger', (group) =>
+          onEditGroup(scaleFeatureGroup(group, SCALE_STEP)),
+        )}
+        {renderButton('rotate-left', 'Rotate left', (group) =>
+          onEditGroup(rotateFeatureGroup(group, -ROTATION_STEP)),
+        )}
+        {renderButton('rotate-right', 'Rotate right', (group) =>
+          onEditGroup(rotateFeatureGroup(group, ROTATION_STEP)),
+        )}
       </View>
-    </ScrollView>
+    );
+
+  const moveCluster = (
+    <View style={styles.cluster}>
+      {renderMoveButton('left', -1, 0)}
+      {renderMoveButton('up', 0, -1)}
+      {renderMoveButton('down', 0, 1)}
+      {renderMoveButton('right', 1, 0)}
+    </View>
+  );
+
+  return (
+    <View style={styles.row}>
+      {(!isNarrow || !showsMoveCluster) && shapeCluster}
+      {(!isNarrow || showsMoveCluster) && moveCluster}
+      {isNarrow && (
+        <IconButton
+          icon="dots-horizontal"
+          label="More adjustments"
+          disabled={selectedGroup === null}
+          onPress={() => setShowsMoveCluster(!showsMoveCluster)}
+        />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  row: { flexGrow: 1, gap: spacing.xs },
+  row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xs },
   cluster: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -36,7 +36,7 @@ export function EditorToolbar({
         style={styles.wideButton}
       />
       <ToolButton
-        icon="restart"
+        icon="autorenew"
         label="Reset all"
         disabled={!canResetAll || isGenerating}
         onPress={onResetAll}

@@ -110,5 +110,5 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0, marginBottom: spacing.xs },
   faces: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
   tools: { flexDirection: 'row', padding: spacing.xs },
-  wideTool: { flex: 1.4 },
+  wideTool: { flex: 1.25 },
 });

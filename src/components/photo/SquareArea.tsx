@@ -22,7 +22,11 @@ export function SquareArea({ style, children }: SquareAreaProps): ReactElement {
   };
 
   return (
-    <View onLayout={handleLayout} style={[styles.area, { maxHeight: layout?.width }, style]}>
+    <View
+      testID="square-area"
+      onLayout={handleLayout}
+      style={[styles.area, { maxHeight: layout?.width }, style]}
+    >
       <View style={styles.content}>
         {layout && children(Math.floor(Math.min(layout.width, layout.height)))}
       </View>
