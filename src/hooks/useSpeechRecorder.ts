@@ -1,8 +1,11 @@
 import { useRef, useState } from 'react';
-import { MAX_SPEECH_DURATION_MS } from '../constants/speech';
 import { useServices } from '../contexts/ServicesContext';
 import { createRecordingLabel } from '../services/speechClips';
-import { recordSpeech, type RecordingProgress } from '../services/speechRecording';
+import {
+  analyzeRecording,
+  recordSpeech,
+  type RecordingProgress,
+} from '../services/speechRecording';
 import type { SpeechClip } from '../types/speech';
 import { useActiveRef } from './useActiveRef';
 import { useExclusiveAction } from './useExclusiveAction';
@@ -48,10 +51,7 @@ export function useSpeechRecorder(library: SpeechLibrary, isActive: boolean): Sp
         onProgress: setProgress,
       }).finally(() => setProgress(null));
       failureMessage = 'Could not use this recording. Try again.';
-      const result = await services.mediaWorker.analyzeSpeech({
-        audio,
-        maxDurationMs: MAX_SPEECH_DURATION_MS,
-      });
+      const result = await analyzeRecording(services.mediaWorker, audio);
       const label = replacedClip?.label ?? createRecordingLabel(library.listClips('recorded'));
       setErrorMessage(
         await saveResult(result, { source: 'recorded', label, replacedClipId: replacedClip?.id }),

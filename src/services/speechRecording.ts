@@ -1,6 +1,8 @@
 import { MAX_SPEECH_DURATION_MS } from '../constants/speech';
 import type { Base64 } from '../types/binary';
-import type { SpeechServices } from '../types/speech';
+import type { MediaWorker } from '../types/mediaWorker';
+import type { SpeechResult, SpeechServices } from '../types/speech';
+import { WorkerUnavailableError } from './mediaWorker/errors';
 
 const POLL_INTERVAL_MS = 100;
 
@@ -23,11 +25,22 @@ export async function recordSpeech(
   const recording = await startRecording();
   let levelsDb: number[] = [];
   let status = recording.getStatus();
-  while (status.isRecording && status.durationMs < MAX_SPEECH_DURATION_MS && !shouldStop()) {
+  // Android reports the app as active again only shortly after its permission prompt, so the
+  // first call of `shouldStop` follows one interval.
+  do {
     levelsDb = [...levelsDb, status.levelDb];
     onProgress({ durationMs: status.durationMs, levelsDb });
     await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
     status = recording.getStatus();
-  }
+  } while (status.isRecording && status.durationMs < MAX_SPEECH_DURATION_MS && !shouldStop());
   return recording.stop();
+}
+
+/** Retries once if the media worker died, because the caller holds the only copy of `audio`. */
+export function analyzeRecording(mediaWorker: MediaWorker, audio: Base64): Promise<SpeechResult> {
+  const request = { audio, maxDurationMs: MAX_SPEECH_DURATION_MS };
+  return mediaWorker.analyzeSpeech(request).catch((error: unknown) => {
+    if (error instanceof WorkerUnavailableError) return mediaWorker.analyzeSpeech(request);
+    throw error;
+  });
 }

@@ -6,7 +6,7 @@ import { lerp, smoothstep } from '../../core/math';
 import type { RecordingProgress } from '../../services/speechRecording';
 import { AppText } from '../common/AppText';
 
-const BAR_COUNT = 32;
+const BAR_COUNT = 28;
 const BAR_WIDTH = 4;
 const MAX_BAR_HEIGHT = 36;
 const LEVEL_RANGE_DB = { min: -60, max: -5 };

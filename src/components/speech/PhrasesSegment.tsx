@@ -19,6 +19,6 @@ export function PhrasesSegment({ library }: PhrasesSegmentProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingBottom: spacing.sm },
   cell: { flexBasis: '40%', flexGrow: 1 },
 });

@@ -8,6 +8,7 @@ import { AppText } from '../common/AppText';
 import { PillButton } from '../common/PillButton';
 import { LevelMeter } from './LevelMeter';
 import { SavedClipList } from './SavedClipList';
+import { SegmentHint } from './SegmentHint';
 
 const DENIED_MESSAGE = 'To record your voice, allow Facelet to use the microphone in Settings.';
 
@@ -64,11 +65,12 @@ export function RecordSegment({ library, isActive }: RecordSegmentProps): ReactE
           style={styles.action}
         />
       </View>
+      {progress && <SegmentHint message="Speak now, in any language." />}
       {!isBusy && (
         <SavedClipList
           library={library}
           source="recorded"
-          emptyMessage="Speak in any language. Recordings stay on this phone."
+          emptyMessage="Your recordings stay on this phone."
         />
       )}
     </>

@@ -7,6 +7,7 @@ import { AppText } from '../common/AppText';
 import { Dialog } from '../common/Dialog';
 import { IconButton } from '../common/IconButton';
 import { ClipButton } from './ClipButton';
+import { SegmentHint } from './SegmentHint';
 
 interface SavedClipListProps {
   library: SpeechLibrary;
@@ -23,15 +24,7 @@ export function SavedClipList({ library, source, emptyMessage }: SavedClipListPr
     library.deleteClip(clip);
   };
 
-  if (clips.length === 0) {
-    return (
-      <View style={styles.empty}>
-        <AppText variant="small" color="secondaryText" align="center">
-          {emptyMessage}
-        </AppText>
-      </View>
-    );
-  }
+  if (clips.length === 0) return <SegmentHint message={emptyMessage} />;
   return (
     <View style={styles.list}>
       {clips.map((clip) => (
@@ -67,9 +60,8 @@ export function SavedClipList({ library, source, emptyMessage }: SavedClipListPr
 }
 
 const styles = StyleSheet.create({
-  empty: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.md },
   // The negative margin aligns the Delete buttons with the sheet's Close button.
-  list: { gap: spacing.sm, marginRight: spacing.xs - spacing.md },
+  list: { gap: spacing.sm, paddingBottom: spacing.sm, marginRight: spacing.xs - spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   clip: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import {
   type LayoutChangeEvent,
 } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useKeyboardOverlap } from '../../hooks/useKeyboardOverlap';
 import { useSceneActivity } from '../../hooks/useSceneActivity';
 import { useSpeechDraft } from '../../hooks/useSpeechDraft';
@@ -48,6 +49,9 @@ export function SpeechSheet({
   const height = Math.floor(useWindowDimensions().height * HEIGHT_RATIO);
   const boundsRef = useRef<View>(null);
   const keyboardOverlap = useKeyboardOverlap(boundsRef);
+  // On a short phone, a pinned bar would hide the messages and clips of Type and Record.
+  const isStyleBarPinned = !useIsCompactHeight() || segment === 'phrases';
+  const styleBar = keyboardOverlap === 0 && <SpeechStyleBar library={library} />;
 
   const handleSegmentChange = (value: SpeechDraft['segment']): void => {
     updateSpeechDraft(projectId, { segment: value, selectedClipId: null });
@@ -78,11 +82,14 @@ export function SpeechSheet({
           style={styles.scrollView}
           contentContainerStyle={styles.content}
         >
-          {segment === 'phrases' && <PhrasesSegment library={library} />}
-          {segment === 'type' && <TypeSegment library={library} isActive={isActive} />}
-          {segment === 'record' && <RecordSegment library={library} isActive={isActive} />}
+          <View style={styles.segment}>
+            {segment === 'phrases' && <PhrasesSegment library={library} />}
+            {segment === 'type' && <TypeSegment library={library} isActive={isActive} />}
+            {segment === 'record' && <RecordSegment library={library} isActive={isActive} />}
+          </View>
+          {!isStyleBarPinned && styleBar}
         </ScrollView>
-        {keyboardOverlap === 0 && <SpeechStyleBar library={library} />}
+        {isStyleBarPinned && styleBar}
       </Sheet>
     </View>
   );
@@ -92,10 +99,11 @@ const styles = StyleSheet.create({
   bounds: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   segments: { flex: 1 },
   scrollView: { marginTop: spacing.xs },
-  content: {
+  content: { flexGrow: 1 },
+  segment: {
     flexGrow: 1,
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingTop: spacing.xs,
   },
 });

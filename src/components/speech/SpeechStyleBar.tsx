@@ -120,6 +120,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   value: { flexShrink: 1 },
-  options: { flexGrow: 1, gap: spacing.sm, paddingRight: spacing.md },
+  options: { flexGrow: 1, gap: spacing.xs, paddingRight: spacing.md },
   option: { flexGrow: 1 },
 });

@@ -109,7 +109,7 @@ export function TypeSegment({ library, isActive }: TypeSegmentProps): ReactEleme
       <SavedClipList
         library={library}
         source="typed"
-        emptyMessage="Type in English. Your clips are kept here, ready for a video."
+        emptyMessage="Type in English. Your clips are kept here."
       />
     </>
   );

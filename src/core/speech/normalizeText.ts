@@ -31,7 +31,7 @@ const TYPOGRAPHY_RULES: [RegExp, string][] = [
   [/[‘’‚‛′ʼ´`]/g, "'"],
   [/[‐‑−]/g, '-'],
   [/(\d)–(?=\d)/g, '$1 to '],
-  [/[‒–—―]|-{2,}/g, ', '],
+  [/[‒–—―]|-{2,}| - /g, ', '],
   [/(\d) ?½/g, '$1 and ½'],
   [/[¼-¾⅐-⅞]/g, ' $& '],
   [/[\p{Extended_Pictographic}\p{Regional_Indicator}\p{Emoji_Modifier}]/gu, ' '],
@@ -54,7 +54,8 @@ const SYMBOL_RULES: [RegExp, string][] = [
   [/×/g, ' times '],
   [/#(?=\d)/g, ' number '],
   [/(\d) ?([ap])m\b/gi, '$1 $2.m.'],
-  [/([a-z])\1{2,}/gi, '$1$1'],
+  // Shortens stretched words, but not "www" or a Roman numeral.
+  [/([a-vyzAEOU])\1{2,}/g, '$1$1'],
   [/[^a-z\d'.,?!:;/-]/gi, ' '],
   [/\/(?!\d)|(^|\s)-(?!\d)/g, ' '],
   // flite pauses only at punctuation that follows a word directly and precedes a space.

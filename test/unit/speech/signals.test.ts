@@ -1,0 +1,96 @@
+import { normalizeLoudness } from '../../../src/core/speech/loudness';
+import { applyHighPass, getDurationMs, measureLevel } from '../../../src/core/speech/pcm';
+import { convertPhonesToVisemes } from '../../../src/core/speech/phonemes';
+import { trimSilence } from '../../../src/core/speech/trimSilence';
+import { detectVoiceActivity, gateVisemes } from '../../../src/core/speech/voiceActivity';
+import { shiftPitch } from '../../../src/core/speech/voiceEffects';
+import { createNoiseGenerator, createPcm, sampleTone } from '../../support/audioSignals';
+
+const formatVisemes = (visemes) => visemes.map(({ tMs, shape }) => `${tMs}:${shape}`).join(' ');
+const createVisemes = (phones: string, phoneMs: number) =>
+  convertPhonesToVisemes(
+    phones.split(' ').map((phone, index) => ({ phone, endMs: (index + 1) * phoneMs })),
+  );
+
+test('the phoneme map closes the lips on M, B and P and coarticulates tongue consonants', () => {
+  expect(formatVisemes(createVisemes('pau m aa b s uw p k ow f iy', 10))).toBe(
+    '0:rest 10:MBP 20:A 30:MBP 40:U 60:MBP 70:O 90:FV 100:E 110:rest',
+  );
+  expect(createVisemes('SIL M AA', 10)).toEqual(createVisemes('pau m aa', 10));
+});
+
+test('trimSilence keeps margins, shifts the visemes and truncates to maxDurationMs', () => {
+  const pcm = createPcm(4000, () => 0.5);
+  const visemes = createVisemes('pau aa m pau', 1000);
+  const trimmed = trimSilence(pcm, visemes)!;
+  expect([trimmed.startMs, getDurationMs(trimmed.pcm)]).toEqual([880, 2300]);
+  expect(formatVisemes(trimmed.visemes)).toBe('0:rest 120:A 1120:MBP 2120:rest');
+  expect([trimmed.pcm.samples[0], trimmed.pcm.samples.at(-1)]).toEqual([0, 0]);
+  expect(formatVisemes(trimSilence(pcm, visemes, 500)!.visemes)).toBe('0:rest 120:A 500:rest');
+  expect(trimSilence(pcm, createVisemes('pau', 4000))).toBeNull();
+});
+
+test.each([0.003, 1])(
+  'normalizeLoudness scales a tone of amplitude %d to -17 dBFS',
+  (amplitude) => {
+    const { samples } = normalizeLoudness(
+      createPcm(3000, (time) => (time < 1 ? amplitude * sampleTone(200, time) : 0)),
+    );
+    expect(measureLevel(samples.subarray(0, 16_000))).toBeCloseTo(-17, 0);
+  },
+);
+
+test('normalizeLoudness limits a click without attenuating the rest', () => {
+  const pcm = createPcm(2000, (time) => 0.05 * sampleTone(200, time));
+  pcm.samples[100] = 1;
+  const { samples } = normalizeLoudness(pcm);
+  expect(Math.max(...samples)).toBeLessThan(0.9);
+  expect(measureLevel(samples.subarray(8000))).toBeCloseTo(-17, 0);
+});
+
+test('applyHighPass removes a DC offset from the first sample on', () => {
+  expect(
+    measureLevel(
+      applyHighPass(
+        createPcm(100, () => 0.3),
+        70,
+      ).samples,
+    ),
+  ).toBe(-120);
+});
+
+test.each([
+  ['high', 300],
+  ['deep', 150],
+])('the effect %s shifts 200 Hz to %d Hz and keeps the timing', (effect, expectedFrequency) => {
+  const pcm = createPcm(4000, (time) =>
+    time >= 2.5 && time < 3.5 ? 0.2 * sampleTone(200, time) : 0,
+  );
+  const { samples } = shiftPitch(pcm, effect);
+  const isLoud = (sample) => sample > 0.05;
+  const cycleCount = samples.filter(
+    (sample, index) => isLoud(sample) && !isLoud(samples[index - 1]),
+  ).length;
+  expect(samples).toHaveLength(pcm.samples.length);
+  expect(Math.abs(cycleCount - expectedFrequency)).toBeLessThanOrEqual(4);
+  expect(Math.abs(samples.findIndex(isLoud) / 16 - 2500)).toBeLessThan(20);
+  expect(Math.abs(samples.findLastIndex(isLoud) / 16 - 3500)).toBeLessThan(20);
+});
+
+test('detectVoiceActivity ignores hiss, hum and a click, and bridges a short gap', () => {
+  const sampleNoise = createNoiseGenerator();
+  const isSounding = (time) =>
+    (time > 0.3 && time < 0.31) || (time > 1 && time < 1.4) || (time > 1.5 && time < 2);
+  const pcm = createPcm(
+    3000,
+    (time) =>
+      0.05 * sampleNoise() +
+      0.3 * sampleTone(50, time) +
+      (isSounding(time) ? 0.2 * sampleTone(500, time) : 0),
+  );
+  const intervals = detectVoiceActivity(pcm);
+  expect(intervals).toEqual([{ startMs: 950, endMs: 2050 }]);
+  expect(formatVisemes(gateVisemes(createVisemes('f aa iy m', 750), intervals))).toBe(
+    '0:rest 950:A 1500:E 2050:rest',
+  );
+});
