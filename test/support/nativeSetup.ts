@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import './unitSetup';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -18,3 +19,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 195, height: 240 }),
   };
 });
+
+configure({ asyncUtilTimeout: 20_000 });

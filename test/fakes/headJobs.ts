@@ -1,0 +1,36 @@
+import { nodeAssets } from '../../scripts/support/nodeAssets';
+import { GRID_SIZE } from '../../src/core/mesh/deformationGrid';
+import { encodeFaceMesh } from '../../src/core/mesh/faceMesh';
+import { decodeContainer } from '../../src/core/mesh/arrayContainer';
+
+/** Returns the undeformed, bald generic head. */
+async function generateModel() {
+  const { positions, normals, morphDeltas } = decodeContainer(
+    await nodeAssets.readAssetBytes('head_mesh'),
+  );
+  const mesh = encodeFaceMesh({
+    positions,
+    normals,
+    barePositions: positions,
+    bareNormals: normals,
+    morphDeltas,
+    gridOffsetsX: new Float32Array(GRID_SIZE ** 2),
+    gridOffsetsY: new Float32Array(GRID_SIZE ** 2),
+    hairIndices: new Uint16Array(),
+    hairColor: [0, 0, 0],
+    skinColor: [0, 0, 0],
+  });
+  return {
+    mesh: Buffer.from(mesh).toString('base64'),
+    texture: btoa('texture'),
+    bareTexture: btoa('bare texture'),
+    vertexCount: positions.length / 3,
+  };
+}
+
+export const fakeHeadJobs = {
+  generateModel,
+  segmentPhoto: async () => btoa('person mask'),
+  renderImages: async ({ shots, size, mimeType }) =>
+    shots.map(() => ({ data: btoa('render'), mimeType, width: size, height: size })),
+};
