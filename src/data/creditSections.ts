@@ -6,4 +6,36 @@ export const CREDIT_SECTIONS = [
       'The head, its expressions, the hairstyles and the default face are derived from the MakeHuman project’s assets, released under CC0 1.0.',
     ],
   },
+  {
+    icon: 'face-recognition',
+    title: 'Finding faces',
+    paragraphs: [
+      'Facelet runs Google’s MediaPipe face detection, face landmark and selfie segmentation models with LiteRT, all under the Apache License 2.0.',
+    ],
+  },
+  {
+    icon: 'account-voice',
+    title: 'Voices and lip sync',
+    paragraphs: [
+      'Typed words are spoken by Flite and its slt, rms and awb voices, © Carnegie Mellon University, under a BSD-style licence.',
+      'The phrases were made with Festival, from the University of Edinburgh, and the CMU ARCTIC slt voice by the HTS Working Group, Nagoya Institute of Technology and Carnegie Mellon University.',
+      'Recordings are analysed by SoundSwallower with the CMU Sphinx English model, © Carnegie Mellon University and contributors, under BSD-style licences.',
+    ],
+  },
+  {
+    icon: 'movie-open-outline',
+    title: 'Video and sound',
+    paragraphs: [
+      'Sound is encoded with code from FFmpeg, under the GNU Lesser General Public License 2.1 or later (gnu.org/licenses/lgpl-2.1). It is included unmodified, as a separate file. Its source is at ffmpeg.org and github.com/Vanilagy/mediabunny.',
+      'Mediabunny, at the same address, writes the video files, under the Mozilla Public License 2.0.',
+      'Older phones encode video with minih264, which is in the public domain, and libmp4v2, under the Mozilla Public License 1.1. Their source is at github.com/TrevorSundberg/h264-mp4-encoder.',
+    ],
+  },
+  {
+    icon: 'format-font',
+    title: 'Lettering and icons',
+    paragraphs: [
+      'Inter is © The Inter Project Authors, under the SIL Open Font License 1.1. The icons are Material Design Icons by Pictogrammers, under the Apache License 2.0.',
+    ],
+  },
 ] as const;

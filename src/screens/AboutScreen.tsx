@@ -19,7 +19,11 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
   return (
     <Screen title="About" onBack={navigation.goBack} isScrollable contentStyle={styles.content}>
       <Entrance style={styles.identity}>
-        <Image source={require('../../assets/icons/splash_icon.png')} alt="" style={styles.logo} />
+        <Image
+          source={require('../../assets/icons/splash_icon.png')}
+          aria-hidden
+          style={styles.logo}
+        />
         <AppText variant="heading">Facelet</AppText>
         <AppText color="secondaryText">Your face in 3D</AppText>
       </Entrance>

@@ -26,6 +26,7 @@ export function ColorSwatches<Value>({
   return (
     <ScrollView
       horizontal
+      tabIndex={0}
       role="radiogroup"
       aria-label={label}
       showsHorizontalScrollIndicator={false}

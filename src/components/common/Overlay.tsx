@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import { colors, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
+import { Backdrop } from './Backdrop';
 import { ToastHost } from './ToastHost';
 
 const TRANSITION_MS = 220;
@@ -38,9 +39,7 @@ export function Overlay({
       coverScreen={isModal}
       hasBackdrop={isModal}
       // The default backdrop reads `element.ref`, which React 19 reports as an error.
-      customBackdrop={
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
-      }
+      customBackdrop={<Backdrop onPress={onClose} />}
       backdropOpacity={1}
       statusBarTranslucent
       animationIn={placement === 'bottom' ? 'slideInUp' : 'fadeIn'}
@@ -61,7 +60,6 @@ export function Overlay({
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   modal: { margin: 0 },
   content: { flex: 1, pointerEvents: 'box-none' },
   bottom: { justifyContent: 'flex-end' },

@@ -1,12 +1,32 @@
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
+import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
+import { colors, spacing } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { Entrance } from '../common/Entrance';
 
 export function EmptyProjects(): ReactElement {
   return (
     <View style={styles.container}>
+      <Entrance style={styles.picture}>
+        <Svg aria-hidden width="100%" height="100%" viewBox="-1 -1 2 2">
+          <Defs>
+            <RadialGradient id="head-glow">
+              <Stop offset={0.3} stopColor={colors.accent} stopOpacity={0.7} />
+              <Stop offset={0.7} stopColor={colors.deepAccent} stopOpacity={0.24} />
+              <Stop offset={1} stopColor={colors.deepAccent} stopOpacity={0} />
+            </RadialGradient>
+          </Defs>
+          <Circle r={1} fill="url(#head-glow)" />
+        </Svg>
+        <Image
+          aria-hidden
+          source={require('../../../assets/default_face/default_head.png')}
+          contentFit="contain"
+          style={StyleSheet.absoluteFill}
+        />
+      </Entrance>
       <Entrance index={1} style={styles.text}>
         <AppText role="heading" variant="heading" align="center">
           No faces yet
@@ -21,5 +41,6 @@ export function EmptyProjects(): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  picture: { width: '100%', height: 340, flexShrink: 1 },
   text: { maxWidth: 300, gap: spacing.sm },
 });

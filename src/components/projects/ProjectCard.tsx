@@ -50,7 +50,7 @@ export function ProjectCard({ project, onOpen, onOpenMenu }: ProjectCardProps): 
       >
         <Image
           source={thumbnailUri}
-          alt=""
+          aria-hidden
           cachePolicy="memory"
           recyclingKey={project.id}
           style={styles.thumbnail}
