@@ -13,7 +13,7 @@ function evaluateKernel(squaredDistance: number): number {
 }
 
 /** Reduces the augmented matrix `rows` in place by Gauss-Jordan elimination with pivoting. */
-function solveLinearSystem(rows: number[][]): void {
+function solveLinearSystem(rows: Float64Array[]): void {
   for (let pivot = 0; pivot < rows.length; pivot++) {
     let largest = pivot;
     for (let index = pivot + 1; index < rows.length; index++) {
@@ -45,15 +45,16 @@ export function fitThinPlateSpline(
   const count = sources.length;
   const sourcesX = Float64Array.from(sources, ({ x }) => x);
   const sourcesY = Float64Array.from(sources, ({ y }) => y);
-  const rows = sources.map(({ x, y }, row) => [
+  const equations = sources.map(({ x, y }, row) => [
     ...sources.map((other, column) =>
       row === column ? REGULARIZATION : evaluateKernel((x - other.x) ** 2 + (y - other.y) ** 2),
     ),
     ...[1, x, y, values[row].x, values[row].y],
   ]);
   for (const basis of [sourcesX.map(() => 1), sourcesX, sourcesY]) {
-    rows.push([...basis, 0, 0, 0, 0, 0]);
+    equations.push([...basis, 0, 0, 0, 0, 0]);
   }
+  const rows = equations.map((equation) => new Float64Array(equation));
   solveLinearSystem(rows);
   const weightsX = Float64Array.from(rows, (row) => row[count + 3]);
   const weightsY = Float64Array.from(rows, (row) => row[count + 4]);

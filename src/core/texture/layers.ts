@@ -109,15 +109,23 @@ export function createPhotoLayers(
   const size = photo.width;
   const spanPixels = new Int32Array(ATLAS_SIZE);
   const sampleSpan: SpanShader = (start, end, values, steps) => {
-    const { viewX, viewY, photoWeight, gain } = ATTRIBUTE;
+    const { viewX, viewY, photoWeight } = ATTRIBUTE;
     if (values[photoWeight] === 0 && steps[photoWeight] === 0) return;
+    // Fixed point, in 1/256 of a pixel.
+    const x = (origin.x + axisX.x * values[viewX] + axisX.y * values[viewY]) * size * 256 - 128;
+    const y = (origin.y + axisX.y * values[viewX] - axisX.x * values[viewY]) * size * 256 - 128;
+    const stepX = (axisX.x * steps[viewX] + axisX.y * steps[viewY]) * size * 256;
+    const stepY = (axisX.y * steps[viewX] - axisX.x * steps[viewY]) * size * 256;
     for (let step = 0; step < end - start; step++) {
-      const x = values[viewX] + steps[viewX] * step;
-      const y = values[viewY] + steps[viewY] * step;
-      const photoX = (origin.x + axisX.x * x + axisX.y * y) * size * 256 - 128;
-      const photoY = (origin.y + axisX.y * x - axisX.x * y) * size * 256 - 128;
-      const pixel = samplePixels(source, size, photoX | 0, photoY | 0);
-      spanPixels[step] = scalePixel(pixel, values[gain] + steps[gain] * step);
+      spanPixels[step] = samplePixels(source, size, (x + stepX * step) | 0, (y + stepY * step) | 0);
+    }
+  };
+  const correctSpan: SpanShader = (start, end, values, steps) => {
+    const { photoWeight, gain } = ATTRIBUTE;
+    if (values[photoWeight] === 0 && steps[photoWeight] === 0) return;
+    if (values[gain] === 1 && steps[gain] === 0) return;
+    for (let step = 0; step < end - start; step++) {
+      spanPixels[step] = scalePixel(spanPixels[step], values[gain] + steps[gain] * step);
     }
   };
   const blendShaders = targets.map(
@@ -137,5 +145,5 @@ export function createPhotoLayers(
         }
       },
   );
-  return [sampleSpan, ...blendShaders];
+  return [sampleSpan, correctSpan, ...blendShaders];
 }
