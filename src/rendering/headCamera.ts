@@ -11,6 +11,8 @@ const CLIP_RADIUS = 6;
 const FIT_MARGIN = 1.1;
 /** Hair below this height may leave the frame, so that long hair does not shrink the face. */
 const MIN_FRAME_Y = -2.2;
+/** Switch shows the generic head in the same frame. */
+const GENERIC_HEAD_EXTENT = { minY: -1.7, maxY: 1.21 };
 /** Height of the nose, towards which zooming in moves the centre of the view. */
 const FACE_CENTER_Y = -0.2;
 
@@ -29,8 +31,7 @@ export const FIXED_CAMERA_FRAME: CameraFrame = {
 
 /** Returns the frame that contains the meshes of `object` at any yaw. */
 export function fitCameraFrame(object: Object3D): CameraFrame {
-  let minY = 0;
-  let maxY = 0;
+  let { minY, maxY } = GENERIC_HEAD_EXTENT;
   let maxSquaredRadius = 0;
   object.traverse((child) => {
     if (!(child instanceof Mesh)) return;

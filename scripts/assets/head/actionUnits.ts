@@ -26,7 +26,7 @@ const ACTION_UNITS: Partial<Record<MorphTargetName, ActionUnit>> = {
   mouthSmile: { fields: [[raiseCorner, 1], [raiseCheek, 1]] },
   mouthFrown: { fields: [[lowerCorner, 1], [raiseChin, 1]] },
   mouthStretch: { fields: [[stretchCorner, 1]] },
-  mouthPucker: { units: { 'mouth-pursing': 0.9 }, fields: [[roundLips, 1]] },
+  mouthPucker: { units: { 'mouth-pursing': 0.72 }, fields: [[roundLips, 1]] },
   mouthPress: { fields: [[pressLips, 1]] },
   upperLipRaise: { fields: [[raiseUpperLip, 1]] },
   lowerLipDrop: { fields: [[dropLowerLip, 1]] },

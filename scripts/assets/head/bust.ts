@@ -12,7 +12,7 @@ const SMOOTHING_PASS_COUNT = 8;
 
 /** Returns the height of `position` above the curved surface at which the bust ends. */
 export function measureHeightAboveBase({ x, y, z }: Vector3): number {
-  return y - (-1.66 - 0.36 * z + 0.24 * x * x);
+  return y - (-1.63 - 0.27 * z + 0.24 * x * x);
 }
 
 /** Relaxes the tendons and collarbones near the base, so that the rim is a smooth curve. */

@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { Vector3, type Vector2 } from 'three';
 import { ATLAS_HEIGHT, ATLAS_SIZE } from '../../../src/constants/headSpace';
 import { ATLAS_TILES, mapToTile } from './atlasLayout';
+import { computeFalloff } from './curves';
 import { forEachTrianglePixel } from './rasterize';
 import { computeNormals, type TexturedFace, type Vertex } from './surface';
 import { LOWER_ARCH, UPPER_ARCH } from './teeth';
@@ -25,6 +26,14 @@ function shadeClay(brightness: number): Vector3 {
   return CLAY_SHADOW_COLOR.clone().lerp(CLAY_COLOR, brightness);
 }
 
+function computeClayBrightness(vertex: Vertex, normal: Vector3, occlusion: number): number {
+  const { x, y, z } = vertex.position;
+  const browOffset = (Math.abs(x) - 0.35) / 0.22;
+  const browWeight = z > 0 ? computeFalloff(browOffset ** 3, (y - 0.205 + 0.045 * browOffset ** 2) / 0.04) : 0;
+  const keyLight = 0.66 + 0.36 * normal.dot(CLAY_LIGHT_DIRECTION);
+  return occlusion ** 1.5 * keyLight * (1 - 0.3 * browWeight) * (1 - 0.5 * vertex.lashWeight);
+}
+
 /** Returns the generic head's atlas as a JPEG. */
 export function paintGenericAtlas(skin: readonly TexturedFace[], occlusion: Map<Vertex, number>): Promise<Buffer> {
   const pixels = new Uint8ClampedArray(ATLAS_SIZE * ATLAS_SIZE * 3);
@@ -39,9 +48,7 @@ export function paintGenericAtlas(skin: readonly TexturedFace[], occlusion: Map<
 
   const normals = computeNormals(skin);
   for (const { vertices, texels } of skin) {
-    const [first, second, third] = vertices.map(
-      (vertex) => occlusion.get(vertex)! ** 1.5 * (0.66 + 0.36 * normals.get(vertex)!.dot(CLAY_LIGHT_DIRECTION)),
-    );
+    const [first, second, third] = vertices.map((vertex) => computeClayBrightness(vertex, normals.get(vertex)!, occlusion.get(vertex)!));
     forEachTrianglePixel(texels, ATLAS_SIZE, (pixelIndex, a, b, c) => {
       pixels.set([...shadeClay(a * first + b * second + c * third)], pixelIndex * 3);
     });

@@ -87,4 +87,4 @@ export const pressLips: MuscleField = (position) =>
 
 /** Parts the middle of the lips, so that a puckered mouth has a round opening. */
 export const roundLips: MuscleField = (position, jawWeight) =>
-  scaleVector(0, 0.006 - 0.026 * jawWeight, 0.02, computeFalloff(position.x / 0.12) * weighLips(position, 0.16));
+  scaleVector(0, 0.016 - 0.038 * jawWeight, 0.02, computeFalloff(position.x / 0.12) * weighLips(position, 0.16));

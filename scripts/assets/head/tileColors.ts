@@ -14,8 +14,8 @@ const GUM_COLOR = new Vector3(168, 92, 92);
 const TONGUE_COLOR = new Vector3(166, 88, 92);
 const INNER_LIP_COLOR = new Vector3(118, 54, 56);
 const THROAT_COLOR = new Vector3(34, 12, 14);
-const SCLERA_COLOR = new Vector3(232, 228, 236);
-const IRIS_COLOR = new Vector3(122, 104, 156);
+const SCLERA_COLOR = new Vector3(214, 208, 222);
+const IRIS_COLOR = new Vector3(104, 88, 136);
 const PUPIL_COLOR = new Vector3(36, 30, 48);
 const HIGHLIGHT_COLOR = new Vector3(255, 255, 255);
 

@@ -59,7 +59,7 @@ export function fitGlasses(asset: HeadAsset, positions: Float32Array): GlassesFi
       const x = Math.abs(offsetX * cosine + offsetY * sine);
       const z = positions[vertex * 3 + 2];
       // The nose protrudes through the gap between the rims, below the bridge.
-      if (y > 0.02 || x > 0.05 - 0.25 * y) skinZ = Math.max(skinZ, z + computeSetback(x, y));
+      if (y > 0.02 || x > 0.05 - 0.55 * y) skinZ = Math.max(skinZ, z + computeSetback(x, y));
       if (y < -0.02 || x < 0.45) continue;
       TEMPLE_DEPTHS.forEach((depth, index) => {
         if (Math.abs(z - depth) < 0.14)

@@ -1,4 +1,6 @@
 import { Texture } from 'three';
+import { memoizeAsync } from '../../core/memoizeAsync';
+import { CREASE_MAP_NAME, GENERIC_ATLAS_NAME, HEAD_ASSET_NAME } from '../../core/mesh/headAsset';
 import { configureTexture } from '../../rendering/headLoader';
 import { loadHeadScene, type HeadScene } from '../../rendering/headScene';
 import type { Base64 } from '../../types/binary';
@@ -6,6 +8,18 @@ import type { HeadDescription } from '../../types/head';
 import { loadAsset } from '../support/assets';
 import { decodeBase64 } from '../support/base64';
 import { decodeBitmap } from '../support/images';
+
+/** Every head needs these files, so they cross the host's bridge only once. */
+const SHARED_ASSET_LOADERS = new Map(
+  [HEAD_ASSET_NAME, GENERIC_ATLAS_NAME, CREASE_MAP_NAME].map((name) => [
+    name,
+    memoizeAsync(() => loadAsset(name)),
+  ]),
+);
+
+function loadAssetBytes(name: string): Promise<Uint8Array<ArrayBuffer>> {
+  return SHARED_ASSET_LOADERS.get(name)?.() ?? loadAsset(name);
+}
 
 async function decodeTexture(file: Base64 | Uint8Array<ArrayBuffer>): Promise<Texture> {
   const bitmap = await decodeBitmap(file, { premultiplyAlpha: 'none' });
@@ -18,8 +32,8 @@ async function decodeTexture(file: Base64 | Uint8Array<ArrayBuffer>): Promise<Te
 export function loadWorkerHead({ mesh, texture, appearance }: HeadDescription): Promise<HeadScene> {
   return loadHeadScene(
     {
-      loadAssetBytes: loadAsset,
-      loadAssetTexture: async (name) => decodeTexture(await loadAsset(name)),
+      loadAssetBytes,
+      loadAssetTexture: async (name) => decodeTexture(await loadAssetBytes(name)),
       loadFaceMesh: async () => decodeBase64(mesh),
       loadAtlas: () => decodeTexture(texture),
     },
