@@ -19,6 +19,7 @@ const TRANSITIVE_PACKAGES = [
   'color-string',
   'escape-string-regexp',
   'event-target-shim',
+  'expo-constants',
   'expo-modules-core',
   'fast-deep-equal',
   'flow-enums-runtime',
