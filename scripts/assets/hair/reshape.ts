@@ -25,7 +25,7 @@ const BRAID_PATH = new CatmullRomCurve3(
 );
 
 /** Long hair hangs vertically below `startY`, at `lengthRatio` of its source length. */
-const LONG_CUT = { startY: -0.45, lengthRatio: 0.265 };
+const LONG_CUT = { startY: -0.45, lengthRatio: 0.27 };
 
 /** Returns true below the nape, where only a ponytail or a braid reaches. */
 function isInTail({ y, z }: Vector3): boolean {
@@ -126,7 +126,7 @@ export const shortenLongHair: Reshape = (points, mesh) => {
   }
 
   // The overlaid cards use the right part of the image. Without them the style is one layer.
-  const shell = selectConnectedVertices(mesh, (index) => getUv(index).x < 0.3);
+  const shell = selectConnectedVertices(mesh, (index) => getUv(index).x < 0.55);
   return points.map((point, index) => {
     if (!shell.has(index)) return COLLAPSED_POINT;
     if (point.y >= LONG_CUT.startY) return point.clone().setX(point.x * lerp(1, 1.12, smoothstep(-0.3, 0.9, point.y)));

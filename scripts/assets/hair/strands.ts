@@ -83,7 +83,7 @@ export function addStrands(detail: Float32Array, alpha: Float32Array, { length, 
     const edgeWeight = 4 * coverage[index] * (1 - coverage[index]);
     // Vertical strands fill the image and end at varying distances from its bottom row.
     alpha[index] = direction === 'vertical'
-      ? smoothstep(0.95, 0.91, index / detail.length + 0.014 * strands[index] + 0.014 * clumps[index])
+      ? smoothstep(0.97, 0.94, index / detail.length + 0.009 * strands[index] + 0.008 * clumps[index])
       : smoothstep(0.05, 0.95, coverage[index] - 0.17 * edgeWeight * strands[index]);
   });
 }
