@@ -1,3 +1,6 @@
+import { getSampleCount, measureLevel, type Pcm } from '../../src/core/speech/pcm';
+import type { Viseme } from '../../src/types/speech';
+
 /** Returns `durationMs` of audio whose sample at `time` seconds is `getSample(time)`. */
 export function createPcm(
   durationMs: number,
@@ -21,4 +24,24 @@ export function createNoiseGenerator() {
     state = (state * 16_807) % 2_147_483_647;
     return state / 2 ** 30 - 1;
   };
+}
+
+/** Decodes a 16-bit mono WAV file with a 44-byte header, given in base64. */
+export function decodeWav(data: string): Pcm {
+  const file = Buffer.from(data, 'base64');
+  const values = new Int16Array(Uint8Array.from(file.subarray(44)).buffer);
+  return {
+    samples: Float32Array.from(values, (value) => value / 0x8000),
+    sampleRate: file.readUInt32LE(24),
+  };
+}
+
+export function measureIntervalLevel({ samples, sampleRate }: Pcm, startMs: number, endMs: number) {
+  return measureLevel(
+    samples.subarray(getSampleCount(startMs, sampleRate), getSampleCount(endMs, sampleRate)),
+  );
+}
+
+export function getShapeAt(visemes: readonly Viseme[], timeMs: number) {
+  return visemes.findLast(({ tMs }) => tMs <= timeMs)?.shape ?? 'rest';
 }
