@@ -40,7 +40,7 @@ export function ViewSheet({ cameraStore, ...sheetProps }: ViewSheetProps): React
             icon={icon}
             label={label}
             onPress={() => animateView(change)}
-            style={styles.button}
+            style={change.zoom !== undefined && styles.wideButton}
           />
         ))}
       </View>
@@ -50,5 +50,5 @@ export function ViewSheet({ cameraStore, ...sheetProps }: ViewSheetProps): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },
-  button: { justifyContent: 'flex-start' },
+  wideButton: { flex: 1.5 },
 });

@@ -1,5 +1,7 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { getThumbnailName } from '../../../src/core/projects/thumbnailName';
 import { openDefaultFaceEditor, tapButton } from './flows';
+import { listStoredFiles, readStoredRecords, writeStoredRecords } from './storedState';
 
 /** Matches the 3D Scene's view once the current head has been drawn. */
 export const DRAWN_HEAD_SELECTOR = '[data-testid="scene-head"]:not([aria-busy="true"])';
@@ -24,10 +26,10 @@ export function waitForAnimationFrames(page: Page, frameCount: number) {
 /** Returns a PNG of the scene between the header and the open sheet or the row of shortcuts. */
 export async function captureHead(page: Page) {
   await waitForAnimationFrames(page, 3);
-  const box = await page.locator(DRAWN_HEAD_SELECTOR).boundingBox();
+  const box = (await page.locator(DRAWN_HEAD_SELECTOR).boundingBox())!;
   const [sheet] = await page.getByRole('group', { name: /^(Animation|Speech|View)$/ }).all();
   const top = box.y + 60;
-  const bottom = sheet ? (await sheet.boundingBox()).y : box.y + box.height - 48;
+  const bottom = sheet ? (await sheet.boundingBox())!.y : box.y + box.height - 48;
   return page.screenshot({ clip: { ...box, y: top, height: bottom - top } });
 }
 
@@ -40,4 +42,25 @@ export async function freezeSceneClock(page: Page) {
   });
   return (durationMs: number) =>
     clock.evaluate((state, duration) => void (state.timeMs += duration), durationMs);
+}
+
+/** Waits until every stored thumbnail shows its project's current head. */
+export async function waitForThumbnails(page: Page) {
+  await expect(async () => {
+    for (const record of await readStoredRecords(page)) {
+      expect(record.project.thumbPath).toContain(getThumbnailName(record));
+      expect(await listStoredFiles(page)).toContain(record.project.thumbPath);
+    }
+  }).toPass({ intervals: [200] });
+}
+
+/** Restarts the app and opens its only project with a bundled hairstyle and the sunglasses. */
+export async function reopenWithHairAndGlasses(page: Page) {
+  await waitForThumbnails(page);
+  const [record] = await readStoredRecords(page);
+  const project = { ...record.project, glassesOn: true, hairStyleId: 'long' };
+  await writeStoredRecords(page, [{ ...record, project }]);
+  await page.reload();
+  await tapButton(page, project.name);
+  await waitForHead(page);
 }

@@ -39,6 +39,7 @@ function instrumentWebGl(support: ReturnType<typeof readExpoGlSupport>) {
       );
     }
     // The `srcOffset` and `length` arguments that can follow an array are ignored.
+    if (name === 'bufferData') return parameters.length === 3;
     const hasSourceRange = parameters.slice(0, -1).some((value) => ArrayBuffer.isView(value));
     return support.methodNames.includes(name) && !hasSourceRange;
   }
