@@ -5,6 +5,11 @@ import { SHIPPED_PACKAGES } from './shippedPackages';
 
 const LICENCE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
 
+/** Licence files that the pattern does not find. */
+const EXTRA_LICENCE_FILES: Record<string, string[]> = {
+  soundswallower: ['model/en-us/README.txt'],
+};
+
 /** Joins hard-wrapped lines, so that the text reflows on a phone. */
 function unwrapParagraphs(text: string): string {
   return text
@@ -21,7 +26,9 @@ function readLicence(name: string): { name: string; licence: string; text: strin
   const manifest = JSON.parse(readText('package.json')) as { license: string };
   const texts = readdirSync(directory, { withFileTypes: true })
     .filter((entry) => entry.isFile() && LICENCE_FILE_PATTERN.test(entry.name))
-    .map((entry) => unwrapParagraphs(readText(entry.name)));
+    .map((entry) => entry.name)
+    .concat(EXTRA_LICENCE_FILES[name] ?? [])
+    .map((fileName) => unwrapParagraphs(readText(fileName)));
   return {
     name,
     licence: manifest.license,

@@ -1,3 +1,4 @@
+import { DEFAULT_HAIR_PLACEMENT } from '../../src/constants/hair';
 import { exportBackgrounds } from '../../src/constants/theme';
 import { createExportTimeline } from '../../src/core/export/timeline';
 import { createSpeechTrack } from '../../src/core/speech/speechTrack';
@@ -25,9 +26,7 @@ export async function generateDefaultHead(
     glassesOn: false,
     hairStyleId: null,
     hairColorId: null,
-    hairOffsetX: 0,
-    hairOffsetY: 0,
-    hairScale: 1,
+    ...DEFAULT_HAIR_PLACEMENT,
     ...changes,
   };
   return { mesh, texture: appearance.hairStyleId === null ? texture : bareTexture, appearance };

@@ -19,7 +19,7 @@ export const CREDIT_SECTIONS = [
     paragraphs: [
       'Typed words are spoken by Flite and its slt, rms and awb voices, © Carnegie Mellon University, under a BSD-style licence.',
       'The phrases were made with Festival, from the University of Edinburgh, and the CMU ARCTIC slt voice by the HTS Working Group, Nagoya Institute of Technology and Carnegie Mellon University.',
-      'Recordings are analysed by SoundSwallower with the CMU Sphinx English model, © Carnegie Mellon University and contributors, under BSD-style licences.',
+      'Recordings are analysed with the CMU Sphinx US English model from SoundSwallower, © Alpha Cephei Inc., under a BSD licence.',
     ],
   },
   {

@@ -81,7 +81,6 @@ export function ExportFlow({ project, onBack }: ExportFlowProps): ReactElement {
         onBack={onBack}
         footer={
           <DoubleTapGuard key="result">
-            {' '}
             <PillButton
               label="Share"
               icon="share-variant"

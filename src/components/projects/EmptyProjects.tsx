@@ -40,7 +40,13 @@ export function EmptyProjects(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingBottom: spacing.md,
+  },
   picture: { width: '100%', height: 340, flexShrink: 1 },
   text: { maxWidth: 300, gap: spacing.sm },
 });
