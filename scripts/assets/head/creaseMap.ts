@@ -3,7 +3,7 @@ import { SplineCurve, Vector2, Vector3 } from 'three';
 import { ATLAS_HEIGHT, ATLAS_SIZE } from '../../../src/constants/headSpace';
 import { smoothstep } from '../../../src/core/math';
 import { computeFalloff } from './curves';
-import { forEachTrianglePixel } from './rasterize';
+import { forEachTexel } from './rasterize';
 import type { TexturedFace } from './surface';
 
 /** Size of the crease map relative to the atlas. */
@@ -86,10 +86,7 @@ const CHANNEL_SHADES: Shade[][] = [
 export function paintCreaseMap(skin: readonly TexturedFace[]): Promise<Buffer> {
   const [width, height] = [ATLAS_SIZE * MAP_SCALE, ATLAS_HEIGHT * MAP_SCALE];
   const pixels = new Uint8ClampedArray(width * height * 3).fill(128);
-  for (const { vertices, texels } of skin) {
-    const corners = texels.map((texel) => texel.clone().multiplyScalar(MAP_SCALE));
-    forEachTrianglePixel(corners, width, (pixelIndex, ...weights) => {
-      const { x, y, z } = vertices.reduce((sum, { position }, index) => sum.addScaledVector(position, weights[index]), new Vector3());
+  forEachTexel(skin, width, ({ position }) => position.toArray(), (pixelIndex, [x, y, z]) => {
       const frontWeight = smoothstep(0.45, 0.65, z);
       if (frontWeight === 0) return;
       const point = new Vector2(Math.abs(x), y);
@@ -97,7 +94,6 @@ export function paintCreaseMap(skin: readonly TexturedFace[]): Promise<Buffer> {
         const change = shades.reduce((sum, computeShade) => sum + computeShade(point), 0);
         pixels[pixelIndex * 3 + channel] = 128 * (1 + frontWeight * change);
       });
-    });
-  }
+  });
   return sharp(pixels, { raw: { width, height, channels: 3 } }).png({ compressionLevel: 9, adaptiveFiltering: true }).toBuffer();
 }

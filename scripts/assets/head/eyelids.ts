@@ -31,9 +31,9 @@ const LASH_OVERHANG = 0.009;
 
 /** Per action, each lid's travel towards the other, as a share of the eye's opening. */
 const LID_ACTIONS = [
-  { name: 'Close', upper: 0.92, lower: 0.13 },
-  { name: 'Squint', upper: 0.14, lower: 0.34 },
-  { name: 'Wide', upper: -0.2, lower: -0.08 },
+  { name: 'Close', upper: 0.87, lower: 0.13, overlap: 0.005 },
+  { name: 'Squint', upper: 0.14, lower: 0.34, overlap: 0 },
+  { name: 'Wide', upper: -0.2, lower: -0.08, overlap: 0 },
 ] as const;
 
 /** Index of the outer corner in the margin loop, which starts at the inner corner and runs upwards. */
@@ -94,7 +94,8 @@ export function rigEyelid({ vertices, faces }: BaseSurface, side: 'Left' | 'Righ
   function rigVertex(vertex: Vertex, { position }: Vertex, lid: 'upper' | 'lower', getFactor: (actionName: string) => number): void {
     const oppositeY = evaluateCurve(lid === 'upper' ? lowerCurve : upperCurve, position.x);
     for (const action of LID_ACTIONS) {
-      const angle = computeLidAngle(position, position.y + action[lid] * (oppositeY - position.y));
+      const travel = action[lid] * (oppositeY - position.y) - (lid === 'upper' ? action.overlap : 0);
+      const angle = computeLidAngle(position, position.y + travel);
       vertex.deltas[`eye${action.name}${side}`] = computeRotationDelta(vertex, angle * getFactor(action.name));
     }
   }

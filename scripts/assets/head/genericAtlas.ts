@@ -3,7 +3,7 @@ import { Vector3, type Vector2 } from 'three';
 import { ATLAS_HEIGHT, ATLAS_SIZE } from '../../../src/constants/headSpace';
 import { ATLAS_TILES, mapToTile } from './atlasLayout';
 import { computeFalloff } from './curves';
-import { forEachTrianglePixel } from './rasterize';
+import { forEachTexel } from './rasterize';
 import { computeNormals, type TexturedFace, type Vertex } from './surface';
 import { LOWER_ARCH, UPPER_ARCH } from './teeth';
 import { CLAY_COLOR, computeCavityColor, computeEyeColor, computeTeethColor, computeTongueColor } from './tileColors';
@@ -47,12 +47,12 @@ export function paintGenericAtlas(skin: readonly TexturedFace[], occlusion: Map<
   }
 
   const normals = computeNormals(skin);
-  for (const { vertices, texels } of skin) {
-    const [first, second, third] = vertices.map((vertex) => computeClayBrightness(vertex, normals.get(vertex)!, occlusion.get(vertex)!));
-    forEachTrianglePixel(texels, ATLAS_SIZE, (pixelIndex, a, b, c) => {
-      pixels.set([...shadeClay(a * first + b * second + c * third)], pixelIndex * 3);
-    });
-  }
+  forEachTexel(
+    skin,
+    ATLAS_SIZE,
+    (vertex) => [computeClayBrightness(vertex, normals.get(vertex)!, occlusion.get(vertex)!)],
+    (pixelIndex, [brightness]) => pixels.set([...shadeClay(brightness)], pixelIndex * 3),
+  );
 
   return sharp(pixels, { raw: { width: ATLAS_SIZE, height: ATLAS_SIZE, channels: 3 } })
     .extend({ bottom: ATLAS_HEIGHT - ATLAS_SIZE, background: 'black' })

@@ -1,6 +1,6 @@
 import { Quaternion, Vector3 } from 'three';
+import { rasterizeMesh } from '../../../src/core/raster/rasterize';
 import type { MorphWeights } from '../../../src/data/morphTargets';
-import { forEachTrianglePixel } from './rasterize';
 import { computeNormals, computePosedPosition, listVertices, mapSuccessors, type Face, type Vertex } from './surface';
 
 const DIRECTION_COUNT = 160;
@@ -32,7 +32,7 @@ export function computeOcclusion(triangles: readonly Face[]): Map<Vertex, number
   const positions = vertices.map((vertex) => computePosedPosition(vertex, BAKE_POSE));
   const indexByVertex = new Map(vertices.map((vertex, index) => [vertex, index]));
   const toIndices = (list: Vertex[]): number[] => list.map((vertex) => indexByVertex.get(vertex)!);
-  const triangleIndices = triangles.map((triangle) => toIndices(triangle.vertices));
+  const indices = triangles.flatMap((triangle) => toIndices(triangle.vertices));
   const depths = new Float32Array(SHADOW_MAP_SIZE ** 2);
   let irradiances = vertices.map(() => 0);
   let frontIrradiance = 0;
@@ -45,16 +45,17 @@ export function computeOcclusion(triangles: readonly Face[]): Map<Vertex, number
       position.clone().applyQuaternion(rotation).multiplyScalar(PIXELS_PER_UNIT).addScalar(SHADOW_MAP_SIZE / 2);
     const projections = positions.map(project);
     depths.fill(-Infinity);
-    for (const indices of triangleIndices) {
-      const corners = indices.map((index) => projections[index]);
-      forEachTrianglePixel(corners, SHADOW_MAP_SIZE, (pixelIndex, a, b, c) => {
-        depths[pixelIndex] = Math.max(depths[pixelIndex], a * corners[0].z + b * corners[1].z + c * corners[2].z);
-      });
-    }
+    const points = Float32Array.from(projections.flatMap(({ x, y }) => [x, y]));
+    const attributes = Float32Array.from(projections, ({ z }) => z);
+    rasterizeMesh({ points, indices, attributes }, SHADOW_MAP_SIZE, SHADOW_MAP_SIZE, (start, end, values, steps) => {
+      for (let pixel = start; pixel < end; pixel++) {
+        depths[pixel] = Math.max(depths[pixel], values[0] + (pixel - start) * steps[0]);
+      }
+    });
     frontIrradiance += radiance * Math.max(0, direction.z);
     normals.forEach((normal, index) => {
       const { x, y, z } = project(positions[index].clone().addScaledVector(normal, NORMAL_BIAS));
-      if (z >= depths[Math.floor(y) * SHADOW_MAP_SIZE + Math.floor(x)]) {
+      if (z >= depths[Math.round(y) * SHADOW_MAP_SIZE + Math.round(x)]) {
         irradiances[index] += radiance * Math.max(0, normal.dot(direction));
       }
     });

@@ -1,24 +1,24 @@
-import type { Point } from '../../../src/types/layout';
+import { rasterizeMesh } from '../../../src/core/raster/rasterize';
+import type { TexturedFace, Vertex } from './surface';
+import { ATLAS_SIZE } from '../../../src/constants/headSpace';
 
-/**
- * Calls `visit` with the index and the barycentric weights of each pixel of a `size`×`size` image
- * whose centre lies in the triangle `corners`.
- */
-export function forEachTrianglePixel(
-  [a, b, c]: readonly Point[],
+/** Calls `visit` with the interpolated attributes of each texel of `triangles` in an atlas `size` pixels wide. */
+export function forEachTexel(
+  triangles: readonly TexturedFace[],
   size: number,
-  visit: (pixelIndex: number, weightA: number, weightB: number, weightC: number) => void,
+  getAttributes: (vertex: Vertex) => number[],
+  visit: (pixelIndex: number, attributes: Float64Array) => void,
 ): void {
-  const area = (b.x - a.x) * (c.y - a.y) - (c.x - a.x) * (b.y - a.y);
-  const [minX, minY] = [Math.min(a.x, b.x, c.x), Math.min(a.y, b.y, c.y)].map((value) => Math.max(0, Math.round(value)));
-  const [maxX, maxY] = [Math.max(a.x, b.x, c.x), Math.max(a.y, b.y, c.y)].map((value) => Math.min(size, Math.round(value)));
-  for (let y = minY; y < maxY; y++) {
-    for (let x = minX; x < maxX; x++) {
-      const offsetX = x + 0.5 - a.x;
-      const offsetY = y + 0.5 - a.y;
-      const weightB = (offsetX * (c.y - a.y) - (c.x - a.x) * offsetY) / area;
-      const weightC = ((b.x - a.x) * offsetY - offsetX * (b.y - a.y)) / area;
-      if (weightB >= 0 && weightC >= 0 && weightB + weightC <= 1) visit(y * size + x, 1 - weightB - weightC, weightB, weightC);
+  const vertices = triangles.flatMap((triangle) => triangle.vertices);
+  const coordinates = triangles.flatMap(({ texels }) => texels.flatMap(({ x, y }) => [x, y]));
+  const mesh = {
+    points: Float32Array.from(coordinates, (value) => (value * size) / ATLAS_SIZE - 0.5),
+    indices: [...vertices.keys()],
+    attributes: Float32Array.from(vertices.flatMap(getAttributes)),
+  };
+  rasterizeMesh(mesh, size, size, (start, end, values, steps) => {
+    for (let pixelIndex = start; pixelIndex < end; pixelIndex++) {
+      visit(pixelIndex, values.map((value, index) => value + (pixelIndex - start) * steps[index]));
     }
-  }
+  });
 }

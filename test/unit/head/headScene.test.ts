@@ -1,0 +1,114 @@
+import { PerspectiveCamera, Raycaster, Vector3 } from 'three';
+import { HAIR_STYLE_IDS } from '../../../src/constants/hair';
+import {
+  createFaceMesh,
+  createPose,
+  listDrawnMeshes,
+  listVisiblePoints,
+  listWorldVertices,
+  loadTestScene,
+} from './sceneFixtures';
+
+const HEAD_MESH_NAMES = ['face', 'skull', 'eyes', 'teeth'];
+const faceMesh = createFaceMesh();
+const listDrawnNames = (root) => listDrawnMeshes(root).map(({ name }) => name);
+
+test.each(HAIR_STYLE_IDS)(
+  '%s with glasses takes at most 12 draw calls and 40,000 triangles',
+  async (hairStyleId) => {
+    const { root } = await loadTestScene(faceMesh, { hairStyleId, glassesOn: true });
+    const meshes = listDrawnMeshes(root);
+    expect(meshes.length).toBeLessThanOrEqual(12);
+    expect(
+      meshes.reduce((sum, { geometry }) => sum + geometry.index.count / 3, 0),
+    ).toBeLessThanOrEqual(40_000);
+  },
+);
+
+test.each([
+  [null, 'ownHair'],
+  ['bob', 'bare'],
+])('hairStyleId=%s selects the %s atlas', async (hairStyleId, variant) => {
+  const { root } = await loadTestScene(faceMesh, { hairStyleId });
+  expect(listDrawnMeshes(root)[0].material.map.name).toBe(variant);
+});
+
+test('a face mesh of another head asset is rejected', async () => {
+  await expect(loadTestScene({ ...faceMesh, morphDeltas: new Float32Array(3) })).rejects.toThrow(
+    'morphDeltas.length=3',
+  );
+});
+
+test('the generic head wears neither hair nor glasses', async () => {
+  const { root, applyPose, setGlassesOn } = await loadTestScene(faceMesh, { hairStyleId: 'bob' });
+  applyPose(createPose({}, { genericWeight: 1 }));
+  setGlassesOn(true);
+  expect(listDrawnNames(root)).toEqual(HEAD_MESH_NAMES);
+  applyPose(createPose());
+  expect(listDrawnNames(root)).toContain('glassesFrame');
+});
+
+test('the glasses cover both eyes until they are removed', async () => {
+  const { root, setGlassesOn } = await loadTestScene(faceMesh, { glassesOn: true });
+  expect(listVisiblePoints(root, 'eyes')).toEqual([]);
+  setGlassesOn(false);
+  expect(listDrawnNames(root)).toEqual(HEAD_MESH_NAMES);
+});
+
+test.each([{}, { contour: 1.25, nose: 1.4 }, { contour: 0.85 }])(
+  'the glasses clear the skin in front of the ears at scales %j',
+  async (scales) => {
+    const { root } = await loadTestScene(createFaceMesh(scales), { glassesOn: true });
+    const [face, skull] = listDrawnMeshes(root);
+    // The pose is neutral, and ray casting is much faster without morph targets.
+    face.morphTargetInfluences = undefined;
+    const samples = listWorldVertices(root.getObjectByName('glassesFrame')).filter(
+      ({ x, z }, index) => x >= 0 && z > 0.2 && index % 3 === 0,
+    );
+    const buriedSamples = samples.filter((sample) => {
+      const direction = sample.x > 0.5 ? new Vector3(-1, 0, 0) : new Vector3(0, 0, -1);
+      return (
+        new Raycaster(sample.clone().sub(direction), direction, 0, 1).intersectObjects([
+          face,
+          skull,
+        ]).length > 0
+      );
+    });
+    expect(samples.length).toBeGreaterThan(100);
+    expect(buriedSamples).toEqual([]);
+  },
+);
+
+test.each([0.6, 1])('an afro stays in the view at aspect %d', async (aspect) => {
+  const { root, placeCamera } = await loadTestScene(faceMesh, {
+    hairStyleId: 'afro',
+    glassesOn: true,
+  });
+  const vertices = listDrawnMeshes(root).flatMap(listWorldVertices);
+  const camera = new PerspectiveCamera();
+  for (const yaw of [0, 35, -80]) {
+    placeCamera(camera, { yaw, pitch: 0, zoom: 1 }, aspect);
+    camera.updateMatrixWorld();
+    const extent = vertices
+      .map((vertex) => vertex.clone().project(camera))
+      .reduce((max, { x, y }) => Math.max(max, Math.abs(x), Math.abs(y)), 0);
+    expect(extent).toBeLessThan(1);
+    expect(extent).toBeGreaterThan(0.7);
+  }
+});
+
+test('dispose releases every geometry, material and texture', async () => {
+  const { root, textures, setGlassesOn, dispose } = await loadTestScene(faceMesh, {
+    hairStyleId: 'bob',
+    glassesOn: true,
+  });
+  const liveResources = new Set([
+    ...textures,
+    ...listDrawnMeshes(root).flatMap(({ geometry, material }) => [geometry, material]),
+  ]);
+  for (const resource of liveResources)
+    resource.addEventListener('dispose', () => liveResources.delete(resource));
+  setGlassesOn(false);
+  dispose();
+  expect(liveResources.size).toBe(0);
+});

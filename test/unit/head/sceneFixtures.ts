@@ -1,0 +1,112 @@
+import { Matrix4, Mesh, Texture, Vector3, type Object3D } from 'three';
+import { nodeAssets } from '../../../scripts/support/nodeAssets';
+import { DEFAULT_HAIR_PLACEMENT } from '../../../src/constants/hair';
+import { createNeutralPose } from '../../../src/core/animation/pose';
+import { generateHead } from '../../../src/core/generateHead';
+import { scaleFeatureGroup } from '../../../src/core/layout/featureGroups';
+import { encodeFaceMesh } from '../../../src/core/mesh/faceMesh';
+import { createSolidImage } from '../../../src/core/raster/image';
+import { rasterizeMesh } from '../../../src/core/raster/rasterize';
+import { createWeightArray } from '../../../src/data/morphTargets';
+import { loadHeadScene } from '../../../src/rendering/headScene';
+import { createGenericFit, genericHead } from '../generation/headFixtures';
+
+const VIEW_SIZE = 300;
+const PIXELS_PER_UNIT = 220;
+const VIEW_CENTER = new Vector3(0, -0.5, 0.85);
+
+/** Returns the face mesh of the generic layout with each group scaled by `scales[groupId]`. */
+export function createFaceMesh(scales = {}) {
+  const featureGroups = createGenericFit().featureGroups.map((group) =>
+    scaleFeatureGroup(group, scales[group.groupId] ?? 1),
+  );
+  const photo = createSolidImage([190, 140, 115], 128);
+  return generateHead(genericHead, {
+    photo,
+    fit: { featureGroups, hasOpenMouth: false },
+    personMask: null,
+  }).mesh;
+}
+
+export async function loadTestScene(faceMesh, appearance = {}) {
+  const textures: Texture[] = [];
+  const loadTexture = async (name) =>
+    textures[textures.push(Object.assign(new Texture(), { name })) - 1];
+  const scene = await loadHeadScene(
+    {
+      loadAssetBytes: nodeAssets.readAssetBytes,
+      loadAssetTexture: loadTexture,
+      loadAtlas: loadTexture,
+      loadFaceMesh: async () => encodeFaceMesh(faceMesh),
+    },
+    {
+      ...DEFAULT_HAIR_PLACEMENT,
+      glassesOn: false,
+      hairStyleId: null,
+      hairColorId: null,
+      ...appearance,
+    },
+  );
+  return { ...scene, textures };
+}
+
+export const createPose = (weights = {}, overrides = {}) => ({
+  ...createNeutralPose(),
+  morphWeights: createWeightArray(weights),
+  ...overrides,
+});
+
+export function listDrawnMeshes(root: Object3D) {
+  const meshes = [];
+  root.updateMatrixWorld();
+  root.traverseVisible((child) => {
+    if (child instanceof Mesh && child.material.visible) meshes.push(child);
+  });
+  return meshes;
+}
+
+export function listWorldVertices(mesh: Mesh) {
+  return Array.from({ length: mesh.geometry.attributes.position.count }, (_, index) =>
+    mesh.getVertexPosition(index, new Vector3()).applyMatrix4(mesh.matrixWorld),
+  );
+}
+
+/** Returns the view space XY of each pixel that shows `meshName` in an orthographic view from `yaw` degrees. */
+export function listVisiblePoints(root: Object3D, meshName: string, yaw = 0) {
+  const depths = new Float32Array(VIEW_SIZE ** 2).fill(-Infinity);
+  const matches = new Uint8Array(VIEW_SIZE ** 2);
+  const viewMatrix = new Matrix4().makeRotationY((-yaw * Math.PI) / 180);
+  for (const mesh of listDrawnMeshes(root)) {
+    const vertices = listWorldVertices(mesh).map((vertex) =>
+      vertex.sub(VIEW_CENTER).applyMatrix4(viewMatrix),
+    );
+    const points = Float32Array.from(
+      vertices.flatMap(({ x, y }) => [x, y]),
+      (value) => VIEW_SIZE / 2 + value * PIXELS_PER_UNIT,
+    );
+    const attributes = Float32Array.from(vertices, ({ z }) => z);
+    const match = mesh.name === meshName ? 1 : 0;
+    rasterizeMesh(
+      { points, attributes, indices: mesh.geometry.index.array },
+      VIEW_SIZE,
+      VIEW_SIZE,
+      (start, end, values, steps) => {
+        for (let pixel = start, depth = values[0]; pixel < end; pixel++, depth += steps[0]) {
+          if (depth <= depths[pixel]) continue;
+          depths[pixel] = depth;
+          matches[pixel] = match;
+        }
+      },
+    );
+  }
+  const toViewSpace = (pixel) => (pixel - VIEW_SIZE / 2) / PIXELS_PER_UNIT;
+  const visiblePoints = [];
+  matches.forEach((match, pixel) => {
+    if (match)
+      visiblePoints.push({
+        x: toViewSpace(pixel % VIEW_SIZE),
+        y: VIEW_CENTER.y + toViewSpace(Math.floor(pixel / VIEW_SIZE)),
+      });
+  });
+  return visiblePoints;
+}
