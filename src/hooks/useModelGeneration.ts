@@ -3,13 +3,13 @@ import { showErrorToast } from '../services/toast';
 import { useModelService } from './useModelService';
 
 /**
- * Segments the project's photo on mount. The returned function brings the model up to date and
+ * Prefetches the project's model on mount. The returned function brings the model up to date and
  * resolves to true once it is stored; a failure has been shown to the user.
  */
 export function useModelGeneration(projectId: string): () => Promise<boolean> {
   const modelService = useModelService();
 
-  useEffect(() => modelService.prefetchPersonMask(projectId), [modelService, projectId]);
+  useEffect(() => modelService.prefetchModel(projectId), [modelService, projectId]);
 
   return async () => {
     const result = await modelService.ensureModel(projectId);

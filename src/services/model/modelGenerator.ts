@@ -22,10 +22,17 @@ type GeneratorServices = Pick<Services, 'storage' | 'assetReader' | 'mediaWorker
 export type GenerationResult = 'ready' | 'invalidLayout' | 'notSaved' | 'failed';
 
 export interface ModelGenerator {
-  /** Starts segmenting the project's photo, so that `ensureModel` finds the mask ready. */
-  prefetchPersonMask(projectId: string): void;
+  /**
+   * Segments the photo and, if the model is stale, generates one in memory. `ensureModel` reuses
+   * the mask, and also that model if the points have not changed.
+   */
+  prefetchModel(projectId: string): void;
   /** Generates and stores a model if it is stale or incomplete, or if `isForced`. Never rejects. */
   ensureModel(projectId: string, options?: { isForced: boolean }): Promise<GenerationResult>;
+}
+
+function getModelKey(record: ProjectRecord): string {
+  return `${record.project.id}/${computePointsHash(record)}`;
 }
 
 function commitModel(
@@ -63,6 +70,7 @@ export function createModelGenerator(
   const enqueueTask = createTaskQueue();
   /** Holds one project's mask. A project's photo never changes. */
   let maskCache: { projectId: string; loadMask: () => Promise<Base64> } | null = null;
+  let prefetched: { key: string; model: Promise<GeneratedModel | null> } | null = null;
 
   function loadPersonMask(project: Project): Promise<Base64> {
     if (maskCache?.projectId !== project.id) {
@@ -92,11 +100,24 @@ export function createModelGenerator(
     return services.mediaWorker.generateModel(request, { signal });
   }
 
+  function takePrefetchedModel(record: ProjectRecord): Promise<GeneratedModel | null> | null {
+    const model = prefetched?.key === getModelKey(record) ? prefetched.model : null;
+    prefetched = null;
+    return model;
+  }
+
   return {
-    prefetchPersonMask(projectId) {
+    // A failure is not cached: `ensureModel` repeats the jobs and reports their failure.
+    prefetchModel(projectId) {
       const record = store.getState().records[projectId];
-      // A rejection is not cached: `ensureModel` repeats the call and reports its failure.
-      if (record) loadPersonMask(record.project).catch(() => undefined);
+      if (!record) return;
+      const personMask = loadPersonMask(record.project);
+      personMask.catch(() => undefined);
+      if (!isModelStale(record) || !hasValidLayout(record)) return;
+      const model = personMask
+        .then(() => generateModel(record, store.getState().getDeletionSignal(projectId)))
+        .catch(() => null);
+      prefetched = { key: getModelKey(record), model };
     },
 
     ensureModel: (projectId, options) =>
@@ -108,7 +129,8 @@ export function createModelGenerator(
         try {
           const isReusable = !options?.isForced && !isModelStale(record);
           if (isReusable && (await hasModelFiles(services.storage, record))) return 'ready';
-          const model = await generateModel(record, signal);
+          const model =
+            (await takePrefetchedModel(record)) ?? (await generateModel(record, signal));
           return (await commitModel(store, record, model)) ? 'ready' : 'notSaved';
         } catch {
           return signal.aborted ? 'notSaved' : 'failed';

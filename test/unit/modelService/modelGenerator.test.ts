@@ -27,14 +27,40 @@ describe('ensureModel', () => {
   });
 
   it('segments once and generates once for a prefetch and a double tap', async () => {
-    const { prefetchPersonMask, ensureModel, projectId, mediaWorker } = await createModelFixture();
-    prefetchPersonMask(projectId);
+    const { prefetchModel, ensureModel, projectId, mediaWorker } = await createModelFixture();
+    prefetchModel(projectId);
     await Promise.all([ensureModel(projectId), ensureModel(projectId)]);
     expect(mediaWorker.segmentPhoto).toHaveBeenCalledTimes(1);
     expect(mediaWorker.generateModel.mock.calls.map(([request]) => request)).toMatchObject([
       { photo: encodeText('photo'), personMask: encodeText('mask') },
     ]);
   });
+
+  it('stores nothing on a prefetch, and discards its model if the points change', async () => {
+    const { prefetchModel, ensureModel, projectId, mediaWorker, getRecord, translateGroup } =
+      await createModelFixture();
+    mediaWorker.generateModel.mockResolvedValueOnce({ ...GENERATED_MODEL, vertexCount: 99 });
+    prefetchModel(projectId);
+    await new Promise(setImmediate);
+    expect(getRecord().faceModel).toBeNull();
+
+    await translateGroup('nose', 0.01);
+    await ensureModel(projectId);
+    expect(getRecord().faceModel.vertexCount).toBe(GENERATED_MODEL.vertexCount);
+    expect(mediaWorker.segmentPhoto).toHaveBeenCalledTimes(1);
+  });
+
+  it.each(['segmentPhoto', 'generateModel'])(
+    'repeats %s if it failed in a prefetch',
+    async (job) => {
+      const { prefetchModel, ensureModel, projectId, mediaWorker } = await createModelFixture();
+      mediaWorker[job].mockRejectedValueOnce(new Error('Out of memory'));
+      prefetchModel(projectId);
+      await new Promise(setImmediate);
+      expect(await ensureModel(projectId)).toBe('ready');
+      expect(mediaWorker[job]).toHaveBeenCalledTimes(2);
+    },
+  );
 
   it('uses the bundled photo for the default face', async () => {
     const fixture = await createModelFixture({ source: 'default', photo: null });
