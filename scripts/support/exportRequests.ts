@@ -13,10 +13,10 @@ import { nodeAssets } from './nodeAssets';
 /** Generates the head of the default face. */
 export async function generateDefaultHead(
   mediaWorker: Pick<MediaWorker, 'segmentPhoto' | 'generateModel'>,
-  changes: Partial<HeadAppearance> = {},
+  { hasOwnHair = true, ...changes }: Partial<HeadAppearance> & { hasOwnHair?: boolean } = {},
 ): Promise<HeadDescription> {
   const photo = await nodeAssets.readAsset('default_face');
-  const personMask = await mediaWorker.segmentPhoto({ photo });
+  const personMask = hasOwnHair ? await mediaWorker.segmentPhoto({ photo }) : null;
   const { mesh, texture, bareTexture } = await mediaWorker.generateModel({
     photo,
     fit: DEFAULT_FACE_FIT,
