@@ -4,7 +4,7 @@ import type { FaceFit } from './layout';
 /** An sRGB colour with channels in [0, 255]. */
 export type Rgb = [red: number, green: number, blue: number];
 
-export interface GenerateModelRequest {
+interface GenerateModelRequest {
   /** The project's 1024 px JPEG. */
   photo: Base64;
   fit: FaceFit;

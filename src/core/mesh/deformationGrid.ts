@@ -9,7 +9,7 @@ const GRID_EXTENT = 2;
 const CELL_SIZE = (2 * GRID_EXTENT) / (GRID_SIZE - 1);
 
 /** The generic face lies this much further in front of the ears than an average one. */
-const FACE_DEPTH_EXCESS = 0.12;
+const FACE_DEPTH_EXCESS = 0.16;
 
 /** The generic crown is this much higher than an average one. */
 const CROWN_EXCESS = 0.13;

@@ -22,7 +22,7 @@ function fitNeck(
 ): void {
   let halfWidth = 0.1;
   asset.neckWeights.forEach((weight, vertex) => {
-    if (weight > 127 && Math.abs(positions[vertex * 3 + 1] - chinY) < 0.06) {
+    if (weight > 127 && Math.abs(positions[vertex * 3 + 1] - chinY - 0.06) < 0.05) {
       halfWidth = Math.max(halfWidth, Math.abs(positions[vertex * 3]));
     }
   });
@@ -41,7 +41,7 @@ function fitNeck(
     smoothstep(0.35, 0.25, Math.abs(left - right));
   asset.neckWeights.forEach((weight, vertex) => {
     const y = positions[vertex * 3 + 1];
-    const falloff = smoothstep(-0.55, -1.05, y) * lerp(0.6, 1, smoothstep(-1.6, -1.2, y));
+    const falloff = smoothstep(-0.5, -0.95, y) * lerp(0.6, 1, smoothstep(-1.6, -1.2, y));
     const growth = (measuredScale - 1) * confidence * (weight / 255) * falloff;
     positions[vertex * 3] *= 1 + growth;
     positions[vertex * 3 + 2] += (positions[vertex * 3 + 2] + 0.3) * 0.7 * growth;
@@ -68,13 +68,16 @@ function fitEar(
     EAR_WIDTH_RANGE.min,
   );
   // An ear that stands out further tends to be larger.
-  const enlargement = ear.width - 0.04;
+  const enlargement = ear.width - 0.1;
   const shift = clamp(ear.y - center.y, -MAX_EAR_SHIFT, MAX_EAR_SHIFT);
   asset.earWeights.forEach((weight, vertex) => {
     const sideWeight = smoothstep(0.3, 0.55, positions[vertex * 3] * sign);
     if (sideWeight === 0) return;
     const growth = (ear.width / currentWidth - 1) * smoothstep(0, 128, weight);
-    positions[vertex * 3] += sign * getProtrusion(vertex) * growth;
+    const lobeWeight =
+      (weight / 255) * smoothstep(0.1, -0.15, positions[vertex * 3 + 1] - center.y);
+    positions[vertex * 3] +=
+      sign * (getProtrusion(vertex) * growth + 0.15 * ear.width * lobeWeight);
     const distance = Math.hypot(
       (positions[vertex * 3 + 1] - center.y) / 0.75,
       positions[vertex * 3 + 2] / 0.45,

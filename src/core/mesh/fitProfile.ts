@@ -3,6 +3,9 @@ import { lerp, smoothstep } from '../math';
 import { getGroupControls, readControls } from './controls';
 import { HEAD_PART, type HeadAsset } from './headAsset';
 
+/** The generic jaw's angle lies this much further back than an average one. */
+const JAW_ANGLE_OFFSET = 0.07;
+
 function evaluateGaussian(x: number, y: number): number {
   return Math.exp(-x * x - y * y);
 }
@@ -18,7 +21,7 @@ export function fitProfile(asset: HeadAsset, positions: Float32Array, targets: P
   const prominence = (smoothstep(1.1, 0.8, nasalIndex) + 1 - lipFullness) / 2;
   const noseOffset = lerp(0.015, 0.075, prominence);
   const cheekOffset = lerp(-0.02, -0.06, prominence);
-  const lipOffset = lerp(-0.025, 0.035, lipFullness);
+  const lipOffset = lerp(-0.005, 0.04, lipFullness);
 
   const controls = readControls(asset.positions, asset.controlIndices);
   const tipY = getGroupControls(controls, 'nose')[6].y;
@@ -37,7 +40,12 @@ export function fitProfile(asset: HeadAsset, positions: Float32Array, targets: P
       part === HEAD_PART.skin
         ? evaluateGaussian((Math.abs(x) - 0.42) / 0.18, (y + 0.42) / 0.24) * smoothstep(0.2, 0.6, z)
         : 0;
+    const jawWeight =
+      smoothstep(0.25, 0.45, Math.abs(x)) * evaluateGaussian((y + 0.75) / 0.28, (z - 0.3) / 0.35);
     positions[vertex * 3 + 2] +=
-      noseOffset * noseWeight + lipOffset * lipWeight + cheekOffset * cheekWeight;
+      JAW_ANGLE_OFFSET * jawWeight +
+      noseOffset * noseWeight +
+      lipOffset * lipWeight +
+      cheekOffset * cheekWeight;
   });
 }

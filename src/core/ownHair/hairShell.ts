@@ -11,11 +11,6 @@ import { measureHangingHair } from './hangingHair';
 /** Least distance from the skin to the hair. Beyond the hairline the shell sinks under the skin. */
 const SKIN_CLEARANCE = 0.012;
 
-/** Height of a typical hairline above the ear's centre, from Z = -0.6 in steps of 0.1. */
-const HAIRLINE_HEIGHTS = [
-  -0.45, -0.42, -0.34, -0.18, 0.1, 0.3, 0.32, 0.28, 0.02, 0.08, 0.42, 0.6, 0.85, 0.92, 0.95,
-];
-
 /** The volume of the person's hair, as fields of the head chart. */
 export interface HairShell {
   radii: Float32Array;

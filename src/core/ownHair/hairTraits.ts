@@ -53,7 +53,7 @@ function measureRaggedness(silhouette: Silhouette): number {
 }
 
 export function estimateHairTraits(
-  { frame, hair }: PhotoAnalysis,
+  { frame, hair, hairColor }: PhotoAnalysis,
   silhouette: Silhouette,
   shell: HairShell,
 ): HairTraits {
@@ -82,11 +82,13 @@ export function estimateHairTraits(
       0.02,
       lerp(0.9, 0.25, curl),
     ),
-    contrast: clamp(
-      3 * (contrasts[contrasts.length >> 1] ?? 0.1),
-      0.16,
-      Math.min(0.26, 0.14 + shell.meanThickness),
-    ),
+    contrast:
+      lerp(1, 0.6, smoothstep(40, 140, computeLuma(...hairColor))) *
+      clamp(
+        3 * (contrasts[contrasts.length >> 1] ?? 0.1),
+        0.16,
+        Math.min(0.26, 0.14 + shell.meanThickness),
+      ),
     sweep: 0.9 * (1 - shell.looseness),
     roughness,
     sheen: 16 * (1 - incoherence),

@@ -49,14 +49,14 @@ export function createStrandTile({ curl, strandLength }: HairTraits): Float32Arr
   const lockRadius = lerp(6, 3.5, curl);
   const path = new Float32Array(stepCount * 3);
   for (let lock = 0; lock < (OVERDRAW * tile.length) / stepCount / STRANDS_PER_LOCK; lock++) {
-    const heading = getSignedRandom() * lerp(0.05, 1.3, curl ** 2);
+    const heading = getSignedRandom() * lerp(0.05, 1.3, curl ** 3);
     const wavePhase = getRandom() * 2 * Math.PI;
     const waveFrequency = lerp(0.03, 0.22, curl ** 2) * (0.6 + 0.8 * getRandom());
     let x = TILE_SIZE * (1 + getRandom());
     let y = TILE_SIZE * (1 + getRandom());
     for (let step = 0; step < stepCount; step++) {
       const angle =
-        heading + lerp(0.05, 1.1, curl ** 2) * Math.sin(wavePhase + step * waveFrequency);
+        heading + lerp(0.05, 1.1, curl ** 3) * Math.sin(wavePhase + step * waveFrequency);
       path[step * 3] = x += Math.sin(angle);
       path[step * 3 + 1] = y += Math.cos(angle);
       path[step * 3 + 2] = Math.sin((Math.PI * (step + 0.5)) / stepCount);

@@ -55,7 +55,8 @@ export function createPhotoMasks({
         .map((cell) => hair[cell - 7 * FRAME_SIZE] ?? 0),
     ),
   );
-  const isBrowHidden = (x: number): boolean => hiddenBrowRatios[Number(x > 0)] > 0.5;
+  const isBrowHidden = (x: number): boolean =>
+    Math.max(hiddenBrowRatios[Number(x > 0)], 2 * Math.min(...hiddenBrowRatios)) > 0.5;
   const personProximity = blurField(frame.person, 4);
   // Background that shows between hanging strands is finer than a cell.
   const gapLuma = 1.6 * computeLuma(...hairColor) + 45;
@@ -107,8 +108,11 @@ export function createPhotoMasks({
       createSubjectField(frame, (cell) => hair[cell] * smoothstep(0.05, 0, gapProximity[cell])),
     ),
     bare: createSubjectField(frame, (cell, x, y) => {
-      const brow = isBrowHidden(x) ? 0 : regions.brows[cell] * (1 - hair[cell]);
-      return Math.max(regions.innerFace[cell], brow, getSkinWeight(cell, y));
+      const weight = Math.max(regions.brows[cell] * (1 - hair[cell]), getSkinWeight(cell, y));
+      return Math.max(
+        regions.innerFace[cell],
+        weight * (isBrowHidden(x) ? smoothstep(0.12, 0.04, y) : 1),
+      );
     }),
     hiddenBrows:
       isBrowHidden(-1) || isBrowHidden(1)
