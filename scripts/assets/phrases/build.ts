@@ -12,10 +12,14 @@ import { PHRASE_TEXTS } from './phraseTexts';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../../../assets/phrases');
 const MAX_DURATION_MS = 4500;
-/** At this rate the MP3 encoder delay is 23 ms in a decoder that ignores the gapless header. */
 const SAMPLE_RATE = 48_000;
+/**
+ * The samples by which LAME delays its input. Only some decoders honour the gapless (Xing) header,
+ * so the files have none, and this much leading silence is dropped instead.
+ */
+const CODEC_DELAY = 1105;
 const PCM_OPTIONS = ['-f', 'f32le', '-ac', '1', '-ar', String(SAMPLE_RATE)];
-const MP3_OPTIONS = ['-c:a', 'libmp3lame', '-b:a', '56k', '-id3v2_version', '0', '-f', 'mp3'];
+const MP3_OPTIONS = ['-c:a', 'libmp3lame', '-b:a', '56k', '-id3v2_version', '0', '-write_xing', '0'];
 
 function runFestival(text: string): { pcm: Pcm; phones: TimedPhone[] } {
   const directory = mkdtempSync(join(tmpdir(), 'facelet-phrase-'));
@@ -54,8 +58,8 @@ function buildPhrase({ id, label, text }: (typeof PHRASE_TEXTS)[number]): Speech
   }
   const audioFile = `phrase_${id}`;
   const audioPath = join(OUTPUT_DIRECTORY, `${audioFile}.bin`);
-  execFileSync('ffmpeg', ['-v', 'error', ...PCM_OPTIONS, '-i', '-', ...MP3_OPTIONS, audioPath], {
-    input: normalizeLoudness(speech.pcm).samples,
+  execFileSync('ffmpeg', ['-v', 'error', ...PCM_OPTIONS, '-i', '-', ...MP3_OPTIONS, '-f', 'mp3', audioPath], {
+    input: normalizeLoudness(speech.pcm).samples.subarray(CODEC_DELAY),
   });
   console.log(`${audioFile}: ${durationMs} ms`);
   const { visemes } = speech;

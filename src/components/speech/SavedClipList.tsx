@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { SpeechLibrary } from '../../hooks/useSpeechLibrary';
 import type { SpeechClip } from '../../types/speech';
-import { AppText } from '../common/AppText';
 import { Dialog } from '../common/Dialog';
 import { IconButton } from '../common/IconButton';
 import { ClipButton } from './ClipButton';
