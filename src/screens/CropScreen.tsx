@@ -22,13 +22,7 @@ export function CropScreen({ navigation, route }: ScreenProps<'Crop'>): ReactEle
           <PillButton label="Choose another photo" onPress={navigation.goBack} />
         </StatusMessage>
       )}
-      {photoImport.status === 'ready' && (
-        <CropForm
-          photo={photoImport.photo}
-          source={picked.source}
-          faceSearch={photoImport.faceSearch}
-        />
-      )}
+      {photoImport.status === 'ready' && <CropForm opened={photoImport.opened} />}
     </Screen>
   );
 }

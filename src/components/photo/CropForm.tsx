@@ -7,22 +7,19 @@ import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useProjectCreation } from '../../hooks/useProjectCreation';
 import { preparePhotoProject } from '../../services/photoImport/newProject';
-import type { DetectedFace } from '../../types/detection';
-import type { DecodedPhoto } from '../../types/photo';
-import type { PhotoSource } from '../../types/picker';
+import type { OpenedPhoto } from '../../services/photoImport/openPhoto';
 import { PillButton } from '../common/PillButton';
 import { CropCanvas } from './CropCanvas';
 import { CropControls } from './CropControls';
 import { SquareArea } from './SquareArea';
 
 interface CropFormProps {
-  photo: DecodedPhoto;
-  source: PhotoSource;
-  faceSearch: Promise<DetectedFace[]>;
+  opened: OpenedPhoto;
 }
 
 /** Edits the crop of a decoded photo and creates the project from it. */
-export function CropForm({ photo, source, faceSearch }: CropFormProps): ReactElement {
+export function CropForm({ opened }: CropFormProps): ReactElement {
+  const { photo, faceSearch } = opened;
   const services = useServices();
   const isCompact = useIsCompactHeight();
   const editor = useCropEditor(photo, faceSearch);
@@ -31,7 +28,7 @@ export function CropForm({ photo, source, faceSearch }: CropFormProps): ReactEle
     createProject(
       editor
         .resolveCrop()
-        .then((resolved) => preparePhotoProject(services, { photo, source, ...resolved })),
+        .then((resolved) => preparePhotoProject(services, { ...opened, ...resolved })),
     ),
   );
 
