@@ -1,0 +1,97 @@
+import { runInNewContext } from 'node:vm';
+import { act, render, screen } from '@testing-library/react-native';
+import { readAsStringAsync } from 'expo-file-system/legacy';
+import { createRpcChannel } from '../../src/core/rpc/rpcChannel';
+import { createDeviceWorkerServices } from '../../src/services/device/workerServices';
+import { WorkerUnavailableError } from '../../src/services/mediaWorker/errors';
+
+const mockWebViews = [];
+
+jest.mock('react-native-webview', () => {
+  const { Component } = jest.requireActual('react');
+  class WebView extends Component {
+    componentDidMount() {
+      mockWebViews.push(this);
+    }
+    render() {
+      return null;
+    }
+  }
+  return { WebView };
+});
+jest.mock('expo-asset', () => ({
+  Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///asset.bin' }) }) },
+}));
+jest.mock('expo-file-system', () => ({
+  File: jest.fn(() => ({ text: async () => '<html>', size: 9 })),
+}));
+jest.mock('expo-file-system/legacy', () => ({ readAsStringAsync: jest.fn(async () => 'AAAA') }));
+
+async function mountHost() {
+  mockWebViews.length = 0;
+  const { MediaWorkerHost, mediaWorker } = createDeviceWorkerServices();
+  render(<MediaWorkerHost />);
+  await act(async () => {});
+  return mediaWorker;
+}
+
+/** Runs a page in the newest WebView, connected only through `injectJavaScript` and `onMessage`. */
+async function startPage(runJob) {
+  const webView = mockWebViews.at(-1);
+  const { rpc, receiveFrame } = createRpcChannel({ runJob }, (data) =>
+    webView.props.onMessage({ nativeEvent: { data } }),
+  );
+  webView.injectJavaScript = (script) =>
+    runInNewContext(script, { window: { receiveHostFrame: receiveFrame } });
+  await rpc.reportReady();
+  return rpc;
+}
+
+test('mounts the page at 1×1 on a secure origin and allows no other URL', async () => {
+  await mountHost();
+  const { source, originWhitelist, onShouldStartLoadWithRequest } = mockWebViews[0].props;
+
+  expect(screen.toJSON().props.style).toMatchObject({ width: 1, height: 1 });
+  expect(source).toEqual({ html: '<html>', baseUrl: 'https://localhost/' });
+  expect(originWhitelist).toEqual(['*']);
+  expect(onShouldStartLoadWithRequest({ url: source.baseUrl })).toBe(true);
+  expect(onShouldStartLoadWithRequest({ url: `${source.baseUrl}other` })).toBe(false);
+});
+
+test('runs a job that reads a range of an asset', async () => {
+  const mediaWorker = await mountHost();
+  const host = await startPage(async (_jobId, name, request) => [
+    name,
+    request,
+    await host.getAssetByteCount('aac_encoder'),
+    await host.readAssetRange('aac_encoder', 6, 3),
+  ]);
+
+  expect(await mediaWorker.synthesizeSpeech('"\\\n')).toEqual([
+    'synthesizeSpeech',
+    '"\\\n',
+    9,
+    'AAAA',
+  ]);
+  expect(readAsStringAsync).toHaveBeenCalledWith('file:///asset.bin', {
+    encoding: 'base64',
+    position: 6,
+    length: 3,
+  });
+});
+
+test.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
+  '%s fails the running job and mounts a new WebView',
+  async (eventName) => {
+    const mediaWorker = await mountHost();
+    await startPage(() => new Promise(() => {}));
+    const rejection = mediaWorker.generateModel({}).catch((error) => error);
+
+    await act(async () => mockWebViews[0].props[eventName]());
+
+    expect(await rejection).toBeInstanceOf(WorkerUnavailableError);
+    expect(mockWebViews).toHaveLength(2);
+    await startPage(() => 'model');
+    expect(await mediaWorker.generateModel({})).toBe('model');
+  },
+);
