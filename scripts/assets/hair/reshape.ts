@@ -21,11 +21,11 @@ const ROUND_OUTLINE = { center: new Vector3(0, 0.45, -0.08), radii: new Vector3(
 
 const BRAID_SOURCE = { startY: -0.65, endY: -5 };
 const BRAID_PATH = new CatmullRomCurve3(
-  [[0.05, -0.55, -0.8], [0.3, -0.95, -0.7], [0.72, -1.2, -0.25], [0.76, -1.55, 0.2], [0.62, -2.02, 0.42]].map((point) => new Vector3(...point)),
+  [[0.05, -0.55, -0.8], [0.3, -0.95, -0.7], [0.72, -1.2, -0.25], [0.76, -1.55, 0.2], [0.66, -1.95, 0.42]].map((point) => new Vector3(...point)),
 );
 
 /** Long hair hangs vertically below `startY`, at `lengthRatio` of its source length. */
-const LONG_CUT = { startY: -0.45, lengthRatio: 0.27 };
+const LONG_CUT = { startY: -0.45, lengthRatio: 0.235 };
 
 /** Returns true below the nape, where only a ponytail or a braid reaches. */
 function isInTail({ y, z }: Vector3): boolean {
@@ -70,6 +70,12 @@ export const removeLooseStrands: Reshape = (points, mesh) => {
   return points.map((point, index) => (kept.has(index) ? point : COLLAPSED_POINT));
 };
 
+/** Collapses the cards in the lower half of the image, some of which reach onto the forehead. */
+export const removeCards: Reshape = (points, mesh) => {
+  const shell = selectConnectedVertices(mesh, (index) => mesh.uvs[2 * index + 1] < 0.25);
+  return points.map((point, index) => (shell.has(index) ? point : COLLAPSED_POINT));
+};
+
 /** Moves the outer part of the hair towards `ROUND_OUTLINE`. */
 export const roundOutline: Reshape = (points) => {
   const offsets = points.map((point) => point.clone().sub(ROUND_OUTLINE.center).divide(ROUND_OUTLINE.radii));
@@ -103,7 +109,7 @@ export const bendPonytail: Reshape = (points, mesh) => {
   return points.map((point, index) => {
     if (!tail.has(index)) return point;
     const bend = smoothstep(0.6, -1.8, point.y);
-    return new Vector3(point.x - 0.8 * bend, point.y + 0.2 * Math.max(0, 0.3 - point.y), point.z + 0.4 * bend);
+    return new Vector3(point.x - 0.8 * bend, point.y + 0.25 * Math.max(0, 0.3 - point.y), point.z + 0.4 * bend);
   });
 };
 

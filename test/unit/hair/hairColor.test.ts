@@ -1,0 +1,38 @@
+import { computeHairVertexColors, selectHairColor } from '../../../src/core/hair/hairColor';
+import { HAIR_TEXTURE_MEAN } from '../../../src/core/hair/hairMesh';
+import { HAIR_COLORS } from '../../../src/data/hairColors';
+
+function computeLitColor(tint: number[], sheen: number) {
+  return [
+    ...computeHairVertexColors(
+      { diffuseLight: Uint8Array.of(255), sheenLight: Uint8Array.of(sheen) },
+      tint,
+    ),
+  ];
+}
+
+test.each([
+  [null, 'rgb(60,40,21)'],
+  ['unknown', 'rgb(60,40,21)'],
+  [HAIR_COLORS[0].id, HAIR_COLORS[0].color],
+])('hairColorId=%s selects %s', (hairColorId, expected) => {
+  expect(selectHairColor(hairColorId, { hairColor: [60, 40.2, 20.7] })).toBe(expected);
+});
+
+test('a fully lit texel of the mean grey has the colour of the tint', () => {
+  const tint = [0.3, 0.2, 0.1];
+  const color = computeLitColor(tint, 0);
+  tint.forEach((expected, channel) =>
+    expect(color[channel] * HAIR_TEXTURE_MEAN).toBeCloseTo(expected),
+  );
+});
+
+test('a highlight on light hair keeps its hue and stays within [0, 1]', () => {
+  const [red, green] = computeLitColor([0.8, 0.4, 0.2], 255);
+  expect(red).toBe(1);
+  expect(green).toBeCloseTo(0.5, 1);
+});
+
+test('a pure black tint stays black', () => {
+  expect(computeLitColor([0, 0, 0], 0)).toEqual([0, 0, 0, 1]);
+});
