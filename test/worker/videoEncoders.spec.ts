@@ -61,7 +61,7 @@ test('a failed write and a cancellation leave no AAC worker, and the next export
   ).rejects.toThrow('ENOSPC');
   await expect(
     exportMedia(
-      { ...request, durationS: 600 },
+      { ...request, durationS: 15 },
       { signal: controller.signal, onProgress: () => controller.abort() },
     ),
   ).rejects.toThrow('cancelled');

@@ -10,7 +10,7 @@ import { VIDEO_FORMAT } from '../../../constants/export';
 import { convertToI420, getI420ByteCount } from '../../../core/export/convertToI420';
 import { CHUNK_BYTE_COUNT } from '../sendBytes';
 import { BT709_COLOR_SPACE, type H264Encoder, type H264Stream } from './h264Encoder';
-import { addSoundtrackRange, createAacSource } from './soundtrack';
+import { addSoundtrack, createAacSource } from './soundtrack';
 
 const { size, frameRate } = VIDEO_FORMAT;
 
@@ -20,6 +20,18 @@ interface EncodeOptions {
   createEncoder(): Promise<H264Encoder>;
   /** Receives consecutive parts of the file. */
   writeBytes(bytes: Uint8Array): Promise<void>;
+}
+
+async function encodeFrames(
+  frames: AsyncIterable<Uint8Array>,
+  encoder: H264Encoder,
+): Promise<H264Stream> {
+  const i420 = new Uint8Array(getI420ByteCount(size));
+  for await (const frame of frames) {
+    convertToI420(frame, size, i420);
+    await encoder.addFrame(i420);
+  }
+  return encoder.finishStream();
 }
 
 async function addVideoStream(source: EncodedVideoPacketSource, stream: H264Stream): Promise<void> {
@@ -32,7 +44,7 @@ async function addVideoStream(source: EncodedVideoPacketSource, stream: H264Stre
 
 /**
  * Encodes bottom-up RGBA `frames` of `VIDEO_FORMAT` as an MP4 file with its index at the front. It
- * requests a frame only when the encoders have capacity, and retains only compressed data.
+ * requests a frame only when the encoder has capacity, and retains only compressed data.
  */
 export async function encode(
   frames: AsyncIterable<Uint8Array>,
@@ -52,20 +64,11 @@ export async function encode(
   const encoder = await createEncoder();
   try {
     await output.start();
-    const i420 = new Uint8Array(getI420ByteCount(size));
-    let frameIndex = 0;
-    for await (const frame of frames) {
-      convertToI420(frame, size, i420);
-      await encoder.addFrame(i420);
-      await addSoundtrackRange(
-        audioSource,
-        soundtrack,
-        frameIndex / frameRate,
-        (frameIndex + 1) / frameRate,
-      );
-      frameIndex += 1;
-    }
-    await addVideoStream(videoSource, await encoder.finishStream());
+    // Audio is encoded concurrently. Both tasks must settle before their resources are released.
+    const tasks = [encodeFrames(frames, encoder), addSoundtrack(audioSource, soundtrack)] as const;
+    await Promise.allSettled(tasks);
+    const [videoStream] = await Promise.all(tasks);
+    await addVideoStream(videoSource, videoStream);
     await output.finalize();
   } finally {
     encoder.close();

@@ -49,23 +49,17 @@ export async function createAacSource(): Promise<AudioSampleSource> {
   return new AudioSampleSource({ codec: 'aac', bitrate: AUDIO_BITRATE });
 }
 
-/** Encodes the part of `soundtrack` from `startS` to `endS`. Calls must be consecutive. */
-export async function addSoundtrackRange(
+/** Encodes the result of `createSoundtrack`. The output of `source` must have started. */
+export async function addSoundtrack(
   source: AudioSampleSource,
   soundtrack: Float32Array,
-  startS: number,
-  endS: number,
 ): Promise<void> {
   const sample = new AudioSample({
-    data: soundtrack.subarray(Math.round(startS * SAMPLE_RATE), Math.round(endS * SAMPLE_RATE)),
+    data: soundtrack,
     format: 'f32',
     numberOfChannels: 1,
     sampleRate: SAMPLE_RATE,
-    timestamp: startS,
+    timestamp: 0,
   });
-  try {
-    await source.add(sample);
-  } finally {
-    sample.close();
-  }
+  await source.add(sample).finally(() => sample.close());
 }

@@ -45,7 +45,7 @@ async function runEncoderOperation<Result>(operation: () => Promise<Result>): Pr
 export async function createWebCodecsEncoder(): Promise<H264Encoder> {
   const packets: H264Stream['packets'] = [];
   let decoderConfig: VideoDecoderConfig | undefined;
-  let frameCount = 0;
+  let submittedCount = 0;
   let notifyQueueChange: (() => void) | undefined;
 
   const encoder = await runEncoderOperation(async () => {
@@ -69,20 +69,27 @@ export async function createWebCodecsEncoder(): Promise<H264Encoder> {
     return videoEncoder;
   });
 
-  async function addFrame(i420: Uint8Array): Promise<void> {
+  function submitFrame(i420: Uint8Array, keyFrame: boolean): void {
     const frame = new VideoFrame(i420, {
       format: 'I420',
       codedWidth: size,
       codedHeight: size,
       colorSpace: BT709_COLOR_SPACE,
-      timestamp: Math.round(frameCount * FRAME_DURATION_US),
+      timestamp: Math.round(submittedCount++ * FRAME_DURATION_US),
       duration: Math.round(FRAME_DURATION_US),
     });
     try {
-      encoder.encode(frame, { keyFrame: frameCount++ % KEY_FRAME_INTERVAL === 0 });
+      encoder.encode(frame, { keyFrame });
     } finally {
       frame.close();
     }
+  }
+
+  async function addFrame(i420: Uint8Array): Promise<void> {
+    // Rate control starts with a coarse quantiser, and galleries show the first frame as the
+    // thumbnail. That frame is therefore encoded twice, and its first packet is discarded.
+    if (submittedCount === 0) submitFrame(i420, true);
+    submitFrame(i420, submittedCount % KEY_FRAME_INTERVAL === 1);
     while (encoder.encodeQueueSize > MAX_QUEUE_SIZE) {
       await new Promise<void>((resolve) => (notifyQueueChange = resolve));
     }
@@ -90,11 +97,14 @@ export async function createWebCodecsEncoder(): Promise<H264Encoder> {
 
   async function finishStream(): Promise<H264Stream> {
     await encoder.flush();
-    if (packets.length !== frameCount) {
-      throw new Error(`packetCount=${packets.length} differs from frameCount=${frameCount}`);
+    if (packets.length !== submittedCount) {
+      throw new Error(
+        `packetCount=${packets.length} differs from submittedCount=${submittedCount}`,
+      );
     }
     if (!decoderConfig?.description) throw new Error('decoderConfig.description is missing');
-    return { packets, decoderConfig };
+    if (packets[1].type !== 'key') throw new Error('keyFrame=true was ignored');
+    return { packets: packets.slice(1), decoderConfig };
   }
 
   return {
