@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { colors, spacing } from '../../constants/theme';
 import { EXPRESSION_HOLD_MS } from '../../core/animation/timing';
@@ -10,6 +10,7 @@ import { EXPRESSION_IDS, type ExpressionId } from '../../types/animation';
 import { AppText } from '../common/AppText';
 import { cardStyles } from '../common/Card';
 import { Chip } from '../common/Chip';
+import { IconButton } from '../common/IconButton';
 import { Sheet } from '../common/Sheet';
 import { SpringPressable } from '../common/SpringPressable';
 import { ExpressionIcon } from './ExpressionIcon';
@@ -24,6 +25,7 @@ export function AnimationSheet({
   ...sheetProps
 }: AnimationSheetProps): ReactElement {
   const isCompact = useIsCompactHeight();
+  const { fontScale } = useWindowDimensions();
   const [isLoopOn, setIsLoopOn] = useState(false);
   const playingExpression = useStore(animationStore, ({ playingTrack }) =>
     playingTrack?.kind === 'expression' ? playingTrack : null,
@@ -40,6 +42,14 @@ export function AnimationSheet({
     else if (playingExpression) playExpression(playingExpression.expressionId, true);
   };
 
+  // With large text, a small screen has room for the title and only one chip.
+  const stopControl =
+    isCompact && fontScale > 1 ? (
+      <IconButton icon="stop" label="Stop" variant="plain" onPress={() => stopTrack()} />
+    ) : (
+      <Chip role="button" icon="stop" label="Stop" onPress={() => stopTrack()} />
+    );
+
   return (
     <Sheet
       {...sheetProps}
@@ -47,14 +57,7 @@ export function AnimationSheet({
       isModal={false}
       headerAccessory={
         <>
-          {playingExpression?.isLooping && (
-            <Chip
-              role="button"
-              icon={isCompact ? undefined : 'stop'}
-              label="Stop"
-              onPress={() => stopTrack()}
-            />
-          )}
+          {playingExpression?.isLooping && stopControl}
           <Chip
             role="switch"
             icon={isCompact ? undefined : 'repeat'}

@@ -8,7 +8,7 @@ import { AppText } from '../common/AppText';
 import { CANVAS_SCALE } from './androidGl';
 import { HeadRenderer, type HeadRendererProps } from './HeadRenderer';
 
-const LOADING_LABEL = 'Building your 3D face';
+const LOADING_LABEL = 'Preparing your 3D face';
 
 interface HeadViewportProps extends Omit<HeadRendererProps, 'onFirstFrame' | 'onContextLost'> {
   /** False suspends rendering. */
