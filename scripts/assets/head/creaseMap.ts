@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { SplineCurve, Vector2, Vector3 } from 'three';
+import { SplineCurve, Vector2 } from 'three';
 import { ATLAS_HEIGHT, ATLAS_SIZE } from '../../../src/constants/headSpace';
 import { smoothstep } from '../../../src/core/math';
 import { computeFalloff } from './curves';

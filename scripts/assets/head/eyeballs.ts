@@ -7,6 +7,7 @@ import { createRange } from './curves';
 import { createVertex, triangulateGrid, type TexturedFace } from './surface';
 
 const MAX_LONGITUDE = 1.4;
+const CORNER_LONGITUDE = 0.8;
 const MAX_LATITUDE = 0.85;
 const WIDE_STRETCH = 0.22;
 
@@ -20,7 +21,7 @@ export function createEyeball(sign: 1 | -1): TexturedFace[] {
         new Vector3().setFromSphericalCoords(EYEBALL.radius, Math.PI / 2 - latitude, angle).add(center);
       const vertex = createVertex(computePosition(longitude));
       // The corners stay in place, so that a sideways gaze uncovers nothing that the photo lacks.
-      const gazeAngle = MAX_GAZE_ANGLE * RADIANS_PER_DEGREE * Math.max(0, 1 - (longitude / 1.2) ** 4);
+      const gazeAngle = MAX_GAZE_ANGLE * RADIANS_PER_DEGREE * Math.max(0, 1 - (longitude / CORNER_LONGITUDE) ** 4);
       vertex.deltas.gazeLeft = computePosition(longitude + gazeAngle).sub(vertex.position);
       vertex.deltas.gazeRight = computePosition(longitude - gazeAngle).sub(vertex.position);
       // A widening eye stretches the photographed part of the eyeball along with its lids.

@@ -4,6 +4,7 @@ import { applyActionUnits } from './actionUnits';
 import { readBaseSurface } from './baseSurface';
 import { clipToBust, createBase, findRim, smoothShoulders } from './bust';
 import { lowerPalate, unwrapCavity } from './cavity';
+import { roundEarlobes } from './ears';
 import { createEyeball } from './eyeballs';
 import { rigEyelid } from './eyelids';
 import { closeLips } from './lips';
@@ -27,6 +28,7 @@ export function createHeadSurface(): HeadSurface {
   lowerPalate(surface.faces);
   applyActionUnits(surface.vertices);
   closeLips(surface);
+  roundEarlobes(surface.vertices);
   smoothShoulders(surface.faces);
   rigEyelid(surface, 'Left');
   rigEyelid(surface, 'Right');

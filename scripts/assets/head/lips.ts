@@ -5,7 +5,7 @@ import { findNeighbors, traceEdgeLoop } from './edgeLoops';
 import { listVertices, type Vertex } from './surface';
 
 /** Height by which the lips overlap inside the mouth, so that no tooth shows. */
-const HIDDEN_OVERLAP = 0.01;
+const HIDDEN_OVERLAP = 0.014;
 
 function traceLipEdge({ faces }: BaseSurface, center: Vertex): Curve {
   const neighbor = findNeighbors(faces, center).find(({ position }) => position.x > 0.01)!;
@@ -23,11 +23,13 @@ export function closeLips(surface: BaseSurface): void {
   for (const vertex of listVertices(surface.faces)) {
     const { x, y, z } = vertex.position;
     const [upperY, lowerY] = [upperEdge, lowerEdge].map((edge) => evaluateCurve(edge, Math.abs(x)));
-    const distance = (upperY - lowerY) / 2 + HIDDEN_OVERLAP * (skinVertices.has(vertex) ? 0.3 : 1);
+    const distance = (upperY - lowerY) / 2 + HIDDEN_OVERLAP * (skinVertices.has(vertex) ? 0.2 : 1);
     const influence = computeFalloff((x / 0.255) ** 8, (y - lowerY) / 0.05, ((z - 1) / 0.2) ** 2);
     vertex.position.y += (vertex.jawWeight > 0.5 ? 1 : -1) * distance * influence;
   }
   upperControls.forEach(({ position }, index) => {
-    lowerControls[index].position.setX(position.x).setY(position.y);
+    const opposite = lowerControls[index].position;
+    position.y = (position.y + opposite.y) / 2;
+    opposite.setX(position.x).setY(position.y);
   });
 }

@@ -15,7 +15,7 @@ function findTargetRow(targetName: string): number {
 }
 
 /** Returns one XYZ delta per base vertex for `targetName`, such as `macrodetails/asian-male-young`. */
-export function readTarget(targetName: string): Float32Array {
+function readTarget(targetName: string): Float32Array {
   const row = new Int16Array(COMPONENT_COUNT);
   const byteOffset = findTargetRow(targetName) * row.byteLength;
   const descriptor = openSync(resolveDataPath('targets/targets.bin'), 'r');
