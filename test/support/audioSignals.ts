@@ -45,3 +45,15 @@ export function measureIntervalLevel({ samples, sampleRate }: Pcm, startMs: numb
 export function getShapeAt(visemes: readonly Viseme[], timeMs: number) {
   return visemes.findLast(({ tMs }) => tMs <= timeMs)?.shape ?? 'rest';
 }
+
+/** Returns the time in ms of the middle of the longest viseme with `shape`. */
+export function findLongestVisemeTime(visemes: readonly Viseme[], shape: Viseme['shape']) {
+  const [{ startMs, durationMs }] = visemes
+    .flatMap((viseme, index) =>
+      viseme.shape === shape
+        ? { startMs: viseme.tMs, durationMs: visemes[index + 1].tMs - viseme.tMs }
+        : [],
+    )
+    .sort((first, second) => second.durationMs - first.durationMs);
+  return startMs + durationMs / 2;
+}

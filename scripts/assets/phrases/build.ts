@@ -1,6 +1,6 @@
 /** Writes assets/phrases/. Requires `festival` with `festvox-us-slt-hts`, and `ffmpeg`. */
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { normalizeLoudness } from '../../../src/core/speech/loudness';
@@ -75,8 +75,8 @@ function buildPhrase({ id, label, text }: (typeof PHRASE_TEXTS)[number]): Speech
   };
 }
 
-rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
-mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+// Metro's watcher loses a directory that is removed and created again.
+for (const fileName of readdirSync(OUTPUT_DIRECTORY)) rmSync(join(OUTPUT_DIRECTORY, fileName));
 const indexPath = join(OUTPUT_DIRECTORY, 'phrases.json');
 writeFileSync(indexPath, JSON.stringify(PHRASE_TEXTS.map(buildPhrase)));
 execFileSync('npx', ['prettier', '--write', indexPath]);
