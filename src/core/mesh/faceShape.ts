@@ -11,7 +11,7 @@ const SYMMETRY_YAW_RANGE = { min: 5.5, max: 10 };
 const MAX_MOUTH_GAP = 0.3;
 
 /** Fractions of the gap between the lips by which each feature moves when the mouth closes. */
-const CLOSING_RATIOS = { upperLip: 0.4, cornerInward: 0.3, chin: 0.4 };
+const CLOSING_RATIOS = { upperLip: 0.4, lipGrowth: 0.1, cornerInward: 0.3, chin: 0.4 };
 
 export interface FaceShape {
   camera: PhotoCamera;
@@ -34,7 +34,7 @@ function mergeInnerLips(points: Point[]): void {
   }
 }
 
-/** Moves the lips of `points` together, keeping their thickness, and raises the jaw with them. */
+/** Moves the lips of `points` together and raises the jaw with them. */
 function closeMouth(points: Point[], mouthGap: number): void {
   const mouth = getGroupControls(points, 'mouth');
   const [leftGap, , rightGap] = INNER_LIP_PAIRS.map(({ upper, lower }) =>
@@ -49,6 +49,8 @@ function closeMouth(points: Point[], mouthGap: number): void {
     for (const index of upperIndices) mouth[index].y -= gap * CLOSING_RATIOS.upperLip;
     for (const index of lowerIndices) mouth[index].y += gap * (1 - CLOSING_RATIOS.upperLip);
   }
+  // A smile stretches the upper lip thin.
+  for (const point of mouth.slice(1, 6)) point.y += mouthGap * CLOSING_RATIOS.lipGrowth;
   const centerX = (mouth[0].x + mouth[6].x) / 2;
   const halfWidth = Math.max(mouth[6].x - centerX, mouthGap);
   for (const point of mouth) {

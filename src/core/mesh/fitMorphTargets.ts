@@ -34,20 +34,26 @@ export function fitMorphTargets(
   warp: Warp,
   positions: Float32Array,
 ): Float32Array {
-  const [genericWidth, mouthWidth] = [asset.positions, positions].map((source) => {
+  const [generic, fitted] = [asset.positions, positions].map((source) => {
     const mouth = getGroupControls(readControls(source, asset.controlIndices), 'mouth');
-    return measureDistance(mouth[0], mouth[6]);
+    return {
+      width: measureDistance(mouth[0], mouth[6]),
+      height: measureDistance(mouth[3], mouth[8]),
+    };
   });
-  const widthRatio = mouthWidth / genericWidth;
+  const widthRatio = fitted.width / generic.width;
   const morphDeltas = asset.morphDeltas.slice();
   MORPH_TARGET_NAMES.forEach((name, target) => {
     const [start, end] = asset.morphOffsets.subarray(target);
     const deltas = morphDeltas.subarray(start * 3, end * 3);
     const region = MORPH_TARGET_REGIONS[name];
     if (region === 'mouth') {
+      // Pressing rolls the lips in, and thin lips have less to roll.
+      const heightRatio =
+        name === 'mouthPress' ? fitted.height / generic.height : Math.sqrt(widthRatio);
       for (let offset = 0; offset < deltas.length; offset += 3) {
         deltas[offset] *= widthRatio;
-        deltas[offset + 1] *= Math.sqrt(widthRatio);
+        deltas[offset + 1] *= heightRatio;
       }
     } else if (region !== 'upperFace') {
       warpDeltas(asset, warp, positions, asset.morphVertexIndices.subarray(start, end), deltas);

@@ -23,7 +23,7 @@ export function computeHeadPhotoWeights(
     const neckWeight =
       smoothstep(0.25, 0.75, facing) *
       isOutsideFace *
-      smoothstep(-1.6, -1.3, y) *
+      smoothstep(-1.6, -1.3, y - 1.2 * head.positions[vertex * 3] ** 2) *
       smoothstep(0.55, 0.9, sampleAtVertex(skinProximity, head, vertex));
     const weight = lerp(faceWeight, neckWeight, asset.neckWeights[vertex] / 255);
     const earWeight = 0.85 * smoothstep(0.1, 0.6, facing) * isOutsideFace;

@@ -1,5 +1,5 @@
 import type { Point } from '../../types/layout';
-import { measureVerticalRange } from '../analysis/faceRegions';
+import { measureVerticalRange, type VerticalRange } from '../analysis/faceRegions';
 import { computeBounds } from '../layout/geometry';
 import { sampleMouthOpening, sampleOutline } from '../layout/outline';
 import { clamp, lerp } from '../math';
@@ -24,18 +24,26 @@ function removeTeeth({ data, width, height }: RgbaImage, mouthPoints: Point[]): 
   const opening = sampleMouthOpening(mouth);
   const outline = sampleOutline(mouth);
   const { minX, maxX } = computeBounds(opening);
+  // Running means along the lips keep a highlight from becoming a vertical streak.
+  const lipColors: Record<keyof VerticalRange, number[]> = { minY: [], maxY: [] };
   for (let x = Math.max(0, Math.ceil(minX)); x < Math.min(width, maxX); x++) {
     const inner = measureVerticalRange(opening, x);
     const outer = measureVerticalRange(outline, x);
     const middleY = clamp(Math.round((inner.minY + inner.maxY) / 2), 0, height - 1);
     for (const edge of ['minY', 'maxY'] as const) {
       const lipY = clamp(Math.round(lerp(inner[edge], outer[edge], LIP_MARGIN)), 0, height - 1);
+      const source = [...data.subarray((lipY * width + x) * 4, (lipY * width + x) * 4 + 3)];
+      const lipColor = source.map((value, channel) =>
+        lerp(lipColors[edge][channel] ?? value, value, 0.08),
+      );
+      lipColors[edge] = lipColor;
       const step = Math.sign(middleY - lipY);
       for (let y = middleY; y !== lipY; y -= step) {
         const depth = Math.min(1, Math.abs(y - lipY) / (Math.abs(inner[edge] - lipY) + 1));
         for (let channel = 0; channel < 3; channel++) {
           data[(y * width + x) * 4 + channel] =
-            data[(lipY * width + x) * 4 + channel] * lerp(1, LIP_LINE_SHADE, depth * depth);
+            lerp(source[channel], lipColor[channel], Math.min(1, 2.5 * depth)) *
+            lerp(1, LIP_LINE_SHADE, depth * depth);
         }
       }
     }
