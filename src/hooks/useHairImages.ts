@@ -31,7 +31,13 @@ export interface HairImages {
 
 function createRequest(layer: HeadLayer, appearance: Partial<HeadAppearance>): HeadImageRequest {
   const background = layer === 'hair' ? null : colors.sceneBackground;
-  return { appearance, shot: { layer, framing: 'fixed' }, size: IMAGE_SIZE, background };
+  // Glasses would be drawn in both layers and would move with the overlay.
+  return {
+    appearance: { ...appearance, glassesOn: false },
+    shot: { layer, framing: 'fixed' },
+    size: IMAGE_SIZE,
+    background,
+  };
 }
 
 export function useHairImages(

@@ -70,8 +70,8 @@ for (const hairStyleId of HAIR_STYLE_IDS) {
   });
 }
 
-test('the overlay on the front render matches the 3D hair, with glasses too', async () => {
-  const appearance = { glassesOn: true, hairColorId: 'blue', hairOffsetX: 30, hairScale: 1.1 };
+test('the overlay on the front render matches the 3D hair', async () => {
+  const appearance = { hairColorId: 'blue', hairOffsetX: 30, hairScale: 1.1 };
   const [head, hair, expected] = await renderLayers(appearance, ['head', 'hair', 'all']);
   const composite = await sharp(head)
     .composite([{ input: hair }])

@@ -15,7 +15,7 @@ interface HairSource {
 
 export const HAIR_SOURCES: Record<HairStyleId, HairSource> = {
   crop: { proxyName: 'short01', volume: 0.85, gloss: 0.5, strands: { length: 16, feather: 5 } },
-  tousled: { proxyName: 'short02', gloss: 0.7, strands: { length: 24, feather: 3 } },
+  tousled: { proxyName: 'short02', gloss: 0.7, strands: { length: 24, feather: 0 } },
   slick: { proxyName: 'short04', reshapes: [removeCards], volume: 1.3, strands: { length: 40, feather: 7 } },
   afro: { proxyName: 'afro01', reshapes: [roundOutline], gloss: 0.1, strands: { length: 10, feather: 2, direction: 'coiled' } },
   pixie: { proxyName: 'short03', reshapes: [sweepFringe(0.2, 0.17)], strands: { length: 60, feather: 6 } },

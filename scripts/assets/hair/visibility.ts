@@ -2,7 +2,8 @@ import { IcosahedronGeometry, Quaternion, Triangle, Vector3 } from 'three';
 import { SOLID_ALPHA } from '../../../src/core/hair/hairMesh';
 import type { HeadAsset } from '../../../src/core/mesh/headAsset';
 import { sampleField } from '../../../src/core/raster/field';
-import { forEachTrianglePixel } from '../head/rasterize';
+import { rasterizeMesh } from '../../../src/core/raster/rasterize';
+import { forEachFragment } from './fragments';
 import type { GreyTexture } from './greyTexture';
 import type { HairTriangle, HairVertex } from './tessellate';
 
@@ -48,23 +49,22 @@ export function computeVisibility(triangles: HairTriangle[], { size, alpha }: Gr
 
     const forEachHairFragment = (visit: (triangle: HairTriangle, pixelIndex: number, depth: number, opacity: number) => void): void => {
       for (const triangle of triangles) {
-        const [a, b, c] = triangle.map(({ position }) => projectPoint(position));
-        const [uvA, uvB, uvC] = triangle.map(({ uv }) => uv.clone().multiplyScalar(size).subScalar(0.5));
-        forEachTrianglePixel([a, b, c], MAP_SIZE, (pixelIndex, weightA, weightB, weightC) => {
-          const depth = weightA * a.z + weightB * b.z + weightC * c.z;
-          if (depth < depths[pixelIndex]) return;
-          visit(triangle, pixelIndex, depth, sampleField(alpha, size, weightA * uvA.x + weightB * uvB.x + weightC * uvC.x, weightA * uvA.y + weightB * uvB.y + weightC * uvC.y));
+        const corners = triangle.map(({ position, uv }) => [...projectPoint(position).toArray(), uv.x * size - 0.5, uv.y * size - 0.5]);
+        forEachFragment(corners, MAP_SIZE, (pixelIndex, [depth, texelX, texelY]) => {
+          if (depth >= depths[pixelIndex]) visit(triangle, pixelIndex, depth, sampleField(alpha, size, texelX, texelY));
         });
       }
     };
 
     const headProjections = headPoints.map(projectPoint);
-    for (let start = 0; start < head.indices.length; start += 3) {
-      const [a, b, c] = [0, 1, 2].map((corner) => headProjections[head.indices[start + corner]]);
-      forEachTrianglePixel([a, b, c], MAP_SIZE, (pixelIndex, weightA, weightB, weightC) => {
-        depths[pixelIndex] = Math.max(depths[pixelIndex], weightA * a.z + weightB * b.z + weightC * c.z);
-      });
-    }
+    const headMesh = {
+      points: new Float32Array(headProjections.flatMap(({ x, y }) => [x, y])),
+      indices: head.indices,
+      attributes: Float32Array.from(headProjections, ({ z }) => z),
+    };
+    rasterizeMesh(headMesh, MAP_SIZE, MAP_SIZE, (start, end, [depth], [step]) => {
+      for (let index = start; index < end; index++) depths[index] = Math.max(depths[index], depth + (index - start) * step);
+    });
     forEachHairFragment((_, pixelIndex, depth, opacity) => {
       if (opacity >= SOLID_ALPHA) depths[pixelIndex] = depth;
     });
@@ -74,7 +74,7 @@ export function computeVisibility(triangles: HairTriangle[], { size, alpha }: Gr
 
     for (const [vertex, exposure] of exposures) {
       const { x, y, z } = projectPoint(vertex.position);
-      const occluderDistance = Math.max(0, depths[Math.floor(y) * MAP_SIZE + Math.floor(x)] - z) / PIXELS_PER_UNIT;
+      const occluderDistance = Math.max(0, depths[Math.round(y) * MAP_SIZE + Math.round(x)] - z) / PIXELS_PER_UNIT;
       exposures.set(vertex, exposure + (Math.exp(-occluderDistance / EXTINCTION_DEPTH) * computeRadiance(direction)) / totalRadiance);
     }
   }
