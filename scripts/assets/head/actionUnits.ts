@@ -14,7 +14,9 @@ interface ActionUnit {
   side?: 1 | -1;
 }
 
-const WINK_FIELDS: ActionUnit['fields'] = [[raiseCheek, 1], [raiseCorner, 0.6], [dipOuterBrow, 1]];
+const WINK_FIELDS: ActionUnit['fields'] = [[raiseCheek, 1], [raiseCorner, 0.6], [dipOuterBrow, 1],
+  // The lips touch at different depths, so a sloping lip line would otherwise gape from the side.
+  [dropLowerLip, -0.1]];
 
 const ACTION_UNITS: Partial<Record<MorphTargetName, ActionUnit>> = {
   browRaise: { fields: [[raiseBrow, 1]] },
