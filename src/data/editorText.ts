@@ -20,9 +20,9 @@ export const VIOLATION_MESSAGES: Record<LayoutViolation['rule'], string> = {
 };
 
 export const EDITOR_HINTS = {
-  noSelection: 'If the outlines match the face, tap Next.\nTap one to adjust it.',
+  noSelection: 'If the outlines fit, tap Next.\nTap one to adjust it.',
   group: 'Drag to move it. Use two fingers to resize or turn it.',
-  closedMouth: 'Put the middle line between the lips.\nIf teeth show, tap Open mouth.',
+  closedMouth: 'Put the line where the lips meet.\nIf teeth show, tap Open mouth.',
   openMouth: 'Match the inner outline to the gap between the lips.',
   fineTuning: 'Drag any dot to reshape the outline.',
   missingPhoto: 'The photo for this face is missing. Go back and make a new face.',

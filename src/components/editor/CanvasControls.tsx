@@ -46,11 +46,11 @@ export function CanvasControls({
 const styles = StyleSheet.create({
   row: {
     position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
+    left: 6,
+    right: 6,
     bottom: spacing.xs,
     flexDirection: 'row',
-    gap: spacing.xs,
+    gap: 2,
     pointerEvents: 'box-none',
   },
   openMouth: { flexShrink: 1 },

@@ -22,11 +22,7 @@ export function SquareArea({ style, children }: SquareAreaProps): ReactElement {
   };
 
   return (
-    <View
-      testID="square-area"
-      onLayout={handleLayout}
-      style={[styles.area, { maxHeight: layout?.width }, style]}
-    >
+    <View onLayout={handleLayout} style={[styles.area, { maxHeight: layout?.width }, style]}>
       <View style={styles.content}>
         {layout && children(Math.floor(Math.min(layout.width, layout.height)))}
       </View>
@@ -36,6 +32,6 @@ export function SquareArea({ style, children }: SquareAreaProps): ReactElement {
 
 const styles = StyleSheet.create({
   // The large factor gives the square its height before flexible siblings get theirs.
-  area: { flex: 1000, alignItems: 'center' },
-  content: { position: 'absolute' },
+  area: { flex: 1000 },
+  content: { position: 'absolute', left: 0, right: 0, alignItems: 'center' },
 });
