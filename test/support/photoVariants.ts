@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { nodeAssets } from '../../scripts/support/nodeAssets';
 import { DEFAULT_PHOTO_ASSET } from '../../src/services/projectPhoto';
+import type { EncodedImage } from '../../src/types/binary';
 
 const BACKGROUND_COLOR = '#9aa0a8';
 
@@ -29,4 +30,9 @@ export async function composePhoto(width: number, height: number, placements: Fa
     .composite(copies)
     .jpeg({ quality: 92 })
     .toBuffer();
+}
+
+export async function createEncodedImage(file: Buffer): Promise<EncodedImage> {
+  const { width, height } = await sharp(file).metadata();
+  return { data: file.toString('base64'), mimeType: 'image/jpeg', width, height };
 }

@@ -7,14 +7,8 @@ import { getFeatureGroup, getGroupCenter } from '../../src/core/layout/featureGr
 import { measureDistance } from '../../src/core/layout/geometry';
 import { validateLayout } from '../../src/core/layout/validation';
 import { DEFAULT_FACE_FIT } from '../../src/data/defaultFace';
-import type { EncodedImage } from '../../src/types/binary';
-import { composePhoto, openDefaultPhoto } from '../support/photoVariants';
+import { composePhoto, createEncodedImage, openDefaultPhoto } from '../support/photoVariants';
 import { expect, test } from './support/fixtures';
-
-async function createEncodedImage(file: Buffer): Promise<EncodedImage> {
-  const { width, height } = await sharp(file).metadata();
-  return { data: file.toString('base64'), mimeType: 'image/jpeg', width, height };
-}
 
 for (const rotation of [0, 38, 90, 180, 270]) {
   test(`the outlines of a face rotated by ${rotation}° lie on its features`, async ({

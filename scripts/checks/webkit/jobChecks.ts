@@ -1,0 +1,159 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import sharp from 'sharp';
+import { getFaceCircle } from '../../../src/core/crop/faceCrop';
+import { getEyeFrame } from '../../../src/core/detection/outlines';
+import { measureDistance } from '../../../src/core/layout/geometry';
+import { SPEECH_PHRASES } from '../../../src/data/speechPhrases';
+import type { DetectedFace } from '../../../src/types/detection';
+import type { MediaWorker, WorkerJobs } from '../../../src/types/mediaWorker';
+import type { SpeechResult } from '../../../src/types/speech';
+import {
+  composePhoto,
+  createEncodedImage,
+  openDefaultPhoto,
+} from '../../../test/support/photoVariants';
+import { collectChunks } from '../../support/collectChunks';
+import { createVideoRequest, generateDefaultHead } from '../../support/exportRequests';
+import { nodeAssets } from '../../support/nodeAssets';
+import { findSoundOnsetMs, probeStreams } from '../media/ffmpeg';
+
+const MAX_ROLL_DEGREES = 8;
+const [PHRASE] = SPEECH_PHRASES;
+
+/** Asserts that `file` shows one upright face, which rules out a blank or inverted render. */
+async function detectUprightFace(mediaWorker: MediaWorker, file: Buffer): Promise<DetectedFace> {
+  const faces = await mediaWorker.detectFaces({ photo: await createEncodedImage(file) });
+  assert.equal(faces.length, 1);
+  const { rotation } = getEyeFrame(faces[0].outlines);
+  assert.ok(Math.abs(rotation) < MAX_ROLL_DEGREES, `rotation=${rotation}`);
+  return faces[0];
+}
+
+function assertSpeech(result: SpeechResult): void {
+  assert.ok('speech' in result, JSON.stringify(result));
+  const { durationMs, visemes, audio } = result.speech;
+  assert.ok(durationMs > 1000, `durationMs=${durationMs}`);
+  assert.ok(new Set(visemes.map(({ shape }) => shape)).size >= 4, JSON.stringify(visemes));
+  assert.ok(findSoundOnsetMs(Buffer.from(audio, 'base64')) >= 0, 'audio is silent');
+}
+
+async function checkExports(mediaWorker: MediaWorker): Promise<void> {
+  const head = await generateDefaultHead(mediaWorker);
+  const clip = await createVideoRequest(head, 5);
+
+  const video = await collectChunks(mediaWorker.exportMedia, { ...clip, format: 'mp4' });
+  const [videoStream, audioStream] = probeStreams(video);
+  assert.deepEqual(
+    [
+      videoStream.codec_name,
+      videoStream.width,
+      videoStream.height,
+      videoStream.nb_read_frames,
+      audioStream.codec_name,
+    ],
+    ['h264', 720, 720, '150', 'aac'],
+  );
+  assert.ok(findSoundOnsetMs(video) >= 0, 'the audio track is silent');
+  const frameArguments = '-v error -i - -frames:v 1 -f mjpeg -'.split(' ');
+  await detectUprightFace(
+    mediaWorker,
+    execFileSync('ffmpeg', [...frameArguments, '-f', 'null', '-'], { input: video }),
+  );
+
+  const gif = await collectChunks(mediaWorker.exportMedia, {
+    ...clip,
+    durationS: 2,
+    format: 'gif',
+  });
+  const { pages = 0 } = await sharp(gif).metadata();
+  assert.ok(pages > 10, `pages=${pages}`);
+  await detectUprightFace(mediaWorker, gif);
+
+  const png = await collectChunks(mediaWorker.exportMedia, {
+    format: 'png',
+    head,
+    shot: {},
+    background: null,
+  });
+  assert.equal((await sharp(png).stats()).isOpaque, false);
+  await detectUprightFace(mediaWorker, png);
+
+  const glb = await collectChunks(mediaWorker.exportMedia, { format: 'glb', head });
+  assert.deepEqual([glb.toString('latin1', 0, 4), glb.readUInt32LE(8)], ['glTF', glb.length]);
+}
+
+/** The type requires one check per job. */
+export const JOB_CHECKS: Record<keyof WorkerJobs, (mediaWorker: MediaWorker) => Promise<void>> = {
+  warmUpDetection: (mediaWorker) => mediaWorker.warmUpDetection(),
+
+  async detectFaces(mediaWorker) {
+    const file = await composePhoto(2400, 1800, [{ left: 1500, top: 200, size: 600 }]);
+    const { center } = getFaceCircle(await detectUprightFace(mediaWorker, file));
+    assert.ok(measureDistance(center, { x: 1800, y: 530 }) < 40, JSON.stringify(center));
+  },
+
+  async compositeImage(mediaWorker) {
+    const photo = await createEncodedImage(await (await openDefaultPhoto()).rotate(90).toBuffer());
+    const crop = { centerX: 512, centerY: 512, size: 1200, rotation: 90, isMirrored: false };
+    const { data } = await mediaWorker.compositeImage({
+      photo,
+      crop,
+      size: 512,
+      fillColor: 'white',
+    });
+    await detectUprightFace(mediaWorker, Buffer.from(data, 'base64'));
+  },
+
+  async segmentPhoto(mediaWorker) {
+    const photo = (await (await openDefaultPhoto()).toBuffer()).toString('base64');
+    const mask = Buffer.from(await mediaWorker.segmentPhoto({ photo }), 'base64');
+    assert.deepEqual(
+      [mask.length, mask[0] > 127, mask[128 * 256 + 128] > 127],
+      [256 * 256, false, true],
+    );
+  },
+
+  async generateModel(mediaWorker) {
+    const { texture } = await generateDefaultHead(mediaWorker);
+    const [red, , blue] = (await sharp(Buffer.from(texture, 'base64')).stats()).channels;
+    assert.ok(red.mean > blue.mean + 10, `red=${red.mean} blue=${blue.mean} is not a skin colour`);
+  },
+
+  async renderImages(mediaWorker) {
+    const head = await generateDefaultHead(mediaWorker, { glassesOn: true, hairStyleId: 'crop' });
+    const [{ data }] = await mediaWorker.renderImages({
+      head,
+      size: 512,
+      background: 'gray',
+      mimeType: 'image/jpeg',
+      shots: [{}],
+    });
+    await detectUprightFace(mediaWorker, Buffer.from(data, 'base64'));
+  },
+
+  async prepareSpeechEngine(mediaWorker) {
+    await mediaWorker.prepareSpeechEngine({ engine: 'synthesis' });
+    await mediaWorker.prepareSpeechEngine({ engine: 'analysis' });
+  },
+
+  async synthesizeSpeech(mediaWorker) {
+    assertSpeech(
+      await mediaWorker.synthesizeSpeech({ text: 'My five blue boats are here.', voiceId: 'slt' }),
+    );
+  },
+
+  async analyzeSpeech(mediaWorker) {
+    const audio = await nodeAssets.readAsset(PHRASE.audioFile);
+    assertSpeech(await mediaWorker.analyzeSpeech({ audio, maxDurationMs: 15_000 }));
+  },
+
+  async applyVoiceEffect(mediaWorker) {
+    const data = await nodeAssets.readAsset(PHRASE.audioFile);
+    const result = await mediaWorker.applyVoiceEffect({ data, format: 'mp3', effect: 'high' });
+    assert.notEqual(result.data, data);
+    assert.ok(findSoundOnsetMs(Buffer.from(result.data, 'base64')) >= 0, 'audio is silent');
+  },
+
+  exportMedia: checkExports,
+};
