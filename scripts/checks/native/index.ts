@@ -1,2 +1,3 @@
 import './bundles';
 import './nativeProjects';
+import './worklets';
