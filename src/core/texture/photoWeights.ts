@@ -18,7 +18,10 @@ export function computeHeadPhotoWeights(
     const faceProximity = sampleAtVertex(regions.faceProximity, head, vertex);
     // The sides of the nose, the lids and the lips have no better source than the photo.
     const isFeature = smoothstep(0.8, 0.97, faceProximity) * smoothstep(0.55, 0.7, z);
-    const faceWeight = Math.max(isFeature, smoothstep(0.2, 0.6, facing) * smoothstep(0.15, 0.4, z));
+    const faceWeight = Math.max(
+      isFeature,
+      smoothstep(0.12, 0.5, facing) * smoothstep(0.15, 0.4, z),
+    );
     const isOutsideFace = smoothstep(0.5, 0.35, faceProximity);
     const neckWeight =
       smoothstep(0.25, 0.75, facing) *
