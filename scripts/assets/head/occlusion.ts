@@ -41,7 +41,7 @@ export function computeOcclusion(triangles: readonly Face[]): Map<Vertex, number
     const direction = computeSampleDirection(directionIndex);
     const radiance = 1 + KEY_RADIANCE * Math.max(0, direction.dot(KEY_DIRECTION));
     const rotation = new Quaternion().setFromUnitVectors(direction, new Vector3(0, 0, 1));
-    const project = (position: Vector3): Vector3 =>
+    const projectPosition = (position: Vector3): Vector3 =>
       position.clone().applyQuaternion(rotation).multiplyScalar(PIXELS_PER_UNIT).addScalar(SHADOW_MAP_SIZE / 2);
     const projections = positions.map(project);
     depths.fill(-Infinity);
@@ -54,7 +54,7 @@ export function computeOcclusion(triangles: readonly Face[]): Map<Vertex, number
     });
     frontIrradiance += radiance * Math.max(0, direction.z);
     normals.forEach((normal, index) => {
-      const { x, y, z } = project(positions[index].clone().addScaledVector(normal, NORMAL_BIAS));
+      const { x, y, z } = projectPosition(positions[index].clone().addScaledVector(normal, NORMAL_BIAS));
       if (z >= depths[Math.round(y) * SHADOW_MAP_SIZE + Math.round(x)]) {
         irradiances[index] += radiance * Math.max(0, normal.dot(direction));
       }

@@ -31,7 +31,7 @@ export interface EdgeModel {
   contrast?: number;
 }
 
-function saturate(value: number, scale: number): number {
+function saturateValue(value: number, scale: number): number {
   return value / (scale + Math.abs(value));
 }
 
@@ -55,13 +55,13 @@ function computeEvidence(
   }
   return new Float32Array(OFFSET_COUNT).map((_, before) => {
     const after = before + 2 * spanSteps;
-    const rise = saturate(brightness[after] - brightness[before], BRIGHTNESS_SATURATION);
+    const rise = saturateValue(brightness[after] - brightness[before], BRIGHTNESS_SATURATION);
     const depth = (brightness[before] + brightness[after]) / 2 - brightness[before + spanSteps];
     return (
       brightnessRise * rise +
       contrast * Math.abs(rise) +
-      darkLine * saturate(depth, BRIGHTNESS_SATURATION) +
-      rednessRise * saturate(redness[after] - redness[before], REDNESS_SATURATION)
+      darkLine * saturateValue(depth, BRIGHTNESS_SATURATION) +
+      rednessRise * saturateValue(redness[after] - redness[before], REDNESS_SATURATION)
     );
   });
 }

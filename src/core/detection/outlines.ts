@@ -12,16 +12,16 @@ const MIRRORED_MOUTH_INDICES = [6, 5, 4, 3, 2, 1, 0, 9, 8, 7, 12, 11, 10, 15, 14
 
 /** Reorders groups and points so that they follow `POINT_COUNTS` after a reflection. */
 export function swapOutlineSides(outlines: FaceOutlines): FaceOutlines {
-  const reorder = (points: Point[], indices: number[]): Point[] =>
+  const reorderPoints = (points: Point[], indices: number[]): Point[] =>
     indices.map((index) => points[index]);
   const [forehead, ...sides] = outlines.contour;
   return {
-    eyeL: reorder(outlines.eyeR, MIRRORED_EYE_INDICES),
-    eyeR: reorder(outlines.eyeL, MIRRORED_EYE_INDICES),
+    eyeL: reorderPoints(outlines.eyeR, MIRRORED_EYE_INDICES),
+    eyeR: reorderPoints(outlines.eyeL, MIRRORED_EYE_INDICES),
     browL: [...outlines.browR].reverse(),
     browR: [...outlines.browL].reverse(),
-    nose: reorder(outlines.nose, MIRRORED_NOSE_INDICES),
-    mouth: reorder(outlines.mouth, MIRRORED_MOUTH_INDICES),
+    nose: reorderPoints(outlines.nose, MIRRORED_NOSE_INDICES),
+    mouth: reorderPoints(outlines.mouth, MIRRORED_MOUTH_INDICES),
     contour: [forehead, ...sides.reverse()],
   };
 }
