@@ -11,7 +11,7 @@ import {
 
 const EASING = Easing.out(Easing.cubic);
 
-export interface SharedTransition<Value> {
+interface SharedTransition<Value> {
   /** The value to draw. */
   displayed: DerivedValue<Value>;
   /** The end of the current transition. Gestures write to it directly. */
