@@ -21,7 +21,7 @@ function createSincTable(): Float32Array {
 }
 
 /** Returns `length` band-limited samples of `input`, read at intervals of `step`. */
-function resample(input: Float32Array, step: number, length: number): Float32Array {
+function resampleSignal(input: Float32Array, step: number, length: number): Float32Array {
   const table = createSincTable();
   const cutoff = Math.min(1, 1 / step);
   const radius = SINC_RADIUS / cutoff;
@@ -94,6 +94,6 @@ function stretchTime({ samples, sampleRate }: Pcm, factor: number): Float32Array
 export function shiftPitch(pcm: Pcm, effect: VoiceEffect): Pcm {
   if (effect === 'normal') return pcm;
   const ratio = 2 ** (SEMITONES_BY_EFFECT[effect] / 12);
-  const samples = resample(stretchTime(pcm, ratio), ratio, pcm.samples.length);
+  const samples = resampleSignal(stretchTime(pcm, ratio), ratio, pcm.samples.length);
   return normalizeLoudness({ samples, sampleRate: pcm.sampleRate });
 }

@@ -1,0 +1,89 @@
+import path from 'node:path';
+import type { Page } from '@playwright/test';
+import { getLaunchOptions } from '../../scripts/support/chromium';
+import { computePose } from '../../src/core/animation/computePose';
+import { findLongestVisemeTime, measureIntervalLevel } from '../support/audioSignals';
+import {
+  decodeVideo,
+  downloadExport,
+  getFrameTimeMs,
+  readExportTimeline,
+  renderReferenceFrames,
+} from './support/export';
+import { expect, test } from './support/fixtures';
+import { getButton, tapButton } from './support/flows';
+import { getChangedPixelRatio } from './support/pixels';
+import { openDefaultFaceScene } from './support/scene';
+import { readStoredRecords } from './support/storedState';
+
+/** The start of the phrase `birthday`, which Chromium's fake microphone repeats. */
+const MICROPHONE_PATH = path.join(__dirname, '../fixtures/speech/microphone.wav');
+const LOWER_FACE_REGION = { left: 0.3, top: 0.55, right: 0.7, bottom: 0.85 };
+
+test.use({
+  launchOptions: getLaunchOptions([
+    '--use-fake-ui-for-media-stream',
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-audio-capture=${MICROPHONE_PATH}`,
+  ]),
+});
+
+/** Exports the only saved clip, and checks the sound and the mouth before it and on a vowel. */
+async function expectClipInVideo(page: Page, label: string) {
+  await getButton(page, label).waitFor();
+  await expect.poll(async () => (await readStoredRecords(page))[0].speechClips).toHaveLength(1);
+  const [{ speechClips }] = await readStoredRecords(page);
+  await tapButton(page, 'Video');
+  const { file } = await downloadExport(page);
+  await tapButton(page, 'Make another');
+  const timeline = await readExportTimeline(page);
+  const { startMs, visemes } = timeline.tracks.find(({ kind }) => kind === 'speech')!;
+  expect(visemes).toEqual(speechClips[0].visemes);
+
+  const vowelMs = startMs + findLongestVisemeTime(visemes, 'A');
+  const frameIndices = [0, Math.round(vowelMs / getFrameTimeMs(1))];
+  const { frames, pcm } = await decodeVideo(page, file, frameIndices);
+  expect(measureIntervalLevel(pcm, 0, startMs - 20)).toBeLessThan(-55);
+  expect(measureIntervalLevel(pcm, vowelMs - 30, vowelMs + 30)).toBeGreaterThan(-30);
+
+  // Each frame must match its own pose better than that pose with the other frame's mouth.
+  const poses = frameIndices.map((index) => computePose(timeline, getFrameTimeMs(index)));
+  const swappedPoses = poses.map((pose, index) => ({
+    ...pose,
+    morphWeights: poses[1 - index].morphWeights,
+  }));
+  const references = await renderReferenceFrames(page, [...poses, ...swappedPoses]);
+  for (const [index, frame] of frames.entries()) {
+    const measureError = (reference: Buffer) =>
+      getChangedPixelRatio(frame, reference, { region: LOWER_FACE_REGION });
+    expect(await measureError(references[index])).toBeLessThan(0.005);
+    expect(await measureError(references[index + 2])).toBeGreaterThan(0.015);
+  }
+}
+
+test('a typed sentence is exported with its sound and a moving mouth', async ({ page }) => {
+  const text = '“Happy 30th, Zoë” 🎉';
+  await openDefaultFaceScene(page);
+  await tapButton(page, 'Speech');
+  await page.getByRole('radio', { name: 'Type' }).tap();
+  await page.getByRole('textbox', { name: 'Words to say' }).fill(text);
+  await tapButton(page, 'Effect Normal');
+  await page.getByRole('radio', { name: 'Deep' }).tap();
+  await tapButton(page, 'Say it');
+  await expectClipInVideo(page, text);
+});
+
+test('a recording is exported with its sound and a moving mouth', async ({ page }) => {
+  await openDefaultFaceScene(page);
+  await tapButton(page, 'Speech');
+  await page.getByRole('radio', { name: 'Record' }).tap();
+  await tapButton(page, 'Record');
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('[data-testid="level-meter"] > *')].some(
+      (bar) => bar.clientHeight > 16,
+    ),
+  );
+  await expect(page.getByRole('timer')).not.toHaveText(/^0:0[01]/);
+  await tapButton(page, 'Stop');
+  await expectClipInVideo(page, 'Recording 1');
+});
