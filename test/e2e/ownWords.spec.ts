@@ -4,6 +4,7 @@ import { getLaunchOptions } from '../../scripts/support/chromium';
 import { computePose } from '../../src/core/animation/computePose';
 import { findLongestVisemeTime, measureIntervalLevel } from '../support/audioSignals';
 import {
+  closeVideoResult,
   decodeVideo,
   downloadExport,
   getFrameTimeMs,
@@ -35,7 +36,7 @@ async function expectClipInVideo(page: Page, label: string) {
   const [{ speechClips }] = await readStoredRecords(page);
   await tapButton(page, 'Video');
   const { file } = await downloadExport(page);
-  await tapButton(page, 'Make another');
+  await closeVideoResult(page);
   const timeline = await readExportTimeline(page);
   const { startMs, visemes } = timeline.tracks.find(({ kind }) => kind === 'speech')!;
   expect(visemes).toEqual(speechClips[0].visemes);
