@@ -1,14 +1,14 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { tapButton } from './support/flows';
+import { RENDERED_HAIR_SELECTOR } from './support/hair';
 import { decodePixels, getChangedPixelRatio } from './support/pixels';
 import { captureHead, openDefaultFaceScene, waitForHead, waitForThumbnails } from './support/scene';
 import { readStoredFile, readStoredRecords } from './support/storedState';
 import { dragTouch, getPagePoint, pinchTouches } from './support/touch';
 
-/** Matches the Hair view's picture once every render has arrived. */
 function getCanvas(page: Page) {
-  return page.locator('[data-testid="hair-canvas"]:not([aria-busy="true"])');
+  return page.locator(RENDERED_HAIR_SELECTOR);
 }
 
 function getSelectedStyle(page: Page) {

@@ -27,7 +27,7 @@ async function buildHairStyles(requestedIds: string[]): Promise<void> {
     const source = triangulateMesh(proxy);
     const sourcePoints = Array.from(source.sourceIndices, (_, index) => new Vector3().fromArray(source.positions, 3 * index));
     const points = reshapes.reduce((current, reshape) => reshape(current, source), sourcePoints).map((point) => liftAboveScalp(point, radiusMap, volume));
-    const texture = await createGreyTexture(proxy.texturePath, strands);
+    const texture = await createGreyTexture(proxy.texturePath, source, strands);
     const mesh = createHairMesh(computeVisibility(tessellateHair(points, source), texture, head), gloss);
 
     writeFileSync(`assets/hair/${getHairAssetName(styleId, 'texture')}.bin`, await encodeGreyTexture(texture));

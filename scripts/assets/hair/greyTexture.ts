@@ -5,10 +5,13 @@ import { smoothstep } from '../../../src/core/math';
 import { blurField } from '../../../src/core/raster/blur';
 import { inpaintFields } from '../../../src/core/raster/field';
 import { computeLuma } from '../../../src/core/raster/image';
+import { rasterizeMesh } from '../../../src/core/raster/rasterize';
+import type { TriangleMesh } from '../makehuman/triangulate';
 import { addStrands, standardizeField, type StrandOptions } from './strands';
 
 const TEXTURE_SIZE = 1024;
 const PALETTE_SIZE = 16;
+const SEAM_PADDING = 18;
 
 /** Standard deviation of the log luma after normalisation, so that all styles tint alike. */
 const LOG_CONTRAST = 0.165;
@@ -23,8 +26,19 @@ export interface GreyTexture {
   alpha: Float32Array;
 }
 
+/** Extends `alpha` past the UV islands of `mesh`, in place, so that mipmaps open no seam. */
+function padSeams(alpha: Float32Array, { uvs, indices }: TriangleMesh): void {
+  const points = uvs.map((value) => value * TEXTURE_SIZE - 0.5);
+  const islands = new Float32Array(alpha.length);
+  rasterizeMesh({ points, indices, attributes: points }, TEXTURE_SIZE, TEXTURE_SIZE, (start, end) => islands.fill(1, start, end));
+  const [weights, sums] = [islands, islands.map((weight, index) => weight * alpha[index])].map((field) => blurField(field, SEAM_PADDING));
+  islands.forEach((isInside, index) => {
+    if (!isInside) alpha[index] = weights[index] > 0.001 ? sums[index] / weights[index] : 0;
+  });
+}
+
 /** Returns the image at `sourcePath` without its colour, enlarged and with finer strands. */
-export async function createGreyTexture(sourcePath: string, strands: StrandOptions): Promise<GreyTexture> {
+export async function createGreyTexture(sourcePath: string, mesh: TriangleMesh, strands: StrandOptions): Promise<GreyTexture> {
   const size = TEXTURE_SIZE;
   const pixels = await sharp(sourcePath).ensureAlpha().resize(size).raw().toBuffer();
   const alpha = Float32Array.from({ length: size ** 2 }, (_, index) => pixels[4 * index + 3] / 255);
@@ -35,6 +49,7 @@ export async function createGreyTexture(sourcePath: string, strands: StrandOptio
   );
   const broadLuma = blurField(logLuma, size / 64, 3);
   const detail = standardizeField(logLuma.map((value, index) => value - FLATTENING * broadLuma[index]), alpha);
+  padSeams(alpha, mesh);
   addStrands(detail, alpha, strands);
   const grey = detail.map((score) => HAIR_TEXTURE_MEAN ** (1 / 2.2) * Math.exp(LOG_CONTRAST * 2.5 * Math.tanh(score / 2.5)));
   return { size, grey, alpha };

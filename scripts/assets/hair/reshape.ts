@@ -17,7 +17,7 @@ const COLLAPSED_POINT = new Vector3(0, 1, 0);
 
 const MAX_RIBBON_WIDTH = 0.02;
 
-const ROUND_OUTLINE = { center: new Vector3(0, 0.45, -0.08), radii: new Vector3(1.04, 1.08, 1.2) };
+const ROUND_OUTLINE = { center: new Vector3(0, 0.45, -0.08), radii: new Vector3(1.08, 1.15, 1.22) };
 
 const BRAID_SOURCE = { startY: -0.65, endY: -5 };
 const BRAID_PATH = new CatmullRomCurve3(
@@ -66,11 +66,14 @@ export function sweepFringe(angle: number, lift: number): Reshape {
 export const removeLooseStrands: Reshape = (points, mesh) => {
   const neighbors = listNeighbors(mesh);
   const isNarrow = (index: number): boolean => neighbors[index].some((neighbor) => points[neighbor].distanceTo(points[index]) < MAX_RIBBON_WIDTH);
-  const kept = selectConnectedVertices(mesh, (index) => isInTail(points[index]) || !isNarrow(index));
-  return points.map((point, index) => (kept.has(index) ? point : COLLAPSED_POINT));
+  const wideVertices = selectConnectedVertices(mesh, (index) => !isNarrow(index));
+  const frontVertices = selectConnectedVertices(mesh, (index) => points[index].z > -0.3);
+  const tail = selectConnectedVertices(mesh, (index) => isInTail(points[index]));
+  const isRibbon = (index: number): boolean => frontVertices.has(index) && (tail.has(index) || !wideVertices.has(index));
+  return points.map((point, index) => (isRibbon(index) ? COLLAPSED_POINT : point));
 };
 
-/** Collapses the cards in the lower half of the image, some of which reach onto the forehead. */
+/** Collapses the cards in the lower half of the image, leaving the shells. */
 export const removeCards: Reshape = (points, mesh) => {
   const shell = selectConnectedVertices(mesh, (index) => mesh.uvs[2 * index + 1] < 0.25);
   return points.map((point, index) => (shell.has(index) ? point : COLLAPSED_POINT));

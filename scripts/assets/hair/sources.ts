@@ -15,9 +15,9 @@ interface HairSource {
 
 export const HAIR_SOURCES: Record<HairStyleId, HairSource> = {
   crop: { proxyName: 'short01', volume: 0.85, gloss: 0.5, strands: { length: 16, feather: 5 } },
-  tousled: { proxyName: 'short02', gloss: 0.7, strands: { length: 24, feather: 0 } },
+  tousled: { proxyName: 'short02', gloss: 0.7, strands: { length: 24, feather: 2 } },
   slick: { proxyName: 'short04', reshapes: [removeCards], volume: 1.3, strands: { length: 40, feather: 7 } },
-  afro: { proxyName: 'afro01', reshapes: [roundOutline], gloss: 0.1, strands: { length: 10, feather: 2, direction: 'coiled' } },
+  afro: { proxyName: 'afro01', reshapes: [roundOutline, removeCards], gloss: 0.1, strands: { length: 10, feather: 2, direction: 'coiled' } },
   pixie: { proxyName: 'short03', reshapes: [sweepFringe(0.2, 0.17)], strands: { length: 60, feather: 6 } },
   bob: { proxyName: 'bob02', reshapes: [sweepFringe(0.62, 0)], strands: { length: 60, feather: 1 } },
   layered: { proxyName: 'bob01', reshapes: [sweepFringe(0.8, 0)], volume: 0.85, strands: { length: 60, feather: 1 } },
