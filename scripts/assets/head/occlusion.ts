@@ -43,7 +43,7 @@ export function computeOcclusion(triangles: readonly Face[]): Map<Vertex, number
     const rotation = new Quaternion().setFromUnitVectors(direction, new Vector3(0, 0, 1));
     const projectPosition = (position: Vector3): Vector3 =>
       position.clone().applyQuaternion(rotation).multiplyScalar(PIXELS_PER_UNIT).addScalar(SHADOW_MAP_SIZE / 2);
-    const projections = positions.map(project);
+    const projections = positions.map(projectPosition);
     depths.fill(-Infinity);
     const points = Float32Array.from(projections.flatMap(({ x, y }) => [x, y]));
     const attributes = Float32Array.from(projections, ({ z }) => z);
