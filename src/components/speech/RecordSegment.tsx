@@ -57,7 +57,7 @@ export function RecordSegment({ library, isActive }: RecordSegmentProps): ReactE
         )}
         <PillButton
           label={progress ? 'Stop' : 'Record'}
-          icon={progress ? 'stop' : 'microphone'}
+          icon={isDenied ? undefined : progress ? 'stop' : 'microphone'}
           variant={progress ? 'destructive' : 'primary'}
           isCompact
           isBusy={isBusy && !progress}
