@@ -2,6 +2,9 @@ import type { Locator, Page } from '@playwright/test';
 import { lerp, RADIANS_PER_DEGREE } from '../../../src/core/math';
 import type { Point } from '../../../src/types/layout';
 
+/** A touch released in motion starts a fling, during which Chromium suppresses the next tap. */
+const HOLD_MS = 150;
+
 interface TouchOptions {
   stepCount?: number;
   /** Runs after the last move, while the touches are still down. */
@@ -29,6 +32,7 @@ async function dispatchTouches(
     });
   }
   await beforeRelease?.();
+  await page.waitForTimeout(HOLD_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
