@@ -3,7 +3,13 @@ import { expect, test } from './support/fixtures';
 import { tapButton } from './support/flows';
 import { RENDERED_HAIR_SELECTOR } from './support/hair';
 import { decodePixels, getChangedPixelRatio } from './support/pixels';
-import { captureHead, openDefaultFaceScene, waitForHead, waitForThumbnails } from './support/scene';
+import {
+  captureHead,
+  openDefaultFaceScene,
+  waitForAnimationFrames,
+  waitForHead,
+  waitForThumbnails,
+} from './support/scene';
 import { readStoredFile, readStoredRecords } from './support/storedState';
 import { dragTouch, getPagePoint, pinchTouches } from './support/touch';
 
@@ -95,7 +101,13 @@ test('buttons replace every gesture, Back discards changes and None restores own
   expect(await readProject(page)).toMatchObject(expected);
 
   const start = await getPagePoint(page.getByText('Slick'));
-  await dragTouch(page, start, { x: start.x - 200, y: start.y });
+  // A touch that rests before its release starts no fling, during which Chromium ignores a tap.
+  await dragTouch(
+    page,
+    start,
+    { x: start.x - 200, y: start.y },
+    { beforeRelease: () => waitForAnimationFrames(page, 12) },
+  );
   await expect(getSelectedStyle(page)).toHaveText(/^(?!Crop|None)/);
   await tapButton(page, 'Back');
   await openHairView(page);
