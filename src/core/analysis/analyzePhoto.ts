@@ -94,6 +94,9 @@ export function analyzePhoto(
     0.8,
   );
   const hair = segmentHair(frame, regions, skinColor);
+  const hairCells = listCells(hair);
+  // Without colour, a highlight on the hair or the background above it matches the skin's hue.
+  const isCrownAmbiguous = hairCells.length > 0 && Math.abs(skinColor[0] - skinColor[2]) < 6;
   const skinHue = blurField(matchSkinHue(frame, skinColor), 1);
   const skin = createSubjectField(frame, (cell, x, y) => {
     const proximity = regions.faceProximity[cell];
@@ -110,11 +113,16 @@ export function analyzePhoto(
     const isFaceEdge = regions.face[cell] * (y > 0.2 ? 1 : isDarker);
     const membership = Math.max(
       isInterior,
-      isPerson * Math.max(skinHue[cell], isFaceEdge, isUnderChin),
+      isPerson *
+        Math.max(
+          isCrownAmbiguous && y > 0.15 && proximity < 0.01 ? 0 : skinHue[cell],
+          isFaceEdge,
+          isUnderChin,
+        ),
     );
     return membership * frame.photoArea[cell] * (1 - hair[cell]);
   });
-  const hairCells = listCells(hair);
+
   const hairColor = hairCells.length
     ? estimateHairColor(frame, hairCells, skinColor)
     : measureColor(listCells(regions.brows), 0.05, 0.3);

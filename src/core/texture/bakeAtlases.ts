@@ -12,7 +12,7 @@ import { computeHairFill, computeSkinFill, type PhotoSamples } from './colorFill
 import { createSkinTile, createStrandTile } from './detailTiles';
 import { createEyeLayer } from './eyeLayer';
 import { createPhotoLayers, createSkinLayer, createStrandLayer, paintLayers } from './layers';
-import { createLightingCorrection } from './lighting';
+import { createLightingCorrection, liftCheekShading } from './lighting';
 import { mirrorHiddenSide } from './mirrorHiddenSide';
 
 import { createPhotoMasks } from './photoMasks';
@@ -55,7 +55,7 @@ export function bakeAtlases(input: BakeInput): AtlasPair {
     weights: computeHeadPhotoWeights(asset, head, analysis),
     gains: computeGains(head),
   };
-
+  liftCheekShading(headSamples.gains, head, analysis);
   const attributes = createAttributes(headSamples);
   const skinFill = computeSkinFill(asset, maskSamples(headSamples, masks.fillSource), analysis);
   setSkinAttributes(attributes, asset, skinFill, eyes);

@@ -21,6 +21,8 @@ const COLUMN_COUNT = 11;
 /** Log luma ratio between the two sides that counts as natural shading and is kept. */
 const KEPT_IMBALANCE = 0.16;
 
+const MAX_CHEEK_LIFT = 0.35;
+
 /**
  * Returns the gain that brightens an underexposed photo, or 1. It is measured on the sclera and on
  * highlights, never on the skin, so dark skin in a well-exposed photo is left as it is.
@@ -66,6 +68,37 @@ function measureImbalance(analysis: PhotoAnalysis, luma: Float32Array, yaw: numb
     ratios.map((ratio) => (lastRatio = ratio ?? lastRatio)),
     1,
   ).fill(0, 0, 1);
+}
+
+/**
+ * Multiplies `gains` to lift the shading at the edge of the cheeks, which belongs to the frontal
+ * view and would show as a dark band on a turned head. Stubble is grainy and is left as it is.
+ */
+export function liftCheekShading(
+  gains: Float32Array,
+  head: ProjectedSurface,
+  { frame, skin, skinColor }: PhotoAnalysis,
+): void {
+  const targetLuma = 0.76 * computeLuma(...skinColor);
+  const [red, green, blue] = frame.channels;
+  const contrast = blurField(frame.contrast, 1);
+  const deficits = blurField(
+    createSubjectField(frame, (cell) => {
+      const deficit = targetLuma / (computeLuma(red[cell], green[cell], blue[cell]) + 1) - 1;
+      return (
+        clamp(deficit, 0, MAX_CHEEK_LIFT) * skin[cell] * smoothstep(0.09, 0.05, contrast[cell])
+      );
+    }),
+    2,
+  );
+  head.facings.forEach((_, vertex) => {
+    const y = head.positions[vertex * 3 + 1];
+    const weight =
+      smoothstep(0.38, 0.54, Math.abs(head.positions[vertex * 3])) *
+      smoothstep(-1, -0.7, y) *
+      smoothstep(0.08, -0.08, y);
+    gains[vertex] *= 1 + weight * sampleAtVertex(deficits, head, vertex);
+  });
 }
 
 /**

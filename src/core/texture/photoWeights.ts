@@ -20,7 +20,7 @@ export function computeHeadPhotoWeights(
     const isFeature = smoothstep(0.8, 0.97, faceProximity) * smoothstep(0.55, 0.7, z);
     const faceWeight = Math.max(
       isFeature,
-      smoothstep(0.12, 0.5, facing) * smoothstep(0.15, 0.4, z),
+      smoothstep(0.15, 0.55, facing) * smoothstep(0.15, 0.4, z),
     );
     const isOutsideFace = smoothstep(0.5, 0.35, faceProximity);
     const neckWeight =
