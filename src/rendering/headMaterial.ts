@@ -1,4 +1,12 @@
-import { Matrix4, MeshBasicMaterial, NoColorSpace, Vector2, Vector3, type Texture } from 'three';
+import {
+  Matrix4,
+  LinearFilter,
+  MeshBasicMaterial,
+  NoColorSpace,
+  Vector2,
+  Vector3,
+  type Texture,
+} from 'three';
 import { MORPH_TARGET_NAMES, type MorphTargetName } from '../data/morphTargets';
 import type { Pose } from '../types/animation';
 
@@ -59,8 +67,10 @@ diffuseColor.rgb *= 1.0 - 0.8 * saturate(vLashShade);`;
 /** Returns an unlit material, since `atlas` has its lighting baked in. */
 export function createHeadMaterial({ atlas, genericAtlas, creaseMap }: HeadTextures): HeadMaterial {
   creaseMap.colorSpace = NoColorSpace;
+  genericAtlas.generateMipmaps = false;
+  genericAtlas.minFilter = LinearFilter;
   const uniforms = {
-    genericMap: { value: genericAtlas },
+    genericMap: { value: atlas },
     creaseMap: { value: creaseMap },
     genericWeight: { value: 0 },
     torsoMatrix: { value: new Matrix4() },
@@ -85,6 +95,8 @@ export function createHeadMaterial({ atlas, genericAtlas, creaseMap }: HeadTextu
       const getWeight = (name: MorphTargetName): number =>
         morphWeights[MORPH_TARGET_NAMES.indexOf(name)];
       uniforms.genericWeight.value = genericWeight;
+      // A texture is uploaded when it is first bound, so the first frame does not wait for this one.
+      uniforms.genericMap.value = genericWeight > 0 ? genericAtlas : atlas;
       uniforms.torsoMatrix.value.copy(headMatrix).invert();
       uniforms.upperCreaseWeights.value.set(
         getWeight('browRaise'),

@@ -1,4 +1,11 @@
-import { BufferAttribute, BufferGeometry, Mesh, MeshBasicMaterial, type Texture } from 'three';
+import {
+  BufferAttribute,
+  BufferGeometry,
+  DoubleSide,
+  Mesh,
+  MeshBasicMaterial,
+  type Texture,
+} from 'three';
 import type { OwnHairMesh } from '../core/mesh/faceMesh';
 import type { HeadAccessory } from './headLoader';
 
@@ -10,8 +17,14 @@ export function createOwnHair(mesh: OwnHairMesh, atlas: Texture): HeadAccessory 
     .setAttribute('uv', new BufferAttribute(mesh.hairUvs, 2, true))
     .setAttribute('color', new BufferAttribute(mesh.hairVertexColors, 4, true))
     .setIndex(new BufferAttribute(mesh.hairIndices, 1));
-  // The shell precedes the strands in `hairIndices`, so one blended draw call sorts correctly.
-  const material = new MeshBasicMaterial({ map: atlas, vertexColors: true, transparent: true });
+  // Back faces are drawn first and fill the gap behind a soft hairline. The shell precedes the
+  // strands in `hairIndices`, so the front faces blend in the right order.
+  const material = new MeshBasicMaterial({
+    map: atlas,
+    vertexColors: true,
+    transparent: true,
+    side: DoubleSide,
+  });
   const object = new Mesh(geometry, material);
   object.name = 'ownHair';
   return {
