@@ -1,4 +1,9 @@
-import { AudioModule, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import {
+  AudioModule,
+  createAudioPlayer,
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+} from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { createDeviceSpeechServices } from '../../src/services/device/speechServices';
@@ -8,6 +13,7 @@ jest.mock('expo-audio', () => ({
   AudioModule: { AudioRecorder: jest.fn() },
   createAudioPlayer: jest.fn(),
   setAudioModeAsync: jest.fn(),
+  setIsAudioActiveAsync: jest.fn(async () => {}),
 }));
 
 const START_LATENCY_MS = 130;
@@ -52,6 +58,7 @@ test('the position is within 45 ms of the audio, also while the events of a stal
       recordError();
     }
   }
+  playback.stop();
   expect(Math.max(...errorsMs)).toBeLessThan(45);
 });
 
@@ -72,6 +79,7 @@ test.each([
   emitStatus(status);
   emitStatus(status);
   expect(onEnd.mock.calls).toEqual([[hasFailed]]);
+  expect(setIsAudioActiveAsync.mock.calls.slice(-2)).toEqual([[true], [false]]);
   expect(player.release).toHaveBeenCalledTimes(1);
   expect(file.exists).toBe(false);
 });

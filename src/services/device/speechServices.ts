@@ -4,7 +4,6 @@ import {
   getRecordingPermissionsAsync,
   RecordingPresets,
   requestRecordingPermissionsAsync,
-  setAudioModeAsync,
 } from 'expo-audio';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
@@ -16,6 +15,7 @@ import type {
   EncodedAudio,
   SpeechServices,
 } from '../../types/speech';
+import { acquireAudioSession, releaseAudioSession } from './audioSession';
 
 const STATUS_INTERVAL_MS = 100;
 const SILENCE_LEVEL_DB = -160;
@@ -29,21 +29,11 @@ function removeEntry(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
-function configureAudioSession(allowsRecording: boolean): Promise<void> {
-  // iOS resets an omitted `playsInSilentMode` to false. Android reports interruptions only to an
-  // app that holds audio focus, which `mixWithOthers` does not request.
-  return setAudioModeAsync({
-    allowsRecording,
-    playsInSilentMode: true,
-    interruptionMode: 'doNotMix',
-  });
-}
-
 async function playAudio(
   { data, format }: EncodedAudio,
   onEnd: (hasFailed: boolean) => void,
 ): Promise<AudioPlayback> {
-  await configureAudioSession(false);
+  await acquireAudioSession(false);
   // AVPlayer selects its parser by the file extension.
   const file = new File(getCacheDirectory(), `${randomUUID()}.${format}`);
   file.create({ intermediates: true });
@@ -81,6 +71,7 @@ async function playAudio(
     player.pause();
     player.remove();
     player.release();
+    releaseAudioSession();
     removeEntry(file);
   }
 
@@ -95,7 +86,7 @@ async function playAudio(
 
 /** Records mono AAC in an MPEG-4 container on both platforms. */
 async function startRecording(): Promise<AudioRecording> {
-  await configureAudioSession(true);
+  await acquireAudioSession(true);
   const { extension, sampleRate, ios, android } = RecordingPresets.HIGH_QUALITY;
   // The native constructor takes the platform's options at the top level.
   const recorder = new AudioModule.AudioRecorder({
@@ -109,6 +100,7 @@ async function startRecording(): Promise<AudioRecording> {
   const releaseRecorder = (): void => {
     const { uri } = recorder;
     recorder.release();
+    releaseAudioSession();
     if (uri) removeEntry(new File(uri));
   };
 
