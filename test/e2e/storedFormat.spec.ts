@@ -1,0 +1,41 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { expect, test } from './support/fixtures';
+import { tapButton } from './support/flows';
+import { waitForHead } from './support/scene';
+import {
+  listStoredFiles,
+  readStoredRecords,
+  writeStoredFiles,
+  writeStoredRecords,
+} from './support/storedState';
+
+const FIXTURE_DIRECTORY = 'test/fixtures/format1';
+
+test('a project stored in format 1 opens whole', async ({ page }) => {
+  const record = JSON.parse(readFileSync(`${FIXTURE_DIRECTORY}/record.json`, 'utf8'));
+  const files = readdirSync(`${FIXTURE_DIRECTORY}/files`).map((fileName) => [
+    `projects/${record.project.id}/${fileName}`,
+    readFileSync(`${FIXTURE_DIRECTORY}/files/${fileName}`, 'base64'),
+  ]);
+  await page.goto('/');
+  await page.getByText('No faces yet').waitFor();
+  await writeStoredFiles(page, Object.fromEntries(files));
+  await writeStoredRecords(page, [record]);
+  await page.reload();
+
+  await tapButton(page, record.project.name);
+  await waitForHead(page);
+  await tapButton(page, 'Speech');
+  await page.getByRole('radio', { name: 'Type' }).tap();
+
+  // The thumbnail and the model are derived data, which a later version may regenerate.
+  const { thumbPath: _, ...project } = record.project;
+  const { featureGroups, initialFit, speechClips, exports } = record;
+  await expect(page.getByText(speechClips[0].label)).toBeVisible();
+  expect(await readStoredRecords(page)).toMatchObject([
+    { project, featureGroups, initialFit, speechClips, exports },
+  ]);
+  expect(await listStoredFiles(page)).toEqual(
+    expect.arrayContaining([project.photoPath, speechClips[0].audioFile]),
+  );
+});
