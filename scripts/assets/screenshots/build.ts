@@ -30,7 +30,7 @@ async function captureScreens(page: Page): Promise<Buffer[]> {
   await captureScreen();
   await page.getByLabel('Glasses', { exact: true }).tap();
   await tapButton(page, 'Hair');
-  await page.getByRole('radio', { name: 'Tousled' }).tap();
+  await page.getByText('Tousled').tap();
   await page.getByRole('radio', { name: 'Auburn' }).tap();
   await captureScreen();
   await tapButton(page, 'Back');
