@@ -62,13 +62,13 @@ function rejectHaze(frame: ViewFrame, cells: number[]): number[] {
 function removeBackground(frame: ViewFrame, hairCells: number[]): Float32Array {
   const { channels, person, photoArea } = frame;
   const personProximity = blurField(person, 3);
-  const subsample = (readValue: (cell: number) => number): Float32Array =>
+  const subsampleField = (readValue: (cell: number) => number): Float32Array =>
     createField(BACKGROUND_SIZE, (_, column, row) =>
       readValue(BACKGROUND_STRIDE * (row * FRAME_SIZE + column)),
     );
   const background = inpaintFields(
-    channels.map((channel) => subsample((cell) => channel[cell])),
-    subsample((cell) => (personProximity[cell] < 0.03 ? photoArea[cell] : 0)),
+    channels.map((channel) => subsampleField((cell) => channel[cell])),
+    subsampleField((cell) => (personProximity[cell] < 0.03 ? photoArea[cell] : 0)),
   );
   const hairColor = computeTrimmedMean(readCellColors(frame, hairCells), 0.2, 0.8);
   return createSubjectField(frame, (cell, x, y) => {

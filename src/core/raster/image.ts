@@ -45,8 +45,10 @@ export function computeTrimmedMean(colors: Rgb[], minQuantile: number, maxQuanti
   const sorted = lumas.slice().sort();
   const minLuma = sorted[Math.floor(minQuantile * (sorted.length - 1))];
   const maxLuma = sorted[Math.ceil(maxQuantile * (sorted.length - 1))];
-  const kept = colors.filter((_, index) => lumas[index] >= minLuma && lumas[index] <= maxLuma);
+  const trimmedColors = colors.filter(
+    (_, index) => lumas[index] >= minLuma && lumas[index] <= maxLuma,
+  );
   return [0, 1, 2].map((channel) =>
-    kept.reduce((sum, color) => sum + color[channel] / kept.length, 0),
+    trimmedColors.reduce((sum, color) => sum + color[channel] / trimmedColors.length, 0),
   ) as Rgb;
 }
