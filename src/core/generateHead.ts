@@ -1,4 +1,5 @@
 import type { FaceFit } from '../types/layout';
+import type { Steps } from '../types/steps';
 import { analyzePhoto } from './analysis/analyzePhoto';
 import { measureSilhouette } from './analysis/silhouette';
 import { readControls } from './mesh/controls';
@@ -38,15 +39,17 @@ export interface GeneratedHead {
 }
 
 /** Builds one person's head. The result depends only on the arguments, which are not modified. */
-export function generateHead(
+export function* generateHeadInSteps(
   { asset, genericAtlas }: GenericHead,
   source: HeadSource,
-): GeneratedHead {
+): Steps<GeneratedHead> {
   const shape = estimateFaceShape(readControls(asset.positions, asset.controlIndices), source.fit);
 
   const deformed = deformHead(asset, shape);
+  yield;
   const photo = preparePhoto(source.photo, shape);
   const analysis = analyzePhoto(photo, source.personMask, shape);
+  yield;
 
   let barePositions = deformed.positions;
   let positions = barePositions;
@@ -56,6 +59,7 @@ export function generateHead(
     barePositions = fitBuild(asset, deformed.positions, silhouette, shape.symmetry);
     const skull = fitSkull(asset, barePositions, silhouette, shape);
     positions = skull.positions;
+    yield;
     const skullRadii = measureSkullRadii(asset, positions);
     const earY = measureEarCenter(asset, positions).y;
     ownHair = buildOwnHair({ analysis, silhouette, shape, skull, skullRadii, earY });
@@ -64,7 +68,16 @@ export function generateHead(
   const normals = computeVertexNormals(positions, asset.indices, asset.weldIndices);
   const viewOffsets = computeViewOffsets(asset, shape, deformed.positions);
   const head = projectSurface(positions, normals, shape.camera.yaw, viewOffsets);
-  const atlases = bakeAtlases({ asset, genericAtlas, photo, shape, analysis, head, ownHair });
+  yield;
+  const atlases = yield* bakeAtlases({
+    asset,
+    genericAtlas,
+    photo,
+    shape,
+    analysis,
+    head,
+    ownHair,
+  });
 
   return {
     mesh: {

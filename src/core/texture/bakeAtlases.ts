@@ -1,3 +1,4 @@
+import type { Steps } from '../../types/steps';
 import type { PhotoAnalysis } from '../analysis/analyzePhoto';
 import { measureEye } from '../analysis/eyes';
 import type { FaceShape } from '../mesh/faceShape';
@@ -44,7 +45,7 @@ function maskSamples(samples: PhotoSamples, mask: Float32Array): PhotoSamples {
 }
 
 /** Paints the own-hair and the bare atlas over the generic one, whose mouth interior they keep. */
-export function bakeAtlases(input: BakeInput): AtlasPair {
+export function* bakeAtlases(input: BakeInput): Steps<AtlasPair> {
   const { asset, genericAtlas, photo, shape, analysis, head, ownHair } = input;
   const atlases = createAtlasPair(genericAtlas);
   const masks = createPhotoMasks(analysis);
@@ -56,11 +57,13 @@ export function bakeAtlases(input: BakeInput): AtlasPair {
     gains: computeGains(head),
   };
   liftCheekShading(headSamples.gains, head, analysis);
+  yield;
   const attributes = createAttributes(headSamples);
   const skinFill = computeSkinFill(asset, maskSamples(headSamples, masks.fillSource), analysis);
   setSkinAttributes(attributes, asset, skinFill, eyes);
   const skinLayer = createSkinLayer(atlases, createSkinTile());
   const strandLayers: SpanShader[] = [];
+  yield;
 
   if (ownHair) {
     const { traits, shell } = ownHair;
@@ -75,6 +78,7 @@ export function bakeAtlases(input: BakeInput): AtlasPair {
     const coverages = computeScalpCoverages(asset, headSamples, shell, masks.ownHair);
     setStrandAttributes(attributes, head, hair, coverages);
     strandLayers.push(createStrandLayer(atlases, createStrandTile(traits), traits.contrast));
+    yield;
     paintLayers(atlases, mesh, [
       ...strandLayers,
       ...createPhotoLayers(photo, shape.camera, [{ pixels: atlases.ownHair, mask: masks.shell }]),
@@ -97,7 +101,9 @@ export function bakeAtlases(input: BakeInput): AtlasPair {
       ...createPhotoLayers(createSolidImage(analysis.hairColor), shape.camera, [target]),
     );
   }
+  yield;
   paintLayers(atlases, skin, [skinLayer, ...strandLayers, ...photoLayers]);
+  yield;
   mirrorHiddenSide(atlases, skin, head, shape);
   paintLayers(atlases, selectPart(HEAD_PART.base), [skinLayer]);
   paintLayers(atlases, selectPart(HEAD_PART.eyeball), [

@@ -1,12 +1,15 @@
-import { generateHead, type GenericHead } from '../../core/generateHead';
+import { generateHeadInSteps, type GenericHead, type HeadSource } from '../../core/generateHead';
 import { memoizeAsync } from '../../core/memoizeAsync';
 import { encodeFaceMesh } from '../../core/mesh/faceMesh';
 import { GENERIC_ATLAS_NAME, HEAD_ASSET_NAME, parseHeadAsset } from '../../core/mesh/headAsset';
-import type { ModelJobs } from '../../types/model';
+import type { JobHandlers } from '../../types/mediaWorker';
+import type { GeneratedModel, ModelJobs } from '../../types/model';
+import type { Steps } from '../../types/steps';
 import { segmentPerson } from '../detection/segmentPerson';
 import { loadAsset } from '../support/assets';
 import { decodeBase64, encodeBase64 } from '../support/base64';
 import { decodeBitmap, decodePixels, encodePixels } from '../support/images';
+import { runSteps } from '../support/runSteps';
 
 const loadGenericHead = memoizeAsync(async (): Promise<GenericHead> => {
   const [asset, genericAtlas] = await Promise.all([
@@ -16,7 +19,22 @@ const loadGenericHead = memoizeAsync(async (): Promise<GenericHead> => {
   return { asset, genericAtlas };
 });
 
-export const modelJobs: ModelJobs = {
+function* generateModelFiles(genericHead: GenericHead, source: HeadSource): Steps<GeneratedModel> {
+  const { mesh, atlas, bareAtlas } = yield* generateHeadInSteps(genericHead, source);
+  yield;
+  const texture = encodePixels(atlas, 'image/jpeg').data;
+  yield;
+  const bareTexture = encodePixels(bareAtlas, 'image/jpeg').data;
+  yield;
+  return {
+    mesh: encodeBase64(encodeFaceMesh(mesh)),
+    texture,
+    bareTexture,
+    vertexCount: mesh.positions.length / 3,
+  };
+}
+
+export const modelJobs: JobHandlers<ModelJobs> = {
   async segmentPhoto({ photo }) {
     const bitmap = await decodeBitmap(photo);
     try {
@@ -27,22 +45,17 @@ export const modelJobs: ModelJobs = {
     }
   },
 
-  async generateModel({ photo, fit, personMask }) {
+  async generateModel({ photo, fit, personMask }, { signal }) {
     const [genericHead, { data, width, height }] = await Promise.all([
       loadGenericHead(),
       decodePixels(photo),
     ]);
-    const { mesh, atlas, bareAtlas } = generateHead(genericHead, {
+    const steps = generateModelFiles(genericHead, {
       // The accessors of `ImageData` are too slow for per-texel reads.
       photo: { data, width, height },
       fit,
       personMask: personMask === null ? null : decodeBase64(personMask),
     });
-    return {
-      mesh: encodeBase64(encodeFaceMesh(mesh)),
-      texture: encodePixels(atlas, 'image/jpeg').data,
-      bareTexture: encodePixels(bareAtlas, 'image/jpeg').data,
-      vertexCount: mesh.positions.length / 3,
-    };
+    return runSteps(steps, signal);
   },
 };

@@ -1,10 +1,10 @@
 import sharp from 'sharp';
 import { HEAD_UNITS_PER_PHOTO } from '../../../src/constants/headSpace';
 import { FACE_GUIDE } from '../../../src/constants/limits';
-import { generateHead } from '../../../src/core/generateHead';
 import { sampleMouthOpening, sampleOutline } from '../../../src/core/layout/outline';
 import { HEAD_PART } from '../../../src/core/mesh/headAsset';
 import { computeLuma, sampleImage } from '../../../src/core/raster/image';
+import { generateHead } from '../../support/generateHead';
 import { asset, createGenericFit, genericHead } from './headFixtures';
 
 export const SKIN = [190, 140, 115];

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { generateHead } from '../../../src/core/generateHead';
 import {
   createFeatureGroup,
   rotateFeatureGroup,
@@ -8,6 +7,7 @@ import {
 } from '../../../src/core/layout/featureGroups';
 import { validateLayout } from '../../../src/core/layout/validation';
 import { createSolidImage } from '../../../src/core/raster/image';
+import { generateHead } from '../../support/generateHead';
 import { createGenericFit, genericHead } from './headFixtures';
 
 const signedRatio = fc.noBias(fc.integer({ min: -100, max: 100 })).map((value) => value / 100);

@@ -2,13 +2,13 @@ import { Matrix4, Mesh, Texture, Vector3, type Object3D } from 'three';
 import { nodeAssets } from '../../../scripts/support/nodeAssets';
 import { DEFAULT_HAIR_PLACEMENT } from '../../../src/constants/hair';
 import { createNeutralPose } from '../../../src/core/animation/pose';
-import { generateHead } from '../../../src/core/generateHead';
 import { scaleFeatureGroup } from '../../../src/core/layout/featureGroups';
 import { encodeFaceMesh } from '../../../src/core/mesh/faceMesh';
 import { createSolidImage } from '../../../src/core/raster/image';
 import { rasterizeMesh } from '../../../src/core/raster/rasterize';
 import { createWeightArray } from '../../../src/data/morphTargets';
 import { loadHeadScene } from '../../../src/rendering/headScene';
+import { generateHead } from '../../support/generateHead';
 import { createGenericFit, genericHead } from '../generation/headFixtures';
 
 const VIEW_SIZE = 300;
