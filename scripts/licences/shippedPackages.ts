@@ -1,7 +1,9 @@
 import manifest from '../../package.json';
 
-/** `npm run test:native` fails if a bundle contains a package that is not listed. */
+/** `npm run test:native` fails if a bundled or autolinked package is not listed. */
 const TRANSITIVE_PACKAGES = [
+  '@expo/dom-webview',
+  '@expo/log-box',
   '@litertjs/wasm-utils',
   '@react-native/assets-registry',
   '@react-native/js-polyfills',
@@ -20,7 +22,9 @@ const TRANSITIVE_PACKAGES = [
   'escape-string-regexp',
   'event-target-shim',
   'expo-constants',
+  'expo-image-loader',
   'expo-modules-core',
+  'expo-modules-jsi',
   'fast-deep-equal',
   'flow-enums-runtime',
   'hoist-non-react-statics',

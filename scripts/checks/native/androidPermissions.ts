@@ -1,32 +1,20 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { XML, type AndroidConfig } from 'expo/config-plugins';
-import { runExpo } from './expoCli';
-
-/** Returns the source directory of every Android library that autolinking adds to the app. */
-function listLibraryDirectories(): string[] {
-  const queryAutolinking = <Result>(command: string): Result =>
-    JSON.parse(runExpo('autolinking', [command, '--platform', 'android', '--json']));
-  type AndroidProject = { sourceDir: string };
-  const { modules } = queryAutolinking<{ modules: { projects?: AndroidProject[] }[] }>('resolve');
-  const { dependencies } = queryAutolinking<{
-    dependencies: Record<string, { platforms: { android: AndroidProject } }>;
-  }>('react-native-config');
-  return [
-    ...modules.flatMap(({ projects }) => projects ?? []),
-    ...Object.values(dependencies).map(({ platforms }) => platforms.android),
-    { sourceDir: 'node_modules/react-native/ReactAndroid' },
-  ].map(({ sourceDir }) => sourceDir);
-}
+import { listNativeModules } from './autolinking';
 
 /**
  * Returns the permissions of a release build as Gradle's manifest merger derives them: the first
  * declaration in priority order decides, and `tools:node="remove"` drops the permission.
  */
 export async function listReleasePermissions(appDirectory: string): Promise<string[]> {
+  const libraryDirectories = [
+    ...listNativeModules('android').map(({ directory }) => directory),
+    'node_modules/react-native/ReactAndroid',
+  ];
   const manifestPaths = [
     path.join(appDirectory, 'src/release/AndroidManifest.xml'),
-    ...[appDirectory, ...listLibraryDirectories()].map((directory) =>
+    ...[appDirectory, ...libraryDirectories].map((directory) =>
       path.join(directory, 'src/main/AndroidManifest.xml'),
     ),
   ].filter(existsSync);

@@ -1,3 +1,4 @@
 import './bundles';
+import './licences';
 import './nativeProjects';
 import './worklets';
