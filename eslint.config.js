@@ -1,42 +1,39 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
+const { HERMES_MISSING_APIS, WEBVIEW_MISSING_APIS } = require('./scripts/checks/missingApis');
 
-const HERMES_MESSAGE = 'Hermes lacks this API. Only src/worker runs in a browser engine.';
-const MISSING_GLOBALS = [
-  'WebAssembly',
-  'Worker',
-  'SharedArrayBuffer',
-  'Iterator',
-  'crypto',
-  'document',
-  'window',
-  'localStorage',
-  'indexedDB',
-  'OffscreenCanvas',
-  'ImageData',
-  'createImageBitmap',
-  'AudioContext',
-  'OfflineAudioContext',
-  'MessageChannel',
-  'CompressionStream',
-  'DecompressionStream',
-];
-const MISSING_PROPERTIES = [
-  ...['toSorted', 'toBase64', 'fromBase64', 'isSubsetOf', 'symmetricDifference'].map(
-    (property) => ({ property }),
-  ),
-  // React Native's AbortSignal has only `aborted` and the abort event.
-  { property: 'throwIfAborted' },
-  { object: 'signal', property: 'reason' },
-  { object: 'AbortSignal' },
-  { object: 'Object', property: 'groupBy' },
-  { object: 'Map', property: 'groupBy' },
-  { object: 'Array', property: 'fromAsync' },
-  { object: 'Intl', property: 'Segmenter' },
-];
+/** React Native defines these only in part: its `AbortSignal` has `aborted` and the abort event. */
+const PARTIAL_APIS = ['window', 'AbortSignal.prototype.throwIfAborted', 'signal.reason'];
+const HERMES = { name: 'Hermes', missingApis: [...HERMES_MISSING_APIS, ...PARTIAL_APIS] };
+const WEBVIEW = { name: 'The oldest supported WebView', missingApis: WEBVIEW_MISSING_APIS };
 const ITERATOR_HELPER_SELECTOR =
   'MemberExpression[object.arguments.length=0][object.callee.property.name=/^(keys|values|entries)$/]' +
   '[property.name=/^(map|filter|flatMap|forEach|find|some|every|reduce|take|drop|toArray)$/]';
+
+/** Returns the rules that reject each API that one of `engines` lacks. */
+function createEngineRules(...engines) {
+  const globalMessages = new Map([['Buffer', 'Only Node has this API.']]);
+  const properties = [];
+  for (const { name, missingApis } of engines) {
+    const message = `${name} lacks this API.`;
+    for (const [object, member, method] of missingApis.map((path) => path.split('.'))) {
+      if (method) properties.push({ property: method, message });
+      else if (member) properties.push({ object, property: member, message });
+      else globalMessages.set(object, message);
+    }
+  }
+  return {
+    'no-restricted-globals': [
+      'error',
+      ...[...globalMessages].map(([name, message]) => ({ name, message })),
+    ],
+    'no-restricted-properties': ['error', ...properties],
+    'no-restricted-syntax': [
+      'error',
+      { selector: ITERATOR_HELPER_SELECTOR, message: 'Phones lack iterator helpers.' },
+    ],
+  };
+}
 
 module.exports = defineConfig([
   globalIgnores(['**/.expo', 'android', 'ios', 'dist', 'generated', 'test-results']),
@@ -60,22 +57,10 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  { files: ['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}'], rules: createEngineRules(HERMES) },
   {
-    files: ['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}'],
-    ignores: ['src/worker/**'],
-    rules: {
-      'no-restricted-globals': [
-        'error',
-        ...MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
-      ],
-      'no-restricted-properties': [
-        'error',
-        ...MISSING_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
-      ],
-      'no-restricted-syntax': [
-        'error',
-        { selector: ITERATOR_HELPER_SELECTOR, message: HERMES_MESSAGE },
-      ],
-    },
+    files: ['src/{constants,core,data,rendering}/**/*.ts'],
+    rules: createEngineRules(HERMES, WEBVIEW),
   },
+  { files: ['src/worker/**/*.ts'], rules: createEngineRules(WEBVIEW) },
 ]);

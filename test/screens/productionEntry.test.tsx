@@ -1,11 +1,11 @@
 import '../support/deviceMocks';
 import '../../index';
 
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
-import { StyleSheet } from 'react-native';
-import { Texture, TextureLoader } from 'three';
+import { Image, StyleSheet } from 'react-native';
+import { createFakeExpoGlContext } from '../fakes/expoGlContext';
 
 const [[App]] = registerRootComponent.mock.calls;
 
@@ -57,7 +57,9 @@ test('the About pages render', async () => {
 });
 
 test('a photo passes through every other screen and becomes a saved video', async () => {
-  jest.spyOn(TextureLoader.prototype, 'loadAsync').mockImplementation(async () => new Texture());
+  jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSize) => onSize(1024, 1536));
+  // fiber constructs the deprecated THREE.Clock.
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
   render(<App />);
   for (const name of [
     'New face',
@@ -71,6 +73,9 @@ test('a photo passes through every other screen and becomes a saved video', asyn
     await pressButton(name);
   }
   expect(await screen.findByRole('radio', { name: 'Phrases' })).toBeChecked();
+  const gl = createFakeExpoGlContext();
+  await act(async () => screen.UNSAFE_getByType('GLView').props.onContextCreate(gl));
+  await waitFor(() => expect(gl.endFrameEXP).toHaveBeenCalled());
 
   for (const name of ['Hair', 'Save', 'Video', 'Render']) await pressButton(name);
   expect(await screen.findByText(/^Saved to your photo library/)).toBeOnTheScreen();

@@ -1,5 +1,14 @@
 import { configure } from '@testing-library/react-native';
+import { HERMES_MISSING_APIS } from '../../scripts/checks/missingApis';
 import './unitSetup';
+
+// A dependency that needs one of these built-ins then fails here, as it would on a phone.
+for (const path of [...HERMES_MISSING_APIS, 'process.emitWarning']) {
+  const keys = path.split('.');
+  const lastKey = keys.pop();
+  delete keys.reduce((object, key) => object[key], globalThis)[lastKey];
+}
+jest.requireActual('../../src/services/device/hermesPolyfills');
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
