@@ -4,11 +4,26 @@ import type { AssetReader } from '../../types/mediaWorker';
 import type { AssetRangeReader } from '../../types/workerProtocol';
 import { getBundledAsset } from '../mediaWorker/bundledAssets';
 
+/** The result of the latest `getAssetUri` call for each asset name. */
+const assetUris = new Map<string, Promise<string>>();
+
 /** In a release build `downloadAsync` uses no network: on Android it copies a raw resource. */
-async function getAssetUri(name: string): Promise<string> {
+async function downloadAsset(name: string): Promise<string> {
   const { localUri } = await getBundledAsset(name).downloadAsync();
   if (localUri === null) throw new Error(`asset name=${name} has no localUri`);
   return localUri;
+}
+
+/**
+ * Downloads an asset once, and again only if the system has purged the cache directory. On Android
+ * each download hashes the whole copy, and rewrites one that a concurrent download is still writing.
+ */
+function getAssetUri(name: string): Promise<string> {
+  const uri = Promise.resolve(assetUris.get(name))
+    .catch(() => undefined)
+    .then((knownUri) => (knownUri && new File(knownUri).exists ? knownUri : downloadAsset(name)));
+  assetUris.set(name, uri);
+  return uri;
 }
 
 export const deviceAssets: AssetReader & AssetRangeReader = {
