@@ -27,6 +27,18 @@ function createPickedPhoto(asset: ImagePicker.ImagePickerAsset, source: PhotoSou
   };
 }
 
+/**
+ * The system picker needs no permission, so the status is read and never requested. Add-only access
+ * is all that the app asks for, so it is no refusal, although it withholds read access.
+ */
+async function isLibraryDenied(): Promise<boolean> {
+  const { status } = await ImagePicker.getMediaLibraryPermissionsAsync(false);
+  return (
+    status === ImagePicker.PermissionStatus.DENIED &&
+    !(await ImagePicker.getMediaLibraryPermissionsAsync(true)).granted
+  );
+}
+
 /** Resolves to null if the permission for `source` is denied. */
 async function launchPicker(source: PhotoSource): Promise<ImagePicker.ImagePickerResult | null> {
   if (source === 'camera') {
@@ -34,11 +46,7 @@ async function launchPicker(source: PhotoSource): Promise<ImagePicker.ImagePicke
     const cameraType = ImagePicker.CameraType.front;
     return granted ? ImagePicker.launchCameraAsync({ ...PICKER_OPTIONS, cameraType }) : null;
   }
-  // The system picker needs no permission, so the status is read and never requested.
-  const { status } = await ImagePicker.getMediaLibraryPermissionsAsync();
-  return status === ImagePicker.PermissionStatus.DENIED
-    ? null
-    : ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS);
+  return (await isLibraryDenied()) ? null : ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS);
 }
 
 async function pickPhoto(source: PhotoSource): Promise<PickResult> {

@@ -15,6 +15,11 @@ jest.mock('expo-image-manipulator', () => ({
 jest.mock('expo-file-system', () => ({
   FileMode: { ReadOnly: 'r' },
   Paths: { cache: { uri: 'file:///cache/' } },
+  Directory: jest.fn(({ uri }, name) => ({
+    exists: true,
+    delete: () =>
+      mockFiles.forEach((_, key) => key.startsWith(uri + name) && mockFiles.delete(key)),
+  })),
   File: jest.fn((uri: string) => ({
     exists: mockFiles.has(uri),
     delete: () => mockFiles.delete(uri),
@@ -85,6 +90,15 @@ test('deleteCachedCopies deletes only inside the cache directory', async () => {
   await photoDecoder.deleteCachedCopies(originalUri);
   expect([...mockFiles.keys()]).toEqual([originalUri]);
   expect(Image.clearDiskCache).toHaveBeenCalled();
+});
+
+test('start-up removes the copies of an interrupted import, except a pending photo', () => {
+  setUpModules('');
+  jest.clearAllMocks();
+  mockFiles.set(RESULT_URI, new Uint8Array());
+  createDevicePhotoServices();
+  expect([...mockFiles.keys()]).toEqual([PICKED_URI]);
+  expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
 });
 
 test('createSquareJpeg crops to the region and resizes', async () => {

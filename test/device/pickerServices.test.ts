@@ -1,3 +1,4 @@
+import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import * as Linking from 'expo-linking';
 import { createDevicePickerServices } from '../../src/services/device/pickerServices';
@@ -43,6 +44,14 @@ test('the library opens without a permission prompt and without re-encoding', as
   });
 });
 
+test('add-only access, which denies read access, still opens the library', async () => {
+  ImagePicker.getMediaLibraryPermissionsAsync.mockImplementation(async (isWriteOnly) => ({
+    status: isWriteOnly ? 'granted' : 'denied',
+    granted: isWriteOnly,
+  }));
+  expect(await photoPicker.pickPhoto('library')).toMatchObject({ status: 'picked' });
+});
+
 test('the camera faces the user', async () => {
   expect(await photoPicker.pickPhoto('camera')).toMatchObject({ photo: { source: 'camera' } });
   expect(ImagePicker.launchCameraAsync).toHaveBeenCalledWith(
@@ -80,6 +89,21 @@ test.each([
 ])('takePendingPhoto handles a pending result that is %s', async (_name, result, expectedPhoto) => {
   ImagePicker.getPendingResultAsync.mockResolvedValue(result);
   expect(await photoPicker.takePendingPhoto()).toEqual(expectedPhoto);
+});
+
+test.each([
+  ['only the pending photo', ['pending.jpg']],
+  ['no file without a pending photo', []],
+])("takePendingPhoto keeps %s in the picker's cache", async (_name, expectedNames) => {
+  const directory = new Directory(Paths.cache, 'ImagePicker');
+  const assets = expectedNames.map((name) => ({ ...IMAGE, uri: new File(directory, name).uri }));
+  for (const name of ['camera-output.jpg', 'pending.jpg'])
+    new File(directory, name).create({ intermediates: true, overwrite: true });
+  ImagePicker.getPendingResultAsync.mockResolvedValue({ assets });
+
+  await photoPicker.takePendingPhoto();
+
+  expect(directory.list().map(({ name }) => name)).toEqual(expectedNames);
 });
 
 test('openSettings reports a failure in a toast', async () => {

@@ -1,15 +1,14 @@
-import { File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { IMAGE_HEADER_BYTE_COUNT, selectDecodedMimeType } from '../../core/imageFormat';
 import type { DecodedPhoto, PhotoServices } from '../../types/photo';
 import { createImageManipulator, encodeManipulatedImage } from '../imageManipulator';
+import { removeEntry } from './removeEntry';
 
 /** Ignores a `uri` outside the app's cache directory, which can be the user's original. */
 function deleteCacheFile(uri: string): void {
-  if (!uri.startsWith(Paths.cache.uri)) return;
-  const file = new File(uri);
-  if (file.exists) file.delete();
+  if (uri.startsWith(Paths.cache.uri)) removeEntry(new File(uri));
 }
 
 function readHeader(uri: string): Uint8Array {
@@ -42,6 +41,9 @@ async function deleteCachedCopies(uri: string): Promise<void> {
 }
 
 export function createDevicePhotoServices(): PhotoServices {
+  // Copies of a photo remain in these caches only if the process ended during an import.
+  removeEntry(new Directory(Paths.cache, 'ImageManipulator'));
+  void Image.clearDiskCache();
   return {
     photoDecoder: { decodePhoto, deleteCachedCopies },
     imageManipulator: createImageManipulator(deleteCacheFile),
