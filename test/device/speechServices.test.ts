@@ -5,7 +5,7 @@ import {
   setIsAudioActiveAsync,
 } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { createDeviceSpeechServices } from '../../src/services/device/speechServices';
 
 jest.mock('expo-audio', () => ({
@@ -84,7 +84,18 @@ test.each([
   expect(file.exists).toBe(false);
 });
 
-test('a recording is mono AAC, and its file is removed after it is read', async () => {
+test('a player that cannot be created leaves no file and no active audio session', async () => {
+  createAudioPlayer.mockImplementationOnce(() => {
+    throw new Error('ERR_AUDIO_PLAYER');
+  });
+  const audio = { data: btoa('audio'), format: 'wav' };
+
+  await expect(createDeviceSpeechServices().playAudio(audio, jest.fn())).rejects.toThrow();
+  expect(setIsAudioActiveAsync).toHaveBeenLastCalledWith(false);
+  expect(new File(createAudioPlayer.mock.lastCall[0]).exists).toBe(false);
+});
+
+async function startRecorder() {
   const file = new File(Paths.cache, 'recording.m4a');
   const recorder = {
     uri: file.uri,
@@ -95,6 +106,11 @@ test('a recording is mono AAC, and its file is removed after it is read', async 
   };
   AudioModule.AudioRecorder.mockReturnValue(recorder);
   const recording = await createDeviceSpeechServices().startRecording();
+  return { file, recorder, recording };
+}
+
+test('a recording is mono AAC, and its file is removed after it is read', async () => {
+  const { file, recorder, recording } = await startRecorder();
   expect(setAudioModeAsync).toHaveBeenLastCalledWith(
     expect.objectContaining({ playsInSilentMode: true, allowsRecording: true }),
   );
@@ -108,4 +124,16 @@ test('a recording is mono AAC, and its file is removed after it is read', async 
   expect(await recording.stop()).toBe(btoa('voice'));
   expect(recorder.release).toHaveBeenCalledTimes(1);
   expect(file.exists).toBe(false);
+});
+
+test('the background ends a recording without a poll and keeps its audio', async () => {
+  const { file, recorder, recording } = await startRecorder();
+
+  AppState.addEventListener.mock.lastCall[1]('background');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(file.exists).toBe(false);
+  expect(recording.getStatus().isRecording).toBe(false);
+  expect(await recording.stop()).toBe(btoa('voice'));
+  expect(recorder.release).toHaveBeenCalledTimes(1);
 });

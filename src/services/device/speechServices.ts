@@ -4,11 +4,13 @@ import {
   getRecordingPermissionsAsync,
   RecordingPresets,
   requestRecordingPermissionsAsync,
+  type AudioPlayer,
 } from 'expo-audio';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { createPlaybackClock } from '../../core/speech/playbackClock';
+import type { Base64 } from '../../types/binary';
 import type {
   AudioPlayback,
   AudioRecording,
@@ -16,6 +18,7 @@ import type {
   SpeechServices,
 } from '../../types/speech';
 import { acquireAudioSession, releaseAudioSession } from './audioSession';
+import { removeEntry } from './removeEntry';
 
 const STATUS_INTERVAL_MS = 100;
 const SILENCE_LEVEL_DB = -160;
@@ -25,8 +28,21 @@ function getCacheDirectory(): Directory {
   return new Directory(Paths.cache, Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio');
 }
 
-function removeEntry(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
+/** Writes `data` to `file` and returns its player. A failure releases the audio session. */
+function createFilePlayer(file: File, data: Base64): AudioPlayer {
+  try {
+    file.create({ intermediates: true });
+    file.write(data, { encoding: 'base64' });
+    return createAudioPlayer(file.uri, {
+      updateInterval: STATUS_INTERVAL_MS,
+      // Otherwise iOS deactivates the session 100 ms after a pause, which ends a new recording.
+      keepAudioSessionActive: true,
+    });
+  } catch (error) {
+    releaseAudioSession();
+    removeEntry(file);
+    throw error;
+  }
 }
 
 async function playAudio(
@@ -36,13 +52,7 @@ async function playAudio(
   await acquireAudioSession(false);
   // AVPlayer selects its parser by the file extension.
   const file = new File(getCacheDirectory(), `${randomUUID()}.${format}`);
-  file.create({ intermediates: true });
-  file.write(data, { encoding: 'base64' });
-  const player = createAudioPlayer(file.uri, {
-    updateInterval: STATUS_INTERVAL_MS,
-    // Otherwise iOS deactivates the session 100 ms after a pause, which ends a new recording.
-    keepAudioSessionActive: true,
-  });
+  const player = createFilePlayer(file, data);
   // On Android, `currentTime` blocks until the main thread responds.
   const clock = createPlaybackClock(
     () => player.currentTime * 1000,
@@ -111,18 +121,31 @@ async function startRecording(): Promise<AudioRecording> {
     releaseRecorder();
     throw error;
   }
+
+  async function finishRecording(): Promise<Base64> {
+    subscription.remove();
+    try {
+      await recorder.stop();
+      return await new File(recorder.uri ?? '').base64();
+    } finally {
+      releaseRecorder();
+    }
+  }
+
+  let audio: Promise<Base64> | null = null;
+  const stop = (): Promise<Base64> => (audio ??= finishRecording());
+  // Android suspends timers in the background, so no poll sees the recorder pause there, and
+  // expo-audio would turn the microphone on again on return. The caller's `stop` gets any failure.
+  const subscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'background') stop().catch(() => undefined);
+  });
+
   return {
+    stop,
     getStatus() {
+      if (audio) return { durationMs: 0, levelDb: SILENCE_LEVEL_DB, isRecording: false };
       const { durationMillis, metering = SILENCE_LEVEL_DB, isRecording } = recorder.getStatus();
       return { durationMs: durationMillis, levelDb: metering, isRecording };
-    },
-    async stop() {
-      try {
-        await recorder.stop();
-        return await new File(recorder.uri ?? '').base64();
-      } finally {
-        releaseRecorder();
-      }
     },
   };
 }
