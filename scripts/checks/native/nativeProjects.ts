@@ -8,9 +8,12 @@ import { AndroidConfig } from 'expo/config-plugins';
 import { listReleasePermissions } from './androidPermissions';
 import { runExpo } from './expoCli';
 
+const { readAndroidManifestAsync, getMainApplicationMetaDataValue } = AndroidConfig.Manifest;
+
 describe('generated native projects', () => {
   const projectDirectory = mkdtempSync(path.join(tmpdir(), 'facelet-prebuild-'));
   const androidAppDirectory = path.join(projectDirectory, 'android/app');
+  const manifestPath = path.join(androidAppDirectory, 'src/main/AndroidManifest.xml');
 
   function readPlist(fileName: string): Record<string, unknown> {
     return plist.parse(readFileSync(path.join(projectDirectory, 'ios/Facelet', fileName), 'utf8'));
@@ -31,20 +34,47 @@ describe('generated native projects', () => {
       'MODIFY_AUDIO_SETTINGS',
       'RECORD_AUDIO',
       'VIBRATE',
+      // Media3's ExoPlayer, a Maven dependency of expo-audio and expo-video, merges it in any case.
+      'WAKE_LOCK',
       // Adding to the photo library, on versions where expo-media-library requires it.
-      'WRITE_EXTERNAL_STORAGE up to API 32',
+      'WRITE_EXTERNAL_STORAGE up to API 29',
     ]);
   });
 
   test('android: WebView metrics and Safe Browsing requests are off', async () => {
-    const { readAndroidManifestAsync, getMainApplicationMetaDataValue } = AndroidConfig.Manifest;
-    const manifest = await readAndroidManifestAsync(
-      path.join(androidAppDirectory, 'src/main/AndroidManifest.xml'),
-    );
+    const manifest = await readAndroidManifestAsync(manifestPath);
     const getValue = (name: string): string | null =>
       getMainApplicationMetaDataValue(manifest, `android.webkit.WebView.${name}`);
     assert.equal(getValue('MetricsOptOut'), 'true');
     assert.equal(getValue('EnableSafeBrowsing'), 'false');
+  });
+
+  test('android: OpenGL ES 3.0 is required, and AsyncStorage can hold 64 MB', async () => {
+    const { manifest } = await readAndroidManifestAsync(manifestPath);
+    assert.deepEqual(
+      manifest['uses-feature']?.map(({ $ }) => ({ ...$ })),
+      [{ 'android:glEsVersion': '0x00030000', 'android:required': 'true' }],
+    );
+    assert.match(
+      readFileSync(path.join(projectDirectory, 'android/gradle.properties'), 'utf8'),
+      /^AsyncStorage_db_size_in_MB=64$/m,
+    );
+  });
+
+  test('android: a right-to-left system language does not mirror the layout', async () => {
+    const { manifest } = await readAndroidManifestAsync(manifestPath);
+    assert.equal(manifest.application?.[0].$['android:supportsRtl'], 'false');
+  });
+
+  test('ios: the scene life cycle is adopted, without which an Xcode 27 build cannot launch', () => {
+    assert.match(
+      JSON.stringify(readPlist('Info.plist').UIApplicationSceneManifest),
+      /ExpoAppSceneDelegate/,
+    );
+    assert.match(
+      readFileSync(path.join(projectDirectory, 'ios/Facelet/AppDelegate.swift'), 'utf8'),
+      /ExpoReactNativeFactoryProvider/,
+    );
   });
 
   test('ios: usage descriptions cover exactly the camera, the microphone and photos', () => {
