@@ -2,11 +2,13 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import type { ProjectStore } from '../types/projectStore';
 
-/** Loads `store` on mount and flushes its pending writes when the app leaves the foreground. */
+/** Loads `store` once and flushes its pending writes when the app leaves the foreground. */
 export function useProjectPersistence(store: ProjectStore): void {
   useEffect(() => {
-    const { loadProjects, flushPendingWrites } = store.getState();
-    void loadProjects();
+    const { loadState, loadProjects, flushPendingWrites } = store.getState();
+    // Android remounts the app when it recreates the activity. A second load would remove the files
+    // of a pending write as orphans.
+    if (loadState !== 'ready') void loadProjects();
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState !== 'active') void flushPendingWrites();
     });
