@@ -7,6 +7,7 @@ import { Entrance } from '../components/common/Entrance';
 import { OptionRow } from '../components/common/OptionRow';
 import { Screen } from '../components/common/Screen';
 import { spacing } from '../constants/theme';
+import { useGoBack } from '../hooks/useGoBack';
 import type { ScreenProps } from '../types/navigation';
 
 const PAGES = [
@@ -16,8 +17,9 @@ const PAGES = [
 ] as const;
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
+  const handleBack = useGoBack(navigation);
   return (
-    <Screen title="About" onBack={navigation.goBack} isScrollable contentStyle={styles.content}>
+    <Screen title="About" onBack={handleBack} isScrollable contentStyle={styles.content}>
       <Entrance style={styles.identity}>
         <Image
           source={require('../../assets/icons/splash_icon.png')}

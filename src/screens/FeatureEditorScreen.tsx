@@ -8,6 +8,7 @@ import { useProjectRecord } from '../contexts/ProjectStoreContext';
 import { isFineTuning } from '../core/layout/selection';
 import { useEditorStore } from '../hooks/useEditorStore';
 import { useExclusiveAction } from '../hooks/useExclusiveAction';
+import { useGoBack } from '../hooks/useGoBack';
 import { useModelGeneration } from '../hooks/useModelGeneration';
 import { playErrorHaptic } from '../services/haptics';
 import { areFitsEqual, resetGroup } from '../stores/editorStore';
@@ -17,6 +18,7 @@ export function FeatureEditorScreen({
   navigation,
   route,
 }: ScreenProps<'FeatureEditor'>): ReactElement {
+  const handleBack = useGoBack(navigation);
   const { projectId, notice } = route.params;
   const record = useProjectRecord(projectId);
   const editor = useEditorStore(projectId);
@@ -43,7 +45,7 @@ export function FeatureEditorScreen({
     <Screen
       title="Check the outlines"
       step={3}
-      onBack={() => navigation.pop()}
+      onBack={handleBack}
       footer={
         record && (
           <EditorToolbar

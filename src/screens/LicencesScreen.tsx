@@ -7,11 +7,13 @@ import { AppText } from '../components/common/AppText';
 import { Screen } from '../components/common/Screen';
 import { spacing } from '../constants/theme';
 import { CREDIT_SECTIONS } from '../data/creditSections';
+import { useGoBack } from '../hooks/useGoBack';
 import type { ScreenProps } from '../types/navigation';
 
 export function LicencesScreen({ navigation }: ScreenProps<'Licences'>): ReactElement {
+  const handleBack = useGoBack(navigation);
   return (
-    <Screen title="Licences" onBack={navigation.goBack} contentStyle={styles.screen}>
+    <Screen title="Licences" onBack={handleBack} contentStyle={styles.screen}>
       <FlatList
         data={licences}
         keyExtractor={({ name }) => name}

@@ -11,6 +11,7 @@ import { spacing } from '../constants/theme';
 import { useProjectStore } from '../contexts/ProjectStoreContext';
 import { useServices } from '../contexts/ServicesContext';
 import { useExclusiveAction } from '../hooks/useExclusiveAction';
+import { useGoBack } from '../hooks/useGoBack';
 import { useIsCompactHeight } from '../hooks/useIsCompactHeight';
 import { useProjectCreation } from '../hooks/useProjectCreation';
 import { warmUpFaceSearch } from '../services/photoImport/faceSearch';
@@ -37,6 +38,7 @@ const FAILURE_MESSAGES: Record<PhotoSource, string> = {
 };
 
 export function PhotoSourceScreen({ navigation }: ScreenProps<'PhotoSource'>): ReactElement {
+  const handleBack = useGoBack(navigation);
   const services = useServices();
   const isCompact = useIsCompactHeight();
   const flushPendingWrites = useProjectStore((state) => state.flushPendingWrites);
@@ -66,7 +68,7 @@ export function PhotoSourceScreen({ navigation }: ScreenProps<'PhotoSource'>): R
     <Screen
       title="Choose a photo"
       step={1}
-      onBack={navigation.goBack}
+      onBack={handleBack}
       footer={SOURCE_BUTTONS.map(({ source, ...button }, index) => (
         <Entrance key={source} index={index + 1}>
           <PillButton

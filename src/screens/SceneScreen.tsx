@@ -3,16 +3,13 @@ import { Screen } from '../components/common/Screen';
 import { StatusMessage } from '../components/common/StatusMessage';
 import { ProjectScene } from '../components/scene/ProjectScene';
 import { useProjectRecord } from '../contexts/ProjectStoreContext';
+import { useGoBack } from '../hooks/useGoBack';
 import type { ScreenProps } from '../types/navigation';
 
 export function SceneScreen({ navigation, route }: ScreenProps<'Scene'>): ReactElement {
+  const handleBack = useGoBack(navigation);
   const { projectId } = route.params;
   const record = useProjectRecord(projectId);
-
-  // A second tap during the transition must not navigate again.
-  const handleBack = (): void => {
-    if (navigation.isFocused()) navigation.goBack();
-  };
 
   if (!record) {
     return (
