@@ -5,7 +5,14 @@ import { StatusMessage } from '../components/common/StatusMessage';
 import { CropForm } from '../components/photo/CropForm';
 import { useGoBack } from '../hooks/useGoBack';
 import { usePhotoImport } from '../hooks/usePhotoImport';
+import { MIN_SHORT_SIDE, TOO_SMALL_MESSAGE } from '../services/photoImport/decodePickedPhoto';
 import type { ScreenProps } from '../types/navigation';
+
+function describeFailure(cause: string): { title: string; message: string } {
+  return cause === TOO_SMALL_MESSAGE
+    ? { title: cause, message: `A photo must be at least ${MIN_SHORT_SIDE} pixels wide and tall.` }
+    : { title: 'Could not use this photo', message: cause };
+}
 
 export function CropScreen({ navigation, route }: ScreenProps<'Crop'>): ReactElement {
   const handleBack = useGoBack(navigation);
@@ -16,12 +23,8 @@ export function CropScreen({ navigation, route }: ScreenProps<'Crop'>): ReactEle
     <Screen title="Centre the face" step={2} onBack={handleBack}>
       {photoImport.status === 'loading' && <StatusMessage isLoading title="Opening your photo" />}
       {photoImport.status === 'failed' && (
-        <StatusMessage
-          icon="image-off-outline"
-          title="Could not use this photo"
-          message={photoImport.message}
-        >
-          <PillButton label="Choose another photo" onPress={handleBack} />
+        <StatusMessage icon="image-off-outline" {...describeFailure(photoImport.message)}>
+          <PillButton label="Choose another" onPress={handleBack} />
         </StatusMessage>
       )}
       {photoImport.status === 'ready' && <CropForm opened={photoImport.opened} />}

@@ -126,7 +126,7 @@ test('a 255 px photo is rejected, and a photo without a face reaches the editor'
   await expect(page.getByText('Photo too small')).toBeVisible();
   expect(await listStoredFiles(page)).toEqual([]);
 
-  await tapButton(page, 'Choose another photo');
+  await tapButton(page, 'Choose another');
   await pickPhoto(page, await composePhoto(256, 256, []));
   await tapButton(page, 'Use photo');
   await getEditorPhoto(page).waitFor();

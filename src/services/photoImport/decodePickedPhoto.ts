@@ -1,6 +1,7 @@
 import type { DecodedPhoto, PhotoDecoder, PickedPhoto } from '../../types/photo';
 
-const MIN_SHORT_SIDE = 256;
+export const MIN_SHORT_SIDE = 256;
+export const TOO_SMALL_MESSAGE = 'Photo too small';
 const MAX_MEGAPIXELS = 200;
 const MAX_MEGABYTES = 100;
 
@@ -47,6 +48,6 @@ export async function decodePickedPhoto(
     );
   });
   const { width, height } = Math.max(picked.width, picked.height) > maxSide ? picked : photo;
-  if (Math.min(width, height) < MIN_SHORT_SIDE) throw new PhotoImportError('Photo too small');
+  if (Math.min(width, height) < MIN_SHORT_SIDE) throw new PhotoImportError(TOO_SMALL_MESSAGE);
   return photo;
 }
