@@ -1,4 +1,5 @@
 import './bundles';
 import './licences';
+import './lintRules';
 import './nativeProjects';
 import './worklets';

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { getFaceCircle } from '../../../src/core/crop/faceCrop';
 import { getEyeFrame } from '../../../src/core/detection/outlines';
@@ -38,11 +39,10 @@ function assertSpeech(result: SpeechResult): void {
   assert.ok(findSoundOnsetMs(Buffer.from(audio, 'base64')) >= 0, 'audio is silent');
 }
 
-async function checkExports(mediaWorker: MediaWorker): Promise<void> {
-  const head = await generateDefaultHead(mediaWorker);
-  const clip = await createVideoRequest(head, 5);
-
-  const video = await collectChunks(mediaWorker.exportMedia, { ...clip, format: 'mp4' });
+/** Exports the first `durationS` of a 5 s clip, in which speech starts within a second. */
+export async function checkVideo(mediaWorker: MediaWorker, durationS: number): Promise<void> {
+  const clip = await createVideoRequest(await generateDefaultHead(mediaWorker), 5);
+  const video = await collectChunks(mediaWorker.exportMedia, { ...clip, durationS, format: 'mp4' });
   const [videoStream, audioStream] = probeStreams(video);
   assert.deepEqual(
     [
@@ -52,7 +52,7 @@ async function checkExports(mediaWorker: MediaWorker): Promise<void> {
       videoStream.nb_read_frames,
       audioStream.codec_name,
     ],
-    ['h264', 720, 720, '150', 'aac'],
+    ['h264', 720, 720, `${30 * durationS}`, 'aac'],
   );
   assert.ok(findSoundOnsetMs(video) >= 0, 'the audio track is silent');
   const frameArguments = '-v error -i - -frames:v 1 -f mjpeg -'.split(' ');
@@ -60,6 +60,12 @@ async function checkExports(mediaWorker: MediaWorker): Promise<void> {
     mediaWorker,
     execFileSync('ffmpeg', [...frameArguments, '-f', 'null', '-'], { input: video }),
   );
+}
+
+async function checkExports(mediaWorker: MediaWorker): Promise<void> {
+  await checkVideo(mediaWorker, 5);
+  const head = await generateDefaultHead(mediaWorker);
+  const clip = await createVideoRequest(head, 5);
 
   const gif = await collectChunks(mediaWorker.exportMedia, {
     ...clip,
@@ -144,7 +150,8 @@ export const JOB_CHECKS: Record<keyof WorkerJobs, (mediaWorker: MediaWorker) => 
   },
 
   async analyzeSpeech(mediaWorker) {
-    const audio = await nodeAssets.readAsset(PHRASE.audioFile);
+    // Mono AAC in an MPEG-4 container, as a phone records it.
+    const audio = readFileSync('test/fixtures/speech/recording.m4a', 'base64');
     assertSpeech(await mediaWorker.analyzeSpeech({ audio, maxDurationMs: 15_000 }));
   },
 

@@ -20,7 +20,10 @@ const EXCHANGE_SCRIPT =
 
 /** Loads the built worker page in WebKitGTK and passes its client to `runJobs`. */
 export async function runInWebKit(
-  runJobs: (mediaWorker: MediaWorker) => Promise<void>,
+  runJobs: (
+    mediaWorker: MediaWorker,
+    runScript: (script: string) => Promise<unknown>,
+  ) => Promise<void>,
 ): Promise<void> {
   const pageHtml = Buffer.from(await nodeAssets.readAssetBytes(WORKER_PAGE_ASSET)).toString();
   const session = await startWebKitSession();
@@ -35,6 +38,9 @@ export async function runInWebKit(
     postFrame: (frame) => outgoingFrames.push(frame),
   });
   let isRunning = true;
+
+  const runScript = (script: string): Promise<unknown> =>
+    session.sendCommand('execute/sync', { script, args: [] });
 
   async function exchangeFrames(): Promise<void> {
     while (isRunning) {
@@ -52,7 +58,7 @@ export async function runInWebKit(
     });
     await Promise.all([
       exchangeFrames(),
-      runJobs(client.mediaWorker).finally(() => (isRunning = false)),
+      runJobs(client.mediaWorker, runScript).finally(() => (isRunning = false)),
     ]);
   } finally {
     client.restartPage('the session ended');
