@@ -11,6 +11,9 @@ const TRANSFORMED_PACKAGES = [
   'birpc',
 ];
 
+/** Converts types and module syntax only, in a fraction of Babel's time. */
+const MODULE_TRANSFORMER = '@sucrase/jest-plugin';
+
 const sharedConfig = {
   roots: ['<rootDir>/test'],
   transformIgnorePatterns: [
@@ -21,7 +24,6 @@ const sharedConfig = {
 };
 
 function createNativeProject(platform) {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...sharedConfig,
     displayName: platform,
@@ -29,7 +31,7 @@ function createNativeProject(platform) {
     testMatch: ['<rootDir>/test/{screens,device}/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver',
     transform: {
-      '\\.mjs$': transform['\\.[jt]sx?$'],
+      '\\.mjs$|/node_modules/three/': MODULE_TRANSFORMER,
       '\\.bin$': 'jest-expo/src/preset/assetFileTransformer.js',
     },
     // Metro selects this entry through the package's `react-native` field.
@@ -40,13 +42,14 @@ function createNativeProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     {
       ...sharedConfig,
       displayName: 'unit',
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
-      transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+      transform: { '\\.(m?js|tsx?)$': MODULE_TRANSFORMER },
       setupFilesAfterEnv: ['<rootDir>/test/support/unitSetup.ts'],
       // Global lookups through Jest's VM context are slow in numeric loops.
       sandboxInjectedGlobals: ['Math'],
