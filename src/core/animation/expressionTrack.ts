@@ -16,9 +16,10 @@ function createExpressionPose(
 /** Each expression with the head posture that accompanies it. Positive pitch lowers the chin. */
 const EXPRESSION_POSES: Record<ExpressionId, TrackPose> = {
   happiness: createExpressionPose('happiness', { yaw: 0, pitch: -1.5, roll: 3.5 }),
-  anger: createExpressionPose('anger', { yaw: 0, pitch: 4, roll: 0 }),
+  anger: createExpressionPose('anger', { yaw: 0, pitch: 2, roll: 0 }),
   surprise: createExpressionPose('surprise', { yaw: 0, pitch: -3.5, roll: 0 }),
-  sadness: createExpressionPose('sadness', { yaw: -2, pitch: 6, roll: -4 }),
+  // A lowered chin would curve the lips upwards in the picture and hide the frown.
+  sadness: createExpressionPose('sadness', { yaw: -2, pitch: 1, roll: -4 }),
   fear: createExpressionPose('fear', { yaw: -5, pitch: -1.5, roll: 1 }),
   disgust: createExpressionPose('disgust', { yaw: 6, pitch: -2.5, roll: -2 }),
 };

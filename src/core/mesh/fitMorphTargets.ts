@@ -1,8 +1,17 @@
-import { MORPH_TARGET_NAMES, MORPH_TARGET_REGIONS } from '../../data/morphTargets';
+import {
+  MORPH_TARGET_NAMES,
+  MORPH_TARGET_REGIONS,
+  type MorphTargetName,
+} from '../../data/morphTargets';
 import { measureDistance } from '../layout/geometry';
+import { smoothstep } from '../math';
 import { getGroupControls, readControls } from './controls';
 import type { HeadAsset } from './headAsset';
 import type { Warp } from './warp';
+
+/** Height of a smile's corners above the generic head's, in head space units. */
+const SMILE_CORNER_LIFT = 0.06;
+const SMILE_FROWN_GAIN = 0.7;
 
 /** Replaces `deltas`, which belong to `vertices`, with `warp(base + delta) - warp(base)`. */
 function warpDeltas(
@@ -39,18 +48,24 @@ export function fitMorphTargets(
     return {
       width: measureDistance(mouth[0], mouth[6]),
       height: measureDistance(mouth[3], mouth[8]),
+      cornerLift: (mouth[0].y + mouth[6].y) / 2 - mouth[11].y,
     };
   });
   const widthRatio = fitted.width / generic.width;
+  const smileWeight = smoothstep(0, SMILE_CORNER_LIFT, fitted.cornerLift - generic.cornerLift);
+  const heightRatios: Partial<Record<MorphTargetName, number>> = {
+    // Pressing rolls the lips in, and thin lips have less to roll.
+    mouthPress: fitted.height / generic.height,
+    // A frown must first undo the smile that the photo left in the corners.
+    mouthFrown: Math.sqrt(widthRatio) + SMILE_FROWN_GAIN * smileWeight,
+  };
   const morphDeltas = asset.morphDeltas.slice();
   MORPH_TARGET_NAMES.forEach((name, target) => {
     const [start, end] = asset.morphOffsets.subarray(target);
     const deltas = morphDeltas.subarray(start * 3, end * 3);
     const region = MORPH_TARGET_REGIONS[name];
     if (region === 'mouth') {
-      // Pressing rolls the lips in, and thin lips have less to roll.
-      const heightRatio =
-        name === 'mouthPress' ? fitted.height / generic.height : Math.sqrt(widthRatio);
+      const heightRatio = heightRatios[name] ?? Math.sqrt(widthRatio);
       for (let offset = 0; offset < deltas.length; offset += 3) {
         deltas[offset] *= widthRatio;
         deltas[offset + 1] *= heightRatio;
