@@ -3,7 +3,6 @@ import sharp from 'sharp';
 import { computePose } from '../../src/core/animation/computePose';
 import { EXPORT_FAILURE_MESSAGES } from '../../src/data/exportText';
 import {
-  closeVideoResult,
   decodeVideo,
   downloadExport,
   getFrameTimeMs,
@@ -44,7 +43,7 @@ test('Acceptance check 11: after a cancelled export, a 5 s video of 720×720 rea
   expect(Math.abs(durationS - 5)).toBeLessThan(0.1);
 
   const timeline = await readExportTimeline(page);
-  await closeVideoResult(page);
+  await tapButton(page, 'Make another');
   const poses = frameIndices.map((index) => computePose(timeline, getFrameTimeMs(index)));
   const references = await renderReferenceFrames(page, poses);
   expect(await getChangedPixelRatio(frames[0], frames[1])).toBeGreaterThan(0.03);

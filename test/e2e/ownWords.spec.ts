@@ -4,7 +4,6 @@ import { getLaunchOptions } from '../../scripts/support/chromium';
 import { computePose } from '../../src/core/animation/computePose';
 import { findLongestVisemeTime, measureIntervalLevel } from '../support/audioSignals';
 import {
-  closeVideoResult,
   decodeVideo,
   downloadExport,
   getFrameTimeMs,
@@ -36,7 +35,7 @@ async function expectClipInVideo(page: Page, label: string) {
   const [{ speechClips }] = await readStoredRecords(page);
   await tapButton(page, 'Video');
   const { file } = await downloadExport(page);
-  await closeVideoResult(page);
+  await tapButton(page, 'Make another');
   const timeline = await readExportTimeline(page);
   const { startMs, visemes } = timeline.tracks.find(({ kind }) => kind === 'speech')!;
   expect(visemes).toEqual(speechClips[0].visemes);

@@ -7,9 +7,11 @@ import { ExportScreen } from '../../src/screens/ExportScreen';
 import { showErrorToast } from '../../src/services/toast';
 import { createFakeExportServices, suspendNextExport } from '../fakes/exportServices';
 import { createFakeWorkerServices } from '../fakes/workerServices';
+import { emitLayouts } from '../support/nativeControls';
 import { commitModel, createNewProject, openProjectStore } from '../support/projectFixtures';
 
-jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: () => ({ play() {} }) }));
+jest.mock('expo-video', () => jest.requireActual('../fakes/expoVideo').fakeExpoVideo);
+jest.mock('@react-navigation/native', () => ({ usePreventRemove() {} }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('../../src/services/toast');
 
@@ -81,6 +83,18 @@ test('the selected options reach the worker, and leaving removes the file', asyn
   screen.unmount();
   await act(async () => {});
   expect(await storage.hasFile(filePath)).toBe(false);
+});
+
+test('the result plays when the video is ready, and not again after a seek', async () => {
+  await renderExportScreen();
+  await pressControl('button', 'Render');
+  emitLayouts();
+  const { player } = screen.getByLabelText('Your video').props;
+  expect(player.play).not.toHaveBeenCalled();
+
+  ['readyToPlay', 'loading', 'readyToPlay'].forEach(player.emitStatus);
+
+  expect(player.play).toHaveBeenCalledTimes(1);
 });
 
 test('the background cancels; inactivity and the second tap of a double tap do not', async () => {

@@ -3,42 +3,21 @@ import '../../index';
 
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
-import { Image, StyleSheet } from 'react-native';
+import { Image } from 'react-native';
 import { createFakeExpoGlContext } from '../fakes/expoGlContext';
+import { pressControl } from '../support/nativeControls';
 
 const [[App]] = registerRootComponent.mock.calls;
-
-/** Reports a size to every mounted view that waits for one, as the native layout pass does. */
-function emitLayouts() {
-  const nativeEvent = { layout: { x: 0, y: 0, width: 390, height: 600 } };
-  for (const view of screen.UNSAFE_root.findAll(
-    (node) => node.type === 'View' && node.props.onLayout,
-  )) {
-    fireEvent(view, 'layout', { nativeEvent, persist: () => {} });
-  }
-}
-
-function acceptsTouches(node) {
-  const pointerEvents =
-    node.props.pointerEvents ?? StyleSheet.flatten(node.props.style)?.pointerEvents;
-  return pointerEvents !== 'none' && (!node.parent || acceptsTouches(node.parent));
-}
 
 const renderedScreenNames = new Set();
 
 async function pressButton(name, tapCount = 1) {
-  emitLayouts();
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await waitFor(() => expect(acceptsTouches(button)).toBe(true));
+  await pressControl(name, { tapCount });
   for (const { props } of screen.UNSAFE_root.findAll(({ props }) => props.route?.name))
     renderedScreenNames.add(props.route.name);
-  // One batch delivers both taps before the first has changed the screen.
-  await act(async () => {
-    for (let tapIndex = 0; tapIndex < tapCount; tapIndex++) fireEvent.press(button);
-  });
 }
 
 async function visitAboutPages() {

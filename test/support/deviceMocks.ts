@@ -9,10 +9,7 @@ jest.mock('expo-gl', () => ({ GLView: 'GLView' }));
 
 jest.mock('expo-audio', () => ({}));
 
-jest.mock('expo-video', () => ({
-  VideoView: 'VideoView',
-  useVideoPlayer: () => ({ play: jest.fn() }),
-}));
+jest.mock('expo-video', () => jest.requireActual('../fakes/expoVideo').fakeExpoVideo);
 
 jest.mock('expo-media-library', () => ({
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),

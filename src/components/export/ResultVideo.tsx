@@ -1,4 +1,4 @@
-import { useVideoPlayer, VideoView } from 'expo-video';
+import { useVideoPlayer, VideoView, type VideoPlayerStatus } from 'expo-video';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -14,8 +14,18 @@ export function ResultVideo({ uri, style }: ResultVideoProps): ReactElement {
   const player = useVideoPlayer(uri, (createdPlayer) => {
     createdPlayer.loop = !isMotionReduced;
   });
-  // In a browser, `play` has no effect until the view is mounted.
-  useEffect(() => player.play(), [player]);
+  // In a browser, expo-video drops the promise of `play`, which rejects if the view is removed
+  // before the video is ready.
+  useEffect(() => {
+    const playOnceReady = ({ status }: { status: VideoPlayerStatus }): void => {
+      if (status !== 'readyToPlay') return;
+      subscription.remove();
+      player.play();
+    };
+    const subscription = player.addListener('statusChange', playOnceReady);
+    playOnceReady(player);
+    return () => subscription.remove();
+  }, [player]);
 
   return (
     <View style={styles.frame}>

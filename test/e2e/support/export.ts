@@ -21,15 +21,6 @@ export async function downloadExport(page: Page, buttonName = 'Render') {
   return { fileName: download.suggestedFilename(), file: await readFile(await download.path()) };
 }
 
-/**
- * Waits until the result's video plays, then leaves it. In a browser, expo-video drops the promise
- * of `play`, which rejects if the element is removed earlier.
- */
-export async function closeVideoResult(page: Page) {
-  await page.waitForFunction(() => document.querySelector('video')?.played.length);
-  await tapButton(page, 'Make another');
-}
-
 /** Decodes an MP4 file with the browser's player. Returns one PNG per entry of `frameIndices`. */
 export async function decodeVideo(page: Page, file: Buffer, frameIndices: number[]) {
   const { frameUrls, samples, ...metadata } = await page.evaluate(
