@@ -63,6 +63,9 @@ export const fontFamilies = {
   extraBold: 'Inter_800ExtraBold',
 } as const;
 
+/** Layouts are designed for system text sizes up to this factor. */
+export const MAX_FONT_SCALE = 1.3;
+
 export const typography = {
   title: { fontFamily: fontFamilies.extraBold, fontSize: 36, lineHeight: 42, letterSpacing: -0.8 },
   heading: { fontFamily: fontFamilies.bold, fontSize: 24, lineHeight: 32, letterSpacing: -0.4 },

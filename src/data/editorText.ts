@@ -12,11 +12,11 @@ export const FEATURE_GROUP_LABELS: Record<FeatureGroupId, string> = {
 };
 
 export const VIOLATION_MESSAGES: Record<LayoutViolation['rule'], string> = {
-  insideImage: 'An outline is outside the photo. Move it back inside.',
-  eyeDistance: 'The eyes are too close together. Move them further apart.',
+  insideImage: 'An outline is off the photo. Move it back inside.',
+  eyeDistance: 'The eyes are too close. Move them apart.',
   eyeOrder: 'The eyes have swapped sides. Move each one back.',
-  noseHeight: 'Move the nose so that it sits between the eyes and the mouth.',
-  mouthInsideContour: 'The mouth must fit inside the face shape. Move or resize either one.',
+  noseHeight: 'Put the nose between the eyes and the mouth.',
+  mouthInsideContour: 'Fit the mouth inside the face shape.',
 };
 
 export const EDITOR_HINTS = {

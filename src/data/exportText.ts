@@ -3,7 +3,7 @@ import type { ExportFailure, ExportFormat } from '../types/export';
 export const EXPORT_FORMAT_TEXT: Record<ExportFormat, { label: string; summary: string }> = {
   mp4: { label: 'Video', summary: '720×720 video with sound' },
   gif: { label: 'GIF', summary: '480×480 loop without sound' },
-  png: { label: 'Picture', summary: '1024×1024 PNG' },
+  png: { label: 'Picture', summary: '1024×1024 picture (PNG)' },
   glb: { label: '3D file', summary: 'GLB with expressions, for 3D apps and games' },
 };
 

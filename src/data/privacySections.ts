@@ -26,7 +26,7 @@ export const PRIVACY_SECTIONS = [
     icon: 'cloud-outline',
     title: 'Your phone’s backup',
     paragraphs: [
-      'If you back up your phone, your faces are part of that backup. You control it in your phone’s settings, and the makers of Facelet have no access to it.',
+      'If you back up your phone, your faces can be part of that backup. You control it in your phone’s settings, and the makers of Facelet have no access to it.',
     ],
   },
   {

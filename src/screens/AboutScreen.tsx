@@ -8,23 +8,25 @@ import { OptionRow } from '../components/common/OptionRow';
 import { Screen } from '../components/common/Screen';
 import { spacing } from '../constants/theme';
 import { useGoBack } from '../hooks/useGoBack';
+import { useIsCompactHeight } from '../hooks/useIsCompactHeight';
 import type { ScreenProps } from '../types/navigation';
 
 const PAGES = [
-  { route: 'Help', icon: 'help-circle-outline', description: 'How to get the best likeness' },
+  { route: 'Help', icon: 'help-circle-outline', description: 'Tips for a good likeness' },
   { route: 'Privacy', icon: 'shield-check-outline', description: 'Facelet collects nothing' },
-  { route: 'Licences', icon: 'text-box-outline', description: 'The work that Facelet builds on' },
+  { route: 'Licences', icon: 'text-box-outline', description: 'What Facelet builds on' },
 ] as const;
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
+  const isCompact = useIsCompactHeight();
   const handleBack = useGoBack(navigation);
   return (
     <Screen title="About" onBack={handleBack} isScrollable contentStyle={styles.content}>
-      <Entrance style={styles.identity}>
+      <Entrance style={[styles.identity, isCompact && styles.compactIdentity]}>
         <Image
           source={require('../../assets/icons/splash_icon.png')}
           aria-hidden
-          style={styles.logo}
+          style={[styles.logo, isCompact && styles.compactLogo]}
         />
         <AppText variant="heading">Facelet</AppText>
         <AppText color="secondaryText">Your face in 3D</AppText>
@@ -51,6 +53,8 @@ const styles = StyleSheet.create({
   content: { gap: spacing.sm },
   identity: { alignItems: 'center', paddingVertical: spacing.lg },
   logo: { width: 112, height: 112, marginBottom: spacing.sm },
+  compactIdentity: { paddingTop: 0, paddingBottom: spacing.sm },
+  compactLogo: { width: 80, height: 80 },
   row: { paddingVertical: 12 },
   version: { marginTop: 'auto', paddingTop: spacing.md },
 });

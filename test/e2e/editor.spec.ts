@@ -52,7 +52,7 @@ test('Acceptance check 5: eyes dragged together turn red, and no model is genera
   await dragTouch(page, await getOutlineCenter(page, 'eyeR'), await getOutlineCenter(page, 'eyeL'));
   await tapButton(page, 'Next');
 
-  await expect(page.getByText('The eyes are too close together')).toBeVisible();
+  await expect(page.getByText('The eyes are too close')).toBeVisible();
   await expect(getOutline(page, 'eyeL')).toHaveAttribute('stroke', colors.error);
   await expect(getOutline(page, 'eyeR')).toHaveAttribute('stroke', colors.error);
   await expect(getOutline(page, 'nose')).toHaveAttribute('stroke', colors.text);

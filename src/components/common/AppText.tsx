@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { colors, typography, type ColorName, type TextVariant } from '../../constants/theme';
-
-/** Layouts are designed for system text sizes up to this factor. */
-export const MAX_FONT_SCALE = 1.3;
+import {
+  colors,
+  MAX_FONT_SCALE,
+  typography,
+  type ColorName,
+  type TextVariant,
+} from '../../constants/theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

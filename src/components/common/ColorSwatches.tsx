@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: MIN_TOUCH_TARGET / 2,
     borderWidth: 1,
-    borderColor: colors.strongBorder,
+    borderColor: colors.disabledText,
   },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { radii, spacing } from '../../constants/theme';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Overlay } from './Overlay';
@@ -13,6 +14,8 @@ interface DialogProps {
   confirmLabel: string;
   isDestructive?: boolean;
   isBusy?: boolean;
+  /** Makes a tap on the backdrop close the keyboard instead of the dialog. */
+  hasUnsavedInput?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
   children?: ReactNode;
@@ -25,19 +28,36 @@ export function Dialog({
   confirmLabel,
   isDestructive = false,
   isBusy,
+  hasUnsavedInput = false,
   onConfirm,
   onCancel,
   children,
 }: DialogProps): ReactElement {
+  const insets = useSafeAreaInsets();
+
   return (
-    <Overlay isVisible={isVisible} label={title} placement="center" isModal onClose={onCancel}>
+    <Overlay
+      isVisible={isVisible}
+      label={title}
+      placement="center"
+      isModal
+      onClose={onCancel}
+      onBackdropPress={hasUnsavedInput ? Keyboard.dismiss : onCancel}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
-        <Card style={styles.dialog} onAccessibilityEscape={onCancel}>
-          <AppText role="heading" variant="subheading">
-            {title}
-          </AppText>
-          {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
-          {children}
+        <Card style={[styles.dialog, { marginTop: insets.top }]} onAccessibilityEscape={onCancel}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
+          >
+            <AppText role="heading" variant="subheading">
+              {title}
+            </AppText>
+            {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
+            {children}
+          </ScrollView>
           <View style={styles.actions}>
             <PillButton
               label="Cancel"
@@ -68,7 +88,18 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
-  dialog: { width: '100%', maxWidth: 400, gap: spacing.md, padding: 20, borderRadius: radii.sheet },
-  actions: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    flexShrink: 1,
+    gap: 20,
+    marginBottom: spacing.sm,
+    padding: 20,
+    borderRadius: radii.sheet,
+    borderColor: colors.strongBorder,
+  },
+  scrollView: { flexGrow: 0 },
+  content: { gap: 12 },
+  actions: { flexDirection: 'row', gap: spacing.sm },
   action: { flex: 1 },
 });

@@ -21,7 +21,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
     return (
-      <StatusMessage title="Something went wrong" message="Your saved faces are safe.">
+      <StatusMessage hasGutter title="Something went wrong" message="Your saved faces are safe.">
         <PillButton label="Try again" onPress={() => this.setState({ hasError: false })} />
       </StatusMessage>
     );

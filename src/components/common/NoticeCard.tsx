@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { AppText } from './AppText';
+import { AlertText } from './AlertText';
 import { Card } from './Card';
 import { Icon } from './Icon';
 
@@ -30,9 +30,7 @@ export function NoticeCard({
     <Card style={[styles.card, style]}>
       <View style={styles.row}>
         <Icon {...TONES[tone]} size={20} />
-        <AppText role="alert" variant="small" style={styles.message}>
-          {message}
-        </AppText>
+        <AlertText message={message} style={styles.message} />
       </View>
       {children}
     </Card>

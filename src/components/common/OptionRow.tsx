@@ -16,6 +16,7 @@ interface OptionRowProps extends SpringPressableProps {
   trailingIcon?: IconName;
   /** Uses the raised card colour, for rows inside a sheet or card. */
   isRaised?: boolean;
+  isDestructive?: boolean;
 }
 
 export function OptionRow({
@@ -26,10 +27,12 @@ export function OptionRow({
   isSelected = false,
   trailingIcon,
   isRaised = false,
+  isDestructive = false,
   style,
   ...pressableProps
 }: OptionRowProps): ReactElement {
   const isCheckable = role !== 'button';
+  const iconColor = isCheckable && !isSelected ? 'secondaryText' : 'lightAccent';
   return (
     <SpringPressable
       role={role}
@@ -46,9 +49,11 @@ export function OptionRow({
         style,
       ]}
     >
-      {icon && <Icon name={icon} size={22} color={isSelected ? 'lightAccent' : 'secondaryText'} />}
+      {icon && <Icon name={icon} size={22} color={isDestructive ? 'errorText' : iconColor} />}
       <View style={styles.text}>
-        <AppText variant="strongBody">{label}</AppText>
+        <AppText variant="strongBody" color={isDestructive ? 'errorText' : 'text'}>
+          {label}
+        </AppText>
         {description !== undefined && (
           <AppText variant="small" color="secondaryText">
             {description}

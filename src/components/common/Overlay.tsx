@@ -16,6 +16,8 @@ interface OverlayProps {
   /** A modal overlay covers the window and dims it; any other stays inside its parent view. */
   isModal: boolean;
   onClose: () => void;
+  /** Defaults to `onClose`. */
+  onBackdropPress?: () => void;
   onHidden?: () => void;
   children: ReactNode;
 }
@@ -27,6 +29,7 @@ export function Overlay({
   placement,
   isModal,
   onClose,
+  onBackdropPress = onClose,
   onHidden,
   children,
 }: OverlayProps): ReactElement {
@@ -39,7 +42,7 @@ export function Overlay({
       coverScreen={isModal}
       hasBackdrop={isModal}
       // The default backdrop reads `element.ref`, which React 19 reports as an error.
-      customBackdrop={<Backdrop onPress={onClose} />}
+      customBackdrop={<Backdrop onPress={onBackdropPress} />}
       backdropOpacity={1}
       statusBarTranslucent
       animationIn={placement === 'bottom' ? 'slideInUp' : 'fadeIn'}
@@ -63,5 +66,5 @@ const styles = StyleSheet.create({
   modal: { margin: 0 },
   content: { flex: 1, pointerEvents: 'box-none' },
   bottom: { justifyContent: 'flex-end' },
-  center: { justifyContent: 'center', paddingHorizontal: spacing.gutter },
+  center: { justifyContent: 'center', paddingHorizontal: spacing.md },
 });

@@ -36,8 +36,15 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompactHeight();
   const paddingVertical = isCompact ? spacing.sm : spacing.md;
+  // Without a footer, content scrolls under the home indicator.
+  const scrollInset = isScrollable && !footer ? insets.bottom : 0;
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingBottom: insets.bottom - scrollInset },
+      ]}
+    >
       {step !== undefined && <StepBar step={step} />}
       <View style={[styles.gutter, styles.header, { paddingVertical }]}>
         {onBack && <IconButton icon="chevron-left" label="Back" onPress={onBack} />}
@@ -62,7 +69,12 @@ export function Screen({
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.gutter, styles.scrollContent, contentStyle]}
+          contentContainerStyle={[
+            styles.gutter,
+            styles.scrollContent,
+            { paddingBottom: scrollInset + spacing.md },
+            contentStyle,
+          ]}
         >
           {children}
         </ScrollView>
@@ -81,6 +93,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   gutter: { paddingHorizontal: spacing.gutter },
   header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  scrollContent: { flexGrow: 1, paddingBottom: spacing.md },
+  scrollContent: { flexGrow: 1 },
   footer: { gap: spacing.sm },
 });

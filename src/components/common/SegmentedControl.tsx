@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, MIN_TOUCH_TARGET, radii, spacing } from '../../constants/theme';
+import { colors, MIN_TOUCH_TARGET, radii } from '../../constants/theme';
 import { AppText } from './AppText';
 import { SpringPressable } from './SpringPressable';
 
@@ -33,8 +33,9 @@ export function SegmentedControl<Value extends string | number>({
             disabled={option.disabled}
             haptic="selection"
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={styles.segment}
           >
+            {isSelected && <View style={styles.indicator} />}
             <AppText
               variant="strongSmall"
               color={isSelected ? 'lightAccent' : 'secondaryText'}
@@ -52,14 +53,19 @@ export function SegmentedControl<Value extends string | number>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.button, backgroundColor: colors.raisedCard },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+  },
+  indicator: {
+    position: 'absolute',
+    inset: 3,
     borderRadius: radii.button,
     borderWidth: 1,
-    borderColor: 'transparent',
+    borderColor: colors.accent,
+    backgroundColor: colors.accentTint,
   },
-  selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import {
+  Animated,
   StyleSheet,
   View,
   type LayoutChangeEvent,
@@ -8,6 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useDragToClose } from '../../hooks/useDragToClose';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -44,33 +46,44 @@ export function Sheet({
   ...overlayProps
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { translateY, responderProps } = useDragToClose(
+    overlayProps.isVisible,
+    overlayProps.onClose,
+  );
   return (
     <Overlay {...overlayProps} label={title} placement="bottom" isModal={isModal}>
-      <View
+      <Animated.View
         role="group"
         aria-label={title}
         onAccessibilityEscape={overlayProps.onClose}
         onLayout={onLayout}
-        style={[styles.sheet, isModal && { paddingBottom: insets.bottom + spacing.md }, style]}
+        style={[
+          styles.sheet,
+          isModal && { paddingBottom: insets.bottom + spacing.md },
+          style,
+          { transform: [{ translateY }] },
+        ]}
       >
-        <View style={styles.handle} />
-        <View style={styles.header}>
-          {!isTitleHidden && (
-            <AppText role="heading" variant="subheading" numberOfLines={1} style={styles.title}>
-              {title}
-            </AppText>
-          )}
-          {headerAccessory}
-          <IconButton
-            icon="close"
-            label="Close"
-            variant="plain"
-            color="secondaryText"
-            onPress={overlayProps.onClose}
-          />
+        <View {...responderProps}>
+          <View style={styles.handle} />
+          <View style={styles.header}>
+            {!isTitleHidden && (
+              <AppText role="heading" variant="subheading" numberOfLines={1} style={styles.title}>
+                {title}
+              </AppText>
+            )}
+            {headerAccessory}
+            <IconButton
+              icon="close"
+              label="Close"
+              variant="plain"
+              color="secondaryText"
+              onPress={overlayProps.onClose}
+            />
+          </View>
         </View>
         {children}
-      </View>
+      </Animated.View>
     </Overlay>
   );
 }
@@ -85,12 +98,13 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
+
   handle: {
     width: 36,
     height: 4,
     alignSelf: 'center',
-    marginTop: 6,
-    marginBottom: 2,
+    marginTop: 5,
+    marginBottom: 4,
     borderRadius: 2,
     backgroundColor: colors.strongBorder,
   },
@@ -101,5 +115,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, userSelect: 'none' },
 });

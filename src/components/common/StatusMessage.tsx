@@ -10,6 +10,8 @@ interface StatusMessageProps {
   icon?: IconName;
   /** Replaces the icon with a spinner. */
   isLoading?: boolean;
+  /** For a parent that has no horizontal padding of its own. */
+  hasGutter?: boolean;
   /** Actions, drawn below the text. */
   children?: ReactNode;
 }
@@ -20,10 +22,11 @@ export function StatusMessage({
   message,
   icon = 'alert-circle-outline',
   isLoading = false,
+  hasGutter = false,
   children,
 }: StatusMessageProps): ReactElement {
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, hasGutter && styles.gutter]}>
       <View style={styles.badge}>
         {isLoading ? (
           <ActivityIndicator aria-label={title} color={colors.lightAccent} />
@@ -50,8 +53,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.gutter,
+    paddingVertical: spacing.lg,
   },
+  gutter: { paddingHorizontal: spacing.gutter },
   badge: {
     width: 64,
     height: 64,

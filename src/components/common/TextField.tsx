@@ -7,8 +7,16 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
-import { colors, MIN_TOUCH_TARGET, radii, spacing, typography } from '../../constants/theme';
-import { AppText, MAX_FONT_SCALE } from './AppText';
+import {
+  colors,
+  MAX_FONT_SCALE,
+  MIN_TOUCH_TARGET,
+  radii,
+  spacing,
+  typography,
+} from '../../constants/theme';
+import { AlertText } from './AlertText';
+import { AppText } from './AppText';
 
 interface TextFieldProps extends TextInputProps {
   /** The accessible name; shown above the input unless `isLabelHidden`. */
@@ -53,11 +61,7 @@ export function TextField({
         }}
         style={[styles.input, isFocused && styles.focused, Boolean(error) && styles.invalid, style]}
       />
-      {Boolean(error) && (
-        <AppText role="alert" variant="small" color="errorText">
-          {error}
-        </AppText>
-      )}
+      {error ? <AlertText color="errorText" message={error} /> : null}
     </View>
   );
 }

@@ -7,10 +7,16 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
 
-function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement {
+function renderToast({ type, text1, isVisible, hide }: ToastConfigParams<unknown>): ReactElement {
   const isError = type === 'error';
   return (
-    <Card role="alert" aria-hidden={!isVisible} style={[styles.toast, isError && styles.error]}>
+    // A toast covers the Back button, so a tap dismisses it.
+    <Card
+      onTouchEnd={() => hide()}
+      role="alert"
+      aria-hidden={!isVisible}
+      style={[styles.toast, isError && styles.error]}
+    >
       <Icon
         name={isError ? 'alert-circle-outline' : 'information-outline'}
         size={22}

@@ -11,7 +11,7 @@ interface ToolButtonProps extends SpringPressableProps {
   isActive?: boolean;
 }
 
-/** An icon above its label, for toolbars. Buttons in one row share its width equally. */
+/** An icon above its label, for toolbars. Buttons in one row share its free width. */
 export function ToolButton({
   icon,
   label,
@@ -36,7 +36,7 @@ export function ToolButton({
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
+    flexGrow: 1,
     minWidth: MIN_TOUCH_TARGET,
     minHeight: 52,
     alignItems: 'center',

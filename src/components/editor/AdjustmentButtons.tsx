@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, MIN_TOUCH_TARGET, radii, spacing } from '../../constants/theme';
+import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
 import {
   getFeatureGroup,
   rotateFeatureGroup,
@@ -11,8 +11,10 @@ import { getHandlePoints, translateHandle } from '../../core/layout/fineTuning';
 import type { EditorSelection } from '../../types/editor';
 import type { FaceFit, FeatureGroup } from '../../types/layout';
 import { AppText } from '../common/AppText';
+import { ButtonCluster } from '../common/ButtonCluster';
 import type { IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
+import { MoveButtons } from '../common/MoveButtons';
 
 const SCALE_STEP = 1.04;
 const ROTATION_STEP = 2;
@@ -58,28 +60,14 @@ export function AdjustmentButtons({
     />
   );
 
-  const renderMoveButton = (
-    direction: 'left' | 'up' | 'down' | 'right',
-    signX: number,
-    signY: number,
-  ): ReactElement =>
-    renderButton(`arrow-${direction}`, `Move ${direction}`, (group) =>
-      onEditGroup(
-        handleIndex === null
-          ? translateFeatureGroup(
-              group,
-              signX * GROUP_TRANSLATION_STEP,
-              signY * GROUP_TRANSLATION_STEP,
-            )
-          : translateHandle(
-              group,
-              fit.hasOpenMouth,
-              handleIndex,
-              signX * HANDLE_TRANSLATION_STEP,
-              signY * HANDLE_TRANSLATION_STEP,
-            ),
-      ),
+  const handleMove = (deltaX: number, deltaY: number): void => {
+    if (selectedGroup === null) return;
+    onEditGroup(
+      handleIndex === null
+        ? translateFeatureGroup(selectedGroup, deltaX, deltaY)
+        : translateHandle(selectedGroup, fit.hasOpenMouth, handleIndex, deltaX, deltaY),
     );
+  };
 
   const renderHandleStepper = (group: FeatureGroup, index: number): ReactElement => {
     const handleCount = getHandlePoints(group, fit.hasOpenMouth).length;
@@ -88,16 +76,21 @@ export function AdjustmentButtons({
         groupId: group.groupId,
         handleIndex: (index + offset + handleCount) % handleCount,
       });
+    const position = `Dot ${index + 1} of ${handleCount}`;
     return (
-      <View style={styles.cluster}>
+      <ButtonCluster style={styles.stepper}>
         {renderButton('chevron-left', 'Previous dot', () => selectHandle(-1))}
         <AppText
           aria-live="polite"
           variant="caption"
           color="secondaryText"
-        >{`Dot ${index + 1} of ${handleCount}`}</AppText>
+          aria-label={position}
+          style={styles.counter}
+        >
+          {isNarrow ? `${index + 1}/${handleCount}` : position}
+        </AppText>
         {renderButton('chevron-right', 'Next dot', () => selectHandle(1))}
-      </View>
+      </ButtonCluster>
     );
   };
 
@@ -105,7 +98,7 @@ export function AdjustmentButtons({
     selectedGroup && handleIndex !== null ? (
       renderHandleStepper(selectedGroup, handleIndex)
     ) : (
-      <View style={styles.cluster}>
+      <ButtonCluster>
         {renderButton('minus', 'Smaller', (group) =>
           onEditGroup(scaleFeatureGroup(group, 1 / SCALE_STEP)),
         )}
@@ -118,26 +111,26 @@ export function AdjustmentButtons({
         {renderButton('rotate-right', 'Rotate right', (group) =>
           onEditGroup(rotateFeatureGroup(group, ROTATION_STEP)),
         )}
-      </View>
+      </ButtonCluster>
     );
 
-  const moveCluster = (
-    <View style={styles.cluster}>
-      {renderMoveButton('left', -1, 0)}
-      {renderMoveButton('up', 0, -1)}
-      {renderMoveButton('down', 0, 1)}
-      {renderMoveButton('right', 1, 0)}
-    </View>
-  );
+  // The handle stepper is narrow enough to share the row with the move buttons.
+  const hasToggle = isNarrow && handleIndex === null;
 
   return (
     <View style={styles.row}>
-      {(!isNarrow || !showsMoveCluster) && shapeCluster}
-      {(!isNarrow || showsMoveCluster) && moveCluster}
-      {isNarrow && (
+      {(!hasToggle || !showsMoveCluster) && shapeCluster}
+      {(!hasToggle || showsMoveCluster) && (
+        <MoveButtons
+          step={handleIndex === null ? GROUP_TRANSLATION_STEP : HANDLE_TRANSLATION_STEP}
+          disabled={selectedGroup === null}
+          onMove={handleMove}
+        />
+      )}
+      {hasToggle && (
         <IconButton
-          icon="dots-horizontal"
-          label="More adjustments"
+          icon={showsMoveCluster ? 'plus-minus-variant' : 'cursor-move'}
+          label={showsMoveCluster ? 'Resize and rotate' : 'Move'}
           disabled={selectedGroup === null}
           onPress={() => setShowsMoveCluster(!showsMoveCluster)}
         />
@@ -148,12 +141,8 @@ export function AdjustmentButtons({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xs },
-  cluster: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    borderRadius: radii.button,
-    backgroundColor: colors.raisedCard,
-  },
+  // Its width must not depend on the text.
+  stepper: { flexBasis: '40%', flexGrow: 4 },
+  // Overlaps the padding of the adjacent buttons.
+  counter: { marginHorizontal: -spacing.sm, pointerEvents: 'none' },
 });

@@ -46,8 +46,8 @@ export function CanvasControls({
 const styles = StyleSheet.create({
   row: {
     position: 'absolute',
-    left: 6,
-    right: 6,
+    left: spacing.sm,
+    right: spacing.sm,
     bottom: spacing.xs,
     flexDirection: 'row',
     gap: 2,

@@ -33,7 +33,6 @@ export function EditorToolbar({
         label="Reset group"
         disabled={!canResetGroup || isGenerating}
         onPress={onResetGroup}
-        style={styles.wideButton}
       />
       <ToolButton
         icon="autorenew"
@@ -50,9 +49,8 @@ const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginLeft: -spacing.md,
-    marginRight: -spacing.sm,
+    marginHorizontal: spacing.sm - spacing.gutter,
   },
-  wideButton: { flex: 1.4 },
-  next: { flex: 2, marginLeft: spacing.sm, paddingHorizontal: 0 },
+
+  next: { width: '35%', marginLeft: spacing.xs, paddingHorizontal: 0 },
 });

@@ -64,7 +64,7 @@ export function FeatureEditor({
     <View style={[styles.editor, isGenerating && styles.locked]}>
       <SquareArea>
         {(size) => (
-          <>
+          <View>
             <EditorCanvas
               size={size}
               photoUri={photoUri ?? null}
@@ -86,7 +86,7 @@ export function FeatureEditor({
                 onToggleOpenMouth={editor.toggleMouth}
               />
             )}
-          </>
+          </View>
         )}
       </SquareArea>
       <View style={styles.controls}>

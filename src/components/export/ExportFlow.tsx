@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -47,6 +48,9 @@ export function ExportFlow({ project, onBack }: ExportFlowProps): ReactElement {
   const result = useStore(store, (state) => state.result);
   const isPermissionDenied = useStore(store, (state) => state.isPermissionDenied);
 
+  // Back cancels rendering and returns to the options.
+  usePreventRemove(isRendering, discardExport);
+
   const handleChange = (changes: Partial<ExportOptions>): void =>
     setOptions((previous) => ({ ...previous, ...changes }));
 
@@ -57,7 +61,12 @@ export function ExportFlow({ project, onBack }: ExportFlowProps): ReactElement {
         onBack={onBack}
         footer={
           <DoubleTapGuard key="progress">
-            <PillButton label="Cancel" variant="secondary" onPress={discardExport} />
+            <PillButton
+              label="Cancel"
+              variant="secondary"
+              isCompact={isCompact}
+              onPress={discardExport}
+            />
           </DoubleTapGuard>
         }
       >
@@ -84,6 +93,7 @@ export function ExportFlow({ project, onBack }: ExportFlowProps): ReactElement {
             <PillButton
               label="Share"
               icon="share-variant"
+              isCompact={isCompact}
               isBusy={actions.isSharing}
               onPress={actions.shareResult}
             />
@@ -143,6 +153,6 @@ export function ExportFlow({ project, onBack }: ExportFlowProps): ReactElement {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: 0 },
   pinnedPreview: { height: '30%', marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
-  scrollingPreview: { height: 160 },
+  scrollingPreview: { height: 140 },
   form: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 });

@@ -39,7 +39,7 @@ export function ExportPreview({ image, options, style }: ExportPreviewProps): Re
       {isLoading && <ActivityIndicator aria-hidden color={colors.text} style={styles.badge} />}
       {!isLoading && uri === null && (
         <AppText variant="small" style={styles.badge}>
-          The preview is not available.
+          There is no preview.
         </AppText>
       )}
     </View>

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { colors, spacing } from '../../constants/theme';
 import type { ExportStore } from '../../stores/exportStore';
 import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
 
 interface ExportProgressProps {
   store: ExportStore;
@@ -16,7 +17,7 @@ export function ExportProgress({ store }: ExportProgressProps): ReactElement {
   const percent = useStore(store, (state) => state.progressPercent);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
-    <>
+    <Card style={styles.progress}>
       <View
         accessible
         role="progressbar"
@@ -39,13 +40,13 @@ export function ExportProgress({ store }: ExportProgressProps): ReactElement {
           height={8}
           borderWidth={0}
           color={colors.accent}
-          unfilledColor={colors.raisedCard}
+          unfilledColor={colors.strongBorder}
         />
       </View>
       <AppText variant="small" color="secondaryText">
         Keep Facelet open until it finishes.
       </AppText>
-    </>
+    </Card>
   );
 }
 

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
 import { isSelectionValid, type ExportSelection } from '../../core/export/exportOptions';
-import { AppText } from '../common/AppText';
-import { NoticeCard } from '../common/NoticeCard';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
+import { AlertText } from '../common/AlertText';
+import { OptionRow } from '../common/OptionRow';
 import { PillButton } from '../common/PillButton';
 
 interface FormActionsProps {
@@ -21,31 +20,39 @@ export function FormActions({
   onRender,
 }: FormActionsProps): ReactElement {
   const { openSettings } = useServices();
+  const isCompact = useIsCompactHeight();
   const isValid = isSelectionValid(selection);
   // A photo library cannot hold a 3D file.
   const savesToLibrary = selection.options.format !== 'glb';
   return (
     <>
       {!isValid && (
-        <AppText role="alert" variant="small" color="errorText" align="center">
-          This does not fit in 15 s. Choose less content.
-        </AppText>
+        <AlertText
+          color="errorText"
+          align="center"
+          message="This does not fit in 15 s. Choose less content."
+        />
       )}
       {isValid && savesToLibrary && isPermissionDenied && (
-        <NoticeCard tone="warning" message="To save it, let Facelet add to your photos.">
-          <View style={styles.actions}>
-            <PillButton
-              label="Render to share only"
-              variant="secondary"
-              isCompact
-              onPress={() => onRender(false)}
-            />
-            <PillButton label="Open Settings" variant="tertiary" isCompact onPress={openSettings} />
-          </View>
-        </NoticeCard>
+        <>
+          <OptionRow
+            icon="cog-outline"
+            label="Open Settings"
+            description="Allow saving to your photos."
+            trailingIcon="chevron-right"
+            onPress={openSettings}
+          />
+          <PillButton
+            label="Render to share only"
+            variant="secondary"
+            isCompact
+            onPress={() => onRender(false)}
+          />
+        </>
       )}
       <PillButton
         label="Render"
+        isCompact={isCompact}
         disabled={!isValid}
         isBusy={isBusy}
         onPress={() => onRender(savesToLibrary)}
@@ -53,7 +60,3 @@ export function FormActions({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { gap: spacing.sm },
-});

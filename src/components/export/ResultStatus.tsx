@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { EXPORT_FORMAT_TEXT } from '../../data/exportText';
 import type { ExportResult } from '../../types/export';
+import { AlertText } from '../common/AlertText';
 import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
 import { Entrance } from '../common/Entrance';
 import { Icon } from '../common/Icon';
 
@@ -12,22 +14,26 @@ interface ResultStatusProps {
 
 export function ResultStatus({ result }: ResultStatusProps): ReactElement {
   return (
-    <Entrance style={styles.status}>
-      <View style={styles.row}>
-        <Icon name="check-circle" color="success" />
-        <AppText role="alert" variant="subheading" style={styles.title}>
-          {result.isInLibrary ? 'Saved to your photo library' : 'Ready to share'}
-        </AppText>
-      </View>
-      <AppText variant="small" color="secondaryText" align="center" numberOfLines={2}>
-        {result.isInLibrary ? result.file.fileName : 'Share it now. It is not kept when you leave.'}
-      </AppText>
+    <Entrance>
+      <Card style={styles.card}>
+        <Icon name="check-circle" size={28} color="success" />
+        <View style={styles.text}>
+          <AlertText
+            variant="strongBody"
+            message={result.isInLibrary ? 'Saved to your photo library' : 'Ready to share'}
+          />
+          <AppText variant="small" color="secondaryText">
+            {result.isInLibrary
+              ? EXPORT_FORMAT_TEXT[result.format].summary
+              : 'It is not kept when you leave.'}
+          </AppText>
+        </View>
+      </Card>
     </Entrance>
   );
 }
 
 const styles = StyleSheet.create({
-  status: { gap: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
-  title: { flexShrink: 1 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
+  text: { flex: 1 },
 });

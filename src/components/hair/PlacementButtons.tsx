@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { scalePlacement, translatePlacement } from '../../core/hair/placement';
 import type { HairDraft } from '../../hooks/useHairDraft';
 import type { HairPlacement } from '../../types/project';
+import { ButtonCluster } from '../common/ButtonCluster';
 import type { IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
+import { MoveButtons } from '../common/MoveButtons';
 
 const SCALE_STEP = 1.025;
 
@@ -33,28 +35,21 @@ export function PlacementButtons({
 
   return (
     <View style={styles.row}>
-      <View style={styles.cluster}>
+      <ButtonCluster>
         {renderButton('minus', 'Smaller', scalePlacement(placement, 1 / SCALE_STEP))}
         {renderButton('plus', 'Larger', scalePlacement(placement, SCALE_STEP))}
-      </View>
-      <View style={[styles.cluster, styles.wideCluster]}>
-        {renderButton('arrow-left', 'Move left', translatePlacement(placement, -OFFSET_STEP, 0))}
-        {renderButton('arrow-up', 'Move up', translatePlacement(placement, 0, -OFFSET_STEP))}
-        {renderButton('arrow-down', 'Move down', translatePlacement(placement, 0, OFFSET_STEP))}
-        {renderButton('arrow-right', 'Move right', translatePlacement(placement, OFFSET_STEP, 0))}
-      </View>
+      </ButtonCluster>
+      <MoveButtons
+        step={OFFSET_STEP}
+        disabled={style === null}
+        onMove={(deltaX, deltaY) => setPlacement(translatePlacement(placement, deltaX, deltaY))}
+        style={styles.wideCluster}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  cluster: {
-    flex: 1,
-    flexDirection: 'row',
-    justifyContent: 'space-around',
-    borderRadius: radii.button,
-    backgroundColor: colors.raisedCard,
-  },
-  wideCluster: { flex: 2 },
+  wideCluster: { flexGrow: 2 },
 });

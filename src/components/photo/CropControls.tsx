@@ -1,21 +1,17 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { flipCrop, rotateCrop, zoomCrop } from '../../core/crop/cropEditing';
 import { getFaceAdvice } from '../../core/detection/advice';
 import type { CropEditor } from '../../hooks/useCropEditor';
 import type { DecodedPhoto } from '../../types/photo';
-import { Card } from '../common/Card';
-import { ToolButton } from '../common/ToolButton';
+import { CropTools } from './CropTools';
 import { FaceOption } from './FaceOption';
 import { HintLine, type Hint } from './HintLine';
-
-const ZOOM_STEP = 1.2;
-const FRAME_CENTER = { x: 0.5, y: 0.5 };
 
 interface CropControlsProps {
   photo: DecodedPhoto;
   editor: CropEditor;
+  isFineTuning: boolean;
 }
 
 function getHint({ faces, selectedFaceIndex, isSharp }: CropEditor): Hint {
@@ -36,79 +32,54 @@ function getHint({ faces, selectedFaceIndex, isSharp }: CropEditor): Hint {
     tone: 'hint',
     message:
       faces.length > 1
-        ? `There are ${faces.length} faces. Tap the one to use.`
-        : 'Face found. Drag or pinch to adjust.',
+        ? `There are ${faces.length} faces.\nTap the one to use.`
+        : 'Face found.\nDrag or pinch to adjust.',
   };
 }
 
 /** The hint, the choice between several faces, and the tools under the crop frame. */
-export function CropControls({ photo, editor }: CropControlsProps): ReactElement {
-  const { faces, selectedFaceIndex, selectFace, editCrop } = editor;
-  const handleZoom = (factor: number): void =>
-    editCrop((crop) => zoomCrop(crop, photo, factor, FRAME_CENTER));
+export function CropControls({ photo, editor, isFineTuning }: CropControlsProps): ReactElement {
+  const { faces, selectedFaceIndex, selectFace } = editor;
 
   return (
     <View style={styles.controls}>
-      <HintLine {...getHint(editor)} />
-      {faces !== null && faces.length > 1 && (
-        <ScrollView
-          horizontal
-          role="radiogroup"
-          aria-label="Face to use"
-          showsHorizontalScrollIndicator={false}
-          style={styles.scroller}
-          contentContainerStyle={styles.faces}
-        >
-          {faces.map((face, index) => (
-            <FaceOption
-              key={index}
-              photo={photo}
-              face={face}
-              label={`Person ${index + 1}`}
-              isSelected={index === selectedFaceIndex}
-              onPress={() => selectFace(index)}
-            />
-          ))}
-        </ScrollView>
-      )}
-      <Card style={styles.tools}>
-        <ToolButton
-          icon="rotate-right"
-          label="Rotate"
-          onPress={() => editCrop((crop) => rotateCrop(crop, 90))}
-        />
-        <ToolButton icon="flip-horizontal" label="Flip" onPress={() => editCrop(flipCrop)} />
-        <ToolButton
-          icon="magnify-minus-outline"
-          label="Zoom out"
-          onPress={() => handleZoom(1 / ZOOM_STEP)}
-          style={styles.wideTool}
-        />
-        <ToolButton
-          icon="magnify-plus-outline"
-          label="Zoom in"
-          onPress={() => handleZoom(ZOOM_STEP)}
-          style={styles.wideTool}
-        />
-        <ToolButton
-          icon="backup-restore"
-          label="Reset"
-          onPress={() => selectFace(selectedFaceIndex)}
-        />
-      </Card>
+      <View style={styles.guidance}>
+        <HintLine {...getHint(editor)} />
+        {faces !== null && faces.length > 1 && (
+          <ScrollView
+            horizontal
+            role="radiogroup"
+            aria-label="Face to use"
+            showsHorizontalScrollIndicator={false}
+            style={styles.scroller}
+            contentContainerStyle={styles.faces}
+          >
+            {faces.map((face, index) => (
+              <FaceOption
+                key={index}
+                photo={photo}
+                face={face}
+                label={`Person ${index + 1}`}
+                isSelected={index === selectedFaceIndex}
+                onPress={() => selectFace(index)}
+              />
+            ))}
+          </ScrollView>
+        )}
+      </View>
+      <CropTools photo={photo} editor={editor} isFineTuning={isFineTuning} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: {
+  controls: { flexGrow: 1 },
+  guidance: {
     flexGrow: 1,
     justifyContent: 'space-evenly',
     gap: spacing.xs,
-    paddingTop: spacing.xs,
+    paddingVertical: spacing.xs,
   },
-  scroller: { flexGrow: 0, flexShrink: 0, marginBottom: spacing.xs },
+  scroller: { flexGrow: 0, flexShrink: 0 },
   faces: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
-  tools: { flexDirection: 'row', padding: spacing.xs },
-  wideTool: { flex: 1.25 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
@@ -8,6 +8,7 @@ import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useProjectCreation } from '../../hooks/useProjectCreation';
 import { preparePhotoProject } from '../../services/photoImport/newProject';
 import type { OpenedPhoto } from '../../services/photoImport/openPhoto';
+import { Chip } from '../common/Chip';
 import { PillButton } from '../common/PillButton';
 import { CropCanvas } from './CropCanvas';
 import { CropControls } from './CropControls';
@@ -23,6 +24,7 @@ export function CropForm({ opened }: CropFormProps): ReactElement {
   const services = useServices();
   const isCompact = useIsCompactHeight();
   const editor = useCropEditor(photo, faceSearch);
+  const [isFineTuning, setIsFineTuning] = useState(false);
   const createProject = useProjectCreation();
   const [handleConfirm, isConfirming] = useExclusiveAction(() =>
     createProject(
@@ -33,12 +35,23 @@ export function CropForm({ opened }: CropFormProps): ReactElement {
   );
 
   return (
-    <>
+    <View style={styles.form}>
       <View style={[styles.editor, isConfirming && styles.locked]}>
         <SquareArea>
-          {(size) => <CropCanvas photo={photo} editor={editor} size={size} />}
+          {(size) => (
+            <View>
+              <CropCanvas photo={photo} editor={editor} size={size} />
+              <Chip
+                role="button"
+                icon={isFineTuning ? 'check' : 'cursor-move'}
+                label={isFineTuning ? 'Done' : 'Fine-tune'}
+                onPress={() => setIsFineTuning(!isFineTuning)}
+                style={styles.fineTune}
+              />
+            </View>
+          )}
         </SquareArea>
-        <CropControls photo={photo} editor={editor} />
+        <CropControls photo={photo} editor={editor} isFineTuning={isFineTuning} />
       </View>
       <PillButton
         label="Use photo"
@@ -46,11 +59,13 @@ export function CropForm({ opened }: CropFormProps): ReactElement {
         onPress={handleConfirm}
         style={{ marginVertical: isCompact ? spacing.sm : spacing.md }}
       />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  editor: { flex: 1, marginHorizontal: spacing.sm - spacing.gutter },
+  form: { flex: 1, marginHorizontal: spacing.sm - spacing.gutter },
+  editor: { flex: 1 },
+  fineTune: { position: 'absolute', right: spacing.sm, bottom: spacing.xs },
   locked: { pointerEvents: 'none' },
 });

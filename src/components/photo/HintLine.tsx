@@ -1,7 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { spacing, typography } from '../../constants/theme';
-import { AppText, MAX_FONT_SCALE } from '../common/AppText';
+import { useFontScale } from '../../hooks/useFontScale';
+import { AlertText } from '../common/AlertText';
+import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
 const RESERVED_LINE_COUNT = 2;
@@ -20,25 +22,19 @@ export interface Hint {
 /** The message under a photo. It reserves two lines, so that a change does not resize the photo. */
 export function HintLine({ message, tone }: Hint): ReactElement {
   const { textColor, icon } = TONES[tone];
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const minHeight = RESERVED_LINE_COUNT * typography.small.lineHeight * fontScale;
 
-  useEffect(() => {
-    if (tone !== 'hint') AccessibilityInfo.announceForAccessibility(message);
-  }, [message, tone]);
+  const minHeight = RESERVED_LINE_COUNT * typography.small.lineHeight * useFontScale();
 
   return (
     <View style={[styles.line, { minHeight }]}>
       {icon && <Icon {...icon} size={18} />}
-      <AppText
-        role={icon ? 'alert' : undefined}
-        variant="small"
-        color={textColor}
-        align={icon ? 'left' : 'center'}
-        style={styles.message}
-      >
-        {message}
-      </AppText>
+      {tone === 'hint' ? (
+        <AppText variant="small" color={textColor} align="center" style={styles.message}>
+          {message}
+        </AppText>
+      ) : (
+        <AlertText color={textColor} message={message} style={styles.message} />
+      )}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { isYesterday } from 'date-fns/isYesterday';
 import { Image } from 'expo-image';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, MIN_TOUCH_TARGET } from '../../constants/theme';
+import { colors } from '../../constants/theme';
 import { useFileUri } from '../../hooks/useFileUri';
 import { useModelService } from '../../hooks/useModelService';
 import type { Project } from '../../types/project';
@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
   cell: { flex: 1, margin: CARD_MARGIN },
   card: { overflow: 'hidden' },
   thumbnail: { aspectRatio: 1, backgroundColor: colors.raisedCard, pointerEvents: 'none' },
-  caption: { gap: 2, paddingVertical: 10, paddingLeft: 12, paddingRight: MIN_TOUCH_TARGET - 6 },
-  menuButton: { position: 'absolute', right: 0, bottom: 7 },
+  caption: { gap: 2, paddingVertical: 10, paddingHorizontal: 12 },
+  // The icon shares the date's line, which leaves the whole width to the name.
+  menuButton: { position: 'absolute', right: 0, bottom: 0, paddingTop: 8, paddingLeft: 8 },
 });

@@ -39,6 +39,7 @@ export function ProjectMenu({ project, onFinish }: ProjectMenuProps): ReactEleme
         />
         <OptionRow
           isRaised
+          isDestructive
           icon="trash-can-outline"
           label="Delete"
           onPress={() => setSelection('delete')}

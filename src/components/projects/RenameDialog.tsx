@@ -34,6 +34,7 @@ export function RenameDialog({ project, onFinish }: RenameDialogProps): ReactEle
       title="Rename"
       confirmLabel="Save"
       isBusy={isSaving}
+      hasUnsavedInput={text !== project.name}
       onConfirm={handleSave}
       onCancel={onFinish}
     >

@@ -42,8 +42,9 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
   const [openSheet, setOpenSheet] = useState<SceneSheetName | null>(null);
   const [sheetHeights, setSheetHeights] = useState<Partial<Record<SceneSheetName, number>>>({});
 
-  // On a short screen an open sheet leaves the head too little room below the title.
-  const isTitleHidden = useIsCompactHeight() && openSheet !== null;
+  const isCompact = useIsCompactHeight();
+  // A tall sheet, or any sheet on a short screen, leaves the head too little room below the title.
+  const isTitleHidden = openSheet !== null && (isCompact || openSheet !== 'view');
   const top = useSafeAreaInsets().top + (isTitleHidden ? 0 : SCENE_HEADER_HEIGHT);
   const bottom = (openSheet && sheetHeights[openSheet]) ?? SCENE_SHORTCUTS_HEIGHT;
   useEffect(() => cameraStore.getState().setInsets({ top, bottom }), [cameraStore, top, bottom]);
@@ -81,6 +82,7 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
       <View style={styles.content}>
         {hasFailed ? (
           <StatusMessage
+            hasGutter
             title="Could not show your 3D face"
             message="Your photo and outlines are safe."
           >

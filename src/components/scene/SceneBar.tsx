@@ -57,6 +57,7 @@ export function SceneBar({
           disabled={!hasHead}
           {...createToggleProps(playingKind === 'switch')}
           onPress={handleSwitch}
+          style={styles.button}
         />
         <ToolButton
           icon="sunglasses"
@@ -64,6 +65,7 @@ export function SceneBar({
           disabled={!hasHead}
           {...createToggleProps(glassesOn)}
           onPress={onToggleGlasses}
+          style={styles.button}
         />
         <ToolButton
           icon="emoticon-outline"
@@ -72,12 +74,14 @@ export function SceneBar({
           aria-expanded={openSheet === 'animation'}
           isActive={openSheet === 'animation' || playingKind === 'expression'}
           onPress={() => onToggleSheet('animation')}
+          style={styles.button}
         />
         <ToolButton
           icon="hair-dryer-outline"
           label="Hair"
           disabled={!hasHead}
           onPress={() => onNavigate('Hair')}
+          style={styles.button}
         />
       </View>
       <View style={styles.row}>
@@ -88,6 +92,7 @@ export function SceneBar({
           aria-expanded={openSheet === 'speech'}
           isActive={openSheet === 'speech' || playingKind === 'speech'}
           onPress={() => onToggleSheet('speech')}
+          style={styles.button}
         />
         <ToolButton
           icon="eye-outline"
@@ -97,17 +102,20 @@ export function SceneBar({
           onAccessibilityAction={() => onWink('right')}
           onPress={() => onWink('left')}
           onLongPress={() => onWink('right')}
+          style={styles.button}
         />
         <ToolButton
           icon="movie-open-outline"
           label="Video"
           disabled={!hasHead}
           onPress={() => onNavigate('Export')}
+          style={styles.button}
         />
         <ToolButton
           icon="vector-polyline-edit"
           label="Edit Points"
           onPress={() => onNavigate('FeatureEditor')}
+          style={styles.button}
         />
       </View>
     </View>
@@ -123,5 +131,7 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     backgroundColor: colors.bottomBar,
   },
-  row: { flexDirection: 'row', gap: spacing.xs },
+  row: { flexDirection: 'row' },
+  // Equal widths align the two rows.
+  button: { flexBasis: 0 },
 });

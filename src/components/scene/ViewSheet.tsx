@@ -35,13 +35,7 @@ export function ViewSheet({ cameraStore, ...sheetProps }: ViewSheetProps): React
     >
       <View style={styles.row}>
         {VIEW_CONTROLS.map(({ label, icon, change }) => (
-          <ToolButton
-            key={label}
-            icon={icon}
-            label={label}
-            onPress={() => animateView(change)}
-            style={change.zoom !== undefined && styles.wideButton}
-          />
+          <ToolButton key={label} icon={icon} label={label} onPress={() => animateView(change)} />
         ))}
       </View>
     </Sheet>
@@ -50,5 +44,4 @@ export function ViewSheet({ cameraStore, ...sheetProps }: ViewSheetProps): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },
-  wideButton: { flex: 1.5 },
 });

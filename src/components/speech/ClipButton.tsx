@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, MIN_TOUCH_TARGET, radii, spacing } from '../../constants/theme';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import type { SpeechLibrary } from '../../hooks/useSpeechLibrary';
 import type { SpeechClip } from '../../types/speech';
 import { AppText } from '../common/AppText';
@@ -17,6 +18,7 @@ interface ClipButtonProps {
 
 /** Plays `clip`, or stops it while it plays. */
 export function ClipButton({ clip, library, detail, style }: ClipButtonProps): ReactElement {
+  const isCompact = useIsCompactHeight();
   const isPlaying = library.activeClipId === clip.id;
   const isSelected = isPlaying || library.selectedClipId === clip.id;
   return (
@@ -36,7 +38,7 @@ export function ClipButton({ clip, library, detail, style }: ClipButtonProps): R
       <AppText
         variant="strongSmall"
         color={isPlaying ? 'lightAccent' : 'text'}
-        numberOfLines={2}
+        numberOfLines={isCompact && detail !== undefined ? 1 : 2}
         style={styles.label}
       >
         {clip.label}
@@ -61,5 +63,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raisedCard,
   },
   label: { flex: 1 },
-  detail: { marginRight: 12 },
+  detail: { marginLeft: spacing.xs, marginRight: 12 },
 });

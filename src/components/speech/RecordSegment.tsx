@@ -4,7 +4,7 @@ import { spacing } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
 import type { SpeechLibrary } from '../../hooks/useSpeechLibrary';
 import { useSpeechRecorder } from '../../hooks/useSpeechRecorder';
-import { AppText } from '../common/AppText';
+import { AlertText } from '../common/AlertText';
 import { PillButton } from '../common/PillButton';
 import { LevelMeter } from './LevelMeter';
 import { SavedClipList } from './SavedClipList';
@@ -29,9 +29,7 @@ export function RecordSegment({ library, isActive }: RecordSegmentProps): ReactE
   return (
     <>
       {message ? (
-        <AppText role="alert" variant="small" color={isDenied ? 'text' : 'errorText'}>
-          {message}
-        </AppText>
+        <AlertText color={isDenied ? 'text' : 'errorText'} message={message} />
       ) : (
         <LevelMeter progress={progress} />
       )}
@@ -65,8 +63,9 @@ export function RecordSegment({ library, isActive }: RecordSegmentProps): ReactE
           style={styles.action}
         />
       </View>
-      {progress && <SegmentHint message="Speak now, in any language." />}
-      {!isBusy && (
+      {isBusy ? (
+        <SegmentHint message={progress ? 'Speak now, in any language.' : 'This takes a moment.'} />
+      ) : (
         <SavedClipList
           library={library}
           source="recorded"

@@ -1,18 +1,19 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type TextStyle } from 'react-native';
 import { MAX_SPEECH_TEXT_LENGTH } from '../../constants/speech';
-import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
+import { spacing, typography } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
 import { collapseWhitespace } from '../../core/speech/whitespace';
 import { VOICE_OPTIONS } from '../../data/speechOptions';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useSpeechDraft } from '../../hooks/useSpeechDraft';
 import { useSpeechEngine } from '../../hooks/useSpeechEngine';
 import type { SpeechLibrary } from '../../hooks/useSpeechLibrary';
 import { updateSpeechDraft } from '../../stores/speechDraftStore';
 import type { VoiceId } from '../../types/speech';
-import { AppText } from '../common/AppText';
+import { AlertText } from '../common/AlertText';
 import { Chip } from '../common/Chip';
 import { PillButton } from '../common/PillButton';
 import { TextField } from '../common/TextField';
@@ -23,10 +24,19 @@ interface TypeSegmentProps {
   isActive: boolean;
 }
 
+/** Returns a style that shows two whole lines inside the input's padding and border. */
+function createInputStyle(isCompact: boolean, fontScale: number): TextStyle {
+  const { fontSize, lineHeight } = typography[isCompact ? 'small' : 'body'];
+  const paddingVertical = isCompact ? 2 : 6;
+  const height = 2 * (lineHeight * fontScale + paddingVertical + 1);
+  return { fontSize, lineHeight, height, paddingVertical, textAlignVertical: 'top' };
+}
+
 export function TypeSegment({ library, isActive }: TypeSegmentProps): ReactElement {
   const { projectId } = library;
   const { mediaWorker } = useServices();
   const isCompact = useIsCompactHeight();
+  const fontScale = useFontScale();
   const text = useSpeechDraft(projectId, 'text');
   const selectedVoiceId = useSpeechDraft(projectId, 'voiceId');
   const saveResult = useSpeechEngine('synthesis', library, isActive);
@@ -79,7 +89,7 @@ export function TypeSegment({ library, isActive }: TypeSegmentProps): ReactEleme
           onChangeText={handleTextChange}
           onSubmitEditing={handleSubmit}
           containerStyle={styles.field}
-          style={[styles.input, isCompact && styles.compactInput]}
+          style={createInputStyle(isCompact, fontScale)}
         />
         <PillButton
           label="Say it"
@@ -89,11 +99,7 @@ export function TypeSegment({ library, isActive }: TypeSegmentProps): ReactEleme
           onPress={handleSubmit}
         />
       </View>
-      {errorMessage && (
-        <AppText role="alert" variant="small" color="errorText">
-          {errorMessage}
-        </AppText>
-      )}
+      {errorMessage && <AlertText color="errorText" message={errorMessage} />}
       <View role="radiogroup" aria-label="Voice" style={styles.row}>
         {VOICE_OPTIONS.map((voice) => (
           <Chip
@@ -118,7 +124,6 @@ export function TypeSegment({ library, isActive }: TypeSegmentProps): ReactEleme
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   field: { flex: 1 },
-  input: { height: 64, textAlignVertical: 'top' },
-  compactInput: { height: MIN_TOUCH_TARGET },
+
   voice: { flexGrow: 1, flexShrink: 1 },
 });
