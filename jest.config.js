@@ -28,7 +28,7 @@ function createNativeProject(platform) {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/{screens,device}/**/*.test.{ts,tsx}'],
+    testMatch: [`<rootDir>/test/{screens,device,${platform}}/**/*.test.{ts,tsx}`],
     resolver: 'react-native-worklets/jest/resolver',
     transform: {
       '\\.mjs$|/node_modules/three/': MODULE_TRANSFORMER,
