@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { ProjectStoreContext } from '../../src/contexts/ProjectStoreContext';
 import { ServicesContext } from '../../src/contexts/ServicesContext';
 import { ExportScreen } from '../../src/screens/ExportScreen';
-import { showErrorToast } from '../../src/services/toast';
+import { showErrorToast, showToast } from '../../src/services/toast';
 import { createFakeExportServices, suspendNextExport } from '../fakes/exportServices';
 import { createFakeWorkerServices } from '../fakes/workerServices';
 import { emitLayouts } from '../support/nativeControls';
@@ -50,6 +50,13 @@ async function pressControl(role, name, delayMs = 500) {
 
 function emitAppState(status) {
   return act(async () => AppState.addEventListener.mock.lastCall[1](status));
+}
+
+function expectOptionsWithToast(expectedMessage) {
+  expect(screen.getByRole('radio', { name: '5 s' })).toBeChecked();
+  expect([...showToast.mock.calls, ...showErrorToast.mock.calls]).toEqual([
+    [expect.stringMatching(expectedMessage)],
+  ]);
 }
 
 test('a length that cannot hold the content is disabled, with the reason', async () => {
@@ -111,6 +118,33 @@ test('the background cancels; inactivity and the second tap of a double tap do n
 
   expect(listExports()).toMatchObject([{ state: 'cancelled' }]);
   expect(showErrorToast.mock.calls).toEqual([[expect.stringContaining('you left Facelet')]]);
+});
+
+test.each([
+  ['Cancel', /cancelled/, () => pressControl('button', 'Cancel')],
+  ['the worker dying', /stopped/, (failJob) => act(async () => failJob(new Error('terminated')))],
+])('%s returns to the options with one toast', async (_name, expectedMessage, interrupt) => {
+  const suspension = suspendNextExport((await renderExportScreen()).mediaWorker);
+  await pressControl('button', 'Render');
+
+  await interrupt((await suspension).failJob);
+
+  expectOptionsWithToast(expectedMessage);
+});
+
+test.each([
+  ['full storage', /out of space/, ({ storage }) => storage.failWrites(['appendFile'])],
+  [
+    'a denied permission',
+    /not allowed/,
+    ({ photoLibrary }) => photoLibrary.requestPermission.mockResolvedValue(false),
+  ],
+])('%s returns to the options with one toast', async (_name, expectedMessage, injectFault) => {
+  injectFault(await renderExportScreen());
+
+  await pressControl('button', 'Render');
+
+  expectOptionsWithToast(expectedMessage);
 });
 
 test('a 3D file goes to the share sheet, whose failure keeps the result', async () => {
