@@ -8,6 +8,13 @@ const MACOS_EXECUTABLE_PATHS = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
+/** Grants a fake microphone that repeats the start of the phrase `birthday`. */
+export const FAKE_MICROPHONE_ARGUMENTS = [
+  '--use-fake-ui-for-media-stream',
+  '--use-fake-device-for-media-stream',
+  `--use-file-for-fake-audio-capture=${path.resolve('test/fixtures/speech/microphone.wav')}`,
+];
+
 function findChromiumExecutable(): string {
   const searchPaths = (process.env.PATH ?? '')
     .split(path.delimiter)
