@@ -8,11 +8,14 @@ import {
 } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { playPressHaptic, playSelectionHaptic } from '../../services/haptics';
+import { requestFeedbackFrame, runAfterFeedbackFrame } from './feedbackFrame';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_SCALE = 0.96;
 const PRESSED_OPACITY = 0.75;
 const SPRING_CONFIG = { stiffness: 520, damping: 26, mass: 1 };
+/** React Native's default. react-native-web's is 50 ms. */
+const PRESS_DELAY_PROPS = { delayPressIn: 0 };
 
 export interface SpringPressableProps extends Omit<
   PressableProps,
@@ -43,16 +46,22 @@ export function SpringPressable({
 
   const withHaptic = (action: () => void) => (): void => {
     (haptic === 'press' ? playPressHaptic : playSelectionHaptic)();
-    action();
+    runAfterFeedbackFrame(action);
+  };
+
+  const handlePressIn = (): void => {
+    requestFeedbackFrame();
+    isPressed.set(true);
   };
 
   return (
     <AnimatedPressable
       role="button"
+      {...PRESS_DELAY_PROPS}
       {...pressableProps}
       disabled={disabled}
-      onPressIn={() => isPressed.set(true)}
-      onPressOut={() => isPressed.set(false)}
+      onPressIn={handlePressIn}
+      onPressOut={() => runAfterFeedbackFrame(() => isPressed.set(false))}
       onPress={withHaptic(onPress)}
       onLongPress={onLongPress && withHaptic(onLongPress)}
       style={[styles.pressable, style, animatedStyle]}

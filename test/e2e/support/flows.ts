@@ -4,8 +4,12 @@ export function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
 }
 
-export function tapButton(page: Page, name: string) {
-  return getButton(page, name).tap();
+/** Resolves once the button's action has run, which follows the frame with its pressed state. */
+export async function tapButton(page: Page, name: string) {
+  await getButton(page, name).tap();
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0))),
+  );
 }
 
 export async function openPhotoSource(page: Page, url = '/') {
