@@ -24,11 +24,19 @@ export type GenerationResult = 'ready' | 'invalidLayout' | 'notSaved' | 'failed'
 export interface ModelGenerator {
   /**
    * Segments the photo and, if the model is stale, generates one in memory. `ensureModel` reuses
-   * the mask, and also that model if the points have not changed.
+   * the mask and that model. A change of the points cancels the generation.
    */
   prefetchModel(projectId: string): void;
   /** Generates and stores a model if it is stale or incomplete, or if `isForced`. Never rejects. */
   ensureModel(projectId: string, options?: { isForced: boolean }): Promise<GenerationResult>;
+}
+
+interface Prefetch {
+  projectId: string;
+  key: string;
+  controller: AbortController;
+  /** Null after a failure or a cancellation. */
+  model: Promise<GeneratedModel | null>;
 }
 
 function getModelKey(record: ProjectRecord): string {
@@ -70,7 +78,7 @@ export function createModelGenerator(
   const enqueueTask = createTaskQueue();
   /** Holds one project's mask. A project's photo never changes. */
   let maskCache: { projectId: string; loadMask: () => Promise<Base64> } | null = null;
-  let prefetched: { key: string; model: Promise<GeneratedModel | null> } | null = null;
+  let prefetch: Prefetch | null = null;
 
   function loadPersonMask(project: Project): Promise<Base64> {
     if (maskCache?.projectId !== project.id) {
@@ -100,37 +108,50 @@ export function createModelGenerator(
     return services.mediaWorker.generateModel(request, { signal });
   }
 
-  function takePrefetchedModel(record: ProjectRecord): Promise<GeneratedModel | null> | null {
-    const model = prefetched?.key === getModelKey(record) ? prefetched.model : null;
-    prefetched = null;
+  /** Cancels the prefetch unless it is for the points of `record`. */
+  function discardStalePrefetch(record: ProjectRecord | undefined): void {
+    if (record && prefetch?.key === getModelKey(record)) return;
+    prefetch?.controller.abort();
+    prefetch = null;
+  }
+
+  function takePrefetchedModel(): Promise<GeneratedModel | null> | undefined {
+    const model = prefetch?.model;
+    prefetch = null;
     return model;
   }
 
+  // An edit or a deletion frees the worker at once, so no later job waits behind a stale one.
+  store.subscribe(({ records }) => prefetch && discardStalePrefetch(records[prefetch.projectId]));
+
   return {
     // A failure is not cached: `ensureModel` repeats the jobs and reports their failure.
-    prefetchModel(projectId) {
-      const record = store.getState().records[projectId];
-      if (!record) return;
-      const personMask = loadPersonMask(record.project);
-      personMask.catch(() => undefined);
-      if (!isModelStale(record) || !hasValidLayout(record)) return;
-      const model = personMask
-        .then(() => generateModel(record, store.getState().getDeletionSignal(projectId)))
-        .catch(() => null);
-      prefetched = { key: getModelKey(record), model };
-    },
+    prefetchModel: (projectId) =>
+      void enqueueTask(async () => {
+        const record = store.getState().records[projectId];
+        discardStalePrefetch(record);
+        if (!record || prefetch) return;
+        const personMask = loadPersonMask(record.project);
+        personMask.catch(() => undefined);
+        if (!isModelStale(record) || !hasValidLayout(record)) return;
+        const controller = new AbortController();
+        const model = personMask
+          .then(() => generateModel(record, controller.signal))
+          .catch(() => null);
+        prefetch = { projectId, key: getModelKey(record), controller, model };
+      }),
 
     ensureModel: (projectId, options) =>
       enqueueTask(async () => {
         const record = store.getState().records[projectId];
+        discardStalePrefetch(record);
         if (!record) return 'notSaved';
         if (!hasValidLayout(record)) return 'invalidLayout';
         const signal = store.getState().getDeletionSignal(projectId);
         try {
           const isReusable = !options?.isForced && !isModelStale(record);
           if (isReusable && (await hasModelFiles(services.storage, record))) return 'ready';
-          const model =
-            (await takePrefetchedModel(record)) ?? (await generateModel(record, signal));
+          const model = (await takePrefetchedModel()) ?? (await generateModel(record, signal));
           return (await commitModel(store, record, model)) ? 'ready' : 'notSaved';
         } catch {
           return signal.aborted ? 'notSaved' : 'failed';

@@ -50,6 +50,33 @@ describe('ensureModel', () => {
     expect(mediaWorker.segmentPhoto).toHaveBeenCalledTimes(1);
   });
 
+  it.each(['an edit', 'a deletion'])('cancels a running prefetch on %s', async (change) => {
+    const { prefetchModel, projectId, mediaWorker, actions, translateGroup } =
+      await createModelFixture();
+    mediaWorker.generateModel.mockReturnValueOnce(new Promise(() => undefined));
+    prefetchModel(projectId);
+    await new Promise(setImmediate);
+    const [, { signal }] = mediaWorker.generateModel.mock.calls[0];
+    await actions.updateProject(projectId, { name: 'Renamed' });
+    expect(signal.aborted).toBe(false);
+
+    await (change === 'an edit' ? translateGroup('nose', 0.01) : actions.deleteProject(projectId));
+    expect(signal.aborted).toBe(true);
+  });
+
+  it('generates once for edited points, however often they are prefetched', async () => {
+    const { prefetchModel, ensureModel, projectId, mediaWorker, translateGroup } =
+      await createModelFixture();
+    await translateGroup('nose', 0.01);
+    prefetchModel(projectId);
+    prefetchModel(projectId);
+    const result = ensureModel(projectId);
+    prefetchModel(projectId);
+    expect(await result).toBe('ready');
+    await new Promise(setImmediate);
+    expect(mediaWorker.generateModel).toHaveBeenCalledTimes(1);
+  });
+
   it.each(['segmentPhoto', 'generateModel'])(
     'repeats %s if it failed in a prefetch',
     async (job) => {
