@@ -1,4 +1,4 @@
-import { SRGBColorSpace, type Object3D, type Texture } from 'three';
+import { LinearMipmapNearestFilter, type Texture } from 'three';
 
 /** Loads one project's head. Each call for a texture returns a new one, which the caller disposes. */
 export interface HeadLoader {
@@ -9,18 +9,10 @@ export interface HeadLoader {
   loadAtlas(variant: 'ownHair' | 'bare'): Promise<Texture>;
 }
 
-/** Hair or glasses in head space. */
-export interface HeadAccessory {
-  object: Object3D;
-  /** Fades the accessory: 0 is invisible and 1 is its normal appearance. */
-  setOpacity(opacity: number): void;
-  dispose(): void;
-}
-
-/** Marks `texture` as sRGB with V = 0 at the image's top row. Every `HeadLoader` must call it. */
+/** Sets the filter of `texture` and puts V = 0 at its top row. Every `HeadLoader` must call it. */
 export function configureTexture(texture: Texture): Texture {
   texture.flipY = false;
-  texture.colorSpace = SRGBColorSpace;
+  texture.minFilter = LinearMipmapNearestFilter;
   texture.needsUpdate = true;
   return texture;
 }

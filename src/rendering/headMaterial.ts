@@ -1,77 +1,97 @@
 import {
-  Matrix4,
   LinearFilter,
-  MeshBasicMaterial,
-  NoColorSpace,
+  Matrix4,
   Vector2,
   Vector3,
+  type RawShaderMaterial,
   type Texture,
 } from 'three';
 import { MORPH_TARGET_NAMES, type MorphTargetName } from '../data/morphTargets';
 import type { Pose } from '../types/animation';
+import { MORPH_SHADER_CHUNK } from './morphTable';
+import { createShaderMaterial } from './shaderMaterial';
 
 interface HeadTextures {
   atlas: Texture;
   genericAtlas: Texture;
   creaseMap: Texture;
+  morphTexture: Texture;
 }
 
 interface HeadMaterial {
-  material: MeshBasicMaterial;
+  material: RawShaderMaterial;
   /** `headMatrix` is the head's rotation, which the material cancels on the bust. */
   updateUniforms(pose: Pose, headMatrix: Matrix4): void;
 }
 
-const VERTEX_DECLARATIONS = /* glsl */ `
-attribute vec3 genericPosition;
-attribute float torsoWeight;
-attribute float lashWeight;
+// Each channel of the crease map holds an upper-face pattern above a height and a lower-face one below.
+const VERTEX_SHADER = /* glsl */ `${MORPH_SHADER_CHUNK}
 uniform float genericWeight;
 uniform mat4 torsoMatrix;
 uniform vec3 upperCreaseWeights;
 uniform vec3 lowerCreaseWeights;
 uniform vec2 cheekWeights;
 uniform vec2 eyeClosures;
-varying vec3 vCreaseWeights;
-varying float vLashShade;
-`;
+in vec2 uv;
+in vec3 genericPosition;
+in float torsoWeight;
+in float lashWeight;
+out vec2 vUv;
+out vec4 vShadeWeights;
 
-// Each channel of the crease map holds an upper-face pattern above a height and a lower-face one below.
-const VERTEX_DEFORMATION = /* glsl */ `
-transformed += genericWeight * (genericPosition - position);
-transformed = mix(transformed, (torsoMatrix * vec4(transformed, 1.0)).xyz, torsoWeight);
-vec2 side = genericPosition.x > 0.0 ? vec2(1.0, 0.0) : vec2(0.0, 1.0);
-vLashShade = lashWeight * dot(side, eyeClosures);
-vec3 lowerWeights = lowerCreaseWeights;
-lowerWeights.r = max(lowerWeights.r, dot(side, cheekWeights));
-vCreaseWeights = mix(lowerWeights, upperCreaseWeights, step(vec3(0.2, -0.3, 0.15), genericPosition.yyy));
-#include <project_vertex>`;
+void main() {
+  vec4 deformed = vec4(mix(position, genericPosition, genericWeight) + blendMorphTargets(), 1.0);
+  deformed = mix(deformed, torsoMatrix * deformed, torsoWeight);
+  gl_Position = projectionMatrix * (modelViewMatrix * deformed);
+  vUv = uv;
 
-const FRAGMENT_DECLARATIONS = /* glsl */ `
+  vec2 side = genericPosition.x > 0.0 ? vec2(1.0, 0.0) : vec2(0.0, 1.0);
+  vec3 lowerWeights = lowerCreaseWeights;
+  lowerWeights.r = max(lowerWeights.r, dot(side, cheekWeights));
+  vec3 isUpperFace = step(vec3(0.2, -0.3, 0.15), genericPosition.yyy);
+  vec3 creaseWeights = mix(lowerWeights, upperCreaseWeights, isUpperFace);
+  bool hasMorphTargets = morphRange.x < morphRange.y;
+  vShadeWeights = float(hasMorphTargets) * vec4(creaseWeights, lashWeight * dot(side, eyeClosures));
+}`;
+
+// Red light scatters furthest in skin, so a crease changes red least.
+const FRAGMENT_SHADER = /* glsl */ `
+uniform sampler2D map;
 uniform sampler2D genericMap;
 uniform sampler2D creaseMap;
 uniform float genericWeight;
-varying vec3 vCreaseWeights;
-varying float vLashShade;
-`;
+in vec2 vUv;
+in vec4 vShadeWeights;
 
-// Red light scatters furthest in skin, so a crease changes red least.
-const FRAGMENT_SHADING = /* glsl */ `#include <map_fragment>
-if (genericWeight > 0.0) {
-  diffuseColor.rgb = mix(diffuseColor.rgb, texture2D(genericMap, vMapUv).rgb, genericWeight);
-}
-float creaseShade = dot(texture2D(creaseMap, vMapUv).rgb * (255.0 / 128.0) - 1.0, vCreaseWeights);
-diffuseColor.rgb *= 1.0 + creaseShade * vec3(0.9, 1.05, 1.08);
-diffuseColor.rgb *= 1.0 - 0.8 * saturate(vLashShade);`;
+void main() {
+  vec3 color = sampleMipmaps(map, vUv).rgb;
+  if (genericWeight > 0.0) color = mix(color, textureLod(genericMap, vUv, 0.0).rgb, genericWeight);
+  if (vShadeWeights != vec4(0.0)) {
+    vec3 creases = textureLod(creaseMap, vUv, 0.0).rgb * (255.0 / 128.0) - 1.0;
+    vec3 shade = 1.0 + dot(creases, vShadeWeights.rgb) * vec3(0.9, 1.05, 1.08);
+    color = scaleSrgb(color, encodeFactor(shade * (1.0 - 0.8 * clamp(vShadeWeights.a, 0.0, 1.0))));
+  }
+  fragmentColor = vec4(color, 1.0);
+}`;
 
 /** Returns an unlit material, since `atlas` has its lighting baked in. */
-export function createHeadMaterial({ atlas, genericAtlas, creaseMap }: HeadTextures): HeadMaterial {
-  creaseMap.colorSpace = NoColorSpace;
-  genericAtlas.generateMipmaps = false;
-  genericAtlas.minFilter = LinearFilter;
+export function createHeadMaterial({
+  atlas,
+  genericAtlas,
+  creaseMap,
+  morphTexture,
+}: HeadTextures): HeadMaterial {
+  // These two have no detail that could alias.
+  for (const texture of [genericAtlas, creaseMap]) {
+    texture.generateMipmaps = false;
+    texture.minFilter = LinearFilter;
+  }
   const uniforms = {
+    map: { value: atlas },
     genericMap: { value: atlas },
     creaseMap: { value: creaseMap },
+    morphEntries: { value: morphTexture },
+    morphWeights: { value: new Float32Array(MORPH_TARGET_NAMES.length) },
     genericWeight: { value: 0 },
     torsoMatrix: { value: new Matrix4() },
     upperCreaseWeights: { value: new Vector3() },
@@ -79,21 +99,16 @@ export function createHeadMaterial({ atlas, genericAtlas, creaseMap }: HeadTextu
     cheekWeights: { value: new Vector2() },
     eyeClosures: { value: new Vector2() },
   };
-  const material = new MeshBasicMaterial({ map: atlas });
-  material.onBeforeCompile = (shader): void => {
-    Object.assign(shader.uniforms, uniforms);
-    shader.vertexShader =
-      VERTEX_DECLARATIONS +
-      shader.vertexShader.replace('#include <project_vertex>', VERTEX_DEFORMATION);
-    shader.fragmentShader =
-      FRAGMENT_DECLARATIONS +
-      shader.fragmentShader.replace('#include <map_fragment>', FRAGMENT_SHADING);
-  };
   return {
-    material,
+    material: createShaderMaterial({
+      uniforms,
+      vertexShader: VERTEX_SHADER,
+      fragmentShader: FRAGMENT_SHADER,
+    }),
     updateUniforms({ genericWeight, morphWeights }, headMatrix) {
       const getWeight = (name: MorphTargetName): number =>
         morphWeights[MORPH_TARGET_NAMES.indexOf(name)];
+      uniforms.morphWeights.value.set(morphWeights);
       uniforms.genericWeight.value = genericWeight;
       // A texture is uploaded when it is first bound, so the first frame does not wait for this one.
       uniforms.genericMap.value = genericWeight > 0 ? genericAtlas : atlas;

@@ -7,16 +7,17 @@ import {
   HEAD_ASSET_NAME,
   parseHeadAsset,
 } from '../core/mesh/headAsset';
-import { MORPH_TARGET_NAMES } from '../data/morphTargets';
 import type { Pose } from '../types/animation';
 import type { Framing, HeadLayer, OrbitView } from '../types/head';
 import type { HeadAppearance } from '../types/project';
+import type { HeadAccessory } from './accessory';
 import { createGlasses } from './glasses/glasses';
 import { loadHairStyle } from './hair/hairStyle';
 import { fitCameraFrame, FIXED_CAMERA_FRAME, placeOrbitCamera } from './headCamera';
 import { createSectionGeometry } from './headGeometry';
-import type { HeadAccessory, HeadLoader } from './headLoader';
+import type { HeadLoader } from './headLoader';
 import { createHeadMaterial } from './headMaterial';
+import { createMorphTable, createMorphTexture } from './morphTable';
 import { createOwnHair } from './ownHair';
 
 /** The top of the spine, about which the head rotates. */
@@ -29,18 +30,6 @@ export interface HeadScene {
   setLayer(layer: HeadLayer): void;
   placeCamera(camera: PerspectiveCamera, view: OrbitView, aspect: number, framing?: Framing): void;
   dispose(): void;
-}
-
-function applyMorphWeights(
-  { morphTargetDictionary, morphTargetInfluences }: Mesh,
-  pose: Pose,
-): void {
-  if (!morphTargetDictionary || !morphTargetInfluences) return;
-  MORPH_TARGET_NAMES.forEach((name, index) => {
-    if (name in morphTargetDictionary) {
-      morphTargetInfluences[morphTargetDictionary[name]] = pose.morphWeights[index];
-    }
-  });
 }
 
 /** Loads the head that the 3D Scene and the media worker both draw, in its neutral pose. */
@@ -69,9 +58,11 @@ export async function loadHeadScene(
   const shape = hasHairStyle
     ? { ...faceMesh, positions: faceMesh.barePositions, normals: faceMesh.bareNormals }
     : faceMesh;
-  const { material, updateUniforms } = createHeadMaterial({ atlas, genericAtlas, creaseMap });
+  const morphTable = createMorphTable(asset, faceMesh.morphDeltas);
+  const textures = { atlas, genericAtlas, creaseMap, morphTexture: createMorphTexture(morphTable) };
+  const { material, updateUniforms } = createHeadMaterial(textures);
   const meshes = asset.sections.map((section) =>
-    Object.assign(new Mesh(createSectionGeometry(asset, shape, section), material), {
+    Object.assign(new Mesh(createSectionGeometry(asset, shape, morphTable, section), material), {
       name: section.name,
     }),
   );
@@ -97,7 +88,6 @@ export async function loadHeadScene(
     root: new Group().add(head),
 
     applyPose(pose) {
-      for (const mesh of meshes) applyMorphWeights(mesh, pose);
       // Accessories fit only the user's head, so they fade before the shapes diverge.
       accessoryOpacity = 1 - smoothstep(0, 0.6, pose.genericWeight);
       hair?.setOpacity(accessoryOpacity);
@@ -127,7 +117,7 @@ export async function loadHeadScene(
 
     dispose() {
       for (const { geometry } of meshes) geometry.dispose();
-      for (const resource of [material, atlas, genericAtlas, creaseMap, hair, glasses])
+      for (const resource of [material, ...Object.values(textures), hair, glasses])
         resource?.dispose();
     },
   };

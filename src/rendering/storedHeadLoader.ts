@@ -8,16 +8,18 @@ async function loadTexture(uri: Promise<string>): Promise<Texture> {
   return configureTexture(await new TextureLoader().loadAsync(await uri));
 }
 
-/** Returns the loader of the 3D Scene, which reads `faceModel` from app storage. */
+/** Returns the loader of the 3D Scene. Bundled assets load without waiting for `faceModel`. */
 export function createStoredHeadLoader(
   { storage, assetReader }: Pick<Services, 'storage' | 'assetReader'>,
-  { meshPath, texturePath, bareTexturePath }: FaceModel,
+  faceModel: Promise<FaceModel>,
 ): HeadLoader {
   return {
     loadAssetBytes: (name) => assetReader.readAssetBytes(name),
     loadAssetTexture: (name) => loadTexture(assetReader.getAssetUri(name)),
-    loadFaceMesh: () => storage.readFileBytes(meshPath),
-    loadAtlas: (variant) =>
-      loadTexture(storage.getFileUri(variant === 'bare' ? bareTexturePath : texturePath)),
+    loadFaceMesh: async () => storage.readFileBytes((await faceModel).meshPath),
+    async loadAtlas(variant) {
+      const { texturePath, bareTexturePath } = await faceModel;
+      return loadTexture(storage.getFileUri(variant === 'bare' ? bareTexturePath : texturePath));
+    },
   };
 }

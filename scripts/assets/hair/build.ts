@@ -11,6 +11,7 @@ import { triangulateMesh } from '../makehuman/triangulate';
 import { createGreyTexture, encodeGreyTexture } from './greyTexture';
 import { createHairMesh } from './hairGeometry';
 import { createRadiusMap, liftAboveScalp } from './scalpClearance';
+import { simplifyHair } from './simplify';
 import { HAIR_SOURCES } from './sources';
 import { tessellateHair } from './tessellate';
 import { computeVisibility } from './visibility';
@@ -22,17 +23,18 @@ async function buildHairStyles(requestedIds: string[]): Promise<void> {
 
   for (const styleId of HAIR_STYLE_IDS) {
     if (requestedIds.length > 0 && !requestedIds.includes(styleId)) continue;
-    const { proxyName, reshapes = [], volume = 1, gloss = 1, strands } = HAIR_SOURCES[styleId];
+    const { proxyName, reshapes = [], volume = 1, gloss = 1, simplificationError = 0.004, strands } = HAIR_SOURCES[styleId];
     const proxy = readProxyMesh(`hair/${proxyName}`, basePositions);
     const source = triangulateMesh(proxy);
     const sourcePoints = Array.from(source.sourceIndices, (_, index) => new Vector3().fromArray(source.positions, 3 * index));
     const points = reshapes.reduce((current, reshape) => reshape(current, source), sourcePoints).map((point) => liftAboveScalp(point, radiusMap, volume));
     const texture = await createGreyTexture(proxy.texturePath, source, strands);
-    const mesh = createHairMesh(computeVisibility(tessellateHair(points, source), texture, head), gloss);
+    const triangles = await simplifyHair(tessellateHair(points, source), simplificationError);
+    const mesh = createHairMesh(computeVisibility(triangles, texture, head), gloss);
 
     writeFileSync(`assets/hair/${getHairAssetName(styleId, 'texture')}.bin`, await encodeGreyTexture(texture));
     writeFileSync(`assets/hair/${getHairAssetName(styleId, 'mesh')}.bin`, encodeContainer(mesh));
-    console.log(`${styleId}: ${mesh.solidIndices.length / 3} solid and ${mesh.edgeIndices.length / 3} edge triangles`);
+    console.log(`${styleId}: ${mesh.opaqueIndices.length / 3} opaque, ${mesh.cutoutIndices.length / 3} cutout and ${mesh.blendedIndices.length / 3} blended triangles`);
   }
 }
 

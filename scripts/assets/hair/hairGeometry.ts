@@ -16,18 +16,11 @@ function computeSheen({ position, normal }: HairVertex): number {
   return Math.exp(-(((smoothNormal.y - SHEEN.normalY) / SHEEN.width) ** 2));
 }
 
-/** Returns a sort key that is larger for outer layers and for the front, which most views see. */
-function computeLayerOrder(triangle: HairTriangle): number {
-  return triangle.reduce((sum, { position: { x, y, z } }) => sum + Math.hypot(x, Math.max(0, y), z) + 0.3 * z, 0);
-}
-
 /** Returns the visible triangles with their baked lighting. */
-export function createHairMesh({ solidTriangles, edgeTriangles, exposures}: HairVisibility, gloss: number): HairMesh {
-  const listCorners = (triangles: Set<HairTriangle>, sign: number): HairVertex[] =>
-    [...triangles].sort((first, second) => sign * (computeLayerOrder(first) - computeLayerOrder(second))).flat();
-  const [solidCorners, edgeCorners] = [listCorners(solidTriangles, -1), listCorners(edgeTriangles, 1)];
-  const vertices = [...new Set([...solidCorners, ...edgeCorners])];
+export function createHairMesh({ passes, exposures }: HairVisibility, gloss: number): HairMesh {
+  const vertices = [...new Set(Object.values(passes).flat(2))];
   const indexByVertex = new Map(vertices.map((vertex, index) => [vertex, index]));
+  const listIndices = (triangles: HairTriangle[]): Uint16Array => Uint16Array.from(triangles.flat(), (vertex) => indexByVertex.get(vertex)!);
   const getLight = (vertex: HairVertex): number => clamp((exposures.get(vertex)! / FULL_EXPOSURE) ** 1.2, MIN_DIFFUSE_LIGHT, 1);
 
   return {
@@ -35,7 +28,8 @@ export function createHairMesh({ solidTriangles, edgeTriangles, exposures}: Hair
     uvs: Uint16Array.from(vertices.flatMap(({ uv }) => uv.toArray()), (value) => Math.round(65535 * clamp(value, 0, 1))),
     diffuseLight: Uint8Array.from(vertices, (vertex) => 255 * getLight(vertex)),
     sheenLight: Uint8Array.from(vertices, (vertex) => 255 * gloss * computeSheen(vertex) * smoothstep(0.2, 0.9, getLight(vertex))),
-    solidIndices: Uint16Array.from(solidCorners, (vertex) => indexByVertex.get(vertex)!),
-    edgeIndices: Uint16Array.from(edgeCorners, (vertex) => indexByVertex.get(vertex)!),
+    opaqueIndices: listIndices(passes.opaque),
+    cutoutIndices: listIndices(passes.cutout),
+    blendedIndices: listIndices(passes.blended),
   };
 }

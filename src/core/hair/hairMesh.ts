@@ -12,10 +12,12 @@ export interface HairMesh {
   /** Baked light per vertex, with 255 for 1: scattered by the hair, and reflected by its surface. */
   diffuseLight: Uint8Array;
   sheenLight: Uint8Array;
-  /** Triangles that contain opaque texels, outermost first. */
-  solidIndices: Uint16Array;
-  /** Triangles that contain translucent texels, innermost first. */
-  edgeIndices: Uint16Array;
+  /** Triangles whose texels are all opaque, outermost first. */
+  opaqueIndices: Uint16Array;
+  /** Other triangles whose opaque texels must write depth, outermost first. */
+  cutoutIndices: Uint16Array;
+  /** Triangles that show translucent texels, innermost first. */
+  blendedIndices: Uint16Array;
 }
 
 export function getHairAssetName(styleId: string, part: 'mesh' | 'texture' | 'overlay'): string {

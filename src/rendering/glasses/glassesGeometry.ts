@@ -143,7 +143,8 @@ export function createFrameGeometry(fit: GlassesFit): BufferGeometry {
     createTemple(fit),
   ]);
   geometry.computeVertexNormals();
-  return geometry;
+  const colors = new Float32Array(4 * geometry.attributes.position.count).fill(1);
+  return geometry.setAttribute('color', new Float32BufferAttribute(colors, 4));
 }
 
 /** Returns both lenses, with a vertex alpha that falls towards their lower edge. */

@@ -2,13 +2,9 @@ import {
   BufferAttribute,
   BufferGeometry,
   Color,
-  CustomBlending,
   DoubleSide,
-  Group,
   Mesh,
-  MeshBasicMaterial,
-  OneFactor,
-  type MeshBasicMaterialParameters,
+  type ShaderMaterialParameters,
 } from 'three';
 import { fitHair } from '../../core/hair/fitHair';
 import { computeHairVertexColors, selectHairColor } from '../../core/hair/hairColor';
@@ -16,7 +12,10 @@ import { getHairAssetName, SOLID_ALPHA, type HairMesh } from '../../core/hair/ha
 import { decodeContainer } from '../../core/mesh/arrayContainer';
 import type { FaceMesh } from '../../core/mesh/faceMesh';
 import type { HeadAppearance } from '../../types/project';
-import type { HeadAccessory, HeadLoader } from '../headLoader';
+import { createAccessory, type HeadAccessory } from '../accessory';
+import type { HeadLoader } from '../headLoader';
+import type { ShadedMesh } from '../shaderMaterial';
+import { createHairMaterial } from './hairMaterial';
 
 /** Returns the hairstyle of `appearance`, whose `hairStyleId` must be set, fitted to `faceMesh`. */
 export async function loadHairStyle(
@@ -36,46 +35,21 @@ export async function loadHairStyle(
   const tint = new Color(selectHairColor(hairColorId, faceMesh)).toArray();
   const vertexColor = new BufferAttribute(computeHairVertexColors(hair, tint), 4);
 
-  function createPass(
-    indices: Uint16Array,
-    parameters: MeshBasicMaterialParameters,
-  ): Mesh<BufferGeometry, MeshBasicMaterial> {
+  function createPass(indices: Uint16Array, parameters: ShaderMaterialParameters): ShadedMesh {
     const geometry = new BufferGeometry()
       .setAttribute('position', position)
       .setAttribute('uv', uv)
       .setAttribute('color', vertexColor)
       .setIndex(new BufferAttribute(indices, 1));
-    const shared = { map, vertexColors: true, side: DoubleSide, forceSinglePass: true };
-    return new Mesh(geometry, new MeshBasicMaterial({ ...shared, ...parameters }));
+    return new Mesh(geometry, createHairMaterial(map, { ...parameters, side: DoubleSide }));
   }
-  // Blended triangles cannot be sorted exactly, so opaque texels write depth in a pass of their own.
-  const solidPass = createPass(hair.solidIndices, {
-    alphaTest: SOLID_ALPHA,
-    blending: CustomBlending,
-    blendSrcAlpha: OneFactor,
-  });
-  const edgePass = createPass(hair.edgeIndices, { transparent: true, depthWrite: false });
-  // Both follow the skin, with which they blend.
-  solidPass.renderOrder = 1;
-  edgePass.renderOrder = 2;
-  const object = new Group().add(solidPass, edgePass);
-  object.name = 'hairStyle';
-
-  return {
-    object,
-    setOpacity(opacity) {
-      solidPass.material.alphaTest = SOLID_ALPHA * Math.max(opacity, 0.01);
-      for (const { material } of [solidPass, edgePass]) {
-        material.opacity = opacity;
-        material.visible = opacity > 0;
-      }
-    },
-    dispose() {
-      for (const pass of [solidPass, edgePass]) {
-        pass.geometry.dispose();
-        pass.material.dispose();
-      }
-      map.dispose();
-    },
-  };
+  // Blended triangles cannot be sorted exactly, so where that shows, a cutout writes their depth.
+  const passes = [
+    createPass(hair.opaqueIndices, {}),
+    createPass(hair.cutoutIndices, { alphaTest: SOLID_ALPHA }),
+    createPass(hair.blendedIndices, { transparent: true, depthWrite: false }),
+  ].filter(({ geometry }) => geometry.index?.count);
+  // All follow the skin, with which they blend.
+  passes.forEach((pass, index) => (pass.renderOrder = 1 + index));
+  return createAccessory('hairStyle', passes, map);
 }

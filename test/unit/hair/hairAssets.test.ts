@@ -4,11 +4,14 @@ import { getHairAssetName, type HairMesh } from '../../../src/core/hair/hairMesh
 import { decodeContainer } from '../../../src/core/mesh/arrayContainer';
 
 test.each(HAIR_STYLE_IDS)(
-  '%s has finite positions and at most 12,000 triangles',
+  '%s has finite positions and at most 6,000 triangles',
   async (styleId) => {
     const bytes = await nodeAssets.readAssetBytes(getHairAssetName(styleId, 'mesh'));
-    const { positions, solidIndices, edgeIndices } = decodeContainer<HairMesh>(bytes);
+    const { positions, opaqueIndices, cutoutIndices, blendedIndices } =
+      decodeContainer<HairMesh>(bytes);
     expect(positions.every(Number.isFinite)).toBe(true);
-    expect((solidIndices.length + edgeIndices.length) / 3).toBeLessThanOrEqual(12_000);
+    expect(
+      (opaqueIndices.length + cutoutIndices.length + blendedIndices.length) / 3,
+    ).toBeLessThanOrEqual(6_000);
   },
 );

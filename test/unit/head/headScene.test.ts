@@ -30,7 +30,7 @@ test.each([
   ['bob', 'bare'],
 ])('hairStyleId=%s selects the %s atlas', async (hairStyleId, variant) => {
   const { root } = await loadTestScene(faceMesh, { hairStyleId });
-  expect(listDrawnMeshes(root)[0].material.map.name).toBe(variant);
+  expect(listDrawnMeshes(root)[0].material.uniforms.map.value.name).toBe(variant);
 });
 
 test('a face mesh of another head asset is rejected', async () => {
@@ -60,8 +60,6 @@ test.each([{}, { contour: 1.25, nose: 1.4 }, { contour: 0.85 }])(
   async (scales) => {
     const { root } = await loadTestScene(createFaceMesh(scales), { glassesOn: true });
     const [face, skull] = listDrawnMeshes(root);
-    // The pose is neutral, and ray casting is much faster without morph targets.
-    face.morphTargetInfluences = undefined;
     const samples = listWorldVertices(root.getObjectByName('glassesFrame')).filter(
       ({ x, z }, index) => x >= 0 && z > 0.2 && index % 3 === 0,
     );

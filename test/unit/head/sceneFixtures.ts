@@ -8,6 +8,7 @@ import { createSolidImage } from '../../../src/core/raster/image';
 import { rasterizeMesh } from '../../../src/core/raster/rasterize';
 import { createWeightArray } from '../../../src/data/morphTargets';
 import { loadHeadScene } from '../../../src/rendering/headScene';
+import { blendMorphTargets } from '../../../src/rendering/morphTable';
 import { generateHead } from '../../support/generateHead';
 import { createGenericFit, genericHead } from '../generation/headFixtures';
 
@@ -65,9 +66,14 @@ export function listDrawnMeshes(root: Object3D) {
   return meshes;
 }
 
-export function listWorldVertices(mesh: Mesh) {
-  return Array.from({ length: mesh.geometry.attributes.position.count }, (_, index) =>
-    mesh.getVertexPosition(index, new Vector3()).applyMatrix4(mesh.matrixWorld),
+export function listWorldVertices(mesh) {
+  const { position } = mesh.geometry.attributes;
+  const deltas = blendMorphTargets(mesh, mesh.material.uniforms.morphWeights?.value);
+  return Array.from({ length: position.count }, (_, index) =>
+    new Vector3()
+      .fromBufferAttribute(position, index)
+      .add(new Vector3().fromArray(deltas, 3 * index))
+      .applyMatrix4(mesh.matrixWorld),
   );
 }
 
