@@ -29,7 +29,7 @@ export function HeadRenderer({
 }: HeadRendererProps): null {
   const renderer = useThree((state) => state.gl);
   const invalidate = useThree((state) => state.invalidate);
-  const hasRenderedRef = useRef(false);
+  const drawnInputsRef = useRef<unknown[] | null>(null);
   const [renderError, setRenderError] = useState<unknown>(null);
 
   useEffect(() => {
@@ -48,10 +48,9 @@ export function HeadRenderer({
   }, [head, glassesOn, animationStore, cameraStore, invalidate]);
 
   // A positive priority replaces fiber's own render call.
-  useFrame(({ camera, size }) => {
+  useFrame(({ camera, size, viewport }) => {
     if (!head || size.width === 0) return;
     try {
-      waitForPreviousFrame(renderer);
       head.setGlassesOn(glassesOn);
       const frame = {
         head,
@@ -59,11 +58,18 @@ export function HeadRenderer({
         width: size.width / CANVAS_SCALE,
         height: size.height / CANVAS_SCALE,
       };
-      if (!updateSceneFrame(frame, animationStore, cameraStore)) invalidate();
+      const { isSettled, appliedValues } = updateSceneFrame(frame, animationStore, cameraStore);
+      if (!isSettled) invalidate();
+
+      // A track that holds its pose is still sampled, but not redrawn.
+      const inputs = [head, glassesOn, size, viewport.dpr, ...appliedValues];
+      const drawnInputs = drawnInputsRef.current;
+      if (drawnInputs?.every((input, index) => input === inputs[index])) return;
+      waitForPreviousFrame(renderer);
       renderer.setClearColor(colors.sceneBackground);
       renderer.render(head.root, camera);
-      if (!hasRenderedRef.current) onFirstFrame();
-      hasRenderedRef.current = true;
+      if (!drawnInputs) onFirstFrame();
+      drawnInputsRef.current = inputs;
     } catch (error) {
       // An error boundary catches only what is thrown while React renders.
       setRenderError(error);

@@ -14,12 +14,19 @@ interface SceneFrame {
   height: number;
 }
 
-/** Applies the current pose and view. Returns true if neither needs a further frame. */
+interface FrameUpdate {
+  /** False while the pose or the view needs further frames. */
+  isSettled: boolean;
+  /** Every value of the pose and the view. Equal lists yield the same picture of one head. */
+  appliedValues: number[];
+}
+
+/** Applies the current pose and view. */
 export function updateSceneFrame(
   { head, camera, width, height }: SceneFrame,
   animationStore: AnimationStore,
   cameraStore: CameraStore,
-): boolean {
+): FrameUpdate {
   const { pose, isSettled: isPoseSettled } = animationStore.getState().samplePose();
   head.applyPose(pose);
 
@@ -29,5 +36,9 @@ export function updateSceneFrame(
   const frameHeight = Math.max(height - insets.top - insets.bottom, MIN_FRAME_HEIGHT);
   head.placeCamera(camera, view, width / frameHeight);
   camera.setViewOffset(width, frameHeight, 0, -insets.top, width, height);
-  return isPoseSettled && isCameraSettled;
+  const { morphWeights, ...poseScalars } = pose;
+  return {
+    isSettled: isPoseSettled && isCameraSettled,
+    appliedValues: [...morphWeights, ...[poseScalars, view, insets].flatMap<number>(Object.values)],
+  };
 }
