@@ -40,16 +40,21 @@ export function useHeadScene(record: ProjectRecord, isEnabled: boolean): HeadSce
     let isCurrent = true;
 
     async function loadHead(isForced: boolean): Promise<HeadScene> {
-      const result = await modelService.ensureModel(id, { isForced });
-      const { project, faceModel } = store.getState().records[id];
-      if (!faceModel) throw new Error(`projectId=${id} has faceModel=null after result=${result}`);
-      const head = await loadHeadScene(createStoredHeadLoader(services, faceModel), project).catch(
-        (error: unknown) => {
-          if (isForced || result !== 'ready') throw error;
-          return loadHead(true);
-        },
-      );
-      const message = OUTDATED_MODEL_MESSAGES[result];
+      const generation = modelService.ensureModel(id, { isForced });
+      const storedModel = generation.then((result) => {
+        const { faceModel } = store.getState().records[id];
+        if (faceModel) return faceModel;
+        throw new Error(`projectId=${id} has faceModel=null after result=${result}`);
+      });
+      const { project } = store.getState().records[id];
+      const head = await loadHeadScene(
+        createStoredHeadLoader(services, storedModel),
+        project,
+      ).catch(async (error: unknown) => {
+        if (isForced || (await generation) !== 'ready') throw error;
+        return loadHead(true);
+      });
+      const message = OUTDATED_MODEL_MESSAGES[await generation];
       if (message && isCurrent) showErrorToast(message);
       return head;
     }
