@@ -9,6 +9,9 @@ import type { HairTraits } from './hairTraits';
 /** Tufts per square head space unit of thick hair. */
 const TUFT_DENSITY = 260;
 
+/** Total length per square unit of the tufts that lie on the shell. It bounds their overdraw. */
+const MAX_LENGTH_DENSITY = 16;
+
 /** Hair that is thinner than this lies flat. */
 const MIN_THICKNESS = 0.02;
 
@@ -53,6 +56,8 @@ export function addHairTufts(
     us: opacities.map((_, cell) => uvs[cell * 2]),
     vs: opacities.map((_, cell) => uvs[cell * 2 + 1]),
   };
+  const meanLength = clamp(strandLength * lerp(0.4, 0.15, curl), 0.03, 0.24);
+  const retainedRatio = MAX_LENGTH_DENSITY / (TUFT_DENSITY * meanLength);
   const isOnShell = ({ column, row }: ChartPosition): boolean =>
     row > 0 && sampleField(opacities, CHART_SIZE, column, row) > 0.9;
   const getRadius = ({ column, row }: ChartPosition): number =>
@@ -80,7 +85,7 @@ export function addHairTufts(
         column: rootColumn + (along * Math.sin(angle) + across * Math.cos(angle)) / cellWidth,
         row: rootRow + (along * Math.cos(angle) - across * Math.sin(angle)) / CHART_CELL_SIZE,
       });
-      const length = clamp(strandLength * lerp(0.4, 0.15, curl), 0.03, 0.24) * (0.5 + getRandom());
+      const length = meanLength * (0.5 + getRandom());
       const maxHeight = Math.min(
         lerp(0.025, 0.11, roughness),
         0.01 + 0.7 * shell.thicknesses[cell],
@@ -91,6 +96,7 @@ export function addHairTufts(
       // Where the shell curves under at the ends of long hair, the tufts keep falling.
       const isHanging = y < -0.5 && y - length > -1.45 && shell.thicknesses[cell] > 0.07;
       if (!isOnShell(root) || !(isHanging || isOnShell(tip))) continue;
+      if (isOnShell(tip) && getRandom() > retainedRatio) continue;
       const overhang = isHanging ? Math.max(0, getRadius(root) - getRadius(tip) - 0.05) : 0;
       const start = geometry.positions.length / 3;
       addVertex(
