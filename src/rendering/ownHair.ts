@@ -29,7 +29,7 @@ export function createOwnHair(mesh: OwnHairMesh, atlas: Texture): HeadAccessory 
     .setIndex(new BufferAttribute(addBackFaces(mesh), 1));
   // Back faces are drawn first and fill the gap behind a soft hairline. The shell precedes the
   // strands in `hairIndices`, so the front faces blend in the right order.
-  return createAccessory('ownHair', [
+  return createAccessory('hair', [
     new Mesh(geometry, createHairMaterial(atlas, { transparent: true })),
   ]);
 }

@@ -51,5 +51,5 @@ export async function loadHairStyle(
   ].filter(({ geometry }) => geometry.index?.count);
   // All follow the skin, with which they blend.
   passes.forEach((pass, index) => (pass.renderOrder = 1 + index));
-  return createAccessory('hairStyle', passes, map);
+  return createAccessory('hair', passes, map);
 }

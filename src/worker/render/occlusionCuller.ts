@@ -1,11 +1,11 @@
-import { PerspectiveCamera, Spherical, Vector3, type BufferAttribute } from 'three';
+import { DoubleSide, PerspectiveCamera, Spherical, Vector3, type BufferAttribute } from 'three';
 import { FRONT_VIEW } from '../../core/animation/orbit';
-import { findVisibleTriangles } from '../../core/export/occlusion';
+import { findVisibleTriangles } from '../../core/occlusion/visibleTriangles';
 import { RADIANS_PER_DEGREE } from '../../core/math';
 import type { HeadScene } from '../../rendering/headScene';
 import type { ShadedMesh } from '../../rendering/shaderMaterial';
 import type { Pose } from '../../types/animation';
-import { createOcclusionMesh } from './occlusionMesh';
+import { createHairOccluder, createSkinOccluder } from './occluders';
 
 /** Spacing of the grid of view directions for which visibility is computed. */
 const GRID_STEP = 8 * RADIANS_PER_DEGREE;
@@ -38,11 +38,17 @@ function selectTriangles(
  */
 export function createOcclusionCuller({ root, placeCamera }: HeadScene): OcclusionCuller {
   const [head] = root.children;
-  // The glasses are not in head space.
-  const meshes = head.children
-    .filter(({ name }) => name !== 'glasses')
-    .flatMap((child) => child.getObjectsByProperty('isMesh', true) as ShadedMesh[]);
-  const sources = meshes.map(createOcclusionMesh);
+  // The other sections have morph targets.
+  const skull = head.getObjectByName('skull') as ShadedMesh;
+  const hairMeshes = (head.getObjectByName('hair')?.children ?? []) as ShadedMesh[];
+  const occluders = [createSkinOccluder(skull), ...hairMeshes.map(createHairOccluder)];
+  const meshes = [skull, ...hairMeshes];
+  const sources = meshes.map(({ geometry, material }) => ({
+    positions: geometry.attributes.position.array as Float32Array,
+    indices: geometry.index?.array.slice() as Uint16Array,
+    isDoubleSided: material.side === DoubleSide,
+    deformationWeights: geometry.attributes.torsoWeight?.array as Uint8Array | undefined,
+  }));
   const camera = new PerspectiveCamera();
   placeCamera(camera, FRONT_VIEW, 1);
   const visibilityByNode = new Map<string, Uint8Array[]>();
@@ -51,7 +57,7 @@ export function createOcclusionCuller({ root, placeCamera }: HeadScene): Occlusi
   function getVisibility(radius: number, row: number, column: number): Uint8Array[] {
     const key = `${row},${column}`;
     const eye = new Vector3().setFromSphericalCoords(radius, row * GRID_STEP, column * GRID_STEP);
-    const visibility = visibilityByNode.get(key) ?? findVisibleTriangles(sources, eye);
+    const visibility = visibilityByNode.get(key) ?? findVisibleTriangles(occluders, sources, eye);
     visibilityByNode.set(key, visibility);
     return visibility;
   }
