@@ -8,6 +8,7 @@ import { HEAD_ASSET_NAME, parseHeadAsset } from '../../../src/core/mesh/headAsse
 import { nodeAssets } from '../../support/nodeAssets';
 import { readBaseMesh, readProxyMesh } from '../makehuman/meshes';
 import { triangulateMesh } from '../makehuman/triangulate';
+import { bakeShell } from './bakeShell';
 import { createGreyTexture, encodeGreyTexture } from './greyTexture';
 import { createHairMesh } from './hairGeometry';
 import { createRadiusMap, liftAboveScalp } from './scalpClearance';
@@ -23,14 +24,14 @@ async function buildHairStyles(requestedIds: string[]): Promise<void> {
 
   for (const styleId of HAIR_STYLE_IDS) {
     if (requestedIds.length > 0 && !requestedIds.includes(styleId)) continue;
-    const { proxyName, reshapes = [], volume = 1, gloss = 1, simplificationError = 0.004, strands } = HAIR_SOURCES[styleId];
+    const { proxyName, reshapes = [], volume = 1, gloss = 1, isBakedToShell, strands } = HAIR_SOURCES[styleId];
     const proxy = readProxyMesh(`hair/${proxyName}`, basePositions);
     const source = triangulateMesh(proxy);
     const sourcePoints = Array.from(source.sourceIndices, (_, index) => new Vector3().fromArray(source.positions, 3 * index));
     const points = reshapes.reduce((current, reshape) => reshape(current, source), sourcePoints).map((point) => liftAboveScalp(point, radiusMap, volume));
-    const texture = await createGreyTexture(proxy.texturePath, source, strands);
-    const triangles = await simplifyHair(tessellateHair(points, source), simplificationError);
-    const mesh = createHairMesh(computeVisibility(triangles, texture, head), gloss);
+    const cards = { triangles: tessellateHair(points, source), texture: await createGreyTexture(proxy.texturePath, source, strands) };
+    const { triangles, texture } = isBakedToShell ? bakeShell(cards) : cards;
+    const mesh = createHairMesh(computeVisibility(await simplifyHair(triangles), texture, head), gloss);
 
     writeFileSync(`assets/hair/${getHairAssetName(styleId, 'texture')}.bin`, await encodeGreyTexture(texture));
     writeFileSync(`assets/hair/${getHairAssetName(styleId, 'mesh')}.bin`, encodeContainer(mesh));

@@ -73,11 +73,13 @@ export const removeLooseStrands: Reshape = (points, mesh) => {
   return points.map((point, index) => (isRibbon(index) ? COLLAPSED_POINT : point));
 };
 
-/** Collapses the cards in the lower half of the image, leaving the shells. */
-export const removeCards: Reshape = (points, mesh) => {
-  const shell = selectConnectedVertices(mesh, (index) => mesh.uvs[2 * index + 1] < 0.25);
-  return points.map((point, index) => (shell.has(index) ? point : COLLAPSED_POINT));
-};
+/** Collapses the overlaid cards, leaving the shells: the components with a vertex that passes `isShellUv`. */
+export function removeCards(isShellUv: (u: number, v: number) => boolean): Reshape {
+  return (points, mesh) => {
+    const shell = selectConnectedVertices(mesh, (index) => isShellUv(mesh.uvs[2 * index], mesh.uvs[2 * index + 1]));
+    return points.map((point, index) => (shell.has(index) ? point : COLLAPSED_POINT));
+  };
+}
 
 /** Moves the outer part of the hair towards `ROUND_OUTLINE`. */
 export const roundOutline: Reshape = (points) => {

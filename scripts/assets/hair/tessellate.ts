@@ -21,7 +21,7 @@ function computeChordOffset(start: HairVertex, end: HairVertex): Vector3 {
 }
 
 /** Returns the triangles of `mesh` at `points`, subdivided where they would look faceted. */
-export function tessellateHair(points: Vector3[], { uvs, indices, sourceIndices }: TriangleMesh): HairTriangle[] {
+export function tessellateHair(points: Vector3[], { uvs, indices, sourceIndices }: Omit<TriangleMesh, 'positions'>): HairTriangle[] {
   const weldIndices = sourceIndices.map((sourceIndex) => sourceIndices.indexOf(sourceIndex));
   const normals = computeVertexNormals(Float32Array.from(points.flatMap((point) => point.toArray())), indices, weldIndices);
   const vertices = points.map((position, index) => ({ position, normal: new Vector3().fromArray(normals, 3 * index), uv: new Vector2().fromArray(uvs, 2 * index) }));
