@@ -4,6 +4,8 @@ export const colors = {
   background: '#000000',
   card: '#111114',
   raisedCard: '#1A1A1F',
+  /** Translucent: Chromium's software compositor erases part of a canvas under an opaque input. */
+  inputFill: 'rgba(255, 255, 255, 0.04)',
   bottomBar: '#0A0A0F',
   border: '#1F1F28',
   strongBorder: '#34343F',

@@ -1,8 +1,12 @@
 import { useWindowDimensions } from 'react-native';
+import { useFontScale } from './useFontScale';
 
 const COMPACT_HEIGHT_LIMIT = 700;
+/** Multiplied by the font scale. */
+const SCALED_HEIGHT_LIMIT = 640;
 
-/** Returns true on short phones, where screens use tighter spacing. */
+/** Returns true if the window is short for its text size; screens then use tighter spacing. */
 export function useIsCompactHeight(): boolean {
-  return useWindowDimensions().height < COMPACT_HEIGHT_LIMIT;
+  const heightLimit = Math.max(COMPACT_HEIGHT_LIMIT, SCALED_HEIGHT_LIMIT * useFontScale());
+  return useWindowDimensions().height < heightLimit;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { spacing } from '../../constants/theme';
@@ -33,6 +33,7 @@ export function Overlay({
   onHidden,
   children,
 }: OverlayProps): ReactElement {
+  const { width, height } = useWindowDimensions();
   // react-native-animatable treats a duration of 0 as unset.
   const durationMs = useReducedMotion() ? 1 : TRANSITION_MS;
   return (
@@ -44,6 +45,9 @@ export function Overlay({
       // The default backdrop reads `element.ref`, which React 19 reports as an error.
       customBackdrop={<Backdrop onPress={onBackdropPress} />}
       backdropOpacity={1}
+      // By default the backdrop keeps the size that the window had on mount.
+      deviceWidth={width}
+      deviceHeight={height}
       statusBarTranslucent
       animationIn={placement === 'bottom' ? 'slideInUp' : 'fadeIn'}
       animationOut={placement === 'bottom' ? 'slideOutDown' : 'fadeOut'}

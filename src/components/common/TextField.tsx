@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     borderWidth: 1,
     borderColor: colors.strongBorder,
-    backgroundColor: colors.raisedCard,
+    backgroundColor: colors.inputFill,
     color: colors.text,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,

@@ -4,8 +4,11 @@ import { spacing } from '../../constants/theme';
 import { isFineTuning } from '../../core/layout/selection';
 import type { EditorSelection } from '../../types/editor';
 import { Chip } from '../common/Chip';
+import { PhotoAction } from '../photo/PhotoAction';
 
 interface CanvasControlsProps {
+  /** Side length in points. */
+  photoSize: number;
   selection: EditorSelection;
   hasOpenMouth: boolean;
   onSelect: (selection: EditorSelection) => void;
@@ -14,6 +17,7 @@ interface CanvasControlsProps {
 
 /** The selected group's options, over the bottom edge of the photo. */
 export function CanvasControls({
+  photoSize,
   selection,
   hasOpenMouth,
   onSelect,
@@ -32,8 +36,8 @@ export function CanvasControls({
           style={styles.openMouth}
         />
       )}
-      <Chip
-        role="button"
+      <PhotoAction
+        photoSize={photoSize}
         icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
         label={isZoomed ? 'Zoom out' : 'Fine-tune'}
         onPress={() => onSelect({ ...selection, handleIndex: isZoomed ? null : 0 })}

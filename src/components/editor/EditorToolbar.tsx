@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.sm - spacing.gutter,
   },
 
-  next: { width: '35%', marginLeft: spacing.xs, paddingHorizontal: 0 },
+  next: { width: '31%', marginLeft: spacing.xs, paddingHorizontal: 0 },
 });

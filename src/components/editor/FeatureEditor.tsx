@@ -80,6 +80,7 @@ export function FeatureEditor({
             />
             {selection && (
               <CanvasControls
+                photoSize={size}
                 selection={selection}
                 hasOpenMouth={hasOpenMouth}
                 onSelect={setSelection}

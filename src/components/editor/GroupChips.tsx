@@ -72,7 +72,7 @@ export function GroupChips({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginHorizontal: -2 },
+  row: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -2 },
   target: { flexGrow: 1, minWidth: MIN_TOUCH_TARGET, paddingHorizontal: 1 },
   chip: {
     flexGrow: 1,

@@ -1,13 +1,18 @@
 import { Children, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { useFontScale } from '../../hooks/useFontScale';
 
-/** Lays chips out in full rows of up to three. */
+/** Holds the longest label at the default text size. */
+const MIN_CELL_WIDTH = 100;
+
+/** Lays chips out in full rows of equal cells. */
 export function ChipGroup({ children, ...viewProps }: ViewProps): ReactElement {
+  const cellStyle = { flexGrow: 1, flexBasis: MIN_CELL_WIDTH * useFontScale() };
   return (
     <View {...viewProps} style={styles.group}>
       {Children.map(children, (chip) => (
-        <View style={styles.cell}>{chip}</View>
+        <View style={cellStyle}>{chip}</View>
       ))}
     </View>
   );
@@ -15,5 +20,4 @@ export function ChipGroup({ children, ...viewProps }: ViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  cell: { flexGrow: 1, minWidth: '30%' },
 });

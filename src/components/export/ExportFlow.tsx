@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { createInitialOptions, resolveSelection } from '../../core/export/exportOptions';
 import { SPEECH_PHRASES } from '../../data/speechPhrases';
 import { useExportActions } from '../../hooks/useExportActions';
@@ -151,7 +151,7 @@ export function ExportFlow({ project, onBack }: ExportFlowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: 0 },
+  content: { paddingHorizontal: 0, borderBottomWidth: 1, borderBottomColor: colors.border },
   pinnedPreview: { height: '30%', marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
   scrollingPreview: { height: 140 },
   form: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },

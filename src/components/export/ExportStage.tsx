@@ -20,5 +20,5 @@ export function ExportStage({ renderMedia, children }: ExportStageProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  status: { flexGrow: 1, justifyContent: 'center', paddingTop: spacing.md },
+  status: { flexGrow: 1, paddingTop: spacing.md },
 });

@@ -33,7 +33,7 @@ export function LengthSection({ selection, onChange }: LengthSectionProps): Reac
       />
       {availableDurations.length < EXPORT_DURATIONS.length && (
         <AppText aria-live="polite" variant="small" color="secondaryText">
-          {`What you chose needs at least ${minimumS} s.`}
+          {`This content needs at least ${minimumS} s.`}
         </AppText>
       )}
     </FormSection>

@@ -27,7 +27,7 @@ export function HairCanvas({ draft, images }: HairCanvasProps): ReactElement {
   const renderHead = (uri: string | undefined, isVisible: boolean): ReactElement => (
     <Image
       source={uri}
-      alt=""
+      accessibilityLabel=""
       cachePolicy="memory"
       style={[StyleSheet.absoluteFill, !isVisible && styles.hidden]}
     />

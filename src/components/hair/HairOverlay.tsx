@@ -34,7 +34,7 @@ function OverlayLayer({ image, livePlacement, size, onLoad }: OverlayLayerProps)
     <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
       <Image
         source={image.source}
-        alt=""
+        accessibilityLabel=""
         cachePolicy="none"
         onLoad={onLoad}
         style={StyleSheet.absoluteFill}

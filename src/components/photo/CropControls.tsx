@@ -18,13 +18,13 @@ function getHint({ faces, selectedFaceIndex, isSharp }: CropEditor): Hint {
   if (!isSharp)
     return {
       tone: 'advice',
-      message: 'This close, your face may look blurry. A larger photo gives more detail.',
+      message: 'This close, your face may look blurry.',
     };
   if (faces === null) return { tone: 'hint', message: 'Looking for a face.' };
   if (faces.length === 0)
     return {
       tone: 'advice',
-      message: 'No face was found. Drag and pinch to fit one inside the oval.',
+      message: 'No face was found. Fit one inside the oval.',
     };
   const advice = getFaceAdvice(faces[selectedFaceIndex]);
   if (advice !== undefined) return { tone: 'advice', message: advice };

@@ -8,10 +8,10 @@ import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { useProjectCreation } from '../../hooks/useProjectCreation';
 import { preparePhotoProject } from '../../services/photoImport/newProject';
 import type { OpenedPhoto } from '../../services/photoImport/openPhoto';
-import { Chip } from '../common/Chip';
 import { PillButton } from '../common/PillButton';
 import { CropCanvas } from './CropCanvas';
 import { CropControls } from './CropControls';
+import { PhotoAction } from './PhotoAction';
 import { SquareArea } from './SquareArea';
 
 interface CropFormProps {
@@ -41,8 +41,8 @@ export function CropForm({ opened }: CropFormProps): ReactElement {
           {(size) => (
             <View>
               <CropCanvas photo={photo} editor={editor} size={size} />
-              <Chip
-                role="button"
+              <PhotoAction
+                photoSize={size}
                 icon={isFineTuning ? 'check' : 'cursor-move'}
                 label={isFineTuning ? 'Done' : 'Fine-tune'}
                 onPress={() => setIsFineTuning(!isFineTuning)}

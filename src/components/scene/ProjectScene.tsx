@@ -79,7 +79,7 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
 
   return (
     <View style={styles.screen}>
-      <View style={styles.content}>
+      <View style={[styles.content, hasFailed && { paddingTop: top }]}>
         {hasFailed ? (
           <StatusMessage
             hasGutter
@@ -102,6 +102,7 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
         )}
         <SceneHeader
           title={isTitleHidden ? null : name}
+          hasHead={head !== null}
           isViewSheetOpen={openSheet === 'view'}
           onBack={onBack}
           onToggleViewSheet={() => handleToggleSheet('view')}

@@ -126,12 +126,12 @@ const styles = StyleSheet.create({
   bar: {
     gap: spacing.xs,
     paddingTop: spacing.sm,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.bottomBar,
   },
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', gap: 2 },
   // Equal widths align the two rows.
   button: { flexBasis: 0 },
 });

@@ -11,6 +11,7 @@ export const SCENE_HEADER_HEIGHT = spacing.md + MIN_TOUCH_TARGET;
 interface SceneHeaderProps {
   /** Null leaves the space between the buttons to the head. */
   title: string | null;
+  hasHead: boolean;
   isViewSheetOpen: boolean;
   onBack: () => void;
   onToggleViewSheet: () => void;
@@ -19,6 +20,7 @@ interface SceneHeaderProps {
 /** Overlays the top of the canvas. */
 export function SceneHeader({
   title,
+  hasHead,
   isViewSheetOpen,
   onBack,
   onToggleViewSheet,
@@ -37,6 +39,7 @@ export function SceneHeader({
       <IconButton
         icon="rotate-orbit"
         label="View"
+        disabled={!hasHead}
         variant="overlay"
         color={isViewSheetOpen ? 'lightAccent' : 'text'}
         aria-expanded={isViewSheetOpen}
