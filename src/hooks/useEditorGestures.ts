@@ -1,6 +1,11 @@
 import { useEffect, useMemo } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import {
+  ReduceMotion,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { MIN_TOUCH_TARGET } from '../constants/theme';
 import {
@@ -14,12 +19,15 @@ import { translateHandle } from '../core/layout/fineTuning';
 import { resolveDrag, resolveTap, type EditorTouch } from '../core/layout/selection';
 import { unprojectPoint, type Viewport } from '../core/layout/viewport';
 import { RADIANS_PER_DEGREE } from '../core/math';
+import { requestFeedbackFrame, runAfterFeedbackFrame } from '../services/feedbackFrame';
 import type { DragTarget, EditorSelection } from '../types/editor';
-import type { FeatureGroup, Point } from '../types/layout';
+import type { FeatureGroup, FeatureGroupId, Point } from '../types/layout';
 import type { AnimatedLayout } from './useAnimatedLayout';
 
 /** A touch that travels this many points is a drag, not a tap. */
 const DRAG_THRESHOLD = 6;
+/** A fade is not motion, and without it the shortest tap would get no feedback. */
+const RELEASE_TIMING = { duration: 150, reduceMotion: ReduceMotion.Never };
 
 interface EditorGestureOptions extends Omit<AnimatedLayout, 'displayedLayout'> {
   viewport: SharedValue<Viewport>;
@@ -30,7 +38,13 @@ interface EditorGestureOptions extends Omit<AnimatedLayout, 'displayedLayout'> {
   onEditGroup: (group: FeatureGroup) => void;
 }
 
-interface EditorGestures {
+/** The group that the latest touch would select or deselect, and the opacity of its feedback. */
+export interface OutlinePress {
+  pressedGroupId: SharedValue<FeatureGroupId>;
+  pressOpacity: SharedValue<number>;
+}
+
+interface EditorGestures extends OutlinePress {
   gesture: ComposedGesture;
   /** Null unless a gesture is editing a group. */
   dragTarget: SharedValue<DragTarget | null>;
@@ -50,6 +64,8 @@ export function useEditorGestures({
   useEffect(() => currentSelection.set(selection), [currentSelection, selection]);
   const touchStart = useSharedValue<Point>({ x: 0, y: 0 });
   const dragTarget = useSharedValue<DragTarget | null>(null);
+  const pressedGroupId = useSharedValue<FeatureGroupId>('contour');
+  const pressOpacity = useSharedValue(0);
 
   const gesture = useMemo(() => {
     const createTouch = (viewPoint: Point): EditorTouch => {
@@ -62,13 +78,16 @@ export function useEditorGestures({
       };
     };
 
+    const reportSelection = (next: EditorSelection | null): void =>
+      runAfterFeedbackFrame(() => onSelect(next));
+
     const updateSelection = (next: EditorSelection | null): void => {
       'worklet';
       const previous = currentSelection.get();
       if (next?.groupId === previous?.groupId && next?.handleIndex === previous?.handleIndex)
         return;
       currentSelection.set(next);
-      scheduleOnRN(onSelect, next);
+      scheduleOnRN(reportSelection, next);
     };
 
     const startEdit = ({ numberOfPointers }: { numberOfPointers: number }): void => {
@@ -101,9 +120,18 @@ export function useEditorGestures({
       scheduleOnRN(onEditGroup, getFeatureGroup(targetLayout.get(), target.groupId));
     };
 
-    const tap = Gesture.Tap().onEnd(({ x, y }, isSuccessful) => {
-      if (isSuccessful) updateSelection(resolveTap(createTouch({ x, y })));
-    });
+    const tap = Gesture.Tap()
+      .onBegin(({ x, y }) => {
+        const groupId = (resolveTap(createTouch({ x, y })) ?? currentSelection.get())?.groupId;
+        if (groupId === undefined) return;
+        pressedGroupId.set(groupId);
+        pressOpacity.set(1);
+        scheduleOnRN(requestFeedbackFrame);
+      })
+      .onEnd(({ x, y }, isSuccessful) => {
+        if (isSuccessful) updateSelection(resolveTap(createTouch({ x, y })));
+      })
+      .onFinalize(() => pressOpacity.set(withTiming(0, RELEASE_TIMING)));
 
     const pan = Gesture.Pan()
       .minDistance(DRAG_THRESHOLD)
@@ -141,10 +169,12 @@ export function useEditorGestures({
     hasOpenMouth,
     onEditGroup,
     onSelect,
+    pressedGroupId,
+    pressOpacity,
     targetLayout,
     touchStart,
     viewport,
   ]);
 
-  return { gesture, dragTarget };
+  return { gesture, dragTarget, pressedGroupId, pressOpacity };
 }

@@ -21,6 +21,7 @@ import { GroupHandles } from './GroupHandles';
 import { GroupOutline, type OutlineVariant } from './GroupOutline';
 import { Magnifier } from './Magnifier';
 import { PhotoLayer } from './PhotoLayer';
+import { PressedOutline } from './PressedOutline';
 
 interface EditorCanvasProps {
   size: number;
@@ -52,7 +53,7 @@ export function EditorCanvas({
     size,
     selection && isFineTuning(selection) ? getFeatureGroup(featureGroups, selection.groupId) : null,
   );
-  const { gesture, dragTarget } = useEditorGestures({
+  const { gesture, dragTarget, ...outlinePress } = useEditorGestures({
     ...editableLayout,
     viewport,
     selection,
@@ -74,6 +75,7 @@ export function EditorCanvas({
       <>
         {photoUri !== null && <PhotoLayer uri={photoUri} viewport={layerViewport} />}
         <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+          {!isMagnified && <PressedOutline {...outlinePress} {...geometry} />}
           {FEATURE_GROUP_IDS.filter(
             (groupId) => !isMagnified || groupId === selection?.groupId,
           ).map((groupId) => (

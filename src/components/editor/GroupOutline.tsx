@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { getFeatureGroup } from '../../core/layout/featureGroups';
 import { createOutlinePath } from '../../core/layout/outline';
@@ -23,20 +23,27 @@ interface GroupOutlineProps {
   testID?: string;
 }
 
-export function GroupOutline({
+/** Returns the SVG path of a group in view coordinates. */
+export function createGroupPath(
+  layout: FeatureLayout,
+  groupId: FeatureGroupId,
+  viewport: Viewport,
+): string {
+  'worklet';
+  const { points } = getFeatureGroup(layout, groupId);
+  return createOutlinePath({
+    groupId,
+    points: points.map((point) => projectPoint(viewport, point)),
+  });
+}
+
+export const GroupOutline = memo(function GroupOutline({
   groupId,
   variant,
   layout,
   viewport,
   testID,
 }: GroupOutlineProps): ReactElement {
-  const path = useDerivedValue(() => {
-    const currentViewport = viewport.get();
-    const { points } = getFeatureGroup(layout.get(), groupId);
-    return createOutlinePath({
-      groupId,
-      points: points.map((point) => projectPoint(currentViewport, point)),
-    });
-  });
+  const path = useDerivedValue(() => createGroupPath(layout.get(), groupId, viewport.get()));
   return <OverlayPath testID={testID} path={path} {...STROKES[variant]} />;
-}
+});

@@ -3,7 +3,7 @@ import Animated, { useAnimatedProps, type DerivedValue } from 'react-native-rean
 import { G, Path } from 'react-native-svg';
 import { colors, type ColorName } from '../../constants/theme';
 
-const AnimatedPath = Animated.createAnimatedComponent(Path);
+export const AnimatedPath = Animated.createAnimatedComponent(Path);
 const SHADOW_WIDTH = 1.5;
 
 interface OverlayPathProps {
