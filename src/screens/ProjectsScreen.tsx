@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../components/common/IconButton';
 import { NoticeCard } from '../components/common/NoticeCard';
@@ -9,8 +9,9 @@ import { EmptyProjects } from '../components/projects/EmptyProjects';
 import { ProjectGrid } from '../components/projects/ProjectGrid';
 import { ProjectMenu } from '../components/projects/ProjectMenu';
 import { spacing } from '../constants/theme';
-import { useProjectStore } from '../contexts/ProjectStoreContext';
+import { useProjectStore, useProjectStoreApi } from '../contexts/ProjectStoreContext';
 import { sortRecords } from '../core/projects/projectRecord';
+import { useFocusedRecords } from '../hooks/useFocusedRecords';
 import { usePendingPhoto } from '../hooks/usePendingPhoto';
 import { selectProjectRoute } from '../services/model/modelStatus';
 import type { ScreenProps } from '../types/navigation';
@@ -23,16 +24,20 @@ function describeUnreadableProjects(unreadableCount: number): string {
 }
 
 export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>): ReactElement {
-  const { loadState, records, unreadableCount, loadProjects } = useProjectStore((state) => state);
+  const store = useProjectStoreApi();
+  const loadState = useProjectStore((state) => state.loadState);
+  const unreadableCount = useProjectStore((state) => state.unreadableCount);
+  const records = useFocusedRecords();
   const sortedRecords = useMemo(() => sortRecords(Object.values(records)), [records]);
   const [menuProject, setMenuProject] = useState<Project | null>(null);
   usePendingPhoto();
 
-  const handleOpen = (project: Project): void => {
-    navigation.navigate(selectProjectRoute(records[project.id]), {
-      projectId: project.id,
-    });
-  };
+  const handleOpen = useCallback(
+    ({ id: projectId }: Project) => {
+      navigation.navigate(selectProjectRoute(store.getState().records[projectId]), { projectId });
+    },
+    [navigation, store],
+  );
 
   return (
     <Screen
@@ -67,7 +72,7 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>): ReactEl
           title="Could not open your faces"
           message="Nothing has been changed or removed."
         >
-          <PillButton label="Try again" onPress={loadProjects} />
+          <PillButton label="Try again" onPress={store.getState().loadProjects} />
         </StatusMessage>
       )}
       {loadState === 'ready' &&

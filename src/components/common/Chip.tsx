@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, MIN_TOUCH_TARGET, radii, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 
 interface ChipProps extends SpringPressableProps {
@@ -14,7 +15,7 @@ interface ChipProps extends SpringPressableProps {
 }
 
 /** A 36 pt pill inside a 44 pt touch target. */
-export function Chip({
+export const Chip = memoizeControl(function Chip({
   label,
   icon,
   role = 'radio',
@@ -41,7 +42,7 @@ export function Chip({
       </View>
     </SpringPressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: { minWidth: MIN_TOUCH_TARGET, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },

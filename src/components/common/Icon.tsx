@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { colors, type ColorName } from '../../constants/theme';
 
 export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
@@ -11,6 +11,10 @@ interface IconProps {
 }
 
 /** A decorative glyph, hidden from screen readers. */
-export function Icon({ name, size = 24, color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 24,
+  color = 'text',
+}: IconProps): ReactElement {
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, MIN_TOUCH_TARGET, type ColorName } from '../../constants/theme';
 import { Icon, type IconName } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 
 interface IconButtonProps extends SpringPressableProps {
@@ -13,7 +14,7 @@ interface IconButtonProps extends SpringPressableProps {
   color?: ColorName;
 }
 
-export function IconButton({
+export const IconButton = memoizeControl(function IconButton({
   icon,
   label,
   variant = 'card',
@@ -30,7 +31,7 @@ export function IconButton({
       <Icon name={icon} size={22} color={color} />
     </SpringPressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -4,6 +4,7 @@ import { colors, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { cardStyles } from './Card';
 import { Icon, type IconName } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 
 interface OptionRowProps extends SpringPressableProps {
@@ -19,7 +20,7 @@ interface OptionRowProps extends SpringPressableProps {
   isDestructive?: boolean;
 }
 
-export function OptionRow({
+export const OptionRow = memoizeControl(function OptionRow({
   label,
   description,
   icon,
@@ -69,7 +70,7 @@ export function OptionRow({
       )}
     </SpringPressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -4,6 +4,7 @@ import { colors, glows, MIN_TOUCH_TARGET, radii, spacing } from '../../constants
 import { AccentGradient } from './AccentGradient';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { SpringPressable } from './SpringPressable';
 
 interface PillButtonProps {
@@ -19,7 +20,7 @@ interface PillButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function PillButton({
+export const PillButton = memoizeControl(function PillButton({
   label,
   onPress,
   variant = 'primary',
@@ -58,7 +59,7 @@ export function PillButton({
       </AppText>
     </SpringPressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

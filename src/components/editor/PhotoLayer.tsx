@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 import type { Viewport } from '../../core/layout/viewport';
@@ -12,7 +12,10 @@ interface PhotoLayerProps {
   viewport: DerivedValue<Viewport>;
 }
 
-export function PhotoLayer({ uri, viewport }: PhotoLayerProps): ReactElement {
+export const PhotoLayer = memo(function PhotoLayer({
+  uri,
+  viewport,
+}: PhotoLayerProps): ReactElement {
   const animatedStyle = useAnimatedStyle(() => {
     const { scale, offsetX, offsetY } = viewport.get();
     const centerOffset = (scale - LAYER_SIZE) / 2;
@@ -36,7 +39,7 @@ export function PhotoLayer({ uri, viewport }: PhotoLayerProps): ReactElement {
       />
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', top: 0, left: 0, width: LAYER_SIZE, height: LAYER_SIZE },

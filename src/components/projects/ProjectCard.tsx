@@ -3,7 +3,7 @@ import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { Image } from 'expo-image';
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/theme';
 import { useFileUri } from '../../hooks/useFileUri';
@@ -29,7 +29,11 @@ function formatUpdatedAt(updatedAt: string): string {
   return format(updatedAt, isThisYear(updatedAt) ? 'd MMM' : 'd MMM yyyy');
 }
 
-export function ProjectCard({ project, onOpen, onOpenMenu }: ProjectCardProps): ReactElement {
+export const ProjectCard = memo(function ProjectCard({
+  project,
+  onOpen,
+  onOpenMenu,
+}: ProjectCardProps): ReactElement {
   const thumbnailUri = useFileUri(project.thumbPath);
   const { repairThumbnail } = useModelService();
   useEffect(() => {
@@ -74,7 +78,7 @@ export function ProjectCard({ project, onOpen, onOpenMenu }: ProjectCardProps): 
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: { flex: 1, margin: CARD_MARGIN },

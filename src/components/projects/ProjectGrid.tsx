@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { Project, ProjectRecord } from '../../types/project';
@@ -22,7 +22,10 @@ interface ProjectGridProps {
   onOpenMenu: (project: Project) => void;
 }
 
-export function ProjectGrid({ records, ...cardProps }: ProjectGridProps): ReactElement {
+export const ProjectGrid = memo(function ProjectGrid({
+  records,
+  ...cardProps
+}: ProjectGridProps): ReactElement {
   const isFocused = useIsFocused();
   const [recordLimit, setRecordLimit] = useState(PAGE_SIZE);
   const listedRecords = useMemo(() => records.slice(0, recordLimit), [records, recordLimit]);
@@ -40,7 +43,7 @@ export function ProjectGrid({ records, ...cardProps }: ProjectGridProps): ReactE
       />
     </Entrance>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flex: 1, marginHorizontal: -spacing.gutter },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { colors, type ColorName } from '../../constants/theme';
 import type { ExpressionId } from '../../types/animation';
@@ -23,7 +23,11 @@ interface ExpressionIconProps {
   color: ColorName;
 }
 
-export function ExpressionIcon({ expressionId, size, color }: ExpressionIconProps): ReactElement {
+export const ExpressionIcon = memo(function ExpressionIcon({
+  expressionId,
+  size,
+  color,
+}: ExpressionIconProps): ReactElement {
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 32 32">
       <G
@@ -38,4 +42,4 @@ export function ExpressionIcon({ expressionId, size, color }: ExpressionIconProp
       </G>
     </Svg>
   );
-}
+});
