@@ -1,4 +1,5 @@
 import { createNeutralPose } from '../../core/animation/pose';
+import type { HeadScene } from '../../rendering/headScene';
 import type { EncodedImage } from '../../types/binary';
 import type { RenderJobs } from '../../types/head';
 import type { JobHandlers } from '../../types/mediaWorker';
@@ -6,6 +7,9 @@ import { encodePixels } from '../support/images';
 import { yieldToEventLoop } from '../support/yieldToEventLoop';
 import { renderFrame } from './frameRenderer';
 import { loadWorkerHead } from './loadWorkerHead';
+
+/** three.js deletes a program with its last material, so a head is kept until the next is drawn. */
+let previousHeadScene: HeadScene | null = null;
 
 /** Converts the output of `renderFrame` to straight alpha with the top row first. */
 function convertFrame(frame: Uint8Array, size: number): Uint8ClampedArray {
@@ -40,7 +44,8 @@ export const renderJobs: JobHandlers<RenderJobs> = {
       }
       return images;
     } finally {
-      headScene.dispose();
+      previousHeadScene?.dispose();
+      previousHeadScene = headScene;
     }
   },
 };
