@@ -16,7 +16,7 @@ export async function fetchAssetBlob(name: string): Promise<Blob> {
   return blob;
 }
 
-function readBlobAsBase64(blob: Blob): Promise<Base64> {
+export function readBlobAsBase64(blob: Blob): Promise<Base64> {
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
     reader.onload = (): void => resolve((reader.result as string).split(',')[1]);

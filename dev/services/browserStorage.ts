@@ -1,8 +1,9 @@
-import { fromByteArray, toByteArray } from 'base64-js';
+import { toByteArray } from 'base64-js';
 import { createStore, delMany, get, keys, set } from 'idb-keyval';
 import { keyValueStorage } from '../../src/services/device/keyValueStorage';
 import type { Base64 } from '../../src/types/binary';
 import type { AppStorage } from '../../src/types/storage';
+import { readBlobAsBase64 } from './browserAssets';
 
 const fileStore = createStore('facelet', 'files');
 const objectUrls = new Map<string, string>();
@@ -38,7 +39,7 @@ export const browserStorage: AppStorage = {
   readFileBytes,
   writeFile,
   hasFile: async (path) => (await get(path, fileStore)) !== undefined,
-  readFile: async (path) => fromByteArray(await readFileBytes(path)),
+  readFile: async (path) => readBlobAsBase64(new Blob([await readFileBytes(path)])),
   appendFile: async (path, data) => writeFile(path, data, await readFileBytes(path)),
 
   async removePath(path) {

@@ -1,10 +1,11 @@
 import { DEFAULT_HAIR_PLACEMENT } from '../constants/hair';
 import { colors } from '../constants/theme';
 import { HAIR_STYLES } from '../data/hairStyles';
+import type { HeadImageRequest } from '../services/model/headImages';
 import type { HeadLayer } from '../types/head';
 import type { HairPlacement, HeadAppearance } from '../types/project';
 import type { HairDraft } from './useHairDraft';
-import { useHeadImage, type HeadImageRequest } from './useHeadImage';
+import { useHeadImage } from './useHeadImage';
 
 const IMAGE_SIZE = 832;
 
@@ -33,7 +34,7 @@ function createRequest(layer: HeadLayer, appearance: Partial<HeadAppearance>): H
   const background = layer === 'hair' ? null : colors.sceneBackground;
   // Glasses would be drawn in both layers and would move with the overlay.
   return {
-    appearance: { ...appearance, glassesOn: false },
+    appearance: { ...DEFAULT_HAIR_PLACEMENT, hairColorId: null, ...appearance, glassesOn: false },
     shot: { layer, framing: 'fixed' },
     size: IMAGE_SIZE,
     background,

@@ -1,25 +1,16 @@
 import { useEffect, useState } from 'react';
 import { useProjectStoreApi } from '../contexts/ProjectStoreContext';
 import { useServices } from '../contexts/ServicesContext';
-import { createDataUri } from '../core/dataUri';
 import { createTaskQueue } from '../core/taskQueue';
-import { readHeadDescription } from '../services/model/headDescription';
-import type { ImageShot } from '../types/head';
-import type { HeadAppearance } from '../types/project';
-
-export interface HeadImageRequest {
-  /** Overrides the project's stored appearance. */
-  appearance: Partial<HeadAppearance>;
-  shot: ImageShot;
-  /** Side length in pixels. */
-  size: number;
-  /** CSS colour; null is transparent. */
-  background: string | null;
-}
+import {
+  renderHeadImage,
+  type HeadImage,
+  type HeadImageRequest,
+} from '../services/model/headImages';
 
 export interface HeadImageState {
   /** The latest successful render, which belongs to an earlier request while `isLoading`. */
-  image: { uri: string; appearance: HeadAppearance } | null;
+  image: HeadImage | null;
   isLoading: boolean;
   hasFailed: boolean;
   retryRender(): void;
@@ -30,7 +21,7 @@ export interface HeadImageState {
  * and a request that is superseded while it waits is skipped.
  */
 export function useHeadImage(projectId: string, request: HeadImageRequest | null): HeadImageState {
-  const { storage, mediaWorker } = useServices();
+  const services = useServices();
   const projectStore = useProjectStoreApi();
   const [enqueueTask] = useState(createTaskQueue);
   const [image, setImage] = useState<HeadImageState['image']>(null);
@@ -40,29 +31,20 @@ export function useHeadImage(projectId: string, request: HeadImageRequest | null
 
   useEffect(() => {
     if (requestJson === null || isSettled) return undefined;
-    const { appearance, shot, size, background } = JSON.parse(requestJson) as HeadImageRequest;
     let isCurrent = true;
 
     enqueueTask(async () => {
       if (!isCurrent) return;
       const record = projectStore.getState().records[projectId];
-      const head = await readHeadDescription(storage, record, { ...record.project, ...appearance });
-      const mimeType = background === null ? 'image/png' : 'image/jpeg';
-      const [result] = await mediaWorker.renderImages({
-        head,
-        shots: [shot],
-        size,
-        background,
-        mimeType,
-      });
+      const renderedImage = await renderHeadImage(services, record, JSON.parse(requestJson));
       if (!isCurrent) return;
-      setImage({ uri: createDataUri(result), appearance: head.appearance });
+      setImage(renderedImage);
       setOutcome({ requestJson, hasFailed: false });
     }).catch(() => isCurrent && setOutcome({ requestJson, hasFailed: true }));
     return () => {
       isCurrent = false;
     };
-  }, [enqueueTask, isSettled, mediaWorker, projectId, projectStore, requestJson, storage]);
+  }, [enqueueTask, isSettled, projectId, projectStore, requestJson, services]);
 
   const hasFailed = isSettled && outcome.hasFailed;
   return {

@@ -2,6 +2,12 @@ import type { HeadDescription } from '../../types/head';
 import type { HeadAppearance, ProjectRecord } from '../../types/project';
 import type { AppStorage } from '../../types/storage';
 
+/** Returns only the appearance fields of `source`, which may be a whole project. */
+export function selectAppearance(source: HeadAppearance): HeadAppearance {
+  const { glassesOn, hairStyleId, hairColorId, hairOffsetX, hairOffsetY, hairScale } = source;
+  return { glassesOn, hairStyleId, hairColorId, hairOffsetX, hairOffsetY, hairScale };
+}
+
 /** Reads the model files of `record` for a media worker job. Rejects if it has no model. */
 export async function readHeadDescription(
   storage: AppStorage,
@@ -9,14 +15,11 @@ export async function readHeadDescription(
   appearance: HeadAppearance = project,
 ): Promise<HeadDescription> {
   if (!faceModel) throw new Error(`projectId=${project.id} has faceModel=null`);
-  const { glassesOn, hairStyleId, hairColorId, hairOffsetX, hairOffsetY, hairScale } = appearance;
   const [mesh, texture] = await Promise.all([
     storage.readFile(faceModel.meshPath),
-    storage.readFile(hairStyleId === null ? faceModel.texturePath : faceModel.bareTexturePath),
+    storage.readFile(
+      appearance.hairStyleId === null ? faceModel.texturePath : faceModel.bareTexturePath,
+    ),
   ]);
-  return {
-    mesh,
-    texture,
-    appearance: { glassesOn, hairStyleId, hairColorId, hairOffsetX, hairOffsetY, hairScale },
-  };
+  return { mesh, texture, appearance: selectAppearance(appearance) };
 }

@@ -1,4 +1,5 @@
-import { Texture } from 'three';
+import { Texture, TextureSource } from 'three';
+import { createAsyncCache } from '../../core/asyncCache';
 import { memoizeAsync } from '../../core/memoizeAsync';
 import { CREASE_MAP_NAME, GENERIC_ATLAS_NAME, HEAD_ASSET_NAME } from '../../core/mesh/headAsset';
 import { configureTexture } from '../../rendering/headLoader';
@@ -21,11 +22,20 @@ function loadAssetBytes(name: string): Promise<Uint8Array<ArrayBuffer>> {
   return SHARED_ASSET_LOADERS.get(name)?.() ?? loadAsset(name);
 }
 
-async function decodeTexture(file: Base64 | Uint8Array<ArrayBuffer>): Promise<Texture> {
-  const bitmap = await decodeBitmap(file, { premultiplyAlpha: 'none' });
-  const texture = new Texture(bitmap);
-  texture.addEventListener('dispose', () => bitmap.close());
-  return configureTexture(texture);
+/** Holds the two shared images, a project's two atlases and one hairstyle's image. */
+const loadCachedSource = createAsyncCache<TextureSource<ImageBitmap>>(5);
+
+/** Textures with one source share its decoded image and, while any is alive, its GPU copy. */
+async function loadTexture(
+  key: string,
+  loadFile: () => Promise<Base64 | Uint8Array<ArrayBuffer>>,
+): Promise<Texture> {
+  const source = await loadCachedSource(
+    key,
+    async () =>
+      new TextureSource(await decodeBitmap(await loadFile(), { premultiplyAlpha: 'none' })),
+  );
+  return Object.assign(configureTexture(new Texture()), { source });
 }
 
 /** The caller disposes the returned scene. */
@@ -33,9 +43,9 @@ export function loadWorkerHead({ mesh, texture, appearance }: HeadDescription): 
   return loadHeadScene(
     {
       loadAssetBytes,
-      loadAssetTexture: async (name) => decodeTexture(await loadAssetBytes(name)),
+      loadAssetTexture: (name) => loadTexture(name, () => loadAssetBytes(name)),
       loadFaceMesh: async () => decodeBase64(mesh),
-      loadAtlas: () => decodeTexture(texture),
+      loadAtlas: () => loadTexture(texture, async () => texture),
     },
     appearance,
   );
