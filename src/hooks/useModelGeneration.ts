@@ -8,7 +8,7 @@ import { useModelService } from './useModelService';
 const PREFETCH_DEBOUNCE_MS = 400;
 
 /** After this time the scene opens, and creates its GL context while the generation completes. */
-const SCENE_OPEN_DELAY_MS = 400;
+const SCENE_OPEN_DELAY_MS = 250;
 
 /**
  * Prefetches the project's model on mount and whenever its outlines are idle. The returned function
