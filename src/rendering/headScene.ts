@@ -12,6 +12,7 @@ import type { Framing, HeadLayer, OrbitView } from '../types/head';
 import type { HeadAppearance } from '../types/project';
 import type { HeadAccessory } from './accessory';
 import { createGlasses } from './glasses/glasses';
+import { fitGlasses, type GlassesFit } from './glasses/glassesFit';
 import { loadHairStyle } from './hair/hairStyle';
 import { fitCameraFrame, FIXED_CAMERA_FRAME, placeOrbitCamera } from './headCamera';
 import { createSectionGeometry } from './headGeometry';
@@ -71,16 +72,19 @@ export async function loadHeadScene(
   const fittedFrame = fitCameraFrame(head);
 
   let glasses: HeadAccessory | null = null;
+  let glassesFit: GlassesFit | null = null;
   let accessoryOpacity = 1;
   function setGlassesOn(glassesOn: boolean): void {
     if (glassesOn === Boolean(glasses?.object.parent)) return;
     if (glassesOn) {
-      glasses ??= createGlasses(asset, shape.positions);
+      glassesFit ??= fitGlasses(asset, shape.positions);
+      glasses ??= createGlasses(glassesFit);
       glasses.setOpacity(accessoryOpacity);
       head.add(glasses.object);
     } else {
       glasses?.object.removeFromParent();
     }
+    hair?.setGlassesFit(glassesOn ? glassesFit : null);
   }
   setGlassesOn(appearance.glassesOn);
 

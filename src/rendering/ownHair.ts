@@ -1,6 +1,6 @@
 import { BufferAttribute, BufferGeometry, Mesh, type Texture } from 'three';
 import type { OwnHairMesh } from '../core/mesh/faceMesh';
-import { createAccessory, type HeadAccessory } from './accessory';
+import { createHairAccessory, type HairAccessory } from './hair/hairAccessory';
 import { createHairMaterial } from './hair/hairMaterial';
 
 /** Returns `hairIndices` after a reversed copy of each opaque triangle. */
@@ -20,7 +20,7 @@ function addBackFaces({ hairIndices, hairVertexColors: colors }: OwnHairMesh): U
 }
 
 /** Returns the person's own hair, or null if the head has none. The caller disposes `atlas`. */
-export function createOwnHair(mesh: OwnHairMesh, atlas: Texture): HeadAccessory | null {
+export function createOwnHair(mesh: OwnHairMesh, atlas: Texture): HairAccessory | null {
   if (mesh.hairIndices.length === 0) return null;
   const geometry = new BufferGeometry()
     .setAttribute('position', new BufferAttribute(mesh.hairPositions, 3))
@@ -29,7 +29,7 @@ export function createOwnHair(mesh: OwnHairMesh, atlas: Texture): HeadAccessory 
     .setIndex(new BufferAttribute(addBackFaces(mesh), 1));
   // Back faces are drawn first and fill the gap behind a soft hairline. The shell precedes the
   // strands in `hairIndices`, so the front faces blend in the right order.
-  return createAccessory('hair', [
+  return createHairAccessory([
     new Mesh(geometry, createHairMaterial(atlas, { transparent: true })),
   ]);
 }

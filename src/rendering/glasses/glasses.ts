@@ -1,8 +1,7 @@
 import { Color, DoubleSide, FrontSide, Mesh, type RawShaderMaterial, type Side } from 'three';
-import type { HeadAsset } from '../../core/mesh/headAsset';
 import { createAccessory, type HeadAccessory } from '../accessory';
 import { createShaderMaterial } from '../shaderMaterial';
-import { fitGlasses } from './glassesFit';
+import type { GlassesFit } from './glassesFit';
 import { createFrameGeometry, createLensGeometry } from './glassesGeometry';
 
 const FRAME_COLOR = 0x0c0b10;
@@ -48,16 +47,15 @@ function createGlossyMaterial(color: number, side: Side): RawShaderMaterial {
   });
 }
 
-/** Returns sunglasses fitted to the head with the vertices `positions`. They take two draw calls. */
-export function createGlasses(asset: HeadAsset, positions: Float32Array): HeadAccessory {
-  const fit = fitGlasses(asset, positions);
+/** Returns sunglasses, which take two draw calls. */
+export function createGlasses(fit: GlassesFit): HeadAccessory {
   const frame = new Mesh(createFrameGeometry(fit), createGlossyMaterial(FRAME_COLOR, FrontSide));
   const lenses = new Mesh(createLensGeometry(fit), createGlossyMaterial(LENS_COLOR, DoubleSide));
   frame.name = 'glassesFrame';
   lenses.name = 'glassesLenses';
-  // Blended hair edges are drawn later, over the glasses.
-  frame.renderOrder = -2;
-  lenses.renderOrder = -1;
+  // The lenses tint own hair, and a style's blended edges are drawn later, over them.
+  frame.renderOrder = -1;
+  lenses.renderOrder = 1;
 
   const glasses = createAccessory('glasses', [frame, lenses]);
   glasses.object.position.set(fit.center.x, fit.center.y, 0);

@@ -1,14 +1,20 @@
 import { computeCentroid } from '../../core/layout/geometry';
-import { clamp } from '../../core/math';
+import { clamp, lerp } from '../../core/math';
 import { getGroupControls, readControls } from '../../core/mesh/controls';
 import type { HeadAsset } from '../../core/mesh/headAsset';
 import type { Point } from '../../types/layout';
 
-/** Z of the points of a temple, from behind the hinge to the top of the ear. */
-export const TEMPLE_DEPTHS = [0.7, 0.5, 0.3, 0.1, -0.05];
+export const EAR_DEPTH = -0.05;
 
-const FRONT_CLEARANCE = 0.035;
-const TEMPLE_CLEARANCE = 0.025;
+/** Height of a hinge in units of `GlassesFit.halfWidth`. */
+export const HINGE_Y = 0.185;
+
+/** Z of the points of a temple, from behind the hinge to the top of the ear. */
+export const TEMPLE_DEPTHS = [0.7, 0.5, 0.3, 0.1, EAR_DEPTH];
+
+/** Both leave room for pressed hair. */
+const FRONT_CLEARANCE = 0.045;
+const TEMPLE_CLEARANCE = 0.042;
 const WRAP_CURVATURE = 0.26;
 const PANTOSCOPIC_SLOPE = 0.08;
 const MAX_ROLL_SLOPE = 0.25;
@@ -31,6 +37,20 @@ export interface GlassesFit {
 /** Returns how far the frame's front at `x`, `y` lies behind `frontZ`. */
 export function computeSetback(x: number, y: number): number {
   return WRAP_CURVATURE * x * x - PANTOSCOPIC_SLOPE * y;
+}
+
+/** Returns the factor that moves the horizontal position (`x`, `z`) onto the front or a temple. */
+export function computeRadialScale(
+  { frontZ, templeHalfWidths }: GlassesFit,
+  x: number,
+  z: number,
+): number {
+  let index = 1;
+  while (index < TEMPLE_DEPTHS.length - 1 && z < TEMPLE_DEPTHS[index]) index++;
+  const ratio = (z - TEMPLE_DEPTHS[index]) / (TEMPLE_DEPTHS[index - 1] - TEMPLE_DEPTHS[index]);
+  const width = lerp(templeHalfWidths[index], templeHalfWidths[index - 1], clamp(ratio, 0, 1));
+  const frontScale = (2 * frontZ) / (z + Math.sqrt(z * z + 4 * WRAP_CURVATURE * x * x * frontZ));
+  return Math.min(width / Math.abs(x), frontScale);
 }
 
 /** Measures the head with the vertices `positions`, so that the glasses clear its skin. */

@@ -1,6 +1,6 @@
 import { BufferGeometry, CatmullRomCurve3, Float32BufferAttribute, Vector3 } from 'three';
 import { lerp, smoothstep } from '../../core/math';
-import { computeSetback, TEMPLE_DEPTHS, type GlassesFit } from './glassesFit';
+import { computeSetback, EAR_DEPTH, HINGE_Y, TEMPLE_DEPTHS, type GlassesFit } from './glassesFit';
 
 /** The centre line of the left rim, counter-clockwise, in units of `GlassesFit.halfWidth`. */
 const RIM_KNOTS = [
@@ -81,8 +81,7 @@ function createHalfBridge(fit: GlassesFit): Loft {
 
 function createTemple(fit: GlassesFit): Loft {
   const { templeHalfWidths, earTopY } = fit;
-  const hinge = projectToFront(fit, 1.01, 0.185);
-  const earDepth = TEMPLE_DEPTHS[TEMPLE_DEPTHS.length - 1];
+  const hinge = projectToFront(fit, 1.01, HINGE_Y);
   const earHalfWidth = templeHalfWidths[templeHalfWidths.length - 1];
   const createTempleSection = (
     center: Vector3,
@@ -95,7 +94,7 @@ function createTemple(fit: GlassesFit): Loft {
     createTempleSection(hinge.clone().setZ(hinge.z + 0.025), 0.036, 0.032),
     createTempleSection(hinge.clone().add(new Vector3(0.012, 0, -0.05)), 0.04, 0.02),
     ...TEMPLE_DEPTHS.map((depth, index) => {
-      const ratio = (hinge.z - depth) / (hinge.z - earDepth);
+      const ratio = (hinge.z - depth) / (hinge.z - EAR_DEPTH);
       const center = new Vector3(templeHalfWidths[index], lerp(hinge.y, earTopY, ratio), depth);
       return createTempleSection(center, lerp(0.042, 0.02, ratio));
     }),

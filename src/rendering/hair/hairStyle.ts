@@ -12,17 +12,20 @@ import { getHairAssetName, SOLID_ALPHA, type HairMesh } from '../../core/hair/ha
 import { decodeContainer } from '../../core/mesh/arrayContainer';
 import type { FaceMesh } from '../../core/mesh/faceMesh';
 import type { HeadAppearance } from '../../types/project';
-import { createAccessory, type HeadAccessory } from '../accessory';
 import type { HeadLoader } from '../headLoader';
 import type { ShadedMesh } from '../shaderMaterial';
+import { createHairAccessory, type HairAccessory } from './hairAccessory';
 import { createHairMaterial } from './hairMaterial';
+
+/** Inner layers receive less `diffuseLight` than this. */
+const MIN_OUTER_LIGHT = 120;
 
 /** Returns the hairstyle of `appearance`, whose `hairStyleId` must be set, fitted to `faceMesh`. */
 export async function loadHairStyle(
   loader: HeadLoader,
   faceMesh: FaceMesh,
   appearance: HeadAppearance,
-): Promise<HeadAccessory> {
+): Promise<HairAccessory> {
   const { hairStyleId, hairColorId } = appearance;
   if (hairStyleId === null) throw new RangeError('loadHairStyle requires a non-null hairStyleId');
   const [bytes, map] = await Promise.all([
@@ -50,6 +53,9 @@ export async function loadHairStyle(
     createPass(hair.blendedIndices, { transparent: true, depthWrite: false }),
   ].filter(({ geometry }) => geometry.index?.count);
   // All follow the skin, with which they blend.
-  passes.forEach((pass, index) => (pass.renderOrder = 1 + index));
-  return createAccessory('hair', passes, map);
+  passes.forEach((pass, index) => (pass.renderOrder = 2 + index));
+  const outerIndices = hair.opaqueIndices.filter(
+    (vertex) => hair.diffuseLight[vertex] > MIN_OUTER_LIGHT,
+  );
+  return createHairAccessory(passes, outerIndices, map);
 }
