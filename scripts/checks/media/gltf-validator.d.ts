@@ -1,5 +1,8 @@
 declare module 'gltf-validator' {
   export function validateBytes(
     bytes: Uint8Array,
-  ): Promise<{ issues: { messages: { severity: number }[] } }>;
+  ): Promise<{
+    issues: { messages: { severity: number }[] };
+    info: { resources: { mimeType: string }[] };
+  }>;
 }

@@ -98,11 +98,14 @@ test('exports of the default head', async (context) => {
         format: 'glb',
         head: description,
       });
-      const { issues } = await validateBytes(new Uint8Array(file));
+      const { issues, info } = await validateBytes(new Uint8Array(file));
       assert.deepEqual(
         issues.messages.filter(({ severity }) => severity === ERROR_SEVERITY),
         [],
       );
+      // Only a style's texture has an alpha channel to preserve.
+      const hasPng = info.resources.some(({ mimeType }) => mimeType === 'image/png');
+      assert.equal(hasPng, description === styledHead);
     }
   });
 });

@@ -1,5 +1,6 @@
 import {
   BufferAttribute,
+  LinearMipmapLinearFilter,
   MeshBasicMaterial,
   type Color,
   type RawShaderMaterial,
@@ -48,8 +49,9 @@ function convertMaterial({
 }: RawShaderMaterial): MeshBasicMaterial {
   const map = (uniforms.map?.value ?? null) as Texture | null;
   const color = (uniforms.baseColor?.value ?? 'white') as Color | string;
-  // Only the head is opaque. Its atlas is several times larger as a PNG.
-  if (map && !transparent) map.userData.mimeType = 'image/jpeg';
+  if (map) map.minFilter = LinearMipmapLinearFilter;
+  // Only the head has morph targets. Its atlas is opaque, and several times larger as a PNG.
+  if (map && uniforms.morphEntries) map.userData.mimeType = 'image/jpeg';
   return new MeshBasicMaterial({
     map,
     color,
