@@ -12,6 +12,7 @@ interface FrameOptions extends Pick<ImageShot, 'view' | 'framing'> {
 
 const camera = new PerspectiveCamera();
 let sharedRenderer: WebGLRenderer | null = null;
+let pixels = new Uint8Array();
 
 /** Returns the page's one renderer, which is replaced after a context loss. */
 function getRenderer(): WebGLRenderer {
@@ -22,7 +23,7 @@ function getRenderer(): WebGLRenderer {
   return sharedRenderer;
 }
 
-/** Returns antialiased, premultiplied RGBA with the bottom row first. */
+/** Returns antialiased, premultiplied RGBA with the bottom row first. The next call overwrites it. */
 export function renderFrame(
   head: HeadScene,
   { size, background, view = FRONT_VIEW, framing }: FrameOptions,
@@ -35,7 +36,7 @@ export function renderFrame(
   renderer.render(head.root, camera);
 
   const gl = renderer.getContext();
-  const pixels = new Uint8Array(4 * size * size);
+  if (pixels.length !== 4 * size * size) pixels = new Uint8Array(4 * size * size);
   gl.readPixels(0, 0, size, size, gl.RGBA, gl.UNSIGNED_BYTE, pixels);
   if (gl.isContextLost()) throw new Error(`WebGL context lost while rendering size=${size}`);
   return pixels;

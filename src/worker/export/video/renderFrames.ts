@@ -17,7 +17,7 @@ interface RenderFramesOptions extends ClipDescription {
 
 /**
  * Yields each frame of the clip as bottom-up RGBA. A frame is rendered only when the consumer
- * requests it, and is valid until the next request.
+ * requests it, and must be used before the consumer awaits anything else.
  */
 export async function* renderFrames(options: RenderFramesOptions): AsyncGenerator<Uint8Array> {
   const { headScene, timeline, durationS, background, size, frameRate, signal } = options;
