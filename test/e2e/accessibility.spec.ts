@@ -1,12 +1,38 @@
 import { readFileSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
+import { pickPhoto } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { getButton, tapButton } from './support/flows';
+import { RENDERED_HAIR_SELECTOR } from './support/hair';
 import { waitForHead } from './support/scene';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
-/** Fails on a serious axe violation, or a control that is less than 44 pt high. */
+/** Returns the visible controls and texts that are too small, truncated or outside the window. */
+function listLayoutFaults(elements: HTMLElement[]) {
+  const scrollsHorizontally = (element: Element | null): boolean =>
+    element !== null &&
+    (getComputedStyle(element).overflowX === 'auto' ||
+      element.ariaLabel === 'Hairstyle' ||
+      scrollsHorizontally(element.parentElement));
+
+  return elements
+    .filter((element) => element.checkVisibility({ opacityProperty: true }))
+    .flatMap((element) => {
+      const { left, right } = element.getBoundingClientRect();
+      const isText = element.matches('[dir]:not(input, textarea)');
+      const faults = {
+        'under 44 pt': !isText && Math.min(element.offsetWidth, element.offsetHeight) < 44,
+        truncated: isText && element.scrollWidth > element.clientWidth + 1,
+        'outside the window': (left < 0 || right > innerWidth) && !scrollsHorizontally(element),
+      };
+      return Object.entries(faults)
+        .filter(([, isFaulty]) => isFaulty)
+        .map(([fault]) => `${fault}: ${element.ariaLabel ?? element.textContent}`);
+    });
+}
+
+/** Fails on a serious axe violation or a layout fault. */
 async function auditScreen(page, stateName) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
@@ -17,14 +43,10 @@ async function auditScreen(page, stateName) {
     .flatMap(({ id, nodes }) =>
       nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
     );
-  const smallControls = await page
-    .locator('[role=button], [role=radio], [role=checkbox], [role=switch]')
-    .evaluateAll((controls) =>
-      controls
-        .filter((control) => control.checkVisibility() && control.offsetHeight < 44)
-        .map((control) => `small target: ${control.ariaLabel}`),
-    );
-  expect.soft([...findings, ...smallControls], stateName).toEqual([]);
+  const layoutFaults = await page
+    .locator('[role=button], [role=radio], [role=checkbox], [role=switch], [dir]')
+    .evaluateAll(listLayoutFaults);
+  expect.soft([...findings, ...layoutFaults], stateName).toEqual([]);
 }
 
 /** Taps each control in turn and audits the state that it leads to. */
@@ -45,30 +67,31 @@ test('the empty state and the About pages pass the accessibility audit', async (
 test('every screen from photo to export passes the accessibility audit', async ({ page }) => {
   await page.goto('/');
   await auditSteps(page, ['New face']);
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    tapButton(page, 'Photo Library'),
-  ]);
-  await fileChooser.setFiles({
-    name: 'photo.jpg',
-    mimeType: 'image/jpeg',
-    buffer: readFileSync('assets/default_face/default_face.bin'),
-  });
+  await pickPhoto(page, readFileSync('assets/default_face/default_face.bin'));
   await page.getByText('Face found').waitFor();
   await auditScreen(page, 'Crop');
+  await auditSteps(page, ['Fine-tune']);
   await tapButton(page, 'Use photo');
   await auditSteps(page, ['Mouth'], 'radio');
+  await auditSteps(page, ['Fine-tune']);
   await tapButton(page, 'Next');
   await waitForHead(page);
-  await auditSteps(page, ['Animation', 'Speech']);
+  await auditSteps(page, ['View', 'Animation', 'Speech', 'Mood None']);
   await auditSteps(page, ['Type', 'Record'], 'radio');
-  await auditSteps(page, ['Hair', 'Back', 'Video']);
+  await tapButton(page, 'Hair');
+  await page.locator(RENDERED_HAIR_SELECTOR).waitFor();
+  await auditScreen(page, 'Hair');
+  await auditSteps(page, ['Back', 'Video', 'Change phrase']);
+  await tapButton(page, 'Close');
   await auditSteps(page, ['Picture'], 'radio');
   await tapButton(page, 'Render');
   await getButton(page, 'Share').waitFor();
   await auditScreen(page, 'Export result');
   await auditSteps(page, ['Back', 'Back', 'More for Face 1']);
-  await tapButton(page, 'Rename');
-  await getButton(page, 'Save').tap({ trial: true });
-  await auditScreen(page, 'Rename');
+  for (const dialogName of ['Rename', 'Delete']) {
+    await tapButton(page, dialogName);
+    await getButton(page, 'Cancel').tap({ trial: true });
+    await auditScreen(page, dialogName);
+    for (const name of ['Cancel', 'More for Face 1']) await tapButton(page, name);
+  }
 });

@@ -60,7 +60,7 @@ test('the stored photo is what the frame shows after drag, pinch, Rotate and Fli
   const center = await getPagePoint(frame);
   const captureFrame = async () => {
     await waitForAnimationFrames(page, 5);
-    return frame.screenshot();
+    return frame.screenshot({ style: '[aria-label="Fine-tune"] { visibility: hidden }' });
   };
   let preview = await captureFrame();
   for (const editCrop of [

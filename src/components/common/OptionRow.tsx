@@ -56,7 +56,7 @@ export const OptionRow = memoizeControl(function OptionRow({
           {label}
         </AppText>
         {description !== undefined && (
-          <AppText variant="small" color="secondaryText">
+          <AppText variant="small" color="secondaryText" numberOfLines={3}>
             {description}
           </AppText>
         )}

@@ -34,8 +34,10 @@ export function StyleCard({
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         <View style={styles.preview}>
-          <Image source={headUri} alt="" cachePolicy="memory" style={styles.image} />
-          {hairStyle && <Image source={hairStyle.imageFile} alt="" style={styles.image} />}
+          <Image source={headUri} accessibilityLabel="" cachePolicy="memory" style={styles.image} />
+          {hairStyle && (
+            <Image source={hairStyle.imageFile} accessibilityLabel="" style={styles.image} />
+          )}
         </View>
       </View>
       <AppText
