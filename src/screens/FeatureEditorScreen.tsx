@@ -8,7 +8,6 @@ import { useProjectRecord } from '../contexts/ProjectStoreContext';
 import { isFineTuning } from '../core/layout/selection';
 import { useEditorStore } from '../hooks/useEditorStore';
 import { useExclusiveAction } from '../hooks/useExclusiveAction';
-import { useGoBack } from '../hooks/useGoBack';
 import { useModelGeneration } from '../hooks/useModelGeneration';
 import { playErrorHaptic } from '../services/haptics';
 import { areFitsEqual, resetGroup } from '../stores/editorStore';
@@ -18,7 +17,6 @@ export function FeatureEditorScreen({
   navigation,
   route,
 }: ScreenProps<'FeatureEditor'>): ReactElement {
-  const handleBack = useGoBack(navigation);
   const { projectId, notice } = route.params;
   const record = useProjectRecord(projectId);
   const editor = useEditorStore(projectId);
@@ -34,7 +32,11 @@ export function FeatureEditorScreen({
     else playErrorHaptic();
   };
 
-  // Android's back button leaves fine-tuning before it leaves the screen.
+  const handleBack = (): void => {
+    if (navigation.isFocused()) navigation.pop();
+  };
+
+  // Android's back button (GO_BACK) leaves fine-tuning first; the header's (POP) does not.
   usePreventRemove(isFineTuning(selection), ({ data: { action } }) => {
     if (selection && action.type === 'GO_BACK')
       editor.setSelection({ ...selection, handleIndex: null });
