@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Entrance } from '../components/common/Entrance';
 import { NoticeCard } from '../components/common/NoticeCard';
@@ -14,7 +14,7 @@ import { useExclusiveAction } from '../hooks/useExclusiveAction';
 import { useGoBack } from '../hooks/useGoBack';
 import { useIsCompactHeight } from '../hooks/useIsCompactHeight';
 import { useProjectCreation } from '../hooks/useProjectCreation';
-import { warmUpFaceSearch } from '../services/photoImport/faceSearch';
+import { useWorkerWarmUp } from '../hooks/useWorkerWarmUp';
 import { prepareDefaultProject } from '../services/photoImport/newProject';
 import { showErrorToast } from '../services/toast';
 import type { ScreenProps } from '../types/navigation';
@@ -46,7 +46,7 @@ export function PhotoSourceScreen({ navigation }: ScreenProps<'PhotoSource'>): R
   const [chosenSource, setChosenSource] = useState<Project['source'] | null>(null);
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
 
-  useEffect(() => warmUpFaceSearch(services), [services]);
+  useWorkerWarmUp();
 
   const pickPhoto = async (source: PhotoSource): Promise<void> => {
     // Android can end the process while the camera is open.

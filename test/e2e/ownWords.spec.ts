@@ -1,6 +1,5 @@
-import path from 'node:path';
 import type { Page } from '@playwright/test';
-import { getLaunchOptions } from '../../scripts/support/chromium';
+import { FAKE_MICROPHONE_ARGUMENTS, getLaunchOptions } from '../../scripts/support/chromium';
 import { computePose } from '../../src/core/animation/computePose';
 import { findLongestVisemeTime, measureIntervalLevel } from '../support/audioSignals';
 import {
@@ -16,17 +15,9 @@ import { getChangedPixelRatio } from './support/pixels';
 import { openDefaultFaceScene } from './support/scene';
 import { readStoredRecords } from './support/storedState';
 
-/** The start of the phrase `birthday`, which Chromium's fake microphone repeats. */
-const MICROPHONE_PATH = path.join(__dirname, '../fixtures/speech/microphone.wav');
 const LOWER_FACE_REGION = { left: 0.3, top: 0.55, right: 0.7, bottom: 0.85 };
 
-test.use({
-  launchOptions: getLaunchOptions([
-    '--use-fake-ui-for-media-stream',
-    '--use-fake-device-for-media-stream',
-    `--use-file-for-fake-audio-capture=${MICROPHONE_PATH}`,
-  ]),
-});
+test.use({ launchOptions: getLaunchOptions(FAKE_MICROPHONE_ARGUMENTS) });
 
 /** Exports the only saved clip, and checks the sound and the mouth before it and on a vowel. */
 async function expectClipInVideo(page: Page, label: string) {

@@ -8,9 +8,9 @@ const CROPPED_DETECTION_TIMEOUT_MS = 5000;
 
 type FaceSearchServices = Pick<WorkerServices, 'mediaWorker'>;
 
-/** Starts loading the detector. After a failure, `findFaces` loads it again. */
-export function warmUpFaceSearch({ mediaWorker }: FaceSearchServices): void {
-  mediaWorker.warmUpDetection().catch(() => undefined);
+/** Loads the detector, and never rejects. After a failure, `findFaces` loads it again. */
+export function warmUpFaceSearch({ mediaWorker }: FaceSearchServices): Promise<void> {
+  return mediaWorker.warmUpDetection().catch(() => undefined);
 }
 
 async function runDetection(

@@ -37,6 +37,7 @@ export async function createModelFixture(projectOverrides = {}) {
     ...createModelGenerator(services, store),
     ...createThumbnailUpdater(services, store),
     projectId,
+    services,
     storage,
     actions,
     showError,
