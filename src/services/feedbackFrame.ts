@@ -17,6 +17,10 @@ export function requestFeedbackFrame(): void {
   );
 }
 
+export function isFeedbackFramePending(): boolean {
+  return deferredActions !== null;
+}
+
 /**
  * Runs `action` immediately, unless the current press is too short to have been drawn yet. Its
  * render would then block the first frame with feedback, so it waits for that frame.

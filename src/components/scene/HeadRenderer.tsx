@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { PerspectiveCamera } from 'three';
 import { colors } from '../../constants/theme';
 import type { HeadScene } from '../../rendering/headScene';
+import { isFeedbackFramePending } from '../../services/feedbackFrame';
 import type { AnimationStore } from '../../stores/animationStore';
 import type { CameraStore } from '../../stores/cameraStore';
 import { CANVAS_SCALE, waitForPreviousFrame } from './androidGl';
@@ -50,6 +51,8 @@ export function HeadRenderer({
   // A positive priority replaces fiber's own render call.
   useFrame(({ camera, size, viewport }) => {
     if (!head || size.width === 0) return;
+    // A slow GPU must not delay the frame that shows a control's pressed state.
+    if (isFeedbackFramePending()) return invalidate();
     try {
       head.setGlassesOn(glassesOn);
       const frame = {
