@@ -85,6 +85,7 @@ export function* generateHeadInSteps(
       normals,
       barePositions,
       bareNormals: computeVertexNormals(barePositions, asset.indices, asset.weldIndices),
+      rimShades: atlases.rimShades,
       morphDeltas: deformed.morphDeltas,
       ...deformed.grid,
       ...packHairGeometry(ownHair?.geometry ?? { positions: [], uvs: [], colors: [], indices: [] }),

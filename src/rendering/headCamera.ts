@@ -4,7 +4,7 @@ import { lerp, RADIANS_PER_DEGREE, smoothstep } from '../core/math';
 import type { OrbitView } from '../types/head';
 
 /** The photo is projected orthographically, so a long lens preserves the face's proportions. */
-const CAMERA_DISTANCE = 24;
+const CAMERA_DISTANCE = 80;
 /** A narrow depth range, because expo-gl requests only 16 depth bits on Android. */
 const CLIP_RADIUS = 6;
 /** Size of a fitted frame relative to the head. */

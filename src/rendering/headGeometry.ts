@@ -3,7 +3,7 @@ import type { FaceMesh } from '../core/mesh/faceMesh';
 import type { HeadAsset, HeadSection } from '../core/mesh/headAsset';
 import type { MorphTable } from './morphTable';
 
-type HeadShape = Pick<FaceMesh, 'positions' | 'normals'>;
+type HeadShape = Pick<FaceMesh, 'positions' | 'normals' | 'rimShades'>;
 
 /** Returns the geometry of `section`, with the extra attributes that the head material reads. */
 export function createSectionGeometry(
@@ -28,6 +28,7 @@ export function createSectionGeometry(
     .setAttribute('genericPosition', sliceAttribute(asset.positions, 3))
     .setAttribute('torsoWeight', sliceWeights(asset.torsoWeights))
     .setAttribute('lashWeight', sliceWeights(asset.lashWeights))
+    .setAttribute('rimShade', sliceWeights(shape.rimShades))
     .setAttribute('morphRange', sliceAttribute(morphTable.ranges, 2))
     .setIndex(new BufferAttribute(indices, 1));
 }

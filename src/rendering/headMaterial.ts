@@ -36,6 +36,7 @@ in vec2 uv;
 in vec3 genericPosition;
 in float torsoWeight;
 in float lashWeight;
+in float rimShade;
 out vec2 vUv;
 out vec4 vShadeWeights;
 
@@ -51,7 +52,10 @@ void main() {
   vec3 isUpperFace = step(vec3(0.2, -0.3, 0.15), genericPosition.yyy);
   vec3 creaseWeights = mix(lowerWeights, upperCreaseWeights, isUpperFace);
   bool hasMorphTargets = morphRange.x < morphRange.y;
-  vShadeWeights = float(hasMorphTargets) * vec4(creaseWeights, lashWeight * dot(side, eyeClosures));
+  // The shading at the face's edge belongs to the frontal view, and fades out over a turn of 30 degrees.
+  float frontalWeight = smoothstep(0.87, 1.0, modelViewMatrix[2].z) * (1.0 - genericWeight);
+  float shade = mix(1.0, rimShade, frontalWeight) * (1.0 - 0.52 * lashWeight * dot(side, eyeClosures));
+  vShadeWeights = vec4(float(hasMorphTargets) * creaseWeights, shade);
 }`;
 
 // Red light scatters furthest in skin, so a crease changes red least.
@@ -66,12 +70,12 @@ in vec4 vShadeWeights;
 void main() {
   vec3 color = sampleMipmaps(map, vUv).rgb;
   if (genericWeight > 0.0) color = mix(color, textureLod(genericMap, vUv, 0.0).rgb, genericWeight);
-  if (vShadeWeights != vec4(0.0)) {
+  if (vShadeWeights.rgb != vec3(0.0)) {
     vec3 creases = textureLod(creaseMap, vUv, 0.0).rgb * (255.0 / 128.0) - 1.0;
     vec3 shade = 1.0 + dot(creases, vShadeWeights.rgb) * vec3(0.9, 1.05, 1.08);
-    color = scaleSrgb(color, encodeFactor(shade * (1.0 - 0.8 * clamp(vShadeWeights.a, 0.0, 1.0))));
+    color = scaleSrgb(color, encodeFactor(shade));
   }
-  fragmentColor = vec4(color, 1.0);
+  fragmentColor = vec4(color * vShadeWeights.a, 1.0);
 }`;
 
 /** Returns an unlit material, since `atlas` has its lighting baked in. */

@@ -15,6 +15,9 @@ import {
   type ViewFrame,
 } from './viewFrame';
 
+/** Luma of cropped dark hair relative to the cheeks. */
+const MAX_DARK_HAIR_RATIO = 0.33;
+
 export interface PhotoAnalysis {
   frame: ViewFrame;
   regions: FaceRegions;
@@ -70,8 +73,15 @@ function estimateHairColor(frame: ViewFrame, hairCells: number[], skinColor: Rgb
   // A dark grey rim is glare on dark hair; a lighter one is grey or fair hair.
   const lumaRatio = computeLuma(...color) / (computeLuma(...skinColor) + 1);
   const isDark = smoothstep(110, 80, computeLuma(...color));
-  const maxScale = 0.42 / Math.max(0.42, lumaRatio);
-  return color.map((value) => value * lerp(1, maxScale, 0.9 * thinness * isDark)) as Rgb;
+  // The scalp shows through thin hair and lends it its hue.
+  const croppedColor = skinColor.map(
+    (value, channel) =>
+      lerp(color[channel] / (lumaRatio + 1e-3), value, 0.6) *
+      Math.min(lumaRatio, MAX_DARK_HAIR_RATIO),
+  );
+  return color.map((value, channel) =>
+    lerp(value, croppedColor[channel], 0.9 * thinness * isDark),
+  ) as Rgb;
 }
 
 /** Separates the hair, the skin and everything else in `photo`. */

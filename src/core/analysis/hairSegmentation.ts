@@ -28,6 +28,9 @@ const MIN_SCALP_SEED_COUNT = 1000;
 const BACKGROUND_STRIDE = 4;
 const BACKGROUND_SIZE = FRAME_SIZE / BACKGROUND_STRIDE;
 
+/** Weight of a padding cell as a sample of the background, relative to a photographed cell. */
+const PADDING_WEIGHT = 0.01;
+
 /** Returns the distance from the head's centre, where 1 is the outline of a large skull. */
 function measureSkullRadius(x: number, y: number): number {
   return Math.sqrt((x / 0.84) ** 2 + (y / 1.2) ** 2);
@@ -60,7 +63,7 @@ function rejectHaze(frame: ViewFrame, cells: number[]): number[] {
 
 /** Returns the person mask less the cells that have the colour of the background beside them. */
 function removeBackground(frame: ViewFrame, hairCells: number[]): Float32Array {
-  const { channels, person, photoArea } = frame;
+  const { channels, person, photoArea, padding } = frame;
   const personProximity = blurField(person, 3);
   const subsampleField = (readValue: (cell: number) => number): Float32Array =>
     createField(BACKGROUND_SIZE, (_, column, row) =>
@@ -68,7 +71,11 @@ function removeBackground(frame: ViewFrame, hairCells: number[]): Float32Array {
     );
   const background = inpaintFields(
     channels.map((channel) => subsampleField((cell) => channel[cell])),
-    subsampleField((cell) => (personProximity[cell] < 0.03 ? photoArea[cell] : 0)),
+    // The mask can cover all of a cut-out photo, whose only background is then the padding.
+    subsampleField(
+      (cell) =>
+        (personProximity[cell] < 0.03 ? photoArea[cell] : 0) + PADDING_WEIGHT * padding[cell],
+    ),
   );
   const hairColor = computeTrimmedMean(readCellColors(frame, hairCells), 0.2, 0.8);
   return createSubjectField(frame, (cell, x, y) => {

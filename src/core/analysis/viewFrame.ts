@@ -31,6 +31,8 @@ export interface ViewFrame {
   contrast: Float32Array;
   /** 1 where the photo covers the cell. */
   photoArea: Float32Array;
+  /** 1 where the crop shows its flat fill: beside a small photo, or through a transparent one. */
+  padding: Float32Array;
   /** Person probability; 0 everywhere if there is no mask. */
   person: Float32Array;
   /** The cells on or near the person or the face. Analysis skips all others. */
@@ -90,8 +92,8 @@ export function readCellColors({ channels }: ViewFrame, cells: number[]): Rgb[] 
   return cells.map((cell) => [channels[0][cell], channels[1][cell], channels[2][cell]]);
 }
 
-/** Removes from `photoArea` the flat fill that surrounds a photo that is smaller than its crop. */
-function excludePadding({ channels, contrast, photoArea, person }: ViewFrame): void {
+/** Moves the cells of the flat fill that surrounds the photo from `photoArea` to `padding`. */
+function excludePadding({ channels, contrast, photoArea, padding, person }: ViewFrame): void {
   const isOutside = new Float32Array(photoArea.length);
   const isFill = new Float32Array(photoArea.length);
   for (let cell = 0; cell < photoArea.length; cell++) {
@@ -102,9 +104,11 @@ function excludePadding({ channels, contrast, photoArea, person }: ViewFrame): v
     isOutside[cell] = 1 - photoArea[cell];
     isFill[cell] = difference < FILL_TOLERANCE ? 1 : isOutside[cell];
   }
-  const padding = blurField(selectConnectedCells(isFill, isOutside), 1);
+  const fillProximity = blurField(selectConnectedCells(isFill, isOutside), 1);
   for (let cell = 0; cell < padding.length; cell++) {
-    if (padding[cell] > 0.01) photoArea[cell] = person[cell] = 0;
+    if (fillProximity[cell] <= 0.01) continue;
+    padding[cell] = photoArea[cell] * isFill[cell];
+    photoArea[cell] = person[cell] = 0;
   }
 }
 
@@ -115,8 +119,8 @@ export function createViewFrame(
   camera: PhotoCamera,
   faceProximity: Float32Array,
 ): ViewFrame {
-  const [red, green, blue, contrast, photoArea, person] = Array.from(
-    { length: 6 },
+  const [red, green, blue, contrast, photoArea, padding, person] = Array.from(
+    { length: 7 },
     () => new Float32Array(FRAME_SIZE * FRAME_SIZE),
   );
   const mask = personMask && new Float32Array(personMask);
@@ -153,6 +157,7 @@ export function createViewFrame(
     channels: [red, green, blue],
     contrast,
     photoArea,
+    padding,
     person,
     subjectCells: [],
   };

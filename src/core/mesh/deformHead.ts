@@ -18,6 +18,20 @@ const OPEN_MOUTH_WEIGHTS: MorphWeights = { jawOpen: 0.3, upperLipRaise: 1, lower
 /** The contour's points from one ear over the chin to the other. */
 const JAW_POINT_RANGE = { min: 4, max: 14 };
 
+/**
+ * From each control vertex of the nose to the position that its outline point marks. The outline runs
+ * outside the alae, whose side walls would otherwise be textured with the cheeks.
+ */
+const NOSE_POINT_OFFSETS: Point[] = [
+  { x: 0, y: 0 },
+  { x: 0.024, y: 0.012 },
+  { x: 0.018, y: 0.01 },
+  { x: 0, y: 0.008 },
+  { x: -0.018, y: 0.01 },
+  { x: -0.024, y: 0.012 },
+  { x: 0, y: 0 },
+];
+
 const FOREHEAD_CONTROL_INDICES = [16, 17, 0, 1, 2].map((index) =>
   getControlIndex('contour', index),
 );
@@ -44,10 +58,14 @@ function warpHead(asset: HeadAsset, warp: Warp): Float32Array {
   return warped;
 }
 
-/** Returns the generic controls, with those of the jaw moved onto its outline as seen from the front. */
+/** Returns the generic controls, with those of the nose and the jaw moved onto their frontal outlines. */
 function locateWarpSources(asset: HeadAsset): Point[] {
   const { positions, neckWeights, earWeights } = asset;
   const sources = readControls(positions, asset.controlIndices);
+  getGroupControls(sources, 'nose').forEach((point, index) => {
+    point.x += NOSE_POINT_OFFSETS[index].x;
+    point.y += NOSE_POINT_OFFSETS[index].y;
+  });
   const contour = getGroupControls(sources, 'contour');
   for (let index = JAW_POINT_RANGE.min; index <= JAW_POINT_RANGE.max; index++) {
     const [previous, point, next] = contour.slice(index - 1, index + 2);

@@ -8,9 +8,6 @@ const GRID_EXTENT = 2;
 
 const CELL_SIZE = (2 * GRID_EXTENT) / (GRID_SIZE - 1);
 
-/** The generic face lies this much further in front of the ears than an average one. */
-const FACE_DEPTH_EXCESS = 0.16;
-
 /** The generic crown is this much higher than an average one. */
 const CROWN_EXCESS = 0.13;
 
@@ -23,11 +20,6 @@ export interface DeformationGrid {
 /** Returns the head space coordinate of the grid column or row `index`. */
 export function getGridCoordinate(index: number): number {
   return index * CELL_SIZE - GRID_EXTENT;
-}
-
-/** Returns the Z on an average head of a point that has `z` on the generic one. */
-export function correctDepth(z: number): number {
-  return z - FACE_DEPTH_EXCESS * smoothstep(0.05, 0.8, z);
 }
 
 /**
@@ -46,7 +38,6 @@ export function warpPositions(grid: DeformationGrid, positions: Float32Array): F
     const lower = (row | 0) * GRID_SIZE + (column | 0);
     const upper = lower + GRID_SIZE;
     warped[offset + 1] -= CROWN_EXCESS * smoothstep(0.45, 1.35, positions[offset + 1]);
-    warped[offset + 2] = correctDepth(positions[offset + 2]);
     for (let axis = 0; axis < 2; axis++) {
       const values = axis === 0 ? gridOffsetsX : gridOffsetsY;
       warped[offset + axis] +=

@@ -22,6 +22,8 @@ export interface FaceMesh extends DeformationGrid, OwnHairMesh {
   /** The head under a bundled hairstyle. Its skull is the generic one after `warpPositions`. */
   barePositions: Float32Array;
   bareNormals: Float32Array;
+  /** Per vertex, the factor for sRGB values in the frontal view; 255 stands for 1. */
+  rimShades: Uint8Array;
   /** One XYZ position delta per morph entry of `HeadAsset`. */
   morphDeltas: Float32Array;
   /** The colour of the person's hair, or of the eyebrows if the photo shows no hair. */
@@ -41,5 +43,7 @@ export function parseFaceMesh(bytes: Uint8Array): FaceMesh {
       `Face mesh has formatVersion=${formatVersion}, expected ${FORMAT_VERSION}`,
     );
   }
+  // A mesh of generator version 1 has no `rimShades`, and a thumbnail can be rendered from it.
+  mesh.rimShades ??= new Uint8Array(mesh.positions.length / 3).fill(255);
   return mesh;
 }

@@ -1,17 +1,28 @@
 import type { FaceFit, Point } from '../../types/layout';
 import { clamp, lerp, RADIANS_PER_DEGREE, smoothstep } from '../math';
 import { getGroupControls, INNER_LIP_PAIRS, MIRROR_CONTROL_INDICES, type Point3 } from './controls';
-import { correctDepth } from './deformationGrid';
 import { fitPhotoCamera, mapPhotoToView, type PhotoCamera } from './photoCamera';
 
 /** Yaw in degrees up to which asymmetry counts as the person's own, and from which none does. */
-const SYMMETRY_YAW_RANGE = { min: 5.5, max: 10 };
+const SYMMETRY_YAW_RANGE = { min: 5, max: 9 };
 
 /** Largest gap between the lips that closing the mouth accounts for, in head space units. */
 const MAX_MOUTH_GAP = 0.3;
 
-/** Fractions of the gap between the lips by which each feature moves when the mouth closes. */
-const CLOSING_RATIOS = { upperLip: 0.4, lipGrowth: 0.1, cornerInward: 0.3, chin: 0.4 };
+/**
+ * Fractions of the gap between the lips by which each feature moves when the mouth closes, measured
+ * between smiling and neutral portraits of the same people. The corners move only part of the way,
+ * since the cheeks keep the smile.
+ */
+const CLOSING_RATIOS = {
+  upperLip: 0.4,
+  upperLipGrowth: 0.14,
+  lowerLipGrowth: 0.18,
+  cornerInward: 0.35,
+  cornerDownward: 0.1,
+  ala: 0.16,
+  chin: 0.3,
+};
 
 export interface FaceShape {
   camera: PhotoCamera;
@@ -49,12 +60,20 @@ function closeMouth(points: Point[], mouthGap: number): void {
     for (const index of upperIndices) mouth[index].y -= gap * CLOSING_RATIOS.upperLip;
     for (const index of lowerIndices) mouth[index].y += gap * (1 - CLOSING_RATIOS.upperLip);
   }
-  // A smile stretches the upper lip thin.
-  for (const point of mouth.slice(1, 6)) point.y += mouthGap * CLOSING_RATIOS.lipGrowth;
+  // A smile stretches the lips thin, and lifts and widens the mouth's corners and the alae.
+  for (const point of mouth.slice(1, 6)) point.y += mouthGap * CLOSING_RATIOS.upperLipGrowth;
+  for (const point of mouth.slice(7, 10)) point.y -= mouthGap * CLOSING_RATIOS.lowerLipGrowth;
+  const nose = getGroupControls(points, 'nose');
+  for (const index of [1, 2, 4, 5]) {
+    nose[index].x += Math.sign(index - 3) * mouthGap * CLOSING_RATIOS.ala;
+    nose[index].y -= mouthGap * CLOSING_RATIOS.ala;
+  }
   const centerX = (mouth[0].x + mouth[6].x) / 2;
   const halfWidth = Math.max(mouth[6].x - centerX, mouthGap);
   for (const point of mouth) {
-    point.x -= ((point.x - centerX) / halfWidth) * mouthGap * CLOSING_RATIOS.cornerInward;
+    const ratio = clamp((point.x - centerX) / halfWidth, -1, 1);
+    point.x -= ratio * mouthGap * CLOSING_RATIOS.cornerInward;
+    point.y -= ratio ** 2 * mouthGap * CLOSING_RATIOS.cornerDownward;
   }
   for (const corner of [mouth[0], mouth[6]]) {
     corner.y -= clamp((corner.y - mouth[11].y) / 2, 0, mouthGap * CLOSING_RATIOS.upperLip);
@@ -65,8 +84,7 @@ function closeMouth(points: Point[], mouthGap: number): void {
 }
 
 /** Removes the camera and the mouth opening from `fit`.  */
-export function estimateFaceShape(genericControls: Point3[], fit: FaceFit): FaceShape {
-  const controls = genericControls.map((control) => ({ ...control, z: correctDepth(control.z) }));
+export function estimateFaceShape(controls: Point3[], fit: FaceFit): FaceShape {
   const photoPoints = fit.featureGroups.flatMap((group) => group.points);
   if (!fit.hasOpenMouth) mergeInnerLips(photoPoints);
   const camera = fitPhotoCamera(controls, photoPoints);

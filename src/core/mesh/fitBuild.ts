@@ -13,6 +13,9 @@ const EAR_WIDTH_RANGE = { min: 0.06, max: 0.19 };
 const TYPICAL_EAR_WIDTH = 0.13;
 const MAX_EAR_SHIFT = 0.12;
 
+/** The generic ears lie this much further back than average ones. */
+const EAR_ADVANCE = 0.03;
+
 /** Scales the neck in `positions` to the photographed width, if the photo shows the neck. */
 function fitNeck(
   asset: HeadAsset,
@@ -68,7 +71,7 @@ function fitEar(
     EAR_WIDTH_RANGE.min,
   );
   // An ear that stands out further tends to be larger.
-  const enlargement = ear.width - 0.1;
+  const enlargement = ear.width - 0.05;
   const shift = clamp(ear.y - center.y, -MAX_EAR_SHIFT, MAX_EAR_SHIFT);
   asset.earWeights.forEach((weight, vertex) => {
     const sideWeight = smoothstep(0.3, 0.55, positions[vertex * 3] * sign);
@@ -85,7 +88,7 @@ function fitEar(
     const falloff = sideWeight * smoothstep(1, 0.4, distance);
     positions[vertex * 3 + 1] +=
       (shift + (positions[vertex * 3 + 1] - center.y) * enlargement) * falloff;
-    positions[vertex * 3 + 2] *= 1 + enlargement * falloff;
+    positions[vertex * 3 + 2] += (EAR_ADVANCE + positions[vertex * 3 + 2] * enlargement) * falloff;
   });
 }
 

@@ -1,51 +1,69 @@
 import type { Point } from '../../types/layout';
 import { lerp, smoothstep } from '../math';
-import { getGroupControls, readControls } from './controls';
-import { HEAD_PART, type HeadAsset } from './headAsset';
+import { getGroupControls } from './controls';
+import type { HeadAsset } from './headAsset';
 
-/** The generic jaw's angle lies this much further back than an average one. */
-const JAW_ANGLE_OFFSET = 0.07;
+/** The generic jaw's angle and throat lie this much further back than average ones. */
+const JAW_ANGLE_OFFSET = 0.08;
+const THROAT_OFFSET = 0.09;
+
+/** A Gaussian change of depth on the generic face, mirrored about X = 0. */
+interface DepthOffset extends Point {
+  radiusX: number;
+  radiusY: number;
+  /** Forward displacement at the centre. */
+  depth: number;
+}
 
 function evaluateGaussian(x: number, y: number): number {
-  return Math.exp(-x * x - y * y);
+  const squaredDistance = x * x + y * y;
+  return squaredDistance < 7 ? Math.exp(-squaredDistance) : 0;
 }
 
 /**
- * Adjusts the depth of the nose, cheeks and lips in `positions`. A front view holds no depth, so this
- * follows proportions: a long, narrow nose projects further, and so do full lips.
+ * A front view holds no depth, so the offsets follow proportions: a long, narrow nose projects
+ * further, with a stronger brow ridge and flatter cheeks, and so do full lips.
  */
-export function fitProfile(asset: HeadAsset, positions: Float32Array, targets: Point[]): void {
+function listDepthOffsets(targets: Point[]): DepthOffset[] {
   const [nose, mouth] = [getGroupControls(targets, 'nose'), getGroupControls(targets, 'mouth')];
   const nasalIndex = (nose[1].x - nose[5].x) / Math.max(0.1, nose[0].y - nose[3].y);
   const lipFullness = smoothstep(0.12, 0.26, mouth[3].y - mouth[8].y);
-  const prominence = (smoothstep(1.1, 0.8, nasalIndex) + 1 - lipFullness) / 2;
-  const noseOffset = lerp(0.015, 0.075, prominence);
-  const cheekOffset = lerp(-0.02, -0.06, prominence);
-  const lipOffset = lerp(-0.005, 0.04, lipFullness);
-
-  const controls = readControls(asset.positions, asset.controlIndices);
-  const tipY = getGroupControls(controls, 'nose')[6].y;
-  const lipLineY = getGroupControls(controls, 'mouth')[11].y;
-  asset.parts.forEach((part, vertex) => {
-    const x = asset.positions[vertex * 3];
-    const y = asset.positions[vertex * 3 + 1];
-    const z = asset.positions[vertex * 3 + 2];
-    if (part === HEAD_PART.eyeball) return;
-    const noseWeight =
-      // The flat top keeps the tip round.
-      Math.tanh(2 * evaluateGaussian(x / 0.115, (y - tipY) / (y > tipY ? 0.29 : 0.16))) *
-      smoothstep(0.9, 1.02, z);
-    const lipWeight = evaluateGaussian(x / 0.28, (y - lipLineY) / 0.16) * smoothstep(0.5, 0.8, z);
-    const cheekWeight =
-      part === HEAD_PART.skin
-        ? evaluateGaussian((Math.abs(x) - 0.42) / 0.18, (y + 0.42) / 0.24) * smoothstep(0.2, 0.6, z)
-        : 0;
-    const jawWeight =
-      smoothstep(0.25, 0.45, Math.abs(x)) * evaluateGaussian((y + 0.75) / 0.28, (z - 0.3) / 0.35);
-    positions[vertex * 3 + 2] +=
-      JAW_ANGLE_OFFSET * jawWeight +
-      noseOffset * noseWeight +
-      lipOffset * lipWeight +
-      cheekOffset * cheekWeight;
+  const relief = (smoothstep(1.1, 0.8, nasalIndex) + 1 - lipFullness) / 2;
+  return Object.values({
+    browRidge: { x: 0, y: 0.2, radiusX: 0.35, radiusY: 0.14, depth: lerp(0.01, 0.035, relief) },
+    browTail: { x: 0.54, y: 0.2, radiusX: 0.17, radiusY: 0.15, depth: 0.06 },
+    outerCanthus: { x: 0.48, y: 0, radiusX: 0.14, radiusY: 0.14, depth: -0.033 },
+    innerCanthus: { x: 0.17, y: 0, radiusX: 0.08, radiusY: 0.12, depth: 0.01 },
+    dorsum: { x: 0, y: -0.2, radiusX: 0.115, radiusY: 0.19, depth: lerp(0.035, 0.09, relief) },
+    nasalTip: { x: 0, y: -0.42, radiusX: 0.11, radiusY: 0.09, depth: lerp(-0.02, 0.01, relief) },
+    ala: { x: 0.18, y: -0.4, radiusX: 0.08, radiusY: 0.1, depth: lerp(0.01, -0.02, relief) },
+    cheek: { x: 0.42, y: -0.42, radiusX: 0.18, radiusY: 0.24, depth: lerp(0.01, -0.03, relief) },
+    jowl: { x: 0.42, y: -0.8, radiusX: 0.18, radiusY: 0.22, depth: 0.025 },
+    lips: { x: 0, y: -0.7, radiusX: 0.28, radiusY: 0.16, depth: lerp(-0.025, 0.03, lipFullness) },
+    chin: { x: 0, y: -1.03, radiusX: 0.25, radiusY: 0.16, depth: lerp(0, -0.025, lipFullness) },
   });
+}
+
+/** Adjusts the depth of the face, the jaw and the throat in `positions`. */
+export function fitProfile(asset: HeadAsset, positions: Float32Array, targets: Point[]): void {
+  const depthOffsets = listDepthOffsets(targets);
+  for (let start = 0; start < positions.length; start += 3) {
+    const x = Math.abs(asset.positions[start]);
+    const y = asset.positions[start + 1];
+    const z = asset.positions[start + 2];
+    const jawWeight =
+      smoothstep(0.25, 0.45, x) * evaluateGaussian((y + 0.75) / 0.28, (z - 0.25) / 0.3);
+    const throatWeight =
+      smoothstep(-0.7, -1.1, y) * smoothstep(0.85, 0.35, z) * smoothstep(-1.2, 0.2, z);
+    positions[start + 2] += JAW_ANGLE_OFFSET * jawWeight + THROAT_OFFSET * throatWeight;
+    // The eyeballs and the teeth move with the skin in front of them.
+    const faceWeight = smoothstep(0.1, 0.55, z);
+    for (let index = 0; index < depthOffsets.length && faceWeight > 0; index++) {
+      const offset = depthOffsets[index];
+      positions[start + 2] +=
+        faceWeight *
+        offset.depth *
+        evaluateGaussian((x - offset.x) / offset.radiusX, (y - offset.y) / offset.radiusY);
+    }
+  }
 }

@@ -88,9 +88,11 @@ export function computeHairCoverage(input: HairInput, hanging: HangingHair[]): F
     const photographed =
       smoothstep(0.1, 0.9, hairValue / Math.max(evidence, 0.5)) * smoothstep(-0.2, 0, point.y);
     // The temples are so foreshortened that their shading passes for hair.
-    const minDepth = 0.3 + 0.13 * smoothstep(0.4, 0.15, point.y) + Math.max(0, 1.2 * yaw * point.x);
+    const minDepth =
+      0.38 + 0.18 * smoothstep(0.4, 0.15, point.y) + Math.max(0, 1.2 * yaw * point.x);
     const depth = Math.min(point.z * Math.cos(yaw) - point.x * Math.sin(yaw), point.z + 0.05);
-    const visibility = smoothstep(minDepth, minDepth + 0.2, depth) * smoothstep(0.1, 0.5, evidence);
+    const visibility =
+      smoothstep(minDepth, minDepth + 0.24, depth) * smoothstep(0.1, 0.5, evidence);
     return lerp(inferred, photographed, visibility);
   });
 }

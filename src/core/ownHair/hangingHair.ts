@@ -23,17 +23,15 @@ export interface HangingHair {
   earCoverage: number;
 }
 
-function findEndRow({ hairDepths, earCoverage, isCropped }: SilhouetteSide): number {
+function findEndRow({ hairDepths, skinRadii, earCoverage, isCropped }: SilhouetteSide): number {
   const depths = smoothProfile(hairDepths, 1);
   const reachesJaw = depths[JAW_ROW] > MIN_DEPTH;
   if (!reachesJaw && earCoverage === 0) return EQUATOR_ROW;
   let endRow = reachesJaw ? JAW_ROW : EQUATOR_ROW;
-  while (
-    endRow < LAST_ROW &&
-    (depths[endRow + 1] > MIN_DEPTH || (reachesJaw && isCropped[endRow + 1]))
-  ) {
-    endRow++;
-  }
+  // Hair continues past the photo's edge, unless that edge is the bare neck of a cut-out.
+  const hasHair = (row: number): boolean =>
+    depths[row] > MIN_DEPTH || (reachesJaw && isCropped[row] && skinRadii[row] === 0);
+  while (endRow < LAST_ROW && hasHair(endRow + 1)) endRow++;
   return endRow;
 }
 

@@ -1,6 +1,7 @@
 import type { Steps } from '../../types/steps';
 import type { PhotoAnalysis } from '../analysis/analyzePhoto';
 import { measureEye } from '../analysis/eyes';
+import type { FaceMesh } from '../mesh/faceMesh';
 import type { FaceShape } from '../mesh/faceShape';
 import { HEAD_PART, type HeadAsset } from '../mesh/headAsset';
 
@@ -19,6 +20,7 @@ import { mirrorHiddenSide } from './mirrorHiddenSide';
 import { createPhotoMasks } from './photoMasks';
 import { computeHeadPhotoWeights, computeShellPhotoWeights } from './photoWeights';
 import { projectSurface, sampleAtVertex, type ProjectedSurface } from './projection';
+import { computeRimShades } from './rimShades';
 import {
   computeScalpCoverages,
   createAttributes,
@@ -45,16 +47,17 @@ function maskSamples(samples: PhotoSamples, mask: Float32Array): PhotoSamples {
 }
 
 /** Paints the own-hair and the bare atlas over the generic one, whose mouth interior they keep. */
-export function* bakeAtlases(input: BakeInput): Steps<AtlasPair> {
+export function* bakeAtlases(input: BakeInput): Steps<AtlasPair & Pick<FaceMesh, 'rimShades'>> {
   const { asset, genericAtlas, photo, shape, analysis, head, ownHair } = input;
   const atlases = createAtlasPair(genericAtlas);
   const masks = createPhotoMasks(analysis);
   const computeGains = createLightingCorrection(analysis, shape);
   const eyes = [measureEye(photo, shape, 'eyeL'), measureEye(photo, shape, 'eyeR')];
+  const gains = computeGains(head);
   const headSamples = {
     surface: head,
     weights: computeHeadPhotoWeights(asset, head, analysis),
-    gains: computeGains(head),
+    gains: gains.slice(),
   };
   liftCheekShading(headSamples.gains, head, analysis);
   yield;
@@ -110,5 +113,15 @@ export function* bakeAtlases(input: BakeInput): Steps<AtlasPair> {
     createEyeLayer(atlases, photo, shape.camera, eyes),
   ]);
   padIslands(atlases);
-  return atlases;
+  const { symmetry } = shape;
+  const rimShades = computeRimShades({
+    asset,
+    head,
+    analysis,
+    symmetry,
+    attributes,
+    photoMask: masks.ownHair,
+    gains,
+  });
+  return { ...atlases, rimShades };
 }

@@ -11,8 +11,8 @@ import { sampleAtVertex, type ProjectedSurface } from './projection';
 /** Standard deviation of the brightness of smooth skin, relative to its mean. */
 const SKIN_CONTRAST = 0.025;
 
-/** Darkening of the neck beside the jaw, which outlines the jaw when the head is turned. */
-const JAW_SHADOW = 0.13;
+/** Darkening of the jaw's underside and of the neck below it, which outlines the jaw from the side. */
+const JAW_SHADOW = 0.24;
 
 /** Brightness of a closed eyelid relative to the cheek. */
 const LID_SHADE = 0.9;
@@ -93,15 +93,20 @@ export function computeSkinFill(
     const z = positions[vertex * 3 + 2];
     const earWeight = asset.earWeights[vertex] / 255;
     const neckWeight = asset.neckWeights[vertex] / 255;
-    const depthBelowJaw = -0.6 - 0.9 * z - y;
+    const depthBelowJaw = -0.62 - 0.8 * z - y;
     const jawShadow =
-      neckWeight *
-      smoothstep(0.55, 0.1, depthBelowJaw) *
-      smoothstep(-0.25, 0.05, z) *
-      smoothstep(0.25, 0.45, Math.abs(positions[vertex * 3]));
+      lerp(
+        0.6 * neckWeight * smoothstep(0.6, 0.1, depthBelowJaw),
+        1,
+        smoothstep(-0.25, -0.7, normals[vertex * 3 + 1]),
+      ) *
+      smoothstep(-0.42, -0.85, y) *
+      smoothstep(-0.3, 0.05, z) *
+      smoothstep(0.75, 0.45, z) *
+      (1 - earWeight);
     const lidWeight = Math.max(
       asset.eyelidWeights[vertex] / 255,
-      smoothstep(0.6, 0.7, z) *
+      smoothstep(0.74, 0.84, z) *
         smoothstep(0, 0.05, sampleAtVertex(analysis.regions.eyes, samples.surface, vertex)),
     );
     const photoRatio =

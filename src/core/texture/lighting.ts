@@ -71,13 +71,13 @@ function measureImbalance(analysis: PhotoAnalysis, luma: Float32Array, yaw: numb
 }
 
 /**
- * Multiplies `gains` to lift the shading at the edge of the cheeks, which belongs to the frontal
+ * Multiplies `gains` to lift the shading at the edge of the cheeks and temples, which belongs to the frontal
  * view and would show as a dark band on a turned head. Stubble is grainy and is left as it is.
  */
 export function liftCheekShading(
   gains: Float32Array,
   head: ProjectedSurface,
-  { frame, skin, skinColor }: PhotoAnalysis,
+  { frame, regions, skin, skinColor }: PhotoAnalysis,
 ): void {
   const targetLuma = 0.76 * computeLuma(...skinColor);
   const [red, green, blue] = frame.channels;
@@ -94,9 +94,14 @@ export function liftCheekShading(
   head.facings.forEach((_, vertex) => {
     const y = head.positions[vertex * 3 + 1];
     const weight =
-      smoothstep(0.38, 0.54, Math.abs(head.positions[vertex * 3])) *
+      smoothstep(
+        0.38,
+        0.54,
+        Math.abs(head.positions[vertex * 3]) - 0.1 * smoothstep(-0.2, -0.05, y),
+      ) *
       smoothstep(-1, -0.7, y) *
-      smoothstep(0.08, -0.08, y);
+      smoothstep(0.45, 0.25, y) *
+      (1 - sampleAtVertex(regions.brows, head, vertex));
     gains[vertex] *= 1 + weight * sampleAtVertex(deficits, head, vertex);
   });
 }
@@ -127,7 +132,7 @@ export function createLightingCorrection(
       const sideGain = (1 + Math.exp(clamp(-Math.sign(x) * imbalance * strength, -1.4, 1.4))) / 2;
       const hairWeight = sampleAtVertex(hairProximity, surface, vertex);
       const hairLuma = sampleAtVertex(hairLumas, surface, vertex) / (hairWeight + 1e-3);
-      const glareGain = Math.min(1, glareLuma / (Math.abs(hairLuma) + 1)) ** 0.6;
+      const glareGain = Math.min(1, glareLuma / (Math.abs(hairLuma) + 1)) ** 0.8;
       return sideGain * lerp(1, glareGain, smoothstep(0.4, 0.8, hairWeight));
     });
 }

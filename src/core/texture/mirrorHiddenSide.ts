@@ -20,7 +20,7 @@ export function mirrorHiddenSide(
   const weights = facings.map((facing, vertex) => {
     const x = positions[vertex * 3] * hiddenSign;
     const y = positions[vertex * 3 + 1];
-    const viewAzimuth = Math.atan2(x, positions[vertex * 3 + 2] - 0.25) + Math.abs(camera.yaw);
+    const viewAzimuth = Math.atan2(x, positions[vertex * 3 + 2] - 0.38) + Math.abs(camera.yaw);
     // The side of the nose and the edge of the chin; the eyelids keep their own texels.
     const isEdgeOn =
       smoothstep(0.55, 0.25, facing) *

@@ -1,15 +1,34 @@
 import type { PhotoAnalysis } from '../analysis/analyzePhoto';
+import { createSubjectField } from '../analysis/viewFrame';
 import { lerp, smoothstep } from '../math';
 import { HEAD_PART, type HeadAsset } from '../mesh/headAsset';
 import { blurField } from '../raster/blur';
 import { sampleAtVertex, type ProjectedSurface } from './projection';
 
+/** Returns 1 for the cells of smooth skin that are greyer than the cheeks: they reflect the room. */
+function measureSheen({ frame, skin, skinColor }: PhotoAnalysis): Float32Array {
+  const [red, , blue] = frame.channels;
+  const contrast = blurField(frame.contrast, 2);
+  const cheekSaturation = Math.max(0.01, 1 - skinColor[2] / (skinColor[0] + 1));
+  const sheen = createSubjectField(frame, (cell) => {
+    const saturation = Math.max(0.01, 1 - blue[cell] / (red[cell] + 1));
+    return (
+      skin[cell] *
+      smoothstep(0.95, 0.75, saturation / cheekSaturation) *
+      smoothstep(0.05, 0.035, contrast[cell])
+    );
+  });
+  return blurField(sheen, 3);
+}
+
 /** Returns, per vertex of the head, how well the camera sees it: 0 if it is hidden or edge-on. */
 export function computeHeadPhotoWeights(
   asset: HeadAsset,
   head: ProjectedSurface,
-  { regions, skin }: PhotoAnalysis,
+  analysis: PhotoAnalysis,
 ): Float32Array {
+  const { regions, skin } = analysis;
+  const sheen = measureSheen(analysis);
   const skinProximity = blurField(skin, 6);
   return head.facings.map((facing, vertex) => {
     if (asset.parts[vertex] !== HEAD_PART.skin) return 0;
@@ -17,10 +36,16 @@ export function computeHeadPhotoWeights(
     const z = head.positions[vertex * 3 + 2];
     const faceProximity = sampleAtVertex(regions.faceProximity, head, vertex);
     // The sides of the nose, the lids and the lips have no better source than the photo.
-    const isFeature = smoothstep(0.8, 0.97, faceProximity) * smoothstep(0.55, 0.7, z);
+    const isFeature = smoothstep(0.8, 0.97, faceProximity) * smoothstep(0.7, 0.86, z);
+    // Sheen belongs to the frontal view, and would stretch into a grey stain.
+    const minFacing = lerp(
+      0.15,
+      0.35,
+      sampleAtVertex(sheen, head, vertex) * smoothstep(0, -0.15, y),
+    );
     const faceWeight = Math.max(
       isFeature,
-      smoothstep(0.15, 0.55, facing) * smoothstep(0.15, 0.4, z),
+      smoothstep(minFacing, minFacing + 0.4, facing) * smoothstep(0.2, 0.5, z),
     );
     const isOutsideFace = smoothstep(0.5, 0.35, faceProximity);
     const neckWeight =
@@ -44,7 +69,7 @@ export function computeShellPhotoWeights(
 ): Float32Array {
   const hairProximity = blurField(hair, 3);
   return shell.facings.map((facing, vertex) => {
-    const isInFront = smoothstep(0.3, 0.5, shell.positions[vertex * 3 + 2]);
+    const isInFront = smoothstep(0.36, 0.64, shell.positions[vertex * 3 + 2]);
     const isHair = smoothstep(0.6, 0.95, sampleAtVertex(hairProximity, shell, vertex));
     // Hanging hair is seen from the side over a large area, where stretched texels would show.
     const minFacing = lerp(0.15, 0.42, smoothstep(0.3, -0.1, shell.positions[vertex * 3 + 1]));

@@ -1,3 +1,4 @@
+import { HEAD_UNITS_PER_PHOTO } from '../../../src/constants/headSpace';
 import { colors } from '../../../src/constants/theme';
 import { computeLuma } from '../../../src/core/raster/image';
 import { computeMean } from '../../../src/core/raster/profile';
@@ -54,6 +55,16 @@ describe('own hair', () => {
     const { mesh, atlas } = await generatePortraitHead({ hair: SHAPES.shortHair, overlay });
     expect(Math.max(...readHairCoordinates(mesh, 1))).toBeGreaterThan(1.15);
     expect(Math.max(...readSkinLumas(atlas, (_, y) => y > 1))).toBeLessThan(80);
+  });
+
+  test('the wall inside a cut-out photo does not become hair', async () => {
+    const { mesh } = await generatePortraitHead({
+      hair: SHAPES.shortHair,
+      background: colors.photoFill,
+      underlay: '<ellipse rx="1.3" ry="1.8" fill="#f0d8b8"/>',
+    });
+    expect(Math.max(...readHairCoordinates(mesh, 0))).toBeLessThan(0.93);
+    expect(Math.max(...readHairCoordinates(mesh, 1))).toBeLessThan(1.37);
   });
 
   test.each([
@@ -141,6 +152,21 @@ describe('light', () => {
     const [bright, dark] = [measureCheek(atlas, 1), measureCheek(atlas, -1)];
     expect(bright / dark).toBeLessThan(1.2);
     expect((bright + dark) / 2 / SKIN_LUMA).toBeCloseTo(1, 1);
+  });
+
+  test('the shading at the edge of the face is in rimShades, not in the atlas', async () => {
+    const { atlas, mesh } = await generatePortraitHead({
+      getGain: (x) => (Math.abs(x - 0.5) * HEAD_UNITS_PER_PHOTO > 0.58 ? 0.55 : 1),
+    });
+    const isRim = (x, y, z) => Math.abs(x) > 0.63 && Math.abs(y + 0.3) < 0.15 && z > 0.3;
+    const readShades = (predicate) =>
+      [...mesh.rimShades]
+        .filter((_, vertex) => predicate(...asset.positions.subarray(vertex * 3, vertex * 3 + 3)))
+        .map((shade) => shade / 255);
+    const atlasRatio = computeMean(readSkinLumas(atlas, isRim)) / SKIN_LUMA;
+    expect(atlasRatio).toBeGreaterThan(0.72);
+    expect(atlasRatio * computeMean(readShades(isRim))).toBeCloseTo(0.55, 1);
+    expect(Math.min(...readShades((x, _, z) => Math.abs(x) < 0.3 && z > 0.9))).toBe(1);
   });
 
   test('a dim photo is brightened, but not beyond the skin tone', async () => {

@@ -5,7 +5,6 @@ import { FACE_GUIDE } from '../../../src/constants/limits';
 import { createFeatureGroup } from '../../../src/core/layout/featureGroups';
 import { RADIANS_PER_DEGREE } from '../../../src/core/math';
 import { getGroupControls, readControls } from '../../../src/core/mesh/controls';
-import { correctDepth } from '../../../src/core/mesh/deformationGrid';
 import { parseHeadAsset } from '../../../src/core/mesh/headAsset';
 import { projectToView } from '../../../src/core/mesh/photoCamera';
 import { FEATURE_GROUP_IDS } from '../../../src/types/layout';
@@ -29,9 +28,7 @@ export const genericHead = {
 
 /** Returns the fit of the generic head, turned by `yaw` degrees, with its lips `mouthGap` apart. */
 export function createGenericFit({ yaw = 0, mouthGap = 0 } = {}) {
-  const points = genericControls.map((control) =>
-    projectToView(yaw * RADIANS_PER_DEGREE, { ...control, z: correctDepth(control.z) }),
-  );
+  const points = genericControls.map((control) => projectToView(yaw * RADIANS_PER_DEGREE, control));
   const mouth = getGroupControls(points, 'mouth');
   for (const index of [7, 8, 9, 13, 14, 15]) mouth[index].y -= mouthGap;
   const photoPoints = points.map(({ x, y }) => ({

@@ -29,6 +29,9 @@ export async function generatePortraitHead({
   overlay = '',
   getGain = (_x: number) => 1,
   hasMask = true,
+  background = BACKGROUND,
+  /** Shapes behind the person that the mask includes. */
+  underlay = '',
 } = {}) {
   const [eyeL, eyeR, browL, browR, , mouth, contour] = fit.featureGroups;
   const drawOutline = (points, style) =>
@@ -38,6 +41,7 @@ export async function generatePortraitHead({
     `<g fill="rgb(${color})" transform="matrix(${scale} 0 0 ${-scale} 0.5 ${FACE_GUIDE.eyeLineY})">${shapes}</g>`;
   const svg =
     Buffer.from(`<svg width="${PORTRAIT_SIZE}" height="${PORTRAIT_SIZE}" viewBox="0 0 1 1">
+    ${drawInHeadSpace(underlay)}
     ${drawInHeadSpace('<path d="M-2 -2 V-1.4 L0 -0.85 L2 -1.4 V-2Z"/>', clothing)}
     ${drawInHeadSpace('<rect x="-0.48" y="-1.4" width="0.96" height="1"/><ellipse cy="0.1" rx="0.73" ry="1"/>')}
     ${drawOutline(sampleOutline(contour), `fill="rgb(${skin})"`)}
@@ -47,11 +51,7 @@ export async function generatePortraitHead({
     ${[browL, browR].map((brow) => drawOutline(brow.points, `fill="none" stroke="rgb(${HAIR})" stroke-width="0.014"`))}
     ${drawInHeadSpace(hair, HAIR)}${drawInHeadSpace(overlay)}
   </svg>`);
-  const pixels = await sharp(svg)
-    .flatten({ background: BACKGROUND })
-    .ensureAlpha()
-    .raw()
-    .toBuffer();
+  const pixels = await sharp(svg).flatten({ background }).ensureAlpha().raw().toBuffer();
   const data = Uint8ClampedArray.from(
     pixels,
     (value, offset) => value * getGain(((offset / 4) % PORTRAIT_SIZE) / PORTRAIT_SIZE),

@@ -113,6 +113,15 @@ test('the deformation grid follows the scalp to within 4 mm', () => {
   expect(Math.max(...errors)).toBeLessThan(0.04);
 });
 
+test('the alae lie inside the nose outline, so that they take no texels from the cheeks', () => {
+  const shape = estimateFaceShape(genericControls, DEFAULT_FACE_FIT);
+  const controls = readControls(deformHead(asset, shape).positions, asset.controlIndices);
+  const [meshWidth, outlineWidth] = [controls, shape.targets]
+    .map((points) => getGroupControls(points, 'nose'))
+    .map((nose) => nose[1].x - nose[5].x);
+  expect(meshWidth / outlineWidth).toBeCloseTo(0.88, 1);
+});
+
 test.each([-15, 15])('a head turned by %d° gives a symmetric shape', (yaw) => {
   const fit = createGenericFit({ yaw });
   fit.featureGroups[0] = scaleFeatureGroup(fit.featureGroups[0], 0.9);
@@ -125,7 +134,7 @@ test.each([-15, 15])('a head turned by %d° gives a symmetric shape', (yaw) => {
   });
 });
 
-test('an open mouth is closed, and the gap does not add to the lips', () => {
+test('an open mouth is closed, and the lips regain only a part of the gap', () => {
   const { targets, mouthGap } = estimateFaceShape(
     genericControls,
     createGenericFit({ mouthGap: 0.1 }),
@@ -135,6 +144,6 @@ test('an open mouth is closed, and the gap does not add to the lips', () => {
   );
   expect(mouthGap).toBeGreaterThan(0.08);
   expect(mouth[11].y - mouth[14].y).toBeLessThan(0.001);
-  const heightRatio = (mouth[3].y - mouth[8].y) / (genericMouth[3].y - genericMouth[8].y);
-  expect(Math.abs(heightRatio - 1)).toBeLessThan(0.1);
+  const growth = mouth[3].y - mouth[8].y - (genericMouth[3].y - genericMouth[8].y);
+  expect(growth / mouthGap).toBeCloseTo(0.25, 1);
 });

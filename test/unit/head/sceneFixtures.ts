@@ -14,7 +14,7 @@ import { createGenericFit, genericHead } from '../generation/headFixtures';
 
 const VIEW_SIZE = 300;
 const PIXELS_PER_UNIT = 220;
-const VIEW_CENTER = new Vector3(0, -0.5, 0.85);
+const VIEW_CENTER = new Vector3(0, -0.5, 1);
 
 /** Returns the face mesh of the generic layout with each group scaled by `scales[groupId]`. */
 export function createFaceMesh(scales = {}) {
