@@ -58,9 +58,10 @@ test('the stored photo is what the frame shows after drag, pinch, Rotate and Fli
   );
   const frame = page.locator(SEARCHED_CROP_SELECTOR);
   const center = await getPagePoint(frame);
+  await getButton(page, 'Fine-tune').evaluate(({ style }) => (style.visibility = 'hidden'));
   const captureFrame = async () => {
     await waitForAnimationFrames(page, 5);
-    return frame.screenshot({ style: '[aria-label="Fine-tune"] { visibility: hidden }' });
+    return frame.screenshot();
   };
   let preview = await captureFrame();
   for (const editCrop of [
