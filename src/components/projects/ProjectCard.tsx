@@ -68,7 +68,9 @@ export const ProjectCard = memo(function ProjectCard({
           </AppText>
         </View>
       </SpringPressable>
+      {/* Focus returns here after Delete, and would scroll the list to a recycled button. */}
       <IconButton
+        key={project.id}
         icon="dots-horizontal"
         label={`More for ${project.name}`}
         variant="plain"
