@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import type { HairStyle } from '../../data/hairStyles';
 import { AppText } from '../common/AppText';
+import { memoizeControl } from '../common/memoizeControl';
 import { SpringPressable } from '../common/SpringPressable';
 
 interface StyleCardProps {
@@ -15,7 +16,7 @@ interface StyleCardProps {
   onPress: () => void;
 }
 
-export function StyleCard({
+export const StyleCard = memoizeControl(function StyleCard({
   hairStyle,
   headUri,
   isSelected,
@@ -50,7 +51,7 @@ export function StyleCard({
       </AppText>
     </SpringPressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs / 2 },
