@@ -53,7 +53,7 @@ export async function loadHeadScene(
     );
   }
   const hair = hasHairStyle
-    ? await loadHairStyle(loader, faceMesh, appearance)
+    ? await loadHairStyle(loader, asset, faceMesh, appearance)
     : createOwnHair(faceMesh, atlas);
 
   const shape = hasHairStyle

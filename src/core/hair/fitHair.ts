@@ -3,6 +3,7 @@ import { HAIR_ANCHOR_Y, HAIR_RENDER_SIZE } from '../../constants/hair';
 import type { HairPlacement } from '../../types/project';
 import { smoothstep } from '../math';
 import { warpPositions, type DeformationGrid } from '../mesh/deformationGrid';
+import { HEAD_PART, type HeadAsset } from '../mesh/headAsset';
 
 const UNITS_PER_PIXEL = FIXED_FRAME.size / HAIR_RENDER_SIZE;
 const ANCHOR_Y = FIXED_FRAME.centerY + (0.5 - HAIR_ANCHOR_Y) * FIXED_FRAME.size;
@@ -34,13 +35,17 @@ function visitMapNodes(
   visitNode(nodeIndex + MAP_SIZE + 1, ratioX * ratioZ);
 }
 
-/** Returns 1 on the cranium, which extends lower at the back, and 0 on the face and the ears. */
+/** Returns 1 on the cranium, which extends lower behind the temples, and 0 on the face. */
 function getCraniumWeight(y: number, z: number): number {
-  return smoothstep(0.05, 0.2, y - Math.min(0, z + 0.2));
+  return smoothstep(0.05, 0.2, y - Math.min(-0.45 * smoothstep(0.65, 0.4, z), z + 0.2));
 }
 
 /** Moves every vertex of `hair` that is inside the cranium of `head` radially to its surface. */
-function pushOutsideSkull(hair: Float32Array, head: Float32Array): void {
+function pushOutsideSkull(
+  hair: Float32Array,
+  head: Float32Array,
+  { parts, earWeights }: HeadAsset,
+): void {
   const radiusSums = new Float32Array(MAP_SIZE * MAP_SIZE);
   const weightSums = new Float32Array(MAP_SIZE * MAP_SIZE);
   let radius = 0;
@@ -49,6 +54,7 @@ function pushOutsideSkull(hair: Float32Array, head: Float32Array): void {
     weightSums[nodeIndex] += weight;
   };
   for (let offset = 0; offset < head.length; offset += 3) {
+    if (parts[offset / 3] !== HEAD_PART.skin || earWeights[offset / 3] > 32) continue;
     if (getCraniumWeight(head[offset + 1], head[offset + 2]) < 0.8) continue;
     radius = Math.hypot(head[offset], head[offset + 1], head[offset + 2]);
     visitMapNodes(head[offset], head[offset + 1], head[offset + 2], addSample);
@@ -77,6 +83,7 @@ function pushOutsideSkull(hair: Float32Array, head: Float32Array): void {
 /** Returns a style's generic `positions` on the head `faceMesh`, moved and scaled by `placement`. */
 export function fitHair(
   positions: Float32Array,
+  asset: HeadAsset,
   faceMesh: DeformationGrid & { barePositions: Float32Array },
   { hairOffsetX, hairOffsetY, hairScale }: HairPlacement,
 ): Float32Array {
@@ -87,6 +94,6 @@ export function fitHair(
       (fitted[offset + 1] - ANCHOR_Y) * hairScale + ANCHOR_Y - hairOffsetY * UNITS_PER_PIXEL;
     fitted[offset + 2] *= hairScale;
   }
-  pushOutsideSkull(fitted, faceMesh.barePositions);
+  pushOutsideSkull(fitted, faceMesh.barePositions, asset);
   return fitted;
 }

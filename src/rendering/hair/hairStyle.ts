@@ -11,6 +11,7 @@ import { computeHairVertexColors, selectHairColor } from '../../core/hair/hairCo
 import { getHairAssetName, SOLID_ALPHA, type HairMesh } from '../../core/hair/hairMesh';
 import { decodeContainer } from '../../core/mesh/arrayContainer';
 import type { FaceMesh } from '../../core/mesh/faceMesh';
+import type { HeadAsset } from '../../core/mesh/headAsset';
 import type { HeadAppearance } from '../../types/project';
 import type { HeadLoader } from '../headLoader';
 import type { ShadedMesh } from '../shaderMaterial';
@@ -23,6 +24,7 @@ const MIN_OUTER_LIGHT = 120;
 /** Returns the hairstyle of `appearance`, whose `hairStyleId` must be set, fitted to `faceMesh`. */
 export async function loadHairStyle(
   loader: HeadLoader,
+  asset: HeadAsset,
   faceMesh: FaceMesh,
   appearance: HeadAppearance,
 ): Promise<HairAccessory> {
@@ -33,7 +35,7 @@ export async function loadHairStyle(
     loader.loadAssetTexture(getHairAssetName(hairStyleId, 'texture')),
   ]);
   const hair = decodeContainer<HairMesh>(bytes);
-  const position = new BufferAttribute(fitHair(hair.positions, faceMesh, appearance), 3);
+  const position = new BufferAttribute(fitHair(hair.positions, asset, faceMesh, appearance), 3);
   const uv = new BufferAttribute(hair.uvs, 2, true);
   const tint = new Color(selectHairColor(hairColorId, faceMesh)).toArray();
   const vertexColor = new BufferAttribute(computeHairVertexColors(hair, tint), 4);

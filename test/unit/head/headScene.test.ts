@@ -77,6 +77,16 @@ test.each([{}, { contour: 1.25, nose: 1.4 }, { contour: 0.85 }])(
   },
 );
 
+test('a short style stays outside a skull that is wider around the ears', async () => {
+  const barePositions = faceMesh.barePositions.map((value, index) =>
+    index % 3 === 0 ? 1.1 * value : value,
+  );
+  const { root } = await loadTestScene({ ...faceMesh, barePositions }, { hairStyleId: 'crop' });
+  const raycaster = new Raycaster(new Vector3(2, 0.1, 0.27), new Vector3(-1, 0, 0));
+  const [{ object }] = raycaster.intersectObjects(listDrawnMeshes(root));
+  expect(object.parent.name).toBe('hair');
+});
+
 test.each([0.6, 1])('an afro stays in the view at aspect %d', async (aspect) => {
   const { root, placeCamera } = await loadTestScene(faceMesh, {
     hairStyleId: 'afro',
