@@ -10,7 +10,7 @@ import type { HairTraits } from './hairTraits';
 const TUFT_DENSITY = 260;
 
 /** Total length per square unit of the tufts that lie on the shell. It bounds their overdraw. */
-const MAX_LENGTH_DENSITY = 16;
+const MAX_LENGTH_DENSITY = 11;
 
 /** Hair that is thinner than this lies flat. */
 const MIN_THICKNESS = 0.02;
@@ -57,7 +57,7 @@ export function addHairTufts(
     vs: opacities.map((_, cell) => uvs[cell * 2 + 1]),
   };
   const meanLength = clamp(strandLength * lerp(0.4, 0.15, curl), 0.03, 0.24);
-  const retainedRatio = MAX_LENGTH_DENSITY / (TUFT_DENSITY * meanLength);
+  const retainedRatio = Math.min(0.6, MAX_LENGTH_DENSITY / (TUFT_DENSITY * meanLength));
   const isOnShell = ({ column, row }: ChartPosition): boolean =>
     row > 0 && sampleField(opacities, CHART_SIZE, column, row) > 0.9;
   const getRadius = ({ column, row }: ChartPosition): number =>
