@@ -1,4 +1,3 @@
-import { blurField } from '../raster/blur';
 import { computeLuma } from '../raster/image';
 import type { ViewFrame } from './viewFrame';
 
@@ -16,11 +15,10 @@ export type ColorModel = Float64Array;
 
 export function computeColorFeatures({
   channels,
-  contrast,
+  smoothContrast,
   subjectCells,
 }: ViewFrame): Float32Array {
   const [red, green, blue] = channels;
-  const smoothContrast = blurField(contrast, 1);
   const features = new Float32Array(red.length * FEATURE_COUNT);
   for (const cell of subjectCells) {
     const brightness = computeLuma(red[cell], green[cell], blue[cell]) + 16;

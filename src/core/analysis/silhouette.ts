@@ -42,6 +42,15 @@ export function averageRows(values: number[], minY: number, maxY: number): numbe
   return selected.reduce((sum, value) => sum + value / selected.length, 0);
 }
 
+/** Returns the `earCoverage` of `side`. A head that `symmetry` makes symmetric has one for both ears. */
+export function getEarCoverage(
+  side: SilhouetteSide,
+  otherSide: SilhouetteSide,
+  symmetry: number,
+): number {
+  return Math.max(side.earCoverage, symmetry > 0.5 ? otherSide.earCoverage : 0);
+}
+
 function measureEarHeight(earDepths: number[]): number {
   let weightSum = 1e-3;
   let heightSum = -0.25 * weightSum;

@@ -29,6 +29,8 @@ export interface ViewFrame {
   channels: Float32Array[];
   /** Standard deviation of the luma within each cell, relative to the cell's luma. */
   contrast: Float32Array;
+  /** `contrast` averaged over 3×3 cells. */
+  smoothContrast: Float32Array;
   /** 1 where the photo covers the cell. */
   photoArea: Float32Array;
   /** 1 where the crop shows its flat fill: beside a small photo, or through a transparent one. */
@@ -134,18 +136,24 @@ export function createViewFrame(
     };
     const { x, y } = mapViewToPhoto(camera, viewPoint);
     if (Math.min(x, y) <= tapSpacing || Math.max(x, y) >= 1 - tapSpacing) continue;
+    let redSum = 0;
+    let greenSum = 0;
+    let blueSum = 0;
     let squaredLumaMean = 0;
     for (let tapY = -1; tapY <= 1; tapY++) {
       const rowStart = (((y + tapY * tapSpacing) * height) | 0) * width;
       for (let tapX = -1; tapX <= 1; tapX++) {
         const offset = (rowStart + (((x + tapX * tapSpacing) * width) | 0)) * 4;
-        red[cell] += data[offset] * tapWeight;
-        green[cell] += data[offset + 1] * tapWeight;
-        blue[cell] += data[offset + 2] * tapWeight;
+        redSum += data[offset];
+        greenSum += data[offset + 1];
+        blueSum += data[offset + 2];
         squaredLumaMean +=
           computeLuma(data[offset], data[offset + 1], data[offset + 2]) ** 2 * tapWeight;
       }
     }
+    red[cell] = redSum * tapWeight;
+    green[cell] = greenSum * tapWeight;
+    blue[cell] = blueSum * tapWeight;
     const luma = computeLuma(red[cell], green[cell], blue[cell]);
     contrast[cell] = Math.sqrt(Math.max(0, squaredLumaMean - luma * luma)) / (luma + 20);
     photoArea[cell] = 1;
@@ -156,6 +164,7 @@ export function createViewFrame(
   const frame: ViewFrame = {
     channels: [red, green, blue],
     contrast,
+    smoothContrast: blurField(contrast, 1),
     photoArea,
     padding,
     person,

@@ -67,17 +67,22 @@ function locateWarpSources(asset: HeadAsset): Point[] {
     point.y += NOSE_POINT_OFFSETS[index].y;
   });
   const contour = getGroupControls(sources, 'contour');
+  const jawVertices: number[] = [];
+  for (let vertex = 0; vertex < neckWeights.length; vertex++) {
+    const z = positions[vertex * 3 + 2];
+    const isOuter = Math.abs(positions[vertex * 3]) > 0.45 || positions[vertex * 3 + 1] < -0.8;
+    if (isOuter && z > 0.15 && neckWeights[vertex] < 32 && earWeights[vertex] === 0)
+      jawVertices.push(vertex);
+  }
   for (let index = JAW_POINT_RANGE.min; index <= JAW_POINT_RANGE.max; index++) {
     const [previous, point, next] = contour.slice(index - 1, index + 2);
     const length = measureDistance(previous, next);
     const [tangentX, tangentY] = [(next.x - previous.x) / length, (next.y - previous.y) / length];
     let overshoot = 0;
-    for (let vertex = 0; vertex < neckWeights.length; vertex++) {
+    for (const vertex of jawVertices) {
       const x = positions[vertex * 3] - point.x;
       const y = positions[vertex * 3 + 1] - point.y;
-      const isFace =
-        neckWeights[vertex] < 32 && earWeights[vertex] === 0 && positions[vertex * 3 + 2] > 0.15;
-      if (isFace && Math.abs(x * tangentX + y * tangentY) < 0.05) {
+      if (Math.abs(x * tangentX + y * tangentY) < 0.05) {
         overshoot = Math.max(overshoot, y * tangentX - x * tangentY);
       }
     }

@@ -1,5 +1,5 @@
 import type { Point } from '../../types/layout';
-import { averageRows, type Silhouette } from '../analysis/silhouette';
+import { averageRows, getEarCoverage, type Silhouette } from '../analysis/silhouette';
 import { computeCentroid } from '../layout/geometry';
 import { clamp, lerp, smoothstep } from '../math';
 import { getGroupControls, readControls } from './controls';
@@ -9,6 +9,9 @@ const NECK_SCALE_RANGE = { min: 0.85, max: 1.3 };
 
 /** How far an ear stands out from the face's contour, in head space units. */
 const EAR_WIDTH_RANGE = { min: 0.06, max: 0.19 };
+
+/** The edge of an ear that blends with the background and is not measured as skin. */
+const EAR_RIM_WIDTH = 0.025;
 
 const TYPICAL_EAR_WIDTH = 0.13;
 const MAX_EAR_SHIFT = 0.12;
@@ -114,8 +117,8 @@ export function fitBuild(
     const [own, other] = [silhouette[sideIndex], silhouette[1 - sideIndex]];
     // In a turned head, the face hides the far ear and the near one seems wider than it is.
     const width =
-      lerp(lerp(own.earWidth, other.earWidth, 0.3), TYPICAL_EAR_WIDTH, symmetry) *
-      (1 - own.earCoverage);
+      lerp(lerp(own.earWidth, other.earWidth, 0.3) + EAR_RIM_WIDTH, TYPICAL_EAR_WIDTH, symmetry) *
+      (1 - getEarCoverage(own, other, symmetry));
     fitEar(asset, fitted, x, {
       width: clamp(width, EAR_WIDTH_RANGE.min, EAR_WIDTH_RANGE.max),
       y: lerp(own.earY, other.earY, other.earWidth / (own.earWidth + other.earWidth + 1e-6)) - 0.02,

@@ -76,7 +76,7 @@ export function measureSkullRadii(asset: HeadAsset, positions: Float32Array): Fl
     if (isSkull[a] && isSkull[b] && isSkull[c] && columnSpan < CENTER_COLUMN) indices.push(a, b, c);
   }
   const radii = new Float32Array(CHART_SIZE * CHART_SIZE);
-  const mesh = { points, indices, attributes };
+  const mesh = { points, indices: new Uint16Array(indices), attributes };
   rasterizeMesh(mesh, CHART_SIZE, CHART_SIZE, (start, end, values, steps) => {
     for (let cell = start; cell < end; cell++) {
       radii[cell] = Math.max(radii[cell], values[0] + steps[0] * (cell - start));

@@ -24,8 +24,11 @@ const HAIRLINE_HEIGHTS = [
 /** Azimuth in radians of the front edge of hair that hangs behind the ear, and over it. */
 const FRONT_EDGE_AZIMUTH = { behindEar: 1.8, overEar: 1.02 };
 
+/** Azimuth in radians by which that edge curves back at the ends of the hair. */
+const END_ROUNDING = 0.4;
+
 /** Long hair ends at the rim of the bust. */
-const MIN_END_HEIGHT = { side: -1.42, back: -1.27 };
+const MIN_END_HEIGHT = { side: -1.47, back: -1.32 };
 
 /** Returns 1 within the typical hairline of a head whose ears are at the height `earY`. */
 function measureScalpWeight({ y, z }: Point3, earY: number): number {
@@ -56,7 +59,8 @@ export function computeHairCoverage(input: HairInput, hanging: HangingHair[]): F
     const azimuth = Math.abs(getChartAzimuth(column));
     const edgeAzimuth =
       lerp(FRONT_EDGE_AZIMUTH.behindEar, FRONT_EDGE_AZIMUTH.overEar, earCoverage) +
-      0.12 * smoothstep(0.2, -0.4, point.y);
+      0.12 * smoothstep(0.2, -0.4, point.y) +
+      END_ROUNDING * earCoverage * smoothstep(sideEndRow - 6, sideEndRow + 2, row);
     const endRow = Math.min(
       lerp(sideEndRow, backEndRow, smoothstep(2.2, 2.7, azimuth)),
       getChartRow(
@@ -66,7 +70,11 @@ export function computeHairCoverage(input: HairInput, hanging: HangingHair[]): F
     );
     const hangingCoverage =
       smoothstep(-0.1, 0.1, azimuth - edgeAzimuth) *
-      smoothstep(endRow + 2, endRow, row + 0.7 * Math.sin(1.7 * column) * Math.sin(0.6 * column)) *
+      smoothstep(
+        endRow + 1,
+        endRow - 1,
+        row + 0.7 * Math.sin(1.7 * column) * Math.sin(0.6 * column),
+      ) *
       smoothstep(EQUATOR_ROW, EQUATOR_ROW + 3, endRow) *
       smoothstep(0.6, 0.4, point.y);
     const rim = sampleArc(rimCoverage, point.x, Math.max(point.y, 0.3));

@@ -1,4 +1,4 @@
-import type { Silhouette, SilhouetteSide } from '../analysis/silhouette';
+import { getEarCoverage, type Silhouette, type SilhouetteSide } from '../analysis/silhouette';
 import { limitAsymmetry } from '../mesh/fitSkull';
 import { CHART_SIZE, EQUATOR_ROW, getChartRow } from '../mesh/headChart';
 import { smoothProfile } from '../raster/profile';
@@ -13,6 +13,9 @@ const MIN_DEPTH = 0.06;
 /** Largest change per row of the outline's radius, outwards and inwards. */
 const MAX_WIDENING = 0.018;
 const MAX_NARROWING = 0.03;
+
+/** Rows over which loose hair can curve inwards at its ends. */
+const TAPER_ROW_COUNT = 6;
 
 /** The hair below the eyes on one side of the head. */
 export interface HangingHair {
@@ -38,9 +41,10 @@ function findEndRow({ hairDepths, skinRadii, earCoverage, isCropped }: Silhouett
 /** Hair changes width gradually as it falls: a step outwards is a shoulder and a notch is an ear. */
 function limitSlopes(radii: number[], endRow: number, earCoverage: number): number[] {
   const limited = [...radii].fill(radii[EQUATOR_ROW], 0, EQUATOR_ROW);
-  const narrowing = earCoverage > 0.5 ? MAX_NARROWING / 2 : MAX_NARROWING;
   for (let row = EQUATOR_ROW + 1; row < CHART_SIZE; row++) {
     const radius = row > Math.max(endRow, EARLOBE_ROW) ? limited[row - 1] : radii[row];
+    const narrowing =
+      earCoverage > 0.5 && row < endRow - TAPER_ROW_COUNT ? MAX_NARROWING / 2 : MAX_NARROWING;
     const maxRadius = Math.max(0.8, limited[row - 1] + MAX_WIDENING);
     limited[row] = Math.max(limited[row - 1] - narrowing, Math.min(radius, maxRadius));
   }
@@ -55,7 +59,7 @@ export function measureHangingHair(silhouette: Silhouette, symmetry: number): Ha
     // Loose hair is cut to one length, and a turned head hides the hair of its far side.
     const isLoose = Math.min(side.earCoverage, other.earCoverage) > 0.5;
     const endRow = isLoose || symmetry > 0.5 ? Math.max(...endRows) : endRows[sideIndex];
-    const earCoverage = Math.max(side.earCoverage, symmetry > 0.5 ? other.earCoverage : 0);
+    const earCoverage = getEarCoverage(side, other, symmetry);
     const radii = side.hairRadii.map((radius, row) => {
       const mirrorRadius = Math.max(other.hairRadii[row], row < JAW_ROW ? 0.7 : 0.6);
       return limitAsymmetry(Math.max(radius, 0.45), mirrorRadius, symmetry);

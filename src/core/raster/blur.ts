@@ -1,3 +1,6 @@
+/** The intermediate field of `blurField`. Allocating it costs as much as a pass. */
+let rowsBlurred = new Float32Array(0);
+
 /** Box-filters each row of the square `source` into `target`. */
 function blurRows(source: Float32Array, target: Float32Array, size: number, radius: number): void {
   const scale = 1 / (2 * radius + 1);
@@ -7,9 +10,11 @@ function blurRows(source: Float32Array, target: Float32Array, size: number, radi
     let sum = source[start] * radius;
     for (let column = 0; column < radius; column++) sum += source[start + column];
     for (let column = 0; column < size; column++) {
-      sum += source[start + (column + radius > lastColumn ? lastColumn : column + radius)];
-      target[start + column] = sum * scale;
-      sum -= source[start + (column < radius ? 0 : column - radius)];
+      const entering =
+        source[start + (column + radius > lastColumn ? lastColumn : column + radius)];
+      target[start + column] = (sum + entering) * scale;
+      // One dependent addition per cell, since its latency bounds the loop.
+      sum += entering - source[start + (column < radius ? 0 : column - radius)];
     }
   }
 }
@@ -44,7 +49,7 @@ function blurColumns(
  */
 export function blurField(field: Float32Array, radius: number, passCount = 1): Float32Array {
   const size = Math.sqrt(field.length) | 0;
-  const rowsBlurred = new Float32Array(field.length);
+  if (rowsBlurred.length < field.length) rowsBlurred = new Float32Array(field.length);
   const blurred = new Float32Array(field.length);
   for (let pass = 0; pass < passCount; pass++) {
     blurRows(pass === 0 ? field : blurred, rowsBlurred, size, radius);

@@ -11,7 +11,7 @@ import { createSolidImage, type RgbaImage } from '../raster/image';
 import type { SpanShader } from '../raster/rasterize';
 import { createAtlasPair, padIslands, type AtlasMesh, type AtlasPair } from './atlasPair';
 import { computeHairFill, computeSkinFill, type PhotoSamples } from './colorFill';
-import { createSkinTile, createStrandTile } from './detailTiles';
+import { createStrandTile, getSkinTile } from './detailTiles';
 import { createEyeLayer } from './eyeLayer';
 import { createPhotoLayers, createSkinLayer, createStrandLayer, paintLayers } from './layers';
 import { createLightingCorrection, liftCheekShading } from './lighting';
@@ -46,6 +46,14 @@ function maskSamples(samples: PhotoSamples, mask: Float32Array): PhotoSamples {
   return { ...samples, weights };
 }
 
+/** Returns the triangle indices of each `HEAD_PART`. */
+function groupIndicesByPart({ indices, parts }: HeadAsset): Uint16Array[] {
+  const groups = Object.values(HEAD_PART).map((): number[] => []);
+  for (let index = 0; index < indices.length; index++)
+    groups[parts[indices[index]]].push(indices[index]);
+  return groups.map((group) => new Uint16Array(group));
+}
+
 /** Paints the own-hair and the bare atlas over the generic one, whose mouth interior they keep. */
 export function* bakeAtlases(input: BakeInput): Steps<AtlasPair & Pick<FaceMesh, 'rimShades'>> {
   const { asset, genericAtlas, photo, shape, analysis, head, ownHair } = input;
@@ -64,7 +72,7 @@ export function* bakeAtlases(input: BakeInput): Steps<AtlasPair & Pick<FaceMesh,
   const attributes = createAttributes(headSamples);
   const skinFill = computeSkinFill(asset, maskSamples(headSamples, masks.fillSource), analysis);
   setSkinAttributes(attributes, asset, skinFill, eyes);
-  const skinLayer = createSkinLayer(atlases, createSkinTile());
+  const skinLayer = createSkinLayer(atlases, getSkinTile());
   const strandLayers: SpanShader[] = [];
   yield;
 
@@ -88,9 +96,10 @@ export function* bakeAtlases(input: BakeInput): Steps<AtlasPair & Pick<FaceMesh,
     ]);
   }
 
+  const partIndices = groupIndicesByPart(asset);
   const selectPart = (part: number): AtlasMesh => ({
     uvs: asset.uvs,
-    indices: asset.indices.filter((vertex) => asset.parts[vertex] === part),
+    indices: partIndices[part],
     attributes,
   });
   const skin = selectPart(HEAD_PART.skin);

@@ -29,7 +29,7 @@ function normalizeTile(tile: Float32Array): Float32Array {
 }
 
 /** Returns pores and faint mottling. */
-export function createSkinTile(): Float32Array {
+function createSkinTile(): Float32Array {
   const getRandom = createRandom(1);
   const pores = createField(TILE_SIZE, () => getRandom() - 0.5);
   const grain = blurField(pores, 1);
@@ -38,6 +38,13 @@ export function createSkinTile(): Float32Array {
     pores[cell] += 1.5 * grain[cell] + 3.5 * mottling[cell];
   }
   return normalizeTile(pores);
+}
+
+let skinTile: Float32Array | undefined;
+
+/** Returns the tile that all heads share. */
+export function getSkinTile(): Float32Array {
+  return (skinTile ??= createSkinTile());
 }
 
 /** Returns overlapping locks of hair that run down the tile's columns. */

@@ -1,8 +1,7 @@
 import { ATLAS_SIZE } from '../../constants/headSpace';
-import { CELLS_PER_UNIT, FRAME_SIZE, getFrameColumn, getFrameRow } from '../analysis/viewFrame';
+import { sampleFrame } from '../analysis/viewFrame';
 import { smoothstep } from '../math';
 import type { PhotoCamera } from '../mesh/photoCamera';
-import { sampleField } from '../raster/field';
 import type { RgbaImage } from '../raster/image';
 import {
   blendPixels,
@@ -38,6 +37,9 @@ const STRAND_SHEEN = 14;
 export const SHADOW_COVERAGE = 0.3;
 const SHADOW_OPACITY = 0.45;
 const SHADOW_PIXEL = packPixel(22, 8, 4);
+
+/** Texels between samples of a photo mask: about one cell of the frame on the face. */
+const MASK_STRIDE = 6;
 
 /** Paints `mesh` with each of `layers` in turn. */
 export function paintLayers({ isPainted }: AtlasPair, mesh: AtlasMesh, layers: SpanShader[]): void {
@@ -99,6 +101,22 @@ export function createStrandLayer(
   };
 }
 
+/** Returns the photo's weight, from 0 to 256, at texel `step` of a span. */
+function computeBlendWeight(
+  mask: Float32Array,
+  values: Float64Array,
+  steps: Float64Array,
+  step: number,
+): number {
+  const { viewX, viewY, photoWeight } = ATTRIBUTE;
+  const maskValue = sampleFrame(
+    mask,
+    values[viewX] + steps[viewX] * step,
+    values[viewY] + steps[viewY] * step,
+  );
+  return 256 * (values[photoWeight] + steps[photoWeight] * step) * maskValue;
+}
+
 /** Blends the photo over the pixels of each of `targets`, weighted by its mask in the frame. */
 export function createPhotoLayers(
   photo: RgbaImage,
@@ -123,7 +141,7 @@ export function createPhotoLayers(
   const correctSpan: SpanShader = (start, end, values, steps) => {
     const { photoWeight, gain } = ATTRIBUTE;
     if (values[photoWeight] === 0 && steps[photoWeight] === 0) return;
-    if (values[gain] === 1 && steps[gain] === 0) return;
+    if (Math.abs(values[gain] - 1) + Math.abs(steps[gain]) * (end - start) < 1 / 256) return;
     for (let step = 0; step < end - start; step++) {
       spanPixels[step] = scalePixel(spanPixels[step], values[gain] + steps[gain] * step);
     }
@@ -131,17 +149,22 @@ export function createPhotoLayers(
   const blendShaders = targets.map(
     ({ pixels, mask }): SpanShader =>
       (start, end, values, steps) => {
-        const { viewX, viewY, photoWeight } = ATTRIBUTE;
+        const { photoWeight } = ATTRIBUTE;
         if (values[photoWeight] === 0 && steps[photoWeight] === 0) return;
-        let column = getFrameColumn(values[viewX]);
-        let row = getFrameRow(values[viewY]);
-        for (let texel = start, step = 0; texel < end; texel++, step++) {
-          const weight =
-            (values[photoWeight] + steps[photoWeight] * step) *
-            sampleField(mask, FRAME_SIZE, column, row);
-          pixels[texel] = blendPixels(pixels[texel], spanPixels[step], (weight * 256 + 0.5) | 0);
-          column += steps[viewX] * CELLS_PER_UNIT;
-          row -= steps[viewY] * CELLS_PER_UNIT;
+        let weight = computeBlendWeight(mask, values, steps, 0);
+        for (let step = 0; step < end - start;) {
+          const endStep = Math.min(end - start, step + MASK_STRIDE);
+          const weightStep =
+            (computeBlendWeight(mask, values, steps, endStep) - weight) / (endStep - step);
+          for (; step < endStep; step++, weight += weightStep) {
+            if (weight >= 255) pixels[start + step] = spanPixels[step];
+            else if (weight >= 1)
+              pixels[start + step] = blendPixels(
+                pixels[start + step],
+                spanPixels[step],
+                weight | 0,
+              );
+          }
         }
       },
   );

@@ -81,12 +81,13 @@ export function liftCheekShading(
 ): void {
   const targetLuma = 0.76 * computeLuma(...skinColor);
   const [red, green, blue] = frame.channels;
-  const contrast = blurField(frame.contrast, 1);
   const deficits = blurField(
     createSubjectField(frame, (cell) => {
       const deficit = targetLuma / (computeLuma(red[cell], green[cell], blue[cell]) + 1) - 1;
       return (
-        clamp(deficit, 0, MAX_CHEEK_LIFT) * skin[cell] * smoothstep(0.09, 0.05, contrast[cell])
+        clamp(deficit, 0, MAX_CHEEK_LIFT) *
+        skin[cell] *
+        smoothstep(0.09, 0.05, frame.smoothContrast[cell])
       );
     }),
     2,

@@ -8,14 +8,13 @@ import { sampleAtVertex, type ProjectedSurface } from './projection';
 /** Returns 1 for the cells of smooth skin that are greyer than the cheeks: they reflect the room. */
 function measureSheen({ frame, skin, skinColor }: PhotoAnalysis): Float32Array {
   const [red, , blue] = frame.channels;
-  const contrast = blurField(frame.contrast, 2);
   const cheekSaturation = Math.max(0.01, 1 - skinColor[2] / (skinColor[0] + 1));
   const sheen = createSubjectField(frame, (cell) => {
     const saturation = Math.max(0.01, 1 - blue[cell] / (red[cell] + 1));
     return (
       skin[cell] *
       smoothstep(0.95, 0.75, saturation / cheekSaturation) *
-      smoothstep(0.05, 0.035, contrast[cell])
+      smoothstep(0.05, 0.035, frame.smoothContrast[cell])
     );
   });
   return blurField(sheen, 3);

@@ -72,7 +72,7 @@ export function setStrandAttributes(
 ): void {
   for (let vertex = 0, start = 0; start < attributes.length; vertex++, start += ATTRIBUTE_COUNT) {
     const offset = vertex * 3;
-    const shade = 1 + 0.3 * normals[offset + 1];
+    const shade = 0.94 + 0.26 * normals[offset + 1];
     const sheen = hair.sheen * smoothstep(0.3, 0, Math.abs(normals[offset + 1] - 0.42));
     for (let channel = 0; channel < 3; channel++) {
       attributes[start + ATTRIBUTE.hairColor + channel] =
