@@ -73,10 +73,11 @@ function estimateHairColor(frame: ViewFrame, hairCells: number[], skinColor: Rgb
   // A dark grey rim is glare on dark hair; a lighter one is grey or fair hair.
   const lumaRatio = computeLuma(...color) / (computeLuma(...skinColor) + 1);
   const isDark = smoothstep(110, 80, computeLuma(...color));
-  // The scalp shows through thin hair and lends it its hue.
+  // Glare hides the hue of cropped hair, which is mostly that of the scalp under it.
+  const scalpWeight = 0.6 * smoothstep(MAX_DARK_HAIR_RATIO, 0.6, lumaRatio);
   const croppedColor = skinColor.map(
     (value, channel) =>
-      lerp(color[channel] / (lumaRatio + 1e-3), value, 0.6) *
+      lerp(color[channel] / (lumaRatio + 1e-3), value, scalpWeight) *
       Math.min(lumaRatio, MAX_DARK_HAIR_RATIO),
   );
   return color.map((value, channel) =>

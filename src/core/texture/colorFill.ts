@@ -129,7 +129,9 @@ export function computeSkinFill(
       const diffused = sampleChart(fields[channel], chartPoints, vertex);
       const lidColor = lerp(diffused, LID_SHADE * analysis.skinColor[channel], 0.7);
       fill[vertex * 4 + channel] = lerp(
-        lerp(tone[channel] * shade, diffused, photoRatio) * (1 - JAW_SHADOW * jawShadow),
+        // The diffused photo already holds a part of the jaw's shadow.
+        lerp(tone[channel] * shade, diffused, photoRatio) *
+          (1 - JAW_SHADOW * jawShadow * (1 - photoRatio / 2)),
         lidColor,
         lidWeight,
       );
