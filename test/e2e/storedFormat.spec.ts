@@ -1,4 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { computePointsHash } from '../../src/core/mesh/pointsHash';
 import { expect, test } from './support/fixtures';
 import { tapButton } from './support/flows';
 import { waitForHead } from './support/scene';
@@ -28,7 +29,7 @@ test('a project stored in format 1 opens whole', async ({ page }) => {
   await tapButton(page, 'Speech');
   await page.getByRole('radio', { name: 'Type' }).tap();
 
-  // The thumbnail and the model are derived data, which a later version may regenerate.
+  // The thumbnail and the model are derived data, which the current generator replaces.
   const { thumbPath: _, ...project } = record.project;
   const { featureGroups, initialFit, speechClips, exports } = record;
   await expect(page.getByText(speechClips[0].label)).toBeVisible();
@@ -38,4 +39,11 @@ test('a project stored in format 1 opens whole', async ({ page }) => {
   expect(await listStoredFiles(page)).toEqual(
     expect.arrayContaining([project.photoPath, speechClips[0].audioFile]),
   );
+
+  const pointsHash = computePointsHash(record);
+  await expect
+    .poll(() => readStoredRecords(page))
+    .toMatchObject([
+      { faceModel: { pointsHash }, project: { thumbPath: expect.stringContaining(pointsHash) } },
+    ]);
 });
