@@ -41,7 +41,7 @@ export interface ViewFrame {
   subjectCells: number[];
 }
 
-export function getFrameColumn(x: number): number {
+function getFrameColumn(x: number): number {
   return ORIGIN_COLUMN + x * CELLS_PER_UNIT;
 }
 
