@@ -1,7 +1,12 @@
 import { expect, test } from './support/fixtures';
 import { getButton, openDefaultFaceEditor, tapButton } from './support/flows';
-import { openDefaultFaceScene, waitForHead, waitForThumbnails } from './support/scene';
-import { listStoredFiles, readStoredRecords } from './support/storedState';
+import {
+  openDefaultFaceScene,
+  waitForAnimationFrames,
+  waitForHead,
+  waitForThumbnails,
+} from './support/scene';
+import { duplicateProject, listStoredFiles, readStoredRecords } from './support/storedState';
 import { dragTouch, getPagePoint } from './support/touch';
 
 async function openRenameDialog(page) {
@@ -85,4 +90,16 @@ test('a failed write shows a toast and keeps the stored name and the typed text'
   await expect(nameField).toHaveValue('Renamed');
   await tapButton(page, 'Cancel');
   await expect(getButton(page, 'Face 1')).toBeVisible();
+});
+
+test('deleting from a long grid keeps its scroll position', async ({ page }) => {
+  await openDefaultFaceEditor(page);
+  await duplicateProject(page, 30);
+  await tapButton(page, 'More for Face 2');
+  await tapButton(page, 'Delete');
+  await getButton(page, 'Cancel').waitFor();
+  await tapButton(page, 'Delete');
+  await expect(getButton(page, 'Cancel')).toBeHidden();
+  await waitForAnimationFrames(page, 3);
+  await expect(getButton(page, 'Face 1')).toBeInViewport();
 });
