@@ -10,6 +10,10 @@ import { CREDIT_SECTIONS } from '../data/creditSections';
 import { useGoBack } from '../hooks/useGoBack';
 import type { ScreenProps } from '../types/navigation';
 
+// With FlatList's defaults, mounting the rows outside the viewport delays the first taps.
+const ROW_BATCH_SIZE = 4;
+const RENDERED_VIEWPORT_COUNT = 5;
+
 export function LicencesScreen({ navigation }: ScreenProps<'Licences'>): ReactElement {
   const handleBack = useGoBack(navigation);
   return (
@@ -18,6 +22,9 @@ export function LicencesScreen({ navigation }: ScreenProps<'Licences'>): ReactEl
         data={licences}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => <LicenceRow {...item} />}
+        initialNumToRender={ROW_BATCH_SIZE}
+        maxToRenderPerBatch={ROW_BATCH_SIZE}
+        windowSize={RENDERED_VIEWPORT_COUNT}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <>
