@@ -2,6 +2,7 @@ import { useFrame, useThree } from '@react-three/fiber';
 import { useEffect, useRef, useState } from 'react';
 import type { PerspectiveCamera } from 'three';
 import { colors } from '../../constants/theme';
+import { createFramePacer } from '../../core/animation/framePacer';
 import type { HeadScene } from '../../rendering/headScene';
 import { isFeedbackFramePending } from '../../services/feedbackFrame';
 import type { AnimationStore } from '../../stores/animationStore';
@@ -31,6 +32,7 @@ export function HeadRenderer({
   const renderer = useThree((state) => state.gl);
   const invalidate = useThree((state) => state.invalidate);
   const drawnInputsRef = useRef<unknown[] | null>(null);
+  const [framePacer] = useState(createFramePacer);
   const [renderError, setRenderError] = useState<unknown>(null);
 
   useEffect(() => {
@@ -51,8 +53,9 @@ export function HeadRenderer({
   // A positive priority replaces fiber's own render call.
   useFrame(({ camera, size, viewport }) => {
     if (!head || size.width === 0) return;
-    // A slow GPU must not delay the frame that shows a control's pressed state.
-    if (isFeedbackFramePending()) return invalidate();
+    const timeMs = performance.now();
+    // A slow GPU must not delay a touch, or the frame that shows a control's pressed state.
+    if (framePacer.shouldSkipFrame(timeMs) || isFeedbackFramePending()) return invalidate();
     try {
       head.setGlassesOn(glassesOn);
       const frame = {
@@ -68,6 +71,7 @@ export function HeadRenderer({
       const inputs = [head, glassesOn, size, viewport.dpr, ...appliedValues];
       const drawnInputs = drawnInputsRef.current;
       if (drawnInputs?.every((input, index) => input === inputs[index])) return;
+      if (!isSettled) framePacer.recordDraw(timeMs);
       waitForPreviousFrame(renderer);
       renderer.setClearColor(colors.sceneBackground);
       renderer.render(head.root, camera);

@@ -25,7 +25,7 @@ export function waitForAnimationFrames(page: Page, frameCount: number) {
 
 /** Returns a PNG of the scene between the header and the open sheet or the row of shortcuts. */
 export async function captureHead(page: Page) {
-  await waitForAnimationFrames(page, 3);
+  await waitForAnimationFrames(page, 4);
   const box = (await page.locator(DRAWN_HEAD_SELECTOR).boundingBox())!;
   const [sheet] = await page.getByRole('group', { name: /^(Animation|Speech|View)$/ }).all();
   const top = box.y + 60;
