@@ -8,10 +8,10 @@ import { ToastHost } from './src/components/common/ToastHost';
 import { colors } from './src/constants/theme';
 import { ProjectStoreContext } from './src/contexts/ProjectStoreContext';
 import { ServicesContext } from './src/contexts/ServicesContext';
-import { useAppFonts } from './src/hooks/useAppFonts';
-import { useProjectPersistence } from './src/hooks/useProjectPersistence';
+import { useAppFonts } from './src/hooks/common/useAppFonts';
+import { useProjectPersistence } from './src/hooks/projects/useProjectPersistence';
 import { ScreenStack } from './src/navigation/ScreenStack';
-import { showErrorToast } from './src/services/toast';
+import { showErrorToast } from './src/services/common/toast';
 import { createProjectStore } from './src/stores/projectStore';
 import type { Services } from './src/types/services';
 

@@ -1,5 +1,5 @@
 import { IMAGE_HEADER_BYTE_COUNT, selectDecodedMimeType } from '../../src/core/imageFormat';
-import { createImageManipulator } from '../../src/services/imageManipulator';
+import { createImageManipulator } from '../../src/services/photo/imageManipulator';
 import type { DecodedPhoto, PhotoServices } from '../../src/types/photo';
 
 const JPEG_QUALITY = 0.94;

@@ -1,5 +1,5 @@
-import { systemPhotoPicker } from '../../src/services/systemPhotoPicker';
-import { showToast } from '../../src/services/toast';
+import { systemPhotoPicker } from '../../src/services/photo/systemPhotoPicker';
+import { showToast } from '../../src/services/common/toast';
 import type { PickerServices } from '../../src/types/picker';
 import { arePermissionsDenied } from './permissions';
 

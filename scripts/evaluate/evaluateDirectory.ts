@@ -3,7 +3,7 @@ import path from 'node:path';
 import { sampleOutline } from '../../src/core/layout/outline';
 import { validateLayout } from '../../src/core/layout/validation';
 import { createProjectRecord } from '../../src/core/projects/projectRecord';
-import { PhotoImportError } from '../../src/services/photoImport/decodePickedPhoto';
+import { PhotoImportError } from '../../src/services/photo/decodePickedPhoto';
 import type { MediaWorker } from '../../src/types/mediaWorker';
 import { detectFileVisemes } from '../support/speechFile';
 import { createSheetRow, writeContactSheet } from './contactSheet';

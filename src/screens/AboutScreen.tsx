@@ -7,8 +7,8 @@ import { Entrance } from '../components/common/Entrance';
 import { OptionRow } from '../components/common/OptionRow';
 import { Screen } from '../components/common/Screen';
 import { spacing } from '../constants/theme';
-import { useGoBack } from '../hooks/useGoBack';
-import { useIsCompactHeight } from '../hooks/useIsCompactHeight';
+import { useGoBack } from '../hooks/common/useGoBack';
+import { useIsCompactHeight } from '../hooks/common/useIsCompactHeight';
 import type { ScreenProps } from '../types/navigation';
 
 const PAGES = [

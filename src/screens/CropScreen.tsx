@@ -3,9 +3,9 @@ import { PillButton } from '../components/common/PillButton';
 import { Screen } from '../components/common/Screen';
 import { StatusMessage } from '../components/common/StatusMessage';
 import { CropForm } from '../components/photo/CropForm';
-import { useGoBack } from '../hooks/useGoBack';
-import { usePhotoImport } from '../hooks/usePhotoImport';
-import { MIN_SHORT_SIDE, TOO_SMALL_MESSAGE } from '../services/photoImport/decodePickedPhoto';
+import { useGoBack } from '../hooks/common/useGoBack';
+import { usePhotoImport } from '../hooks/photo/usePhotoImport';
+import { MIN_SHORT_SIDE, TOO_SMALL_MESSAGE } from '../services/photo/decodePickedPhoto';
 import type { ScreenProps } from '../types/navigation';
 
 function describeFailure(cause: string): { title: string; message: string } {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ExportFlow } from '../components/export/ExportFlow';
 import { useProjectRecord } from '../contexts/ProjectStoreContext';
-import { useGoBack } from '../hooks/useGoBack';
+import { useGoBack } from '../hooks/common/useGoBack';
 import type { ScreenProps } from '../types/navigation';
 
 export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): ReactElement | null {

@@ -6,10 +6,10 @@ import { EditorToolbar } from '../components/editor/EditorToolbar';
 import { FeatureEditor } from '../components/editor/FeatureEditor';
 import { useProjectRecord } from '../contexts/ProjectStoreContext';
 import { isFineTuning } from '../core/layout/selection';
-import { useEditorStore } from '../hooks/useEditorStore';
-import { useExclusiveAction } from '../hooks/useExclusiveAction';
-import { useModelGeneration } from '../hooks/useModelGeneration';
-import { playErrorHaptic } from '../services/haptics';
+import { useEditorStore } from '../hooks/editor/useEditorStore';
+import { useExclusiveAction } from '../hooks/common/useExclusiveAction';
+import { useModelGeneration } from '../hooks/model/useModelGeneration';
+import { playErrorHaptic } from '../services/common/haptics';
 import { areFitsEqual, resetGroup } from '../stores/editorStore';
 import type { ScreenProps } from '../types/navigation';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { HairEditor } from '../components/hair/HairEditor';
 import { useProjectRecord } from '../contexts/ProjectStoreContext';
-import { useGoBack } from '../hooks/useGoBack';
+import { useGoBack } from '../hooks/common/useGoBack';
 import type { ScreenProps } from '../types/navigation';
 
 export function HairScreen({ navigation, route }: ScreenProps<'Hair'>): ReactElement | null {

@@ -7,7 +7,7 @@ import { AppText } from '../components/common/AppText';
 import { Screen } from '../components/common/Screen';
 import { spacing } from '../constants/theme';
 import { CREDIT_SECTIONS } from '../data/creditSections';
-import { useGoBack } from '../hooks/useGoBack';
+import { useGoBack } from '../hooks/common/useGoBack';
 import type { ScreenProps } from '../types/navigation';
 
 // With FlatList's defaults, mounting the rows outside the viewport delays the first taps.

@@ -3,7 +3,7 @@ import { Screen } from '../components/common/Screen';
 import { StatusMessage } from '../components/common/StatusMessage';
 import { ProjectScene } from '../components/scene/ProjectScene';
 import { useProjectRecord } from '../contexts/ProjectStoreContext';
-import { useGoBack } from '../hooks/useGoBack';
+import { useGoBack } from '../hooks/common/useGoBack';
 import type { ScreenProps } from '../types/navigation';
 
 export function SceneScreen({ navigation, route }: ScreenProps<'Scene'>): ReactElement {

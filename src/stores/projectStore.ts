@@ -6,9 +6,9 @@ import {
   createProjectRecord,
   createStoredFit,
 } from '../core/projects/projectRecord';
-import { loadStoredProjects } from '../services/projectLoader';
-import { createProjectFilePath } from '../services/projectPaths';
-import { createProjectWriter } from '../services/projectWriter';
+import { loadStoredProjects } from '../services/projects/projectLoader';
+import { createProjectFilePath } from '../services/projects/projectPaths';
+import { createProjectWriter } from '../services/projects/projectWriter';
 import type { ProjectRecord } from '../types/project';
 import type {
   CommitOptions,

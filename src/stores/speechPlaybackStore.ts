@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import { createSpeechTrack } from '../core/speech/speechTrack';
-import { readPlayableAudio } from '../services/speechAudio';
+import { readPlayableAudio } from '../services/speech/speechAudio';
 import type { SpeechTrack } from '../types/animation';
 import type { Services } from '../types/services';
 import type { AudioPlayback, SpeechClip } from '../types/speech';

@@ -2,9 +2,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import * as Linking from 'expo-linking';
 import { createDevicePickerServices } from '../../src/services/device/pickerServices';
-import { showErrorToast } from '../../src/services/toast';
+import { showErrorToast } from '../../src/services/common/toast';
 
-jest.mock('../../src/services/toast');
+jest.mock('../../src/services/common/toast');
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),

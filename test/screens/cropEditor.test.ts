@@ -1,7 +1,7 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { createCenteredCrop, flipCrop } from '../../src/core/crop/cropEditing';
 import { proposeCrop } from '../../src/core/crop/faceCrop';
-import { useCropEditor } from '../../src/hooks/useCropEditor';
+import { useCropEditor } from '../../src/hooks/photo/useCropEditor';
 import { createDetectedFace } from '../fakes/detectionJobs';
 
 const PHOTO = { width: 1200, height: 1600 };

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { ProjectStoreContext } from '../../src/contexts/ProjectStoreContext';
 import { ServicesContext } from '../../src/contexts/ServicesContext';
 import { ExportScreen } from '../../src/screens/ExportScreen';
-import { showErrorToast, showToast } from '../../src/services/toast';
+import { showErrorToast, showToast } from '../../src/services/common/toast';
 import { createFakeExportServices, suspendNextExport } from '../fakes/exportServices';
 import { createFakeWorkerServices } from '../fakes/workerServices';
 import { emitLayouts } from '../support/nativeControls';
@@ -13,7 +13,7 @@ import { commitModel, createNewProject, openProjectStore } from '../support/proj
 jest.mock('expo-video', () => jest.requireActual('../fakes/expoVideo').fakeExpoVideo);
 jest.mock('@react-navigation/native', () => ({ usePreventRemove() {} }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
-jest.mock('../../src/services/toast');
+jest.mock('../../src/services/common/toast');
 
 beforeEach(() => {
   jest.clearAllMocks();

@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { useProjectPersistence } from '../../src/hooks/useProjectPersistence';
-import { listReferencedPaths } from '../../src/services/projectPaths';
+import { useProjectPersistence } from '../../src/hooks/projects/useProjectPersistence';
+import { listReferencedPaths } from '../../src/services/projects/projectPaths';
 import { createProjectStore } from '../../src/stores/projectStore';
 import { createMemoryStorage } from '../fakes/memoryStorage';
 import { createNewProject } from '../support/projectFixtures';

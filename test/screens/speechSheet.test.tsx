@@ -3,7 +3,7 @@ import { DeviceEventEmitter, Platform, View } from 'react-native';
 import { SpeechSheet } from '../../src/components/speech/SpeechSheet';
 import { ProjectStoreContext } from '../../src/contexts/ProjectStoreContext';
 import { ServicesContext } from '../../src/contexts/ServicesContext';
-import { useSpeechPlayback } from '../../src/hooks/useSpeechPlayback';
+import { useSpeechPlayback } from '../../src/hooks/speech/useSpeechPlayback';
 import { WorkerUnavailableError } from '../../src/services/mediaWorker/errors';
 import { createFakeSpeechServices } from '../fakes/speechServices';
 import { createFakeWorkerServices } from '../fakes/workerServices';

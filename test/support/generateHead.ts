@@ -1,4 +1,4 @@
-import { generateHeadInSteps } from '../../src/core/generateHead';
+import { generateHeadInSteps } from '../../src/core/generation/generateHead';
 
 /** Runs every step of `generateHeadInSteps` synchronously. */
 export function generateHead(...parameters: Parameters<typeof generateHeadInSteps>) {

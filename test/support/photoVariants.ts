@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { nodeAssets } from '../../scripts/support/nodeAssets';
-import { DEFAULT_PHOTO_ASSET } from '../../src/services/projectPhoto';
+import { DEFAULT_PHOTO_ASSET } from '../../src/services/projects/projectPhoto';
 import type { EncodedImage } from '../../src/types/binary';
 
 const BACKGROUND_COLOR = '#9aa0a8';

@@ -1,5 +1,5 @@
 import { TEMPLATE_LAYOUT } from '../../src/data/templateLayout';
-import { createProjectFilePath } from '../../src/services/projectPaths';
+import { createProjectFilePath } from '../../src/services/projects/projectPaths';
 import { createProjectStore } from '../../src/stores/projectStore';
 import { createMemoryStorage } from '../fakes/memoryStorage';
 

@@ -6,7 +6,7 @@ import { blurField } from '../../src/core/raster/blur';
 import { createField, selectConnectedCells } from '../../src/core/raster/field';
 import { computeLuma } from '../../src/core/raster/image';
 import { DEFAULT_FACE_FIT } from '../../src/data/defaultFace';
-import { DEFAULT_PHOTO_ASSET } from '../../src/services/projectPhoto';
+import { DEFAULT_PHOTO_ASSET } from '../../src/services/projects/projectPhoto';
 import { expect, test } from './support/fixtures';
 
 const RENDER_SIZE = 192;

@@ -3,7 +3,7 @@ import { DEFAULT_HAIR_PLACEMENT, HAIR_ANCHOR_Y, HAIR_STYLE_IDS } from '../../src
 import { EYEBALL, FIXED_FRAME } from '../../src/constants/headSpace';
 import { computeOverlayTransform } from '../../src/core/hair/placement';
 import { DEFAULT_FACE_FIT } from '../../src/data/defaultFace';
-import { DEFAULT_PHOTO_ASSET } from '../../src/services/projectPhoto';
+import { DEFAULT_PHOTO_ASSET } from '../../src/services/projects/projectPhoto';
 import type { HeadLayer } from '../../src/types/head';
 import { getChangedPixelRatio } from '../e2e/support/pixels';
 import { expect, test } from './support/fixtures';

@@ -4,7 +4,7 @@ import { PHOTO_SIZE } from '../../src/constants/limits';
 import { computePose } from '../../src/core/animation/computePose';
 import { getFeatureGroup } from '../../src/core/layout/featureGroups';
 import { DEFAULT_FACE_FIT } from '../../src/data/defaultFace';
-import { DEFAULT_PHOTO_ASSET } from '../../src/services/projectPhoto';
+import { DEFAULT_PHOTO_ASSET } from '../../src/services/projects/projectPhoto';
 import type { EyeSide } from '../../src/types/animation';
 import { decodePixels } from '../e2e/support/pixels';
 import { expect, test } from './support/fixtures';

@@ -28,7 +28,9 @@ function getVertex(positions: Float32Array, index: number): Point {
 }
 
 function computeFrame({ eyes: { positions } }: Portrait): Frame {
-  const vertices = Array.from({ length: positions.length / 3 }, (_, index) => getVertex(positions, index));
+  const vertices = Array.from({ length: positions.length / 3 }, (_, index) =>
+    getVertex(positions, index),
+  );
   const pupil = computeCentroid(vertices.filter(({ x }) => x > 0));
   const size = (2 * pupil.x) / FACE_GUIDE.pupilDistance;
   return { size, eyeY: pupil.y, centerY: pupil.y - (0.5 - FACE_GUIDE.eyeLineY) * size };
@@ -37,7 +39,12 @@ function computeFrame({ eyes: { positions } }: Portrait): Frame {
 async function detectOutlines(photo: Buffer): Promise<FaceOutlines> {
   const { mediaWorker, close } = await openMediaWorker();
   const [face] = await mediaWorker.detectFaces({
-    photo: { data: photo.toString('base64'), mimeType: 'image/jpeg', width: PHOTO_SIZE, height: PHOTO_SIZE },
+    photo: {
+      data: photo.toString('base64'),
+      mimeType: 'image/jpeg',
+      width: PHOTO_SIZE,
+      height: PHOTO_SIZE,
+    },
   });
   await close();
   return face.outlines;
@@ -49,8 +56,8 @@ function createFit({ skin }: Portrait, { size, centerY }: Frame, detected: FaceO
     const points = groupId.startsWith('brow')
       ? detected[groupId].map(({ x, y }) => ({ x: x / PHOTO_SIZE, y: y / PHOTO_SIZE }))
       : CONTROL_VERTICES[groupId]
-      .map((index) => getVertex(skin.positions, index))
-      .map(({ x, y }) => ({ x: 0.5 + x / size, y: 0.5 - (y - centerY) / size }));
+          .map((index) => getVertex(skin.positions, index))
+          .map(({ x, y }) => ({ x: 0.5 + x / size, y: 0.5 - (y - centerY) / size }));
     if (groupId === 'mouth') {
       for (const index of [10, 11, 12]) {
         points[index] = points[index + 3] = computeCentroid([points[index], points[index + 3]]);
@@ -72,12 +79,26 @@ async function buildDefaultPhoto(): Promise<void> {
   const meshes = createPortrait();
   const frame = computeFrame(meshes);
   const workingDirectory = mkdtempSync(path.join(tmpdir(), 'facelet-portrait-'));
-  const [scenePath, renderPath] = ['scene.json', 'render.png'].map((name) => path.join(workingDirectory, name));
+  const [scenePath, renderPath] = ['scene.json', 'render.png'].map((name) =>
+    path.join(workingDirectory, name),
+  );
   writeFileSync(scenePath, serializeJson({ meshes, frame, resolution: PHOTO_SIZE }));
   const scriptPath = path.join(__dirname, 'render_portrait.py');
-  execFileSync('blender', ['-b', '--python-exit-code', '1', '-P', scriptPath, '--', scenePath, renderPath]);
+  execFileSync('blender', [
+    '-b',
+    '--python-exit-code',
+    '1',
+    '-P',
+    scriptPath,
+    '--',
+    scenePath,
+    renderPath,
+  ]);
 
-  const photo = await sharp(renderPath).flatten({ background: BACKGROUND_COLOR }).jpeg({ quality: 92 }).toBuffer();
+  const photo = await sharp(renderPath)
+    .flatten({ background: BACKGROUND_COLOR })
+    .jpeg({ quality: 92 })
+    .toBuffer();
   writeFileSync(path.join(OUTPUT_DIRECTORY, 'default_face.bin'), photo);
   const fit = createFit(meshes, frame, await detectOutlines(photo));
   writeFileSync(path.join(OUTPUT_DIRECTORY, 'default_fit.json'), serializeJson(fit));

@@ -1,6 +1,12 @@
 import { lerp } from '../../../src/core/math';
 import { CONTROL_VERTICES } from '../makehuman/controlVertices';
-import { readBaseMesh, readProxyMesh, type Polygon, type PolygonMesh, type ProxyMesh } from '../makehuman/meshes';
+import {
+  readBaseMesh,
+  readProxyMesh,
+  type Polygon,
+  type PolygonMesh,
+  type ProxyMesh,
+} from '../makehuman/meshes';
 import { resolveDataPath } from '../makehuman/package';
 import { blendExpressionUnits, blendTargets } from '../makehuman/targets';
 
@@ -10,7 +16,14 @@ const SHAPE_WEIGHTS = {
 };
 
 /** Lifts the corners of the mouth and the brows, which frown in the base mesh. */
-const EXPRESSION_WEIGHTS = { 'mouth-corner-puller': 0.36, 'mouth-compression': 0.1, 'eyebrows-left-up': 0.3, 'eyebrows-right-up': 0.3, 'eyebrows-left-inner-up': 0.2, 'eyebrows-right-inner-up': 0.2 };
+const EXPRESSION_WEIGHTS = {
+  'mouth-corner-puller': 0.36,
+  'mouth-compression': 0.1,
+  'eyebrows-left-up': 0.3,
+  'eyebrows-right-up': 0.3,
+  'eyebrows-left-inner-up': 0.2,
+  'eyebrows-right-inner-up': 0.2,
+};
 
 /** The corner of the eye texture that holds the transparent cornea starts at this U and V. */
 const CORNEA_UV = 0.85;
@@ -19,9 +32,12 @@ export type Portrait = Record<'skin' | 'eyes' | 'corneas' | 'brows' | 'lashes' |
 
 /** Raises the jaw until the lips touch. */
 function closeLips({ positions }: PolygonMesh): void {
-  const [upperY, lowerY] = [11, 14].map((index) => positions[CONTROL_VERTICES.mouth[index] * 3 + 1]);
+  const [upperY, lowerY] = [11, 14].map(
+    (index) => positions[CONTROL_VERTICES.mouth[index] * 3 + 1],
+  );
   const jawDeltas = blendExpressionUnits({ 'mouth-open': 1 });
-  const weight = (lerp(lowerY, upperY, 1.2) - lowerY) / jawDeltas[CONTROL_VERTICES.mouth[14] * 3 + 1];
+  const weight =
+    (lerp(lowerY, upperY, 1.2) - lowerY) / jawDeltas[CONTROL_VERTICES.mouth[14] * 3 + 1];
   jawDeltas.forEach((delta, index) => (positions[index] += weight * delta));
 }
 
@@ -34,12 +50,19 @@ export function createPortrait(): Portrait {
   closeLips(body);
 
   const eyes = readProxyMesh('eyes/HighPolyEyes', body.positions);
-  const isCornea = ({ uvIndices: [index] }: Polygon): boolean => Math.min(eyes.uvs[index * 2], eyes.uvs[index * 2 + 1]) > CORNEA_UV;
+  const isCornea = ({ uvIndices: [index] }: Polygon): boolean =>
+    Math.min(eyes.uvs[index * 2], eyes.uvs[index * 2 + 1]) > CORNEA_UV;
   const lashes = readProxyMesh('eyelashes/Eyelashes01', body.positions);
   const eyeCornerY = body.positions[CONTROL_VERTICES.eyeL[4] * 3 + 1];
-  const isUpperLash = ({ vertexIndices }: Polygon): boolean => vertexIndices.some((index) => lashes.positions[index * 3 + 1] > eyeCornerY);
+  const isUpperLash = ({ vertexIndices }: Polygon): boolean =>
+    vertexIndices.some((index) => lashes.positions[index * 3 + 1] > eyeCornerY);
   return {
-    skin: { ...body, texturePath: resolveDataPath('skins/young_caucasian_female/textures/young_lightskinned_female_diffuse2.png') },
+    skin: {
+      ...body,
+      texturePath: resolveDataPath(
+        'skins/young_caucasian_female/textures/young_lightskinned_female_diffuse2.png',
+      ),
+    },
     eyes: {
       ...eyes,
       polygons: eyes.polygons.filter((polygon) => !isCornea(polygon)),

@@ -22,16 +22,34 @@ export interface TexturedHair {
 }
 
 /** Composites the cards along rays from `CENTER`. `radii` are those of the outermost hair. */
-function projectCards({ triangles, texture: source }: TexturedHair): GreyTexture & { radii: Float32Array } {
+function projectCards({
+  triangles,
+  texture: source,
+}: TexturedHair): GreyTexture & { radii: Float32Array } {
   const { size } = source;
   const fragments = Array.from({ length: size ** 2 }, (): number[][] => []);
   for (const triangle of triangles) {
     const corners = triangle.map(({ position: point, uv }) => {
       const position = point.clone().sub(CENTER);
-      const scale = Math.acos(position.y / position.length()) / MAX_POLAR_ANGLE / Math.hypot(position.x, position.z);
-      return [(size * (1 + scale * position.x) - 1) / 2, (size * (1 + scale * position.z) - 1) / 2, position.length(), uv.x * size - 0.5, uv.y * size - 0.5];
+      const scale =
+        Math.acos(position.y / position.length()) /
+        MAX_POLAR_ANGLE /
+        Math.hypot(position.x, position.z);
+      return [
+        (size * (1 + scale * position.x) - 1) / 2,
+        (size * (1 + scale * position.z) - 1) / 2,
+        position.length(),
+        uv.x * size - 0.5,
+        uv.y * size - 0.5,
+      ];
     });
-    forEachFragment(corners, size, (index, [radius, x, y]) => fragments[index].push([radius, sampleField(source.grey, size, x, y), sampleField(source.alpha, size, x, y)]));
+    forEachFragment(corners, size, (index, [radius, x, y]) =>
+      fragments[index].push([
+        radius,
+        sampleField(source.grey, size, x, y),
+        sampleField(source.alpha, size, x, y),
+      ]),
+    );
   }
   const [grey, alpha, radii] = [0, 1, 2].map(() => new Float32Array(size ** 2));
   fragments.forEach((layers, index) => {
@@ -55,11 +73,35 @@ export function bakeShell(cards: TexturedHair): TexturedHair {
   const points = Array.from({ length: columnCount ** 2 }, (_, index) => {
     const [x, y] = [QUAD_SIZE * (index % columnCount), QUAD_SIZE * Math.floor(index / columnCount)];
     uvs.push(x / size, y / size);
-    if (x < size && y < size && sampleField(nearbyAlpha, size, x + QUAD_SIZE / 2, y + QUAD_SIZE / 2) > 0.002) {
-      indices.push(index, index + columnCount, index + 1, index + 1, index + columnCount, index + columnCount + 1);
+    if (
+      x < size &&
+      y < size &&
+      sampleField(nearbyAlpha, size, x + QUAD_SIZE / 2, y + QUAD_SIZE / 2) > 0.002
+    ) {
+      indices.push(
+        index,
+        index + columnCount,
+        index + 1,
+        index + 1,
+        index + columnCount,
+        index + columnCount + 1,
+      );
     }
     const [offsetX, offsetZ] = [(2 * x) / size - 1, (2 * y) / size - 1];
-    return new Vector3().setFromSphericalCoords(sampleField(radii, size, x - 0.5, y - 0.5), MAX_POLAR_ANGLE * Math.hypot(offsetX, offsetZ), Math.atan2(offsetX, offsetZ)).add(CENTER);
+    return new Vector3()
+      .setFromSphericalCoords(
+        sampleField(radii, size, x - 0.5, y - 0.5),
+        MAX_POLAR_ANGLE * Math.hypot(offsetX, offsetZ),
+        Math.atan2(offsetX, offsetZ),
+      )
+      .add(CENTER);
   });
-  return { texture, triangles: tessellateHair(points, { uvs: new Float32Array(uvs), indices: new Uint16Array(indices), sourceIndices: Uint16Array.from(points.keys()) }) };
+  return {
+    texture,
+    triangles: tessellateHair(points, {
+      uvs: new Float32Array(uvs),
+      indices: new Uint16Array(indices),
+      sourceIndices: Uint16Array.from(points.keys()),
+    }),
+  };
 }

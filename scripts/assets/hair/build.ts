@@ -24,18 +24,40 @@ async function buildHairStyles(requestedIds: string[]): Promise<void> {
 
   for (const styleId of HAIR_STYLE_IDS) {
     if (requestedIds.length > 0 && !requestedIds.includes(styleId)) continue;
-    const { proxyName, reshapes = [], volume = 1, gloss = 1, isBakedToShell, strands } = HAIR_SOURCES[styleId];
+    const {
+      proxyName,
+      reshapes = [],
+      volume = 1,
+      gloss = 1,
+      isBakedToShell,
+      strands,
+    } = HAIR_SOURCES[styleId];
     const proxy = readProxyMesh(`hair/${proxyName}`, basePositions);
     const source = triangulateMesh(proxy);
-    const sourcePoints = Array.from(source.sourceIndices, (_, index) => new Vector3().fromArray(source.positions, 3 * index));
-    const points = reshapes.reduce((current, reshape) => reshape(current, source), sourcePoints).map((point) => liftAboveScalp(point, radiusMap, volume));
-    const cards = { triangles: tessellateHair(points, source), texture: await createGreyTexture(proxy.texturePath, source, strands) };
+    const sourcePoints = Array.from(source.sourceIndices, (_, index) =>
+      new Vector3().fromArray(source.positions, 3 * index),
+    );
+    const points = reshapes
+      .reduce((current, reshape) => reshape(current, source), sourcePoints)
+      .map((point) => liftAboveScalp(point, radiusMap, volume));
+    const cards = {
+      triangles: tessellateHair(points, source),
+      texture: await createGreyTexture(proxy.texturePath, source, strands),
+    };
     const { triangles, texture } = isBakedToShell ? bakeShell(cards) : cards;
-    const mesh = createHairMesh(computeVisibility(await simplifyHair(triangles), texture, head), gloss);
+    const mesh = createHairMesh(
+      computeVisibility(await simplifyHair(triangles), texture, head),
+      gloss,
+    );
 
-    writeFileSync(`assets/hair/${getHairAssetName(styleId, 'texture')}.bin`, await encodeGreyTexture(texture));
+    writeFileSync(
+      `assets/hair/${getHairAssetName(styleId, 'texture')}.bin`,
+      await encodeGreyTexture(texture),
+    );
     writeFileSync(`assets/hair/${getHairAssetName(styleId, 'mesh')}.bin`, encodeContainer(mesh));
-    console.log(`${styleId}: ${mesh.opaqueIndices.length / 3} opaque, ${mesh.cutoutIndices.length / 3} cutout and ${mesh.blendedIndices.length / 3} blended triangles`);
+    console.log(
+      `${styleId}: ${mesh.opaqueIndices.length / 3} opaque, ${mesh.cutoutIndices.length / 3} cutout and ${mesh.blendedIndices.length / 3} blended triangles`,
+    );
   }
 }
 

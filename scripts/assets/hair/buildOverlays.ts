@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { DEFAULT_HAIR_PLACEMENT, HAIR_STYLE_IDS } from '../../../src/constants/hair';
 import { getHairAssetName } from '../../../src/core/hair/hairMesh';
 import { TEMPLATE_LAYOUT } from '../../../src/data/templateLayout';
-import { DEFAULT_PHOTO_ASSET } from '../../../src/services/projectPhoto';
+import { DEFAULT_PHOTO_ASSET } from '../../../src/services/projects/projectPhoto';
 import { openMediaWorker } from '../../support/mediaWorker';
 
 const OVERLAY_SIZE = 512;
@@ -17,7 +17,12 @@ async function buildOverlays(): Promise<void> {
       personMask: null,
     });
     for (const hairStyleId of HAIR_STYLE_IDS) {
-      const appearance = { glassesOn: false, hairStyleId, hairColorId: 'brown', ...DEFAULT_HAIR_PLACEMENT };
+      const appearance = {
+        glassesOn: false,
+        hairStyleId,
+        hairColorId: 'brown',
+        ...DEFAULT_HAIR_PLACEMENT,
+      };
       const [image] = await mediaWorker.renderImages({
         head: { mesh, texture: bareTexture, appearance },
         size: 2 * OVERLAY_SIZE,

@@ -18,12 +18,21 @@ function projectDirection(point: Vector3): [x: number, y: number] {
 }
 
 /** Returns the skin's distance from the origin in each direction, without the ears. */
-export function createRadiusMap({ positions, indices, parts, earWeights }: HeadAsset): Float32Array {
+export function createRadiusMap({
+  positions,
+  indices,
+  parts,
+  earWeights,
+}: HeadAsset): Float32Array {
   const radii = new Float32Array(MAP_SIZE ** 2);
   for (let start = 0; start < indices.length; start += 3) {
     const corners = [...indices.subarray(start, start + 3)];
     const [a, b, c] = corners.map((index) => new Vector3().fromArray(positions, 3 * index));
-    if (a.y < -1.1 || corners.some((index) => parts[index] !== HEAD_PART.skin || earWeights[index] > 32)) continue;
+    if (
+      a.y < -1.1 ||
+      corners.some((index) => parts[index] !== HEAD_PART.skin || earWeights[index] > 32)
+    )
+      continue;
     const projections = [a, b, c].map((point) => [...projectDirection(point), point.length()]);
     forEachFragment(projections, MAP_SIZE, (index, [radius]) => {
       radii[index] = Math.max(radii[index], radius);
@@ -37,5 +46,7 @@ export function liftAboveScalp(point: Vector3, radiusMap: Float32Array, volume: 
   const [x, y] = projectDirection(point);
   const height = point.length() - sampleField(radiusMap, MAP_SIZE, x, y);
   const liftedHeight = CLEARANCE + SOFTNESS * Math.log1p(Math.exp((height * volume) / SOFTNESS));
-  return point.clone().setLength(point.length() + (liftedHeight - height) * smoothstep(-1, -0.7, point.y));
+  return point
+    .clone()
+    .setLength(point.length() + (liftedHeight - height) * smoothstep(-1, -0.7, point.y));
 }

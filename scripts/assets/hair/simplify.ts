@@ -24,5 +24,7 @@ export async function simplifyHair(triangles: HairTriangle[]): Promise<HairTrian
     MAX_ERROR,
     ['ErrorAbsolute'],
   );
-  return Array.from({ length: indices.length / 3 }, (_, index) => Array.from(indices.subarray(3 * index, 3 * index + 3), (vertexIndex) => vertices[vertexIndex]));
+  return Array.from({ length: indices.length / 3 }, (_, index) =>
+    Array.from(indices.subarray(3 * index, 3 * index + 3), (vertexIndex) => vertices[vertexIndex]),
+  );
 }

@@ -26,7 +26,12 @@ function estimateStrandAngles(luma: Float32Array, alpha: Float32Array): Float32A
   const size = Math.sqrt(luma.length);
   const interior = blurField(alpha, 3).map((value) => value ** 8);
   const computeGradient = (stepX: number, stepY: number): Float32Array =>
-    createField(size, (_, x, y) => sampleField(luma, size, x + stepX, y + stepY) - sampleField(luma, size, x - stepX, y - stepY));
+    createField(
+      size,
+      (_, x, y) =>
+        sampleField(luma, size, x + stepX, y + stepY) -
+        sampleField(luma, size, x - stepX, y - stepY),
+    );
   const [gradientX, gradientY] = [computeGradient(1, 0), computeGradient(0, 1)];
   const [cosines, sines] = [
     interior.map((weight, index) => weight * (gradientX[index] ** 2 - gradientY[index] ** 2)),
@@ -36,7 +41,11 @@ function estimateStrandAngles(luma: Float32Array, alpha: Float32Array): Float32A
 }
 
 /** Returns the line integral convolution of `field` over `length` texels along `angles`. */
-function convolveAlongStrands(field: Float32Array, angles: Float32Array, length: number): Float32Array {
+function convolveAlongStrands(
+  field: Float32Array,
+  angles: Float32Array,
+  length: number,
+): Float32Array {
   const size = Math.sqrt(field.length);
   const [directionsX, directionsY] = [angles.map(Math.cos), angles.map(Math.sin)];
   const stepCount = Math.round(length / 2);
@@ -69,21 +78,42 @@ export function standardizeField(field: Float32Array, alpha: Float32Array): Floa
 }
 
 /** Adds strands to the standardised log luma `detail` and frays the edges of `alpha`, in place. */
-export function addStrands(detail: Float32Array, alpha: Float32Array, { length, feather, direction = 'painted' }: StrandOptions): void {
+export function addStrands(
+  detail: Float32Array,
+  alpha: Float32Array,
+  { length, feather, direction = 'painted' }: StrandOptions,
+): void {
   const noise = detail.map(createRandom(1));
   const clumpNoise = standardizeField(blurField(noise, 2, 2), alpha);
-  const angles = direction === 'painted' ? estimateStrandAngles(detail, alpha) : clumpNoise.map((value) => (direction === 'coiled' ? 2 * value : Math.PI / 2));
-  const [strands, clumps] = [noise, clumpNoise].map((field) => standardizeField(convolveAlongStrands(field, angles, length), alpha));
+  const angles =
+    direction === 'painted'
+      ? estimateStrandAngles(detail, alpha)
+      : clumpNoise.map((value) => (direction === 'coiled' ? 2 * value : Math.PI / 2));
+  const [strands, clumps] = [noise, clumpNoise].map((field) =>
+    standardizeField(convolveAlongStrands(field, angles, length), alpha),
+  );
   const source = convolveAlongStrands(detail, angles, length / 6);
-  const coverage = convolveAlongStrands(blurField(alpha, feather, 2), angles, Math.min(length / 3, 20));
+  const coverage = convolveAlongStrands(
+    blurField(alpha, feather, 2),
+    angles,
+    Math.min(length / 3, 20),
+  );
   const weights = DETAIL_WEIGHTS[direction];
   detail.forEach((_, index) => {
-    detail[index] = weights.source * source[index] + weights.strands * strands[index] + weights.clumps * clumps[index];
-    
+    detail[index] =
+      weights.source * source[index] +
+      weights.strands * strands[index] +
+      weights.clumps * clumps[index];
+
     const edgeWeight = 4 * coverage[index] * (1 - coverage[index]);
     // Vertical strands fill the image and end at varying distances from its bottom row.
-    alpha[index] = direction === 'vertical'
-      ? smoothstep(0.97, 0.94, index / detail.length + 0.009 * strands[index] + 0.008 * clumps[index])
-      : smoothstep(0.05, 0.95, coverage[index] - 0.17 * edgeWeight * strands[index]);
+    alpha[index] =
+      direction === 'vertical'
+        ? smoothstep(
+            0.97,
+            0.94,
+            index / detail.length + 0.009 * strands[index] + 0.008 * clumps[index],
+          )
+        : smoothstep(0.05, 0.95, coverage[index] - 0.17 * edgeWeight * strands[index]);
   });
 }

@@ -1,7 +1,11 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { encodeContainer } from '../../../src/core/mesh/arrayContainer';
-import { CREASE_MAP_NAME, GENERIC_ATLAS_NAME, HEAD_ASSET_NAME } from '../../../src/core/mesh/headAsset';
+import {
+  CREASE_MAP_NAME,
+  GENERIC_ATLAS_NAME,
+  HEAD_ASSET_NAME,
+} from '../../../src/core/mesh/headAsset';
 import { paintCreaseMap } from './creaseMap';
 import { paintGenericAtlas } from './genericAtlas';
 import { createHeadSurface } from './headSurface';
@@ -26,7 +30,10 @@ async function buildHeadAssets(): Promise<void> {
   writeAsset(HEAD_ASSET_NAME, encodeContainer(asset));
   writeAsset(GENERIC_ATLAS_NAME, atlas);
   writeAsset(CREASE_MAP_NAME, await paintCreaseMap(skin));
-  writeFileSync(TEMPLATE_LAYOUT_PATH, await formatTemplateLayout(surface.controls, TEMPLATE_LAYOUT_PATH));
+  writeFileSync(
+    TEMPLATE_LAYOUT_PATH,
+    await formatTemplateLayout(surface.controls, TEMPLATE_LAYOUT_PATH),
+  );
   console.table(asset.sections);
 }
 

@@ -2,8 +2,18 @@ import type { Vector3 } from 'three';
 import { smoothstep } from '../../../src/core/math';
 import { ATLAS_TILES, mapToAtlas } from './atlasLayout';
 import {
-  computeMeanPosition, createVertex, findBoundaryLoops, interpolateVertices, listEdges, mapSuccessors, memoizeByEdge, triangulateFaces, triangulateGrid,
-  type Face, type TexturedFace, type Vertex,
+  computeMeanPosition,
+  createVertex,
+  findBoundaryLoops,
+  interpolateVertices,
+  listEdges,
+  mapSuccessors,
+  memoizeByEdge,
+  triangulateFaces,
+  triangulateGrid,
+  type Face,
+  type TexturedFace,
+  type Vertex,
 } from './surface';
 
 /** Radii of the underside's concentric rings, relative to the rim. */
@@ -19,7 +29,9 @@ export function measureHeightAboveBase({ x, y, z }: Vector3): number {
 export function smoothShoulders(faces: readonly Face[]): void {
   const entries = [...mapSuccessors(faces)];
   for (let pass = 0; pass < SMOOTHING_PASS_COUNT; pass++) {
-    const means = entries.map(([, neighbors]) => computeMeanPosition(neighbors.map(({ position }) => position)));
+    const means = entries.map(([, neighbors]) =>
+      computeMeanPosition(neighbors.map(({ position }) => position)),
+    );
     entries.forEach(([{ position }], index) => {
       position.lerp(means[index], 0.6 * smoothstep(0.45, 0.15, measureHeightAboveBase(position)));
     });
@@ -29,7 +41,9 @@ export function smoothShoulders(faces: readonly Face[]): void {
 /** Returns the part of `triangles` above the base surface. */
 export function clipToBust(triangles: readonly Face[]): Face[] {
   const getIntersection = memoizeByEdge((start, end) => {
-    const [startHeight, endHeight] = [start, end].map(({ position }) => measureHeightAboveBase(position));
+    const [startHeight, endHeight] = [start, end].map(({ position }) =>
+      measureHeightAboveBase(position),
+    );
     return interpolateVertices(start, end, startHeight / (startHeight - endHeight));
   });
   const isAbove = ({ position }: Vertex): boolean => measureHeightAboveBase(position) > 0;
@@ -45,7 +59,9 @@ export function clipToBust(triangles: readonly Face[]): Face[] {
 
 /** Returns the boundary loop that `clipToBust` created. */
 export function findRim(triangles: readonly Face[]): Vertex[] {
-  return findBoundaryLoops(triangles).find(([{ position }]) => measureHeightAboveBase(position) < 0.1)!;
+  return findBoundaryLoops(triangles).find(
+    ([{ position }]) => measureHeightAboveBase(position) < 0.1,
+  )!;
 }
 
 /** Returns the underside that closes `rim`. It has its own vertices, so that the edge stays sharp. */
@@ -54,7 +70,8 @@ export function createBase(rim: readonly Vertex[]): TexturedFace[] {
   const rings = BASE_RING_RADII.map((radius) =>
     rim.map(({ position }) => createVertex(position.clone().lerp(center.position, 1 - radius))),
   );
-  for (const { position } of [...rings.slice(1).flat(), center]) position.y -= measureHeightAboveBase(position);
+  for (const { position } of [...rings.slice(1).flat(), center])
+    position.y -= measureHeightAboveBase(position);
   const rows = [...rings, rim.map(() => center)].reverse().map((ring) =>
     [...ring, ring[0]].map((vertex) => {
       const { x, z } = vertex.position;

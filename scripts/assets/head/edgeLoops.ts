@@ -10,7 +10,12 @@ export function findNeighbors(faces: readonly Face[], vertex: Vertex): Vertex[] 
 }
 
 /** Follows the edge from `first` to `second` straight through `quads` until it closes or ends. */
-export function traceEdgeLoop(quads: readonly Face[], first: Vertex, second: Vertex, maxLength = Infinity): Vertex[] {
+export function traceEdgeLoop(
+  quads: readonly Face[],
+  first: Vertex,
+  second: Vertex,
+  maxLength = Infinity,
+): Vertex[] {
   const loop = [first, second];
   while (loop.length < maxLength) {
     const [previous, current] = loop.slice(-2);

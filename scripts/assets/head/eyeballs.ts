@@ -18,16 +18,23 @@ export function createEyeball(sign: 1 | -1): TexturedFace[] {
   const rows = createRange(MAX_LATITUDE, -MAX_LATITUDE, 9).map((latitude) =>
     createRange(-MAX_LONGITUDE, MAX_LONGITUDE, 13).map((longitude) => {
       const computePosition = (angle: number): Vector3 =>
-        new Vector3().setFromSphericalCoords(EYEBALL.radius, Math.PI / 2 - latitude, angle).add(center);
+        new Vector3()
+          .setFromSphericalCoords(EYEBALL.radius, Math.PI / 2 - latitude, angle)
+          .add(center);
       const vertex = createVertex(computePosition(longitude));
       // The corners stay in place, so that a sideways gaze uncovers nothing that the photo lacks.
-      const gazeAngle = MAX_GAZE_ANGLE * RADIANS_PER_DEGREE * Math.max(0, 1 - (longitude / CORNER_LONGITUDE) ** 4);
+      const gazeAngle =
+        MAX_GAZE_ANGLE * RADIANS_PER_DEGREE * Math.max(0, 1 - (longitude / CORNER_LONGITUDE) ** 4);
       vertex.deltas.gazeLeft = computePosition(longitude + gazeAngle).sub(vertex.position);
       vertex.deltas.gazeRight = computePosition(longitude - gazeAngle).sub(vertex.position);
       // A widening eye stretches the photographed part of the eyeball along with its lids.
       const stretch = WIDE_STRETCH * Math.max(0, 1 - (latitude / MAX_LATITUDE) ** 2);
-      vertex.deltas[sign > 0 ? 'eyeWideLeft' : 'eyeWideRight'].y = stretch * (vertex.position.y - center.y + 0.02);
-      const offset = vertex.position.clone().sub(center).divideScalar(2 * EYEBALL.radius);
+      vertex.deltas[sign > 0 ? 'eyeWideLeft' : 'eyeWideRight'].y =
+        stretch * (vertex.position.y - center.y + 0.02);
+      const offset = vertex.position
+        .clone()
+        .sub(center)
+        .divideScalar(2 * EYEBALL.radius);
       return { vertex, texel: mapToAtlas(tile, 0.5 + offset.x, 0.5 - offset.y) };
     }),
   );

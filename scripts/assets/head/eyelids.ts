@@ -55,7 +55,9 @@ function computeLidAngle(position: Vector3, targetY: number): number {
 function traceColumn(faces: readonly Face[], margin: Vertex[], marginVertex: Vertex): Vertex[] {
   const [inward, outward] = findNeighbors(faces, marginVertex)
     .filter((vertex) => !margin.includes(vertex))
-    .map((vertex) => traceEdgeLoop(faces, marginVertex, vertex, UNFOLDING_ROW_FACTORS.length - MARGIN_ROW))
+    .map((vertex) =>
+      traceEdgeLoop(faces, marginVertex, vertex, UNFOLDING_ROW_FACTORS.length - MARGIN_ROW),
+    )
     .sort((first, second) => first.length - second.length);
   return [...inward.slice(1).reverse(), ...outward];
 }
@@ -81,7 +83,9 @@ function insertFoldFaces(faces: Face[], first: Vertex[], second: Vertex[]): void
  * own texels opens above it, so that a closed lid shows skin instead of stretched lashes.
  */
 export function rigEyelid({ vertices, faces }: BaseSurface, side: 'Left' | 'Right'): void {
-  const controls = CONTROL_VERTICES[side === 'Left' ? 'eyeL' : 'eyeR'].map((index) => vertices[index]);
+  const controls = CONTROL_VERTICES[side === 'Left' ? 'eyeL' : 'eyeR'].map(
+    (index) => vertices[index],
+  );
   const [innerCorner, innerNeighbor] = side === 'Left' ? controls : [controls[4], controls[3]];
   const loop = traceEdgeLoop(faces, innerNeighbor, controls[2]);
   const margin = [...loop.splice(loop.indexOf(innerCorner)), ...loop];
@@ -91,12 +95,21 @@ export function rigEyelid({ vertices, faces }: BaseSurface, side: 'Left' | 'Righ
     createCurve(row.map((vertex) => vertex.position)),
   );
 
-  function rigVertex(vertex: Vertex, { position }: Vertex, lid: 'upper' | 'lower', getFactor: (actionName: string) => number): void {
+  function rigVertex(
+    vertex: Vertex,
+    { position }: Vertex,
+    lid: 'upper' | 'lower',
+    getFactor: (actionName: string) => number,
+  ): void {
     const oppositeY = evaluateCurve(lid === 'upper' ? lowerCurve : upperCurve, position.x);
     for (const action of LID_ACTIONS) {
-      const travel = action[lid] * (oppositeY - position.y) - (lid === 'upper' ? action.overlap : 0);
+      const travel =
+        action[lid] * (oppositeY - position.y) - (lid === 'upper' ? action.overlap : 0);
       const angle = computeLidAngle(position, position.y + travel);
-      vertex.deltas[`eye${action.name}${side}`] = computeRotationDelta(vertex, angle * getFactor(action.name));
+      vertex.deltas[`eye${action.name}${side}`] = computeRotationDelta(
+        vertex,
+        angle * getFactor(action.name),
+      );
     }
   }
 
@@ -113,7 +126,9 @@ export function rigEyelid({ vertices, faces }: BaseSurface, side: 'Left' | 'Righ
       return [lashVertex, ...FOLD_ROWS.map(() => lashVertex), creaseVertex];
     }
     const rigUpperVertex = (vertex: Vertex, row: number, unfoldingFactor: number): void =>
-      rigVertex(vertex, marginVertex, 'upper', (actionName) => (actionName === 'Close' ? unfoldingFactor : SLIDING_ROW_FACTORS[row]));
+      rigVertex(vertex, marginVertex, 'upper', (actionName) =>
+        actionName === 'Close' ? unfoldingFactor : SLIDING_ROW_FACTORS[row],
+      );
     column.forEach((vertex, row) => rigUpperVertex(vertex, row, UNFOLDING_ROW_FACTORS[row]));
     LASH_WEIGHTS.forEach((weight, row) => {
       const closeDelta = column[row].deltas[`eyeClose${side}`];
@@ -124,10 +139,13 @@ export function rigEyelid({ vertices, faces }: BaseSurface, side: 'Left' | 'Righ
     const foldVertices = FOLD_ROWS.map(({ factor, eyelidWeight }, row) => {
       const vertex = interpolateVertices(lashVertex, creaseVertex, (row + 1) * FOLD_ROW_SPACING);
       rigUpperVertex(vertex, LASH_ROW, factor);
-      vertex.eyelidWeight = eyelidWeight * smoothstep(0, 0.06, marginVertex.deltas[`eyeClose${side}`].length());
+      vertex.eyelidWeight =
+        eyelidWeight * smoothstep(0, 0.06, marginVertex.deltas[`eyeClose${side}`].length());
       return vertex;
     });
     return [lashVertex, ...foldVertices, creaseVertex];
   });
-  foldColumns.slice(1).forEach((column, index) => insertFoldFaces(faces, foldColumns[index], column));
+  foldColumns
+    .slice(1)
+    .forEach((column, index) => insertFoldFaces(faces, foldColumns[index], column));
 }

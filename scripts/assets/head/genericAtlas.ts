@@ -6,7 +6,13 @@ import { computeFalloff } from './curves';
 import { forEachTexel } from './rasterize';
 import { computeNormals, type TexturedFace, type Vertex } from './surface';
 import { LOWER_ARCH, UPPER_ARCH } from './teeth';
-import { CLAY_COLOR, computeCavityColor, computeEyeColor, computeTeethColor, computeTongueColor } from './tileColors';
+import {
+  CLAY_COLOR,
+  computeCavityColor,
+  computeEyeColor,
+  computeTeethColor,
+  computeTongueColor,
+} from './tileColors';
 
 const CLAY_SHADOW_COLOR = new Vector3(40, 28, 62);
 const CLAY_LIGHT_DIRECTION = new Vector3(-0.25, 0.55, 0.8).normalize();
@@ -29,13 +35,17 @@ function shadeClay(brightness: number): Vector3 {
 function computeClayBrightness(vertex: Vertex, normal: Vector3, occlusion: number): number {
   const { x, y, z } = vertex.position;
   const browOffset = (Math.abs(x) - 0.35) / 0.22;
-  const browWeight = z > 0 ? computeFalloff(browOffset ** 3, (y - 0.205 + 0.045 * browOffset ** 2) / 0.04) : 0;
+  const browWeight =
+    z > 0 ? computeFalloff(browOffset ** 3, (y - 0.205 + 0.045 * browOffset ** 2) / 0.04) : 0;
   const keyLight = 0.66 + 0.36 * normal.dot(CLAY_LIGHT_DIRECTION);
   return occlusion ** 1.5 * keyLight * (1 - 0.3 * browWeight) * (1 - 0.5 * vertex.lashWeight);
 }
 
 /** Returns the generic head's atlas as a JPEG. */
-export function paintGenericAtlas(skin: readonly TexturedFace[], occlusion: Map<Vertex, number>): Promise<Buffer> {
+export function paintGenericAtlas(
+  skin: readonly TexturedFace[],
+  occlusion: Map<Vertex, number>,
+): Promise<Buffer> {
   const pixels = new Uint8ClampedArray(ATLAS_SIZE * ATLAS_SIZE * 3);
   for (const [tileName, tile] of Object.entries(ATLAS_TILES)) {
     const computeColor = TILE_PAINTERS[tileName as keyof typeof ATLAS_TILES];

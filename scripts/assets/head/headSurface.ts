@@ -39,6 +39,8 @@ export function createHeadSurface(): HeadSurface {
     shell: [...unwrapSkin(skin), ...unwrapCavity(cavity), ...createBase(findRim(skin))],
     eyes: [...createEyeball(1), ...createEyeball(-1)],
     teeth: [...createTeeth(UPPER_ARCH), ...createTeeth(LOWER_ARCH), ...createTongue()],
-    controls: FEATURE_GROUP_IDS.flatMap((groupId) => CONTROL_VERTICES[groupId].map((index) => surface.vertices[index])),
+    controls: FEATURE_GROUP_IDS.flatMap((groupId) =>
+      CONTROL_VERTICES[groupId].map((index) => surface.vertices[index]),
+    ),
   };
 }

@@ -11,6 +11,12 @@ export const JAW_OPEN_SCALE = new Vector3(0.55, 0.6, 0.36);
 /** Returns a vertex that moves rigidly with the lower jaw. */
 export function createJawVertex(position: Vector3): Vertex {
   const vertex = createVertex(position);
-  vertex.deltas.jawOpen = position.clone().sub(JAW_PIVOT).applyAxisAngle(new Vector3(1, 0, 0), JAW_ANGLE).add(JAW_PIVOT).sub(position).multiply(JAW_OPEN_SCALE);
+  vertex.deltas.jawOpen = position
+    .clone()
+    .sub(JAW_PIVOT)
+    .applyAxisAngle(new Vector3(1, 0, 0), JAW_ANGLE)
+    .add(JAW_PIVOT)
+    .sub(position)
+    .multiply(JAW_OPEN_SCALE);
   return vertex;
 }

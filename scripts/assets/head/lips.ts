@@ -10,7 +10,12 @@ const HIDDEN_OVERLAP = 0.014;
 function traceLipEdge({ faces }: BaseSurface, center: Vertex): Curve {
   const neighbor = findNeighbors(faces, center).find(({ position }) => position.x > 0.01)!;
   const loop = traceEdgeLoop(faces, center, neighbor).map((vertex) => vertex.position);
-  return createCurve(loop.slice(0, loop.findIndex(({ x }, index) => loop[index + 1].x < x)));
+  return createCurve(
+    loop.slice(
+      0,
+      loop.findIndex(({ x }, index) => loop[index + 1].x < x),
+    ),
+  );
 }
 
 /** Closes the base mesh's parted lips, so that opposite inner control vertices coincide in XY. */

@@ -22,7 +22,9 @@ function maskEyelids({ x, y }: Vector3): number {
 function weighBrow(position: Vector3): number {
   const { x, y, z } = position;
   const verticalWeight = y > BROW_Y ? smoothstep(0.72, 0.24, y) : smoothstep(-0.08, 0.16, y);
-  return verticalWeight * maskEyelids(position) * smoothstep(0.72, 0.5, x) * smoothstep(0.4, 0.7, z);
+  return (
+    verticalWeight * maskEyelids(position) * smoothstep(0.72, 0.5, x) * smoothstep(0.4, 0.7, z)
+  );
 }
 
 /** Moves the mouth corner by `offset`; the lips stretch evenly and bend as a parabola. */
@@ -30,16 +32,25 @@ function pullCorner({ x, y, z }: Vector3, offset: Vector3): Vector3 {
   const ratio = x / MOUTH_CORNER_X;
   const reach = ratio / (1 + ratio ** 8) ** (1 / 8);
   const weight =
-    computeFalloff(Math.max(0, x - MOUTH_CORNER_X) / 0.22, (y - LIP_LINE_Y) / 0.22) * smoothstep(0.3, 0.8, z);
+    computeFalloff(Math.max(0, x - MOUTH_CORNER_X) / 0.22, (y - LIP_LINE_Y) / 0.22) *
+    smoothstep(0.3, 0.8, z);
   return scaleVector(offset.x * reach, offset.y * reach ** 2, offset.z * reach ** 2, weight);
 }
 
 function weighLips({ x, y, z }: Vector3, height: number): number {
-  return computeFalloff((x / 0.235) ** 1.6, (Math.abs(y - LIP_LINE_Y) / height) ** 1.3) * smoothstep(0.6, 0.88, z);
+  return (
+    computeFalloff((x / 0.235) ** 1.6, (Math.abs(y - LIP_LINE_Y) / height) ** 1.3) *
+    smoothstep(0.6, 0.88, z)
+  );
 }
 
 export const raiseBrow: MuscleField = (position) =>
-  scaleVector(0, 0.06 + 0.035 * computeFalloff((position.x - 0.32) / 0.22), -0.006, weighBrow(position));
+  scaleVector(
+    0,
+    0.06 + 0.035 * computeFalloff((position.x - 0.32) / 0.22),
+    -0.006,
+    weighBrow(position),
+  );
 
 export const raiseInnerBrow: MuscleField = (position) => {
   const { x } = position;
@@ -50,7 +61,12 @@ export const raiseInnerBrow: MuscleField = (position) => {
 export const lowerBrow: MuscleField = (position) => {
   const { x } = position;
   const innerWeight = smoothstep(0.62, 0.12, x);
-  return scaleVector(-0.04 * smoothstep(0, 0.16, x), -0.068, 0.016, innerWeight * weighBrow(position));
+  return scaleVector(
+    -0.04 * smoothstep(0, 0.16, x),
+    -0.068,
+    0.016,
+    innerWeight * weighBrow(position),
+  );
 };
 
 export const dipOuterBrow: MuscleField = (position) =>
@@ -62,14 +78,22 @@ export const raiseCheek: MuscleField = (position) => {
   return scaleVector(0.022, 0.045, 0.035, weight * maskEyelids(position) * smoothstep(0, 0.15, x));
 };
 
-export const raiseCorner: MuscleField = (position) => pullCorner(position, new Vector3(0.07, 0.092, -0.06));
+export const raiseCorner: MuscleField = (position) =>
+  pullCorner(position, new Vector3(0.07, 0.092, -0.06));
 
-export const lowerCorner: MuscleField = (position) => pullCorner(position, new Vector3(0.008, -0.066, -0.005));
+export const lowerCorner: MuscleField = (position) =>
+  pullCorner(position, new Vector3(0.008, -0.066, -0.005));
 
-export const stretchCorner: MuscleField = (position) => pullCorner(position, new Vector3(0.062, -0.012, -0.04));
+export const stretchCorner: MuscleField = (position) =>
+  pullCorner(position, new Vector3(0.062, -0.012, -0.04));
 
 export const raiseChin: MuscleField = ({ x, y, z }) =>
-  scaleVector(0, 0.016, 0.022, computeFalloff(x / 0.2, (y + 0.78) / 0.2) * smoothstep(0.6, 0.88, z));
+  scaleVector(
+    0,
+    0.016,
+    0.022,
+    computeFalloff(x / 0.2, (y + 0.78) / 0.2) * smoothstep(0.6, 0.88, z),
+  );
 
 export const raiseUpperLip: MuscleField = (position, jawWeight) =>
   scaleVector(0, 0.065, 0.006, (1 - jawWeight) * weighLips(position, 0.17));
@@ -87,4 +111,9 @@ export const pressLips: MuscleField = (position) =>
 
 /** Parts the middle of the lips, so that a puckered mouth has a round opening. */
 export const roundLips: MuscleField = (position, jawWeight) =>
-  scaleVector(0, 0.016 - 0.038 * jawWeight, 0.02, computeFalloff(position.x / 0.12) * weighLips(position, 0.16));
+  scaleVector(
+    0,
+    0.016 - 0.038 * jawWeight,
+    0.02,
+    computeFalloff(position.x / 0.12) * weighLips(position, 0.16),
+  );

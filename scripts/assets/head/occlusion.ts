@@ -1,7 +1,14 @@
 import { Quaternion, Vector3 } from 'three';
 import { rasterizeMesh } from '../../../src/core/raster/rasterize';
 import type { MorphWeights } from '../../../src/data/morphTargets';
-import { computeNormals, computePosedPosition, listVertices, mapSuccessors, type Face, type Vertex } from './surface';
+import {
+  computeNormals,
+  computePosedPosition,
+  listVertices,
+  mapSuccessors,
+  type Face,
+  type Vertex,
+} from './surface';
 
 const DIRECTION_COUNT = 160;
 const SHADOW_MAP_SIZE = 512;
@@ -42,19 +49,30 @@ export function computeOcclusion(triangles: readonly Face[]): Map<Vertex, number
     const radiance = 1 + KEY_RADIANCE * Math.max(0, direction.dot(KEY_DIRECTION));
     const rotation = new Quaternion().setFromUnitVectors(direction, new Vector3(0, 0, 1));
     const projectPosition = (position: Vector3): Vector3 =>
-      position.clone().applyQuaternion(rotation).multiplyScalar(PIXELS_PER_UNIT).addScalar(SHADOW_MAP_SIZE / 2);
+      position
+        .clone()
+        .applyQuaternion(rotation)
+        .multiplyScalar(PIXELS_PER_UNIT)
+        .addScalar(SHADOW_MAP_SIZE / 2);
     const projections = positions.map(projectPosition);
     depths.fill(-Infinity);
     const points = Float32Array.from(projections.flatMap(({ x, y }) => [x, y]));
     const attributes = Float32Array.from(projections, ({ z }) => z);
-    rasterizeMesh({ points, indices, attributes }, SHADOW_MAP_SIZE, SHADOW_MAP_SIZE, (start, end, values, steps) => {
-      for (let pixel = start; pixel < end; pixel++) {
-        depths[pixel] = Math.max(depths[pixel], values[0] + (pixel - start) * steps[0]);
-      }
-    });
+    rasterizeMesh(
+      { points, indices, attributes },
+      SHADOW_MAP_SIZE,
+      SHADOW_MAP_SIZE,
+      (start, end, values, steps) => {
+        for (let pixel = start; pixel < end; pixel++) {
+          depths[pixel] = Math.max(depths[pixel], values[0] + (pixel - start) * steps[0]);
+        }
+      },
+    );
     frontIrradiance += radiance * Math.max(0, direction.z);
     normals.forEach((normal, index) => {
-      const { x, y, z } = projectPosition(positions[index].clone().addScaledVector(normal, NORMAL_BIAS));
+      const { x, y, z } = projectPosition(
+        positions[index].clone().addScaledVector(normal, NORMAL_BIAS),
+      );
       if (z >= depths[Math.round(y) * SHADOW_MAP_SIZE + Math.round(x)]) {
         irradiances[index] += radiance * Math.max(0, normal.dot(direction));
       }
@@ -64,13 +82,17 @@ export function computeOcclusion(triangles: readonly Face[]): Map<Vertex, number
   const neighborIndices = [...mapSuccessors(triangles).values()].map(toIndices);
   for (let pass = 0; pass < SMOOTHING_PASS_COUNT; pass++) {
     irradiances = irradiances.map((irradiance, index, previous) => {
-      const neighborSum = neighborIndices[index].reduce((sum, neighbor) => sum + previous[neighbor], 0);
+      const neighborSum = neighborIndices[index].reduce(
+        (sum, neighbor) => sum + previous[neighbor],
+        0,
+      );
       return (irradiance + neighborSum / neighborIndices[index].length) / 2;
     });
   }
   return new Map(
     vertices.map((vertex, index) => {
-      const exposure = SCATTERED_LIGHT + ((1 - SCATTERED_LIGHT) * irradiances[index]) / frontIrradiance;
+      const exposure =
+        SCATTERED_LIGHT + ((1 - SCATTERED_LIGHT) * irradiances[index]) / frontIrradiance;
       return [vertex, Math.min(1, exposure) ** (1 / 2.2)];
     }),
   );

@@ -3,7 +3,7 @@ import { ATLAS_HEIGHT, ATLAS_SIZE } from '../../../src/constants/headSpace';
 import { HEAD_PART, type HeadAsset, type HeadSection } from '../../../src/core/mesh/headAsset';
 import { MORPH_TARGET_NAMES, type MorphTargetName } from '../../../src/data/morphTargets';
 import type { HeadSurface } from './headSurface';
-import { computeEarWeight, computeNeckWeight,  computeTorsoWeight } from './regions';
+import { computeEarWeight, computeNeckWeight, computeTorsoWeight } from './regions';
 import { computeNormals, type Face, type TexturedFace, type Vertex } from './surface';
 
 /** Shorter morph deltas are omitted. */
@@ -23,7 +23,9 @@ function isAnimated({ vertices }: Face): boolean {
   return vertices.some((vertex) => MORPH_TARGET_NAMES.some((name) => isMovedBy(vertex, name)));
 }
 
-function packMorphTargets(packedVertices: readonly PackedVertex[]): Pick<HeadAsset, 'morphOffsets' | 'morphVertexIndices' | 'morphDeltas'> {
+function packMorphTargets(
+  packedVertices: readonly PackedVertex[],
+): Pick<HeadAsset, 'morphOffsets' | 'morphVertexIndices' | 'morphDeltas'> {
   const offsets = [0];
   const vertexIndices: number[] = [];
   const deltas: number[] = [];
@@ -42,7 +44,10 @@ function packMorphTargets(packedVertices: readonly PackedVertex[]): Pick<HeadAss
   };
 }
 
-export function packHeadAsset({ shell, eyes, teeth, controls }: HeadSurface, occlusion: Map<Vertex, number>): HeadAsset {
+export function packHeadAsset(
+  { shell, eyes, teeth, controls }: HeadSurface,
+  occlusion: Map<Vertex, number>,
+): HeadAsset {
   const packedVertices: PackedVertex[] = [];
   const indices: number[] = [];
 
@@ -60,24 +65,37 @@ export function packHeadAsset({ shell, eyes, teeth, controls }: HeadSurface, occ
         indices.push(index);
       });
     }
-    return { name, vertexStart, vertexEnd: packedVertices.length, indexStart, indexEnd: indices.length };
+    return {
+      name,
+      vertexStart,
+      vertexEnd: packedVertices.length,
+      indexStart,
+      indexEnd: indices.length,
+    };
   }
 
   const sections = [
     packSection('face', shell.filter(isAnimated)),
-    packSection('skull', shell.filter((triangle) => !isAnimated(triangle))),
+    packSection(
+      'skull',
+      shell.filter((triangle) => !isAnimated(triangle)),
+    ),
     packSection('eyes', eyes),
     packSection('teeth', teeth),
   ];
   const vertices = packedVertices.map(({ vertex }) => vertex);
   const normals = computeNormals([...shell, ...eyes, ...teeth]);
   const packWeights = (getWeight: (vertex: Vertex) => number, parts?: Face['part'][]): Uint8Array =>
-    Uint8Array.from(packedVertices, ({ vertex, part }) => (!parts || parts.includes(part) ? Math.round(255 * getWeight(vertex)) : 0));
+    Uint8Array.from(packedVertices, ({ vertex, part }) =>
+      !parts || parts.includes(part) ? Math.round(255 * getWeight(vertex)) : 0,
+    );
 
   return {
     positions: Float32Array.from(vertices.flatMap(({ position }) => [...position])),
     normals: Float32Array.from(vertices.flatMap((vertex) => [...normals.get(vertex)!])),
-    uvs: Float32Array.from(packedVertices.flatMap(({ texel }) => [texel.x / ATLAS_SIZE, texel.y / ATLAS_HEIGHT])),
+    uvs: Float32Array.from(
+      packedVertices.flatMap(({ texel }) => [texel.x / ATLAS_SIZE, texel.y / ATLAS_HEIGHT]),
+    ),
     indices: Uint16Array.from(indices),
     sections,
     weldIndices: Uint16Array.from(vertices, (vertex) => vertices.indexOf(vertex)),

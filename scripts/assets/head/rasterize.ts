@@ -18,7 +18,10 @@ export function forEachTexel(
   };
   rasterizeMesh(mesh, size, size, (start, end, values, steps) => {
     for (let pixelIndex = start; pixelIndex < end; pixelIndex++) {
-      visit(pixelIndex, values.map((value, index) => value + (pixelIndex - start) * steps[index]));
+      visit(
+        pixelIndex,
+        values.map((value, index) => value + (pixelIndex - start) * steps[index]),
+      );
     }
   });
 }

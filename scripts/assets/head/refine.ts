@@ -1,5 +1,13 @@
 import { Vector3 } from 'three';
-import { computeNormals, interpolateVertices, listEdges, memoizeByEdge, triangulateFaces, type Face, type Vertex } from './surface';
+import {
+  computeNormals,
+  interpolateVertices,
+  listEdges,
+  memoizeByEdge,
+  triangulateFaces,
+  type Face,
+  type Vertex,
+} from './surface';
 
 /** An edge is split if it is longer than this and further than `MAX_DEVIATION` from the smooth surface. */
 const MIN_EDGE_LENGTH = 0.075;
@@ -7,13 +15,29 @@ const MAX_DEVIATION = 0.003;
 
 /** Returns the polygons of the triangle `corners` after inserting the non-null `midpoints`. */
 function splitTriangle(corners: Vertex[], midpoints: (Vertex | null)[]): Vertex[][] {
-  const firstIndex = Math.max(0, midpoints.findIndex((midpoint, index) => midpoint && !midpoints.at(index - 1)));
+  const firstIndex = Math.max(
+    0,
+    midpoints.findIndex((midpoint, index) => midpoint && !midpoints.at(index - 1)),
+  );
   const [a, b, c] = [0, 1, 2].map((step) => corners[(firstIndex + step) % 3]);
   const [ab, bc, ca] = [0, 1, 2].map((step) => midpoints[(firstIndex + step) % 3]);
   if (!ab) return [corners];
-  if (!bc) return [[a, ab, c], [ab, b, c]];
-  if (!ca) return [[ab, b, bc], [a, ab, bc, c]];
-  return [[a, ab, ca], [ab, b, bc], [ca, bc, c], [ab, bc, ca]];
+  if (!bc)
+    return [
+      [a, ab, c],
+      [ab, b, c],
+    ];
+  if (!ca)
+    return [
+      [ab, b, bc],
+      [a, ab, bc, c],
+    ];
+  return [
+    [a, ab, ca],
+    [ab, b, bc],
+    [ca, bc, c],
+    [ab, bc, ca],
+  ];
 }
 
 /**

@@ -16,7 +16,10 @@ function measureDepthBelowJaw({ y, z }: Vector3): number {
 export function computeEarWeight({ x, y, z }: Vector3): number {
   const skullX = 0.715 + 0.16 * y + 0.1 * z;
   const radius = Math.hypot((y + 0.18) / 0.3, z / 0.19);
-  return smoothstep(1.2, 1, radius) * smoothstep(-0.02, 0.03, Math.abs(x) - skullX + 0.2 * smoothstep(0.65, 0.45, radius));
+  return (
+    smoothstep(1.2, 1, radius) *
+    smoothstep(-0.02, 0.03, Math.abs(x) - skullX + 0.2 * smoothstep(0.65, 0.45, radius))
+  );
 }
 
 export function computeNeckWeight(position: Vector3): number {

@@ -1,6 +1,10 @@
 import { Triangle, Vector2, Vector3 } from 'three';
 import type { HEAD_PART } from '../../../src/core/mesh/headAsset';
-import { MORPH_TARGET_NAMES, type MorphTargetName, type MorphWeights } from '../../../src/data/morphTargets';
+import {
+  MORPH_TARGET_NAMES,
+  type MorphTargetName,
+  type MorphWeights,
+} from '../../../src/data/morphTargets';
 
 export interface Vertex {
   position: Vector3;
@@ -24,7 +28,13 @@ export interface TexturedFace extends Face {
 
 export function createVertex(position: Vector3): Vertex {
   const deltas = Object.fromEntries(MORPH_TARGET_NAMES.map((name) => [name, new Vector3()]));
-  return { position, deltas: deltas as Vertex['deltas'], eyelidWeight: 0, lashWeight: 0, jawWeight: 0 };
+  return {
+    position,
+    deltas: deltas as Vertex['deltas'],
+    eyelidWeight: 0,
+    lashWeight: 0,
+    jawWeight: 0,
+  };
 }
 
 export function interpolateVertices(start: Vertex, end: Vertex, ratio: number): Vertex {
@@ -40,7 +50,8 @@ export function interpolateVertices(start: Vertex, end: Vertex, ratio: number): 
 
 export function computePosedPosition(vertex: Vertex, weights: MorphWeights): Vector3 {
   const position = vertex.position.clone();
-  for (const name of MORPH_TARGET_NAMES) position.addScaledVector(vertex.deltas[name], weights[name] ?? 0);
+  for (const name of MORPH_TARGET_NAMES)
+    position.addScaledVector(vertex.deltas[name], weights[name] ?? 0);
   return position;
 }
 
@@ -69,7 +80,8 @@ export function memoizeByEdge<Result>(
 /** Returns, for each vertex, the end vertices of its outgoing edges. */
 export function mapSuccessors(faces: readonly Face[]): Map<Vertex, Vertex[]> {
   const successors = new Map(listVertices(faces).map((vertex) => [vertex, [] as Vertex[]]));
-  for (const [start, end] of faces.flatMap((face) => listEdges(face.vertices))) successors.get(start)!.push(end);
+  for (const [start, end] of faces.flatMap((face) => listEdges(face.vertices)))
+    successors.get(start)!.push(end);
   return successors;
 }
 
@@ -83,7 +95,8 @@ export function findBoundaryLoops(faces: readonly Face[]): Vertex[][] {
   const loops: Vertex[][] = [];
   for (const firstVertex of nextVertices.keys()) {
     const loop = [firstVertex];
-    while (nextVertices.get(loop.at(-1)!) !== firstVertex) loop.push(nextVertices.get(loop.at(-1)!)!);
+    while (nextVertices.get(loop.at(-1)!) !== firstVertex)
+      loop.push(nextVertices.get(loop.at(-1)!)!);
     loop.forEach((vertex) => nextVertices.delete(vertex));
     loops.push(loop);
   }
@@ -91,7 +104,9 @@ export function findBoundaryLoops(faces: readonly Face[]): Vertex[][] {
 }
 
 export function computeMeanPosition(positions: readonly Vector3[]): Vector3 {
-  return positions.reduce((sum, position) => sum.add(position), new Vector3()).divideScalar(positions.length);
+  return positions
+    .reduce((sum, position) => sum.add(position), new Vector3())
+    .divideScalar(positions.length);
 }
 
 /** Splits each quad along its shorter diagonal, which preserves mirror symmetry. */
@@ -108,7 +123,10 @@ export function triangulateFaces(faces: readonly Face[]): Face[] {
 }
 
 /** Returns angle-weighted vertex normals of `triangles` in the pose `weights`. */
-export function computeNormals(triangles: readonly Face[], weights: MorphWeights = {}): Map<Vertex, Vector3> {
+export function computeNormals(
+  triangles: readonly Face[],
+  weights: MorphWeights = {},
+): Map<Vertex, Vector3> {
   const normals = new Map(listVertices(triangles).map((vertex) => [vertex, new Vector3()]));
   for (const { vertices } of triangles) {
     const corners = vertices.map((vertex) => computePosedPosition(vertex, weights));

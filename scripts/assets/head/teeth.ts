@@ -56,7 +56,10 @@ interface ToothLocation {
 
 /** Returns the tooth at `distance` along the arch from the midline. */
 export function locateTooth({ borders }: DentalArch, distance: number): ToothLocation {
-  const toothIndex = Math.min(borders.findLastIndex((border) => border <= distance), borders.length - 2);
+  const toothIndex = Math.min(
+    borders.findLastIndex((border) => border <= distance),
+    borders.length - 2,
+  );
   const [start, end] = borders.slice(toothIndex);
   return { toothIndex, offset: Math.min(1, (2 * (distance - start)) / (end - start) - 1) };
 }
@@ -65,12 +68,28 @@ export function locateTooth({ borders }: DentalArch, distance: number): ToothLoc
 export function createTeeth(arch: DentalArch): TexturedFace[] {
   const { borders, rootDirection } = arch;
   const archLength = borders.at(-1)!;
-  const outline = new EllipseCurve(0, arch.frontZ - ARCH_DEPTH, arch.halfWidth, ARCH_DEPTH, Math.PI / 2, -Math.PI / 2, true);
+  const outline = new EllipseCurve(
+    0,
+    arch.frontZ - ARCH_DEPTH,
+    arch.halfWidth,
+    ARCH_DEPTH,
+    Math.PI / 2,
+    -Math.PI / 2,
+    true,
+  );
   const distances = [
-    ...borders.slice(1).flatMap((end, index) => COLUMN_RATIOS.map((ratio) => lerp(borders[index], end, ratio))),
+    ...borders
+      .slice(1)
+      .flatMap((end, index) => COLUMN_RATIOS.map((ratio) => lerp(borders[index], end, ratio))),
     archLength,
   ];
-  const signedDistances = [...distances.slice(1).map((distance) => -distance).reverse(), ...distances];
+  const signedDistances = [
+    ...distances
+      .slice(1)
+      .map((distance) => -distance)
+      .reverse(),
+    ...distances,
+  ];
   const columns = signedDistances.map((signedDistance) => {
     const distance = Math.abs(signedDistance);
     const point = outline.getPointAt(distance / outline.getLength());
@@ -96,7 +115,11 @@ export function createTeeth(arch: DentalArch): TexturedFace[] {
       vertex.deltas.mouthPucker.y = rootDirection * PUCKER_RETREAT;
       return {
         vertex,
-        texel: mapToAtlas(arch.tile, 0.5 + signedDistance / (2 * archLength), Math.max(0, height) / ARCH_HEIGHT),
+        texel: mapToAtlas(
+          arch.tile,
+          0.5 + signedDistance / (2 * archLength),
+          Math.max(0, height) / ARCH_HEIGHT,
+        ),
       };
     });
   });

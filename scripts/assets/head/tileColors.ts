@@ -52,7 +52,10 @@ export function computeEyeColor({ x: u, y: v }: Vector2): Vector3 {
   const radius = Math.hypot(u - 0.5, v - 0.49);
   return SCLERA_COLOR.clone()
     .lerp(IRIS_COLOR, smoothstep(0.2, 0.185, radius))
-    .lerp(PUPIL_COLOR, Math.max(0.45 * computeFalloff((radius - 0.18) / 0.02), smoothstep(0.085, 0.07, radius)))
+    .lerp(
+      PUPIL_COLOR,
+      Math.max(0.45 * computeFalloff((radius - 0.18) / 0.02), smoothstep(0.085, 0.07, radius)),
+    )
     .lerp(PUPIL_COLOR, 0.4 * smoothstep(0.48, 0.32, v) + 0.25 * smoothstep(0.25, 0.5, radius))
     .lerp(HIGHLIGHT_COLOR, smoothstep(0.035, 0.015, Math.hypot(u - 0.45, v - 0.44)));
 }

@@ -13,7 +13,11 @@ export function createTongue(): TexturedFace[] {
     createRange(-1.9, 1.9, 11).map((sectionAngle) => {
       const girth = Math.cos(lengthAngle) ** 0.7;
       const groove = 0.14 * computeFalloff(sectionAngle / 0.3);
-      const direction = new Vector3(girth * Math.sin(sectionAngle), girth * (Math.cos(sectionAngle) - groove), Math.sin(lengthAngle));
+      const direction = new Vector3(
+        girth * Math.sin(sectionAngle),
+        girth * (Math.cos(sectionAngle) - groove),
+        Math.sin(lengthAngle),
+      );
       return {
         vertex: createJawVertex(direction.clone().multiply(RADII).add(ROOT)),
         texel: mapToAtlas(ATLAS_TILES.tongue, 0.5 + direction.x / 2, (direction.z + 0.3) / 1.3),

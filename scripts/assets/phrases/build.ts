@@ -19,7 +19,16 @@ const SAMPLE_RATE = 48_000;
  */
 const CODEC_DELAY = 1105;
 const PCM_OPTIONS = ['-f', 'f32le', '-ac', '1', '-ar', String(SAMPLE_RATE)];
-const MP3_OPTIONS = ['-c:a', 'libmp3lame', '-b:a', '56k', '-id3v2_version', '0', '-write_xing', '0'];
+const MP3_OPTIONS = [
+  '-c:a',
+  'libmp3lame',
+  '-b:a',
+  '56k',
+  '-id3v2_version',
+  '0',
+  '-write_xing',
+  '0',
+];
 
 function runFestival(text: string): { pcm: Pcm; phones: TimedPhone[] } {
   const directory = mkdtempSync(join(tmpdir(), 'facelet-phrase-'));
@@ -58,9 +67,13 @@ function buildPhrase({ id, label, text }: (typeof PHRASE_TEXTS)[number]): Speech
   }
   const audioFile = `phrase_${id}`;
   const audioPath = join(OUTPUT_DIRECTORY, `${audioFile}.bin`);
-  execFileSync('ffmpeg', ['-v', 'error', ...PCM_OPTIONS, '-i', '-', ...MP3_OPTIONS, '-f', 'mp3', audioPath], {
-    input: normalizeLoudness(speech.pcm).samples.subarray(CODEC_DELAY),
-  });
+  execFileSync(
+    'ffmpeg',
+    ['-v', 'error', ...PCM_OPTIONS, '-i', '-', ...MP3_OPTIONS, '-f', 'mp3', audioPath],
+    {
+      input: normalizeLoudness(speech.pcm).samples.subarray(CODEC_DELAY),
+    },
+  );
   console.log(`${audioFile}: ${durationMs} ms`);
   const { visemes } = speech;
   return {

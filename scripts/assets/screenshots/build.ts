@@ -47,8 +47,13 @@ async function buildScreenshots(): Promise<void> {
   await sharp(screenshots, { join }).jpeg({ quality: 86 }).toFile('docs/images/screens.jpg');
 
   await page.getByRole('radio', { name: 'GIF' }).tap();
-  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Render').tap()]);
-  await sharp(await download.path(), { animated: true }).resize(240).toFile('docs/images/head.gif');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Render').tap(),
+  ]);
+  await sharp(await download.path(), { animated: true })
+    .resize(240)
+    .toFile('docs/images/head.gif');
   await browser.close();
   server.close();
 }

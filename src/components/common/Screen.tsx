@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../constants/theme';
-import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
+import { useIsCompactHeight } from '../../hooks/common/useIsCompactHeight';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { STEP_COUNT, StepBar } from './StepBar';

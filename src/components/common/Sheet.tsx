@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../constants/theme';
-import { useDragToClose } from '../../hooks/useDragToClose';
+import { useDragToClose } from '../../hooks/common/useDragToClose';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';

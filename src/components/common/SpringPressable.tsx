@@ -7,8 +7,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { requestFeedbackFrame, runAfterFeedbackFrame } from '../../services/feedbackFrame';
-import { playPressHaptic, playSelectionHaptic } from '../../services/haptics';
+import { requestFeedbackFrame, runAfterFeedbackFrame } from '../../services/common/feedbackFrame';
+import { playPressHaptic, playSelectionHaptic } from '../../services/common/haptics';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_SCALE = 0.96;

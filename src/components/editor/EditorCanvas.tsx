@@ -6,9 +6,9 @@ import Svg from 'react-native-svg';
 import { getFeatureGroup } from '../../core/layout/featureGroups';
 import { isFineTuning } from '../../core/layout/selection';
 import type { Viewport } from '../../core/layout/viewport';
-import { useAnimatedLayout } from '../../hooks/useAnimatedLayout';
-import { useEditorGestures } from '../../hooks/useEditorGestures';
-import { useEditorViewport } from '../../hooks/useEditorViewport';
+import { useAnimatedLayout } from '../../hooks/editor/useAnimatedLayout';
+import { useEditorGestures } from '../../hooks/editor/useEditorGestures';
+import { useEditorViewport } from '../../hooks/editor/useEditorViewport';
 import type { EditorSelection } from '../../types/editor';
 import {
   FEATURE_GROUP_IDS,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, MIN_TOUCH_TARGET, radii, spacing } from '../../constants/theme';
 import { FEATURE_GROUP_LABELS } from '../../data/editorText';
-import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
+import { useIsCompactHeight } from '../../hooks/common/useIsCompactHeight';
 import type { FeatureGroupId } from '../../types/layout';
 import { AppText } from '../common/AppText';
 import { SpringPressable } from '../common/SpringPressable';

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useAnimatedProps, type DerivedValue } from 'react-native-reanimated';
 import { colors } from '../../constants/theme';
 import type { Viewport } from '../../core/layout/viewport';
-import type { OutlinePress } from '../../hooks/useEditorGestures';
+import type { OutlinePress } from '../../hooks/editor/useEditorGestures';
 import type { FeatureLayout } from '../../types/layout';
 import { createGroupPath } from './GroupOutline';
 import { AnimatedPath } from './OverlayPath';

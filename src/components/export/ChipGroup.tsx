@@ -1,7 +1,7 @@
 import { Children, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { useFontScale } from '../../hooks/useFontScale';
+import { useFontScale } from '../../hooks/common/useFontScale';
 
 /** Holds the longest label at the default text size. */
 const MIN_CELL_WIDTH = 100;

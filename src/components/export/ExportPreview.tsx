@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii } from '../../constants/theme';
-import type { ExportPreviewImage } from '../../hooks/useExportPreview';
+import type { ExportPreviewImage } from '../../hooks/export/useExportPreview';
 import type { ExportOptions } from '../../types/export';
 import { AppText } from '../common/AppText';
 import { Checkerboard } from './Checkerboard';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import { isSelectionValid, type ExportSelection } from '../../core/export/exportOptions';
-import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
+import { useIsCompactHeight } from '../../hooks/common/useIsCompactHeight';
 import { AlertText } from '../common/AlertText';
 import { OptionRow } from '../common/OptionRow';
 import { PillButton } from '../common/PillButton';

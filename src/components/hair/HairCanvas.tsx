@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { colors, radii } from '../../constants/theme';
-import type { HairDraft } from '../../hooks/useHairDraft';
-import { useHairGestures } from '../../hooks/useHairGestures';
-import type { HairImages } from '../../hooks/useHairImages';
+import type { HairDraft } from '../../hooks/hair/useHairDraft';
+import { useHairGestures } from '../../hooks/hair/useHairGestures';
+import type { HairImages } from '../../hooks/hair/useHairImages';
 import { HairOverlay } from './HairOverlay';
 
 interface HairCanvasProps {

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { computeOverlayTransform } from '../../core/hair/placement';
-import type { OverlayImage } from '../../hooks/useHairImages';
+import type { OverlayImage } from '../../hooks/hair/useHairImages';
 import type { HairPlacement } from '../../types/project';
 
 interface HairOverlayProps {

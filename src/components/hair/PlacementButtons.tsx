@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { scalePlacement, translatePlacement } from '../../core/hair/placement';
-import type { HairDraft } from '../../hooks/useHairDraft';
+import type { HairDraft } from '../../hooks/hair/useHairDraft';
 import type { HairPlacement } from '../../types/project';
 import { ButtonCluster } from '../common/ButtonCluster';
 import type { IconName } from '../common/Icon';

@@ -7,9 +7,9 @@ import {
 } from 'react-native-reanimated-carousel';
 import { spacing } from '../../constants/theme';
 import { HAIR_STYLES, type HairStyle } from '../../data/hairStyles';
-import type { HairImages } from '../../hooks/useHairImages';
-import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
-import { playSelectionHaptic } from '../../services/haptics';
+import type { HairImages } from '../../hooks/hair/useHairImages';
+import { useIsCompactHeight } from '../../hooks/common/useIsCompactHeight';
+import { playSelectionHaptic } from '../../services/common/haptics';
 import { StyleCard } from './StyleCard';
 
 /** The carousel's items. Null is "None", the person's own hair. */

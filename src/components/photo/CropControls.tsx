@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { getFaceAdvice } from '../../core/detection/advice';
-import type { CropEditor } from '../../hooks/useCropEditor';
+import type { CropEditor } from '../../hooks/photo/useCropEditor';
 import type { DecodedPhoto } from '../../types/photo';
 import { CropTools } from './CropTools';
 import { FaceOption } from './FaceOption';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { flipCrop, panCrop, rotateCrop, zoomCrop } from '../../core/crop/cropEditing';
-import type { CropEditor } from '../../hooks/useCropEditor';
+import type { CropEditor } from '../../hooks/photo/useCropEditor';
 import type { DecodedPhoto } from '../../types/photo';
 import { ButtonCluster } from '../common/ButtonCluster';
 import { Card } from '../common/Card';

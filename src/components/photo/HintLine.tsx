@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, typography } from '../../constants/theme';
-import { useFontScale } from '../../hooks/useFontScale';
+import { useFontScale } from '../../hooks/common/useFontScale';
 import { AlertText } from '../common/AlertText';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useFontScale } from '../../hooks/useFontScale';
+import { useFontScale } from '../../hooks/common/useFontScale';
 import { Chip } from '../common/Chip';
 import type { IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';

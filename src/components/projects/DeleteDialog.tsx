@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useProjectStore } from '../../contexts/ProjectStoreContext';
-import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useExclusiveAction } from '../../hooks/common/useExclusiveAction';
 import type { Project } from '../../types/project';
 import { Dialog } from '../common/Dialog';
 

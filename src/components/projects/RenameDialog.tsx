@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useProjectStore } from '../../contexts/ProjectStoreContext';
-import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useExclusiveAction } from '../../hooks/common/useExclusiveAction';
 import { projectNameSchema, type Project } from '../../types/project';
 import { Dialog } from '../common/Dialog';
 import { TextField } from '../common/TextField';

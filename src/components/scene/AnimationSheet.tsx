@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { colors, spacing } from '../../constants/theme';
 import { EXPRESSION_HOLD_MS } from '../../core/animation/timing';
 import { EXPRESSION_LABELS } from '../../data/expressionLabels';
-import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
+import { useIsCompactHeight } from '../../hooks/common/useIsCompactHeight';
 import type { AnimationStore } from '../../stores/animationStore';
 import { EXPRESSION_IDS, type ExpressionId } from '../../types/animation';
 import { AppText } from '../common/AppText';

@@ -4,7 +4,7 @@ import type { PerspectiveCamera } from 'three';
 import { colors } from '../../constants/theme';
 import { createFramePacer } from '../../core/animation/framePacer';
 import type { HeadScene } from '../../rendering/headScene';
-import { isFeedbackFramePending } from '../../services/feedbackFrame';
+import { isFeedbackFramePending } from '../../services/common/feedbackFrame';
 import type { AnimationStore } from '../../stores/animationStore';
 import type { CameraStore } from '../../stores/cameraStore';
 import { CANVAS_SCALE, waitForPreviousFrame } from './androidGl';

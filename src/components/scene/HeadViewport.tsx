@@ -3,7 +3,7 @@ import { memo, useCallback, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { colors, radii, spacing } from '../../constants/theme';
-import { useOrbitGestures } from '../../hooks/useOrbitGestures';
+import { useOrbitGestures } from '../../hooks/scene/useOrbitGestures';
 import { AppText } from '../common/AppText';
 import { CANVAS_SCALE } from './androidGl';
 import { HeadRenderer, type HeadRendererProps } from './HeadRenderer';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, MIN_TOUCH_TARGET, radii, spacing } from '../../constants/theme';
-import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
-import type { SpeechLibrary } from '../../hooks/useSpeechLibrary';
+import { useIsCompactHeight } from '../../hooks/common/useIsCompactHeight';
+import type { SpeechLibrary } from '../../hooks/speech/useSpeechLibrary';
 import type { SpeechClip } from '../../types/speech';
 import { AppText } from '../common/AppText';
 import { cardStyles } from '../common/Card';

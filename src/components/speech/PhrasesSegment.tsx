@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import type { SpeechLibrary } from '../../hooks/useSpeechLibrary';
+import type { SpeechLibrary } from '../../hooks/speech/useSpeechLibrary';
 import { ClipButton } from './ClipButton';
 
 interface PhrasesSegmentProps {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import type { SpeechLibrary } from '../../hooks/useSpeechLibrary';
+import type { SpeechLibrary } from '../../hooks/speech/useSpeechLibrary';
 import type { SpeechClip } from '../../types/speech';
 import { Dialog } from '../common/Dialog';
 import { IconButton } from '../common/IconButton';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
+import { useIsCompactHeight } from '../../hooks/common/useIsCompactHeight';
 import { AppText } from '../common/AppText';
 
 interface SegmentHintProps {

@@ -7,11 +7,11 @@ import {
   type LayoutChangeEvent,
 } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
-import { useKeyboardOverlap } from '../../hooks/useKeyboardOverlap';
-import { useSceneActivity } from '../../hooks/useSceneActivity';
-import { useSpeechDraft } from '../../hooks/useSpeechDraft';
-import { useSpeechLibrary } from '../../hooks/useSpeechLibrary';
+import { useIsCompactHeight } from '../../hooks/common/useIsCompactHeight';
+import { useKeyboardOverlap } from '../../hooks/common/useKeyboardOverlap';
+import { useSceneActivity } from '../../hooks/scene/useSceneActivity';
+import { useSpeechDraft } from '../../hooks/speech/useSpeechDraft';
+import { useSpeechLibrary } from '../../hooks/speech/useSpeechLibrary';
 import { updateSpeechDraft, type SpeechDraft } from '../../stores/speechDraftStore';
 import type { SpeechPlayback } from '../../stores/speechPlaybackStore';
 import { SegmentedControl } from '../common/SegmentedControl';

@@ -1,6 +1,6 @@
 import { sampleField, inpaintFields } from '../raster/field';
 import { rasterizeMesh } from '../raster/rasterize';
-import type { Point3 } from './controls';
+import type { Point3 } from '../generation/shape/controls';
 import { HEAD_PART, type HeadAsset } from './headAsset';
 
 // The chart is a square grid around the head. Its columns are azimuths from -180° to 180°, with the

@@ -1,4 +1,4 @@
-import type { Point3 } from '../mesh/controls';
+import type { Point3 } from '../generation/shape/controls';
 import type { Sheet } from './sheets';
 
 /** Side length of the depth map in cells. */

@@ -1,6 +1,6 @@
 import { computeCentroid } from '../../core/layout/geometry';
 import { clamp, lerp } from '../../core/math';
-import { getGroupControls, readControls } from '../../core/mesh/controls';
+import { getGroupControls, readControls } from '../../core/generation/shape/controls';
 import type { HeadAsset } from '../../core/mesh/headAsset';
 import type { Point } from '../../types/layout';
 

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { IMAGE_HEADER_BYTE_COUNT, selectDecodedMimeType } from '../../core/imageFormat';
 import type { DecodedPhoto, PhotoServices } from '../../types/photo';
-import { createImageManipulator, encodeManipulatedImage } from '../imageManipulator';
+import { createImageManipulator, encodeManipulatedImage } from '../photo/imageManipulator';
 import { removeEntry } from './removeEntry';
 
 /** Ignores a `uri` outside the app's cache directory, which can be the user's original. */

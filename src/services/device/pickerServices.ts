@@ -2,8 +2,8 @@ import { Directory, Paths } from 'expo-file-system';
 import * as Linking from 'expo-linking';
 import type { PickedPhoto } from '../../types/photo';
 import type { PickerServices } from '../../types/picker';
-import { systemPhotoPicker } from '../systemPhotoPicker';
-import { showErrorToast } from '../toast';
+import { systemPhotoPicker } from '../photo/systemPhotoPicker';
+import { showErrorToast } from '../common/toast';
 
 /** Removes every file that expo-image-picker has cached, except the one at `keptUri`. */
 async function removePickerFiles(keptUri: string | undefined): Promise<void> {

@@ -7,7 +7,7 @@ import type { JobOptions } from '../../types/mediaWorker';
 import type { ProjectRecord } from '../../types/project';
 import type { ProjectStore } from '../../types/projectStore';
 import type { Services } from '../../types/services';
-import { getProjectDirectory } from '../projectPaths';
+import { getProjectDirectory } from '../projects/projectPaths';
 import { createExportRequest } from './exportRequest';
 
 /** Export records kept per project, the newest last. */

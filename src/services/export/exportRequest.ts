@@ -5,7 +5,7 @@ import type { ExportRequest } from '../../types/exportJobs';
 import type { ProjectRecord } from '../../types/project';
 import type { Services } from '../../types/services';
 import { readHeadDescription } from '../model/headDescription';
-import { readSpeechAudio } from '../speechAudio';
+import { readSpeechAudio } from '../speech/speechAudio';
 
 /** Reads the model and the audio that the media worker needs to export `selection`. */
 export async function createExportRequest(

@@ -1,7 +1,7 @@
 import { DEFAULT_FACE_FIT } from '../../data/defaultFace';
 import type { MediaWorker } from '../../types/mediaWorker';
 import type { Services } from '../../types/services';
-import { DEFAULT_PHOTO_ASSET } from '../projectPhoto';
+import { DEFAULT_PHOTO_ASSET } from '../projects/projectPhoto';
 
 const warmWorkers = new WeakSet<MediaWorker>();
 

@@ -7,8 +7,8 @@ import type { FaceModel, Project, ProjectRecord } from '../../types/project';
 import type { ProjectStore } from '../../types/projectStore';
 import type { Services } from '../../types/services';
 import { WorkerUnavailableError } from '../mediaWorker/errors';
-import { createProjectFilePath } from '../projectPaths';
-import { readProjectPhoto } from '../projectPhoto';
+import { createProjectFilePath } from '../projects/projectPaths';
+import { readProjectPhoto } from '../projects/projectPhoto';
 import { hasModelFiles, hasValidLayout, isModelStale } from './modelStatus';
 
 type GeneratorServices = Pick<Services, 'storage' | 'assetReader' | 'mediaWorker'>;

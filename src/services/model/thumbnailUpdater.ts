@@ -6,8 +6,8 @@ import type { EncodedImage } from '../../types/binary';
 import type { ProjectRecord } from '../../types/project';
 import type { ProjectStore } from '../../types/projectStore';
 import type { Services } from '../../types/services';
-import { createProjectFilePath } from '../projectPaths';
-import { readProjectPhoto } from '../projectPhoto';
+import { createProjectFilePath } from '../projects/projectPaths';
+import { readProjectPhoto } from '../projects/projectPhoto';
 import { readHeadDescription } from './headDescription';
 
 type ThumbnailServices = Pick<

@@ -1,4 +1,8 @@
-import { generateHeadInSteps, type GenericHead, type HeadSource } from '../../core/generateHead';
+import {
+  generateHeadInSteps,
+  type GenericHead,
+  type HeadSource,
+} from '../../core/generation/generateHead';
 import { memoizeAsync } from '../../core/memoizeAsync';
 import { encodeFaceMesh } from '../../core/mesh/faceMesh';
 import { GENERIC_ATLAS_NAME, HEAD_ASSET_NAME, parseHeadAsset } from '../../core/mesh/headAsset';

@@ -1,4 +1,4 @@
-import { getGroupControls, readControls } from '../../../src/core/mesh/controls';
+import { getGroupControls, readControls } from '../../../src/core/generation/shape/controls';
 import { createSolidImage } from '../../../src/core/raster/image';
 import { MORPH_TARGET_NAMES } from '../../../src/data/morphTargets';
 import { generateHead } from '../../support/generateHead';

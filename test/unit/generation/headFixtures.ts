@@ -4,9 +4,9 @@ import { ATLAS_HEIGHT, ATLAS_SIZE, HEAD_UNITS_PER_PHOTO } from '../../../src/con
 import { FACE_GUIDE } from '../../../src/constants/limits';
 import { createFeatureGroup } from '../../../src/core/layout/featureGroups';
 import { RADIANS_PER_DEGREE } from '../../../src/core/math';
-import { getGroupControls, readControls } from '../../../src/core/mesh/controls';
+import { getGroupControls, readControls } from '../../../src/core/generation/shape/controls';
 import { parseHeadAsset } from '../../../src/core/mesh/headAsset';
-import { projectToView } from '../../../src/core/mesh/photoCamera';
+import { projectToView } from '../../../src/core/generation/camera/photoCamera';
 import { FEATURE_GROUP_IDS } from '../../../src/types/layout';
 
 export const asset = parseHeadAsset(

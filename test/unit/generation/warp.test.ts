@@ -12,11 +12,11 @@ import {
   INNER_LIP_PAIRS,
   MIRROR_CONTROL_INDICES,
   readControls,
-} from '../../../src/core/mesh/controls';
+} from '../../../src/core/generation/shape/controls';
 import { warpPositions } from '../../../src/core/mesh/deformationGrid';
-import { deformHead } from '../../../src/core/mesh/deformHead';
-import { estimateFaceShape } from '../../../src/core/mesh/faceShape';
-import { mapViewToPhoto, projectToView } from '../../../src/core/mesh/photoCamera';
+import { deformHead } from '../../../src/core/generation/shape/deformHead';
+import { estimateFaceShape } from '../../../src/core/generation/shape/faceShape';
+import { mapViewToPhoto, projectToView } from '../../../src/core/generation/camera/photoCamera';
 import { DEFAULT_FACE_FIT } from '../../../src/data/defaultFace';
 import { asset, createGenericFit, genericControls } from './headFixtures';
 

@@ -3,13 +3,10 @@ import { proposeCrop } from '../../../src/core/crop/faceCrop';
 import { validateLayout } from '../../../src/core/layout/validation';
 import { DEFAULT_FACE_FIT } from '../../../src/data/defaultFace';
 import { TEMPLATE_LAYOUT } from '../../../src/data/templateLayout';
-import { findFaces } from '../../../src/services/photoImport/faceSearch';
-import { PhotoImportError } from '../../../src/services/photoImport/decodePickedPhoto';
-import { openPhoto } from '../../../src/services/photoImport/openPhoto';
-import {
-  prepareDefaultProject,
-  preparePhotoProject,
-} from '../../../src/services/photoImport/newProject';
+import { findFaces } from '../../../src/services/photo/faceSearch';
+import { PhotoImportError } from '../../../src/services/photo/decodePickedPhoto';
+import { openPhoto } from '../../../src/services/photo/openPhoto';
+import { prepareDefaultProject, preparePhotoProject } from '../../../src/services/photo/newProject';
 import type { MediaWorker } from '../../../src/types/mediaWorker';
 import type { PickedPhoto } from '../../../src/types/photo';
 import { createDetectedFace } from '../../fakes/detectionJobs';

@@ -1,5 +1,5 @@
 import { TEMPLATE_LAYOUT } from '../../../src/data/templateLayout';
-import { listReferencedPaths } from '../../../src/services/projectPaths';
+import { listReferencedPaths } from '../../../src/services/projects/projectPaths';
 import { commitModel, createNewProject, openProjectStore } from '../../support/projectFixtures';
 
 const OPEN_MOUTH_FIT = { featureGroups: TEMPLATE_LAYOUT, hasOpenMouth: true };

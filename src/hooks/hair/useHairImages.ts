@@ -1,0 +1,74 @@
+import { DEFAULT_HAIR_PLACEMENT } from '../../constants/hair';
+import { colors } from '../../constants/theme';
+import { HAIR_STYLES } from '../../data/hairStyles';
+import type { HeadImageRequest } from '../../services/model/headImages';
+import type { HeadLayer } from '../../types/head';
+import type { HairPlacement, HeadAppearance } from '../../types/project';
+import type { HairDraft } from './useHairDraft';
+import { useHeadImage } from '../model/useHeadImage';
+
+const IMAGE_SIZE = 832;
+
+export interface OverlayImage {
+  /** Distinct for each distinct image. */
+  key: string;
+  /** A data URI or an asset module. */
+  source: string | number;
+  anchorY: number;
+  /** The placement at which the image was rendered. */
+  placement: HairPlacement;
+}
+
+export interface HairImages {
+  /** Front renders with the person's own hair and with a bare scalp. */
+  ownHairUri: string | undefined;
+  bareUri: string | undefined;
+  /** The style's bundled image until a render fitted to this head replaces it. */
+  overlay: OverlayImage | null;
+  isLoading: boolean;
+  hasFailed: boolean;
+  retryRender(): void;
+}
+
+function createRequest(layer: HeadLayer, appearance: Partial<HeadAppearance>): HeadImageRequest {
+  const background = layer === 'hair' ? null : colors.sceneBackground;
+  // Glasses would be drawn in both layers and would move with the overlay.
+  return {
+    appearance: { ...DEFAULT_HAIR_PLACEMENT, hairColorId: null, ...appearance, glassesOn: false },
+    shot: { layer, framing: 'fixed' },
+    size: IMAGE_SIZE,
+    background,
+  };
+}
+
+export function useHairImages(
+  projectId: string,
+  { style, colorId, placement }: HairDraft,
+): HairImages {
+  const ownHair = useHeadImage(projectId, createRequest('all', { hairStyleId: null }));
+  // Any style selects the bare scalp.
+  const bare = useHeadImage(projectId, createRequest('head', { hairStyleId: HAIR_STYLES[0].id }));
+  const fitted = useHeadImage(
+    projectId,
+    style && createRequest('hair', { hairStyleId: style.id, hairColorId: colorId, ...placement }),
+  );
+  const renders = [ownHair, bare, fitted];
+
+  function selectOverlay(): OverlayImage | null {
+    if (!style) return null;
+    const { id, imageFile, anchorY } = style;
+    if (fitted.image?.appearance.hairStyleId !== id)
+      return { key: id, source: imageFile, anchorY, placement: DEFAULT_HAIR_PLACEMENT };
+    const { uri, appearance } = fitted.image;
+    return { key: JSON.stringify(appearance), source: uri, anchorY, placement: appearance };
+  }
+
+  return {
+    ownHairUri: ownHair.image?.uri,
+    bareUri: bare.image?.uri,
+    overlay: selectOverlay(),
+    isLoading: renders.some(({ isLoading }) => isLoading),
+    hasFailed: renders.some(({ hasFailed }) => hasFailed),
+    retryRender: () => renders.forEach(({ retryRender }) => retryRender()),
+  };
+}

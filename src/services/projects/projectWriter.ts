@@ -1,0 +1,67 @@
+import { sortRecords } from '../../core/projects/projectRecord';
+import type { ProjectRecord } from '../../types/project';
+import type { AppStorage, FileWrite } from '../../types/storage';
+import { getProjectDirectory, listReferencedPaths } from './projectPaths';
+import { removeRecord, writeIndex, writeRecord } from './projectRepository';
+
+/**
+ * Changes storage in an order that survives a crash at any call. Writing or removing the record is
+ * the commit point: a later step that fails is completed at the next start, and does not reject.
+ * Calls for one project must not overlap.
+ */
+interface ProjectWriter {
+  /** The last record written for each project id. */
+  readonly writtenRecords: Map<string, ProjectRecord>;
+  saveProject(record: ProjectRecord, files: readonly FileWrite[]): Promise<void>;
+  removeProject(projectId: string): Promise<void>;
+  /** Rewrites the index if the order of `writtenRecords` has changed. */
+  updateIndex(): Promise<void>;
+}
+
+export function createProjectWriter(storage: AppStorage): ProjectWriter {
+  const writtenRecords = new Map<string, ProjectRecord>();
+  let writtenIndex: string | null = null;
+
+  async function removePaths(paths: readonly string[]): Promise<void> {
+    await Promise.allSettled(paths.map((path) => storage.removePath(path)));
+  }
+
+  async function updateIndex(): Promise<void> {
+    const projectIds = sortRecords(writtenRecords.values()).map(({ project }) => project.id);
+    if (projectIds.join() === writtenIndex) return;
+    writtenIndex = projectIds.join();
+    await writeIndex(storage, projectIds).catch(() => {
+      writtenIndex = null;
+    });
+  }
+
+  async function saveProject(record: ProjectRecord, files: readonly FileWrite[]): Promise<void> {
+    const projectId = record.project.id;
+    const previousRecord = writtenRecords.get(projectId);
+    const newPaths = files.map(({ path }) => path);
+    try {
+      for (const { path, data } of files) await storage.writeFile(path, data);
+      await writeRecord(storage, record);
+    } catch (error) {
+      await removePaths(previousRecord ? newPaths : [getProjectDirectory(projectId)]);
+      throw error;
+    }
+    writtenRecords.set(projectId, record);
+    await updateIndex();
+
+    const referencedPaths = listReferencedPaths(record);
+    const previousPaths = previousRecord ? listReferencedPaths(previousRecord) : [];
+    await removePaths(
+      [...previousPaths, ...newPaths].filter((path) => !referencedPaths.includes(path)),
+    );
+  }
+
+  async function removeProject(projectId: string): Promise<void> {
+    await removeRecord(storage, projectId);
+    writtenRecords.delete(projectId);
+    await updateIndex();
+    await removePaths([getProjectDirectory(projectId)]);
+  }
+
+  return { writtenRecords, saveProject, removeProject, updateIndex };
+}
