@@ -3,7 +3,6 @@ import type { HeadScene } from '../../../rendering/headScene';
 import type { ClipDescription } from '../../../types/export';
 import type { JobContext } from '../../../types/mediaWorker';
 import { renderFrame } from '../../render/frameRenderer';
-import { createOcclusionCuller } from '../../render/occlusionCuller';
 import { yieldToEventLoop } from '../../support/yieldToEventLoop';
 
 interface RenderFramesOptions extends ClipDescription {
@@ -22,18 +21,12 @@ interface RenderFramesOptions extends ClipDescription {
 export async function* renderFrames(options: RenderFramesOptions): AsyncGenerator<Uint8Array> {
   const { headScene, timeline, durationS, background, size, frameRate, signal } = options;
   const frameCount = Math.round(durationS * frameRate);
-  const culler = createOcclusionCuller(headScene);
-  try {
-    for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
-      await yieldToEventLoop();
-      signal.throwIfAborted();
-      const pose = computePose(timeline, (1000 * frameIndex) / frameRate);
-      headScene.applyPose(pose);
-      culler.cullTriangles(pose);
-      yield renderFrame(headScene, { size, background });
-      options.reportProgress?.((frameIndex + 1) / frameCount);
-    }
-  } finally {
-    culler.restoreTriangles();
+  for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
+    await yieldToEventLoop();
+    signal.throwIfAborted();
+    const pose = computePose(timeline, (1000 * frameIndex) / frameRate);
+    headScene.applyPose(pose);
+    yield renderFrame(headScene, { size, background });
+    options.reportProgress?.((frameIndex + 1) / frameCount);
   }
 }
