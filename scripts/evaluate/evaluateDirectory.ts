@@ -37,7 +37,7 @@ function sampleSourceOutlines({ project, convertToSource }: ImportedFile): objec
 
 async function evaluatePhoto(services: EvaluationServices, filePath: string): Promise<FileResult> {
   const imported = await importFile(services, filePath);
-  const { fit, source } = imported.project;
+  const { fit, source, sourcePicture } = imported.project;
   const photo = imported.project.photo ?? '';
   const name = path.basename(filePath);
   const photoFile = Buffer.from(photo, 'base64');
@@ -53,7 +53,7 @@ async function evaluatePhoto(services: EvaluationServices, filePath: string): Pr
   );
   const { featureGroups, hasOpenMouth } = record;
   const isValid = validateLayout(featureGroups).length === 0;
-  const renders = await renderHead(services.mediaWorker, photo, record);
+  const renders = await renderHead(services.mediaWorker, photo, sourcePicture, record);
   return {
     report: { groups: sampleSourceOutlines(imported), hasOpenMouth, isValid },
     summary: `faceCount=${imported.faceCount} hasOpenMouth=${hasOpenMouth} isValid=${isValid} ${imported.notice ?? ''}`,

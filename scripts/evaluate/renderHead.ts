@@ -5,6 +5,7 @@ import { createWeightArray, type MorphWeights } from '../../src/data/morphTarget
 import type { Base64 } from '../../src/types/binary';
 import type { ImageShot } from '../../src/types/head';
 import type { MediaWorker } from '../../src/types/mediaWorker';
+import type { SourcePicture } from '../../src/types/photo';
 import type { ProjectRecord } from '../../src/types/project';
 
 const RENDER_SIZE = 512;
@@ -23,11 +24,12 @@ function createPoseShot(weights: MorphWeights): ImageShot {
 export async function renderHead(
   mediaWorker: MediaWorker,
   photo: Base64,
+  source: SourcePicture | null,
   { project, featureGroups, hasOpenMouth }: ProjectRecord,
 ): Promise<Buffer[]> {
-  const personMask = await mediaWorker.segmentPhoto({ photo });
+  const personMask = await mediaWorker.segmentPhoto({ photo, source });
   const fit = { featureGroups, hasOpenMouth };
-  const { mesh, texture } = await mediaWorker.generateModel({ photo, fit, personMask });
+  const { mesh, texture } = await mediaWorker.generateModel({ photo, source, fit, personMask });
   const images = await mediaWorker.renderImages({
     head: { mesh, texture, appearance: project },
     size: RENDER_SIZE,

@@ -1,6 +1,9 @@
 /** Side length in pixels of a stored photo. */
 export const PHOTO_SIZE = 1024;
 
+/** Maximum width and height in pixels of a stored source picture. */
+export const SOURCE_PICTURE_MAX_SIDE = 2048;
+
 /** Side length in pixels of a stored thumbnail. */
 export const THUMBNAIL_SIZE = 384;
 

@@ -38,4 +38,6 @@ export interface DetectionJobs {
   detectFaces(request: DetectFacesRequest): Promise<DetectedFace[]>;
   /** Returns the content of `crop` as an opaque, upright square. */
   compositeImage(request: CompositeImageRequest): Promise<EncodedImage>;
+  /** Returns `photo` as an opaque JPEG, downsampled if a side exceeds `maxSide`. */
+  flattenImage(request: { photo: EncodedImage; maxSide: number }): Promise<EncodedImage>;
 }

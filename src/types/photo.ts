@@ -33,6 +33,14 @@ export interface Crop {
   isMirrored: boolean;
 }
 
+/** The whole picture from which a project's photo was cropped. */
+export interface SourcePicture {
+  /** An opaque JPEG without metadata, with sides of at most `SOURCE_PICTURE_MAX_SIDE`. */
+  picture: EncodedImage;
+  /** The square that the project's photo shows, in pixels of `picture`. */
+  crop: Crop;
+}
+
 /** An axis-aligned square inside an image, in integer pixels. */
 export interface SquareRegion {
   left: number;

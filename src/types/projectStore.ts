@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand';
 import type { Base64 } from './binary';
 import type { FaceFit } from './layout';
+import type { SourcePicture } from './photo';
 import type { Project, ProjectRecord } from './project';
 import type { FileWrite } from './storage';
 
@@ -8,6 +9,8 @@ export interface NewProject {
   source: Project['source'];
   /** The 1024 px JPEG; null for the default face. */
   photo: Base64 | null;
+  /** Null for the default face. */
+  sourcePicture: SourcePicture | null;
   thumbnail: Base64;
   fit: FaceFit;
 }

@@ -27,4 +27,5 @@ export const fakeDetectionJobs: DetectionJobs = {
     width: size,
     height: size,
   }),
+  flattenImage: async ({ photo }) => ({ ...photo, mimeType: 'image/jpeg' }),
 };

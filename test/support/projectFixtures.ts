@@ -9,6 +9,7 @@ export function createNewProject(overrides = {}) {
   return {
     source: 'library',
     photo: encodeText('photo'),
+    sourcePicture: null,
     thumbnail: encodeText('thumbnail'),
     fit: { featureGroups: TEMPLATE_LAYOUT, hasOpenMouth: false },
     ...overrides,

@@ -99,6 +99,12 @@ export const JOB_CHECKS: Record<keyof WorkerJobs, (mediaWorker: MediaWorker) => 
     assert.ok(measureDistance(center, { x: 1800, y: 530 }) < 40, JSON.stringify(center));
   },
 
+  async flattenImage(mediaWorker) {
+    const photo = await createEncodedImage(await (await openDefaultPhoto()).toBuffer());
+    const image = await mediaWorker.flattenImage({ photo, maxSide: 512 });
+    assert.deepEqual([image.width, image.height], [512, 512]);
+  },
+
   async compositeImage(mediaWorker) {
     const photo = await createEncodedImage(await (await openDefaultPhoto()).rotate(90).toBuffer());
     const crop = { centerX: 512, centerY: 512, size: 1200, rotation: 90, isMirrored: false };

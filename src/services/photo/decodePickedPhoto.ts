@@ -1,3 +1,5 @@
+import { PHOTO_SIZE, SOURCE_PICTURE_MAX_SIDE } from '../../constants/limits';
+import { clamp } from '../../core/math';
 import type { DecodedPhoto, PhotoDecoder, PickedPhoto } from '../../types/photo';
 
 export const MIN_SHORT_SIDE = 256;
@@ -5,8 +7,6 @@ export const TOO_SMALL_MESSAGE = 'Photo too small';
 const MAX_MEGAPIXELS = 200;
 const MAX_MEGABYTES = 100;
 
-/** Enough for a 1024 px crop of a head that spans 60% of a 4:3 photo's short side. */
-const DECODED_PIXEL_COUNT = 2048 * 2048;
 /** The smallest maximum texture size of the supported phones. */
 export const MAX_DECODED_SIDE = 4096;
 
@@ -27,12 +27,13 @@ function assertWithinLimits({ byteCount, width, height }: PickedPhoto): void {
   }
 }
 
+/** Exceeds `SOURCE_PICTURE_MAX_SIDE` only for a panorama, whose faces would become too small. */
 function getMaxDecodedSide({ width, height }: PickedPhoto): number {
   const aspectRatio = width > 0 && height > 0 ? Math.max(width / height, height / width) : 1;
-  return Math.min(MAX_DECODED_SIDE, Math.round(Math.sqrt(DECODED_PIXEL_COUNT * aspectRatio)));
+  return clamp(Math.round(PHOTO_SIZE * aspectRatio), SOURCE_PICTURE_MAX_SIDE, MAX_DECODED_SIDE);
 }
 
-/** Validates `picked` and decodes it to about 4 megapixels. Rejects only with `PhotoImportError`. */
+/** Validates `picked` and decodes a downsampled copy. Rejects only with `PhotoImportError`. */
 export async function decodePickedPhoto(
   photoDecoder: PhotoDecoder,
   picked: PickedPhoto,

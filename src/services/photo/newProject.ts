@@ -1,4 +1,4 @@
-import { PHOTO_SIZE, THUMBNAIL_SIZE } from '../../constants/limits';
+import { PHOTO_SIZE, SOURCE_PICTURE_MAX_SIDE, THUMBNAIL_SIZE } from '../../constants/limits';
 import { colors } from '../../constants/theme';
 import { createCenteredCrop, isCropUpscaled, scaleCrop } from '../../core/crop/cropEditing';
 import { getSquareRegion } from '../../core/crop/cropRegion';
@@ -9,7 +9,7 @@ import { TEMPLATE_LAYOUT } from '../../data/templateLayout';
 import type { EncodedImage } from '../../types/binary';
 import type { DetectedFace } from '../../types/detection';
 import type { FaceFit } from '../../types/layout';
-import type { Crop, DecodedPhoto } from '../../types/photo';
+import type { Crop, DecodedPhoto, SourcePicture } from '../../types/photo';
 import type { NewProject } from '../../types/projectStore';
 import type { Services } from '../../types/services';
 import { readProjectPhoto } from '../projects/projectPhoto';
@@ -53,6 +53,18 @@ async function createCroppedJpeg(
   return imageManipulator.createSquareJpeg(await mediaWorker.compositeImage(request), PHOTO_SIZE);
 }
 
+async function createSourcePicture(
+  { mediaWorker }: ImportServices,
+  photo: DecodedPhoto,
+  crop: Crop,
+): Promise<SourcePicture> {
+  const maxSide = SOURCE_PICTURE_MAX_SIDE;
+  const isStorable =
+    photo.mimeType === 'image/jpeg' && Math.max(photo.width, photo.height) <= maxSide;
+  const picture = isStorable ? photo : await mediaWorker.flattenImage({ photo, maxSide });
+  return { picture, crop: scaleCrop(crop, picture.width / photo.width) };
+}
+
 function fitFaceInCrop(faces: readonly DetectedFace[], crop: Crop): InitialFit | null {
   const face = findFaceInCrop(faces, crop);
   return face && { fit: createFaceFit(face, crop), notice: getFaceAdvice(face) };
@@ -72,13 +84,17 @@ export async function preparePhotoProject(
 
   // The stored photo is searched if it can show a face, or detail, that the first search lacked.
   const knownFit = fitFaceInCrop(faces, crop);
-  const [thumbnail, croppedFaces] = await Promise.all([
+  const [sourcePicture, thumbnail, croppedFaces] = await Promise.all([
+    createSourcePicture(services, photo, crop),
     services.imageManipulator.createSquareJpeg(jpeg, THUMBNAIL_SIZE),
     knownFit && bestPhoto === photo ? [] : findUprightFaces(services, jpeg),
   ]);
   const { fit, notice } =
     fitFaceInCrop(croppedFaces, createCenteredCrop(jpeg)) ?? knownFit ?? TEMPLATE_FIT;
-  return { project: { source, photo: jpeg.data, thumbnail: thumbnail.data, fit }, notice };
+  return {
+    project: { source, photo: jpeg.data, sourcePicture, thumbnail: thumbnail.data, fit },
+    notice,
+  };
 }
 
 export async function prepareDefaultProject(
@@ -86,5 +102,11 @@ export async function prepareDefaultProject(
 ): Promise<NewProject> {
   const photo = await readProjectPhoto(services, { photoPath: null });
   const thumbnail = await services.imageManipulator.createSquareJpeg(photo, THUMBNAIL_SIZE);
-  return { source: 'default', photo: null, thumbnail: thumbnail.data, fit: DEFAULT_FACE_FIT };
+  return {
+    source: 'default',
+    photo: null,
+    sourcePicture: null,
+    thumbnail: thumbnail.data,
+    fit: DEFAULT_FACE_FIT,
+  };
 }

@@ -1,7 +1,8 @@
+import { colors } from '../../constants/theme';
 import type { EncodedImage } from '../../types/binary';
 import type { DetectionJobs } from '../../types/detection';
 import type { JobHandlers } from '../../types/mediaWorker';
-import { decodeBitmap, encodeCanvas } from '../support/images';
+import { createCanvasContext, decodeBitmap, encodeCanvas } from '../support/images';
 import { detectFaces } from './detectFaces';
 import { drawCrop } from './drawCrop';
 import { warmUpFaceModels } from './faceModels';
@@ -29,5 +30,15 @@ export const detectionJobs: JobHandlers<DetectionJobs> = {
     withBitmap(photo, (bitmap) => {
       const { canvas } = drawCrop(bitmap, crop, size, fillColor, 'high');
       return encodeCanvas(canvas, 'image/jpeg', COMPOSITE_JPEG_QUALITY);
+    }),
+  flattenImage: ({ photo, maxSide }) =>
+    withBitmap(photo, (bitmap) => {
+      const scale = Math.min(1, maxSide / Math.max(bitmap.width, bitmap.height));
+      const [width, height] = [bitmap.width, bitmap.height].map((side) => Math.round(side * scale));
+      const context = createCanvasContext(width, height);
+      context.fillStyle = colors.photoFill;
+      context.fillRect(0, 0, width, height);
+      context.drawImage(bitmap, 0, 0, width, height);
+      return encodeCanvas(context.canvas, 'image/jpeg');
     }),
 };
