@@ -11,12 +11,14 @@ import { ServicesContext } from './src/contexts/ServicesContext';
 import { useAppFonts } from './src/hooks/common/useAppFonts';
 import { useProjectPersistence } from './src/hooks/projects/useProjectPersistence';
 import { ScreenStack } from './src/navigation/ScreenStack';
+import { attachLogStorage } from './src/services/common/logger';
 import { showErrorToast } from './src/services/common/toast';
 import { createProjectStore } from './src/stores/projectStore';
 import type { Services } from './src/types/services';
 
 /** Returns the root component, which reaches the device only through `services`. */
 export function createApp(services: Services): ComponentType {
+  void attachLogStorage(services.storage);
   const projectStore = createProjectStore(services.storage, showErrorToast);
   const { MediaWorkerHost } = services;
 

@@ -18,3 +18,6 @@ export const HAIR_SCALE_RANGE = { min: 0.5, max: 2 } as const;
 export const MAX_NAME_LENGTH = 40;
 
 export const AUTOSAVE_DEBOUNCE_MS = 1000;
+
+/** Two releases within this time and this distance in points are one double tap. */
+export const DOUBLE_TAP = { maxIntervalMs: 400, maxDistance: 32 };

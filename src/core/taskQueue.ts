@@ -1,4 +1,4 @@
-type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+export type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs each task after all earlier tasks have settled. */
 export function createTaskQueue(): TaskQueue {

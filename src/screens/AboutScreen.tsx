@@ -7,7 +7,6 @@ import { Entrance } from '../components/common/Entrance';
 import { OptionRow } from '../components/common/OptionRow';
 import { Screen } from '../components/common/Screen';
 import { spacing } from '../constants/theme';
-import { useGoBack } from '../hooks/common/useGoBack';
 import { useIsCompactHeight } from '../hooks/common/useIsCompactHeight';
 import type { ScreenProps } from '../types/navigation';
 
@@ -19,9 +18,8 @@ const PAGES = [
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
   const isCompact = useIsCompactHeight();
-  const handleBack = useGoBack(navigation);
   return (
-    <Screen title="About" onBack={handleBack} isScrollable contentStyle={styles.content}>
+    <Screen title="About" onBack={navigation.goBack} isScrollable contentStyle={styles.content}>
       <Entrance style={[styles.identity, isCompact && styles.compactIdentity]}>
         <Image
           source={require('../../assets/icons/splash_icon.png')}

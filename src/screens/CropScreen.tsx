@@ -3,7 +3,6 @@ import { PillButton } from '../components/common/PillButton';
 import { Screen } from '../components/common/Screen';
 import { StatusMessage } from '../components/common/StatusMessage';
 import { CropForm } from '../components/photo/CropForm';
-import { useGoBack } from '../hooks/common/useGoBack';
 import { usePhotoImport } from '../hooks/photo/usePhotoImport';
 import { MIN_SHORT_SIDE, TOO_SMALL_MESSAGE } from '../services/photo/decodePickedPhoto';
 import type { ScreenProps } from '../types/navigation';
@@ -15,16 +14,15 @@ function describeFailure(cause: string): { title: string; message: string } {
 }
 
 export function CropScreen({ navigation, route }: ScreenProps<'Crop'>): ReactElement {
-  const handleBack = useGoBack(navigation);
   const picked = route.params.photo;
   const photoImport = usePhotoImport(picked);
 
   return (
-    <Screen title="Centre the face" step={2} onBack={handleBack}>
+    <Screen title="Centre the face" step={2} onBack={navigation.goBack}>
       {photoImport.status === 'loading' && <StatusMessage isLoading title="Opening your photo" />}
       {photoImport.status === 'failed' && (
         <StatusMessage icon="image-off-outline" {...describeFailure(photoImport.message)}>
-          <PillButton label="Choose another" onPress={handleBack} />
+          <PillButton label="Choose another" onPress={navigation.goBack} />
         </StatusMessage>
       )}
       {photoImport.status === 'ready' && <CropForm opened={photoImport.opened} />}

@@ -7,7 +7,6 @@ import { AppText } from '../components/common/AppText';
 import { Screen } from '../components/common/Screen';
 import { spacing } from '../constants/theme';
 import { CREDIT_SECTIONS } from '../data/creditSections';
-import { useGoBack } from '../hooks/common/useGoBack';
 import type { ScreenProps } from '../types/navigation';
 
 // With FlatList's defaults, mounting the rows outside the viewport delays the first taps.
@@ -15,9 +14,8 @@ const ROW_BATCH_SIZE = 4;
 const RENDERED_VIEWPORT_COUNT = 5;
 
 export function LicencesScreen({ navigation }: ScreenProps<'Licences'>): ReactElement {
-  const handleBack = useGoBack(navigation);
   return (
-    <Screen title="Licences" onBack={handleBack} contentStyle={styles.screen}>
+    <Screen title="Licences" onBack={navigation.goBack} contentStyle={styles.screen}>
       <FlatList
         data={licences}
         keyExtractor={({ name }) => name}

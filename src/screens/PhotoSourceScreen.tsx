@@ -11,7 +11,6 @@ import { spacing } from '../constants/theme';
 import { useProjectStore } from '../contexts/ProjectStoreContext';
 import { useServices } from '../contexts/ServicesContext';
 import { useExclusiveAction } from '../hooks/common/useExclusiveAction';
-import { useGoBack } from '../hooks/common/useGoBack';
 import { useIsCompactHeight } from '../hooks/common/useIsCompactHeight';
 import { useProjectCreation } from '../hooks/photo/useProjectCreation';
 import { useWorkerWarmUp } from '../hooks/common/useWorkerWarmUp';
@@ -38,7 +37,6 @@ const FAILURE_MESSAGES: Record<PhotoSource, string> = {
 };
 
 export function PhotoSourceScreen({ navigation }: ScreenProps<'PhotoSource'>): ReactElement {
-  const handleBack = useGoBack(navigation);
   const services = useServices();
   const isCompact = useIsCompactHeight();
   const flushPendingWrites = useProjectStore((state) => state.flushPendingWrites);
@@ -68,7 +66,7 @@ export function PhotoSourceScreen({ navigation }: ScreenProps<'PhotoSource'>): R
     <Screen
       title="Choose a photo"
       step={1}
-      onBack={handleBack}
+      onBack={navigation.goBack}
       footer={SOURCE_BUTTONS.map(({ source, ...button }, index) => (
         <Entrance key={source} index={index + 1}>
           <PillButton

@@ -26,7 +26,7 @@ function describeUnreadableProjects(unreadableCount: number): string {
 export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>): ReactElement {
   const store = useProjectStoreApi();
   const loadState = useProjectStore((state) => state.loadState);
-  const unreadableCount = useProjectStore((state) => state.unreadableCount);
+  const unreadableCount = useProjectStore((state) => state.unreadableProjects.length);
   const records = useFocusedRecords();
   const sortedRecords = useMemo(() => sortRecords(Object.values(records)), [records]);
   const [menuProject, setMenuProject] = useState<Project | null>(null);

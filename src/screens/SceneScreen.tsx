@@ -3,17 +3,15 @@ import { Screen } from '../components/common/Screen';
 import { StatusMessage } from '../components/common/StatusMessage';
 import { ProjectScene } from '../components/scene/ProjectScene';
 import { useProjectRecord } from '../contexts/ProjectStoreContext';
-import { useGoBack } from '../hooks/common/useGoBack';
 import type { ScreenProps } from '../types/navigation';
 
 export function SceneScreen({ navigation, route }: ScreenProps<'Scene'>): ReactElement {
-  const handleBack = useGoBack(navigation);
   const { projectId } = route.params;
   const record = useProjectRecord(projectId);
 
   if (!record) {
     return (
-      <Screen title="Facelet" onBack={handleBack}>
+      <Screen title="Facelet" onBack={navigation.goBack}>
         <StatusMessage title="This face has been deleted" />
       </Screen>
     );
@@ -21,10 +19,8 @@ export function SceneScreen({ navigation, route }: ScreenProps<'Scene'>): ReactE
   return (
     <ProjectScene
       record={record}
-      onBack={handleBack}
-      onNavigate={(routeName) => {
-        if (navigation.isFocused()) navigation.navigate(routeName, { projectId });
-      }}
+      onBack={navigation.goBack}
+      onNavigate={(routeName) => navigation.navigate(routeName, { projectId })}
     />
   );
 }

@@ -6,7 +6,9 @@ import {
   createProjectRecord,
   createStoredFit,
 } from '../core/projects/projectRecord';
-import { loadStoredProjects } from '../services/projects/projectLoader';
+import { createTaskQueue, type TaskQueue } from '../core/taskQueue';
+import { logError } from '../services/common/logger';
+import { loadStoredProjects, type LoadedProject } from '../services/projects/projectLoader';
 import { createProjectFilePath } from '../services/projects/projectPaths';
 import { createProjectWriter } from '../services/projects/projectWriter';
 import type { ProjectRecord } from '../types/project';
@@ -24,7 +26,7 @@ const DELETE_FAILED_MESSAGE = 'Could not delete this face. Try again.';
 
 /** The write queue of one project. */
 interface WriteQueue {
-  lastTask: Promise<unknown>;
+  enqueueTask: TaskQueue;
   autosaveTimer?: ReturnType<typeof setTimeout>;
   rollbackCount: number;
   deletion: AbortController;
@@ -46,7 +48,7 @@ export function createProjectStore(
 
   function getQueue(projectId: string): WriteQueue {
     const queue = queues.get(projectId) ?? {
-      lastTask: loading,
+      enqueueTask: createTaskQueue(),
       rollbackCount: 0,
       deletion: new AbortController(),
     };
@@ -55,10 +57,7 @@ export function createProjectStore(
   }
 
   function enqueueTask<Result>(projectId: string, task: () => Promise<Result>): Promise<Result> {
-    const queue = getQueue(projectId);
-    const result = Promise.allSettled([queue.lastTask, loading]).then(task);
-    queue.lastTask = result;
-    return result;
+    return getQueue(projectId).enqueueTask(() => loading.then(task));
   }
 
   function getRecord(projectId: string): ProjectRecord | undefined {
@@ -74,7 +73,8 @@ export function createProjectStore(
     store.setState({ records });
   }
 
-  function rollBackProject(projectId: string, message: string): false {
+  function rollBackProject(projectId: string, message: string, error: unknown): false {
+    logError('writeProject', error);
     getQueue(projectId).rollbackCount += 1;
     setRecord(projectId, writer.writtenRecords.get(projectId));
     showError(message);
@@ -84,7 +84,7 @@ export function createProjectStore(
   function saveRecord(record: ProjectRecord, files: readonly FileWrite[] = []): Promise<boolean> {
     return writer.saveProject(record, files).then(
       () => true,
-      () => rollBackProject(record.project.id, SAVE_FAILED_MESSAGE),
+      (error: unknown) => rollBackProject(record.project.id, SAVE_FAILED_MESSAGE, error),
     );
   }
 
@@ -150,27 +150,31 @@ export function createProjectStore(
   }
 
   async function deleteProject(projectId: string): Promise<boolean> {
-    if (!getRecord(projectId)) return false;
+    const isUnreadable = store.getState().unreadableProjects.some(({ id }) => id === projectId);
+    if (!isUnreadable && !getRecord(projectId)) return false;
     const queue = getQueue(projectId);
     clearTimeout(queue.autosaveTimer);
     queue.deletion.abort();
     return enqueueTask(projectId, async () => {
       try {
         await writer.removeProject(projectId);
-      } catch {
+      } catch (error) {
         queue.deletion = new AbortController();
-        return rollBackProject(projectId, DELETE_FAILED_MESSAGE);
+        return rollBackProject(projectId, DELETE_FAILED_MESSAGE, error);
       }
       setRecord(projectId, undefined);
+      store.setState(({ unreadableProjects }) => ({
+        unreadableProjects: unreadableProjects.filter(({ id }) => id !== projectId),
+      }));
       return true;
     });
   }
 
-  function addLoadedRecords(batch: readonly ProjectRecord[]): void {
+  function addLoadedRecords(batch: readonly LoadedProject[]): void {
     const records = { ...store.getState().records };
-    for (const record of batch) {
-      writer.writtenRecords.set(record.project.id, record);
-      records[record.project.id] = record;
+    for (const project of batch) {
+      writer.addLoadedProject(project);
+      records[project.record.project.id] = project.record;
     }
     store.setState({ records, loadState: 'ready' });
   }
@@ -178,7 +182,7 @@ export function createProjectStore(
   const store = createStore<ProjectState>()((set, get) => ({
     loadState: 'loading',
     records: {},
-    unreadableCount: 0,
+    unreadableProjects: [],
     createProject,
     commitRecord,
     deleteProject,
@@ -186,11 +190,14 @@ export function createProjectStore(
     loadProjects() {
       set({ loadState: 'loading' });
       loading = loadStoredProjects(storage, addLoadedRecords).then(
-        (unreadableCount) => {
-          set({ loadState: 'ready', unreadableCount });
+        (unreadableProjects) => {
+          set({ loadState: 'ready', unreadableProjects });
           return writer.updateIndex();
         },
-        () => set({ loadState: 'failed' }),
+        (error: unknown) => {
+          logError('loadProjects', error);
+          set({ loadState: 'failed' });
+        },
       );
       return loading;
     },

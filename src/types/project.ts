@@ -1,24 +1,14 @@
 import { z } from 'zod';
-import { HAIR_SCALE_RANGE, MAX_NAME_LENGTH } from '../constants/limits';
+import { HAIR_SCALE_RANGE } from '../constants/limits';
 import { exportRecordSchema } from './export';
 import { storedLayoutSchema } from './layout';
 import { storedSpeechClipSchema } from './speech';
 
-export const SCHEMA_VERSION = 1;
-
-/** The messages are shown to users. */
-export const projectNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter a name.')
-  .refine(
-    (name) => [...name].length <= MAX_NAME_LENGTH,
-    `Use ${MAX_NAME_LENGTH} characters or fewer.`,
-  );
+export const SCHEMA_VERSION = 2;
 
 const projectSchema = z.object({
   id: z.string(),
-  name: projectNameSchema,
+  name: z.string().min(1),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
   source: z.enum(['camera', 'library', 'default']),
@@ -71,3 +61,9 @@ export type HeadAppearance = Pick<
 >;
 
 export type HairPlacement = Pick<Project, 'hairOffsetX' | 'hairOffsetY' | 'hairScale'>;
+
+/** A stored record that cannot be opened. It and its files stay untouched until the user deletes it. */
+export interface UnreadableProject {
+  id: string;
+  status: 'newer' | 'corrupt';
+}

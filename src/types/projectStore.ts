@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand';
 import type { Base64 } from './binary';
 import type { FaceFit } from './layout';
 import type { SourcePicture } from './photo';
-import type { Project, ProjectRecord } from './project';
+import type { Project, ProjectRecord, UnreadableProject } from './project';
 import type { FileWrite } from './storage';
 
 export interface NewProject {
@@ -32,8 +32,7 @@ export interface CommitOptions {
 export interface ProjectState {
   loadState: 'loading' | 'ready' | 'failed';
   records: Readonly<Record<string, ProjectRecord>>;
-  /** Number of stored records that are corrupt or have a newer `schemaVersion`. */
-  unreadableCount: number;
+  unreadableProjects: readonly UnreadableProject[];
 
   loadProjects(): Promise<void>;
   /** Resolves to the new project's id. */
@@ -46,6 +45,7 @@ export interface ProjectState {
   commitRecord(projectId: string, update: RecordUpdate, options?: CommitOptions): Promise<boolean>;
   /** Runs on every navigation and when the app leaves the foreground. */
   flushPendingWrites(): Promise<boolean>;
+  /** Also accepts the id of an unreadable project. */
   deleteProject(projectId: string): Promise<boolean>;
   /** Aborts when deletion of the project starts; jobs use it to cancel themselves. */
   getDeletionSignal(projectId: string): AbortSignal;

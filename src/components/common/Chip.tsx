@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { colors, MIN_TOUCH_TARGET, radii, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { memoizeControl } from './memoizeControl';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 
 interface ChipProps extends SpringPressableProps {
@@ -15,7 +14,7 @@ interface ChipProps extends SpringPressableProps {
 }
 
 /** A 36 pt pill inside a 44 pt touch target. */
-export const Chip = memoizeControl(function Chip({
+export function Chip({
   label,
   icon,
   role = 'radio',
@@ -42,7 +41,7 @@ export const Chip = memoizeControl(function Chip({
       </View>
     </SpringPressable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   target: { minWidth: MIN_TOUCH_TARGET, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, MIN_TOUCH_TARGET, type ColorName } from '../../constants/theme';
 import { Icon, type IconName } from './Icon';
-import { memoizeControl } from './memoizeControl';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 
 interface IconButtonProps extends SpringPressableProps {
@@ -14,7 +13,7 @@ interface IconButtonProps extends SpringPressableProps {
   color?: ColorName;
 }
 
-export const IconButton = memoizeControl(function IconButton({
+export function IconButton({
   icon,
   label,
   variant = 'card',
@@ -31,7 +30,7 @@ export const IconButton = memoizeControl(function IconButton({
       <Icon name={icon} size={22} color={color} />
     </SpringPressable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   button: {

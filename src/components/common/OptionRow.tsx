@@ -4,7 +4,6 @@ import { colors, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { cardStyles } from './Card';
 import { Icon, type IconName } from './Icon';
-import { memoizeControl } from './memoizeControl';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 
 interface OptionRowProps extends SpringPressableProps {
@@ -20,7 +19,7 @@ interface OptionRowProps extends SpringPressableProps {
   isDestructive?: boolean;
 }
 
-export const OptionRow = memoizeControl(function OptionRow({
+export function OptionRow({
   label,
   description,
   icon,
@@ -70,7 +69,7 @@ export const OptionRow = memoizeControl(function OptionRow({
       )}
     </SpringPressable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {

@@ -1,15 +1,16 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, glows, MIN_TOUCH_TARGET, radii, spacing } from '../../constants/theme';
+import type { PressAction } from '../../hooks/common/usePressGuard';
 import { AccentGradient } from './AccentGradient';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { memoizeControl } from './memoizeControl';
 import { SpringPressable } from './SpringPressable';
 
 interface PillButtonProps {
   label: string;
-  onPress: () => void;
+  /** The button is busy until a returned promise settles. */
+  onPress: PressAction;
   variant?: 'primary' | 'secondary' | 'tertiary' | 'destructive';
   icon?: IconName;
   /** 44 pt high instead of 56, for sheets, cards and rows. */
@@ -20,7 +21,7 @@ interface PillButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export const PillButton = memoizeControl(function PillButton({
+export function PillButton({
   label,
   onPress,
   variant = 'primary',
@@ -31,20 +32,25 @@ export const PillButton = memoizeControl(function PillButton({
   style,
 }: PillButtonProps): ReactElement {
   const color = variant === 'destructive' ? 'errorText' : 'text';
-  const handlePress = (): void => {
-    if (!isBusy) onPress();
+  const [isPending, setIsPending] = useState(false);
+  const hasSpinner = isBusy || isPending;
+  const handlePress = (): unknown => {
+    const result = isBusy ? undefined : onPress();
+    if (!(result instanceof Promise)) return result;
+    setIsPending(true);
+    return result.finally(() => setIsPending(false));
   };
 
   return (
     <SpringPressable
       aria-label={label}
-      aria-busy={isBusy}
+      aria-busy={hasSpinner}
       disabled={disabled}
       onPress={handlePress}
       style={[styles.button, isCompact && styles.compact, styles[variant], style]}
     >
       {variant === 'primary' && <AccentGradient style={styles.gradient} />}
-      {isBusy ? (
+      {hasSpinner ? (
         <ActivityIndicator aria-hidden color={colors.text} />
       ) : (
         icon && <Icon name={icon} size={isCompact ? 20 : 22} color={color} />
@@ -59,7 +65,7 @@ export const PillButton = memoizeControl(function PillButton({
       </AppText>
     </SpringPressable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   button: {

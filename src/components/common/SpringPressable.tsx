@@ -2,12 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { requestFeedbackFrame, runAfterFeedbackFrame } from '../../services/common/feedbackFrame';
+import { usePressGuard, type PressAction } from '../../hooks/common/usePressGuard';
 import { playPressHaptic, playSelectionHaptic } from '../../services/common/haptics';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -24,14 +25,17 @@ export interface SpringPressableProps extends Omit<
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
   haptic?: 'press' | 'selection';
-  onPress: () => void;
-  onLongPress?: () => void;
+  /** False makes a double tap on this control act once. */
+  isRepeatable?: boolean;
+  onPress: PressAction;
+  onLongPress?: PressAction;
 }
 
 /** The base of every control. It also dims when pressed, which remains under Reduce Motion. */
 export function SpringPressable({
   style,
   haptic = 'press',
+  isRepeatable = true,
   onPress,
   onLongPress,
   disabled,
@@ -44,15 +48,12 @@ export function SpringPressable({
     transform: [{ scale: withSpring(isPressed.get() ? PRESSED_SCALE : 1, SPRING_CONFIG) }],
   }));
 
-  const withHaptic = (action: () => void) => (): void => {
-    (haptic === 'press' ? playPressHaptic : playSelectionHaptic)();
-    runAfterFeedbackFrame(action);
-  };
-
-  const handlePressIn = (): void => {
-    requestFeedbackFrame();
-    isPressed.set(true);
-  };
+  const runGuarded = usePressGuard(pressableProps['aria-label'], isRepeatable);
+  const createHandler = (action: PressAction) => (event: GestureResponderEvent) =>
+    runGuarded(() => {
+      (haptic === 'press' ? playPressHaptic : playSelectionHaptic)();
+      return action();
+    }, event);
 
   return (
     <AnimatedPressable
@@ -60,10 +61,10 @@ export function SpringPressable({
       {...PRESS_DELAY_PROPS}
       {...pressableProps}
       disabled={disabled}
-      onPressIn={handlePressIn}
-      onPressOut={() => runAfterFeedbackFrame(() => isPressed.set(false))}
-      onPress={withHaptic(onPress)}
-      onLongPress={onLongPress && withHaptic(onLongPress)}
+      onPressIn={() => isPressed.set(true)}
+      onPressOut={() => isPressed.set(false)}
+      onPress={createHandler(onPress)}
+      onLongPress={onLongPress && createHandler(onLongPress)}
       style={[styles.pressable, style, animatedStyle]}
     />
   );

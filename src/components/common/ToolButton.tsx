@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { colors, MIN_TOUCH_TARGET, radii, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { memoizeControl } from './memoizeControl';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 
 interface ToolButtonProps extends SpringPressableProps {
@@ -13,7 +12,7 @@ interface ToolButtonProps extends SpringPressableProps {
 }
 
 /** An icon above its label, for toolbars. Buttons in one row share its free width. */
-export const ToolButton = memoizeControl(function ToolButton({
+export function ToolButton({
   icon,
   label,
   isActive = false,
@@ -33,7 +32,7 @@ export const ToolButton = memoizeControl(function ToolButton({
       </AppText>
     </SpringPressable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   button: {

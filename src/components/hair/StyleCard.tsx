@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import type { HairStyle } from '../../data/hairStyles';
 import { AppText } from '../common/AppText';
-import { memoizeControl } from '../common/memoizeControl';
 import { SpringPressable } from '../common/SpringPressable';
 
 interface StyleCardProps {
@@ -16,7 +15,7 @@ interface StyleCardProps {
   onPress: () => void;
 }
 
-export const StyleCard = memoizeControl(function StyleCard({
+export function StyleCard({
   hairStyle,
   headUri,
   isSelected,
@@ -51,7 +50,7 @@ export const StyleCard = memoizeControl(function StyleCard({
       </AppText>
     </SpringPressable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs / 2 },

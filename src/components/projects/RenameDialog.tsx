@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useProjectStore } from '../../contexts/ProjectStoreContext';
 import { useExclusiveAction } from '../../hooks/common/useExclusiveAction';
-import { projectNameSchema, type Project } from '../../types/project';
+import { projectNameSchema } from '../../core/projects/projectName';
+import type { Project } from '../../types/project';
 import { Dialog } from '../common/Dialog';
 import { TextField } from '../common/TextField';
 

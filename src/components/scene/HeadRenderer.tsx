@@ -4,7 +4,6 @@ import type { PerspectiveCamera } from 'three';
 import { colors } from '../../constants/theme';
 import { createFramePacer } from '../../core/animation/framePacer';
 import type { HeadScene } from '../../rendering/headScene';
-import { isFeedbackFramePending } from '../../services/common/feedbackFrame';
 import type { AnimationStore } from '../../stores/animationStore';
 import type { CameraStore } from '../../stores/cameraStore';
 import { CANVAS_SCALE, waitForPreviousFrame } from './androidGl';
@@ -54,8 +53,8 @@ export function HeadRenderer({
   useFrame(({ camera, size, viewport }) => {
     if (!head || size.width === 0) return;
     const timeMs = performance.now();
-    // A slow GPU must not delay a touch, or the frame that shows a control's pressed state.
-    if (framePacer.shouldSkipFrame(timeMs) || isFeedbackFramePending()) return invalidate();
+    // A slow GPU must not delay a touch.
+    if (framePacer.shouldSkipFrame(timeMs)) return invalidate();
     try {
       head.setGlassesOn(glassesOn);
       const frame = {

@@ -19,7 +19,6 @@ import { translateHandle } from '../../core/layout/fineTuning';
 import { resolveDrag, resolveTap, type EditorTouch } from '../../core/layout/selection';
 import { unprojectPoint, type Viewport } from '../../core/layout/viewport';
 import { RADIANS_PER_DEGREE } from '../../core/math';
-import { requestFeedbackFrame, runAfterFeedbackFrame } from '../../services/common/feedbackFrame';
 import type { DragTarget, EditorSelection } from '../../types/editor';
 import type { FeatureGroup, FeatureGroupId, Point } from '../../types/layout';
 import type { AnimatedLayout } from './useAnimatedLayout';
@@ -78,16 +77,13 @@ export function useEditorGestures({
       };
     };
 
-    const reportSelection = (next: EditorSelection | null): void =>
-      runAfterFeedbackFrame(() => onSelect(next));
-
     const updateSelection = (next: EditorSelection | null): void => {
       'worklet';
       const previous = currentSelection.get();
       if (next?.groupId === previous?.groupId && next?.handleIndex === previous?.handleIndex)
         return;
       currentSelection.set(next);
-      scheduleOnRN(reportSelection, next);
+      scheduleOnRN(onSelect, next);
     };
 
     const startEdit = ({ numberOfPointers }: { numberOfPointers: number }): void => {
@@ -126,7 +122,6 @@ export function useEditorGestures({
         if (groupId === undefined) return;
         pressedGroupId.set(groupId);
         pressOpacity.set(1);
-        scheduleOnRN(requestFeedbackFrame);
       })
       .onEnd(({ x, y }, isSuccessful) => {
         if (isSuccessful) updateSelection(resolveTap(createTouch({ x, y })));

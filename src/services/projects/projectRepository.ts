@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { migrateRecord, type RecordOutcome } from '../../core/projects/migrateRecord';
 import { projectRecordSchema, type ProjectRecord } from '../../types/project';
 import type { AppStorage } from '../../types/storage';
+import { logError } from '../common/logger';
 
 const RECORD_KEY_PREFIX = 'facelet/project/';
 const INDEX_KEY = 'facelet/index';
@@ -11,15 +13,6 @@ function getRecordKey(projectId: string): string {
   return RECORD_KEY_PREFIX + projectId;
 }
 
-/** Returns null if `json` is missing, malformed or does not match `schema`. */
-function parseJson<Value>(json: string | null, schema: z.ZodType<Value>): Value | null {
-  try {
-    return schema.parse(JSON.parse(json ?? ''));
-  } catch {
-    return null;
-  }
-}
-
 /** Returns the id of every stored record, including unreadable ones. */
 export async function listProjectIds(storage: AppStorage): Promise<string[]> {
   return (await storage.listKeys())
@@ -27,18 +20,15 @@ export async function listProjectIds(storage: AppStorage): Promise<string[]> {
     .map((key) => key.slice(RECORD_KEY_PREFIX.length));
 }
 
-/** Returns the records of `projectIds`, omitting missing, corrupt and newer ones. */
+/** Returns one outcome per entry of `projectIds`. */
 export async function readRecords(
   storage: AppStorage,
   projectIds: readonly string[],
-): Promise<ProjectRecord[]> {
+): Promise<RecordOutcome[]> {
   // AsyncStorage rejects an empty key list.
   if (projectIds.length === 0) return [];
   const values = await storage.readValues(projectIds.map(getRecordKey));
-  return values.flatMap((json, index) => {
-    const record = parseJson(json, projectRecordSchema);
-    return record?.project.id === projectIds[index] ? [record] : [];
-  });
+  return values.map((json, index) => migrateRecord(projectIds[index], json ?? ''));
 }
 
 /** Rejects without writing if `record` could not be read back. */
@@ -54,7 +44,12 @@ export function removeRecord(storage: AppStorage, projectId: string): Promise<vo
 /** Returns project ids in grid order; empty if the index is missing or corrupt. */
 export async function readIndex(storage: AppStorage): Promise<string[]> {
   const [json] = await storage.readValues([INDEX_KEY]);
-  return parseJson(json, indexSchema) ?? [];
+  try {
+    return indexSchema.parse(JSON.parse(json ?? '[]'));
+  } catch (error) {
+    logError('readIndex', error);
+    return [];
+  }
 }
 
 export function writeIndex(storage: AppStorage, projectIds: readonly string[]): Promise<void> {

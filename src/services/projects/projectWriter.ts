@@ -1,6 +1,8 @@
 import { sortRecords } from '../../core/projects/projectRecord';
 import type { ProjectRecord } from '../../types/project';
 import type { AppStorage, FileWrite } from '../../types/storage';
+import { logError, logRejection } from '../common/logger';
+import type { LoadedProject } from './projectLoader';
 import { getProjectDirectory, listReferencedPaths } from './projectPaths';
 import { removeRecord, writeIndex, writeRecord } from './projectRepository';
 
@@ -11,7 +13,8 @@ import { removeRecord, writeIndex, writeRecord } from './projectRepository';
  */
 interface ProjectWriter {
   /** The last record written for each project id. */
-  readonly writtenRecords: Map<string, ProjectRecord>;
+  readonly writtenRecords: ReadonlyMap<string, ProjectRecord>;
+  addLoadedProject(project: LoadedProject): void;
   saveProject(record: ProjectRecord, files: readonly FileWrite[]): Promise<void>;
   removeProject(projectId: string): Promise<void>;
   /** Rewrites the index if the order of `writtenRecords` has changed. */
@@ -20,17 +23,25 @@ interface ProjectWriter {
 
 export function createProjectWriter(storage: AppStorage): ProjectWriter {
   const writtenRecords = new Map<string, ProjectRecord>();
+  const unwrittenFiles = new Map<string, readonly FileWrite[]>();
   let writtenIndex: string | null = null;
 
+  function addLoadedProject(project: LoadedProject): void {
+    const projectId = project.record.project.id;
+    writtenRecords.set(projectId, project.record);
+    unwrittenFiles.set(projectId, project.unwrittenFiles);
+  }
+
   async function removePaths(paths: readonly string[]): Promise<void> {
-    await Promise.allSettled(paths.map((path) => storage.removePath(path)));
+    await Promise.all(paths.map((path) => logRejection('removePath', storage.removePath(path))));
   }
 
   async function updateIndex(): Promise<void> {
     const projectIds = sortRecords(writtenRecords.values()).map(({ project }) => project.id);
     if (projectIds.join() === writtenIndex) return;
     writtenIndex = projectIds.join();
-    await writeIndex(storage, projectIds).catch(() => {
+    await writeIndex(storage, projectIds).catch((error: unknown) => {
+      logError('writeIndex', error);
       writtenIndex = null;
     });
   }
@@ -40,13 +51,15 @@ export function createProjectWriter(storage: AppStorage): ProjectWriter {
     const previousRecord = writtenRecords.get(projectId);
     const newPaths = files.map(({ path }) => path);
     try {
-      for (const { path, data } of files) await storage.writeFile(path, data);
+      for (const { path, data } of [...(unwrittenFiles.get(projectId) ?? []), ...files])
+        await storage.writeFile(path, data);
       await writeRecord(storage, record);
     } catch (error) {
       await removePaths(previousRecord ? newPaths : [getProjectDirectory(projectId)]);
       throw error;
     }
     writtenRecords.set(projectId, record);
+    unwrittenFiles.delete(projectId);
     await updateIndex();
 
     const referencedPaths = listReferencedPaths(record);
@@ -59,9 +72,10 @@ export function createProjectWriter(storage: AppStorage): ProjectWriter {
   async function removeProject(projectId: string): Promise<void> {
     await removeRecord(storage, projectId);
     writtenRecords.delete(projectId);
+    unwrittenFiles.delete(projectId);
     await updateIndex();
     await removePaths([getProjectDirectory(projectId)]);
   }
 
-  return { writtenRecords, saveProject, removeProject, updateIndex };
+  return { writtenRecords, addLoadedProject, saveProject, removeProject, updateIndex };
 }

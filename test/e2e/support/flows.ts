@@ -1,15 +1,28 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
+import { DOUBLE_TAP } from '../../../src/constants/limits';
+import { getPagePoint } from './touch';
 
 export function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
 }
 
-/** Resolves once the button's action has run, which follows the frame with its pressed state. */
-export async function tapButton(page: Page, name: string) {
-  await getButton(page, name).tap();
-  await page.evaluate(
-    () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0))),
-  );
+const lastTaps = new WeakMap<Page, { x: number; y: number; timeMs: number }>();
+
+/** Taps `control` as a separate action: late enough not to form a double tap with the last one. */
+export async function tapControl(control: Locator) {
+  const page = control.page();
+  await control.scrollIntoViewIfNeeded();
+  const { x, y } = await getPagePoint(control);
+  const lastTap = lastTaps.get(page);
+  if (lastTap && Math.hypot(x - lastTap.x, y - lastTap.y) < 2 * DOUBLE_TAP.maxDistance) {
+    await page.waitForTimeout(Math.max(0, lastTap.timeMs + DOUBLE_TAP.maxIntervalMs - Date.now()));
+  }
+  await control.tap();
+  lastTaps.set(page, { x, y, timeMs: Date.now() });
+}
+
+export function tapButton(page: Page, name: string) {
+  return tapControl(getButton(page, name));
 }
 
 export async function openPhotoSource(page: Page, url = '/') {

@@ -125,7 +125,7 @@ async function expectConsistentRestart({ model, memoryRecords, contents }) {
   }
   const records = Object.values(getRecords());
   expect({
-    unreadableCount: store.getState().unreadableCount,
+    unreadableCount: store.getState().unreadableProjects.length,
     indexedIds: JSON.parse(contents.values.get('facelet/index')).sort(),
     paths: [...contents.files.keys()].sort(),
     hasPartialFile: [...contents.files.values()].includes(PARTIAL_FILE),

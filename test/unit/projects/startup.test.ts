@@ -33,7 +33,7 @@ test.each([
   const { store, getRecords } = await openProjectStore(storage);
 
   expect(Object.keys(getRecords())).toEqual([projectIds[1]]);
-  expect(store.getState().unreadableCount).toBe(1);
+  expect(store.getState().unreadableProjects).toHaveLength(1);
   expect(values.get(key)).toBe(expectedJson);
   expect([...files.keys()]).toEqual(expectedPaths);
 });

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import type { FileWrite } from '../../types/storage';
+
+/** The fields that the migration reads. The current schema validates all others afterwards. */
+const format1Schema = z.looseObject({
+  project: z.looseObject({ id: z.string() }),
+});
+
+/** Converts a record from format 1 to format 2. The same input always yields the same paths. */
+export function migrateFormat1(value: unknown): { record: unknown; files: FileWrite[] } {
+  const record = format1Schema.parse(value);
+  return {
+    record: {
+      ...record,
+      schemaVersion: 2,
+    },
+    files: [],
+  };
+}

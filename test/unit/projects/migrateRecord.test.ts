@@ -1,0 +1,40 @@
+import { readFileSync } from 'node:fs';
+import { migrateRecord } from '../../../src/core/projects/migrateRecord';
+import { SCHEMA_VERSION } from '../../../src/types/project';
+
+const format1Json = readFileSync('test/fixtures/format1/record.json', 'utf8');
+const format1Record = JSON.parse(format1Json);
+const projectId = format1Record.project.id;
+
+const migrateValue = (value) => migrateRecord(projectId, JSON.stringify(value));
+
+test('format 1 keeps its project fields, outlines and initial fit', () => {
+  const { project, featureGroups, hasOpenMouth, initialFit } = format1Record;
+  expect(migrateValue(format1Record)).toMatchObject({
+    status: 'migrated',
+    record: { schemaVersion: SCHEMA_VERSION, project, featureGroups, hasOpenMouth, initialFit },
+  });
+});
+
+test('a migration is deterministic and its result is current', () => {
+  const outcome = migrateValue(format1Record);
+  expect(migrateValue(format1Record)).toEqual(outcome);
+  expect(migrateValue(outcome.record)).toEqual({ status: 'current', record: outcome.record });
+});
+
+test('a greater schemaVersion is newer, whatever its other fields', () => {
+  expect(migrateValue({ schemaVersion: SCHEMA_VERSION + 1 })).toEqual({ status: 'newer' });
+});
+
+test.each([
+  ['truncated JSON', format1Json.slice(0, 50)],
+  ['null', 'null'],
+  ['schemaVersion=0', JSON.stringify({ ...format1Record, schemaVersion: 0 })],
+  ['no featureGroups', JSON.stringify({ ...format1Record, featureGroups: undefined })],
+  ['another project id', format1Json.replaceAll(projectId, 'other')],
+])('a record with %s is corrupt and has a cause', (_, json) => {
+  expect(migrateRecord(projectId, json)).toMatchObject({
+    status: 'corrupt',
+    cause: { message: expect.any(String) },
+  });
+});
