@@ -7,3 +7,8 @@ export class JobCancelledError extends Error {
 export class WorkerUnavailableError extends Error {
   override name = 'WorkerUnavailableError';
 }
+
+/** The page has no WebAssembly, so no job can run. Only iOS's Lockdown Mode removes it. */
+export class WebAssemblyUnavailableError extends Error {
+  override name = 'WebAssemblyUnavailableError';
+}
