@@ -1,23 +1,20 @@
 import type { FaceFit } from '../../types/layout';
 import type { Steps } from '../../types/steps';
+import type { FaceMesh } from '../mesh/faceMesh';
+import type { HeadAsset } from '../mesh/headAsset';
+import { computeVertexNormals } from '../mesh/normals';
+import type { RgbaImage } from '../raster/image';
+import { buildOwnHair } from './hair/buildOwnHair';
+import { packHairGeometry } from './hair/hairMesh';
+import { paintOwnHair } from './hair/paintOwnHair';
 import { analyzePhoto } from './parsing/analyzePhoto';
 import { measureSilhouette } from './parsing/silhouette';
 import { readControls } from './shape/controls';
-import { computeViewOffsets, deformHead } from './shape/deformHead';
-import type { FaceMesh } from '../mesh/faceMesh';
 import { estimateFaceShape } from './shape/faceShape';
-import { fitBuild, measureEarCenter } from './shape/fitBuild';
-import { fitSkull } from './shape/fitSkull';
-import type { HeadAsset } from '../mesh/headAsset';
-import { measureSkullRadii } from '../mesh/headChart';
-import { computeVertexNormals } from '../mesh/normals';
-import { buildOwnHair } from './hair/buildOwnHair';
-import { packHairGeometry } from './hair/hairMesh';
-import type { RgbaImage } from '../raster/image';
-import { viewAtlasImage } from './texture/atlasPair';
-import { bakeAtlases } from './texture/bakeAtlases';
-import { preparePhoto } from './texture/preparePhoto';
-import { projectSurface } from './texture/projection';
+import { fitShape } from './shape/fitShape';
+import { viewAtlasImage } from './texture/atlas';
+import { bakeAtlas } from './texture/bakeAtlas';
+import { correctLight } from './texture/lighting';
 
 export interface GenericHead {
   asset: HeadAsset;
@@ -44,55 +41,32 @@ export function* generateHeadInSteps(
   source: HeadSource,
 ): Steps<GeneratedHead> {
   const shape = estimateFaceShape(readControls(asset.positions, asset.controlIndices), source.fit);
-
-  const deformed = deformHead(asset, shape);
-  yield;
-  const photo = preparePhoto(source.photo, shape);
+  const photo = correctLight(source.photo, shape);
   const analysis = analyzePhoto(photo, source.personMask, shape);
+  const silhouette = analysis.hasSilhouette ? measureSilhouette(analysis) : null;
   yield;
-
-  let barePositions = deformed.positions;
-  let positions = barePositions;
-  let ownHair = null;
-  if (analysis.hasSilhouette) {
-    const silhouette = measureSilhouette(analysis);
-    barePositions = fitBuild(asset, deformed.positions, silhouette, shape.symmetry);
-    const skull = fitSkull(asset, barePositions, silhouette, shape);
-    positions = skull.positions;
-    yield;
-    const skullRadii = measureSkullRadii(asset, positions);
-    const earY = measureEarCenter(asset, positions).y;
-    ownHair = buildOwnHair({ analysis, silhouette, shape, skull, skullRadii, earY });
-  }
-
-  const normals = computeVertexNormals(positions, asset.indices, asset.weldIndices);
-  const viewOffsets = computeViewOffsets(asset, shape, deformed.positions);
-  const head = projectSurface(positions, normals, shape.camera.yaw, viewOffsets);
+  const head = fitShape(asset, shape, silhouette);
+  const portrait = { asset, photo, analysis, camera: shape.camera, shape, head };
   yield;
-  const atlases = yield* bakeAtlases({
-    asset,
-    genericAtlas,
-    photo,
-    shape,
-    analysis,
-    head,
-    ownHair,
-  });
+  const hair = silhouette && buildOwnHair(portrait, silhouette);
+  yield;
+  const { atlas, rimShades } = yield* bakeAtlas(genericAtlas, portrait);
 
+  const positions = hair?.headPositions ?? head.positions;
   return {
     mesh: {
       positions,
-      normals,
-      barePositions,
-      bareNormals: computeVertexNormals(barePositions, asset.indices, asset.weldIndices),
-      rimShades: atlases.rimShades,
-      morphDeltas: deformed.morphDeltas,
-      ...deformed.grid,
-      ...packHairGeometry(ownHair?.geometry ?? { positions: [], uvs: [], colors: [], indices: [] }),
+      normals: computeVertexNormals(positions, asset.indices, asset.weldIndices),
+      barePositions: head.positions,
+      bareNormals: head.normals,
+      rimShades,
+      morphDeltas: head.morphDeltas,
+      ...head.grid,
+      ...packHairGeometry(hair?.geometry ?? { positions: [], uvs: [], colors: [], indices: [] }),
       hairColor: analysis.hairColor,
       skinColor: analysis.skinColor,
     },
-    atlas: viewAtlasImage(atlases.ownHair),
-    bareAtlas: viewAtlasImage(atlases.bare),
+    atlas: viewAtlasImage((hair ? paintOwnHair(atlas, portrait, hair) : atlas).pixels),
+    bareAtlas: viewAtlasImage(atlas.pixels),
   };
 }

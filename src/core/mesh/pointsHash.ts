@@ -1,7 +1,7 @@
 import type { FaceFit } from '../../types/layout';
 
 /** Increment when generation or the head asset changes, so that stored models are regenerated. */
-const GENERATOR_VERSION = 2;
+const GENERATOR_VERSION = 3;
 
 /** Steps per image width: a quarter of a pixel of the 1024 px photo. */
 const QUANTIZATION_STEP_COUNT = 4096;

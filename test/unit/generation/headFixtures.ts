@@ -28,7 +28,9 @@ export const genericHead = {
 
 /** Returns the fit of the generic head, turned by `yaw` degrees, with its lips `mouthGap` apart. */
 export function createGenericFit({ yaw = 0, mouthGap = 0 } = {}) {
-  const points = genericControls.map((control) => projectToView(yaw * RADIANS_PER_DEGREE, control));
+  const points = genericControls.map((control) =>
+    projectToView({ yaw: yaw * RADIANS_PER_DEGREE, pitch: 0, perspective: 0 }, control),
+  );
   const mouth = getGroupControls(points, 'mouth');
   for (const index of [7, 8, 9, 13, 14, 15]) mouth[index].y -= mouthGap;
   const photoPoints = points.map(({ x, y }) => ({

@@ -91,10 +91,7 @@ describe('plausible layouts', () => {
         .filter(({ groupId }) => ['eyeL', 'eyeR', 'mouth'].includes(groupId))
         .flatMap(({ groupId, points }) =>
           getGroupControls(controls, groupId).map((control, index) =>
-            measureDistance(
-              mapViewToPhoto(camera, projectToView(camera.yaw, control)),
-              points[index],
-            ),
+            measureDistance(mapViewToPhoto(camera, projectToView(camera, control)), points[index]),
           ),
         ),
     );

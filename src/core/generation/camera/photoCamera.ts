@@ -1,29 +1,71 @@
 import type { Point } from '../../../types/layout';
-import { applySimilarity, fitSimilarity } from '../../layout/geometry';
-import { clamp, RADIANS_PER_DEGREE } from '../../math';
-import { MIRROR_CONTROL_INDICES, type Point3 } from '../shape/controls';
-
-const MAX_YAW = 25 * RADIANS_PER_DEGREE;
-const ITERATION_COUNT = 4;
-
-/** Bounds the magnification of a degenerate layout, in photo widths per head space unit. */
-const MIN_SCALE = 0.05;
+import type { Point3 } from '../shape/controls';
 
 /**
- * The orthographic camera that took the photo. View space is head space turned by `yaw` about +Y;
- * a similarity transform maps its XY plane to normalised photo coordinates.
+ * The camera that took the photo.
+ *
+ * - Camera space is head space turned by `yaw` about +Y and then by `pitch` about +X. Its +Z axis
+ *   points at the camera.
+ * - View space is camera space after the perspective division of X and Y. It is upright, and has
+ *   the scale of head space at Z = 0, where the head's silhouette lies.
+ * - Photo coordinates are those of the layout: the crop spans [0, 1], with Y down. `origin` and
+ *   `axisX` map view space to them, and so hold the position, the scale and the roll.
  */
 export interface PhotoCamera {
   /** Radians; positive if the face is turned to the image's right. */
   yaw: number;
-  /** Photo position of the origin. */
+  /** Radians; positive if the face is turned up. */
+  pitch: number;
+  /** Reciprocal of the distance from the head's origin to the camera; 0 is orthographic. */
+  perspective: number;
+  /** Photo position of the head's origin. */
   origin: Point;
   /** Photo offset of one unit along the X axis of view space. */
   axisX: Point;
 }
 
-export function projectToView(yaw: number, { x, y, z }: Point3): Point {
-  return { x: x * Math.cos(yaw) + z * Math.sin(yaw), y };
+export type CameraPose = Pick<PhotoCamera, 'yaw' | 'pitch' | 'perspective'>;
+
+/** Returns the row-major 3×3 rotation from head space to camera space. */
+export function computeCameraRotation({ yaw, pitch }: CameraPose): number[] {
+  const [sinYaw, cosYaw] = [Math.sin(yaw), Math.cos(yaw)];
+  const [sinPitch, cosPitch] = [Math.sin(pitch), Math.cos(pitch)];
+  // prettier-ignore
+  return [
+    cosYaw, 0, sinYaw,
+    -sinPitch * sinYaw, cosPitch, sinPitch * cosYaw,
+    -cosPitch * sinYaw, -sinPitch, cosPitch * cosYaw,
+  ];
+}
+
+/** Returns the view space position of a head space point. A greater `z` is nearer to the camera. */
+export function projectToView(pose: CameraPose, { x, y, z }: Point3): Point3 {
+  const rotation = computeCameraRotation(pose);
+  const depth = rotation[6] * x + rotation[7] * y + rotation[8] * z;
+  const scale = 1 / (1 - pose.perspective * depth);
+  return {
+    x: (rotation[0] * x + rotation[2] * z) * scale,
+    y: (rotation[3] * x + rotation[4] * y + rotation[5] * z) * scale,
+    z: depth,
+  };
+}
+
+/** Inverts `projectToView`. */
+export function unprojectFromView(pose: CameraPose, view: Point3): Point3 {
+  const rotation = computeCameraRotation(pose);
+  const scale = 1 - pose.perspective * view.z;
+  const [x, y, z] = [0, 1, 2].map(
+    (axis) =>
+      (rotation[axis] * view.x + rotation[3 + axis] * view.y) * scale + rotation[6 + axis] * view.z,
+  );
+  return { x, y, z };
+}
+
+/** Returns the point of the head space plane Z = `z` that projects to `view`. */
+export function unprojectToPlane(pose: CameraPose, view: Point, z: number): Point3 {
+  const [far, near] = [0, 1].map((depth) => unprojectFromView(pose, { ...view, z: depth }));
+  const ratio = (z - far.z) / (near.z - far.z);
+  return { x: far.x + (near.x - far.x) * ratio, y: far.y + (near.y - far.y) * ratio, z };
 }
 
 export function mapViewToPhoto({ origin, axisX }: PhotoCamera, { x, y }: Point): Point {
@@ -37,36 +79,13 @@ export function mapPhotoToView({ origin, axisX }: PhotoCamera, point: Point): Po
   return { x: axisX.x * x + axisX.y * y, y: axisX.y * x - axisX.x * y };
 }
 
-function fitCameraAtYaw(controls: Point3[], photoPoints: Point[], yaw: number): PhotoCamera {
-  const projected = controls.map((control) => projectToView(yaw, { ...control, y: -control.y }));
-  const similarity = fitSimilarity(projected, photoPoints);
-  similarity.scale = Math.max(similarity.scale, MIN_SCALE);
-  const origin = applySimilarity(similarity, { x: 0, y: 0 });
-  const unitPoint = applySimilarity(similarity, { x: 1, y: 0 });
-  return { yaw, origin, axisX: { x: unitPoint.x - origin.x, y: unitPoint.y - origin.y } };
+/** Returns the photo coordinates of a head space point, with the `z` of view space. */
+export function projectToPhoto(camera: PhotoCamera, point: Point3): Point3 {
+  const view = projectToView(camera, point);
+  return { ...mapViewToPhoto(camera, view), z: view.z };
 }
 
-/**
- * Returns the camera that best maps the generic `controls` to `photoPoints`. The yaw is the slope
- * of the mirror pairs' midpoints against their depth, which does not depend on the face's width.
- */
-export function fitPhotoCamera(controls: Point3[], photoPoints: Point[]): PhotoCamera {
-  const meanDepth = controls.reduce((sum, { z }) => sum + z, 0) / controls.length;
-  let camera = fitCameraAtYaw(controls, photoPoints, 0);
-  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-    const residuals = photoPoints.map(
-      (point, index) =>
-        mapPhotoToView(camera, point).x - projectToView(camera.yaw, controls[index]).x,
-    );
-    let covariance = 0;
-    let variance = 0;
-    controls.forEach(({ z }, index) => {
-      const midpoint = (residuals[index] + residuals[MIRROR_CONTROL_INDICES[index]]) / 2;
-      covariance += midpoint * (z - meanDepth);
-      variance += (z - meanDepth) ** 2;
-    });
-    const yaw = clamp(camera.yaw + covariance / variance, -MAX_YAW, MAX_YAW);
-    camera = fitCameraAtYaw(controls, photoPoints, yaw);
-  }
-  return camera;
+/** Inverts `projectToPhoto`. */
+export function unprojectFromPhoto(camera: PhotoCamera, point: Point3): Point3 {
+  return unprojectFromView(camera, { ...mapPhotoToView(camera, point), z: point.z });
 }

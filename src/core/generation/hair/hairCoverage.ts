@@ -1,7 +1,7 @@
 import { sampleFrame } from '../parsing/viewFrame';
 import { lerp, smoothstep } from '../../math';
 import type { Point3 } from '../shape/controls';
-import { sampleArc } from '../shape/fitSkull';
+import { sampleArc } from './fitSkull';
 import {
   CHART_SIZE,
   EQUATOR_ROW,
@@ -90,7 +90,7 @@ export function computeHairCoverage(input: HairInput, hanging: HangingHair[]): F
       hangingCoverage,
     );
 
-    const view = projectToView(yaw, point);
+    const view = projectToView(input.shape.camera, point);
     const hairValue = sampleFrame(hair, view.x, view.y);
     const evidence = hairValue + sampleFrame(skin, view.x, view.y);
     const photographed =

@@ -1,7 +1,7 @@
 import type { PhotoAnalysis } from '../parsing/analyzePhoto';
 import type { Silhouette } from '../parsing/silhouette';
 import type { FaceShape } from '../shape/faceShape';
-import type { FittedSkull } from '../shape/fitSkull';
+import type { FittedSkull } from './fitSkull';
 
 /** The photo's measurements and the head that the hair grows on. */
 export interface HairInput {

@@ -1,5 +1,5 @@
 import { clamp, lerp, smoothstep } from '../../math';
-import { sampleArc } from '../shape/fitSkull';
+import { sampleArc } from './fitSkull';
 import { CHART_CELL_SIZE, CHART_SIZE, EQUATOR_ROW, getChartPoint } from '../../mesh/headChart';
 import { blurField } from '../../raster/blur';
 import { createField } from '../../raster/field';

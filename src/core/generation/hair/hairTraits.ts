@@ -2,7 +2,7 @@ import type { PhotoAnalysis } from '../parsing/analyzePhoto';
 import type { Silhouette } from '../parsing/silhouette';
 import { createSubjectField, FRAME_SIZE } from '../parsing/viewFrame';
 import { clamp, lerp, smoothstep } from '../../math';
-import { joinArc } from '../shape/fitSkull';
+import { joinArc } from './fitSkull';
 import { blurField } from '../../raster/blur';
 
 import { computeLuma } from '../../raster/image';

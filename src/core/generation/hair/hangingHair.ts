@@ -1,5 +1,5 @@
 import { getEarCoverage, type Silhouette, type SilhouetteSide } from '../parsing/silhouette';
-import { limitAsymmetry } from '../shape/fitSkull';
+import { limitAsymmetry } from './fitSkull';
 import { CHART_SIZE, EQUATOR_ROW, getChartRow } from '../../mesh/headChart';
 import { smoothProfile } from '../../raster/profile';
 

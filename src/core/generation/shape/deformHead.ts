@@ -1,19 +1,16 @@
-import { MORPH_TARGET_NAMES, type MorphWeights } from '../../../data/morphTargets';
 import type { Point } from '../../../types/layout';
 import { measureDistance } from '../../layout/geometry';
 import { lerp } from '../../math';
 import { getControlIndex, getGroupControls, INNER_LIP_PAIRS, readControls } from './controls';
 import type { DeformationGrid } from '../../mesh/deformationGrid';
 import type { FaceShape } from './faceShape';
-import { fitMorphTargets } from './fitMorphTargets';
+import { fitMorphTargets } from '../features/fitMorphTargets';
+import { computeMouthOpening } from '../features/closeMouth';
 import { fitProfile } from './fitProfile';
 import type { HeadAsset } from '../../mesh/headAsset';
 import { projectToView } from '../camera/photoCamera';
 import { fitThinPlateSpline } from './thinPlateSpline';
 import { createWarp, type Warp } from './warp';
-
-/** Proportions of the morph targets that part the lips as a smile does. */
-const OPEN_MOUTH_WEIGHTS: MorphWeights = { jawOpen: 0.3, upperLipRaise: 1, lowerLipDrop: 0.8 };
 
 /** The contour's points from one ear over the chin to the other. */
 const JAW_POINT_RANGE = { min: 4, max: 14 };
@@ -124,22 +121,6 @@ export function deformHead(asset: HeadAsset, shape: FaceShape): DeformedHead {
   return { positions, morphDeltas, grid: warp.grid };
 }
 
-/** Returns the generic head's per-vertex XYZ displacement that parts its lips by `mouthGap`. */
-function computeMouthOpening(asset: HeadAsset, mouthGap: number): Float32Array {
-  const deltas = new Float32Array(asset.positions.length);
-  if (mouthGap === 0) return deltas;
-  MORPH_TARGET_NAMES.forEach((name, target) => {
-    const weight = OPEN_MOUTH_WEIGHTS[name] ?? 0;
-    for (let entry = asset.morphOffsets[target]; entry < asset.morphOffsets[target + 1]; entry++) {
-      deltas[asset.morphVertexIndices[entry] * 3 + 1] += weight * asset.morphDeltas[entry * 3 + 1];
-    }
-  });
-  const controlDeltas = readControls(deltas, asset.controlIndices);
-  const { upper, lower } = INNER_LIP_PAIRS[1];
-  const scale = mouthGap / (controlDeltas[upper].y - controlDeltas[lower].y);
-  return deltas.map((delta) => delta * scale);
-}
-
 /**
  * Returns, as XYZ per vertex, the view space offset from the projection of `positions` to the
  * vertex's position in the photo. It restores the mouth opening and asymmetry that `shape` removed.
@@ -156,7 +137,7 @@ export function computeViewOffsets(
     return { x, y: y + offsets[offset + 1], z: positions[offset + 2] };
   });
   const residuals = controls.map((control, index) => {
-    const projected = projectToView(shape.camera.yaw, control);
+    const projected = projectToView(shape.camera, control);
     const { x, y } = shape.viewPoints[index];
     return { x: x - projected.x, y: y - projected.y };
   });

@@ -160,3 +160,11 @@ export function computeHairFill(samples: PhotoSamples, analysis: PhotoAnalysis):
     field.map((value, cell) => lerp(hairColor[channel], value, photoRatios[cell])),
   );
 }
+
+/** Returns `samples` with each weight multiplied by the frame's `mask`. */
+export function maskSamples(samples: PhotoSamples, mask: Float32Array): PhotoSamples {
+  const weights = samples.weights.map(
+    (weight, vertex) => weight * sampleAtVertex(mask, samples.surface, vertex),
+  );
+  return { ...samples, weights };
+}

@@ -11,7 +11,7 @@ import {
   viewPackedPixels,
 } from '../../raster/packedPixels';
 import type { SpanShader } from '../../raster/rasterize';
-import { rasterizeAtlas, type AtlasMesh, type AtlasPair } from './atlasPair';
+import type { Atlas } from './atlas';
 import { TILE_MASK, TILE_SIZE } from './detailTiles';
 
 /** Offsets within the attributes of one vertex. Colours take three values. */
@@ -41,22 +41,14 @@ const SHADOW_PIXEL = packPixel(22, 8, 4);
 /** Texels between samples of a photo mask: about one cell of the frame on the face. */
 const MASK_STRIDE = 6;
 
-/** Paints `mesh` with each of `layers` in turn. */
-export function paintLayers({ isPainted }: AtlasPair, mesh: AtlasMesh, layers: SpanShader[]): void {
-  rasterizeAtlas(mesh, (start, end, values, steps) => {
-    for (let index = 0; index < layers.length; index++) layers[index](start, end, values, steps);
-    for (let texel = start; texel < end; texel++) isPainted[texel] = 1;
-  });
-}
-
 /** Paints both atlases with the interpolated skin colour, modulated by `tile`. */
-export function createSkinLayer({ ownHair, bare }: AtlasPair, tile: Float32Array): SpanShader {
+export function createSkinLayer({ pixels }: Atlas, tile: Float32Array): SpanShader {
   return (start, end, values, steps) => {
     const { skinColor, skinContrast } = ATTRIBUTE;
     const rowStart = ((start / ATLAS_SIZE) & TILE_MASK) * TILE_SIZE;
     for (let texel = start, step = 0; texel < end; texel++, step++) {
       const factor = 1 + values[skinContrast] * tile[rowStart + (texel & TILE_MASK)];
-      ownHair[texel] = bare[texel] = packPixel(
+      pixels[texel] = packPixel(
         (values[skinColor] + steps[skinColor] * step) * factor,
         (values[skinColor + 1] + steps[skinColor + 1] * step) * factor,
         (values[skinColor + 2] + steps[skinColor + 2] * step) * factor,
@@ -67,7 +59,7 @@ export function createSkinLayer({ ownHair, bare }: AtlasPair, tile: Float32Array
 
 /** Paints the own-hair atlas with the strands of `tile`. The darkest ones cross the hairline. */
 export function createStrandLayer(
-  { ownHair }: AtlasPair,
+  { pixels: ownHair }: Atlas,
   tile: Float32Array,
   contrast: number,
 ): SpanShader {

@@ -1,9 +1,9 @@
 import type { PhotoAnalysis } from '../parsing/analyzePhoto';
-import { measureEye } from '../parsing/eyes';
+import { measureEye } from '../features/measureEye';
 import { createSubjectField, sampleFrame } from '../parsing/viewFrame';
 import { clamp, lerp, smoothstep } from '../../math';
 import type { FaceShape } from '../shape/faceShape';
-import { mapViewToPhoto, projectToView } from '../camera/photoCamera';
+import { mapViewToPhoto, projectToView, type PhotoCamera } from '../camera/photoCamera';
 import { blurField } from '../../raster/blur';
 import { createField } from '../../raster/field';
 import { computeLuma, sampleImage, type RgbaImage } from '../../raster/image';
@@ -27,7 +27,7 @@ const MAX_CHEEK_LIFT = 0.35;
  * Returns the gain that brightens an underexposed photo, or 1. It is measured on the sclera and on
  * highlights, never on the skin, so dark skin in a well-exposed photo is left as it is.
  */
-export function estimateExposureGain(photo: RgbaImage, shape: FaceShape): number {
+function estimateExposureGain(photo: RgbaImage, shape: FaceShape): number {
   const color = new Float64Array(3);
   const lumas = createField(48, (_, column, row) => {
     const { x, y } = mapViewToPhoto(shape.camera, { x: column / 48 - 0.5, y: 0.5 - row / 32 });
@@ -43,14 +43,24 @@ export function estimateExposureGain(photo: RgbaImage, shape: FaceShape): number
   return lerp(1, gain, smoothstep(1.3, 1.7, gain));
 }
 
+/** Returns `photo`, or a correctly exposed copy of it. Every later stage takes its colours from it. */
+export function correctLight(photo: RgbaImage, shape: FaceShape): RgbaImage {
+  const gain = estimateExposureGain(photo, shape);
+  return gain === 1 ? photo : { ...photo, data: photo.data.map((value) => value * gain) };
+}
+
 /** Returns, per column, the median log luma ratio of mirrored skin on the image's right and left. */
-function measureImbalance(analysis: PhotoAnalysis, luma: Float32Array, yaw: number): number[] {
+function measureImbalance(
+  analysis: PhotoAnalysis,
+  luma: Float32Array,
+  camera: PhotoCamera,
+): number[] {
   const ratios = Array.from({ length: COLUMN_COUNT }, (_, column) => {
     const x = column * COLUMN_SPACING;
     const z = Math.sqrt(1 - (x / 0.72) ** 2);
     const samples: number[] = [];
     for (let y = -0.8; y < 0.55; y += 0.03) {
-      const [right, left] = [x, -x].map((sideX) => projectToView(yaw, { x: sideX, y, z }).x);
+      const [right, left] = [x, -x].map((sideX) => projectToView(camera, { x: sideX, y, z }).x);
       const isFaceSkin = (viewX: number): boolean =>
         sampleFrame(analysis.skin, viewX, y) * sampleFrame(analysis.regions.face, viewX, y) > 0.9;
       if (isFaceSkin(right) && isFaceSkin(left)) {
@@ -118,7 +128,7 @@ export function createLightingCorrection(
   const { frame, hair, hairColor } = analysis;
   const [red, green, blue] = frame.channels;
   const luma = createSubjectField(frame, (cell) => computeLuma(red[cell], green[cell], blue[cell]));
-  const imbalances = measureImbalance(analysis, luma, camera.yaw);
+  const imbalances = measureImbalance(analysis, luma, camera);
   const strength = 1 - KEPT_IMBALANCE / Math.max(KEPT_IMBALANCE, ...imbalances.map(Math.abs));
   const hairProximity = blurField(hair, 3);
   const hairLumas = blurField(

@@ -2,7 +2,7 @@ import { ATLAS_SIZE } from '../../../constants/headSpace';
 import { smoothstep } from '../../math';
 import type { FaceShape } from '../shape/faceShape';
 import { blendPixels } from '../../raster/packedPixels';
-import { rasterizeAtlas, type AtlasMesh, type AtlasPair } from './atlasPair';
+import { rasterizeAtlas, type AtlasMesh, type Atlas } from './atlas';
 import type { ProjectedSurface } from './projection';
 
 /**
@@ -10,7 +10,7 @@ import type { ProjectedSurface } from './projection';
  * skin's UV island is symmetric about the middle of the atlas.
  */
 export function mirrorHiddenSide(
-  { ownHair, bare }: AtlasPair,
+  { pixels }: Atlas,
   { uvs, indices }: AtlasMesh,
   { positions, normals, facings }: ProjectedSurface,
   { camera, symmetry }: FaceShape,
@@ -33,8 +33,7 @@ export function mirrorHiddenSide(
     for (let texel = start; texel < end; texel++) {
       const weight = Math.round((values[0] + steps[0] * (texel - start)) * 256);
       const mirrorTexel = texel + ATLAS_SIZE - 1 - 2 * (texel % ATLAS_SIZE);
-      ownHair[texel] = blendPixels(ownHair[texel], ownHair[mirrorTexel], weight);
-      bare[texel] = blendPixels(bare[texel], bare[mirrorTexel], weight);
+      pixels[texel] = blendPixels(pixels[texel], pixels[mirrorTexel], weight);
     }
   });
 }

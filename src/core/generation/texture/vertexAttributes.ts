@@ -1,4 +1,4 @@
-import { clampToLids, type EyeAppearance } from '../parsing/eyes';
+import { clampToLids, type EyeAppearance } from '../features/measureEye';
 import { clamp, lerp, smoothstep } from '../../math';
 import { HEAD_PART, type HeadAsset } from '../../mesh/headAsset';
 import { CHART_CELL_SIZE, sampleChart } from '../../mesh/headChart';

@@ -7,7 +7,6 @@ import { getGroupControls } from '../shape/controls';
 import type { FaceShape } from '../shape/faceShape';
 import { mapViewToPhoto } from '../camera/photoCamera';
 import type { RgbaImage } from '../../raster/image';
-import { estimateExposureGain } from './lighting';
 
 /** Fraction of each lip's height, from its inner edge, where an imprecise outline can leave teeth. */
 const LIP_MARGIN = 0.3;
@@ -16,7 +15,7 @@ const LIP_MARGIN = 0.3;
 const LIP_LINE_SHADE = 0.55;
 
 /** Paints over the photographed teeth with the colour of the nearer lip. */
-function removeTeeth({ data, width, height }: RgbaImage, mouthPoints: Point[]): void {
+function paintOverTeeth({ data, width, height }: RgbaImage, mouthPoints: Point[]): void {
   const mouth = {
     groupId: 'mouth' as const,
     points: mouthPoints.map(({ x, y }) => ({ x: x * width - 0.5, y: y * height - 0.5 })),
@@ -50,19 +49,14 @@ function removeTeeth({ data, width, height }: RgbaImage, mouthPoints: Point[]): 
   }
 }
 
-/** Returns `photo`, or a copy of it that is correctly exposed and shows no teeth. */
-export function preparePhoto(photo: RgbaImage, shape: FaceShape): RgbaImage {
-  const gain = estimateExposureGain(photo, shape);
-  if (gain === 1 && shape.mouthGap === 0) return photo;
-  const data = photo.data.slice();
-  const prepared = { data, width: photo.width, height: photo.height };
-  if (gain > 1) for (let offset = 0; offset < data.length; offset++) data[offset] *= gain;
-  if (shape.mouthGap > 0) {
-    const mouth = getGroupControls(shape.viewPoints, 'mouth');
-    removeTeeth(
-      prepared,
-      mouth.map((point) => mapViewToPhoto(shape.camera, point)),
-    );
-  }
-  return prepared;
+/** Returns `photo`, or a copy of it that shows no teeth. */
+export function removeTeeth(photo: RgbaImage, shape: FaceShape): RgbaImage {
+  if (shape.mouthGap === 0) return photo;
+  const copy = { ...photo, data: photo.data.slice() };
+  const mouth = getGroupControls(shape.viewPoints, 'mouth');
+  paintOverTeeth(
+    copy,
+    mouth.map((point) => mapViewToPhoto(shape.camera, point)),
+  );
+  return copy;
 }

@@ -6,7 +6,11 @@ import type { FaceShape } from '../shape/faceShape';
 import { mapViewToPhoto } from '../camera/photoCamera';
 import { computeLuma, computeTrimmedMean, sampleImage, type RgbaImage } from '../../raster/image';
 import { computeMean } from '../../raster/profile';
-import { measureVerticalRange, sampleViewOutline, type VerticalRange } from './faceRegions';
+import {
+  measureVerticalRange,
+  sampleViewOutline,
+  type VerticalRange,
+} from '../parsing/faceRegions';
 
 const COLUMN_COUNT = 64;
 const ROW_COUNT = 10;

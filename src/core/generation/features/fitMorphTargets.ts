@@ -5,9 +5,9 @@ import {
 } from '../../../data/morphTargets';
 import { measureDistance } from '../../layout/geometry';
 import { smoothstep } from '../../math';
-import { getGroupControls, readControls } from './controls';
+import { getGroupControls, readControls } from '../shape/controls';
 import type { HeadAsset } from '../../mesh/headAsset';
-import type { Warp } from './warp';
+import type { Warp } from '../shape/warp';
 
 /** Height of a smile's corners above the generic head's, in head space units. */
 const SMILE_CORNER_LIFT = 0.06;

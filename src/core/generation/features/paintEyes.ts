@@ -1,11 +1,12 @@
-import { getLidRange, type EyeAppearance } from '../parsing/eyes';
+import { getLidRange, measureEye, type EyeAppearance } from './measureEye';
 import { lerp, smoothstep } from '../../math';
 import { mapViewToPhoto, type PhotoCamera } from '../camera/photoCamera';
 import { sampleImage, type RgbaImage } from '../../raster/image';
 import { packPixel } from '../../raster/packedPixels';
 import type { SpanShader } from '../../raster/rasterize';
-import type { AtlasPair } from './atlasPair';
-import { ATTRIBUTE } from './layers';
+import { HEAD_PART } from '../../mesh/headAsset';
+import type { FittedPortrait } from '../fittedPortrait';
+import { paintLayers, selectPartIndices, type Atlas } from '../texture/atlas';
 
 /** Width in head space units of the blend from the photo to the completed eyeball. */
 const LID_BLEND_WIDTH = 0.008;
@@ -14,8 +15,8 @@ const LID_BLEND_WIDTH = 0.008;
  * Paints the eyeballs with the photo between the lids, and completes the iris and the sclera under
  * them, which a glance or a wide eye uncovers.
  */
-export function createEyeLayer(
-  { ownHair, bare }: AtlasPair,
+function createEyeLayer(
+  { pixels }: Atlas,
   photo: RgbaImage,
   camera: PhotoCamera,
   eyes: EyeAppearance[],
@@ -28,8 +29,8 @@ export function createEyeLayer(
   const middleX = (eyes[0].irisCenter.x + eyes[1].irisCenter.x) / 2;
   return (start, end, values, steps) => {
     for (let texel = start; texel < end; texel++) {
-      const x = values[ATTRIBUTE.viewX] + steps[ATTRIBUTE.viewX] * (texel - start);
-      const y = values[ATTRIBUTE.viewY] + steps[ATTRIBUTE.viewY] * (texel - start);
+      const x = values[0] + steps[0] * (texel - start);
+      const y = values[1] + steps[1] * (texel - start);
       const eye = eyes[Number(x < middleX)];
       const { minY, maxY } = getLidRange(eye, x);
       const photoWeight = smoothstep(-LID_BLEND_WIDTH, 0, Math.min(y - minY, maxY - y));
@@ -44,9 +45,17 @@ export function createEyeLayer(
       const scleraWeight = smoothstep(0.92, 1.1, irisRatio);
       for (let channel = 0; channel < 3; channel++) {
         const completed = lerp(irisColor[channel], scleraColor[channel], scleraWeight);
-        color[channel] = lerp(completed, color[channel], photoWeight) * values[ATTRIBUTE.gain];
+        color[channel] = lerp(completed, color[channel], photoWeight);
       }
-      ownHair[texel] = bare[texel] = packPixel(color[0], color[1], color[2]);
+      pixels[texel] = packPixel(color[0], color[1], color[2]);
     }
   };
+}
+
+export function paintEyes(atlas: Atlas, { asset, photo, shape, head }: FittedPortrait): void {
+  const eyes = [measureEye(photo, shape, 'eyeL'), measureEye(photo, shape, 'eyeR')];
+  const indices = selectPartIndices(asset, HEAD_PART.eyeball);
+  paintLayers(atlas, { uvs: asset.uvs, indices, attributes: head.viewPoints }, [
+    createEyeLayer(atlas, photo, shape.camera, eyes),
+  ]);
 }

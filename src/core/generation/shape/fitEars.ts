@@ -1,11 +1,9 @@
 import type { Point } from '../../../types/layout';
-import { averageRows, getEarCoverage, type Silhouette } from '../parsing/silhouette';
+import { getEarCoverage, type Silhouette } from '../parsing/silhouette';
 import { computeCentroid } from '../../layout/geometry';
 import { clamp, lerp, smoothstep } from '../../math';
 import { getGroupControls, readControls } from './controls';
 import type { HeadAsset } from '../../mesh/headAsset';
-
-const NECK_SCALE_RANGE = { min: 0.85, max: 1.3 };
 
 /** How far an ear stands out from the face's contour, in head space units. */
 const EAR_WIDTH_RANGE = { min: 0.06, max: 0.19 };
@@ -18,41 +16,6 @@ const MAX_EAR_SHIFT = 0.12;
 
 /** The generic ears lie this much further back than average ones. */
 const EAR_ADVANCE = 0.03;
-
-/** Scales the neck in `positions` to the photographed width, if the photo shows the neck. */
-function fitNeck(
-  asset: HeadAsset,
-  positions: Float32Array,
-  silhouette: Silhouette,
-  chinY: number,
-): void {
-  let halfWidth = 0.1;
-  asset.neckWeights.forEach((weight, vertex) => {
-    if (weight > 127 && Math.abs(positions[vertex * 3 + 1] - chinY - 0.06) < 0.05) {
-      halfWidth = Math.max(halfWidth, Math.abs(positions[vertex * 3]));
-    }
-  });
-  const [left, right] = silhouette.map(({ skinRadii }) =>
-    averageRows(skinRadii, chinY - 0.04, chinY + 0.1),
-  );
-  const measuredScale = clamp(
-    (left + right) / 2 / halfWidth,
-    NECK_SCALE_RANGE.min,
-    NECK_SCALE_RANGE.max,
-  );
-  // A collar or hair hides a neck that seems too thin; a hand or a shoulder widens one side.
-  const confidence =
-    smoothstep(0.68, 0.76, left + right) *
-    smoothstep(1.7, 1.5, left + right) *
-    smoothstep(0.35, 0.25, Math.abs(left - right));
-  asset.neckWeights.forEach((weight, vertex) => {
-    const y = positions[vertex * 3 + 1];
-    const falloff = smoothstep(-0.5, -0.95, y) * lerp(0.6, 1, smoothstep(-1.6, -1.2, y));
-    const growth = (measuredScale - 1) * confidence * (weight / 255) * falloff;
-    positions[vertex * 3] *= 1 + growth;
-    positions[vertex * 3 + 2] += (positions[vertex * 3 + 2] + 0.3) * 0.7 * growth;
-  });
-}
 
 /** Moves the ear beside `contourX` to the height `y` and makes it stand out by `width`. */
 function fitEar(
@@ -103,26 +66,23 @@ export function measureEarCenter(asset: HeadAsset, positions: Float32Array): Poi
   return computeCentroid(readControls(positions, vertices));
 }
 
-/** Returns `positions` with the neck and the ears fitted to `silhouette`. */
-export function fitBuild(
+/** Fits the ears in `positions` to `silhouette`. */
+export function fitEars(
   asset: HeadAsset,
   positions: Float32Array,
   silhouette: Silhouette,
   symmetry: number,
-): Float32Array {
+): void {
   const contour = getGroupControls(readControls(positions, asset.controlIndices), 'contour');
-  const fitted = positions.slice();
-  fitNeck(asset, fitted, silhouette, contour[9].y);
   [contour[14], contour[4]].forEach(({ x }, sideIndex) => {
     const [own, other] = [silhouette[sideIndex], silhouette[1 - sideIndex]];
     // In a turned head, the face hides the far ear and the near one seems wider than it is.
     const width =
       lerp(lerp(own.earWidth, other.earWidth, 0.3) + EAR_RIM_WIDTH, TYPICAL_EAR_WIDTH, symmetry) *
       (1 - getEarCoverage(own, other, symmetry));
-    fitEar(asset, fitted, x, {
+    fitEar(asset, positions, x, {
       width: clamp(width, EAR_WIDTH_RANGE.min, EAR_WIDTH_RANGE.max),
       y: lerp(own.earY, other.earY, other.earWidth / (own.earWidth + other.earWidth + 1e-6)) - 0.02,
     });
   });
-  return fitted;
 }

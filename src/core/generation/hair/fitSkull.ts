@@ -2,7 +2,7 @@ import type { Silhouette } from '../parsing/silhouette';
 import { clamp, lerp, smoothstep } from '../../math';
 import { sampleProfile, smoothProfile } from '../../raster/profile';
 
-import type { FaceShape } from './faceShape';
+import type { FaceShape } from '../shape/faceShape';
 import type { HeadAsset } from '../../mesh/headAsset';
 import { EQUATOR_ROW, getChartRow } from '../../mesh/headChart';
 

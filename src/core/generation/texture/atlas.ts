@@ -1,4 +1,5 @@
 import { ATLAS_HEIGHT, ATLAS_SIZE } from '../../../constants/headSpace';
+import type { HeadAsset } from '../../mesh/headAsset';
 import type { RgbaImage } from '../../raster/image';
 import { viewPackedPixels } from '../../raster/packedPixels';
 import { rasterizeMesh, type SpanShader } from '../../raster/rasterize';
@@ -6,10 +7,9 @@ import { rasterizeMesh, type SpanShader } from '../../raster/rasterize';
 /** In texels; at most the padding of the generic atlas's tiles. */
 const ISLAND_PADDING = 6;
 
-/** The two atlases being painted, as packed pixels. */
-export interface AtlasPair {
-  ownHair: Int32Array;
-  bare: Int32Array;
+/** The atlas being painted, as packed pixels. */
+export interface Atlas {
+  pixels: Int32Array;
   /** 1 for each texel that has been painted. */
   isPainted: Uint8Array;
 }
@@ -20,11 +20,10 @@ export interface AtlasMesh {
   attributes: Float32Array;
 }
 
-export function createAtlasPair(genericAtlas: RgbaImage): AtlasPair {
+export function createAtlas(genericAtlas: RgbaImage): Atlas {
   const pixels = viewPackedPixels(genericAtlas.data);
   return {
-    ownHair: pixels.slice(),
-    bare: pixels.slice(),
+    pixels: pixels.slice(),
     isPainted: new Uint8Array(pixels.length),
   };
 }
@@ -45,22 +44,30 @@ export function rasterizeAtlas(
   rasterizeMesh({ points, indices, attributes }, ATLAS_SIZE, ATLAS_HEIGHT, shadeSpan);
 }
 
+/** Paints `mesh` with each of `layers` in turn, and marks its texels for `padIslands`. */
+export function paintLayers({ isPainted }: Atlas, mesh: AtlasMesh, layers: SpanShader[]): void {
+  rasterizeAtlas(mesh, (start, end, values, steps) => {
+    for (let index = 0; index < layers.length; index++) layers[index](start, end, values, steps);
+    for (let texel = start; texel < end; texel++) isPainted[texel] = 1;
+  });
+}
+
+/** Returns the indices of the triangles that belong to `part`, a value of `HEAD_PART`. */
+export function selectPartIndices({ indices, parts }: HeadAsset, part: number): Uint16Array {
+  return indices.filter((vertex) => parts[vertex] === part);
+}
+
 /** Copies `source` to the unpainted texels that follow it at intervals of `stride`. */
-function extendTexel(
-  { ownHair, bare, isPainted }: AtlasPair,
-  source: number,
-  stride: number,
-): void {
+function extendTexel({ pixels, isPainted }: Atlas, source: number, stride: number): void {
   for (let step = 1, texel = source + stride; step <= ISLAND_PADDING; step++, texel += stride) {
     if (texel < 0 || texel >= isPainted.length || isPainted[texel] === 1) return;
-    ownHair[texel] = ownHair[source];
-    bare[texel] = bare[source];
+    pixels[texel] = pixels[source];
   }
 }
 
 /** Extends the painted texels along both axes, so that filtering at an island's edge is clean. */
-export function padIslands(atlases: AtlasPair): void {
-  const { isPainted } = atlases;
+export function padIslands(atlas: Atlas): void {
+  const { isPainted } = atlas;
   // Four texels per word skip the islands' interiors and the empty space quickly.
   const words = new Int32Array(isPainted.buffer);
   const rowLength = ATLAS_SIZE / 4;
@@ -71,7 +78,7 @@ export function padIslands(atlases: AtlasPair): void {
     if ((words[word] & neighbors) === 0x01010101) continue;
     for (let texel = word * 4; texel < word * 4 + 4; texel++) {
       if (isPainted[texel] === 0) continue;
-      for (const stride of [-1, 1, -ATLAS_SIZE, ATLAS_SIZE]) extendTexel(atlases, texel, stride);
+      for (const stride of [-1, 1, -ATLAS_SIZE, ATLAS_SIZE]) extendTexel(atlas, texel, stride);
     }
   }
 }

@@ -1,0 +1,19 @@
+import type { Steps } from '../../../types/steps';
+import type { RgbaImage } from '../../raster/image';
+import { paintEyes } from '../features/paintEyes';
+import type { FittedPortrait } from '../fittedPortrait';
+import { createAtlas, padIslands, type Atlas } from './atlas';
+import { paintSkin } from './paintSkin';
+
+/** Paints the person over a copy of `genericAtlas`. Each painter writes its own region. */
+export function* bakeAtlas(
+  genericAtlas: RgbaImage,
+  portrait: FittedPortrait,
+): Steps<{ atlas: Atlas; rimShades: Uint8Array }> {
+  const atlas = createAtlas(genericAtlas);
+  const rimShades = yield* paintSkin(atlas, portrait);
+  yield;
+  paintEyes(atlas, portrait);
+  padIslands(atlas);
+  return { atlas, rimShades };
+}
