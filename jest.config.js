@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   'three',
   'birpc',
+  'n2words',
 ];
 
 /** Converts types and module syntax only, in a fraction of Babel's time. */
