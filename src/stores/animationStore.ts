@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import { computePose } from '../core/animation/computePose';
+import type { FrameMotion } from '../core/animation/frameScheduler';
 import {
   alignSpeechTrack,
   appendTrack,
@@ -21,8 +22,7 @@ interface AnimationState {
   /** Blends to the neutral pose; with `kind`, only if the latest track is of that kind. */
   stopTrack(kind?: Track['kind']): void;
   playWink(eye: EyeSide): void;
-  /** Returns the current pose; `isSettled` is false while it needs further frames. */
-  samplePose(): { pose: Pose; isSettled: boolean };
+  samplePose(): { pose: Pose; motion: FrameMotion };
 }
 
 export type AnimationStore = StoreApi<AnimationState>;
@@ -69,9 +69,10 @@ export function createAnimationStore({
       const timeMs = getTimeMs() - originMs;
       timeline = alignSpeechTrack(timeline, timeMs, get().getAudioPositionMs());
       if (get().playingTrack && !findPlayingTrack(timeline, timeMs)) set({ playingTrack: null });
+      const restMotion = timeline.idleSeed === null ? 'settled' : 'idle';
       return {
         pose: computePose(timeline, timeMs),
-        isSettled: isTimelineSettled(timeline, timeMs),
+        motion: isTimelineSettled({ ...timeline, idleSeed: null }, timeMs) ? restMotion : 'active',
       };
     },
   }));

@@ -33,7 +33,7 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
   const { id: projectId, name, glassesOn } = record.project;
   const updateProject = useProjectStore((state) => state.updateProject);
   const { animationStore, cameraStore } = useSceneStores();
-  const { isVisible, isActive, returnCount } = useSceneActivity();
+  const { isVisible, isActive } = useSceneActivity();
   const { head, hasFailed, retryLoad } = useHeadScene(record, isVisible);
   const speechPlayback = useSceneSpeech(animationStore, isVisible);
   useThumbnailRefresh(record, isActive && head !== null);
@@ -95,8 +95,6 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
               glassesOn={glassesOn}
               animationStore={animationStore}
               cameraStore={cameraStore}
-              isActive={isActive}
-              returnCount={returnCount}
             />
           </ErrorBoundary>
         )}

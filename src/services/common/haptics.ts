@@ -1,22 +1,36 @@
 import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
+import { logRejection } from './logger';
 
-/** Haptics are optional feedback: a device without an actuator rejects, which is not an error. */
-function ignoreRejection(feedback: Promise<void>): void {
-  feedback.catch(() => undefined);
+const { AndroidHaptics, ImpactFeedbackStyle, NotificationFeedbackType } = Haptics;
+
+/**
+ * On Android the iOS functions run the motor for 50 ms and ignore the system's touch feedback
+ * setting. `androidType` must exist at every API level, which `Confirm` and `Reject` do not.
+ */
+function playHaptic(androidType: Haptics.AndroidHaptics, playOnIos: () => Promise<void>): void {
+  void logRejection(
+    'playHaptic',
+    Platform.OS === 'android' ? Haptics.performAndroidHapticsAsync(androidType) : playOnIos(),
+  );
 }
 
 export function playPressHaptic(): void {
-  ignoreRejection(Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light));
+  playHaptic(AndroidHaptics.Virtual_Key, () => Haptics.impactAsync(ImpactFeedbackStyle.Light));
 }
 
 export function playSelectionHaptic(): void {
-  ignoreRejection(Haptics.selectionAsync());
+  playHaptic(AndroidHaptics.Clock_Tick, Haptics.selectionAsync);
 }
 
 export function playSuccessHaptic(): void {
-  ignoreRejection(Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success));
+  playHaptic(AndroidHaptics.Context_Click, () =>
+    Haptics.notificationAsync(NotificationFeedbackType.Success),
+  );
 }
 
 export function playErrorHaptic(): void {
-  ignoreRejection(Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error));
+  playHaptic(AndroidHaptics.Long_Press, () =>
+    Haptics.notificationAsync(NotificationFeedbackType.Error),
+  );
 }

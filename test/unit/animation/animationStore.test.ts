@@ -33,17 +33,20 @@ describe('animation store', () => {
 
   it('requests frames only while something moves', () => {
     const { actions, sampleAt } = createTestStore();
-    expect(sampleAt(0).isSettled).toBe(true);
+    expect(sampleAt(0).motion).toBe('settled');
     actions.playWink('left');
-    expect([299, 300].map((timeMs) => sampleAt(timeMs).isSettled)).toEqual([false, true]);
+    expect([299, 300].map((timeMs) => sampleAt(timeMs).motion)).toEqual(['active', 'settled']);
     actions.playTrack(createExpressionTrack('anger', { isLooping: true }));
-    expect(sampleAt(60_000).isSettled).toBe(false);
+    expect(sampleAt(60_000).motion).toBe('active');
     actions.stopTrack();
-    expect([60_399, 60_400].map((timeMs) => sampleAt(timeMs).isSettled)).toEqual([false, true]);
+    expect([60_399, 60_400].map((timeMs) => sampleAt(timeMs).motion)).toEqual([
+      'active',
+      'settled',
+    ]);
   });
 
   it('never settles with idle motion', () => {
-    expect(createTestStore(1).sampleAt(60_000).isSettled).toBe(false);
+    expect(createTestStore(1).sampleAt(60_000).motion).toBe('idle');
   });
 
   it('follows the audio position through a late start, a stalled frame and stalled audio', () => {

@@ -1,0 +1,57 @@
+import { PerspectiveCamera } from 'three';
+import { colors } from '../../constants/theme';
+import type { FrameSource } from '../../rendering/frameSource';
+import type { HeadScene } from '../../rendering/headScene';
+import type { AnimationStore } from '../../stores/animationStore';
+import type { CameraStore } from '../../stores/cameraStore';
+
+/** Lower bound in points of the height in which the head is framed. */
+const MIN_FRAME_HEIGHT = 96;
+
+interface SceneInputs {
+  head: HeadScene;
+  glassesOn: boolean;
+  animationStore: AnimationStore;
+  cameraStore: CameraStore;
+}
+
+/** Returns the frames of the 3D Scene: `head` in the current pose and view. */
+export function createSceneSource({
+  head,
+  glassesOn,
+  animationStore,
+  cameraStore,
+}: SceneInputs): FrameSource {
+  const camera = new PerspectiveCamera();
+  return {
+    updateFrame({ width, height }) {
+      const { pose, motion } = animationStore.getState().samplePose();
+      head.setGlassesOn(glassesOn);
+      head.applyPose(pose);
+
+      // The head is framed between the insets, and the frustum is extended to the whole canvas,
+      // since resizing the canvas would reallocate its buffers on every frame of a transition.
+      const { view, insets, isSettled } = cameraStore.getState().sampleCamera();
+      const frameHeight = Math.max(height - insets.top - insets.bottom, MIN_FRAME_HEIGHT);
+      head.placeCamera(camera, view, width / frameHeight);
+      camera.setViewOffset(width, frameHeight, 0, -insets.top, width, height);
+      const { morphWeights, ...poseScalars } = pose;
+      return {
+        motion: isSettled ? motion : 'active',
+        inputs: [...morphWeights, ...[poseScalars, view, insets].flatMap(Object.values)],
+      };
+    },
+
+    drawFrame(renderer) {
+      renderer.setClearColor(colors.sceneBackground);
+      renderer.render(head.root, camera);
+    },
+
+    subscribe(requestFrame) {
+      const subscriptions = [animationStore, cameraStore].map((store) =>
+        store.subscribe(requestFrame),
+      );
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+  };
+}
