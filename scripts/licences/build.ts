@@ -24,7 +24,9 @@ const COPYRIGHT_HOLDERS: Partial<Record<string, string>> = {
   '@mediapipe': 'Google LLC',
   '@react-native': 'Meta Platforms, Inc. and affiliates',
   '@react-three': 'Poimandres',
+  'fft.js': 'Fedor Indutny',
   'metro-runtime': 'Meta Platforms, Inc. and affiliates',
+  'onnxruntime-web': 'Microsoft Corporation',
 };
 
 /** Joins hard-wrapped lines, so that the text reflows on a phone. */
