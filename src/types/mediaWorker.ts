@@ -4,10 +4,16 @@ import type { DetectionJobs } from './detection';
 import type { ExportJobs } from './exportJobs';
 import type { RenderJobs } from './head';
 import type { ModelJobs } from './model';
+import type { ParsingJobs } from './parsing';
 import type { SpeechJobs } from './speech';
 
 /** A job has at most one parameter. Its request and its result must be JSON-serialisable. */
-export type WorkerJobs = DetectionJobs & ModelJobs & RenderJobs & SpeechJobs & ExportJobs;
+export type WorkerJobs = DetectionJobs &
+  ParsingJobs &
+  ModelJobs &
+  RenderJobs &
+  SpeechJobs &
+  ExportJobs;
 
 /** The caller's side of a running job. */
 export interface JobOptions {

@@ -2,12 +2,14 @@ import type { WorkerJobs } from '../types/mediaWorker';
 import { detectionJobs } from './detection/jobs';
 import { exportJobs } from './export/jobs';
 import { modelJobs } from './model/jobs';
+import { parsingJobs } from './parsing/jobs';
 import { renderJobs } from './render/jobs';
 import { speechJobs } from './speech/jobs';
 import { serveJobs } from './support/hostChannel';
 
 serveJobs<WorkerJobs>({
   ...detectionJobs,
+  ...parsingJobs,
   ...modelJobs,
   ...renderJobs,
   ...speechJobs,

@@ -117,6 +117,13 @@ export const JOB_CHECKS: Record<keyof WorkerJobs, (mediaWorker: MediaWorker) => 
     await detectUprightFace(mediaWorker, Buffer.from(data, 'base64'));
   },
 
+  warmUpParsing: (mediaWorker) => mediaWorker.warmUpParsing(),
+
+  async parsePhoto(mediaWorker) {
+    const photo = (await (await openDefaultPhoto()).toBuffer()).toString('base64');
+    await mediaWorker.parsePhoto({ photoKey: 'default', portrait: { photo, source: null } });
+  },
+
   async segmentPhoto(mediaWorker) {
     const photo = (await (await openDefaultPhoto()).toBuffer()).toString('base64');
     const mask = Buffer.from(await mediaWorker.segmentPhoto({ photo }), 'base64');

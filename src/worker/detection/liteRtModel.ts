@@ -6,6 +6,8 @@ import { readCropPixels } from './drawCrop';
 
 /** A model whose one input is a square RGB image. */
 interface ImageModel {
+  /** Transfers and compiles the model. Repeated calls do nothing. */
+  compile(): Promise<unknown>;
   /** Compiles the model and runs it once. Repeated calls do nothing. */
   warmUp(): Promise<unknown>;
   /** Returns the model's outputs for the content of `crop`. */
@@ -17,6 +19,8 @@ interface ImageModelOptions {
   inputSize: number;
   /** Channel values are scaled to [`minValue`, 1]. */
   minValue: number;
+  /** Converts the asset to a model file. */
+  transformWeights?(bytes: Uint8Array<ArrayBuffer>): Uint8Array<ArrayBuffer>;
 }
 
 const loadRuntime = memoizeAsync(async () => {
@@ -34,10 +38,11 @@ export function defineImageModel({
   assetName,
   inputSize,
   minValue,
+  transformWeights = (bytes) => bytes,
 }: ImageModelOptions): ImageModel {
   const loadModel = memoizeAsync(async () => {
     const [weights] = await Promise.all([loadAsset(assetName), loadRuntime()]);
-    return loadAndCompile(weights, { accelerator: 'wasm' });
+    return loadAndCompile(transformWeights(weights), { accelerator: 'wasm' });
   });
 
   async function runModel(rgba: Uint8ClampedArray): Promise<Float32Array[]> {
@@ -59,6 +64,7 @@ export function defineImageModel({
   }
 
   return {
+    compile: loadModel,
     warmUp: memoizeAsync(() => runModel(new Uint8ClampedArray(inputSize * inputSize * 4))),
     runOnCrop: (bitmap, crop) => runModel(readCropPixels(bitmap, crop, inputSize).data),
   };

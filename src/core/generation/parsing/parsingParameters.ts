@@ -1,0 +1,29 @@
+/** Lengths are in mask cells unless stated; a centred face is about 110 cells wide. */
+export const PARSING = {
+  /** Side of the model's window on the head, in sides of the portrait frame. */
+  headWindowSize: 0.56,
+  /** A picture whose bounding square is smaller, in sides of the frame, needs no second window. */
+  maxSingleWindowSize: 0.7,
+  /** Width over which the head's window fades into the wide one, in sides of that window. */
+  windowFeather: 0.12,
+  /** Multiplies the logits. The model's probabilities stay near 0.9 inside a class. */
+  logitGain: 1.6,
+  filterRadius: 3,
+  /** Variance of colours in [0, 1]. */
+  filterEpsilon: 0.0008,
+  /** Erosion that separates two faces that touch. */
+  faceErosionRadius: 9,
+  /** Standard deviation of the prior for the subject's distance from the frame's centre. */
+  subjectDeviation: 60,
+  /** Smallest face of another person, as a ratio of the subject's face area. */
+  minBystanderAreaRatio: 0.08,
+  /** Largest offset between parts of one face that spectacles or a mask divide. */
+  maxFacePartOffset: { column: 50, row: 130 },
+  /** Distance from the subject within which translucent hair is kept. */
+  wispRadius: 5,
+  /** The fill of crops that were stored without their source picture. */
+  paddingColor: [217, 217, 220],
+  /** Sum over the channels, in 8-bit levels. */
+  paddingTolerance: 5,
+  minPaddingCellCount: 150,
+} as const;

@@ -1,0 +1,13 @@
+import type { JobHandlers } from '../../types/mediaWorker';
+import type { ParsingJobs } from '../../types/parsing';
+import { cacheParsedPhoto, getParsedPhoto } from './parsedPhotoCache';
+import { parsePortrait, segmentationModel } from './parsePortrait';
+
+export const parsingJobs: JobHandlers<ParsingJobs> = {
+  async warmUpParsing() {
+    await segmentationModel.compile();
+  },
+  async parsePhoto({ photoKey, portrait }) {
+    await (getParsedPhoto(photoKey) ?? cacheParsedPhoto(photoKey, parsePortrait(portrait)));
+  },
+};
