@@ -2,14 +2,13 @@ import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'n
 import path from 'node:path';
 import { sampleOutline } from '../../src/core/layout/outline';
 import { validateLayout } from '../../src/core/layout/validation';
-import { createProjectRecord } from '../../src/core/projects/projectRecord';
 import { PhotoImportError } from '../../src/services/photo/decodePickedPhoto';
 import type { MediaWorker } from '../../src/types/mediaWorker';
 import { detectFileVisemes } from '../support/speechFile';
 import { createSheetRow, writeContactSheet } from './contactSheet';
 import { importFile, type ImportedFile } from './importFile';
 import type { PhotoPage } from './photoPage';
-import { ANGLES, renderHead } from './renderHead';
+import { renderHead } from './renderHead';
 
 const SKIPPED_FILE_PATTERN = /^\.|\.(json|tem|md)$/i;
 
@@ -19,7 +18,7 @@ interface FileResult {
   /** The content of `NAME.json`. */
   report: object;
   summary: string;
-  renders?: Buffer[];
+  renders?: Record<string, Buffer>;
   sheetRow?: Buffer;
 }
 
@@ -37,7 +36,7 @@ function sampleSourceOutlines({ project, convertToSource }: ImportedFile): objec
 
 async function evaluatePhoto(services: EvaluationServices, filePath: string): Promise<FileResult> {
   const imported = await importFile(services, filePath);
-  const { fit, source, sourcePicture } = imported.project;
+  const { featureGroups, hasOpenMouth } = imported.project.fit;
   const photo = imported.project.photo ?? '';
   const name = path.basename(filePath);
   const photoFile = Buffer.from(photo, 'base64');
@@ -46,19 +45,13 @@ async function evaluatePhoto(services: EvaluationServices, filePath: string): Pr
     return { report: { groups: null }, summary: 'no face', sheetRow };
   }
 
-  const createdAt = new Date().toISOString();
-  const record = createProjectRecord(
-    { id: name, name, createdAt, source, photoPath: null, thumbPath: '' },
-    fit,
-  );
-  const { featureGroups, hasOpenMouth } = record;
   const isValid = validateLayout(featureGroups).length === 0;
-  const renders = await renderHead(services.mediaWorker, photo, sourcePicture, record);
+  const renders = await renderHead(services.mediaWorker, imported.project);
   return {
     report: { groups: sampleSourceOutlines(imported), hasOpenMouth, isValid },
     summary: `faceCount=${imported.faceCount} hasOpenMouth=${hasOpenMouth} isValid=${isValid} ${imported.notice ?? ''}`,
     renders,
-    sheetRow: await createSheetRow(name, photoFile, featureGroups, renders),
+    sheetRow: await createSheetRow(name, photoFile, featureGroups, Object.values(renders)),
   };
 }
 
@@ -100,10 +93,9 @@ export async function evaluateDirectory(
         path.join(inputDirectory, fileName),
       );
       writeFileSync(`${outputPrefix}.json`, JSON.stringify(report));
-      if (renders)
-        ANGLES.forEach((angle, index) =>
-          writeFileSync(`${outputPrefix}.${angle.name}.png`, renders[index]),
-        );
+      for (const [shotName, file] of Object.entries(renders ?? {})) {
+        writeFileSync(`${outputPrefix}.${shotName}.png`, file);
+      }
       if (sheetRow) sheetRows.push(sheetRow);
       printLine(`${fileName}: ${summary}`);
     } catch (error) {

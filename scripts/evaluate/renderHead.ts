@@ -1,32 +1,43 @@
 import { colors } from '../../src/constants/theme';
 import { createNeutralPose } from '../../src/core/animation/pose';
-import { EXPRESSIONS, VISEME_WEIGHTS, WINK_WEIGHTS } from '../../src/data/expressions';
+import { createProjectRecord } from '../../src/core/projects/projectRecord';
+import { EXPRESSIONS } from '../../src/data/expressions';
 import { createWeightArray, type MorphWeights } from '../../src/data/morphTargets';
-import type { Base64 } from '../../src/types/binary';
 import type { ImageShot } from '../../src/types/head';
 import type { MediaWorker } from '../../src/types/mediaWorker';
-import type { SourcePicture } from '../../src/types/photo';
-import type { ProjectRecord } from '../../src/types/project';
+import type { NewProject } from '../../src/types/projectStore';
 
 const RENDER_SIZE = 512;
 
-export const ANGLES = [
-  { name: 'front', yaw: 0 },
-  { name: 'yaw35', yaw: 35 },
-  { name: 'yaw80', yaw: 80 },
-];
+function createYawShot(yaw: number): ImageShot {
+  return { view: { yaw, pitch: 0, zoom: 1 } };
+}
 
 function createPoseShot(weights: MorphWeights): ImageShot {
   return { pose: { ...createNeutralPose(), morphWeights: [...createWeightArray(weights)] } };
 }
 
-/** Generates the head and returns PNG files: `ANGLES`, then a smile, an open mouth and a wink. */
+/** Each key names an output file. */
+const DEFAULT_SHOTS: Record<string, ImageShot> = {
+  front: createYawShot(0),
+  yaw35: createYawShot(35),
+  yaw80: createYawShot(80),
+  ...Object.fromEntries(
+    Object.entries(EXPRESSIONS).map(([id, { morphWeights }]) => [id, createPoseShot(morphWeights)]),
+  ),
+};
+
+/** Generates the head of a new project and returns one PNG file per key of `shots`. */
 export async function renderHead(
   mediaWorker: MediaWorker,
-  photo: Base64,
-  source: SourcePicture | null,
-  { project, featureGroups, hasOpenMouth }: ProjectRecord,
-): Promise<Buffer[]> {
+  newProject: NewProject,
+  shots = DEFAULT_SHOTS,
+): Promise<Record<string, Buffer>> {
+  const { project, featureGroups, hasOpenMouth } = createProjectRecord(
+    { id: '', name: '', createdAt: '', source: newProject.source, photoPath: null, thumbPath: '' },
+    newProject.fit,
+  );
+  const [photo, source] = [newProject.photo ?? '', newProject.sourcePicture];
   const personMask = await mediaWorker.segmentPhoto({ photo, source });
   const fit = { featureGroups, hasOpenMouth };
   const { mesh, texture } = await mediaWorker.generateModel({ photo, source, fit, personMask });
@@ -35,12 +46,9 @@ export async function renderHead(
     size: RENDER_SIZE,
     background: colors.sceneBackground,
     mimeType: 'image/png',
-    shots: [
-      ...ANGLES.map(({ yaw }) => ({ view: { yaw, pitch: 0, zoom: 1 } })),
-      ...[EXPRESSIONS.happiness.morphWeights, VISEME_WEIGHTS.A, WINK_WEIGHTS.left].map(
-        createPoseShot,
-      ),
-    ],
+    shots: Object.values(shots),
   });
-  return images.map(({ data }) => Buffer.from(data, 'base64'));
+  return Object.fromEntries(
+    Object.keys(shots).map((name, index) => [name, Buffer.from(images[index].data, 'base64')]),
+  );
 }
