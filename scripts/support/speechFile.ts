@@ -1,7 +1,7 @@
 import { mergeRepeatedVisemes } from '../../src/core/speech/phonemes';
 import type { Base64 } from '../../src/types/binary';
 import type { MediaWorker } from '../../src/types/mediaWorker';
-import type { Viseme } from '../../src/types/speech';
+import type { Viseme } from '../../src/types/viseme';
 
 /** Returns the visemes that the app derives from `audio`, timed from the start of the file. */
 export async function detectFileVisemes(

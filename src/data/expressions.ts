@@ -1,103 +1,117 @@
-import type { ExpressionId } from '../types/animation';
-import type { VisemeShape } from '../types/speech';
-import type { MorphWeights } from './morphTargets';
+import type { ExpressionId, EyeSide, HeadRotation } from '../types/animation';
+import type { VisemeShape } from '../types/viseme';
+import { mirrorWeights, type MorphWeights } from './morphTargets';
 
 interface Expression {
   id: ExpressionId;
   morphWeights: MorphWeights;
+  /** The head posture that accompanies the expression. */
+  rotation: HeadRotation;
 }
 
 export const EXPRESSIONS: Record<ExpressionId, Expression> = {
   happiness: {
     id: 'happiness',
-    morphWeights: {
+    rotation: { yaw: 0, pitch: -1.5, roll: 3.5 },
+    morphWeights: mirrorWeights({
       mouthSmile: 1,
-      upperLipRaise: 0.65,
-      lowerLipDrop: 0.35,
+      mouthUpperUp: 0.65,
+      mouthLowerDown: 0.35,
       jawOpen: 0.12,
-      eyeSquintLeft: 0.6,
-      eyeSquintRight: 0.6,
-      browRaise: 0.15,
-    },
+      eyeSquint: 0.6,
+      cheekSquint: 0.6,
+      browOuterUp: 0.15,
+      browInnerUp: 0.1,
+    }),
   },
   anger: {
     id: 'anger',
-    morphWeights: {
-      browLower: 1,
-      noseWrinkle: 0.3,
-      eyeSquintLeft: 0.45,
-      eyeSquintRight: 0.45,
-      upperLipRaise: 0.5,
-      lowerLipDrop: 0.8,
+    rotation: { yaw: 0, pitch: 2, roll: 0 },
+    morphWeights: mirrorWeights({
+      browDown: 1,
+      noseSneer: 0.3,
+      eyeSquint: 0.45,
+      mouthUpperUp: 0.5,
+      mouthLowerDown: 0.8,
       mouthFrown: 0.9,
+      mouthShrugLower: 0.5,
       mouthStretch: 0.25,
       jawOpen: 0.08,
-    },
+    }),
   },
   surprise: {
     id: 'surprise',
-    morphWeights: {
-      browRaise: 1,
-      eyeWideLeft: 0.8,
-      eyeWideRight: 0.8,
+    rotation: { yaw: 0, pitch: -3.5, roll: 0 },
+    morphWeights: mirrorWeights({
+      browOuterUp: 1,
+      browInnerUp: 0.6,
+      eyeWide: 0.8,
       jawOpen: 0.9,
       mouthPucker: 0.25,
-      upperLipRaise: 0.3,
-    },
+      mouthUpperUp: 0.3,
+    }),
   },
   sadness: {
     id: 'sadness',
-    morphWeights: {
-      browInnerRaise: 1,
-      browLower: 0.3,
+    // A lowered chin would curve the lips upwards in the picture and hide the frown.
+    rotation: { yaw: -2, pitch: 1, roll: -4 },
+    morphWeights: mirrorWeights({
+      browInnerUp: 1,
+      browDown: 0.3,
       mouthFrown: 1,
-      eyeCloseLeft: 0.18,
-      eyeCloseRight: 0.18,
-    },
+      mouthShrugLower: 0.6,
+      eyeBlink: 0.18,
+    }),
   },
   fear: {
     id: 'fear',
-    morphWeights: {
-      browInnerRaise: 1,
-      browRaise: 0.5,
-      browLower: 0.25,
-      eyeWideLeft: 1,
-      eyeWideRight: 1,
+    rotation: { yaw: -5, pitch: -1.5, roll: 1 },
+    morphWeights: mirrorWeights({
+      browInnerUp: 1,
+      browOuterUp: 0.4,
+      browDown: 0.1,
+      eyeWide: 1,
       mouthStretch: 0.7,
       mouthFrown: 0.7,
       jawOpen: 0.5,
-      lowerLipDrop: 0.5,
-    },
+      mouthLowerDown: 0.5,
+    }),
   },
   disgust: {
     id: 'disgust',
-    morphWeights: {
-      noseWrinkle: 1,
-      browLower: 0.55,
-      eyeSquintLeft: 1,
+    rotation: { yaw: 6, pitch: -2.5, roll: -2 },
+    morphWeights: mirrorWeights({
+      noseSneer: 1,
+      browDown: 0.55,
+      eyeSquint: 1,
       eyeSquintRight: 0.8,
-      upperLipRaise: 0.7,
+      mouthUpperUp: 0.7,
       mouthFrown: 0.95,
-      cheekRaiseLeft: 0.35,
+      mouthShrugLower: 0.6,
+      cheekSquintLeft: 0.35,
       jawOpen: 0.14,
-    },
+    }),
   },
 };
 
 export const VISEME_WEIGHTS: Record<VisemeShape, MorphWeights> = {
   rest: {},
-  A: { jawOpen: 0.7, upperLipRaise: 0.35, lowerLipDrop: 0.2 },
-  E: { jawOpen: 0.25, mouthStretch: 0.5, upperLipRaise: 0.4, lowerLipDrop: 0.4 },
-  O: { jawOpen: 0.6, mouthPucker: 0.8, upperLipRaise: 0.3 },
-  U: { jawOpen: 0.14, mouthPucker: 1 },
-  MBP: { mouthPress: 1 },
-  FV: { lowerLipTuck: 0.9, upperLipRaise: 0.45 },
+  A: mirrorWeights({ jawOpen: 0.7, mouthUpperUp: 0.35, mouthLowerDown: 0.2 }),
+  E: mirrorWeights({ jawOpen: 0.25, mouthStretch: 0.5, mouthUpperUp: 0.4, mouthLowerDown: 0.4 }),
+  O: mirrorWeights({ jawOpen: 0.55, mouthPucker: 0.55, mouthFunnel: 0.6 }),
+  U: mirrorWeights({ jawOpen: 0.14, mouthPucker: 0.85, mouthFunnel: 0.4 }),
+  MBP: mirrorWeights({ mouthPress: 1 }),
+  FV: mirrorWeights({ mouthRollLower: 0.9, mouthUpperUp: 0.45 }),
+  TH: mirrorWeights({ jawOpen: 0.25, tongueOut: 0.35, mouthUpperUp: 0.35, mouthLowerDown: 0.25 }),
+  DD: mirrorWeights({ jawOpen: 0.2, tongueOut: 0.12, mouthUpperUp: 0.3, mouthLowerDown: 0.3 }),
+  SS: mirrorWeights({ jawOpen: 0.05, mouthStretch: 0.35, mouthUpperUp: 0.4, mouthLowerDown: 0.55 }),
+  CH: mirrorWeights({ jawOpen: 0.06, mouthFunnel: 0.8, mouthUpperUp: 0.3, mouthLowerDown: 0.35 }),
 };
 
-/** At full weight, each closes its eye if the other targets of that eyelid are 0. */
-export const WINK_WEIGHTS: Record<'left' | 'right', MorphWeights> = {
-  left: { eyeCloseLeft: 1, cheekRaiseLeft: 1 },
-  right: { eyeCloseRight: 1, cheekRaiseRight: 1 },
+/** A closed eye, squeezed by the cheek and the brow of its side. */
+export const WINK_WEIGHTS: Record<EyeSide, MorphWeights> = {
+  left: { eyeBlinkLeft: 1, cheekSquintLeft: 1, browDownLeft: 0.5, mouthSmileLeft: 0.6 },
+  right: { eyeBlinkRight: 1, cheekSquintRight: 1, browDownRight: 0.5, mouthSmileRight: 0.6 },
 };
 
-export const BLINK_WEIGHTS: MorphWeights = { eyeCloseLeft: 1, eyeCloseRight: 1 };
+export const BLINK_WEIGHTS = mirrorWeights({ eyeBlink: 1 });

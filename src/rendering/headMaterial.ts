@@ -118,17 +118,17 @@ export function createHeadMaterial({
       uniforms.genericMap.value = genericWeight > 0 ? genericAtlas : atlas;
       uniforms.torsoMatrix.value.copy(headMatrix).invert();
       uniforms.upperCreaseWeights.value.set(
-        getWeight('browRaise'),
-        getWeight('browLower'),
-        getWeight('browInnerRaise'),
+        getWeight('browOuterUpLeft'),
+        getWeight('browDownLeft'),
+        getWeight('browInnerUp'),
       );
       uniforms.lowerCreaseWeights.value.set(
-        getWeight('mouthSmile'),
-        getWeight('mouthFrown'),
-        getWeight('noseWrinkle'),
+        0,
+        getWeight('mouthFrownLeft'),
+        getWeight('noseSneerLeft'),
       );
-      uniforms.cheekWeights.value.set(getWeight('cheekRaiseLeft'), getWeight('cheekRaiseRight'));
-      uniforms.eyeClosures.value.set(getWeight('eyeCloseLeft'), getWeight('eyeCloseRight'));
+      uniforms.cheekWeights.value.set(getWeight('mouthSmileLeft'), getWeight('mouthSmileRight'));
+      uniforms.eyeClosures.value.set(getWeight('eyeBlinkLeft'), getWeight('eyeBlinkRight'));
     },
   };
 }

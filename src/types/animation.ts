@@ -1,4 +1,5 @@
-import type { Viseme } from './speech';
+import type { MorphRegion, MorphWeights } from '../data/morphTargets';
+import type { Viseme } from './viseme';
 
 export const EXPRESSION_IDS = [
   'happiness',
@@ -11,15 +12,54 @@ export const EXPRESSION_IDS = [
 
 export type ExpressionId = (typeof EXPRESSION_IDS)[number];
 
-export interface Pose {
+export const REACTION_IDS = [
+  'laugh',
+  'kiss',
+  'tongueOut',
+  'eyeRoll',
+  'cry',
+  'raisedEyebrow',
+  'nod',
+  'shake',
+] as const;
+
+export type ReactionId = (typeof REACTION_IDS)[number];
+
+/** In degrees, right-handed about +Y (yaw), +X (pitch) and +Z (roll). Positive pitch lowers the chin. */
+export interface HeadRotation {
+  yaw: number;
+  pitch: number;
+  roll: number;
+}
+
+export interface Pose extends HeadRotation {
   /** Weights in [0, 1], indexed like `MORPH_TARGET_NAMES`. */
   morphWeights: Float32Array;
   /** 0 is the user's head and 1 is the generic head. */
   genericWeight: number;
-  /** Head rotation in degrees, right-handed about +Y (yaw), +X (pitch) and +Z (roll). */
-  yaw: number;
-  pitch: number;
-  roll: number;
+  /** Rotation of the eyeballs relative to the head, in the axes of `HeadRotation`. See `setGaze`. */
+  gazeYaw: number;
+  gazePitch: number;
+  /** From 0 (exhaled) to 1 (inhaled). */
+  breath: number;
+}
+
+/** A set of channels of `Pose` that a layer can be restricted to. */
+export type ChannelGroup = MorphRegion | 'head' | 'breath';
+
+export type Easing = 'smooth' | 'linear' | 'easeIn' | 'easeOut' | 'overshoot';
+
+/** A whole pose at `tMs` from the start of its track or layer. An omitted channel is 0. */
+export interface Keyframe extends Partial<HeadRotation> {
+  tMs: number;
+  /** The curve of the transition into this keyframe. Defaults to `smooth`. */
+  easing?: Easing;
+  /** The `eyeLook…` weights are ignored: they are derived from the gaze. */
+  weights?: MorphWeights;
+  /** Offset in degrees from the direction of `Timeline.gazeTarget`. Positive pitch looks down. */
+  gazeYaw?: number;
+  gazePitch?: number;
+  breath?: number;
 }
 
 /** Blends to the neutral pose; it stops the previous track. */
@@ -50,7 +90,19 @@ export interface SpeechTrack {
   audioDelayMs?: number;
 }
 
-export type Track = RestTrack | SwitchTrack | ExpressionTrack | SpeechTrack;
+interface KeyframeTrack {
+  kind: 'keyframes';
+  /** Sorted by `tMs`. The pose is neutral at time 0, and returns to neutral after the last one. */
+  keyframes: readonly Keyframe[];
+}
+
+interface ReactionTrack {
+  kind: 'reaction';
+  reactionId: ReactionId;
+}
+
+export type Track =
+  RestTrack | SwitchTrack | ExpressionTrack | SpeechTrack | KeyframeTrack | ReactionTrack;
 
 export type ScheduledTrack = Track & { startMs: number };
 
@@ -62,6 +114,21 @@ export interface ScheduledWink {
   startMs: number;
 }
 
+/** Keyframes that play over the tracks, such as acting during speech. */
+export interface PoseLayer extends Pick<KeyframeTrack, 'keyframes'> {
+  startMs: number;
+  /** The channels that the layer changes. Defaults to all. */
+  mask?: readonly ChannelGroup[];
+  /** `replace` fades the masked channels of the pose below out until the first keyframe. Defaults to `add`. */
+  mode?: 'add' | 'replace';
+}
+
+/** A direction from the head in degrees, with the signs of `OrbitView`: positive pitch is up. */
+export interface GazeTarget {
+  yaw: number;
+  pitch: number;
+}
+
 /** The complete, JSON-serialisable input of `computePose`. */
 export interface Timeline {
   /**
@@ -69,10 +136,14 @@ export interface Timeline {
    * that was showing at that time.
    */
   tracks: readonly ScheduledTrack[];
-  /** Layered over the tracks. */
+  /** Applied in order over the tracks. */
+  layers?: readonly PoseLayer[];
+  /** Layered over everything else. */
   winks: readonly ScheduledWink[];
-  /** Seeds blinks and sway; null disables idle motion. */
+  /** Seeds blinks, saccades, sway and breathing; null disables idle motion. */
   idleSeed: number | null;
+  /** What the eyes fixate while the head moves, usually the camera. Defaults to the front. */
+  gazeTarget?: GazeTarget;
   /** A sinusoidal yaw of ±`amplitude` degrees that is 0 at time 0. */
   headTurn?: { amplitude: number; periodMs: number };
   /** Idle motion fades in from time 0; if set, it fades out by this time, so that a clip loops. */

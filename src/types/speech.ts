@@ -1,11 +1,7 @@
 import { z } from 'zod';
 import { EXPRESSION_IDS } from './animation';
 import type { Base64 } from './binary';
-
-export const VISEME_SHAPES = ['rest', 'A', 'E', 'O', 'U', 'MBP', 'FV'] as const;
-
-/** A shape holds from `tMs` until the next entry. */
-const visemeSchema = z.object({ tMs: z.int(), shape: z.enum(VISEME_SHAPES) });
+import { visemeSchema } from './viseme';
 
 export const storedSpeechClipSchema = z.object({
   id: z.string(),
@@ -21,8 +17,6 @@ export const storedSpeechClipSchema = z.object({
   mood: z.enum(EXPRESSION_IDS).nullable(),
 });
 
-export type VisemeShape = (typeof VISEME_SHAPES)[number];
-export type Viseme = z.infer<typeof visemeSchema>;
 export type SpeechClip = z.infer<typeof storedSpeechClipSchema>;
 export type VoiceEffect = SpeechClip['effect'];
 export type SpeechStyle = Pick<SpeechClip, 'effect' | 'mood'>;

@@ -1,5 +1,5 @@
 import { getSampleCount, measureLevel, type Pcm } from '../../src/core/speech/pcm';
-import type { Viseme } from '../../src/types/speech';
+import type { Viseme } from '../../src/types/viseme';
 
 /** Returns `durationMs` of audio whose sample at `time` seconds is `getSample(time)`. */
 export function createPcm(

@@ -1,102 +1,109 @@
 import { Vector3 } from 'three';
 import { smoothstep } from '../../../src/core/math';
-import { MORPH_TARGET_NAMES, type MorphTargetName } from '../../../src/data/morphTargets';
+import type { MorphTargetName, TargetPairName } from '../../../src/data/morphTargets';
 import { blendExpressionUnits } from '../makehuman/targets';
-import { JAW_OPEN_SCALE } from './jaw';
-import {
-  dipOuterBrow,
-  dropLowerLip,
-  lowerBrow,
-  lowerCorner,
-  pressLips,
-  raiseBrow,
-  raiseCheek,
-  raiseChin,
-  raiseCorner,
-  raiseInnerBrow,
-  raiseUpperLip,
-  roundLips,
-  stretchCorner,
-  tuckLowerLip,
-  type MuscleField,
-} from './muscleFields';
+import { JAW_OPEN_SCALE, setJawSlide } from './jaw';
+import * as muscles from './muscleFields';
 import type { Vertex } from './surface';
 
-/** The sum of weighted MakeHuman expression `units` and weighted muscle `fields`. */
+/** The sum of weighted MakeHuman expression `units` and weighted muscle `fields`, on both sides. */
 interface ActionUnit {
   units?: Record<string, number>;
-  fields?: [field: MuscleField, weight: number][];
-  /** Restricts `fields` to the half of the face with this sign of X. */
-  side?: 1 | -1;
+  fields?: [field: muscles.MuscleField, weight: number][];
 }
 
-const WINK_FIELDS: ActionUnit['fields'] = [
-  [raiseCheek, 1],
-  [raiseCorner, 0.6],
-  [dipOuterBrow, 1],
-  // The lips touch at different depths, so a sloping lip line would otherwise gape from the side.
-  [dropLowerLip, -0.1],
-];
+/** Half-width of the band about the midline in which a left target blends into its right one. */
+const SIDE_BLEND_RADIUS = 0.12;
+/** Sideways travel of the lips at weight 1 of `mouthLeft` or `mouthRight`. */
+const MOUTH_SHIFT = 0.09;
 
-const ACTION_UNITS: Partial<Record<MorphTargetName, ActionUnit>> = {
-  browRaise: { fields: [[raiseBrow, 1]] },
-  browInnerRaise: { fields: [[raiseInnerBrow, 1]] },
-  browLower: { fields: [[lowerBrow, 1]] },
-  noseWrinkle: {
-    units: { 'nose-left-elevation': 1.1, 'nose-right-elevation': 1.1 },
-    fields: [[raiseCheek, 0.4]],
+const PAIRED_UNITS: Partial<Record<TargetPairName, ActionUnit>> = {
+  browDown: { fields: [[muscles.lowerBrow, 1]] },
+  browOuterUp: { fields: [[muscles.raiseOuterBrow, 1]] },
+  cheekSquint: {
+    fields: [
+      [muscles.raiseCheek, 0.6],
+      [muscles.dipOuterBrow, 0.4],
+    ],
   },
-  cheekRaiseLeft: { fields: WINK_FIELDS, side: 1 },
-  cheekRaiseRight: { fields: WINK_FIELDS, side: -1 },
+  noseSneer: {
+    units: { 'nose-left-elevation': 1.1, 'nose-right-elevation': 1.1 },
+    fields: [[muscles.raiseCheek, 0.4]],
+  },
   mouthSmile: {
     fields: [
-      [raiseCorner, 1],
-      [raiseCheek, 1],
+      [muscles.raiseCorner, 1],
+      [muscles.raiseCheek, 0.7],
+      // The lips touch at different depths, so a sloping lip line would otherwise gape from the side.
+      [muscles.dropLowerLip, -0.17],
     ],
   },
-  mouthFrown: {
-    fields: [
-      [lowerCorner, 1],
-      [raiseChin, 1],
-    ],
-  },
-  mouthStretch: { fields: [[stretchCorner, 1]] },
-  mouthPucker: { units: { 'mouth-pursing': 0.72 }, fields: [[roundLips, 1]] },
-  mouthPress: { fields: [[pressLips, 1]] },
-  upperLipRaise: { fields: [[raiseUpperLip, 1]] },
-  lowerLipDrop: { fields: [[dropLowerLip, 1]] },
-  lowerLipTuck: { fields: [[tuckLowerLip, 1]] },
+  mouthFrown: { fields: [[muscles.lowerCorner, 1]] },
+  mouthDimple: { fields: [[muscles.dimpleCorner, 1]] },
+  mouthStretch: { fields: [[muscles.stretchCorner, 1]] },
+  mouthPress: { fields: [[muscles.pressLips, 1]] },
+  mouthUpperUp: { fields: [[muscles.raiseUpperLip, 1]] },
+  mouthLowerDown: { fields: [[muscles.dropLowerLip, 1]] },
 };
 
-function addFields(
-  delta: Vector3,
-  { position, jawWeight }: Vertex,
-  { fields = [], side }: ActionUnit,
-): void {
-  const sign = Math.sign(position.x);
-  if (side && side !== sign) return;
-  const mirror = new Vector3(sign, 1, 1);
-  for (const [field, weight] of fields) {
-    delta.addScaledVector(
-      field(position.clone().multiply(mirror), jawWeight).multiply(mirror),
-      weight,
-    );
-  }
+const CENTRAL_UNITS: Partial<Record<MorphTargetName, ActionUnit>> = {
+  browInnerUp: { fields: [[muscles.raiseInnerBrow, 1]] },
+  cheekPuff: { fields: [[muscles.puffCheek, 1]] },
+  mouthFunnel: { units: { 'mouth-pursing': 0.3 }, fields: [[muscles.roundLips, 2]] },
+  mouthPucker: { units: { 'mouth-pursing': 0.75 } },
+  mouthRollLower: { fields: [[muscles.tuckLowerLip, 1]] },
+  mouthRollUpper: { fields: [[muscles.tuckUpperLip, 1]] },
+  mouthShrugLower: { fields: [[muscles.raiseChin, 1.6]] },
+  mouthShrugUpper: { fields: [[muscles.shrugUpperLip, 1]] },
+};
+
+/** Returns one displacement per entry of `vertices`. */
+function computeUnitDeltas(
+  vertices: readonly Vertex[],
+  { units = {}, fields = [] }: ActionUnit,
+): Vector3[] {
+  const unitDeltas = blendExpressionUnits(units);
+  return vertices.map(({ position, jawWeight }, index) => {
+    const delta = new Vector3().fromArray(unitDeltas, index * 3);
+    const mirror = new Vector3(Math.sign(position.x), 1, 1);
+    for (const [field, weight] of fields) {
+      delta.addScaledVector(
+        field(position.clone().multiply(mirror), jawWeight).multiply(mirror),
+        weight,
+      );
+    }
+    return delta;
+  });
+}
+
+function applyJawAndMouthShifts(vertex: Vertex, openDelta: Vector3): void {
+  const { deltas, position } = vertex;
+  vertex.jawWeight = smoothstep(0, 0.26, -openDelta.y);
+  deltas.jawOpen.copy(openDelta).multiply(JAW_OPEN_SCALE);
+  setJawSlide(vertex, vertex.jawWeight);
+  const shiftWeight = muscles.computeMouthShiftWeight(position);
+  // The lips slide along the dental arch, so the leading corner recedes.
+  deltas.mouthLeft.set(1, 0, -1.6 * position.x).multiplyScalar(MOUTH_SHIFT * shiftWeight);
+  deltas.mouthRight.copy(deltas.mouthLeft).negate();
+  deltas.mouthClose.copy(muscles.sealLips(position, deltas.jawOpen));
 }
 
 /** Writes the skin's morph targets and jaw weights. `vertices` is indexed like the base mesh. */
 export function applyActionUnits(vertices: readonly Vertex[]): void {
-  const openDeltas = blendExpressionUnits({ 'mouth-open': 1 });
-  vertices.forEach((vertex, index) => {
-    vertex.jawWeight = smoothstep(0, 0.26, -openDeltas[index * 3 + 1]);
-    vertex.deltas.jawOpen.fromArray(openDeltas, index * 3).multiply(JAW_OPEN_SCALE);
-  });
-  for (const name of MORPH_TARGET_NAMES) {
-    const actionUnit = ACTION_UNITS[name] ?? {};
-    const unitDeltas = blendExpressionUnits(actionUnit.units ?? {});
-    vertices.forEach((vertex, index) => {
-      vertex.deltas[name].add(new Vector3().fromArray(unitDeltas, index * 3));
-      addFields(vertex.deltas[name], vertex, actionUnit);
+  computeUnitDeltas(vertices, { units: { 'mouth-open': 1 } }).forEach((delta, index) =>
+    applyJawAndMouthShifts(vertices[index], delta),
+  );
+  for (const [name, unit] of Object.entries(CENTRAL_UNITS)) {
+    computeUnitDeltas(vertices, unit).forEach((delta, index) => {
+      vertices[index].deltas[name as MorphTargetName] = delta;
+    });
+  }
+  for (const [name, unit] of Object.entries(PAIRED_UNITS)) {
+    computeUnitDeltas(vertices, unit).forEach((delta, index) => {
+      const { deltas, position } = vertices[index];
+      const leftWeight = smoothstep(-SIDE_BLEND_RADIUS, SIDE_BLEND_RADIUS, position.x);
+      deltas[`${name as TargetPairName}Left`].addScaledVector(delta, leftWeight);
+      deltas[`${name as TargetPairName}Right`].addScaledVector(delta, 1 - leftWeight);
     });
   }
 }

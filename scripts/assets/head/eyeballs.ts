@@ -1,13 +1,12 @@
-import { Vector3 } from 'three';
+import { Euler, Vector3 } from 'three';
 import { EYEBALL } from '../../../src/constants/headSpace';
 import { RADIANS_PER_DEGREE } from '../../../src/core/math';
-import { MAX_GAZE_ANGLE } from '../../../src/data/morphTargets';
+import { MAX_GAZE } from '../../../src/data/morphTargets';
 import { ATLAS_TILES, mapToAtlas } from './atlasLayout';
 import { createRange } from './curves';
 import { createVertex, triangulateGrid, type TexturedFace } from './surface';
 
 const MAX_LONGITUDE = 1.4;
-const CORNER_LONGITUDE = 0.8;
 const MAX_LATITUDE = 0.85;
 const WIDE_STRETCH = 0.22;
 
@@ -17,16 +16,21 @@ export function createEyeball(sign: 1 | -1): TexturedFace[] {
   const tile = sign > 0 ? ATLAS_TILES.leftEye : ATLAS_TILES.rightEye;
   const rows = createRange(MAX_LATITUDE, -MAX_LATITUDE, 9).map((latitude) =>
     createRange(-MAX_LONGITUDE, MAX_LONGITUDE, 13).map((longitude) => {
-      const computePosition = (angle: number): Vector3 =>
+      const computePosition = (yaw: number, pitch: number): Vector3 =>
         new Vector3()
-          .setFromSphericalCoords(EYEBALL.radius, Math.PI / 2 - latitude, angle)
+          .setFromSphericalCoords(EYEBALL.radius, Math.PI / 2 - latitude, longitude)
+          .applyEuler(new Euler(pitch * RADIANS_PER_DEGREE, yaw * RADIANS_PER_DEGREE))
           .add(center);
-      const vertex = createVertex(computePosition(longitude));
-      // The corners stay in place, so that a sideways gaze uncovers nothing that the photo lacks.
-      const gazeAngle =
-        MAX_GAZE_ANGLE * RADIANS_PER_DEGREE * Math.max(0, 1 - (longitude / CORNER_LONGITUDE) ** 4);
-      vertex.deltas.gazeLeft = computePosition(longitude + gazeAngle).sub(vertex.position);
-      vertex.deltas.gazeRight = computePosition(longitude - gazeAngle).sub(vertex.position);
+      const vertex = createVertex(computePosition(0, 0));
+      const side = sign > 0 ? 'Left' : 'Right';
+      vertex.deltas[`eyeLookOut${side}`] = computePosition(sign * MAX_GAZE.yaw, 0).sub(
+        vertex.position,
+      );
+      vertex.deltas[`eyeLookIn${side}`] = computePosition(-sign * MAX_GAZE.yaw, 0).sub(
+        vertex.position,
+      );
+      vertex.deltas[`eyeLookUp${side}`] = computePosition(0, -MAX_GAZE.pitch).sub(vertex.position);
+      vertex.deltas[`eyeLookDown${side}`] = computePosition(0, MAX_GAZE.pitch).sub(vertex.position);
       // A widening eye stretches the photographed part of the eyeball along with its lids.
       const stretch = WIDE_STRETCH * Math.max(0, 1 - (latitude / MAX_LATITUDE) ** 2);
       vertex.deltas[sign > 0 ? 'eyeWideLeft' : 'eyeWideRight'].y =

@@ -31,9 +31,11 @@ const LASH_OVERHANG = 0.009;
 
 /** Per action, each lid's travel towards the other, as a share of the eye's opening. */
 const LID_ACTIONS = [
-  { name: 'Close', upper: 0.87, lower: 0.13, overlap: 0.005 },
+  { name: 'Blink', upper: 0.87, lower: 0.13, overlap: 0.005 },
   { name: 'Squint', upper: 0.14, lower: 0.34, overlap: 0 },
   { name: 'Wide', upper: -0.2, lower: -0.08, overlap: 0 },
+  { name: 'LookUp', upper: -0.18, lower: 0.08, overlap: 0 },
+  { name: 'LookDown', upper: 0.34, lower: -0.12, overlap: 0 },
 ] as const;
 
 /** Index of the outer corner in the margin loop, which starts at the inner corner and runs upwards. */
@@ -127,11 +129,11 @@ export function rigEyelid({ vertices, faces }: BaseSurface, side: 'Left' | 'Righ
     }
     const rigUpperVertex = (vertex: Vertex, row: number, unfoldingFactor: number): void =>
       rigVertex(vertex, marginVertex, 'upper', (actionName) =>
-        actionName === 'Close' ? unfoldingFactor : SLIDING_ROW_FACTORS[row],
+        actionName === 'Blink' ? unfoldingFactor : SLIDING_ROW_FACTORS[row],
       );
     column.forEach((vertex, row) => rigUpperVertex(vertex, row, UNFOLDING_ROW_FACTORS[row]));
     LASH_WEIGHTS.forEach((weight, row) => {
-      const closeDelta = column[row].deltas[`eyeClose${side}`];
+      const closeDelta = column[row].deltas[`eyeBlink${side}`];
       const lashWeight = weight * smoothstep(0, 0.05, closeDelta.length());
       column[row].lashWeight = lashWeight;
       closeDelta.z += LASH_OVERHANG * lashWeight;
@@ -140,7 +142,7 @@ export function rigEyelid({ vertices, faces }: BaseSurface, side: 'Left' | 'Righ
       const vertex = interpolateVertices(lashVertex, creaseVertex, (row + 1) * FOLD_ROW_SPACING);
       rigUpperVertex(vertex, LASH_ROW, factor);
       vertex.eyelidWeight =
-        eyelidWeight * smoothstep(0, 0.06, marginVertex.deltas[`eyeClose${side}`].length());
+        eyelidWeight * smoothstep(0, 0.06, marginVertex.deltas[`eyeBlink${side}`].length());
       return vertex;
     });
     return [lashVertex, ...foldVertices, creaseVertex];

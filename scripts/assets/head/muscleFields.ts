@@ -15,15 +15,18 @@ function scaleVector(x: number, y: number, z: number, factor: number): Vector3 {
 }
 
 /** 0 on the eyelids, which only the eyelid targets move, and 1 beyond them. */
-function maskEyelids({ x, y }: Vector3): number {
+function computeEyelidMask({ x, y }: Vector3): number {
   return smoothstep(0.85, 1.9, Math.hypot((x - EYEBALL.centerX) / 0.15, (y - 0.005) / 0.085));
 }
 
-function weighBrow(position: Vector3): number {
+function computeBrowWeight(position: Vector3): number {
   const { x, y, z } = position;
   const verticalWeight = y > BROW_Y ? smoothstep(0.72, 0.24, y) : smoothstep(-0.08, 0.16, y);
   return (
-    verticalWeight * maskEyelids(position) * smoothstep(0.72, 0.5, x) * smoothstep(0.4, 0.7, z)
+    verticalWeight *
+    computeEyelidMask(position) *
+    smoothstep(0.72, 0.5, x) *
+    smoothstep(0.4, 0.7, z)
   );
 }
 
@@ -37,25 +40,30 @@ function pullCorner({ x, y, z }: Vector3, offset: Vector3): Vector3 {
   return scaleVector(offset.x * reach, offset.y * reach ** 2, offset.z * reach ** 2, weight);
 }
 
-function weighLips({ x, y, z }: Vector3, height: number): number {
+function computeLipWeight({ x, y, z }: Vector3, height: number): number {
   return (
     computeFalloff((x / 0.235) ** 1.6, (Math.abs(y - LIP_LINE_Y) / height) ** 1.3) *
     smoothstep(0.6, 0.88, z)
   );
 }
 
-export const raiseBrow: MuscleField = (position) =>
+export const raiseOuterBrow: MuscleField = (position) =>
   scaleVector(
     0,
-    0.06 + 0.035 * computeFalloff((position.x - 0.32) / 0.22),
+    0.092 * computeFalloff((position.x - 0.42) / 0.32),
     -0.006,
-    weighBrow(position),
+    computeBrowWeight(position),
   );
 
 export const raiseInnerBrow: MuscleField = (position) => {
   const { x } = position;
   const offsetX = -0.022 * smoothstep(0, 0.14, x) * smoothstep(0.6, 0.2, x);
-  return scaleVector(offsetX, 0.105 * smoothstep(0.52, 0.06, x) - 0.022, 0, weighBrow(position));
+  return scaleVector(
+    offsetX,
+    0.105 * smoothstep(0.52, 0.06, x) - 0.022,
+    0,
+    computeBrowWeight(position),
+  );
 };
 
 export const lowerBrow: MuscleField = (position) => {
@@ -65,17 +73,22 @@ export const lowerBrow: MuscleField = (position) => {
     -0.04 * smoothstep(0, 0.16, x),
     -0.068,
     0.016,
-    innerWeight * weighBrow(position),
+    innerWeight * computeBrowWeight(position),
   );
 };
 
 export const dipOuterBrow: MuscleField = (position) =>
-  scaleVector(0, -0.036, 0.006, smoothstep(0, 0.3, position.x) * weighBrow(position));
+  scaleVector(0, -0.036, 0.006, smoothstep(0, 0.3, position.x) * computeBrowWeight(position));
 
 export const raiseCheek: MuscleField = (position) => {
   const { x, y, z } = position;
   const weight = computeFalloff((x - 0.4) / 0.24, (y + 0.36) / 0.24) * smoothstep(0.2, 0.7, z);
-  return scaleVector(0.022, 0.045, 0.035, weight * maskEyelids(position) * smoothstep(0, 0.15, x));
+  return scaleVector(
+    0.022,
+    0.045,
+    0.035,
+    weight * computeEyelidMask(position) * smoothstep(0, 0.15, x),
+  );
 };
 
 export const raiseCorner: MuscleField = (position) =>
@@ -96,18 +109,18 @@ export const raiseChin: MuscleField = ({ x, y, z }) =>
   );
 
 export const raiseUpperLip: MuscleField = (position, jawWeight) =>
-  scaleVector(0, 0.065, 0.006, (1 - jawWeight) * weighLips(position, 0.17));
+  scaleVector(0, 0.065, 0.006, (1 - jawWeight) * computeLipWeight(position, 0.17));
 
 export const dropLowerLip: MuscleField = (position, jawWeight) =>
-  scaleVector(0, -0.095, 0.008, jawWeight * weighLips(position, 0.24));
+  scaleVector(0, -0.095, 0.008, jawWeight * computeLipWeight(position, 0.24));
 
 export const tuckLowerLip: MuscleField = (position, jawWeight) => {
   const offsetY = 0.5 * (LIP_LINE_Y - position.y) - 0.016;
-  return scaleVector(0, offsetY, -0.04, jawWeight * weighLips(position, 0.17));
+  return scaleVector(0, offsetY, -0.04, jawWeight * computeLipWeight(position, 0.17));
 };
 
 export const pressLips: MuscleField = (position) =>
-  scaleVector(0, 0.45 * (LIP_LINE_Y - position.y), -0.012, weighLips(position, 0.17));
+  scaleVector(0, 0.45 * (LIP_LINE_Y - position.y), -0.012, computeLipWeight(position, 0.17));
 
 /** Parts the middle of the lips, so that a puckered mouth has a round opening. */
 export const roundLips: MuscleField = (position, jawWeight) =>
@@ -115,5 +128,39 @@ export const roundLips: MuscleField = (position, jawWeight) =>
     0,
     0.016 - 0.038 * jawWeight,
     0.02,
-    computeFalloff(position.x / 0.12) * weighLips(position, 0.16),
+    computeFalloff(position.x / 0.12) * computeLipWeight(position, 0.16),
   );
+
+export const dimpleCorner: MuscleField = (position) =>
+  pullCorner(position, new Vector3(0.035, 0.012, -0.05));
+
+export const tuckUpperLip: MuscleField = (position, jawWeight) =>
+  scaleVector(
+    0,
+    0.5 * (LIP_LINE_Y - position.y),
+    -0.035,
+    (1 - jawWeight) * computeLipWeight(position, 0.15),
+  );
+
+export const shrugUpperLip: MuscleField = (position, jawWeight) =>
+  scaleVector(0, 0.028, 0.02, (1 - jawWeight) * computeLipWeight(position, 0.17));
+
+export const puffCheek: MuscleField = ({ x, y, z }) =>
+  scaleVector(
+    0.08 * smoothstep(0, 0.45, x),
+    0,
+    0.06,
+    computeFalloff((x - 0.42) / 0.26, (y + 0.62) / 0.22) * smoothstep(0.2, 0.6, z),
+  );
+
+/** Returns the share of a sideways shift of the lips that `position` takes. */
+export function computeMouthShiftWeight({ x, y, z }: Vector3): number {
+  return computeFalloff((x / 0.45) ** 2, (y - LIP_LINE_Y) / 0.24) * smoothstep(0.3, 0.8, z);
+}
+
+/** Returns the displacement that keeps the lips together when it is added to `jawOpenDelta`. */
+export function sealLips({ x, y, z }: Vector3, jawOpenDelta: Vector3): Vector3 {
+  const weight =
+    computeFalloff((x / 0.36) ** 4, ((y - LIP_LINE_Y) / 0.2) ** 2) * smoothstep(0.5, 0.8, z);
+  return new Vector3(0, -0.06, -0.02).sub(jawOpenDelta).setX(0).multiplyScalar(weight);
+}

@@ -18,8 +18,10 @@ export function createTongue(): TexturedFace[] {
         girth * (Math.cos(sectionAngle) - groove),
         Math.sin(lengthAngle),
       );
+      const vertex = createJawVertex(direction.clone().multiply(RADII).add(ROOT));
+      vertex.deltas.tongueOut.set(0, 0.06, 0.4);
       return {
-        vertex: createJawVertex(direction.clone().multiply(RADII).add(ROOT)),
+        vertex,
         texel: mapToAtlas(ATLAS_TILES.tongue, 0.5 + direction.x / 2, (direction.z + 0.3) / 1.3),
       };
     }),

@@ -18,7 +18,7 @@ import {
 } from './surface';
 
 /** The skin is unwrapped in this pose, which gives the eyelid folds and the inner lips their texels. */
-const UNWRAP_POSE: MorphWeights = { eyeCloseLeft: 0.6, eyeCloseRight: 0.6, jawOpen: 0.25 };
+const UNWRAP_POSE: MorphWeights = { eyeBlinkLeft: 0.6, eyeBlinkRight: 0.6, jawOpen: 0.25 };
 
 const PROJECTION_CENTER_Y = -0.1;
 const ITERATION_COUNT = 2000;

@@ -1,9 +1,11 @@
-import { MAX_GAZE_ANGLE, MORPH_TARGET_NAMES } from '../../data/morphTargets';
+import { REACTIONS } from '../../data/reactions';
 import type { Pose, ScheduledTrack, Timeline } from '../../types/animation';
-import { clamp, smoothstep } from '../math';
+import { clamp, lerp, smoothstep } from '../math';
 import { addExpressionPose } from './expressionTrack';
-import { closeEyelids, computeWinkClosure } from './eyelids';
+import { closeEyelids, computeWinkClosure, resolveEyelids } from './eyelids';
+import { directGaze } from './gaze';
 import { computeIdleMotion } from './idleMotion';
+import { addKeyframePose, applyLayer } from './keyframes';
 import { addTrackPose, createNeutralPose, type TrackPose } from './pose';
 import { addSpeechPose } from './speechTrack';
 import { addSwitchPose } from './switchTrack';
@@ -11,9 +13,6 @@ import { findTrackIndex } from './timeline';
 import { getBlendDuration } from './timing';
 
 const IDLE_FADE_MS = 600;
-
-const GAZE_LEFT_INDEX = MORPH_TARGET_NAMES.indexOf('gazeLeft');
-const GAZE_RIGHT_INDEX = MORPH_TARGET_NAMES.indexOf('gazeRight');
 
 /**
  * Returns the pose of `tracks[trackIndex]` at `timeMs`. Every track starts from the neutral pose,
@@ -32,6 +31,10 @@ function computeTrackPose(
   if (track.kind === 'switch') addSwitchPose(pose, elapsedMs);
   if (track.kind === 'expression') addExpressionPose(pose, track, elapsedMs);
   if (track.kind === 'speech') addSpeechPose(pose, track, elapsedMs);
+  if (track.kind === 'keyframes') addKeyframePose(pose, track.keyframes, elapsedMs);
+  if (track.kind === 'reaction') {
+    addKeyframePose(pose, REACTIONS[track.reactionId].keyframes, elapsedMs);
+  }
 
   const blendMs = trackIndex > 0 ? getBlendDuration(tracks[trackIndex - 1], track) : 0;
   if (elapsedMs < blendMs) {
@@ -46,28 +49,25 @@ function computeIdleWeight({ idleSeed, loopDurationMs }: Timeline, timeMs: numbe
   return smoothstep(0, IDLE_FADE_MS, Math.min(timeMs, (loopDurationMs ?? Infinity) - timeMs));
 }
 
-/** Turns the eyes to `gazeYaw` degrees from the front, compensating for the yaw of the head. */
-function directGaze(pose: Pose, gazeYaw: number): void {
-  const leftWeight = Math.tanh((gazeYaw - pose.yaw) / MAX_GAZE_ANGLE);
-  pose.morphWeights[GAZE_LEFT_INDEX] = Math.max(leftWeight, 0);
-  pose.morphWeights[GAZE_RIGHT_INDEX] = Math.max(-leftWeight, 0);
-}
-
 /** Returns the pose of `timeline` at `timeMs`. The result depends on nothing else. */
 export function computePose(timeline: Timeline, timeMs: number): Pose {
-  const { tracks, winks, idleSeed, headTurn } = timeline;
+  const { tracks, layers = [], winks, idleSeed, headTurn, gazeTarget } = timeline;
   const trackIndex = findTrackIndex(tracks, timeMs);
   const { expressionWeight, ...pose } = computeTrackPose(tracks, trackIndex, timeMs);
+  for (const layer of layers) applyLayer(pose, layer, timeMs);
 
   const idleWeight = computeIdleWeight(timeline, timeMs);
   const idleMotion = computeIdleMotion(idleSeed ?? 0, timeMs);
   pose.yaw += idleWeight * idleMotion.yaw;
   pose.pitch += idleWeight * idleMotion.pitch;
   pose.roll += idleWeight * idleMotion.roll;
+  pose.gazeYaw += idleWeight * idleMotion.gazeYaw;
+  pose.gazePitch += idleWeight * idleMotion.gazePitch;
+  pose.breath = clamp(lerp(pose.breath, 1, idleWeight * idleMotion.breath), 0, 1);
   if (headTurn) {
     pose.yaw += headTurn.amplitude * Math.sin((2 * Math.PI * timeMs) / headTurn.periodMs);
   }
-  directGaze(pose, idleWeight * idleMotion.gazeYaw);
+  directGaze(pose, gazeTarget);
 
   const leftClosure = computeWinkClosure(winks, 'left', timeMs);
   const rightClosure = computeWinkClosure(winks, 'right', timeMs);
@@ -82,6 +82,7 @@ export function computePose(timeline: Timeline, timeMs: number): Pose {
   for (let index = 0; index < morphWeights.length; index++) {
     morphWeights[index] = clamp(morphWeights[index], 0, 1);
   }
+  resolveEyelids(pose);
   pose.genericWeight = clamp(pose.genericWeight, 0, 1);
   return pose;
 }

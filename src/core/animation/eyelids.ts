@@ -1,5 +1,10 @@
 import { BLINK_WEIGHTS, WINK_WEIGHTS } from '../../data/expressions';
-import { createWeightArray, type MorphRegion, type MorphWeights } from '../../data/morphTargets';
+import {
+  createWeightArray,
+  MORPH_TARGET_INDICES,
+  type MorphRegion,
+  type MorphWeights,
+} from '../../data/morphTargets';
 import type { EyeSide, Pose, ScheduledWink } from '../../types/animation';
 import { lerp } from '../math';
 import { sampleEnvelope } from './curves';
@@ -12,17 +17,19 @@ const WINK_OPEN_MS = WINK_DURATION_MS - WINK_CLOSE_MS - WINK_HOLD_MS;
 
 interface EyelidLayer {
   weights: Float32Array;
-  /** Every target of the closing eyelids, and each other target with a non-zero weight. */
-  overriddenIndices: number[];
+  /** Every target of the closing eyelids, whose weight the layer overrides. */
+  eyelidIndices: number[];
+  /** Each other target with a non-zero weight, which is a lower bound. */
+  squeezeIndices: number[];
 }
 
 function createEyelidLayer(morphWeights: MorphWeights, ...regions: MorphRegion[]): EyelidLayer {
   const weights = createWeightArray(morphWeights);
   const eyelidIndices = listTargetIndices(...regions);
-  const overriddenIndices = [...weights.keys()].filter(
-    (index) => weights[index] > 0 || eyelidIndices.includes(index),
+  const squeezeIndices = [...weights.keys()].filter(
+    (index) => weights[index] > 0 && !eyelidIndices.includes(index),
   );
-  return { weights, overriddenIndices };
+  return { weights, eyelidIndices, squeezeIndices };
 }
 
 const EYELID_LAYERS = {
@@ -33,9 +40,28 @@ const EYELID_LAYERS = {
 
 /** Blends the eyelids of `side` from their weights in `pose` (`closure` 0) to closed (1). */
 export function closeEyelids(pose: Pose, side: EyeSide | 'both', closure: number): void {
-  const { weights, overriddenIndices } = EYELID_LAYERS[side];
-  for (const index of overriddenIndices) {
-    pose.morphWeights[index] = lerp(pose.morphWeights[index], weights[index], closure);
+  if (closure === 0) return;
+  const { morphWeights } = pose;
+  const { weights, eyelidIndices, squeezeIndices } = EYELID_LAYERS[side];
+  for (const index of eyelidIndices) {
+    morphWeights[index] = lerp(morphWeights[index], weights[index], closure);
+  }
+  for (const index of squeezeIndices) {
+    morphWeights[index] = Math.max(morphWeights[index], weights[index] * closure);
+  }
+}
+
+const LID_TARGETS = (['Left', 'Right'] as const).map((side) => ({
+  blinkIndex: MORPH_TARGET_INDICES[`eyeBlink${side}`],
+  otherIndices: (['Squint', 'Wide', 'LookUp', 'LookDown'] as const).map(
+    (action) => MORPH_TARGET_INDICES[`eye${action}${side}`],
+  ),
+}));
+
+/** Fades each eye's other lid targets out as it closes, so that its lids meet exactly. */
+export function resolveEyelids({ morphWeights }: Pose): void {
+  for (const { blinkIndex, otherIndices } of LID_TARGETS) {
+    for (const index of otherIndices) morphWeights[index] *= 1 - morphWeights[blinkIndex];
   }
 }
 

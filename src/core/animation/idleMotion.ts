@@ -1,3 +1,4 @@
+import type { Pose } from '../../types/animation';
 import { lerp, smoothstep } from '../math';
 import { hashToUnit, sampleEnvelope, sampleNoise } from './curves';
 
@@ -9,22 +10,32 @@ const BLINK_HOLD_MS = 35;
 const BLINK_OPEN_MS = 140;
 
 /** The eyes fixate one direction per interval of this length. */
-const FIXATION_MS = 1300;
-const SACCADE_MS = 70;
-const GLANCE_PROBABILITY = 0.35;
-const GLANCE_DEGREES = 3.5;
+const FIXATION_MS = 900;
+const SACCADE_MS = 50;
+const SACCADE_DEGREES = 1.8;
+const GLANCE_PROBABILITY = 0.15;
+const GLANCE_DEGREES = 7;
+/** Amplitude of vertical eye movements relative to horizontal ones. */
+const VERTICAL_GAZE_RATIO = 0.45;
+
+const BREATH_PERIOD_MS = 4200;
+const BREATH_DEPTH = 0.6;
 
 /** Seed offsets that make the random channels independent. */
-const CHANNELS = { blink: 0, glance: 1, direction: 2, yaw: 3, pitch: 4, roll: 5 };
+const CHANNELS = {
+  blink: 0,
+  glance: 1,
+  gazeYaw: 2,
+  yaw: 3,
+  pitch: 4,
+  roll: 5,
+  gazePitch: 6,
+  saccadeDelay: 7,
+};
 const CHANNEL_COUNT = Object.keys(CHANNELS).length;
 
-/** Angles are in degrees, with the axes of `Pose`. */
-interface IdleMotion {
+interface IdleMotion extends Omit<Pose, 'morphWeights' | 'genericWeight'> {
   blinkClosure: number;
-  gazeYaw: number;
-  yaw: number;
-  pitch: number;
-  roll: number;
 }
 
 function computeBlinkClosure(seed: number, timeMs: number): number {
@@ -35,26 +46,31 @@ function computeBlinkClosure(seed: number, timeMs: number): number {
   return sampleEnvelope(timeMs - startMs, BLINK_CLOSE_MS, BLINK_HOLD_MS, BLINK_OPEN_MS);
 }
 
-function getFixationYaw(seed: number, fixationIndex: number): number {
-  if (hashToUnit(seed + CHANNELS.glance, fixationIndex) > GLANCE_PROBABILITY) return 0;
-  return GLANCE_DEGREES * (2 * hashToUnit(seed + CHANNELS.direction, fixationIndex) - 1);
+/** Returns the offset in degrees of one fixation from the gaze target, along the axis `channel`. */
+function getFixationAngle(seed: number, channel: number, fixationIndex: number): number {
+  const isGlance = hashToUnit(seed + CHANNELS.glance, fixationIndex) < GLANCE_PROBABILITY;
+  const amplitude = isGlance ? GLANCE_DEGREES : SACCADE_DEGREES;
+  return amplitude * (2 * hashToUnit(seed + channel, fixationIndex) - 1);
 }
 
-function computeGazeYaw(seed: number, timeMs: number): number {
+function computeGazeAngle(seed: number, channel: number, timeMs: number): number {
   const fixationIndex = Math.floor(timeMs / FIXATION_MS);
+  const delayMs = (FIXATION_MS / 2) * hashToUnit(seed + CHANNELS.saccadeDelay, fixationIndex);
   return lerp(
-    getFixationYaw(seed, fixationIndex - 1),
-    getFixationYaw(seed, fixationIndex),
-    smoothstep(0, SACCADE_MS, timeMs - fixationIndex * FIXATION_MS),
+    getFixationAngle(seed, channel, fixationIndex - 1),
+    getFixationAngle(seed, channel, fixationIndex),
+    smoothstep(0, SACCADE_MS, timeMs - fixationIndex * FIXATION_MS - delayMs),
   );
 }
 
-/** Returns the blink, gaze and head sway at `timeMs` for the integer `idleSeed`. */
+/** Returns the blink, gaze offset, breath and head sway at `timeMs` for the integer `idleSeed`. */
 export function computeIdleMotion(idleSeed: number, timeMs: number): IdleMotion {
   const seed = idleSeed * CHANNEL_COUNT;
   return {
     blinkClosure: computeBlinkClosure(seed, timeMs),
-    gazeYaw: computeGazeYaw(seed, timeMs),
+    gazeYaw: computeGazeAngle(seed, CHANNELS.gazeYaw, timeMs),
+    gazePitch: VERTICAL_GAZE_RATIO * computeGazeAngle(seed, CHANNELS.gazePitch, timeMs),
+    breath: BREATH_DEPTH * Math.sin((Math.PI * timeMs) / BREATH_PERIOD_MS) ** 2,
     yaw: 2.6 * sampleNoise(seed + CHANNELS.yaw, timeMs / 2300),
     pitch: 1.2 * sampleNoise(seed + CHANNELS.pitch, timeMs / 1900),
     roll: 1.1 * sampleNoise(seed + CHANNELS.roll, timeMs / 3100),

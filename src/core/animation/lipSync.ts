@@ -1,7 +1,7 @@
 import { VISEME_WEIGHTS } from '../../data/expressions';
 import { createWeightArray, MORPH_TARGET_NAMES } from '../../data/morphTargets';
 import type { SpeechTrack } from '../../types/animation';
-import type { VisemeShape } from '../../types/speech';
+import type { VisemeShape } from '../../types/viseme';
 import { lerp, smoothstep } from '../math';
 import { sampleEnvelope } from './curves';
 import { listTargetIndices } from './pose';

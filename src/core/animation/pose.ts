@@ -5,7 +5,7 @@ import {
 } from '../../data/morphTargets';
 import type { Pose } from '../../types/animation';
 
-/** The accumulated pose of the tracks, before idle motion and winks are layered over it. */
+/** The pose of the tracks, before idle motion and winks. Its gaze is an offset from the gaze target. */
 export interface TrackPose extends Pose {
   /** The total weight in [0, 1] of the expression tracks, which suppresses idle blinks. */
   expressionWeight: number;
@@ -18,6 +18,9 @@ export function createNeutralPose(): Pose {
     yaw: 0,
     pitch: 0,
     roll: 0,
+    gazeYaw: 0,
+    gazePitch: 0,
+    breath: 0,
   };
 }
 
@@ -43,4 +46,7 @@ export function addTrackPose(pose: TrackPose, source: TrackPose, factor: number)
   pose.yaw += source.yaw * factor;
   pose.pitch += source.pitch * factor;
   pose.roll += source.roll * factor;
+  pose.gazeYaw += source.gazeYaw * factor;
+  pose.gazePitch += source.gazePitch * factor;
+  pose.breath += source.breath * factor;
 }

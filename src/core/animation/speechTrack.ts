@@ -1,6 +1,6 @@
-import { MORPH_TARGET_NAMES } from '../../data/morphTargets';
+import { createWeightArray, mirrorWeights, MORPH_TARGET_INDICES } from '../../data/morphTargets';
 import type { SpeechTrack } from '../../types/animation';
-import type { VisemeShape } from '../../types/speech';
+import type { VisemeShape } from '../../types/viseme';
 import { smoothstep } from '../math';
 import { hashToUnit, sampleEnvelope, sampleNoise } from './curves';
 import { addMoodPose } from './expressionTrack';
@@ -25,8 +25,7 @@ const TURN_DEGREES = 2.8;
 const TILT_DEGREES = 1.6;
 const BROW_ACCENT_WEIGHT = 0.45;
 
-const BROW_RAISE_INDEX = MORPH_TARGET_NAMES.indexOf('browRaise');
-const BROW_LOWER_INDEX = MORPH_TARGET_NAMES.indexOf('browLower');
+const BROW_RAISE_WEIGHTS = createWeightArray(mirrorWeights({ browOuterUp: 1, browInnerUp: 0.6 }));
 
 /** Adds a nod and a brow raise on each stressed vowel, and a slow drift of the head. */
 function addProsody(pose: TrackPose, track: SpeechTrack, positionMs: number, weight: number): void {
@@ -43,8 +42,8 @@ function addProsody(pose: TrackPose, track: SpeechTrack, positionMs: number, wei
   }
 
   // A mood that lowers the brows suppresses the raise.
-  const browRange = BROW_ACCENT_WEIGHT * (1 - pose.morphWeights[BROW_LOWER_INDEX]);
-  pose.morphWeights[BROW_RAISE_INDEX] += weight * browRange * Math.tanh(browAccent);
+  const browRange = BROW_ACCENT_WEIGHT * (1 - pose.morphWeights[MORPH_TARGET_INDICES.browDownLeft]);
+  addMorphWeights(pose, BROW_RAISE_WEIGHTS, weight * browRange * Math.tanh(browAccent));
   pose.pitch += weight * NOD_DEGREES * (Math.tanh(nodAccent) - 0.4);
   pose.yaw += weight * TURN_DEGREES * sampleNoise(track.durationMs, positionMs / 900);
   pose.roll += weight * TILT_DEGREES * sampleNoise(track.durationMs + 1, positionMs / 1300);

@@ -1,5 +1,5 @@
-import type { EyeSide, ScheduledTrack, Timeline, Track } from '../../types/animation';
-import { getTrackDuration, MAX_BLEND_MS, WINK_DURATION_MS } from './timing';
+import type { EyeSide, PoseLayer, ScheduledTrack, Timeline, Track } from '../../types/animation';
+import { getKeyframesDuration, getTrackDuration, MAX_BLEND_MS, WINK_DURATION_MS } from './timing';
 
 /** Returns the index of the last track that starts at or before `timeMs`, or -1. */
 export function findTrackIndex(tracks: readonly ScheduledTrack[], timeMs: number): number {
@@ -34,6 +34,10 @@ export function appendWink(timeline: Timeline, eye: EyeSide, startMs: number): T
   return { ...timeline, winks: [...winks, { eye, startMs }] };
 }
 
+function listActiveLayers({ layers = [] }: Timeline, timeMs: number): PoseLayer[] {
+  return layers.filter((layer) => timeMs < layer.startMs + getKeyframesDuration(layer.keyframes));
+}
+
 /** Returns `timeline` with its last track, if that is speech, at `positionMs` at `timeMs`. */
 export function alignSpeechTrack(timeline: Timeline, timeMs: number, positionMs: number): Timeline {
   const track = timeline.tracks.at(-1);
@@ -48,6 +52,7 @@ export function isTimelineSettled(timeline: Timeline, timeMs: number): boolean {
   return (
     timeline.idleSeed === null &&
     !timeline.headTurn &&
+    listActiveLayers(timeline, timeMs).length === 0 &&
     timeline.winks.every((wink) => timeMs >= wink.startMs + WINK_DURATION_MS) &&
     (!track || timeMs >= track.startMs + getTrackDuration(track) + MAX_BLEND_MS)
   );

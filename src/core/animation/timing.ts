@@ -1,4 +1,5 @@
-import type { Track } from '../../types/animation';
+import { REACTIONS } from '../../data/reactions';
+import type { Keyframe, Track } from '../../types/animation';
 
 /** Duration of the generic, user, generic morph of a Switch track. */
 export const SWITCH_MORPH_MS = 2000;
@@ -13,6 +14,14 @@ export const EXPRESSION_HOLD_MS = 1500;
 export const SPEECH_BLEND_MS = 250;
 
 export const WINK_DURATION_MS = 300;
+
+/** Duration of the return to neutral after the last keyframe. */
+export const KEYFRAME_RELEASE_MS = 400;
+
+/** Returns the time in ms until `keyframes` have returned to the neutral pose. */
+export function getKeyframesDuration(keyframes: readonly Keyframe[]): number {
+  return (keyframes.at(-1)?.tMs ?? 0) + KEYFRAME_RELEASE_MS;
+}
 
 /** Returns the duration of one blend, hold and return of an expression. */
 export function getExpressionCycleDuration(holdMs: number): number {
@@ -30,6 +39,10 @@ export function getTrackDuration(track: Track): number {
       return track.isLooping ? Infinity : getExpressionCycleDuration(track.holdMs);
     case 'speech':
       return (track.audioDelayMs ?? 0) + track.durationMs;
+    case 'keyframes':
+      return getKeyframesDuration(track.keyframes);
+    case 'reaction':
+      return getKeyframesDuration(REACTIONS[track.reactionId].keyframes);
   }
 }
 
@@ -38,6 +51,8 @@ const BLEND_DURATIONS: Record<Track['kind'], number> = {
   switch: SWITCH_BLEND_MS,
   expression: EXPRESSION_BLEND_MS,
   speech: SPEECH_BLEND_MS,
+  keyframes: KEYFRAME_RELEASE_MS,
+  reaction: KEYFRAME_RELEASE_MS,
 };
 
 export const MAX_BLEND_MS = Math.max(...Object.values(BLEND_DURATIONS));

@@ -1,5 +1,5 @@
 import type { SpeechTrack } from '../../types/animation';
-import type { VisemeShape } from '../../types/speech';
+import type { VisemeShape } from '../../types/viseme';
 
 export interface VisemeCue {
   shape: VisemeShape;

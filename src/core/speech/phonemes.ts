@@ -1,4 +1,4 @@
-import type { Viseme, VisemeShape } from '../../types/speech';
+import type { Viseme, VisemeShape } from '../../types/viseme';
 
 /** A phone that starts where its predecessor ends. Names outside ARPAbet denote silence. */
 export interface TimedPhone {
@@ -10,7 +10,7 @@ export interface TimedPhone {
  * Tongue consonants have no lip shape of their own. A `coronal` raises the jaw and keeps the
  * rounding of the adjacent vowel; a `dorsal` takes that vowel's whole shape.
  */
-export type Articulation = VisemeShape | 'coronal' | 'dorsal';
+export type Articulation = Exclude<VisemeShape, 'TH' | 'DD' | 'SS' | 'CH'> | 'coronal' | 'dorsal';
 
 const PHONES_BY_ARTICULATION: [Articulation, string][] = [
   ['A', 'AA AE AH AX AY AW'],

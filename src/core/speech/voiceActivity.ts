@@ -1,4 +1,4 @@
-import type { Viseme } from '../../types/speech';
+import type { Viseme } from '../../types/viseme';
 import { applyHighPass, FRAME_MS, measureFrameLevels, type Pcm } from './pcm';
 import { mergeRepeatedVisemes } from './phonemes';
 

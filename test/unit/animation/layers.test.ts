@@ -43,7 +43,7 @@ describe('idle motion', () => {
   const idleTimeline = createTimeline({ idleSeed: 7 });
   const frameTimes = listTimes(0, 60_000, 1000 / 30);
   const idlePoses = frameTimes.map((timeMs) => computePose(idleTimeline, timeMs));
-  const isClosed = (pose) => getWeight(pose, 'eyeCloseLeft') > 0.999;
+  const isClosed = (pose) => getWeight(pose, 'eyeBlinkLeft') > 0.999;
   const blinkTimeMs = frameTimes[idlePoses.findIndex(isClosed)];
 
   it('blinks both eyes fully 12 to 20 times a minute', () => {
@@ -52,7 +52,7 @@ describe('idle motion', () => {
     );
     expect(blinks.length).toBeGreaterThanOrEqual(12);
     expect(blinks.length).toBeLessThanOrEqual(20);
-    expect(blinks.filter((pose) => getWeight(pose, 'eyeCloseRight') < 0.999)).toEqual([]);
+    expect(blinks.filter((pose) => getWeight(pose, 'eyeBlinkRight') < 0.999)).toEqual([]);
   });
 
   it('sways smoothly by 1° to 3°', () => {
@@ -90,8 +90,8 @@ describe('head turn', () => {
   it('turns the head while the eyes turn back towards the viewer', () => {
     const pose = computePose(createTimeline({ headTurn }), 1000);
     expect(pose.yaw).toBeCloseTo(20);
-    expect(getWeight(pose, 'gazeRight')).toBeGreaterThan(0.5);
-    expect(getWeight(pose, 'gazeLeft')).toBe(0);
+    expect(getWeight(pose, 'eyeLookOutRight')).toBeGreaterThan(0.5);
+    expect(getWeight(pose, 'eyeLookOutLeft')).toBe(0);
   });
 
   it('ends a looping clip in its first pose', () => {

@@ -67,7 +67,7 @@ export function measurePoseDistance(first: Pose, second: Pose) {
 export function expectWeights(
   pose: Pose,
   expectedWeights: MorphWeights,
-  { factor = 1, regions = [...UPPER_FACE_REGIONS, 'mouth'] } = {},
+  { factor = 1, regions = [...UPPER_FACE_REGIONS, 'mouthCorners', 'mouth'] } = {},
 ) {
   const names = MORPH_TARGET_NAMES.filter((name) => regions.includes(MORPH_TARGET_REGIONS[name]));
   expect(Object.fromEntries(names.map((name) => [name, getWeight(pose, name)]))).toEqual(

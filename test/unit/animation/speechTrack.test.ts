@@ -1,7 +1,7 @@
 import { createNeutralPose } from '../../../src/core/animation/pose';
 import { EXPRESSIONS, VISEME_WEIGHTS } from '../../../src/data/expressions';
 import { EXPRESSION_IDS } from '../../../src/types/animation';
-import { VISEME_SHAPES } from '../../../src/types/speech';
+import { VISEME_SHAPES } from '../../../src/types/viseme';
 import {
   createSpeechTrack,
   expectWeights,
@@ -78,8 +78,8 @@ describe('speech track', () => {
     const silentPose = sampleTracks(surroundCue('rest', 250), 580);
     expect(stressedPose.pitch - silentPose.pitch).toBeGreaterThan(1);
     expect(stressedPose.pitch - silentPose.pitch).toBeLessThan(4);
-    expect(getWeight(stressedPose, 'browRaise')).toBeGreaterThan(0);
-    expect(getWeight(silentPose, 'browRaise')).toBe(0);
+    expect(getWeight(stressedPose, 'browOuterUpLeft')).toBeGreaterThan(0);
+    expect(getWeight(silentPose, 'browOuterUpLeft')).toBe(0);
   });
 
   it('is neutral 0.25 s after a clip that ends with an open mouth', () => {

@@ -5,7 +5,7 @@ import { appendTrack } from '../../../src/core/animation/timeline';
 import { getTrackDuration } from '../../../src/core/animation/timing';
 import { EXPRESSIONS } from '../../../src/data/expressions';
 import { EXPRESSION_IDS } from '../../../src/types/animation';
-import { VISEME_SHAPES } from '../../../src/types/speech';
+import { VISEME_SHAPES } from '../../../src/types/viseme';
 import {
   createExpressionTrack,
   createSpeechTrack,

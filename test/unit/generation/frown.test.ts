@@ -18,7 +18,7 @@ function measureCornerHeights(photoCornerLift: number) {
 
   const frownPositions = positions.slice();
   const [start, end] = genericHead.asset.morphOffsets.subarray(
-    MORPH_TARGET_NAMES.indexOf('mouthFrown'),
+    MORPH_TARGET_NAMES.indexOf('mouthFrownRight'),
   );
   for (let entry = start; entry < end; entry++) {
     frownPositions[genericHead.asset.morphVertexIndices[entry] * 3 + 1] +=

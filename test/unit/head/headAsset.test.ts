@@ -76,7 +76,7 @@ describe('head asset', () => {
     expect(sumAreas(face) / sumAreas(skin)).toBeGreaterThan(0.5);
   });
 
-  test.each(MORPH_TARGET_NAMES.filter((name) => /^(eye|cheek)/.test(name)))(
+  test.each(MORPH_TARGET_NAMES.filter((name) => name.startsWith('eye')))(
     '%s moves only its own side',
     (name) => {
       const [start, end] = asset.morphOffsets.subarray(MORPH_TARGET_NAMES.indexOf(name));

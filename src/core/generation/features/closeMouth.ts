@@ -1,4 +1,4 @@
-import { MORPH_TARGET_NAMES, type MorphWeights } from '../../../data/morphTargets';
+import { mirrorWeights, MORPH_TARGET_NAMES } from '../../../data/morphTargets';
 import type { Point } from '../../../types/layout';
 import { clamp, smoothstep } from '../../math';
 import type { HeadAsset } from '../../mesh/headAsset';
@@ -23,7 +23,7 @@ const CLOSING_RATIOS = {
 };
 
 /** Proportions of the morph targets that part the lips as a smile does. */
-const OPEN_MOUTH_WEIGHTS: MorphWeights = { jawOpen: 0.3, upperLipRaise: 1, lowerLipDrop: 0.8 };
+const OPEN_MOUTH_WEIGHTS = mirrorWeights({ jawOpen: 0.3, mouthUpperUp: 1, mouthLowerDown: 0.8 });
 
 /** Moves the lips of `points` together and raises the jaw with them. */
 export function closeMouth(points: Point[], mouthGap: number): void {

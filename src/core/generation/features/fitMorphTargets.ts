@@ -1,8 +1,4 @@
-import {
-  MORPH_TARGET_NAMES,
-  MORPH_TARGET_REGIONS,
-  type MorphTargetName,
-} from '../../../data/morphTargets';
+import { MORPH_TARGET_NAMES, MORPH_TARGET_REGIONS } from '../../../data/morphTargets';
 import { measureDistance } from '../../layout/geometry';
 import { smoothstep } from '../../math';
 import { getGroupControls, readControls } from '../shape/controls';
@@ -53,7 +49,7 @@ export function fitMorphTargets(
   });
   const widthRatio = fitted.width / generic.width;
   const smileWeight = smoothstep(0, SMILE_CORNER_LIFT, fitted.cornerLift - generic.cornerLift);
-  const heightRatios: Partial<Record<MorphTargetName, number>> = {
+  const heightRatios: Partial<Record<string, number>> = {
     // Pressing rolls the lips in, and thin lips have less to roll.
     mouthPress: fitted.height / generic.height,
     // A frown must first undo the smile that the photo left in the corners.
@@ -64,8 +60,8 @@ export function fitMorphTargets(
     const [start, end] = asset.morphOffsets.subarray(target);
     const deltas = morphDeltas.subarray(start * 3, end * 3);
     const region = MORPH_TARGET_REGIONS[name];
-    if (region === 'mouth') {
-      const heightRatio = heightRatios[name] ?? Math.sqrt(widthRatio);
+    if (region === 'mouth' || region === 'mouthCorners') {
+      const heightRatio = heightRatios[name.replace(/Left|Right/, '')] ?? Math.sqrt(widthRatio);
       for (let offset = 0; offset < deltas.length; offset += 3) {
         deltas[offset] *= widthRatio;
         deltas[offset + 1] *= heightRatio;
