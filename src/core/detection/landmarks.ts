@@ -1,23 +1,44 @@
 import type { FaceOutlines } from '../../types/detection';
 import type { FeatureGroupId, Point } from '../../types/layout';
 import type { Crop } from '../../types/photo';
-import { getCropToPhotoMatrix, getPhotoToCropMatrix, transformPoint } from '../crop/cropTransform';
-import { computeBounds, computeCentroid, measureDistance } from '../layout/geometry';
+import { getCropToPhotoMatrix } from '../crop/cropTransform';
+import { computeCentroid, measureDistance } from '../layout/geometry';
 import { RADIANS_PER_DEGREE } from '../math';
 import { createOutlines } from './outlines';
 
 export const LANDMARK_INPUT_SIZE = 192;
 /** The landmark model expects this ratio of its input region to the face. */
-const LANDMARK_CROP_RATIO = 1.5;
+export const LANDMARK_CROP_RATIO = 1.5;
 
-/** In pixels of the photo; `z` grows away from the camera. */
+/** MediaPipe's face mesh of 468 points, then both irises. */
+export const LANDMARK_COUNT = 478;
+/** An iris is its centre and then four points on its edge. */
+export const IRIS_POINT_COUNT = 5;
+
+/** `LANDMARK_COUNT` xyz triples in pixels of the picture; z grows away from the camera. */
+export type Landmarks = Float32Array;
+
 export interface Landmark extends Point {
   z: number;
 }
 
-/** The Face Mesh index of each point; a pair stands for its mean. */
+/** Landmark indices. Left and right are the subject's own. */
+export const LANDMARK = {
+  forehead: 10,
+  chin: 152,
+  cheekR: 234,
+  cheekL: 454,
+  outerEyeCornerR: 33,
+  outerEyeCornerL: 263,
+  irisR: 468,
+  irisL: 473,
+} as const;
+
+const ALL_INDICES = Array.from({ length: LANDMARK_COUNT }, (_, index) => index);
+
+/** The landmark index of each outline point; a pair stands for its mean. */
 // prettier-ignore
-const LANDMARK_INDICES: Record<FeatureGroupId, (number | [number, number])[]> = {
+const OUTLINE_INDICES: Record<FeatureGroupId, (number | [number, number])[]> = {
   eyeL: [362, 385, 386, 387, 263, 373, 374, 380],
   eyeR: [33, 160, 159, 158, 133, 153, 145, 144],
   browL: [[336, 285], [296, 295], [334, 282], [293, 283], [300, 276]],
@@ -27,54 +48,101 @@ const LANDMARK_INDICES: Record<FeatureGroupId, (number | [number, number])[]> = 
   contour: [10, 297, 284, 389, 454, 361, 397, 379, 400, 152, 176, 150, 172, 132, 234, 162, 54, 67],
 };
 
-export function decodeLandmarks(coordinates: Float32Array, crop: Crop): Landmark[] {
-  const matrix = getCropToPhotoMatrix(crop, LANDMARK_INPUT_SIZE);
-  return Array.from({ length: coordinates.length / 3 }, (_, index) => {
-    const { x, y } = transformPoint(matrix, {
-      x: coordinates[3 * index],
-      y: coordinates[3 * index + 1],
-    });
-    return { x, y, z: (coordinates[3 * index + 2] * crop.size) / LANDMARK_INPUT_SIZE };
-  });
+export function getLandmark(landmarks: Landmarks, index: number): Landmark {
+  return { x: landmarks[3 * index], y: landmarks[3 * index + 1], z: landmarks[3 * index + 2] };
+}
+
+/** Returns the iris of an eye, in the units of `landmarks`. */
+export function measureIris(
+  landmarks: Landmarks,
+  eyeId: 'eyeL' | 'eyeR',
+): { center: Point; radius: number } {
+  const centerIndex = eyeId === 'eyeL' ? LANDMARK.irisL : LANDMARK.irisR;
+  // The horizontal diameter is used because the eyelids can occlude the vertical one.
+  const diameter = measureDistance(
+    getLandmark(landmarks, centerIndex + 1),
+    getLandmark(landmarks, centerIndex + 3),
+  );
+  return { center: getLandmark(landmarks, centerIndex), radius: diameter / 2 };
+}
+
+/** Converts `landmarks` in place from pixels of the model's input for `crop` to the picture's. */
+export function mapLandmarksToPicture(landmarks: Landmarks, crop: Crop): void {
+  const [a, b, c, d, e, f] = getCropToPhotoMatrix(crop, LANDMARK_INPUT_SIZE);
+  for (let offset = 0; offset < landmarks.length; offset += 3) {
+    const x = landmarks[offset];
+    const y = landmarks[offset + 1];
+    landmarks[offset] = a * x + c * y + e;
+    landmarks[offset + 1] = b * x + d * y + f;
+    landmarks[offset + 2] *= crop.size / LANDMARK_INPUT_SIZE;
+  }
+}
+
+interface OrientedBox {
+  centerX: number;
+  centerY: number;
+  width: number;
+  height: number;
+  /** Clockwise, in radians. */
+  angle: number;
+}
+
+/** Returns the bounding box of the landmarks `indices` whose x axis is parallel to `axis`. */
+export function measureOrientedBox(
+  landmarks: Landmarks,
+  indices: readonly number[],
+  axis: readonly [start: number, end: number],
+): OrientedBox {
+  const [start, end] = axis.map((index) => getLandmark(landmarks, index));
+  const angle = Math.atan2(end.y - start.y, end.x - start.x);
+  const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
+  let [minU, minV, maxU, maxV] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const index of indices) {
+    const u = cosine * landmarks[3 * index] + sine * landmarks[3 * index + 1];
+    const v = cosine * landmarks[3 * index + 1] - sine * landmarks[3 * index];
+    minU = Math.min(minU, u);
+    maxU = Math.max(maxU, u);
+    minV = Math.min(minV, v);
+    maxV = Math.max(maxV, v);
+  }
+  return {
+    centerX: (cosine * (minU + maxU) - sine * (minV + maxV)) / 2,
+    centerY: (sine * (minU + maxU) + cosine * (minV + maxV)) / 2,
+    width: maxU - minU,
+    height: maxV - minV,
+    angle,
+  };
 }
 
 /** Returns the landmark model's input region for a face with `landmarks`. */
-export function getLandmarkCrop(landmarks: readonly Landmark[]): Crop {
-  const [cornerR, cornerL] = [landmarks[33], landmarks[263]];
-  const rotation = Math.atan2(cornerL.y - cornerR.y, cornerL.x - cornerR.x) / RADIANS_PER_DEGREE;
-  const frame: Crop = { centerX: 0, centerY: 0, size: 1, rotation, isMirrored: false };
-  const photoToFrame = getPhotoToCropMatrix(frame, 1);
-  const { minX, minY, maxX, maxY } = computeBounds(
-    landmarks.map((landmark) => transformPoint(photoToFrame, landmark)),
-  );
-  const center = transformPoint(getCropToPhotoMatrix(frame, 1), {
-    x: (minX + maxX) / 2,
-    y: (minY + maxY) / 2,
-  });
-  const size = LANDMARK_CROP_RATIO * Math.max(maxX - minX, maxY - minY);
-  return { ...frame, centerX: center.x, centerY: center.y, size };
+export function getLandmarkCrop(landmarks: Landmarks): Crop {
+  const { centerX, centerY, width, height, angle } = measureOrientedBox(landmarks, ALL_INDICES, [
+    LANDMARK.outerEyeCornerR,
+    LANDMARK.outerEyeCornerL,
+  ]);
+  const size = LANDMARK_CROP_RATIO * Math.max(width, height);
+  return { centerX, centerY, size, rotation: angle / RADIANS_PER_DEGREE, isMirrored: false };
 }
 
-export function selectOutlines(landmarks: readonly Landmark[]): FaceOutlines {
+export function selectOutlines(landmarks: Landmarks): FaceOutlines {
   return createOutlines((groupId) =>
-    LANDMARK_INDICES[groupId].map((indices) =>
-      computeCentroid([indices].flat().map((index) => landmarks[index])),
+    OUTLINE_INDICES[groupId].map((indices) =>
+      computeCentroid([indices].flat().map((index) => getLandmark(landmarks, index))),
     ),
   );
 }
 
-/** Returns the angle in degrees between the image plane and the line from `start` to `end`. */
-function measureDepthAngle(start: Landmark, end: Landmark): number {
+/** Returns the angle in degrees between the image plane and the line between two landmarks. */
+function measureDepthAngle(landmarks: Landmarks, startIndex: number, endIndex: number): number {
+  const start = getLandmark(landmarks, startIndex);
+  const end = getLandmark(landmarks, endIndex);
   return Math.atan2(end.z - start.z, measureDistance(start, end)) / RADIANS_PER_DEGREE;
 }
 
 /** Yaw is positive towards the image's right and pitch is positive downwards. */
-export function estimateHeadRotation(landmarks: readonly Landmark[]): {
-  yaw: number;
-  pitch: number;
-} {
+export function estimateHeadRotation(landmarks: Landmarks): { yaw: number; pitch: number } {
   return {
-    yaw: measureDepthAngle(landmarks[234], landmarks[454]),
-    pitch: measureDepthAngle(landmarks[10], landmarks[152]),
+    yaw: measureDepthAngle(landmarks, LANDMARK.cheekR, LANDMARK.cheekL),
+    pitch: measureDepthAngle(landmarks, LANDMARK.forehead, LANDMARK.chin),
   };
 }

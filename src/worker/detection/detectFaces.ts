@@ -5,7 +5,7 @@ import type { DetectedFace } from '../../types/detection';
 import type { Point } from '../../types/layout';
 import type { Crop } from '../../types/photo';
 import { yieldToEventLoop } from '../support/yieldToEventLoop';
-import { predictFaceBoxes } from './faceModels';
+import { predictFaceBoxes } from './faceDetector';
 import { fitFace } from './fitFace';
 
 /** Bounds the time spent on a crowd. */

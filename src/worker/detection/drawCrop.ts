@@ -3,9 +3,17 @@ import { getPhotoToCropMatrix } from '../../core/crop/cropTransform';
 import type { Crop } from '../../types/photo';
 import { createCanvasContext } from '../support/images';
 
+function paintCrop(context: CanvasRenderingContext2D, image: CanvasImageSource, crop: Crop): void {
+  const size = context.canvas.width;
+  context.resetTransform();
+  context.fillRect(0, 0, size, size);
+  context.setTransform(...getPhotoToCropMatrix(crop, size));
+  context.drawImage(image, 0, 0);
+}
+
 /** Returns a new `size`×`size` canvas with the content of `crop` over `fillColor`. */
 export function drawCrop(
-  bitmap: ImageBitmap,
+  image: CanvasImageSource,
   crop: Crop,
   size: number,
   fillColor: string,
@@ -13,13 +21,20 @@ export function drawCrop(
 ): CanvasRenderingContext2D {
   const context = createCanvasContext(size, size);
   context.fillStyle = fillColor;
-  context.fillRect(0, 0, size, size);
   context.imageSmoothingQuality = quality;
-  context.setTransform(...getPhotoToCropMatrix(crop, size));
-  context.drawImage(bitmap, 0, 0);
+  paintCrop(context, image, crop);
   return context;
 }
 
-export function readCropPixels(bitmap: ImageBitmap, crop: Crop, size: number): ImageData {
-  return drawCrop(bitmap, crop, size, colors.photoFill, 'medium').getImageData(0, 0, size, size);
+/** Returns a function that reads a crop as `size`×`size` opaque pixels. It reuses one canvas. */
+export function createCropReader(
+  size: number,
+): (image: CanvasImageSource, crop: Crop) => ImageData {
+  const context = createCanvasContext(size, size);
+  context.fillStyle = colors.photoFill;
+  context.imageSmoothingQuality = 'medium';
+  return (image, crop) => {
+    paintCrop(context, image, crop);
+    return context.getImageData(0, 0, size, size);
+  };
 }

@@ -19,15 +19,16 @@ import {
 } from '../../core/detection/outlines';
 import { refineOutlines } from '../../core/detection/refineOutlines';
 import { MIN_EYE_DISTANCE } from '../../core/layout/validation';
-import { RADIANS_PER_DEGREE } from '../../core/math';
 import type { DetectedFace, FaceOutlines } from '../../types/detection';
 import type { Crop } from '../../types/photo';
-import { readCropPixels } from './drawCrop';
-import { predictFaceBoxes, predictLandmarks, type LandmarkPrediction } from './faceModels';
+import { predictLandmarks, type LandmarkPrediction } from './attentionMesh';
+import { convergeLandmarks } from './convergeLandmarks';
+import { createCropReader } from './drawCrop';
+import { predictFaceBoxes } from './faceDetector';
 
-/** Upright faces score about 25. Upside-down faces, profiles and smileys score up to about 14. */
+/** Upright faces score about 25. Upside-down faces, profiles and smileys score up to about 19. */
 const MIN_PRESENCE_LOGIT = 10;
-const UPRIGHT_PRESENCE_LOGIT = 17;
+const UPRIGHT_PRESENCE_LOGIT = 21;
 /** Most photos are upright, so an inverted result must be this much stronger. */
 const INVERSION_LOGIT_MARGIN = 5;
 /** The landmarks of a profile are wrong. */
@@ -37,37 +38,7 @@ const MAX_YAW_DEGREES = 50;
 const MIN_CONFIRMATION_LOGIT = 1.3;
 const CONFIRMATION_WINDOW_RATIO = 1.4;
 
-const MAX_ITERATION_COUNT = 5;
-/** The landmark model is accurate within this error of its input region, relative to the side. */
-const CROP_TOLERANCE = 0.1;
-/** The detector underestimates a large roll, and each iteration corrects only part of the error. */
-const MAX_RELIABLE_ROLL_DEGREES = 20;
-const ROLLED_CROP_TOLERANCE = 0.03;
-
-function measureCropError(crop: Crop, target: Crop): number {
-  return Math.max(
-    (2 * Math.hypot(crop.centerX - target.centerX, crop.centerY - target.centerY)) / target.size,
-    Math.abs(crop.size / target.size - 1),
-    Math.abs(2 * Math.sin(((crop.rotation - target.rotation) * RADIANS_PER_DEGREE) / 2)),
-  );
-}
-
-/** Runs the landmark model until its input region agrees with its landmarks. */
-async function convergeLandmarks(
-  bitmap: ImageBitmap,
-  initialCrop: Crop,
-): Promise<LandmarkPrediction> {
-  const isRolled = Math.abs(initialCrop.rotation) > MAX_RELIABLE_ROLL_DEGREES;
-  const tolerance = isRolled ? ROLLED_CROP_TOLERANCE : CROP_TOLERANCE;
-  let crop = initialCrop;
-  for (let iterationCount = 1; ; iterationCount++) {
-    const prediction = await predictLandmarks(bitmap, crop);
-    const nextCrop = getLandmarkCrop(prediction.landmarks);
-    const hasConverged = measureCropError(crop, nextCrop) <= tolerance;
-    if (hasConverged || iterationCount === MAX_ITERATION_COUNT) return prediction;
-    crop = nextCrop;
-  }
-}
+const readFacePatch = createCropReader(FACE_PATCH_SIZE);
 
 /** The detector reports an upside-down face as upright, so a weak result is tried inverted too. */
 async function findUprightLandmarks(bitmap: ImageBitmap, crop: Crop): Promise<LandmarkPrediction> {
@@ -99,7 +70,7 @@ function analyzeFacePatch(
   rawOutlines: FaceOutlines,
 ): Omit<DetectedFace, 'yaw' | 'pitch'> {
   const eyeFrame = getEyeFrame(rawOutlines);
-  const patch = readCropPixels(bitmap, getFacePatchCrop(eyeFrame), FACE_PATCH_SIZE).data;
+  const patch = readFacePatch(bitmap, getFacePatchCrop(eyeFrame)).data;
   const outlines = transformOutlines(rawOutlines, getPhotoToCropMatrix(eyeFrame, 1));
   const hasOpenMouth = detectOpenMouth(patch, outlines.mouth);
   return {

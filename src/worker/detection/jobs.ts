@@ -3,9 +3,10 @@ import type { EncodedImage } from '../../types/binary';
 import type { DetectionJobs } from '../../types/detection';
 import type { JobHandlers } from '../../types/mediaWorker';
 import { createCanvasContext, decodeBitmap, encodeCanvas } from '../support/images';
+import { warmUpAttentionMesh } from './attentionMesh';
 import { detectFaces } from './detectFaces';
 import { drawCrop } from './drawCrop';
-import { warmUpFaceModels } from './faceModels';
+import { warmUpFaceDetector } from './faceDetector';
 
 /** The composite is encoded again, so its own loss must be negligible. */
 const COMPOSITE_JPEG_QUALITY = 0.98;
@@ -23,7 +24,9 @@ async function withBitmap<Result>(
 }
 
 export const detectionJobs: JobHandlers<DetectionJobs> = {
-  warmUpDetection: warmUpFaceModels,
+  async warmUpDetection() {
+    await Promise.all([warmUpFaceDetector(), warmUpAttentionMesh()]);
+  },
   detectFaces: ({ photo, isCropped = false }, { signal }) =>
     withBitmap(photo, (bitmap) => detectFaces(bitmap, isCropped, signal)),
   compositeImage: ({ photo, crop, size, fillColor }) =>

@@ -2,7 +2,10 @@ import { loadAndCompile, loadLiteRt, Tensor } from '@litertjs/core';
 import { memoizeAsync } from '../../core/memoizeAsync';
 import type { Crop } from '../../types/photo';
 import { createScriptUrl, loadAsset } from '../support/assets';
-import { readCropPixels } from './drawCrop';
+import { createCropReader } from './drawCrop';
+
+/** Copies `inputs` before it returns, so the caller can reuse them immediately. */
+export type RunModel = (inputs: readonly Float32Array<ArrayBuffer>[]) => Promise<Float32Array[]>;
 
 /** A model whose one input is a square RGB image. */
 interface ImageModel {
@@ -11,16 +14,19 @@ interface ImageModel {
   /** Compiles the model and runs it once. Repeated calls do nothing. */
   warmUp(): Promise<unknown>;
   /** Returns the model's outputs for the content of `crop`. */
-  runOnCrop(bitmap: ImageBitmap, crop: Crop): Promise<Float32Array[]>;
+  runOnCrop(image: CanvasImageSource, crop: Crop): Promise<Float32Array[]>;
 }
 
-interface ImageModelOptions {
-  assetName: string;
+interface ImageInputFormat {
   inputSize: number;
   /** Channel values are scaled to [`minValue`, 1]. */
   minValue: number;
-  /** Converts the asset to a model file. */
-  transformWeights?(bytes: Uint8Array<ArrayBuffer>): Uint8Array<ArrayBuffer>;
+}
+
+interface ImageModelOptions extends ImageInputFormat {
+  assetName: string;
+  /** Converts the asset's bytes to a TFLite file. */
+  transformWeights?(bytes: Uint8Array<ArrayBuffer>): Uint8Array;
 }
 
 const loadRuntime = memoizeAsync(async () => {
@@ -30,42 +36,61 @@ const loadRuntime = memoizeAsync(async () => {
   ]);
   // LiteRT passes the global `Module` to Emscripten. It logs progress to stderr; failures throw.
   Object.assign(globalThis, { Module: { wasmBinary, printErr: () => undefined } });
+  // `loadLiteRt` has no option to skip its request for a WebGPU device, which no model uses.
+  Reflect.deleteProperty(Navigator.prototype, 'gpu');
   // The fragment makes LiteRT treat the URL as a script and not as a directory.
   await loadLiteRt(`${scriptUrl}#.js`).finally(() => URL.revokeObjectURL(scriptUrl));
 });
 
-export function defineImageModel({
-  assetName,
+/** Compiles a TFLite file with float32 inputs and outputs. The runtime loads concurrently. */
+export async function compileModel(weightsPromise: Promise<Uint8Array>): Promise<RunModel> {
+  const [weights] = await Promise.all([weightsPromise, loadRuntime()]);
+  const model = await loadAndCompile(weights, { accelerator: 'wasm' });
+  const inputDetails = model.getInputDetails();
+  return async (inputs) => {
+    const tensors = inputs.map((values, index) => new Tensor(values, inputDetails[index].shape));
+    const outputs = await model
+      .run(tensors)
+      .finally(() => tensors.forEach((tensor) => tensor.delete()));
+    return outputs.map((output) => {
+      const values = output.toTypedArray() as Float32Array;
+      output.delete();
+      return values;
+    });
+  };
+}
+
+/** Returns a function that converts a crop to a model's RGB input. Each call overwrites its result. */
+export function createInputReader({
   inputSize,
   minValue,
-  transformWeights = (bytes) => bytes,
-}: ImageModelOptions): ImageModel {
-  const loadModel = memoizeAsync(async () => {
-    const [weights] = await Promise.all([loadAsset(assetName), loadRuntime()]);
-    return loadAndCompile(transformWeights(weights), { accelerator: 'wasm' });
-  });
-
-  async function runModel(rgba: Uint8ClampedArray): Promise<Float32Array[]> {
-    const model = await loadModel();
-    const scale = (1 - minValue) / 255;
-    const values = new Float32Array(inputSize * inputSize * 3);
+}: ImageInputFormat): (image: CanvasImageSource, crop: Crop) => Float32Array<ArrayBuffer> {
+  const readCrop = createCropReader(inputSize);
+  const values = new Float32Array(3 * inputSize ** 2);
+  const scale = (1 - minValue) / 255;
+  return (image, crop) => {
+    const rgba = readCrop(image, crop).data;
     for (let source = 0, target = 0; target < values.length; source += 4, target += 3) {
       values[target] = rgba[source] * scale + minValue;
       values[target + 1] = rgba[source + 1] * scale + minValue;
       values[target + 2] = rgba[source + 2] * scale + minValue;
     }
-    const input = new Tensor(values, [1, inputSize, inputSize, 3]);
-    const outputs = await model.run(input).finally(() => input.delete());
-    return outputs.map((output) => {
-      const outputValues = output.toTypedArray() as Float32Array;
-      output.delete();
-      return outputValues;
-    });
-  }
+    return values;
+  };
+}
 
+export function defineImageModel({
+  assetName,
+  transformWeights,
+  ...format
+}: ImageModelOptions): ImageModel {
+  const loadModel = memoizeAsync(() => compileModel(loadAsset(assetName).then(transformWeights)));
+  const readInput = createInputReader(format);
   return {
     compile: loadModel,
-    warmUp: memoizeAsync(() => runModel(new Uint8ClampedArray(inputSize * inputSize * 4))),
-    runOnCrop: (bitmap, crop) => runModel(readCropPixels(bitmap, crop, inputSize).data),
+    warmUp: memoizeAsync(async () =>
+      (await loadModel())([new Float32Array(3 * format.inputSize ** 2)]),
+    ),
+    runOnCrop: async (image, crop) => (await loadModel())([readInput(image, crop)]),
   };
 }
