@@ -6,6 +6,7 @@ import { createWeightArray, type MorphWeights } from '../../src/data/morphTarget
 import type { ImageShot } from '../../src/types/head';
 import type { MediaWorker } from '../../src/types/mediaWorker';
 import type { NewProject } from '../../src/types/projectStore';
+import { generateModel } from '../support/generateModel';
 
 const RENDER_SIZE = 512;
 
@@ -38,9 +39,8 @@ export async function renderHead(
     newProject.fit,
   );
   const [photo, source] = [newProject.photo ?? '', newProject.sourcePicture];
-  const personMask = await mediaWorker.segmentPhoto({ photo, source });
   const fit = { featureGroups, hasOpenMouth };
-  const { mesh, texture } = await mediaWorker.generateModel({ photo, source, fit, personMask });
+  const { mesh, texture } = await generateModel(mediaWorker, { photo, source, fit });
   const images = await mediaWorker.renderImages({
     head: { mesh, texture, appearance: project },
     size: RENDER_SIZE,

@@ -9,18 +9,17 @@ import type { HeadDescription } from '../../src/types/head';
 import type { MediaWorker } from '../../src/types/mediaWorker';
 import type { HeadAppearance } from '../../src/types/project';
 import { nodeAssets } from './nodeAssets';
+import { generateModel } from './generateModel';
 
 /** Generates the head of the default face. */
 export async function generateDefaultHead(
-  mediaWorker: Pick<MediaWorker, 'segmentPhoto' | 'generateModel'>,
-  { hasOwnHair = true, ...changes }: Partial<HeadAppearance> & { hasOwnHair?: boolean } = {},
+  mediaWorker: Pick<MediaWorker, 'generateModel'>,
+  changes: Partial<HeadAppearance> = {},
 ): Promise<HeadDescription> {
   const photo = await nodeAssets.readAsset('default_face');
-  const personMask = hasOwnHair ? await mediaWorker.segmentPhoto({ photo }) : null;
-  const { mesh, texture, bareTexture } = await mediaWorker.generateModel({
+  const { mesh, texture, bareTexture } = await generateModel(mediaWorker, {
     photo,
     fit: DEFAULT_FACE_FIT,
-    personMask,
   });
   const appearance = {
     glassesOn: false,

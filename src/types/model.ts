@@ -1,18 +1,16 @@
 import type { Base64 } from './binary';
 import type { FaceFit } from './layout';
-import type { SourcePicture } from './photo';
+import type { PortraitInput } from './parsing';
 
 /** An sRGB colour with channels in [0, 255]. */
 export type Rgb = [red: number, green: number, blue: number];
 
 interface GenerateModelRequest {
-  /** The project's 1024 px JPEG. */
-  photo: Base64;
-  /** The whole picture around `photo`; null or omitted if the project has none. */
-  source?: SourcePicture | null;
+  /** Identifies the pictures, as in `parsePhoto`. */
+  photoKey: string;
+  /** May be omitted if the page has parsed the pictures. */
+  portrait?: PortraitInput;
   fit: FaceFit;
-  /** The result of `segmentPhoto` for `photo`; null yields a head without the person's own hair. */
-  personMask: Base64 | null;
 }
 
 export interface GeneratedModel {
@@ -25,10 +23,6 @@ export interface GeneratedModel {
 }
 
 export interface ModelJobs {
-  /**
-   * Returns 256×256 bytes, row-major from the top: the person probability scaled to [0, 255]. It
-   * also loads everything that `generateModel` needs.
-   */
-  segmentPhoto(request: Pick<GenerateModelRequest, 'photo' | 'source'>): Promise<Base64>;
-  generateModel(request: GenerateModelRequest): Promise<GeneratedModel>;
+  /** Returns null if `portrait` is omitted and the page holds no parsed photo for `photoKey`. */
+  generateModel(request: GenerateModelRequest): Promise<GeneratedModel | null>;
 }

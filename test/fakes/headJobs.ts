@@ -30,7 +30,8 @@ async function generateModel() {
 
 export const fakeHeadJobs = {
   generateModel,
-  segmentPhoto: async () => btoa('person mask'),
+  parsePhoto: async () => undefined,
+  warmUpParsing: async () => undefined,
   renderImages: async ({ shots, size, mimeType }) =>
     shots.map(() => ({ data: btoa('render'), mimeType, width: size, height: size })),
 };

@@ -8,6 +8,7 @@ import { computeLuma } from '../../src/core/raster/image';
 import { DEFAULT_FACE_FIT } from '../../src/data/defaultFace';
 import { DEFAULT_PHOTO_ASSET } from '../../src/services/projects/projectPhoto';
 import { expect, test } from './support/fixtures';
+import { generateModel } from '../../scripts/support/generateModel';
 
 const RENDER_SIZE = 192;
 
@@ -35,8 +36,7 @@ test('the default face becomes a head with its own hair and no hole at any angle
   assetReader,
 }) => {
   const photo = await assetReader.readAsset(DEFAULT_PHOTO_ASSET);
-  const personMask = await mediaWorker.segmentPhoto({ photo });
-  const model = await mediaWorker.generateModel({ photo, fit: DEFAULT_FACE_FIT, personMask });
+  const model = await generateModel(mediaWorker, { photo, fit: DEFAULT_FACE_FIT });
 
   const mesh = parseFaceMesh(Buffer.from(model.mesh, 'base64'));
   expect(mesh.positions.length).toBe(model.vertexCount * 3);

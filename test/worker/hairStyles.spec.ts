@@ -7,6 +7,7 @@ import { DEFAULT_PHOTO_ASSET } from '../../src/services/projects/projectPhoto';
 import type { HeadLayer } from '../../src/types/head';
 import { getChangedPixelRatio } from '../e2e/support/pixels';
 import { expect, test } from './support/fixtures';
+import { generateModel } from '../../scripts/support/generateModel';
 
 const RENDER_SIZE = 256;
 
@@ -14,10 +15,9 @@ let renderLayers: (appearance: object, layers: HeadLayer[]) => Promise<Buffer[]>
 
 test.beforeAll(async ({ mediaWorker, assetReader }) => {
   const photo = await assetReader.readAsset(DEFAULT_PHOTO_ASSET);
-  const { mesh, bareTexture } = await mediaWorker.generateModel({
+  const { mesh, bareTexture } = await generateModel(mediaWorker, {
     photo,
     fit: DEFAULT_FACE_FIT,
-    personMask: null,
   });
   renderLayers = async (overrides, layers) => {
     const appearance = {

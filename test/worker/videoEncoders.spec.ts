@@ -24,7 +24,7 @@ let request;
 
 test.beforeAll(async ({ browser }) => {
   session = await openMediaWorker({ browser });
-  const head = await generateDefaultHead(session.mediaWorker, { hasOwnHair: false });
+  const head = await generateDefaultHead(session.mediaWorker);
   request = {
     ...(await createVideoRequest(head, 5)),
     format: 'mp4',

@@ -8,6 +8,7 @@ import { DEFAULT_PHOTO_ASSET } from '../../src/services/projects/projectPhoto';
 import type { EyeSide } from '../../src/types/animation';
 import { decodePixels } from '../e2e/support/pixels';
 import { expect, test } from './support/fixtures';
+import { generateModel } from '../../scripts/support/generateModel';
 
 const RENDER_SIZE = 512;
 
@@ -40,7 +41,7 @@ function createWinkShot(eye: EyeSide) {
 
 test("the left wink closes the subject's left eye", async ({ mediaWorker, assetReader }) => {
   const photo = await markLeftIris(await assetReader.readAssetBytes(DEFAULT_PHOTO_ASSET));
-  const model = await mediaWorker.generateModel({ photo, fit: DEFAULT_FACE_FIT, personMask: null });
+  const model = await generateModel(mediaWorker, { photo, fit: DEFAULT_FACE_FIT });
   const appearance = {
     ...DEFAULT_HAIR_PLACEMENT,
     glassesOn: false,

@@ -5,16 +5,16 @@ import { getHairAssetName } from '../../../src/core/hair/hairMesh';
 import { TEMPLATE_LAYOUT } from '../../../src/data/templateLayout';
 import { DEFAULT_PHOTO_ASSET } from '../../../src/services/projects/projectPhoto';
 import { openMediaWorker } from '../../support/mediaWorker';
+import { generateModel } from '../../support/generateModel';
 
 const OVERLAY_SIZE = 512;
 
 async function buildOverlays(): Promise<void> {
   const { mediaWorker, assetReader, close } = await openMediaWorker();
   try {
-    const { mesh, bareTexture } = await mediaWorker.generateModel({
+    const { mesh, bareTexture } = await generateModel(mediaWorker, {
       photo: await assetReader.readAsset(DEFAULT_PHOTO_ASSET),
       fit: { featureGroups: TEMPLATE_LAYOUT, hasOpenMouth: false },
-      personMask: null,
     });
     for (const hairStyleId of HAIR_STYLE_IDS) {
       const appearance = {

@@ -24,6 +24,4 @@ export const detectionBinaries: BinaryDeclarations = {
   litert_wasm: () => readPackageFile(`${LITERT_BUILD}.wasm`),
   face_detection_model: () => readFaceMeshFile('face_detection_short_range.tflite'),
   face_landmark_model: () => readFaceMeshFile('face_landmark_with_attention.tflite'),
-  person_segmentation_model: () =>
-    readPackageFile('@mediapipe/selfie_segmentation/selfie_segmentation.tflite'),
 };

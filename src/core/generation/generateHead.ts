@@ -15,6 +15,7 @@ import { fitShape } from './shape/fitShape';
 import { viewAtlasImage } from './texture/atlas';
 import { bakeAtlas } from './texture/bakeAtlas';
 import { correctLight } from './texture/lighting';
+import type { ParsedPhoto } from './parsing/parsedPhoto';
 
 export interface GenericHead {
   asset: HeadAsset;
@@ -22,11 +23,8 @@ export interface GenericHead {
 }
 
 export interface HeadSource {
-  /** A square photo. */
-  photo: RgbaImage;
+  parsed: ParsedPhoto;
   fit: FaceFit;
-  /** A square of person probabilities in [0, 255] that covers `photo`. */
-  personMask: Uint8Array | null;
 }
 
 export interface GeneratedHead {
@@ -41,12 +39,20 @@ export function* generateHeadInSteps(
   source: HeadSource,
 ): Steps<GeneratedHead> {
   const shape = estimateFaceShape(readControls(asset.positions, asset.controlIndices), source.fit);
-  const photo = correctLight(source.photo, shape);
-  const analysis = analyzePhoto(photo, source.personMask, shape);
+  const photo = correctLight(source.parsed.photo, shape);
+  const analysis = analyzePhoto(photo, source.parsed.masks.person, shape);
   const silhouette = analysis.hasSilhouette ? measureSilhouette(analysis) : null;
   yield;
   const head = fitShape(asset, shape, silhouette);
-  const portrait = { asset, photo, analysis, camera: shape.camera, shape, head };
+  const portrait = {
+    asset,
+    photo,
+    parsed: { ...source.parsed, photo },
+    analysis,
+    camera: shape.camera,
+    shape,
+    head,
+  };
   yield;
   const hair = silhouette && buildOwnHair(portrait, silhouette);
   yield;

@@ -16,8 +16,11 @@ export async function warmUpGeneration(
   if (signal.aborted || warmWorkers.has(mediaWorker)) return;
   try {
     const photo = await assetReader.readAsset(DEFAULT_PHOTO_ASSET);
-    const personMask = await mediaWorker.segmentPhoto({ photo }, { signal });
-    await mediaWorker.generateModel({ photo, fit: DEFAULT_FACE_FIT, personMask }, { signal });
+    const portrait = { photo, source: null };
+    await mediaWorker.generateModel(
+      { photoKey: DEFAULT_PHOTO_ASSET, portrait, fit: DEFAULT_FACE_FIT },
+      { signal },
+    );
     warmWorkers.add(mediaWorker);
   } catch {
     // The next real generation reports a lasting failure.

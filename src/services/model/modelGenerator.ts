@@ -1,15 +1,14 @@
-import { memoizeAsync } from '../../core/memoizeAsync';
 import { computePointsHash } from '../../core/mesh/pointsHash';
 import { createTaskQueue } from '../../core/taskQueue';
-import type { Base64 } from '../../types/binary';
 import type { GeneratedModel } from '../../types/model';
 import type { FaceModel, Project, ProjectRecord } from '../../types/project';
 import type { ProjectStore } from '../../types/projectStore';
 import type { Services } from '../../types/services';
-import { WorkerUnavailableError } from '../mediaWorker/errors';
 import { createProjectFilePath } from '../projects/projectPaths';
 import { readProjectPhoto } from '../projects/projectPhoto';
 import { hasModelFiles, hasValidLayout, isModelStale } from './modelStatus';
+import { generatePortraitModel, getPhotoKey } from './portraitJobs';
+import type { PortraitInput } from '../../types/parsing';
 
 type GeneratorServices = Pick<Services, 'storage' | 'assetReader' | 'mediaWorker'>;
 
@@ -76,36 +75,28 @@ export function createModelGenerator(
   store: ProjectStore,
 ): ModelGenerator {
   const enqueueTask = createTaskQueue();
-  /** Holds one project's mask. A project's photo never changes. */
-  let maskCache: { projectId: string; loadMask: () => Promise<Base64> } | null = null;
   let prefetch: Prefetch | null = null;
 
-  function loadPersonMask(project: Project): Promise<Base64> {
-    if (maskCache?.projectId !== project.id) {
-      const loadMask = memoizeAsync(async () => {
-        const signal = store.getState().getDeletionSignal(project.id);
-        const photo = await readProjectPhoto(services, project);
-        return services.mediaWorker.segmentPhoto({ photo: photo.data }, { signal });
-      });
-      maskCache = { projectId: project.id, loadMask };
-    }
-    return maskCache.loadMask();
+  async function readPortrait(project: Project): Promise<PortraitInput> {
+    return { photo: (await readProjectPhoto(services, project)).data, source: null };
   }
 
-  async function generateModel(
+  async function parsePhoto(project: Project): Promise<void> {
+    const signal = store.getState().getDeletionSignal(project.id);
+    const request = { photoKey: getPhotoKey(project), portrait: await readPortrait(project) };
+    await services.mediaWorker.parsePhoto(request, { signal });
+  }
+
+  function generateModel(
     { project, featureGroups, hasOpenMouth }: ProjectRecord,
     signal: AbortSignal,
   ): Promise<GeneratedModel> {
-    const [photo, personMask] = await Promise.all([
-      readProjectPhoto(services, project),
-      loadPersonMask(project).catch((error: unknown) => {
-        // A retry cures a restarted worker. Any other failure would block generation for good.
-        if (error instanceof WorkerUnavailableError) throw error;
-        return null;
-      }),
-    ]);
-    const request = { photo: photo.data, fit: { featureGroups, hasOpenMouth }, personMask };
-    return services.mediaWorker.generateModel(request, { signal });
+    const request = {
+      photoKey: getPhotoKey(project),
+      readPortrait: () => readPortrait(project),
+      fit: { featureGroups, hasOpenMouth },
+    };
+    return generatePortraitModel(services.mediaWorker, request, { signal });
   }
 
   /** Cancels the prefetch unless it is for the points of `record`. */
@@ -131,11 +122,11 @@ export function createModelGenerator(
         const record = store.getState().records[projectId];
         discardStalePrefetch(record);
         if (!record || prefetch) return;
-        const personMask = loadPersonMask(record.project);
-        personMask.catch(() => undefined);
+        const parsing = parsePhoto(record.project);
+        parsing.catch(() => undefined);
         if (!isModelStale(record) || !hasValidLayout(record)) return;
         const controller = new AbortController();
-        const model = personMask
+        const model = parsing
           .then(() => generateModel(record, controller.signal))
           .catch(() => null);
         prefetch = { projectId, key: getModelKey(record), controller, model };

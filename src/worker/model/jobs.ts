@@ -9,10 +9,11 @@ import { GENERIC_ATLAS_NAME, HEAD_ASSET_NAME, parseHeadAsset } from '../../core/
 import type { JobHandlers } from '../../types/mediaWorker';
 import type { GeneratedModel, ModelJobs } from '../../types/model';
 import type { Steps } from '../../types/steps';
-import { segmentPerson } from '../detection/segmentPerson';
+import { cacheParsedPhoto, getParsedPhoto } from '../parsing/parsedPhotoCache';
+import { parsePortrait } from '../parsing/parsePortrait';
 import { loadAsset } from '../support/assets';
-import { decodeBase64, encodeBase64 } from '../support/base64';
-import { decodeBitmap, decodePixels, encodePixels } from '../support/images';
+import { encodeBase64 } from '../support/base64';
+import { decodePixels, encodePixels } from '../support/images';
 import { runSteps } from '../support/runSteps';
 
 const loadGenericHead = memoizeAsync(async (): Promise<GenericHead> => {
@@ -39,27 +40,11 @@ function* generateModelFiles(genericHead: GenericHead, source: HeadSource): Step
 }
 
 export const modelJobs: JobHandlers<ModelJobs> = {
-  async segmentPhoto({ photo }) {
-    const bitmap = await decodeBitmap(photo);
-    try {
-      const [personMask] = await Promise.all([segmentPerson(bitmap), loadGenericHead()]);
-      return encodeBase64(personMask);
-    } finally {
-      bitmap.close();
-    }
-  },
-
-  async generateModel({ photo, fit, personMask }, { signal }) {
-    const [genericHead, { data, width, height }] = await Promise.all([
-      loadGenericHead(),
-      decodePixels(photo),
-    ]);
-    const steps = generateModelFiles(genericHead, {
-      // The accessors of `ImageData` are too slow for per-texel reads.
-      photo: { data, width, height },
-      fit,
-      personMask: personMask === null ? null : decodeBase64(personMask),
-    });
-    return runSteps(steps, signal);
+  async generateModel({ photoKey, portrait, fit }, { signal }) {
+    const parsing =
+      getParsedPhoto(photoKey) ?? (portrait && cacheParsedPhoto(photoKey, parsePortrait(portrait)));
+    if (!parsing) return null;
+    const [genericHead, parsed] = await Promise.all([loadGenericHead(), parsing]);
+    return runSteps(generateModelFiles(genericHead, { parsed, fit }), signal);
   },
 };

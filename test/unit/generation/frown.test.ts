@@ -3,6 +3,7 @@ import { createSolidImage } from '../../../src/core/raster/image';
 import { MORPH_TARGET_NAMES } from '../../../src/data/morphTargets';
 import { generateHead } from '../../support/generateHead';
 import { createGenericFit, genericHead } from './headFixtures';
+import { createParsedPhoto } from '../../support/parsedPhoto';
 
 /** Returns the height of the mouth's corners above its centre, at rest and in a full frown. */
 function measureCornerHeights(photoCornerLift: number) {
@@ -11,9 +12,8 @@ function measureCornerHeights(photoCornerLift: number) {
   for (const index of [0, 6]) points[index].y -= photoCornerLift;
   const photo = createSolidImage([190, 140, 115], 128);
   const { positions, morphDeltas } = generateHead(genericHead, {
-    photo,
+    parsed: createParsedPhoto(photo),
     fit,
-    personMask: null,
   }).mesh;
 
   const frownPositions = positions.slice();

@@ -6,6 +6,7 @@ import { HEAD_PART } from '../../../src/core/mesh/headAsset';
 import { computeLuma, sampleImage } from '../../../src/core/raster/image';
 import { generateHead } from '../../support/generateHead';
 import { asset, createGenericFit, genericHead } from './headFixtures';
+import { createParsedPhoto } from '../../support/parsedPhoto';
 
 export const SKIN = [190, 140, 115];
 export const HAIR = [40, 28, 22];
@@ -56,12 +57,15 @@ export async function generatePortraitHead({
     pixels,
     (value, offset) => value * getGain(((offset / 4) % PORTRAIT_SIZE) / PORTRAIT_SIZE),
   );
-  const mask = await sharp(svg).resize(256).extractChannel('alpha').raw().toBuffer();
-  return generateHead(genericHead, {
-    photo: { data, width: PORTRAIT_SIZE, height: PORTRAIT_SIZE },
-    fit,
-    personMask: hasMask ? new Uint8Array(mask) : null,
+  const drawing = await sharp(svg).ensureAlpha().raw().toBuffer();
+  const photo = { data, width: PORTRAIT_SIZE, height: PORTRAIT_SIZE };
+  const parsed = createParsedPhoto(photo, (x, y) => {
+    const offset = (((y * PORTRAIT_SIZE) | 0) * PORTRAIT_SIZE + ((x * PORTRAIT_SIZE) | 0)) * 4;
+    const hasColor = (color) => color.every((value, index) => drawing[offset + index] === value);
+    if (!hasMask || drawing[offset + 3] < 128) return null;
+    return hasColor(HAIR) ? 'hair' : hasColor(clothing) ? 'clothes' : 'faceSkin';
   });
+  return generateHead(genericHead, { parsed, fit });
 }
 
 export function sampleAtlas(atlas, u, v) {

@@ -9,6 +9,7 @@ import { validateLayout } from '../../../src/core/layout/validation';
 import { createSolidImage } from '../../../src/core/raster/image';
 import { generateHead } from '../../support/generateHead';
 import { createGenericFit, genericHead } from './headFixtures';
+import { createParsedPhoto } from '../../support/parsedPhoto';
 
 const signedRatio = fc.noBias(fc.integer({ min: -100, max: 100 })).map((value) => value / 100);
 
@@ -37,9 +38,8 @@ photo.data.fill(30, 0, 128 * 42 * 4);
 
 function listInvalidFields(fit, source = photo) {
   const { mesh } = generateHead(genericHead, {
-    photo: source,
+    parsed: createParsedPhoto(source, (_x, y) => (y < 1 / 3 ? 'hair' : 'faceSkin')),
     fit,
-    personMask: new Uint8Array(256 * 256).fill(255),
   });
   return Object.keys(mesh).filter((name) => !mesh[name].every(Number.isFinite));
 }

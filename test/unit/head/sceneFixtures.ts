@@ -11,6 +11,7 @@ import { loadHeadScene } from '../../../src/rendering/headScene';
 import { blendMorphTargets } from '../../../src/rendering/morphTable';
 import { generateHead } from '../../support/generateHead';
 import { createGenericFit, genericHead } from '../generation/headFixtures';
+import { createParsedPhoto } from '../../support/parsedPhoto';
 
 const VIEW_SIZE = 300;
 const PIXELS_PER_UNIT = 220;
@@ -23,9 +24,8 @@ export function createFaceMesh(scales = {}) {
   );
   const photo = createSolidImage([190, 140, 115], 128);
   return generateHead(genericHead, {
-    photo,
+    parsed: createParsedPhoto(photo),
     fit: { featureGroups, hasOpenMouth: false },
-    personMask: null,
   }).mesh;
 }
 

@@ -32,11 +32,11 @@ afterEach(() => jest.useRealTimers());
 
 test('queues calls until the page is ready, and leaves no timer', async () => {
   const { mediaWorker, mountPage } = createClient();
-  const results = Promise.all([mediaWorker.segmentPhoto('a'), mediaWorker.generateModel('b')]);
+  const results = Promise.all([mediaWorker.parsePhoto('a'), mediaWorker.generateModel('b')]);
 
   await mountPage((_jobId, name, request) => `${name}:${request}`);
 
-  expect(await results).toEqual(['segmentPhoto:a', 'generateModel:b']);
+  expect(await results).toEqual(['parsePhoto:a', 'generateModel:b']);
   expect(jest.getTimerCount()).toBe(0);
 });
 

@@ -19,7 +19,7 @@ export async function createModelFixture(projectOverrides = {}) {
   const { storage, store, actions, showError, getRecords } = await openProjectStore();
   const projectId = await actions.createProject(createNewProject(projectOverrides));
   const mediaWorker = {
-    segmentPhoto: jest.fn().mockResolvedValue(encodeText('mask')),
+    parsePhoto: jest.fn().mockResolvedValue(undefined),
     generateModel: jest.fn().mockResolvedValue(GENERATED_MODEL),
     renderImages: jest.fn(async ({ head }) => [
       { data: encodeText(`head glassesOn=${head.appearance.glassesOn}`) },

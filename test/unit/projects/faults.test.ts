@@ -83,7 +83,7 @@ async function runSteps(steps, faultIndex, isKill) {
     storage,
     ...createFakeExportServices(),
     ...createFakeWorkerServices({
-      segmentPhoto: async () => encodeText('mask'),
+      parsePhoto: async () => undefined,
       generateModel: async () => GENERATED_MODEL,
     }),
   };

@@ -88,7 +88,7 @@ function estimateHairColor(frame: ViewFrame, hairCells: number[], skinColor: Rgb
 /** Separates the hair, the skin and everything else in `photo`. */
 export function analyzePhoto(
   photo: RgbaImage,
-  personMask: Uint8Array | null,
+  personMask: Float32Array,
   shape: FaceShape,
 ): PhotoAnalysis {
   const regions = createFaceRegions(shape.viewPoints);

@@ -5,6 +5,7 @@ import { mapViewToPhoto, type PhotoCamera } from '../camera/photoCamera';
 import { blurField } from '../../raster/blur';
 import { sampleField, selectConnectedCells } from '../../raster/field';
 import { computeLuma, type RgbaImage } from '../../raster/image';
+import { sampleMask } from './parsedPhoto';
 
 // The frame is an upright square of view space, with the same scale for every face.
 
@@ -114,10 +115,9 @@ function excludePadding({ channels, contrast, photoArea, padding, person }: View
   }
 }
 
-/** `personMask` is a square of bytes that covers `photo`. */
 export function createViewFrame(
   { data, width, height }: RgbaImage,
-  personMask: Uint8Array | null,
+  personMask: Float32Array,
   camera: PhotoCamera,
   faceProximity: Float32Array,
 ): ViewFrame {
@@ -125,8 +125,6 @@ export function createViewFrame(
     { length: 7 },
     () => new Float32Array(FRAME_SIZE * FRAME_SIZE),
   );
-  const mask = personMask && new Float32Array(personMask);
-  const maskSize = Math.sqrt(mask?.length ?? 0);
   const tapSpacing = Math.hypot(camera.axisX.x, camera.axisX.y) / CELLS_PER_UNIT / TAP_COUNT;
   const tapWeight = 1 / TAP_COUNT ** 2;
   for (let cell = 0; cell < red.length; cell++) {
@@ -157,9 +155,7 @@ export function createViewFrame(
     const luma = computeLuma(red[cell], green[cell], blue[cell]);
     contrast[cell] = Math.sqrt(Math.max(0, squaredLumaMean - luma * luma)) / (luma + 20);
     photoArea[cell] = 1;
-    if (mask) {
-      person[cell] = sampleField(mask, maskSize, x * maskSize - 0.5, y * maskSize - 0.5) / 255;
-    }
+    person[cell] = sampleMask(personMask, x, y);
   }
   const frame: ViewFrame = {
     channels: [red, green, blue],
