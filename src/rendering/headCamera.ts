@@ -1,20 +1,31 @@
 import { Mesh, type BufferGeometry, type Object3D, type PerspectiveCamera } from 'three';
 import { FIXED_FRAME } from '../constants/headSpace';
-import { lerp, RADIANS_PER_DEGREE, smoothstep } from '../core/math';
+import { clamp, lerp, RADIANS_PER_DEGREE } from '../core/math';
+import { TORSO_MIN_FRAME_Y } from '../core/mesh/torsoSurface';
 import type { OrbitView } from '../types/head';
 
 /** The photo is projected orthographically, so a long lens preserves the face's proportions. */
 const CAMERA_DISTANCE = 80;
 /** A narrow depth range, because expo-gl requests only 16 depth bits on Android. */
 const CLIP_RADIUS = 6;
-/** Size of a fitted frame relative to the head. */
-const FIT_MARGIN = 1.1;
-/** Hair below this height may leave the frame, so that long hair does not shrink the face. */
-const MIN_FRAME_Y = -2.2;
-/** Switch shows the generic head in the same frame. */
-const GENERIC_HEAD_EXTENT = { minY: -1.7, maxY: 1.21 };
-/** Height of the nose, towards which zooming in moves the centre of the view. */
-const FACE_CENTER_Y = -0.2;
+
+/** The composition of a head-and-shoulders portrait, in head space units. */
+const PORTRAIT = {
+  /** The frame's lower edge in a square picture, on the chest. */
+  bottomY: -2.3,
+  /** The generic head's crown, since Switch shows it in the same frame. */
+  minTopY: 1.21,
+  headroom: 0.22,
+  sideMargin: 0.14,
+  minWidth: 3.1,
+  /** Shoulders and hair below this height may leave the frame at its sides. */
+  minContainedY: -0.9,
+  /** The share of a tall picture's spare height that goes above the head. */
+  spareHeadroomShare: 0.3,
+};
+
+/** Zooming in moves the centre of the view to the face, which therefore stays in it at any yaw. */
+const FACE_CENTER = { y: -0.25, z: 0.68 };
 
 /** The rectangle that the camera shows at zoom 1, centred on the Y axis. */
 export interface CameraFrame {
@@ -29,9 +40,9 @@ export const FIXED_CAMERA_FRAME: CameraFrame = {
   centerY: FIXED_FRAME.centerY,
 };
 
-/** Returns the frame that contains the meshes of `object` at any yaw. */
+/** Returns the frame that contains the head, hair and hat of `object` at any yaw, down to the chest. */
 export function fitCameraFrame(object: Object3D): CameraFrame {
-  let { minY, maxY } = GENERIC_HEAD_EXTENT;
+  let maxY = PORTRAIT.minTopY;
   let maxSquaredRadius = 0;
   object.traverse((child) => {
     if (!(child instanceof Mesh)) return;
@@ -39,17 +50,25 @@ export function fitCameraFrame(object: Object3D): CameraFrame {
     for (let offset = 0; offset < array.length; offset += 3) {
       const y = array[offset + 1];
       const squaredRadius = array[offset] ** 2 + array[offset + 2] ** 2;
-      if (y < MIN_FRAME_Y) continue;
-      if (y < minY) minY = y;
+      if (y < PORTRAIT.minContainedY) continue;
       if (y > maxY) maxY = y;
       if (squaredRadius > maxSquaredRadius) maxSquaredRadius = squaredRadius;
     }
   });
+  const topY = maxY + PORTRAIT.headroom;
   return {
-    width: FIT_MARGIN * 2 * Math.sqrt(maxSquaredRadius),
-    height: FIT_MARGIN * (maxY - minY),
-    centerY: (minY + maxY) / 2,
+    width: Math.max(PORTRAIT.minWidth, 2 * (Math.sqrt(maxSquaredRadius) + PORTRAIT.sideMargin)),
+    height: topY - PORTRAIT.bottomY,
+    centerY: (topY + PORTRAIT.bottomY) / 2,
   };
+}
+
+/** Returns the height at which a picture `pictureHeight` tall is centred, with the torso running out of it. */
+function computePictureCenterY({ height, centerY }: CameraFrame, pictureHeight: number): number {
+  return Math.max(
+    centerY - (pictureHeight - height) * (0.5 - PORTRAIT.spareHeadroomShare),
+    TORSO_MIN_FRAME_Y + pictureHeight / 2,
+  );
 }
 
 /** Positive `yaw` moves `camera` towards +X and positive `pitch` moves it up. */
@@ -59,15 +78,19 @@ export function placeOrbitCamera(
   aspect: number,
   frame: CameraFrame,
 ): void {
-  const visibleHeight = Math.max(frame.height, frame.width / aspect) / zoom;
-  const centerY = lerp(frame.centerY, FACE_CENTER_Y, smoothstep(1, 2, zoom));
+  const pictureHeight = Math.max(frame.height, frame.width / aspect);
+  const visibleHeight = pictureHeight / zoom;
+  const faceWeight = clamp(2 - 2 / zoom, 0, 1);
+  const centerY = lerp(computePictureCenterY(frame, pictureHeight), FACE_CENTER.y, faceWeight);
+  const centerZ = FACE_CENTER.z * faceWeight;
   camera.position.setFromSphericalCoords(
     CAMERA_DISTANCE,
     (90 - pitch) * RADIANS_PER_DEGREE,
     yaw * RADIANS_PER_DEGREE,
   );
   camera.position.y += centerY;
-  camera.lookAt(0, centerY, 0);
+  camera.position.z += centerZ;
+  camera.lookAt(0, centerY, centerZ);
   camera.fov = (2 * Math.atan(visibleHeight / 2 / CAMERA_DISTANCE)) / RADIANS_PER_DEGREE;
   camera.aspect = aspect;
   camera.near = CAMERA_DISTANCE - CLIP_RADIUS;

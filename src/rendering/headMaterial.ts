@@ -1,15 +1,9 @@
-import {
-  LinearFilter,
-  Matrix4,
-  Vector2,
-  Vector3,
-  type RawShaderMaterial,
-  type Texture,
-} from 'three';
+import { LinearFilter, Vector2, Vector3, type RawShaderMaterial, type Texture } from 'three';
 import { MORPH_TARGET_NAMES, type MorphTargetName } from '../data/morphTargets';
 import type { Pose } from '../types/animation';
 import { MORPH_SHADER_CHUNK } from './morphTable';
 import { createShaderMaterial } from './shaderMaterial';
+import { SKINNING_SHADER_CHUNK } from './skinning';
 
 interface HeadTextures {
   atlas: Texture;
@@ -20,29 +14,25 @@ interface HeadTextures {
 
 interface HeadMaterial {
   material: RawShaderMaterial;
-  /** `headMatrix` is the head's rotation, which the material cancels on the bust. */
-  updateUniforms(pose: Pose, headMatrix: Matrix4): void;
+  updateUniforms(pose: Pose): void;
 }
 
 // Each channel of the crease map holds an upper-face pattern above a height and a lower-face one below.
-const VERTEX_SHADER = /* glsl */ `${MORPH_SHADER_CHUNK}
+const VERTEX_SHADER = /* glsl */ `${MORPH_SHADER_CHUNK}${SKINNING_SHADER_CHUNK}
 uniform float genericWeight;
-uniform mat4 torsoMatrix;
 uniform vec3 upperCreaseWeights;
 uniform vec3 lowerCreaseWeights;
 uniform vec2 cheekWeights;
 uniform vec2 eyeClosures;
 in vec2 uv;
 in vec3 genericPosition;
-in float torsoWeight;
 in float lashWeight;
 in float rimShade;
 out vec2 vUv;
 out vec4 vShadeWeights;
 
 void main() {
-  vec4 deformed = vec4(mix(position, genericPosition, genericWeight) + blendMorphTargets(), 1.0);
-  deformed = mix(deformed, torsoMatrix * deformed, torsoWeight);
+  vec4 deformed = applySkinning(mix(position, genericPosition, genericWeight) + blendMorphTargets());
   gl_Position = projectionMatrix * (modelViewMatrix * deformed);
   vUv = uv;
 
@@ -97,7 +87,6 @@ export function createHeadMaterial({
     morphEntries: { value: morphTexture },
     morphWeights: { value: new Float32Array(MORPH_TARGET_NAMES.length) },
     genericWeight: { value: 0 },
-    torsoMatrix: { value: new Matrix4() },
     upperCreaseWeights: { value: new Vector3() },
     lowerCreaseWeights: { value: new Vector3() },
     cheekWeights: { value: new Vector2() },
@@ -109,14 +98,13 @@ export function createHeadMaterial({
       vertexShader: VERTEX_SHADER,
       fragmentShader: FRAGMENT_SHADER,
     }),
-    updateUniforms({ genericWeight, morphWeights }, headMatrix) {
+    updateUniforms({ genericWeight, morphWeights }) {
       const getWeight = (name: MorphTargetName): number =>
         morphWeights[MORPH_TARGET_NAMES.indexOf(name)];
       uniforms.morphWeights.value.set(morphWeights);
       uniforms.genericWeight.value = genericWeight;
       // A texture is uploaded when it is first bound, so the first frame does not wait for this one.
       uniforms.genericMap.value = genericWeight > 0 ? genericAtlas : atlas;
-      uniforms.torsoMatrix.value.copy(headMatrix).invert();
       uniforms.upperCreaseWeights.value.set(
         getWeight('browOuterUpLeft'),
         getWeight('browDownLeft'),

@@ -1,5 +1,5 @@
-import { Group, Mesh, Vector3, type PerspectiveCamera } from 'three';
-import { RADIANS_PER_DEGREE, smoothstep } from '../core/math';
+import { Group, Mesh, type PerspectiveCamera } from 'three';
+import { smoothstep } from '../core/math';
 import { parseFaceMesh } from '../core/mesh/faceMesh';
 import {
   CREASE_MAP_NAME,
@@ -20,9 +20,7 @@ import type { HeadLoader } from './headLoader';
 import { createHeadMaterial } from './headMaterial';
 import { createMorphTable, createMorphTexture } from './morphTable';
 import { createOwnHair } from './ownHair';
-
-/** The top of the spine, about which the head rotates. */
-const NECK_PIVOT = new Vector3(0, -0.55, -0.15);
+import { createSkinning } from './skinning';
 
 export interface HeadScene {
   root: Group;
@@ -69,6 +67,8 @@ export async function loadHeadScene(
   );
   const head = Object.assign(new Group().add(...meshes), { name: 'head' });
   if (hair) head.add(hair.object);
+  const skinning = createSkinning(head);
+  skinning.bindMaterials(head);
   const fittedFrame = fitCameraFrame(head);
 
   let glasses: HeadAccessory | null = null;
@@ -97,15 +97,8 @@ export async function loadHeadScene(
       hair?.setOpacity(accessoryOpacity);
       glasses?.setOpacity(accessoryOpacity);
 
-      head.rotation.set(
-        pose.pitch * RADIANS_PER_DEGREE,
-        pose.yaw * RADIANS_PER_DEGREE,
-        pose.roll * RADIANS_PER_DEGREE,
-        'YXZ',
-      );
-      head.position.copy(NECK_PIVOT).applyQuaternion(head.quaternion).negate().add(NECK_PIVOT);
-      head.updateMatrix();
-      updateUniforms(pose, head.matrix);
+      skinning.applyPose(pose);
+      updateUniforms(pose);
     },
 
     setGlassesOn,

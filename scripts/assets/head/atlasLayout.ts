@@ -1,4 +1,5 @@
 import { Vector2 } from 'three';
+import { TORSO_TILE } from '../../../src/constants/headSpace';
 
 export interface AtlasTile {
   left: number;
@@ -14,11 +15,11 @@ export const ATLAS_TILES = {
   skin: { left: 0, top: 0, width: 1024, height: 896 },
   rightEye: { left: 0, top: 896, width: 128, height: 128 },
   leftEye: { left: 128, top: 896, width: 128, height: 128 },
-  base: { left: 256, top: 896, width: 128, height: 128 },
   upperTeeth: { left: 384, top: 896, width: 384, height: 64 },
   lowerTeeth: { left: 384, top: 960, width: 384, height: 64 },
   tongue: { left: 768, top: 896, width: 128, height: 128 },
   cavity: { left: 896, top: 896, width: 128, height: 128 },
+  torso: TORSO_TILE,
 } satisfies Record<string, AtlasTile>;
 
 /** Converts tile coordinates `u` and `v` in [0, 1] to atlas pixels. */

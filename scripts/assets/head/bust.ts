@@ -1,26 +1,26 @@
 import type { Vector3 } from 'three';
 import { smoothstep } from '../../../src/core/math';
-import { ATLAS_TILES, mapToAtlas } from './atlasLayout';
+import {
+  computeNeckShapeWeight,
+  GENERIC_TORSO_SHAPE,
+  moveOntoNeck,
+} from '../../../src/core/mesh/torsoSurface';
 import {
   computeMeanPosition,
-  createVertex,
   findBoundaryLoops,
   interpolateVertices,
   listEdges,
+  listVertices,
   mapSuccessors,
   memoizeByEdge,
   triangulateFaces,
-  triangulateGrid,
   type Face,
-  type TexturedFace,
   type Vertex,
 } from './surface';
 
-/** Radii of the underside's concentric rings, relative to the rim. */
-const BASE_RING_RADII = [1, 0.7, 0.35];
 const SMOOTHING_PASS_COUNT = 8;
 
-/** Returns the height of `position` above the curved surface at which the bust ends. */
+/** Returns the height of `position` above the curved surface at which the skin ends inside the torso. */
 export function measureHeightAboveBase({ x, y, z }: Vector3): number {
   return y - (-1.63 - 0.27 * z + 0.24 * x * x);
 }
@@ -64,19 +64,16 @@ export function findRim(triangles: readonly Face[]): Vertex[] {
   )!;
 }
 
-/** Returns the underside that closes `rim`. It has its own vertices, so that the edge stays sharp. */
-export function createBase(rim: readonly Vertex[]): TexturedFace[] {
-  const center = createVertex(computeMeanPosition(rim.map((vertex) => vertex.position)));
-  const rings = BASE_RING_RADII.map((radius) =>
-    rim.map(({ position }) => createVertex(position.clone().lerp(center.position, 1 - radius))),
-  );
-  for (const { position } of [...rings.slice(1).flat(), center])
-    position.y -= measureHeightAboveBase(position);
-  const rows = [...rings, rim.map(() => center)].reverse().map((ring) =>
-    [...ring, ring[0]].map((vertex) => {
-      const { x, z } = vertex.position;
-      return { vertex, texel: mapToAtlas(ATLAS_TILES.base, 0.5 + x / 2, 0.65 + z / 1.6) };
-    }),
-  );
-  return triangulateGrid(rows, 'base').filter(({ vertices }) => new Set(vertices).size === 3);
+/** Replaces the base mesh's flared neck with the cylinder that the torso encloses. */
+export function straightenNeck(skin: readonly Face[]): void {
+  for (const { position } of listVertices(skin)) {
+    const point = position.toArray();
+    moveOntoNeck(
+      point,
+      0,
+      GENERIC_TORSO_SHAPE.neckRadius,
+      computeNeckShapeWeight(position.y, position.z),
+    );
+    position.fromArray(point);
+  }
 }

@@ -19,7 +19,7 @@ const CLAY_LIGHT_DIRECTION = new Vector3(-0.25, 0.55, 0.8).normalize();
 
 const TILE_PAINTERS: Record<keyof typeof ATLAS_TILES, (tileUv: Vector2) => Vector3> = {
   skin: () => shadeClay(0.6),
-  base: () => shadeClay(0.45),
+  torso: () => shadeClay(0.45),
   leftEye: computeEyeColor,
   rightEye: computeEyeColor,
   upperTeeth: (tileUv) => computeTeethColor(UPPER_ARCH, tileUv),
@@ -46,7 +46,7 @@ export function paintGenericAtlas(
   skin: readonly TexturedFace[],
   occlusion: Map<Vertex, number>,
 ): Promise<Buffer> {
-  const pixels = new Uint8ClampedArray(ATLAS_SIZE * ATLAS_SIZE * 3);
+  const pixels = new Uint8ClampedArray(ATLAS_SIZE * ATLAS_HEIGHT * 3);
   for (const [tileName, tile] of Object.entries(ATLAS_TILES)) {
     const computeColor = TILE_PAINTERS[tileName as keyof typeof ATLAS_TILES];
     for (let y = tile.top; y < tile.top + tile.height; y++) {
@@ -64,8 +64,7 @@ export function paintGenericAtlas(
     (pixelIndex, [brightness]) => pixels.set([...shadeClay(brightness)], pixelIndex * 3),
   );
 
-  return sharp(pixels, { raw: { width: ATLAS_SIZE, height: ATLAS_SIZE, channels: 3 } })
-    .extend({ bottom: ATLAS_HEIGHT - ATLAS_SIZE, background: 'black' })
+  return sharp(pixels, { raw: { width: ATLAS_SIZE, height: ATLAS_HEIGHT, channels: 3 } })
     .jpeg({ quality: 92, chromaSubsampling: '4:4:4' })
     .toBuffer();
 }

@@ -2,7 +2,7 @@ import { FEATURE_GROUP_IDS } from '../../../src/types/layout';
 import { CONTROL_VERTICES } from '../makehuman/controlVertices';
 import { applyActionUnits } from './actionUnits';
 import { readBaseSurface } from './baseSurface';
-import { clipToBust, createBase, findRim, smoothShoulders } from './bust';
+import { clipToBust, smoothShoulders, straightenNeck } from './bust';
 import { lowerPalate, unwrapCavity } from './cavity';
 import { roundEarlobes } from './ears';
 import { createEyeball } from './eyeballs';
@@ -12,14 +12,16 @@ import { refineSkin } from './refine';
 import { triangulateFaces, type TexturedFace, type Vertex } from './surface';
 import { createTeeth, LOWER_ARCH, UPPER_ARCH } from './teeth';
 import { createTongue } from './tongue';
+import { createTorso, type TorsoSurface } from './torso';
 import { unwrapSkin } from './unwrap';
 
 export interface HeadSurface {
-  /** Skin, mouth cavity and the underside of the bust. */
+  /** Skin and mouth cavity. */
   shell: TexturedFace[];
   eyes: TexturedFace[];
   /** Both rows of teeth and the tongue. */
   teeth: TexturedFace[];
+  torso: TorsoSurface;
   controls: Vertex[];
 }
 
@@ -33,12 +35,14 @@ export function createHeadSurface(): HeadSurface {
   rigEyelid(surface, 'Left');
   rigEyelid(surface, 'Right');
   const triangles = clipToBust(refineSkin(refineSkin(triangulateFaces(surface.faces))));
-  const skin = triangles.filter(({ part }) => part === 'skin');
+  const skin = unwrapSkin(triangles.filter(({ part }) => part === 'skin'));
+  straightenNeck(skin);
   const cavity = triangles.filter(({ part }) => part === 'mouthInterior');
   return {
-    shell: [...unwrapSkin(skin), ...unwrapCavity(cavity), ...createBase(findRim(skin))],
+    shell: [...skin, ...unwrapCavity(cavity)],
     eyes: [...createEyeball(1), ...createEyeball(-1)],
     teeth: [...createTeeth(UPPER_ARCH), ...createTeeth(LOWER_ARCH), ...createTongue()],
+    torso: createTorso(),
     controls: FEATURE_GROUP_IDS.flatMap((groupId) =>
       CONTROL_VERTICES[groupId].map((index) => surface.vertices[index]),
     ),

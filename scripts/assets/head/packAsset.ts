@@ -1,10 +1,17 @@
 import type { Vector2 } from 'three';
 import { ATLAS_HEIGHT, ATLAS_SIZE } from '../../../src/constants/headSpace';
 import { HEAD_PART, type HeadAsset, type HeadSection } from '../../../src/core/mesh/headAsset';
+import { computeTorsoWeight } from '../../../src/core/mesh/skinning';
 import { MORPH_TARGET_NAMES, type MorphTargetName } from '../../../src/data/morphTargets';
 import type { HeadSurface } from './headSurface';
-import { computeEarWeight, computeNeckWeight, computeTorsoWeight } from './regions';
-import { computeNormals, type Face, type TexturedFace, type Vertex } from './surface';
+import { computeEarWeight, computeNeckWeight } from './regions';
+import {
+  computeNormals,
+  type Face,
+  type GridNode,
+  type TexturedFace,
+  type Vertex,
+} from './surface';
 
 /** Shorter morph deltas are omitted. */
 const MIN_DELTA_LENGTH = 0.0008;
@@ -45,15 +52,21 @@ function packMorphTargets(
 }
 
 export function packHeadAsset(
-  { shell, eyes, teeth, controls }: HeadSurface,
+  { shell, eyes, teeth, torso, controls }: HeadSurface,
   occlusion: Map<Vertex, number>,
 ): HeadAsset {
   const packedVertices: PackedVertex[] = [];
   const indices: number[] = [];
 
-  function packSection(name: HeadSection['name'], triangles: TexturedFace[]): HeadSection {
+  function packSection(
+    name: HeadSection['name'],
+    triangles: TexturedFace[],
+    orderedNodes: GridNode[] = [],
+  ): HeadSection {
     const [vertexStart, indexStart] = [packedVertices.length, indices.length];
     const copyIndices = new Map<Vertex, number[]>();
+    for (const node of orderedNodes)
+      copyIndices.set(node.vertex, [packedVertices.push({ ...node, part: triangles[0].part }) - 1]);
     for (const { vertices, texels, part } of triangles) {
       vertices.forEach((vertex, corner) => {
         const texel = texels[corner];
@@ -82,9 +95,10 @@ export function packHeadAsset(
     ),
     packSection('eyes', eyes),
     packSection('teeth', teeth),
+    packSection('torso', torso.triangles, torso.nodes),
   ];
   const vertices = packedVertices.map(({ vertex }) => vertex);
-  const normals = computeNormals([...shell, ...eyes, ...teeth]);
+  const normals = computeNormals([...shell, ...eyes, ...teeth, ...torso.triangles]);
   const packWeights = (getWeight: (vertex: Vertex) => number, parts?: Face['part'][]): Uint8Array =>
     Uint8Array.from(packedVertices, ({ vertex, part }) =>
       !parts || parts.includes(part) ? Math.round(255 * getWeight(vertex)) : 0,
@@ -105,8 +119,11 @@ export function packHeadAsset(
     eyelidWeights: packWeights((vertex) => vertex.eyelidWeight),
     lashWeights: packWeights((vertex) => vertex.lashWeight),
     earWeights: packWeights(({ position }) => computeEarWeight(position), ['skin']),
-    neckWeights: packWeights(({ position }) => computeNeckWeight(position), ['skin', 'base']),
-    torsoWeights: packWeights(({ position }) => computeTorsoWeight(position), ['skin', 'base']),
+    neckWeights: packWeights(({ position }) => computeNeckWeight(position), ['skin', 'torso']),
+    torsoWeights: packWeights(
+      ({ position: { y, z } }) => computeTorsoWeight(y, z),
+      ['skin', 'torso'],
+    ),
     ...packMorphTargets(packedVertices),
   };
 }

@@ -1,6 +1,6 @@
 import { rasterizeMesh } from '../../../src/core/raster/rasterize';
 import type { TexturedFace, Vertex } from './surface';
-import { ATLAS_SIZE } from '../../../src/constants/headSpace';
+import { ATLAS_HEIGHT, ATLAS_SIZE } from '../../../src/constants/headSpace';
 
 /** Calls `visit` with the interpolated attributes of each texel of `triangles` in an atlas `size` pixels wide. */
 export function forEachTexel(
@@ -16,7 +16,7 @@ export function forEachTexel(
     indices: [...vertices.keys()],
     attributes: Float32Array.from(vertices.flatMap(getAttributes)),
   };
-  rasterizeMesh(mesh, size, size, (start, end, values, steps) => {
+  rasterizeMesh(mesh, size, (size * ATLAS_HEIGHT) / ATLAS_SIZE, (start, end, values, steps) => {
     for (let pixelIndex = start; pixelIndex < end; pixelIndex++) {
       visit(
         pixelIndex,

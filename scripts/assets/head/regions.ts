@@ -1,6 +1,5 @@
 import type { Vector3 } from 'three';
 import { smoothstep } from '../../../src/core/math';
-import { measureHeightAboveBase } from './bust';
 import { evaluateCurve, type Curve } from './curves';
 
 /** Y of the border between the head and the neck as a function of Z. */
@@ -24,9 +23,4 @@ export function computeEarWeight({ x, y, z }: Vector3): number {
 
 export function computeNeckWeight(position: Vector3): number {
   return smoothstep(-0.03, 0.15, measureDepthBelowJaw(position));
-}
-
-export function computeTorsoWeight(position: Vector3): number {
-  const depth = Math.max(0, measureDepthBelowJaw(position));
-  return smoothstep(0.05, 0.85, depth / (depth + Math.max(0, measureHeightAboveBase(position))));
 }

@@ -13,8 +13,8 @@ export const CREASE_MAP_NAME = 'head_creases';
 export const HEAD_PART = {
   /** Face, ears, scalp and neck: one UV island. */
   skin: 0,
-  /** The underside of the bust. */
-  base: 1,
+  /** Collar, shoulders and chest: the grid of `torsoSurface.ts`, in which the neck ends. */
+  torso: 1,
   eyeball: 2,
   /** Mouth cavity, gums, teeth and tongue. Their texels are the same in every atlas. */
   mouthInterior: 3,
@@ -22,7 +22,7 @@ export const HEAD_PART = {
 
 /** The triangles of one draw call. They use only the vertices in the section's range. */
 export interface HeadSection {
-  name: 'face' | 'skull' | 'eyes' | 'teeth';
+  name: 'face' | 'skull' | 'eyes' | 'teeth' | 'torso';
   vertexStart: number;
   vertexEnd: number;
   indexStart: number;
@@ -51,7 +51,7 @@ export interface HeadAsset {
   earWeights: Uint8Array;
   /** Skin below the jaw and the skull. */
   neckWeights: Uint8Array;
-  /** 1 where the bust stays still while the head turns. */
+  /** The share of each vertex that follows the torso instead of the head. */
   torsoWeights: Uint8Array;
   /** Target `t` of `MORPH_TARGET_NAMES` owns the entries from `morphOffsets[t]` to `morphOffsets[t + 1]`. */
   morphOffsets: Uint32Array;

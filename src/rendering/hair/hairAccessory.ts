@@ -3,6 +3,7 @@ import { createAccessory, type HeadAccessory } from '../accessory';
 import type { GlassesFit } from '../glasses/glassesFit';
 import { displaceHair } from '../glasses/hairClearance';
 import type { ShadedMesh } from '../shaderMaterial';
+import { createTorsoWeightAttribute } from '../skinning';
 
 export interface HairAccessory extends HeadAccessory {
   /** Moves the hair clear of the head's glasses, whose `fit` is constant; null restores its own shape. */
@@ -17,6 +18,8 @@ export function createHairAccessory(
 ): HairAccessory {
   const position = meshes[0].geometry.attributes.position as BufferAttribute;
   const positions = position.array as Float32Array;
+  const torsoWeight = createTorsoWeightAttribute(positions);
+  for (const { geometry } of meshes) geometry.setAttribute('torsoWeight', torsoWeight);
   let displacedPositions: Float32Array | undefined;
   return {
     ...createAccessory('hair', meshes, texture),

@@ -6,8 +6,9 @@ import {
   type Texture,
 } from 'three';
 import { createShaderMaterial } from '../shaderMaterial';
+import { SKINNING_SHADER_CHUNK } from '../skinning';
 
-const VERTEX_SHADER = /* glsl */ `
+const VERTEX_SHADER = /* glsl */ `${SKINNING_SHADER_CHUNK}
 in vec2 uv;
 in vec4 color;
 out vec2 vUv;
@@ -16,7 +17,7 @@ out vec4 vFactor;
 void main() {
   vUv = uv;
   vFactor = vec4(encodeFactor(color.rgb), color.a);
-  gl_Position = projectionMatrix * (modelViewMatrix * vec4(position, 1.0));
+  gl_Position = projectionMatrix * (modelViewMatrix * applySkinning(position));
 }`;
 
 const FRAGMENT_SHADER = /* glsl */ `

@@ -48,7 +48,7 @@ describe('head asset', () => {
     expect(TEMPLATE_LAYOUT.flatMap(({ points }) => points)).toEqual(expectedPoints);
   });
 
-  test('is closed except at the two eye openings', () => {
+  test('is closed except at the two eye openings and inside the torso', () => {
     const getKey = (vertex) => asset.positions.subarray(3 * vertex, 3 * vertex + 3).join();
     const edges = triangles
       .slice(0, asset.sections.find(({ name }) => name === 'skull').indexEnd / 3)
@@ -59,7 +59,8 @@ describe('head asset', () => {
       ]);
     const edgeKeys = new Set(edges.map((edge) => edge.map(getKey).join()));
     const openEdges = edges.filter(
-      ([start, end]) => !edgeKeys.has([end, start].map(getKey).join()),
+      ([start, end]) =>
+        asset.torsoWeights[start] < 255 && !edgeKeys.has([end, start].map(getKey).join()),
     );
     expect(openEdges).toHaveLength(2 * 28);
     for (const [vertex] of openEdges)

@@ -9,7 +9,7 @@ import {
   loadTestScene,
 } from './sceneFixtures';
 
-const HEAD_MESH_NAMES = ['face', 'skull', 'eyes', 'teeth'];
+const HEAD_MESH_NAMES = ['face', 'skull', 'eyes', 'teeth', 'torso'];
 const faceMesh = createFaceMesh();
 const listDrawnNames = (root) => listDrawnMeshes(root).map(({ name }) => name);
 
@@ -92,7 +92,9 @@ test.each([0.6, 1])('an afro stays in the view at aspect %d', async (aspect) => 
     hairStyleId: 'afro',
     glassesOn: true,
   });
-  const vertices = listDrawnMeshes(root).flatMap(listWorldVertices);
+  const vertices = listDrawnMeshes(root)
+    .filter(({ name }) => name !== 'torso')
+    .flatMap(listWorldVertices);
   const camera = new PerspectiveCamera();
   for (const yaw of [0, 35, -80]) {
     placeCamera(camera, { yaw, pitch: 0, zoom: 1 }, aspect);

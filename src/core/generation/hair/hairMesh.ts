@@ -1,4 +1,4 @@
-import { ATLAS_HEIGHT, ATLAS_SIZE } from '../../../constants/headSpace';
+import { ATLAS_HEIGHT, ATLAS_SIZE, TORSO_TILE } from '../../../constants/headSpace';
 import { lerp, smoothstep } from '../../math';
 import type { OwnHairMesh } from '../../mesh/faceMesh';
 import { CHART_SIZE, getChartPoint } from '../../mesh/headChart';
@@ -81,7 +81,8 @@ export function triangulateShell({ radii, coverage, thicknesses }: HairShell): S
     const [u, v] = [columnRatios[cell % CHART_SIZE], rowRatios[Math.floor(cell / CHART_SIZE)]];
     uvs[cell * 2] = lerp(ATLAS_PADDING, ATLAS_SIZE - ATLAS_PADDING, u) / ATLAS_SIZE;
     uvs[cell * 2 + 1] =
-      lerp(ATLAS_SIZE + ATLAS_PADDING, ATLAS_HEIGHT - ATLAS_PADDING, v) / ATLAS_HEIGHT;
+      lerp(TORSO_TILE.top + TORSO_TILE.height + ATLAS_PADDING, ATLAS_HEIGHT - ATLAS_PADDING, v) /
+      ATLAS_HEIGHT;
   }
   return { positions, normals: computeVertexNormals(positions, indices), uvs, opacities, indices };
 }

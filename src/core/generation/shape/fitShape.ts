@@ -1,6 +1,7 @@
 import type { HeadAsset } from '../../mesh/headAsset';
 import { computeVertexNormals } from '../../mesh/normals';
-import { fitNeck } from '../body/fitNeck';
+import { GENERIC_TORSO_SHAPE } from '../../mesh/torsoSurface';
+import { shapeBody } from '../body/shapeBody';
 import type { Silhouette } from '../parsing/silhouette';
 import { projectSurface, type ProjectedSurface } from '../texture/projection';
 import { computeViewOffsets, deformHead, type DeformedHead } from './deformHead';
@@ -18,7 +19,7 @@ export function fitShape(
   const deformed = deformHead(asset, shape);
   const { positions } = deformed;
   const viewOffsets = computeViewOffsets(asset, shape, positions);
-  fitNeck(asset, positions, silhouette);
+  shapeBody(asset, positions, GENERIC_TORSO_SHAPE);
   if (silhouette) fitEars(asset, positions, silhouette, shape.symmetry);
   const normals = computeVertexNormals(positions, asset.indices, asset.weldIndices);
   return { ...deformed, ...projectSurface(positions, normals, shape.camera, viewOffsets) };

@@ -30,11 +30,7 @@ export function* paintSkin(atlas: Atlas, portrait: FittedPortrait): Steps<Uint8A
   const skinFill = computeSkinFill(asset, maskSamples(samples, masks.fillSource), analysis);
   setSkinAttributes(attributes, asset, skinFill, eyes);
   const skinLayer = createSkinLayer(atlas, getSkinTile());
-  const [skin, base] = [HEAD_PART.skin, HEAD_PART.base].map((part) => ({
-    uvs: asset.uvs,
-    indices: selectPartIndices(asset, part),
-    attributes,
-  }));
+  const skin = { uvs: asset.uvs, indices: selectPartIndices(asset, HEAD_PART.skin), attributes };
   const { pixels } = atlas;
   const photoLayers = createPhotoLayers(photo, shape.camera, [{ pixels, mask: masks.bare }]);
   if (masks.hiddenBrows) {
@@ -46,7 +42,6 @@ export function* paintSkin(atlas: Atlas, portrait: FittedPortrait): Steps<Uint8A
   yield;
   paintLayers(atlas, skin, [skinLayer, ...photoLayers]);
   mirrorHiddenSide(atlas, skin, head, shape);
-  paintLayers(atlas, base, [skinLayer]);
   const { symmetry } = shape;
   return computeRimShades({
     asset,

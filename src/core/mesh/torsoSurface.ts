@@ -1,0 +1,198 @@
+import { clamp, lerp, smoothstep } from '../math';
+import { computeTorsoWeight } from './skinning';
+
+// The torso is a grid. Its columns run around the body from the spine over the subject's right
+// shoulder, the chest and the left shoulder to the spine. Its rows run from inside the neck over the
+// collar and the shoulders to the centre of the underside. Lengths are in head space units.
+
+export const TORSO_COLUMN_COUNT = 57;
+
+/** Columns from the middle of the chest to the ridge of a shoulder. */
+export const SHOULDER_COLUMN_OFFSET = 18;
+
+export const TORSO_CENTER_COLUMN = (TORSO_COLUMN_COUNT - 1) / 2;
+
+/** The underside is below this height wherever a frame around the face can show it. */
+export const TORSO_MIN_FRAME_Y = -4.25;
+
+/** The neck is an elliptical cylinder whose axis leans forwards by `slope`. */
+const NECK = { centerY: -1, centerZ: -0.1, slope: 0.16, baseDepth: 0.14, depthPerRadius: 0.74 };
+
+/** Heights at which the torso leaves a bare neck. */
+const NECK_BASE = { frontY: -1.52, sideY: -1.17, backY: -1.08 };
+
+/** The rows of a collar, from its lining over its edge to its foot, as shares of its measures. */
+const COLLAR_ROWS = [
+  { height: 0.5, thickness: 0, offset: -0.04 },
+  { height: 1, thickness: 0.55, offset: -0.008 },
+  { height: 0.88, thickness: 0.9, offset: 0.002 },
+  { height: 0.45, thickness: 1.05, offset: 0.004 },
+];
+
+/** A cross-section: a superellipse whose height varies between its front, sides and back. */
+type Ring = [
+  halfWidth: number,
+  sideY: number,
+  frontY: number,
+  backY: number,
+  frontZ: number,
+  backZ: number,
+  exponent: number,
+];
+
+/** An average clothed adult from the base of the neck down. The last rows round off the underside. */
+const BODY_RINGS: Ring[] = [
+  [0.55, -1.25, -1.59, -1.16, 0.345, -0.67, 2],
+  [0.62, -1.33, -1.66, -1.24, 0.36, -0.71, 2],
+  [0.73, -1.4, -1.73, -1.32, 0.385, -0.76, 2],
+  [0.88, -1.47, -1.8, -1.41, 0.42, -0.81, 2],
+  [1.06, -1.545, -1.87, -1.5, 0.46, -0.86, 2],
+  [1.26, -1.62, -1.94, -1.59, 0.5, -0.91, 2],
+  [1.46, -1.69, -2.01, -1.68, 0.54, -0.95, 2.05],
+  [1.65, -1.76, -2.09, -1.78, 0.58, -0.99, 2.1],
+  [1.82, -1.85, -2.17, -1.89, 0.62, -1.03, 2.2],
+  [1.96, -1.98, -2.27, -2.02, 0.665, -1.07, 2.3],
+  [2.07, -2.15, -2.39, -2.18, 0.715, -1.11, 2.4],
+  [2.16, -2.37, -2.55, -2.38, 0.775, -1.15, 2.5],
+  [2.23, -2.65, -2.77, -2.65, 0.85, -1.18, 2.6],
+  [2.28, -2.98, -3.07, -3, 0.94, -1.2, 2.7],
+  [2.31, -3.33, -3.45, -3.4, 1.02, -1.2, 2.8],
+  [2.33, -3.7, -3.87, -3.85, 1.06, -1.17, 2.8],
+  [2.34, -4.05, -4.3, -4.3, 1.07, -1.13, 2.8],
+  [2.33, -4.25, -4.6, -4.6, 1.06, -1.1, 2.8],
+  [2.29, -4.34, -4.7, -4.7, 1.02, -1.06, 2.8],
+  [2.2, -4.39, -4.74, -4.74, 0.93, -0.97, 2.8],
+  [0.01, -4.74, -4.74, -4.74, 0.01, -0.01, 2.8],
+];
+
+/** The row at the foot of the collar, which lies on a bare neck. */
+export const NECK_BASE_ROW = COLLAR_ROWS.length;
+
+export const TORSO_ROW_COUNT = NECK_BASE_ROW + 1 + BODY_RINGS.length;
+
+export interface ShoulderShape {
+  /** A factor for the distance from the neck. */
+  widthScale: number;
+  /** Added to the height of the shoulder line beside the neck, and at the arm. */
+  innerLift: number;
+  outerLift: number;
+}
+
+export interface TorsoShape {
+  neckRadius: number;
+  /** The subject's right (-X), then left. */
+  shoulders: [ShoulderShape, ShoulderShape];
+  /** Heights above `NECK_BASE`, and the distance from the neck. */
+  collar: { frontHeight: number; sideHeight: number; thickness: number };
+}
+
+const GENERIC_SHOULDER: ShoulderShape = { widthScale: 1, innerLift: 0, outerLift: 0 };
+
+export const GENERIC_TORSO_SHAPE: TorsoShape = {
+  neckRadius: 0.51,
+  shoulders: [GENERIC_SHOULDER, GENERIC_SHOULDER],
+  collar: { frontHeight: 0, sideHeight: 0, thickness: 0 },
+};
+
+export function getNeckCenterZ(y: number): number {
+  return NECK.centerZ + NECK.slope * (y - NECK.centerY);
+}
+
+/** Returns the neck's radius along Z for its radius along X. */
+export function getNeckDepth(neckRadius: number): number {
+  return NECK.baseDepth + NECK.depthPerRadius * neckRadius;
+}
+
+/** Returns the angle of `column` in radians: 0 on the chest and ±π/2 on the shoulders. */
+export function getTorsoAzimuth(column: number): number {
+  const offset = Math.abs(column - TORSO_CENTER_COLUMN);
+  const quarterTurns =
+    Math.min(1, offset / SHOULDER_COLUMN_OFFSET) +
+    Math.max(0, offset - SHOULDER_COLUMN_OFFSET) / (TORSO_CENTER_COLUMN - SHOULDER_COLUMN_OFFSET);
+  return (Math.sign(column - TORSO_CENTER_COLUMN) * quarterTurns * Math.PI) / 2;
+}
+
+/** Returns the parabola through `back`, `side` and `front` at `cosine` -1, 0 and 1. */
+function interpolateAround(back: number, side: number, front: number, cosine: number): number {
+  return side + (cosine * (front - back)) / 2 + cosine ** 2 * ((front + back) / 2 - side);
+}
+
+function computeCollarPoint(
+  { neckRadius, collar }: TorsoShape,
+  { height, thickness, offset }: (typeof COLLAR_ROWS)[number],
+  azimuth: number,
+): number[] {
+  const cosine = Math.cos(azimuth);
+  const collarHeight = lerp(collar.sideHeight, collar.frontHeight, smoothstep(0.3, 1, cosine));
+  const y =
+    interpolateAround(NECK_BASE.backY, NECK_BASE.sideY, NECK_BASE.frontY, cosine) +
+    height * (collarHeight + 0.03);
+  const distance = offset + thickness * collar.thickness * smoothstep(0, 0.2, collarHeight);
+  return [
+    (neckRadius + distance) * Math.sin(azimuth),
+    y,
+    getNeckCenterZ(y) + (getNeckDepth(neckRadius) + distance) * cosine,
+  ];
+}
+
+function computeBodyPoint(shape: TorsoShape, ring: Ring, azimuth: number): number[] {
+  const [halfWidth, sideY, frontY, backY, frontZ, backZ, exponent] = ring;
+  const genericRadius = GENERIC_TORSO_SHAPE.neckRadius;
+  const shoulderRatio = clamp((halfWidth - genericRadius) / 1.3, 0, 1);
+  // Wide rings take more columns on the chest, where the texture needs them.
+  const angle = azimuth - 0.14 * shoulderRatio * Math.sin(2 * azimuth);
+  const [sine, cosine] = [Math.sin(angle), Math.cos(angle)];
+  const radius = (Math.abs(sine) ** exponent + Math.abs(cosine) ** exponent) ** (-1 / exponent);
+  const [right, left] = shape.shoulders;
+  const blendSides = (name: keyof ShoulderShape): number =>
+    lerp(right[name], left[name], (1 + sine) / 2);
+  const upperWeight = smoothstep(-4.2, -2, sideY);
+  const neckGrowth = (shape.neckRadius - genericRadius) * (1 - shoulderRatio) * upperWeight;
+  const width =
+    halfWidth +
+    neckGrowth +
+    Math.max(0, halfWidth - genericRadius) * (blendSides('widthScale') - 1);
+  const depth = (frontZ - backZ) / 2 + NECK.depthPerRadius * neckGrowth;
+  const lift = lerp(blendSides('innerLift'), blendSides('outerLift'), shoulderRatio) * upperWeight;
+  // The shoulders' ridge lies behind the middle of the chest.
+  const ridgeShift = -0.12 * shoulderRatio * (radius * sine) ** 2;
+  return [
+    width * radius * sine,
+    interpolateAround(backY + lift, sideY + lift, frontY + 0.4 * lift, cosine),
+    (frontZ + backZ) / 2 + depth * radius * cosine + ridgeShift,
+  ];
+}
+
+/** Returns XYZ per grid vertex, row by row. */
+export function computeTorsoPositions(shape: TorsoShape): Float32Array {
+  const positions = new Float32Array(3 * TORSO_COLUMN_COUNT * TORSO_ROW_COUNT);
+  for (let column = 0; column < TORSO_COLUMN_COUNT; column++) {
+    const azimuth = getTorsoAzimuth(column);
+    const points = [
+      ...COLLAR_ROWS.map((row) => computeCollarPoint(shape, row, azimuth)),
+      computeCollarPoint(shape, { height: 0, thickness: 1.1, offset: 0.008 }, azimuth),
+      ...BODY_RINGS.map((ring) => computeBodyPoint(shape, ring, azimuth)),
+    ];
+    points.forEach((point, row) => positions.set(point, 3 * (row * TORSO_COLUMN_COUNT + column)));
+  }
+  return positions;
+}
+
+/** Returns how fully the generic head's skin at `y` and `z` takes the neck's cylindrical shape. */
+export function computeNeckShapeWeight(y: number, z: number): number {
+  return smoothstep(0, 0.75, computeTorsoWeight(y, z));
+}
+
+/** Moves the XYZ point at `offset` of `positions` by `weight` towards a neck of `neckRadius`. */
+export function moveOntoNeck(
+  positions: Float32Array | number[],
+  offset: number,
+  neckRadius: number,
+  weight: number,
+): void {
+  const centerZ = getNeckCenterZ(positions[offset + 1]);
+  const [x, z] = [positions[offset], positions[offset + 2] - centerZ];
+  const scale = lerp(1, 1 / Math.hypot(x / neckRadius, z / getNeckDepth(neckRadius)), weight);
+  positions[offset] = x * scale;
+  positions[offset + 2] = centerZ + z * scale;
+}
