@@ -8,8 +8,15 @@ export interface AssetRangeReader {
 }
 
 /** RPC methods that the worker page calls on its host. */
-export interface HostMethods extends AssetRangeReader {
-  reportReady(): void;
+export interface HostMethods extends Pick<AssetRangeReader, 'getAssetByteCount'> {
+  /** Posts the range as data frames of `transferId`, then resolves. */
+  postAssetRange(
+    transferId: number,
+    name: string,
+    byteOffset: number,
+    byteCount: number,
+  ): Promise<void>;
+  reportReady(hasWebAssembly: boolean): void;
   reportProgress(jobId: number, ratio: number): void;
   writeChunk(jobId: number, data: Base64): Promise<void>;
 }

@@ -38,13 +38,13 @@ async function mountHost() {
 /** Runs a page in the newest WebView, connected only through `injectJavaScript` and `onMessage`. */
 async function startPage(runJob) {
   const webView = mockWebViews.at(-1);
-  const { rpc, receiveFrame } = createRpcChannel({ runJob }, (data) =>
+  const { rpc, receiveFrame, takeData } = createRpcChannel({ runJob }, (data) =>
     webView.props.onMessage({ nativeEvent: { data } }),
   );
   webView.injectJavaScript = (script) =>
     runInNewContext(script, { window: { receiveHostFrame: receiveFrame } });
-  await rpc.reportReady();
-  return rpc;
+  await rpc.reportReady(true);
+  return { host: rpc, takeData };
 }
 
 test('mounts the page at 1×1 on a secure origin and allows no other URL', async () => {
@@ -60,11 +60,11 @@ test('mounts the page at 1×1 on a secure origin and allows no other URL', async
 
 test('runs a job that reads a range of an asset', async () => {
   const mediaWorker = await mountHost();
-  const host = await startPage(async (_jobId, name, request) => [
+  const { host, takeData } = await startPage(async (_jobId, name, request) => [
     name,
     request,
     await host.getAssetByteCount('aac_encoder'),
-    await host.readAssetRange('aac_encoder', 6, 3),
+    await host.postAssetRange(0, 'aac_encoder', 6, 3).then(() => takeData(0)),
   ]);
 
   expect(await mediaWorker.synthesizeSpeech('"\\\n')).toEqual([

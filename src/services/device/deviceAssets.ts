@@ -2,6 +2,7 @@ import { File } from 'expo-file-system';
 import { readAsStringAsync } from 'expo-file-system/legacy';
 import type { AssetReader } from '../../types/mediaWorker';
 import type { AssetRangeReader } from '../../types/workerProtocol';
+import { logError } from '../common/logger';
 import { getBundledAsset } from '../mediaWorker/bundledAssets';
 
 /** The result of the latest `getAssetUri` call for each asset name. */
@@ -20,7 +21,7 @@ async function downloadAsset(name: string): Promise<string> {
  */
 function getAssetUri(name: string): Promise<string> {
   const uri = Promise.resolve(assetUris.get(name))
-    .catch(() => undefined)
+    .catch((error: unknown) => logError('downloadAsset', error))
     .then((knownUri) => (knownUri && new File(knownUri).exists ? knownUri : downloadAsset(name)));
   assetUris.set(name, uri);
   return uri;

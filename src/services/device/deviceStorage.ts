@@ -1,5 +1,6 @@
 import { toByteArray } from 'base64-js';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import type { AppStorage } from '../../types/storage';
 import { keyValueStorage } from './keyValueStorage';
 
@@ -38,6 +39,8 @@ export const deviceStorage: AppStorage = {
   },
 
   async appendFile(path, data) {
+    if (Platform.OS === 'android')
+      return getFile(path).write(data, { encoding: 'base64', append: true });
     // On iOS, `File.write` with `append` calls `FileHandle.write(_:)`, which raises an
     // Objective-C exception on a full disk. `writeBytes` throws an ordinary error.
     const handle = getFile(path).open(FileMode.Append);

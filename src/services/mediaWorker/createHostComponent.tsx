@@ -1,5 +1,6 @@
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { logRejection } from '../common/logger';
 import type { MediaWorkerClient } from './client';
 
 export interface WorkerPageProps {
@@ -19,7 +20,7 @@ export function createHostComponent(
 
     // After a failed read, pending jobs time out; that changes `key` and repeats the read.
     useEffect(() => {
-      readPageHtml().then(setHtml, console.error);
+      void logRejection('readPageHtml', readPageHtml().then(setHtml));
     }, [key]);
 
     return html && <WorkerPage key={key} html={html} onFrame={connection.receiveFrame} />;

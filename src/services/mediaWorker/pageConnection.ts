@@ -1,7 +1,7 @@
 import { createRpcChannel } from '../../core/rpc/rpcChannel';
 import type { JobOptions } from '../../types/mediaWorker';
 import type { AssetRangeReader, HostMethods, PageMethods } from '../../types/workerProtocol';
-import { JobCancelledError } from './errors';
+import { JobCancelledError, WebAssemblyUnavailableError } from './errors';
 
 const STALL_CHECK_INTERVAL_MS = 1000;
 
@@ -35,16 +35,19 @@ export function createPageConnection({
   const jobs = new Map<number, PendingJob>();
   let nextJobId = 0;
   let isReady = false;
+  let hasWebAssembly = true;
   let idleDurationMs = 0;
   let stallTimer: ReturnType<typeof setInterval> | undefined;
 
-  const { rpc, receiveFrame } = createRpcChannel<PageMethods, HostMethods>(
+  const { rpc, receiveFrame, postData } = createRpcChannel<PageMethods, HostMethods>(
     {
       getAssetByteCount: assets.getAssetByteCount,
-      readAssetRange: assets.readAssetRange,
-      reportReady: () => {
-        if (isReady) return onFailure('the page reloaded');
+      postAssetRange: async (transferId, ...range): Promise<void> =>
+        postData(transferId, await assets.readAssetRange(...range)),
+      reportReady: (pageHasWebAssembly) => {
+        if (isReady) return onFailure('reportReady received while isReady=true');
         isReady = true;
+        hasWebAssembly = pageHasWebAssembly;
         jobs.forEach((job) => job.start());
       },
       reportProgress: (jobId, ratio) => jobs.get(jobId)?.options.onProgress?.(ratio),
@@ -77,8 +80,10 @@ export function createPageConnection({
 
       const job: PendingJob = {
         options,
-        start: () =>
-          rpc.runJob(jobId, name, request).then((result) => settleJob(resolve, result), job.fail),
+        start: () => {
+          if (!hasWebAssembly) return job.fail(new WebAssemblyUnavailableError(`job name=${name}`));
+          rpc.runJob(jobId, name, request).then((result) => settleJob(resolve, result), job.fail);
+        },
         fail: (error) => settleJob(reject, error),
       };
 

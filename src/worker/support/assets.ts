@@ -1,8 +1,8 @@
 import { decodeBase64 } from './base64';
 import { hostAssets } from './hostChannel';
 
-/** In base64, with its RPC envelope, a range of this size fits three frames. */
-const RANGE_BYTE_COUNT = 430 * 1024;
+/** In base64, a range of this size fills three frames. */
+const RANGE_BYTE_COUNT = 432 * 1024;
 /** Overlaps the host's reads with decoding here, without saturating the host's thread. */
 const CONCURRENT_RANGE_COUNT = 3;
 

@@ -11,6 +11,7 @@ type JobHandler = (request: unknown, context: JobContext) => Promise<unknown>;
 
 const pageGlobals = globalThis as unknown as PageGlobals;
 const abortControllers = new Map<number, AbortController>();
+let nextTransferId = 0;
 let jobHandlers: Partial<Record<string, JobHandler>> = {};
 
 async function runJob(jobId: number, name: string, request: unknown): Promise<unknown> {
@@ -29,16 +30,23 @@ async function runJob(jobId: number, name: string, request: unknown): Promise<un
   }
 }
 
-const { rpc, receiveFrame } = createRpcChannel<HostMethods, PageMethods>(
+const { rpc, receiveFrame, takeData } = createRpcChannel<HostMethods, PageMethods>(
   { runJob, cancelJob: (jobId) => abortControllers.get(jobId)?.abort() },
   (frame) => pageGlobals.ReactNativeWebView.postMessage(frame),
 );
 
-export const hostAssets: AssetRangeReader = rpc;
+export const hostAssets: AssetRangeReader = {
+  getAssetByteCount: (name) => rpc.getAssetByteCount(name),
+  async readAssetRange(...range) {
+    const transferId = nextTransferId++;
+    await rpc.postAssetRange(transferId, ...range);
+    return takeData(transferId);
+  },
+};
 
 /** Starts answering the host's calls with `handlers`. A page's entry point calls it once. */
 export function serveJobs<Jobs>(handlers: JobHandlers<Jobs>): void {
   jobHandlers = handlers as Record<string, JobHandler>;
   pageGlobals.receiveHostFrame = receiveFrame;
-  void rpc.reportReady.asEvent();
+  void rpc.reportReady.asEvent(typeof WebAssembly !== 'undefined');
 }

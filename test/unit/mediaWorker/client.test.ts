@@ -4,6 +4,10 @@ import {
   JobCancelledError,
   WorkerUnavailableError,
 } from '../../../src/services/mediaWorker/errors';
+import {
+  describeJobFailure,
+  retryAfterRestart,
+} from '../../../src/services/mediaWorker/jobFailures';
 
 const STALL_TIMEOUT_MS = 5000;
 
@@ -17,10 +21,10 @@ function createClient() {
     stallTimeoutMs: STALL_TIMEOUT_MS,
     postFrame: (frame) => page.receiveFrame(frame),
   });
-  async function mountPage(runJob) {
+  async function mountPage(runJob, hasWebAssembly = true) {
     const methods = { runJob: jest.fn(runJob), cancelJob: jest.fn() };
     page = createRpcChannel(methods, client.pageStore.getState().connection.receiveFrame);
-    await page.rpc.reportReady.asEvent();
+    await page.rpc.reportReady.asEvent(hasWebAssembly);
     await jest.advanceTimersByTimeAsync(0);
     return { ...methods, host: page.rpc };
   }
@@ -119,4 +123,24 @@ test('neither an idle page nor one that reports progress is stalled', async () =
   }
 
   expect(pageStore.getState().key).toBe(0);
+});
+
+test('a page without WebAssembly runs no job, and the message names Lockdown Mode', async () => {
+  const { mediaWorker, mountPage } = createClient();
+  const rejection = getRejection(mediaWorker.generateModel({}));
+  const { runJob } = await mountPage(waitForever, false);
+
+  expect(describeJobFailure(await rejection, 'Try again.')).toMatch(/^Lockdown Mode/);
+  expect(runJob).not.toHaveBeenCalled();
+});
+
+test('retryAfterRestart repeats a job on the new page', async () => {
+  const client = createClient();
+  await client.mountPage(waitForever);
+  const result = retryAfterRestart(() => client.mediaWorker.generateModel({}));
+
+  client.restartPage('terminated');
+  await client.mountPage(() => 'model');
+
+  expect(await result).toBe('model');
 });

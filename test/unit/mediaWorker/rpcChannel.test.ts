@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { runInNewContext } from 'node:vm';
 import { createDeliveryScript, createRpcChannel } from '../../../src/core/rpc/rpcChannel';
 
@@ -43,4 +44,29 @@ test('the delivery script passes any text as data', () => {
 
   expect(runInNewContext(createDeliveryScript(frame), { window: { receiveHostFrame } })).toBe(true);
   expect(receiveHostFrame.mock.calls).toEqual([[frame]]);
+});
+
+test('an error keeps its cause', async () => {
+  const thrownError = new Error('outer', { cause: new RangeError('inner') });
+  const { rpc } = connectChannels({ throwValue: () => Promise.reject(thrownError) });
+
+  await expect(rpc.throwValue()).rejects.toMatchObject({
+    cause: { name: 'RangeError', message: 'inner' },
+  });
+});
+
+test('data arrives whole through the delivery script, without JSON', () => {
+  const receiver = createRpcChannel({}, () => {});
+  const window = { receiveHostFrame: receiver.receiveFrame };
+  const sender = createRpcChannel({}, (frame) =>
+    runInNewContext(createDeliveryScript(frame), { window }),
+  );
+  const transfers = [400_000, 1].map((byteCount) => randomBytes(byteCount).toString('base64'));
+  const stringify = jest.spyOn(JSON, 'stringify');
+
+  transfers.forEach((data, transferId) => sender.postData(transferId, data));
+
+  expect(stringify).not.toHaveBeenCalled();
+  expect(transfers.every((data, transferId) => receiver.takeData(transferId) === data)).toBe(true);
+  expect(receiver.takeData(0)).toBe('');
 });
