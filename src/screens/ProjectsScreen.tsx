@@ -1,14 +1,12 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactElement } from 'react';
 import { IconButton } from '../components/common/IconButton';
-import { NoticeCard } from '../components/common/NoticeCard';
 import { PillButton } from '../components/common/PillButton';
 import { Screen } from '../components/common/Screen';
 import { StatusMessage } from '../components/common/StatusMessage';
 import { EmptyProjects } from '../components/projects/EmptyProjects';
 import { ProjectGrid } from '../components/projects/ProjectGrid';
 import { ProjectMenu } from '../components/projects/ProjectMenu';
-import { spacing } from '../constants/theme';
+import { UnreadableNotice } from '../components/projects/UnreadableNotice';
 import { useProjectStore, useProjectStoreApi } from '../contexts/ProjectStoreContext';
 import { sortRecords } from '../core/projects/projectRecord';
 import { useFocusedRecords } from '../hooks/projects/useFocusedRecords';
@@ -17,27 +15,16 @@ import { selectProjectRoute } from '../services/model/modelStatus';
 import type { ScreenProps } from '../types/navigation';
 import type { Project } from '../types/project';
 
-function describeUnreadableProjects(unreadableCount: number): string {
-  return unreadableCount === 1
-    ? 'One saved face cannot be opened by this version of Facelet. It has not been changed.'
-    : `${unreadableCount} saved faces cannot be opened by this version of Facelet. They have not been changed.`;
-}
-
 export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>): ReactElement {
   const store = useProjectStoreApi();
   const loadState = useProjectStore((state) => state.loadState);
-  const unreadableCount = useProjectStore((state) => state.unreadableProjects.length);
   const records = useFocusedRecords();
-  const sortedRecords = useMemo(() => sortRecords(Object.values(records)), [records]);
+  const sortedRecords = sortRecords(Object.values(records));
   const [menuProject, setMenuProject] = useState<Project | null>(null);
   usePendingPhoto();
 
-  const handleOpen = useCallback(
-    ({ id: projectId }: Project) => {
-      navigation.navigate(selectProjectRoute(store.getState().records[projectId]), { projectId });
-    },
-    [navigation, store],
-  );
+  const handleOpen = ({ id: projectId }: Project): void =>
+    navigation.navigate(selectProjectRoute(store.getState().records[projectId]), { projectId });
 
   return (
     <Screen
@@ -59,13 +46,8 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>): ReactEl
         )
       }
     >
-      {unreadableCount > 0 && (
-        <NoticeCard
-          tone="warning"
-          message={describeUnreadableProjects(unreadableCount)}
-          style={styles.notice}
-        />
-      )}
+      <UnreadableNotice status="newer" />
+      <UnreadableNotice status="corrupt" />
       {loadState === 'loading' && <StatusMessage isLoading title="Opening your faces" />}
       {loadState === 'failed' && (
         <StatusMessage
@@ -85,7 +67,3 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>): ReactEl
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { marginBottom: spacing.sm },
-});

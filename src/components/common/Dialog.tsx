@@ -1,105 +1,22 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, spacing } from '../../constants/theme';
-import { AppText } from './AppText';
-import { Card } from './Card';
+import type { ReactElement } from 'react';
+import { DialogCard, type DialogCardProps } from './DialogCard';
 import { Overlay } from './Overlay';
-import { PillButton } from './PillButton';
 
-interface DialogProps {
+interface DialogProps extends DialogCardProps {
   isVisible: boolean;
-  title: string;
-  message?: string;
-  confirmLabel: string;
-  isDestructive?: boolean;
-  isBusy?: boolean;
-  /** Makes a tap on the backdrop close the keyboard instead of the dialog. */
-  hasUnsavedInput?: boolean;
-  onConfirm: () => void;
-  onCancel: () => void;
-  children?: ReactNode;
 }
 
-export function Dialog({
-  isVisible,
-  title,
-  message,
-  confirmLabel,
-  isDestructive = false,
-  isBusy,
-  hasUnsavedInput = false,
-  onConfirm,
-  onCancel,
-  children,
-}: DialogProps): ReactElement {
-  const insets = useSafeAreaInsets();
-
+/** A `DialogCard` in a modal of its own. */
+export function Dialog({ isVisible, ...cardProps }: DialogProps): ReactElement {
   return (
     <Overlay
       isVisible={isVisible}
-      label={title}
+      label={cardProps.title}
       placement="center"
       isModal
-      onClose={onCancel}
-      onBackdropPress={hasUnsavedInput ? Keyboard.dismiss : onCancel}
+      onClose={cardProps.onCancel}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
-        <Card style={[styles.dialog, { marginTop: insets.top }]} onAccessibilityEscape={onCancel}>
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            style={styles.scrollView}
-            contentContainerStyle={styles.content}
-          >
-            <AppText role="heading" variant="subheading">
-              {title}
-            </AppText>
-            {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
-            {children}
-          </ScrollView>
-          <View style={styles.actions}>
-            <PillButton
-              label="Cancel"
-              variant="secondary"
-              isCompact
-              onPress={onCancel}
-              style={styles.action}
-            />
-            <PillButton
-              label={confirmLabel}
-              variant={isDestructive ? 'destructive' : 'primary'}
-              isCompact
-              isBusy={isBusy}
-              onPress={onConfirm}
-              style={styles.action}
-            />
-          </View>
-        </Card>
-      </KeyboardAvoidingView>
+      <DialogCard {...cardProps} />
     </Overlay>
   );
 }
-
-const styles = StyleSheet.create({
-  keyboardArea: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    pointerEvents: 'box-none',
-  },
-  dialog: {
-    width: '100%',
-    maxWidth: 400,
-    flexShrink: 1,
-    gap: 20,
-    marginBottom: spacing.sm,
-    padding: 20,
-    borderRadius: radii.sheet,
-    borderColor: colors.strongBorder,
-  },
-  scrollView: { flexGrow: 0 },
-  content: { gap: 12 },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1 },
-});

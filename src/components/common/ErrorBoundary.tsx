@@ -1,4 +1,5 @@
 import { Component, type ReactNode } from 'react';
+import { logError } from '../../services/common/logger';
 import { PillButton } from './PillButton';
 import { StatusMessage } from './StatusMessage';
 
@@ -16,6 +17,10 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    logError('render', error);
   }
 
   override render(): ReactNode {

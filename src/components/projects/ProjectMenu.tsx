@@ -1,51 +1,86 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { useProjectStore } from '../../contexts/ProjectStoreContext';
 import type { Project } from '../../types/project';
+import { DialogCard } from '../common/DialogCard';
 import { OptionRow } from '../common/OptionRow';
-import { Sheet } from '../common/Sheet';
-import { DeleteDialog } from './DeleteDialog';
-import { RenameDialog } from './RenameDialog';
+import { Overlay } from '../common/Overlay';
+import { SheetPanel } from '../common/SheetPanel';
+import { RenameCard } from './RenameCard';
 
 interface ProjectMenuProps {
   project: Project;
-  /** Called once the sheet, and any dialog that it led to, has closed. */
+  /** Called once the menu has closed. */
   onFinish: () => void;
 }
 
-/** The Rename and Delete sheet. It opens on mount. */
+/**
+ * The Rename and Delete sheet, which opens on mount, and its two dialogs. They share one modal,
+ * because iOS drops a modal that is presented while another is still being dismissed.
+ */
 export function ProjectMenu({ project, onFinish }: ProjectMenuProps): ReactElement {
-  const [selection, setSelection] = useState<'rename' | 'delete' | 'cancel' | null>(null);
-  const [isSheetHidden, setIsSheetHidden] = useState(false);
+  const deleteProject = useProjectStore((state) => state.deleteProject);
+  const [page, setPage] = useState<'sheet' | 'rename' | 'delete'>('sheet');
+  const [isVisible, setIsVisible] = useState(true);
+  const [typedName, setTypedName] = useState(project.name);
+  const title = { sheet: project.name, rename: 'Rename', delete: `Delete “${project.name}”?` }[
+    page
+  ];
 
-  // iOS presents one modal at a time, so the dialog is mounted after the sheet has closed.
-  if (isSheetHidden) {
-    const SelectedDialog = selection === 'rename' ? RenameDialog : DeleteDialog;
-    return <SelectedDialog project={project} onFinish={onFinish} />;
-  }
+  const handleClose = (): void => (page === 'sheet' ? setIsVisible(false) : onFinish());
+  const handleDelete = async (): Promise<void> => {
+    if (await deleteProject(project.id)) onFinish();
+  };
+
   return (
-    <Sheet
-      isVisible={selection === null}
-      title={project.name}
-      onClose={() => setSelection(selection ?? 'cancel')}
-      onHidden={selection === 'cancel' ? onFinish : () => setIsSheetHidden(true)}
+    <Overlay
+      isVisible={isVisible}
+      isModal
+      label={title}
+      placement={page === 'sheet' ? 'bottom' : 'center'}
+      onClose={handleClose}
+      onBackdropPress={typedName === project.name ? handleClose : Keyboard.dismiss}
+      onHidden={onFinish}
     >
-      <View style={styles.options}>
-        <OptionRow
-          isRaised
-          icon="pencil-outline"
-          label="Rename"
-          onPress={() => setSelection('rename')}
+      {page === 'sheet' && (
+        <SheetPanel isVisible={isVisible} title={title} onClose={handleClose}>
+          <View style={styles.options}>
+            <OptionRow
+              isRaised
+              icon="pencil-outline"
+              label="Rename"
+              onPress={() => setPage('rename')}
+            />
+            <OptionRow
+              isRaised
+              isDestructive
+              icon="trash-can-outline"
+              label="Delete"
+              onPress={() => setPage('delete')}
+            />
+          </View>
+        </SheetPanel>
+      )}
+      {page === 'rename' && (
+        <RenameCard
+          project={project}
+          typedName={typedName}
+          onChangeName={setTypedName}
+          onFinish={onFinish}
         />
-        <OptionRow
-          isRaised
+      )}
+      {page === 'delete' && (
+        <DialogCard
           isDestructive
-          icon="trash-can-outline"
-          label="Delete"
-          onPress={() => setSelection('delete')}
+          title={title}
+          message="The 3D head and its recordings will be removed from this phone. Photos and videos in your photo library are kept."
+          confirmLabel="Delete"
+          onConfirm={handleDelete}
+          onCancel={onFinish}
         />
-      </View>
-    </Sheet>
+      )}
+    </Overlay>
   );
 }
 

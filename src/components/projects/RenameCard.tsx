@@ -1,47 +1,45 @@
 import { useState, type ReactElement } from 'react';
 import { useProjectStore } from '../../contexts/ProjectStoreContext';
-import { useExclusiveAction } from '../../hooks/common/useExclusiveAction';
 import { projectNameSchema } from '../../core/projects/projectName';
 import type { Project } from '../../types/project';
-import { Dialog } from '../common/Dialog';
+import { DialogCard } from '../common/DialogCard';
 import { TextField } from '../common/TextField';
 
-interface RenameDialogProps {
+interface RenameCardProps {
   project: Project;
+  typedName: string;
+  onChangeName: (typedName: string) => void;
   onFinish: () => void;
 }
 
-export function RenameDialog({ project, onFinish }: RenameDialogProps): ReactElement {
+/** Mount it in a modal that is already showing: only then does `autoFocus` open Android's keyboard. */
+export function RenameCard({
+  project,
+  typedName,
+  onChangeName,
+  onFinish,
+}: RenameCardProps): ReactElement {
   const updateProject = useProjectStore((state) => state.updateProject);
-  const [text, setText] = useState(project.name);
   const [error, setError] = useState<string | null>(null);
 
-  const [handleSave, isSaving] = useExclusiveAction(async () => {
-    const result = projectNameSchema.safeParse(text);
+  const handleSave = async (): Promise<void> => {
+    const result = projectNameSchema.safeParse(typedName);
     if (!result.success) return setError(result.error.issues[0].message);
     // After a failed write the dialog stays open and keeps the typed text.
     const name = result.data;
     if (name === project.name || (await updateProject(project.id, { name }))) onFinish();
-  });
+  };
 
-  const handleChangeText = (newText: string): void => {
-    setText(newText);
+  const handleChangeText = (text: string): void => {
+    onChangeName(text);
     setError(null);
   };
 
   return (
-    <Dialog
-      isVisible
-      title="Rename"
-      confirmLabel="Save"
-      isBusy={isSaving}
-      hasUnsavedInput={text !== project.name}
-      onConfirm={handleSave}
-      onCancel={onFinish}
-    >
+    <DialogCard title="Rename" confirmLabel="Save" onConfirm={handleSave} onCancel={onFinish}>
       <TextField
         label="Name"
-        value={text}
+        value={typedName}
         error={error}
         autoFocus
         selectTextOnFocus
@@ -51,6 +49,6 @@ export function RenameDialog({ project, onFinish }: RenameDialogProps): ReactEle
         onChangeText={handleChangeText}
         onSubmitEditing={handleSave}
       />
-    </Dialog>
+    </DialogCard>
   );
 }
