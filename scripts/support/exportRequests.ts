@@ -1,13 +1,13 @@
-import { DEFAULT_HAIR_PLACEMENT } from '../../src/constants/hair';
 import { exportBackgrounds } from '../../src/constants/theme';
 import { createExportTimeline } from '../../src/core/export/timeline';
+import { DEFAULT_APPEARANCE } from '../../src/core/projects/appearance';
 import { createSpeechTrack } from '../../src/core/speech/speechTrack';
 import { DEFAULT_FACE_FIT } from '../../src/data/defaultFace';
 import { SPEECH_PHRASES } from '../../src/data/speechPhrases';
+import type { HeadAppearance } from '../../src/types/appearance';
 import type { VideoRequest } from '../../src/types/exportJobs';
 import type { HeadDescription } from '../../src/types/head';
 import type { MediaWorker } from '../../src/types/mediaWorker';
-import type { HeadAppearance } from '../../src/types/project';
 import { nodeAssets } from './nodeAssets';
 import { generateModel } from './generateModel';
 
@@ -22,10 +22,7 @@ export async function generateDefaultHead(
     fit: DEFAULT_FACE_FIT,
   });
   const appearance = {
-    glassesOn: false,
-    hairStyleId: null,
-    hairColorId: null,
-    ...DEFAULT_HAIR_PLACEMENT,
+    ...DEFAULT_APPEARANCE,
     ...changes,
   };
   return { mesh, texture: appearance.hairStyleId === null ? texture : bareTexture, appearance };

@@ -1,4 +1,4 @@
-import type { HairPlacement } from '../types/project';
+import type { HairPlacement } from '../types/appearance';
 
 /** The bundled hairstyles, in the order of the carousel. */
 export const HAIR_STYLE_IDS = [

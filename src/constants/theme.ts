@@ -15,6 +15,8 @@ export const colors = {
   accent: '#A855F7',
   lightAccent: '#C084FC',
   deepAccent: '#7C3AED',
+  /** `accentTint` over `raisedCard`. */
+  selectedChip: '#312342',
   accentTint: 'rgba(168, 85, 247, 0.16)',
   transparentAccent: 'rgba(168, 85, 247, 0)',
   error: '#EF4444',

@@ -1,11 +1,15 @@
 import { Group, type Texture } from 'three';
 import type { ShadedMesh } from './shaderMaterial';
 
-/** Hair or glasses in head space. */
+/** Blended meshes are drawn after what shows through them. Own hair has the default, 0. */
+export const RENDER_ORDER = { solid: -1, hairStyle: 2, lenses: 9 };
+
+/** Hair, glasses or a hat, with its vertices in head space. */
 export interface HeadAccessory {
   object: Group;
   /** Fades the accessory: 0 is invisible and 1 is its normal appearance. */
   setOpacity(opacity: number): void;
+  /** Also removes `object` from its parent. */
   dispose(): void;
 }
 
@@ -15,8 +19,9 @@ export function createAccessory(
   meshes: ShadedMesh[],
   texture?: Texture,
 ): HeadAccessory {
+  const object = Object.assign(new Group().add(...meshes), { name });
   return {
-    object: Object.assign(new Group().add(...meshes), { name }),
+    object,
     setOpacity(opacity) {
       for (const { material } of meshes) {
         material.uniforms.opacity.value = opacity;
@@ -24,6 +29,7 @@ export function createAccessory(
       }
     },
     dispose() {
+      object.removeFromParent();
       for (const { geometry, material } of meshes) {
         geometry.dispose();
         material.dispose();

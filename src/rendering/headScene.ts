@@ -1,4 +1,5 @@
 import { Group, Mesh, type PerspectiveCamera } from 'three';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { smoothstep } from '../core/math';
 import { parseFaceMesh } from '../core/mesh/faceMesh';
 import {
@@ -8,11 +9,9 @@ import {
   parseHeadAsset,
 } from '../core/mesh/headAsset';
 import type { Pose } from '../types/animation';
+import type { HeadAppearance } from '../types/appearance';
 import type { Framing, HeadLayer, OrbitView } from '../types/head';
-import type { HeadAppearance } from '../types/project';
-import type { HeadAccessory } from './accessory';
-import { createGlasses } from './glasses/glasses';
-import { fitGlasses, type GlassesFit } from './glasses/glassesFit';
+import { createAccessorySet } from './accessorySet';
 import { loadHairStyle } from './hair/hairStyle';
 import { fitCameraFrame, FIXED_CAMERA_FRAME, placeOrbitCamera } from './headCamera';
 import { createSectionGeometry } from './headGeometry';
@@ -25,7 +24,8 @@ import { createSkinning } from './skinning';
 export interface HeadScene {
   root: Group;
   applyPose(pose: Pose): void;
-  setGlassesOn(glassesOn: boolean): void;
+  /** A change applies at once, except to the fields of `getReloadKey`. */
+  appearanceStore: StoreApi<HeadAppearance>;
   setLayer(layer: HeadLayer): void;
   placeCamera(camera: PerspectiveCamera, view: OrbitView, aspect: number, framing?: Framing): void;
   dispose(): void;
@@ -66,42 +66,29 @@ export async function loadHeadScene(
     }),
   );
   const head = Object.assign(new Group().add(...meshes), { name: 'head' });
-  if (hair) head.add(hair.object);
+  const accessories = createAccessorySet({ parent: head, asset, positions: shape.positions, hair });
+  accessories.applyAppearance(appearance);
   const skinning = createSkinning(head);
   skinning.bindMaterials(head);
-  const fittedFrame = fitCameraFrame(head);
+  let fittedFrame = fitCameraFrame(head);
 
-  let glasses: HeadAccessory | null = null;
-  let glassesFit: GlassesFit | null = null;
-  let accessoryOpacity = 1;
-  function setGlassesOn(glassesOn: boolean): void {
-    if (glassesOn === Boolean(glasses?.object.parent)) return;
-    if (glassesOn) {
-      glassesFit ??= fitGlasses(asset, shape.positions);
-      glasses ??= createGlasses(glassesFit);
-      glasses.setOpacity(accessoryOpacity);
-      head.add(glasses.object);
-    } else {
-      glasses?.object.removeFromParent();
-    }
-    hair?.setGlassesFit(glassesOn ? glassesFit : null);
-  }
-  setGlassesOn(appearance.glassesOn);
+  const appearanceStore = createStore(() => appearance);
+  appearanceStore.subscribe((nextAppearance) => {
+    if (accessories.applyAppearance(nextAppearance)) fittedFrame = fitCameraFrame(head);
+  });
 
   return {
     root: new Group().add(head),
 
     applyPose(pose) {
       // Accessories fit only the user's head, so they fade before the shapes diverge.
-      accessoryOpacity = 1 - smoothstep(0, 0.6, pose.genericWeight);
-      hair?.setOpacity(accessoryOpacity);
-      glasses?.setOpacity(accessoryOpacity);
+      accessories.setOpacity(1 - smoothstep(0, 0.6, pose.genericWeight));
 
       skinning.applyPose(pose);
       updateUniforms(pose);
     },
 
-    setGlassesOn,
+    appearanceStore,
 
     setLayer(layer) {
       material.colorWrite = layer !== 'hair';
@@ -114,7 +101,7 @@ export async function loadHeadScene(
 
     dispose() {
       for (const { geometry } of meshes) geometry.dispose();
-      for (const resource of [material, ...Object.values(textures), hair, glasses])
+      for (const resource of [material, ...Object.values(textures), accessories])
         resource?.dispose();
     },
   };

@@ -1,6 +1,6 @@
 import type { Pose } from './animation';
+import type { HeadAppearance } from './appearance';
 import type { Base64, EncodedImage } from './binary';
-import type { HeadAppearance } from './project';
 
 /** Everything that the media worker needs to draw one project's head. */
 export interface HeadDescription {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { HAIR_SCALE_RANGE } from '../constants/limits';
+import { headAppearanceSchema } from './appearance';
 import { exportRecordSchema } from './export';
 import { storedLayoutSchema } from './layout';
 import { storedSpeechClipSchema } from './speech';
@@ -15,15 +15,7 @@ const projectSchema = z.object({
   photoPath: z.string().nullable(),
   thumbPath: z.string(),
   status: z.enum(['points', 'model']),
-  glassesOn: z.boolean(),
-  /** Null selects the person's own hair. */
-  hairStyleId: z.string().nullable(),
-  /** Null tints the style with the person's own hair colour. */
-  hairColorId: z.string().nullable(),
-  /** Pixels of a 1024 px front render. */
-  hairOffsetX: z.number(),
-  hairOffsetY: z.number(),
-  hairScale: z.number().min(HAIR_SCALE_RANGE.min).max(HAIR_SCALE_RANGE.max),
+  ...headAppearanceSchema.shape,
 });
 
 const faceModelSchema = z.object({
@@ -54,13 +46,6 @@ export const projectRecordSchema = z.object({
 export type Project = z.infer<typeof projectSchema>;
 export type FaceModel = z.infer<typeof faceModelSchema>;
 export type ProjectRecord = z.infer<typeof projectRecordSchema>;
-
-export type HeadAppearance = Pick<
-  Project,
-  'glassesOn' | 'hairStyleId' | 'hairColorId' | 'hairOffsetX' | 'hairOffsetY' | 'hairScale'
->;
-
-export type HairPlacement = Pick<Project, 'hairOffsetX' | 'hairOffsetY' | 'hairScale'>;
 
 /** A stored record that cannot be opened. It and its files stay untouched until the user deletes it. */
 export interface UnreadableProject {

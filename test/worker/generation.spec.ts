@@ -1,7 +1,7 @@
 import sharp from 'sharp';
-import { DEFAULT_HAIR_PLACEMENT } from '../../src/constants/hair';
 import { ATLAS_HEIGHT, ATLAS_SIZE } from '../../src/constants/headSpace';
 import { parseFaceMesh } from '../../src/core/mesh/faceMesh';
+import { DEFAULT_APPEARANCE } from '../../src/core/projects/appearance';
 import { blurField } from '../../src/core/raster/blur';
 import { createField, selectConnectedCells } from '../../src/core/raster/field';
 import { computeLuma } from '../../src/core/raster/image';
@@ -51,10 +51,7 @@ test('the default face becomes a head with its own hair and no hole at any angle
     [-40, 0, 40].map((pitch) => ({ yaw, pitch, zoom: 1 })),
   );
   const appearance = {
-    ...DEFAULT_HAIR_PLACEMENT,
-    glassesOn: false,
-    hairStyleId: null,
-    hairColorId: null,
+    ...DEFAULT_APPEARANCE,
   };
   const images = await mediaWorker.renderImages({
     head: { mesh: model.mesh, texture: model.texture, appearance },

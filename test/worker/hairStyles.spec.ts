@@ -1,7 +1,8 @@
 import sharp from 'sharp';
-import { DEFAULT_HAIR_PLACEMENT, HAIR_ANCHOR_Y, HAIR_STYLE_IDS } from '../../src/constants/hair';
+import { HAIR_ANCHOR_Y, HAIR_STYLE_IDS } from '../../src/constants/hair';
 import { EYEBALL, FIXED_FRAME } from '../../src/constants/headSpace';
 import { computeOverlayTransform } from '../../src/core/hair/placement';
+import { DEFAULT_APPEARANCE } from '../../src/core/projects/appearance';
 import { DEFAULT_FACE_FIT } from '../../src/data/defaultFace';
 import { DEFAULT_PHOTO_ASSET } from '../../src/services/projects/projectPhoto';
 import type { HeadLayer } from '../../src/types/head';
@@ -21,10 +22,8 @@ test.beforeAll(async ({ mediaWorker, assetReader }) => {
   });
   renderLayers = async (overrides, layers) => {
     const appearance = {
-      ...DEFAULT_HAIR_PLACEMENT,
-      glassesOn: false,
+      ...DEFAULT_APPEARANCE,
       hairStyleId: 'bob',
-      hairColorId: null,
       ...overrides,
     };
     const images = await mediaWorker.renderImages({

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
-import { DEFAULT_HAIR_PLACEMENT } from '../../src/constants/hair';
 import { PHOTO_SIZE } from '../../src/constants/limits';
 import { computePose } from '../../src/core/animation/computePose';
 import { getFeatureGroup } from '../../src/core/layout/featureGroups';
+import { DEFAULT_APPEARANCE } from '../../src/core/projects/appearance';
 import { DEFAULT_FACE_FIT } from '../../src/data/defaultFace';
 import { DEFAULT_PHOTO_ASSET } from '../../src/services/projects/projectPhoto';
 import type { EyeSide } from '../../src/types/animation';
@@ -43,10 +43,7 @@ test("the left wink closes the subject's left eye", async ({ mediaWorker, assetR
   const photo = await markLeftIris(await assetReader.readAssetBytes(DEFAULT_PHOTO_ASSET));
   const model = await generateModel(mediaWorker, { photo, fit: DEFAULT_FACE_FIT });
   const appearance = {
-    ...DEFAULT_HAIR_PLACEMENT,
-    glassesOn: false,
-    hairStyleId: null,
-    hairColorId: null,
+    ...DEFAULT_APPEARANCE,
   };
   const images = await mediaWorker.renderImages({
     head: { mesh: model.mesh, texture: model.texture, appearance },

@@ -1,7 +1,8 @@
 // Writes each hairstyle's overlay: its front render, with the generic head as an occluder.
 import sharp from 'sharp';
-import { DEFAULT_HAIR_PLACEMENT, HAIR_STYLE_IDS } from '../../../src/constants/hair';
+import { HAIR_STYLE_IDS } from '../../../src/constants/hair';
 import { getHairAssetName } from '../../../src/core/hair/hairMesh';
+import { DEFAULT_APPEARANCE } from '../../../src/core/projects/appearance';
 import { TEMPLATE_LAYOUT } from '../../../src/data/templateLayout';
 import { DEFAULT_PHOTO_ASSET } from '../../../src/services/projects/projectPhoto';
 import { openMediaWorker } from '../../support/mediaWorker';
@@ -18,10 +19,9 @@ async function buildOverlays(): Promise<void> {
     });
     for (const hairStyleId of HAIR_STYLE_IDS) {
       const appearance = {
-        glassesOn: false,
+        ...DEFAULT_APPEARANCE,
         hairStyleId,
         hairColorId: 'brown',
-        ...DEFAULT_HAIR_PLACEMENT,
       };
       const [image] = await mediaWorker.renderImages({
         head: { mesh, texture: bareTexture, appearance },

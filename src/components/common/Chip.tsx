@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     borderColor: colors.strongBorder,
     backgroundColor: colors.raisedCard,
   },
-  selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  selected: { borderColor: colors.accent, backgroundColor: colors.selectedChip },
   error: { borderColor: colors.error },
   label: { flexShrink: 1 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { computeOverlayTransform } from '../../core/hair/placement';
 import type { OverlayImage } from '../../hooks/hair/useHairImages';
-import type { HairPlacement } from '../../types/project';
+import type { HairPlacement } from '../../types/appearance';
 
 interface HairOverlayProps {
   image: OverlayImage;

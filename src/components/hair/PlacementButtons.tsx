@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { scalePlacement, translatePlacement } from '../../core/hair/placement';
 import type { HairDraft } from '../../hooks/hair/useHairDraft';
-import type { HairPlacement } from '../../types/project';
+import type { HairPlacement } from '../../types/appearance';
 import { ButtonCluster } from '../common/ButtonCluster';
 import type { IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';

@@ -12,14 +12,12 @@ import { createSceneSource } from './sceneSource';
 interface HeadViewportProps {
   /** Null while it loads. */
   head: HeadScene | null;
-  glassesOn: boolean;
   animationStore: AnimationStore;
   cameraStore: CameraStore;
 }
 
 export function HeadViewport({
   head,
-  glassesOn,
   animationStore,
   cameraStore,
 }: HeadViewportProps): ReactElement {
@@ -28,7 +26,7 @@ export function HeadViewport({
     <GestureDetector gesture={gesture}>
       <View style={styles.viewport}>
         <GlCanvas
-          source={head && createSceneSource({ head, glassesOn, animationStore, cameraStore })}
+          source={head && createSceneSource({ head, animationStore, cameraStore })}
           label="Your face in 3D"
           loadingLabel="Preparing your 3D face"
           testID="scene-head"

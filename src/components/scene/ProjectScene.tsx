@@ -19,8 +19,8 @@ import { AnimationSheet } from './AnimationSheet';
 import { HeadViewport } from './HeadViewport';
 import { SceneBar, type SceneRouteName } from './SceneBar';
 import { SCENE_HEADER_HEIGHT, SceneHeader } from './SceneHeader';
-import { SCENE_SHORTCUTS_HEIGHT, SceneShortcuts } from './SceneShortcuts';
-import type { SceneSheetName, SceneSheetProps } from './sceneSheet';
+import type { SceneSheetName, SceneSheetProps, SceneTrayName } from './sceneSheet';
+import { SCENE_TRAY_HEIGHT, SceneTray } from './SceneTray';
 import { ViewSheet } from './ViewSheet';
 
 interface ProjectSceneProps {
@@ -38,7 +38,7 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
   const speechPlayback = useSceneSpeech(animationStore, isVisible);
   useThumbnailRefresh(record, isActive && head !== null);
 
-  const [hasWinked, setHasWinked] = useState(false);
+  const [openTray, setOpenTray] = useState<SceneTrayName | null>(null);
   const [openSheet, setOpenSheet] = useState<SceneSheetName | null>(null);
   const [sheetHeights, setSheetHeights] = useState<Partial<Record<SceneSheetName, number>>>({});
 
@@ -46,7 +46,8 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
   // A tall sheet, or any sheet on a short screen, leaves the head too little room below the title.
   const isTitleHidden = openSheet !== null && (isCompact || openSheet !== 'view');
   const top = useSafeAreaInsets().top + (isTitleHidden ? 0 : SCENE_HEADER_HEIGHT);
-  const bottom = (openSheet && sheetHeights[openSheet]) ?? SCENE_SHORTCUTS_HEIGHT;
+  const sheetHeight = (openSheet && sheetHeights[openSheet]) ?? 0;
+  const bottom = sheetHeight || SCENE_TRAY_HEIGHT;
   useEffect(() => cameraStore.getState().setInsets({ top, bottom }), [cameraStore, top, bottom]);
 
   useEffect(() => {
@@ -54,19 +55,24 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
   }, [animationStore, isVisible]);
 
   const handleToggleSheet = (sheetName: SceneSheetName): void => {
-    setHasWinked(false);
+    setOpenTray(null);
     setOpenSheet(openSheet === sheetName ? null : sheetName);
   };
 
   const handleWink = (eye: EyeSide): void => {
     animationStore.getState().playWink(eye);
-    setHasWinked(true);
+    setOpenTray('eyes');
+  };
+
+  const handleToggleGlasses = (): void => {
+    void updateProject(projectId, { glassesOn: !glassesOn });
+    setOpenTray('glasses');
   };
 
   const handleNavigate = (routeName: SceneRouteName): void => {
     // An open sheet would consume Android's back button on the next screen.
     setOpenSheet(null);
-    setHasWinked(false);
+    setOpenTray(null);
     onNavigate(routeName);
   };
 
@@ -90,12 +96,7 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
           </StatusMessage>
         ) : (
           <ErrorBoundary>
-            <HeadViewport
-              head={head}
-              glassesOn={glassesOn}
-              animationStore={animationStore}
-              cameraStore={cameraStore}
-            />
+            <HeadViewport head={head} animationStore={animationStore} cameraStore={cameraStore} />
           </ErrorBoundary>
         )}
         <SceneHeader
@@ -105,11 +106,13 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
           onBack={onBack}
           onToggleViewSheet={() => handleToggleSheet('view')}
         />
-        {head && openSheet === null && (
-          <SceneShortcuts
+        {head && (
+          <SceneTray
+            name={openTray}
+            project={record.project}
+            sheetHeight={sheetHeight}
             animationStore={animationStore}
             cameraStore={cameraStore}
-            hasRightWink={hasWinked}
           />
         )}
         <ViewSheet cameraStore={cameraStore} {...createSheetProps('view')} />
@@ -125,7 +128,7 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
         hasHead={head !== null}
         glassesOn={glassesOn}
         openSheet={openSheet}
-        onToggleGlasses={() => void updateProject(projectId, { glassesOn: !glassesOn })}
+        onToggleGlasses={handleToggleGlasses}
         onToggleSheet={handleToggleSheet}
         onWink={handleWink}
         onNavigate={handleNavigate}

@@ -2,6 +2,8 @@ import type { LayoutChangeEvent } from 'react-native';
 
 export type SceneSheetName = 'animation' | 'speech' | 'view';
 
+export type SceneTrayName = 'glasses' | 'eyes';
+
 export interface SceneSheetProps {
   isVisible: boolean;
   onClose: () => void;

@@ -10,23 +10,16 @@ const MIN_FRAME_HEIGHT = 96;
 
 interface SceneInputs {
   head: HeadScene;
-  glassesOn: boolean;
   animationStore: AnimationStore;
   cameraStore: CameraStore;
 }
 
 /** Returns the frames of the 3D Scene: `head` in the current pose and view. */
-export function createSceneSource({
-  head,
-  glassesOn,
-  animationStore,
-  cameraStore,
-}: SceneInputs): FrameSource {
+export function createSceneSource({ head, animationStore, cameraStore }: SceneInputs): FrameSource {
   const camera = new PerspectiveCamera();
   return {
     updateFrame({ width, height }) {
       const { pose, motion } = animationStore.getState().samplePose();
-      head.setGlassesOn(glassesOn);
       head.applyPose(pose);
 
       // The head is framed between the insets, and the frustum is extended to the whole canvas,
@@ -38,7 +31,11 @@ export function createSceneSource({
       const { morphWeights, ...poseScalars } = pose;
       return {
         motion: isSettled ? motion : 'active',
-        inputs: [...morphWeights, ...[poseScalars, view, insets].flatMap(Object.values)],
+        inputs: [
+          head.appearanceStore.getState(),
+          ...morphWeights,
+          ...[poseScalars, view, insets].flatMap(Object.values),
+        ],
       };
     },
 
@@ -48,7 +45,7 @@ export function createSceneSource({
     },
 
     subscribe(requestFrame) {
-      const subscriptions = [animationStore, cameraStore].map((store) =>
+      const subscriptions = [animationStore, cameraStore, head.appearanceStore].map((store) =>
         store.subscribe(requestFrame),
       );
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());

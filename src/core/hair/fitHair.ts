@@ -1,6 +1,6 @@
 import { FIXED_FRAME } from '../../constants/headSpace';
 import { HAIR_ANCHOR_Y, HAIR_RENDER_SIZE } from '../../constants/hair';
-import type { HairPlacement } from '../../types/project';
+import type { HairPlacement } from '../../types/appearance';
 import { smoothstep } from '../math';
 import { warpPositions, type DeformationGrid } from '../mesh/deformationGrid';
 import { HEAD_PART, type HeadAsset } from '../mesh/headAsset';

@@ -1,6 +1,6 @@
 import { HAIR_RENDER_SIZE, MAX_HAIR_OFFSET } from '../../constants/hair';
 import { HAIR_SCALE_RANGE } from '../../constants/limits';
-import type { HairPlacement } from '../../types/project';
+import type { HairPlacement } from '../../types/appearance';
 import { clamp } from '../math';
 
 /** Returns `placement` moved by pixels of the front render, within `MAX_HAIR_OFFSET`. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { FileWrite } from '../../types/storage';
+import { DEFAULT_APPEARANCE } from './appearance';
 
 /** The fields that the migration reads. The current schema validates all others afterwards. */
 const format1Schema = z.looseObject({
@@ -13,6 +14,7 @@ export function migrateFormat1(value: unknown): { record: unknown; files: FileWr
     record: {
       ...record,
       schemaVersion: 2,
+      project: { ...DEFAULT_APPEARANCE, ...record.project },
     },
     files: [],
   };

@@ -1,5 +1,6 @@
 import type { FaceFit } from '../../types/layout';
 import { SCHEMA_VERSION, type Project, type ProjectRecord } from '../../types/project';
+import { DEFAULT_APPEARANCE } from './appearance';
 
 /** Five decimals resolve 0.01 px of a stored photo and halve the size of a record. */
 const COORDINATE_PRECISION = 1e5;
@@ -38,12 +39,7 @@ export function createProjectRecord(
       ...fields,
       updatedAt: fields.createdAt,
       status: 'points',
-      glassesOn: false,
-      hairStyleId: null,
-      hairColorId: null,
-      hairOffsetX: 0,
-      hairOffsetY: 0,
-      hairScale: 1,
+      ...DEFAULT_APPEARANCE,
     },
     ...initialFit,
     initialFit,

@@ -1,4 +1,5 @@
 import type { ProjectRecord } from '../../types/project';
+import { getAppearanceKey } from './appearance';
 
 export const PHOTO_THUMBNAIL_NAME = 'thumbnail.jpg';
 
@@ -8,8 +9,5 @@ export const PHOTO_THUMBNAIL_NAME = 'thumbnail.jpg';
  */
 export function getThumbnailName({ project, faceModel }: ProjectRecord): string {
   if (!faceModel) return PHOTO_THUMBNAIL_NAME;
-  const { glassesOn, hairStyleId, hairColorId, hairOffsetX, hairOffsetY, hairScale } = project;
-  const hairPlacement = [hairOffsetX, hairOffsetY, hairScale * 100].map(Math.round);
-  const hairFields = hairStyleId === null ? [] : [hairStyleId, hairColorId, ...hairPlacement];
-  return `${['head', faceModel.pointsHash, Number(glassesOn), ...hairFields].join('_')}.jpg`;
+  return `head_${faceModel.pointsHash}_${getAppearanceKey(project)}.jpg`;
 }

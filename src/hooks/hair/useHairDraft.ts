@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { DEFAULT_HAIR_PLACEMENT } from '../../constants/hair';
 import { HAIR_STYLES, type HairStyle } from '../../data/hairStyles';
-import type { HairPlacement, Project } from '../../types/project';
+import type { HairPlacement } from '../../types/appearance';
+import type { Project } from '../../types/project';
 
 /** The unsaved choices of the Hair view. */
 export interface HairDraft {

@@ -2,8 +2,8 @@ import { DEFAULT_HAIR_PLACEMENT } from '../../constants/hair';
 import { colors } from '../../constants/theme';
 import { HAIR_STYLES } from '../../data/hairStyles';
 import type { HeadImageRequest } from '../../services/model/headImages';
+import type { HairPlacement, HeadAppearance } from '../../types/appearance';
 import type { HeadLayer } from '../../types/head';
-import type { HairPlacement, HeadAppearance } from '../../types/project';
 import type { HairDraft } from './useHairDraft';
 import { useHeadImage } from '../model/useHeadImage';
 

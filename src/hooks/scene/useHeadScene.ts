@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useProjectStoreApi } from '../../contexts/ProjectStoreContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { computePointsHash } from '../../core/mesh/pointsHash';
+import { getReloadKey, selectAppearance } from '../../core/projects/appearance';
 import { loadHeadScene, type HeadScene } from '../../rendering/headScene';
 import { createStoredHeadLoader } from '../../rendering/storedHeadLoader';
 import type { GenerationResult } from '../../services/model/modelGenerator';
@@ -30,9 +31,8 @@ export function useHeadScene(record: ProjectRecord, isEnabled: boolean): HeadSce
   const [attemptCount, setAttemptCount] = useState(0);
   const [loaded, setLoaded] = useState<{ key: string; head: HeadScene | null } | null>(null);
 
-  const { id, hairStyleId, hairColorId, hairOffsetX, hairOffsetY, hairScale } = record.project;
-  const hairFields = [hairStyleId, hairColorId, hairOffsetX, hairOffsetY, hairScale];
-  const key = [id, computePointsHash(record), ...hairFields, attemptCount].join();
+  const { id } = record.project;
+  const key = [id, computePointsHash(record), getReloadKey(record.project), attemptCount].join();
   const isLoaded = loaded?.key === key;
 
   useEffect(() => {
@@ -69,6 +69,11 @@ export function useHeadScene(record: ProjectRecord, isEnabled: boolean): HeadSce
   }, [id, isEnabled, isLoaded, key, modelService, services, store]);
 
   useEffect(() => () => loaded?.head?.dispose(), [loaded]);
+
+  useEffect(
+    () => loaded?.head?.appearanceStore.setState(selectAppearance(record.project)),
+    [loaded, record.project],
+  );
 
   return {
     head: isLoaded ? loaded.head : null,

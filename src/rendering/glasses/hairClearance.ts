@@ -2,7 +2,7 @@ import { clamp, lerp, smoothstep } from '../../core/math';
 import { computeRadialScale, EAR_DEPTH, HINGE_Y, type GlassesFit } from './glassesFit';
 
 /** Distances from the centre of the frame's bars to hair under them and over them. */
-const UNDER_CLEARANCE = 0.027;
+const UNDER_CLEARANCE = 0.033;
 const OVER_CLEARANCE = 0.08;
 
 /** Pressed hair rises by this factor times its squared distance above or below the glasses. */

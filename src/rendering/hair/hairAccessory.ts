@@ -1,13 +1,17 @@
 import type { BufferAttribute, Texture } from 'three';
+import type { TriangleMesh } from '../../core/mesh/radiusMap';
 import { createAccessory, type HeadAccessory } from '../accessory';
 import type { GlassesFit } from '../glasses/glassesFit';
 import { displaceHair } from '../glasses/hairClearance';
+import { pressHairUnderHat, type HatFit } from '../hats/hatFit';
 import type { ShadedMesh } from '../shaderMaterial';
 import { createTorsoWeightAttribute } from '../skinning';
 
 export interface HairAccessory extends HeadAccessory {
-  /** Moves the hair clear of the head's glasses, whose `fit` is constant; null restores its own shape. */
-  setGlassesFit(fit: GlassesFit | null): void;
+  /** The hair's own shape. */
+  surface: TriangleMesh;
+  /** Moves the hair clear of the given glasses and hat. Without either, it has its own shape. */
+  avoidAccessories(glassesFit?: GlassesFit, hatFit?: HatFit): void;
 }
 
 /** `meshes` share one position attribute. `looseIndices` is that of `HairSurface`. */
@@ -20,13 +24,15 @@ export function createHairAccessory(
   const positions = position.array as Float32Array;
   const torsoWeight = createTorsoWeightAttribute(positions);
   for (const { geometry } of meshes) geometry.setAttribute('torsoWeight', torsoWeight);
-  let displacedPositions: Float32Array | undefined;
+  const indices = meshes.flatMap(({ geometry }) => Array.from(geometry.index?.array ?? []));
   return {
     ...createAccessory('hair', meshes, texture),
-    setGlassesFit(fit) {
-      position.array = fit
-        ? (displacedPositions ??= displaceHair({ positions, looseIndices }, fit))
+    surface: { positions, indices },
+    avoidAccessories(glassesFit, hatFit) {
+      const displaced = glassesFit
+        ? displaceHair({ positions, looseIndices }, glassesFit)
         : positions;
+      position.array = hatFit ? pressHairUnderHat(displaced, hatFit) : displaced;
       position.needsUpdate = true;
     },
   };

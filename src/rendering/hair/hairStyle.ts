@@ -12,7 +12,7 @@ import { getHairAssetName, SOLID_ALPHA, type HairMesh } from '../../core/hair/ha
 import { decodeContainer } from '../../core/mesh/arrayContainer';
 import type { FaceMesh } from '../../core/mesh/faceMesh';
 import type { HeadAsset } from '../../core/mesh/headAsset';
-import type { HeadAppearance } from '../../types/project';
+import type { HeadAppearance } from '../../types/appearance';
 import type { HeadLoader } from '../headLoader';
 import type { ShadedMesh } from '../shaderMaterial';
 import { createHairAccessory, type HairAccessory } from './hairAccessory';

@@ -1,12 +1,8 @@
+import { selectAppearance } from '../../core/projects/appearance';
+import type { HeadAppearance } from '../../types/appearance';
 import type { HeadDescription } from '../../types/head';
-import type { HeadAppearance, ProjectRecord } from '../../types/project';
+import type { ProjectRecord } from '../../types/project';
 import type { AppStorage } from '../../types/storage';
-
-/** Returns only the appearance fields of `source`, which may be a whole project. */
-export function selectAppearance(source: HeadAppearance): HeadAppearance {
-  const { glassesOn, hairStyleId, hairColorId, hairOffsetX, hairOffsetY, hairScale } = source;
-  return { glassesOn, hairStyleId, hairColorId, hairOffsetX, hairOffsetY, hairScale };
-}
 
 /** Reads the model files of `record` for a media worker job. Rejects if it has no model. */
 export async function readHeadDescription(

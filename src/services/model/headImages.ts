@@ -1,9 +1,11 @@
 import { createAsyncCache } from '../../core/asyncCache';
 import { createDataUri } from '../../core/dataUri';
+import { selectAppearance } from '../../core/projects/appearance';
+import type { HeadAppearance } from '../../types/appearance';
 import type { ImageShot } from '../../types/head';
-import type { HeadAppearance, ProjectRecord } from '../../types/project';
+import type { ProjectRecord } from '../../types/project';
 import type { Services } from '../../types/services';
-import { readHeadDescription, selectAppearance } from './headDescription';
+import { readHeadDescription } from './headDescription';
 
 export interface HeadImageRequest {
   /** Overrides the project's stored appearance. */

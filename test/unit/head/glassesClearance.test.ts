@@ -37,7 +37,7 @@ test('the temples lie over short own hair', async () => {
     hairVertexColors: new Uint8Array(4 * vertexCount).fill(255),
     hairIndices: cap.index.array,
   };
-  const { root, setGlassesOn } = await loadTestScene(
+  const { root, appearanceStore } = await loadTestScene(
     { ...faceMesh, ...ownHair },
     { glassesOn: true },
   );
@@ -47,6 +47,6 @@ test('the temples lie over short own hair', async () => {
   const countMovedValues = () =>
     position.array.filter((value, index) => value !== ownHair.hairPositions[index]).length;
   expect(countMovedValues()).toBeGreaterThan(50);
-  setGlassesOn(false);
+  appearanceStore.setState({ glassesOn: false });
   expect(countMovedValues()).toBe(0);
 });

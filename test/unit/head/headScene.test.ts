@@ -40,18 +40,20 @@ test('a face mesh of another head asset is rejected', async () => {
 });
 
 test('the generic head wears neither hair nor glasses', async () => {
-  const { root, applyPose, setGlassesOn } = await loadTestScene(faceMesh, { hairStyleId: 'bob' });
+  const { root, applyPose, appearanceStore } = await loadTestScene(faceMesh, {
+    hairStyleId: 'bob',
+  });
   applyPose(createPose({}, { genericWeight: 1 }));
-  setGlassesOn(true);
+  appearanceStore.setState({ glassesOn: true });
   expect(listDrawnNames(root)).toEqual(HEAD_MESH_NAMES);
   applyPose(createPose());
   expect(listDrawnNames(root)).toContain('glassesFrame');
 });
 
 test('the glasses cover both eyes until they are removed', async () => {
-  const { root, setGlassesOn } = await loadTestScene(faceMesh, { glassesOn: true });
+  const { root, appearanceStore } = await loadTestScene(faceMesh, { glassesOn: true });
   expect(listVisiblePoints(root, 'eyes')).toEqual([]);
-  setGlassesOn(false);
+  appearanceStore.setState({ glassesOn: false });
   expect(listDrawnNames(root)).toEqual(HEAD_MESH_NAMES);
 });
 
@@ -108,7 +110,7 @@ test.each([0.6, 1])('an afro stays in the view at aspect %d', async (aspect) => 
 });
 
 test('dispose releases every geometry, material and texture', async () => {
-  const { root, textures, setGlassesOn, dispose } = await loadTestScene(faceMesh, {
+  const { root, textures, appearanceStore, dispose } = await loadTestScene(faceMesh, {
     hairStyleId: 'bob',
     glassesOn: true,
   });
@@ -118,7 +120,7 @@ test('dispose releases every geometry, material and texture', async () => {
   ]);
   for (const resource of liveResources)
     resource.addEventListener('dispose', () => liveResources.delete(resource));
-  setGlassesOn(false);
+  appearanceStore.setState({ glassesOn: false });
   dispose();
   expect(liveResources.size).toBe(0);
 });

@@ -1,9 +1,9 @@
 import { Matrix4, Mesh, Texture, Vector3, type Object3D } from 'three';
 import { nodeAssets } from '../../../scripts/support/nodeAssets';
-import { DEFAULT_HAIR_PLACEMENT } from '../../../src/constants/hair';
 import { createNeutralPose } from '../../../src/core/animation/pose';
 import { scaleFeatureGroup } from '../../../src/core/layout/featureGroups';
 import { encodeFaceMesh } from '../../../src/core/mesh/faceMesh';
+import { DEFAULT_APPEARANCE } from '../../../src/core/projects/appearance';
 import { createSolidImage } from '../../../src/core/raster/image';
 import { rasterizeMesh } from '../../../src/core/raster/rasterize';
 import { createWeightArray } from '../../../src/data/morphTargets';
@@ -41,10 +41,7 @@ export async function loadTestScene(faceMesh, appearance = {}) {
       loadFaceMesh: async () => encodeFaceMesh(faceMesh),
     },
     {
-      ...DEFAULT_HAIR_PLACEMENT,
-      glassesOn: false,
-      hairStyleId: null,
-      hairColorId: null,
+      ...DEFAULT_APPEARANCE,
       ...appearance,
     },
   );

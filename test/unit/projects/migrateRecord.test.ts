@@ -16,6 +16,15 @@ test('format 1 keeps its project fields, outlines and initial fit', () => {
   });
 });
 
+test('format 1 wears the sunglasses and no hat', () => {
+  const project = { ...format1Record.project, glassesOn: true };
+  expect(migrateValue({ ...format1Record, project }).record.project).toMatchObject({
+    glassesOn: true,
+    glassesId: 'sunglasses',
+    hatId: null,
+  });
+});
+
 test('a migration is deterministic and its result is current', () => {
   const outcome = migrateValue(format1Record);
   expect(migrateValue(format1Record)).toEqual(outcome);

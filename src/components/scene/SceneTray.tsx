@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { MIN_TOUCH_TARGET, radii, spacing, colors } from '../../constants/theme';
+import type { AnimationStore } from '../../stores/animationStore';
+import type { CameraStore } from '../../stores/cameraStore';
+import type { Project } from '../../types/project';
+import { AppText } from '../common/AppText';
+import { Chip } from '../common/Chip';
+import { AccessoryChips } from './AccessoryChips';
+import { RIGHT_WINK_LABEL } from './SceneBar';
+import type { SceneTrayName } from './sceneSheet';
+
+export const SCENE_TRAY_HEIGHT = MIN_TOUCH_TARGET + spacing.xs;
+
+interface SceneTrayProps {
+  /** The control that was tapped last, if it has a tray. */
+  name: SceneTrayName | null;
+  project: Project;
+  /** The height of the open sheet, above which the tray lies; 0 without one. */
+  sheetHeight: number;
+  animationStore: AnimationStore;
+  cameraStore: CameraStore;
+}
+
+/** Overlays the bottom of the canvas with one scrolling row of chips, or else a gesture hint. */
+export function SceneTray({
+  name,
+  project,
+  sheetHeight,
+  animationStore,
+  cameraStore,
+}: SceneTrayProps): ReactElement | null {
+  const isLooping = useStore(
+    animationStore,
+    ({ playingTrack }) => playingTrack?.kind === 'expression' && playingTrack.isLooping,
+  );
+  const hasViewChanged = useStore(
+    cameraStore,
+    ({ view }) => view !== cameraStore.getInitialState().view,
+  );
+  const { stopTrack, playWink } = animationStore.getState();
+  const hasStop = isLooping && sheetHeight === 0;
+
+  if (name === null && !hasStop) {
+    if (hasViewChanged || sheetHeight > 0) return null;
+    return (
+      <View style={[styles.tray, styles.hintRow]}>
+        <AppText variant="small" align="center" style={styles.hint}>
+          Drag to turn. Pinch to zoom.
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    <ScrollView
+      key={name}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.tray, { bottom: sheetHeight }]}
+      contentContainerStyle={styles.chips}
+    >
+      {hasStop && <Chip role="button" icon="stop" label="Stop" onPress={() => stopTrack()} />}
+      {name === 'glasses' && <AccessoryChips project={project} />}
+      {name === 'eyes' && (
+        <Chip
+          role="button"
+          icon="emoticon-wink-outline"
+          label={RIGHT_WINK_LABEL}
+          onPress={() => playWink('right')}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  tray: { position: 'absolute', left: 0, right: 0, bottom: 0, height: SCENE_TRAY_HEIGHT },
+  chips: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+  hintRow: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  // Clothes of any colour lie behind the hint.
+  hint: {
+    paddingVertical: spacing.xs,
+    paddingHorizontal: 12,
+    overflow: 'hidden',
+    borderRadius: radii.button,
+    backgroundColor: colors.backdrop,
+    userSelect: 'none',
+  },
+});

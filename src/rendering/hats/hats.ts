@@ -1,0 +1,27 @@
+import type { HatId } from '../../constants/accessories';
+import type { RadiusMap } from '../../core/mesh/radiusMap';
+import { createAccessory, RENDER_ORDER, type HeadAccessory } from '../accessory';
+import { createSolidMesh } from '../solids/solidMesh';
+import { CROWN } from './crown';
+import { GRADUATION_CAP } from './graduationCap';
+import { fitHat, type HatDesign, type HatFit } from './hatFit';
+import { PARTY_HAT } from './partyHat';
+
+const HAT_DESIGNS: Record<HatId, HatDesign> = {
+  partyHat: PARTY_HAT,
+  crown: CROWN,
+  graduationCap: GRADUATION_CAP,
+};
+
+export interface Hat extends HeadAccessory {
+  fit: HatFit;
+}
+
+/** Returns the hat `hatId` on `outerMap`, the surface of the skull and its hair or headwear. */
+export function createHat(hatId: HatId, skullMap: RadiusMap, outerMap: RadiusMap): Hat {
+  const design = HAT_DESIGNS[hatId];
+  const fit = fitHat(design, skullMap, outerMap);
+  const mesh = createSolidMesh(hatId, design.createSurfaces(fit), RENDER_ORDER.solid);
+  mesh.geometry.applyMatrix4(fit.matrix);
+  return { ...createAccessory('hat', [mesh]), fit };
+}

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { GLASSES_IDS, HAT_IDS } from '../constants/accessories';
+import { HAIR_SCALE_RANGE } from '../constants/limits';
+
+/** The fields of a project that change how its model is drawn. */
+export const headAppearanceSchema = z.object({
+  glassesOn: z.boolean(),
+  /** The frames that `glassesOn` shows. */
+  glassesId: z.enum(GLASSES_IDS),
+  hatId: z.enum(HAT_IDS).nullable(),
+  /** Null selects the person's own hair. */
+  hairStyleId: z.string().nullable(),
+  /** Null tints the style with the person's own hair colour. */
+  hairColorId: z.string().nullable(),
+  /** Pixels of a 1024 px front render. */
+  hairOffsetX: z.number(),
+  hairOffsetY: z.number(),
+  hairScale: z.number().min(HAIR_SCALE_RANGE.min).max(HAIR_SCALE_RANGE.max),
+});
+
+export type HeadAppearance = z.infer<typeof headAppearanceSchema>;
+
+export type HairPlacement = Pick<HeadAppearance, 'hairOffsetX' | 'hairOffsetY' | 'hairScale'>;
