@@ -9,7 +9,7 @@ const ALLOWED_IMPORTS = {
   screens: ['components', 'hooks', 'contexts', ...STATE],
   components: HOOKS,
   hooks: HOOKS,
-  contexts: BASE,
+  contexts: ['stores', ...BASE],
   stores: STATE,
   services: LOGIC,
   worker: ['rendering', ...LOGIC],
@@ -50,5 +50,6 @@ module.exports = {
     ),
     forbidImports('no-cycle', {}, { circular: true }),
   ],
-  options: { doNotFollow: { path: 'node_modules' } },
+  // Type-only imports obey the layers too.
+  options: { doNotFollow: { path: 'node_modules' }, tsPreCompilationDeps: true },
 };

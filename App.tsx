@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ErrorBoundary } from './src/components/common/ErrorBoundary';
 import { ToastHost } from './src/components/common/ToastHost';
 import { colors } from './src/constants/theme';
+import { ModelStoreContext } from './src/contexts/ModelStoreContext';
 import { ProjectStoreContext } from './src/contexts/ProjectStoreContext';
 import { ServicesContext } from './src/contexts/ServicesContext';
 import { useAppFonts } from './src/hooks/common/useAppFonts';
@@ -13,6 +14,7 @@ import { useProjectPersistence } from './src/hooks/projects/useProjectPersistenc
 import { ScreenStack } from './src/navigation/ScreenStack';
 import { attachLogStorage } from './src/services/common/logger';
 import { showErrorToast } from './src/services/common/toast';
+import { createModelStore } from './src/stores/modelStore';
 import { createProjectStore } from './src/stores/projectStore';
 import type { Services } from './src/types/services';
 
@@ -20,6 +22,7 @@ import type { Services } from './src/types/services';
 export function createApp(services: Services): ComponentType {
   void attachLogStorage(services.storage);
   const projectStore = createProjectStore(services.storage, showErrorToast);
+  const modelStore = createModelStore(services, projectStore, showErrorToast);
   const { MediaWorkerHost } = services;
 
   return function App(): ReactElement | null {
@@ -34,12 +37,14 @@ export function createApp(services: Services): ComponentType {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ServicesContext value={services}>
             <ProjectStoreContext value={projectStore}>
-              <StatusBar style="light" />
-              <ErrorBoundary>
-                <ScreenStack onReady={() => setIsFirstScreenMounted(true)} />
-              </ErrorBoundary>
-              {isFirstScreenMounted && <MediaWorkerHost />}
-              <ToastHost />
+              <ModelStoreContext value={modelStore}>
+                <StatusBar style="light" />
+                <ErrorBoundary>
+                  <ScreenStack onReady={() => setIsFirstScreenMounted(true)} />
+                </ErrorBoundary>
+                {isFirstScreenMounted && <MediaWorkerHost />}
+                <ToastHost />
+              </ModelStoreContext>
             </ProjectStoreContext>
           </ServicesContext>
         </SafeAreaProvider>

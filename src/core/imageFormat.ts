@@ -11,3 +11,16 @@ export function selectDecodedMimeType(header: Uint8Array): EncodedImage['mimeTyp
   const isHeic = /^ftyp(hei[cx]|mif1)$/.test(String.fromCharCode(...header.subarray(4, 12)));
   return isJpeg || isHeic ? 'image/jpeg' : 'image/png';
 }
+
+/** The last bytes of a JPEG (the EOI marker) and of a PNG (the IEND chunk's checksum). */
+const IMAGE_TRAILERS = [
+  [0xff, 0xd9],
+  [0xae, 0x42, 0x60, 0x82],
+];
+
+/** Returns false for a truncated JPEG or PNG, which decoders and expo-gl accept without an error. */
+export function isImageComplete(bytes: Uint8Array): boolean {
+  return IMAGE_TRAILERS.some((trailer) =>
+    trailer.every((byte, index) => bytes[bytes.length - trailer.length + index] === byte),
+  );
+}

@@ -13,7 +13,7 @@ import { useServices } from '../contexts/ServicesContext';
 import { useExclusiveAction } from '../hooks/common/useExclusiveAction';
 import { useIsCompactHeight } from '../hooks/common/useIsCompactHeight';
 import { useProjectCreation } from '../hooks/photo/useProjectCreation';
-import { useWorkerWarmUp } from '../hooks/common/useWorkerWarmUp';
+import { useWorkerWarmUp } from '../hooks/model/useWorkerWarmUp';
 import { prepareDefaultProject } from '../services/photo/newProject';
 import { showErrorToast } from '../services/common/toast';
 import type { ScreenProps } from '../types/navigation';

@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../components/common/IconButton';
+import { NoticeCard } from '../components/common/NoticeCard';
 import { PillButton } from '../components/common/PillButton';
 import { Screen } from '../components/common/Screen';
 import { StatusMessage } from '../components/common/StatusMessage';
@@ -7,10 +9,13 @@ import { EmptyProjects } from '../components/projects/EmptyProjects';
 import { ProjectGrid } from '../components/projects/ProjectGrid';
 import { ProjectMenu } from '../components/projects/ProjectMenu';
 import { UnreadableNotice } from '../components/projects/UnreadableNotice';
+import { spacing } from '../constants/theme';
 import { useProjectStore, useProjectStoreApi } from '../contexts/ProjectStoreContext';
 import { sortRecords } from '../core/projects/projectRecord';
+import { useWorkerWarmUp } from '../hooks/model/useWorkerWarmUp';
 import { useFocusedRecords } from '../hooks/projects/useFocusedRecords';
 import { usePendingPhoto } from '../hooks/photo/usePendingPhoto';
+import { LOCKDOWN_MODE_MESSAGE } from '../services/mediaWorker/jobFailures';
 import { selectProjectRoute } from '../services/model/modelStatus';
 import type { ScreenProps } from '../types/navigation';
 import type { Project } from '../types/project';
@@ -21,6 +26,7 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>): ReactEl
   const records = useFocusedRecords();
   const sortedRecords = sortRecords(Object.values(records));
   const [menuProject, setMenuProject] = useState<Project | null>(null);
+  const isWorkerSupported = useWorkerWarmUp();
   usePendingPhoto();
 
   const handleOpen = ({ id: projectId }: Project): void =>
@@ -29,6 +35,7 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>): ReactEl
   return (
     <Screen
       title="Facelet"
+      contentStyle={styles.content}
       headerAccessory={
         <IconButton
           icon="information-variant"
@@ -46,6 +53,7 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>): ReactEl
         )
       }
     >
+      {!isWorkerSupported && <NoticeCard tone="warning" message={LOCKDOWN_MODE_MESSAGE} />}
       <UnreadableNotice status="newer" />
       <UnreadableNotice status="corrupt" />
       {loadState === 'loading' && <StatusMessage isLoading title="Opening your faces" />}
@@ -67,3 +75,7 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>): ReactEl
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm },
+});

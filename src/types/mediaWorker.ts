@@ -7,8 +7,15 @@ import type { ModelJobs } from './model';
 import type { ParsingJobs } from './parsing';
 import type { SpeechJobs } from './speech';
 
+export interface PageJobs {
+  /** Empties the page's caches of pictures, heads and speech. */
+  clearPersonalData(): Promise<void>;
+  getUserAgent(): Promise<string>;
+}
+
 /** A job has at most one parameter. Its request and its result must be JSON-serialisable. */
-export type WorkerJobs = DetectionJobs &
+export type WorkerJobs = PageJobs &
+  DetectionJobs &
   ParsingJobs &
   ModelJobs &
   RenderJobs &

@@ -6,8 +6,10 @@ import { parsingJobs } from './parsing/jobs';
 import { renderJobs } from './render/jobs';
 import { speechJobs } from './speech/jobs';
 import { serveJobs } from './support/hostChannel';
+import { pageJobs } from './support/pageJobs';
 
 serveJobs<WorkerJobs>({
+  ...pageJobs,
   ...detectionJobs,
   ...parsingJobs,
   ...modelJobs,

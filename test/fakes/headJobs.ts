@@ -22,8 +22,8 @@ async function generateModel() {
   });
   return {
     mesh: Buffer.from(mesh).toString('base64'),
-    texture: btoa('texture'),
-    bareTexture: btoa('bare texture'),
+    texture: btoa('texture\xff\xd9'),
+    bareTexture: btoa('bare texture\xff\xd9'),
     vertexCount: positions.length / 3,
   };
 }

@@ -16,7 +16,7 @@ export function createFakePhotoServices(): PhotoServices {
     },
     imageManipulator: {
       createSquareJpeg: async (_image, size) => ({
-        data: btoa(`square JPEG size=${size}`),
+        data: btoa(`square JPEG size=${size}\xff\xd9`),
         mimeType: 'image/jpeg',
         width: size,
         height: size,

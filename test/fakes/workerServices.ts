@@ -7,7 +7,12 @@ import { fakeDetectionJobs } from './detectionJobs';
 export function createFakeWorkerServices(jobs: Partial<MediaWorker> = {}): WorkerServices {
   return {
     assetReader: nodeAssets,
-    mediaWorker: { ...fakeDetectionJobs, exportMedia: exportFixedVideo, ...jobs } as MediaWorker,
+    mediaWorker: {
+      ...fakeDetectionJobs,
+      clearPersonalData: async () => {},
+      exportMedia: exportFixedVideo,
+      ...jobs,
+    } as MediaWorker,
     MediaWorkerHost: () => null,
   };
 }

@@ -1,12 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
-import { ProjectStoreContext } from '../../src/contexts/ProjectStoreContext';
-import { ServicesContext } from '../../src/contexts/ServicesContext';
 import { ExportScreen } from '../../src/screens/ExportScreen';
 import { showErrorToast, showToast } from '../../src/services/common/toast';
 import { createFakeExportServices, suspendNextExport } from '../fakes/exportServices';
 import { createFakeWorkerServices } from '../fakes/workerServices';
+import { AppProviders } from '../support/AppProviders';
 import { emitLayouts } from '../support/nativeControls';
 import { commitModel, createNewProject, openProjectStore } from '../support/projectFixtures';
 
@@ -33,11 +32,9 @@ async function renderExportScreen() {
     }),
   };
   render(
-    <ServicesContext value={services}>
-      <ProjectStoreContext value={store}>
-        <ExportScreen navigation={{ goBack() {} }} route={{ params: { projectId } }} />
-      </ProjectStoreContext>
-    </ServicesContext>,
+    <AppProviders services={services} store={store}>
+      <ExportScreen navigation={{ goBack() {} }} route={{ params: { projectId } }} />
+    </AppProviders>,
   );
   await act(async () => {});
   return { ...services, listExports: () => getRecords()[projectId].exports };

@@ -1,10 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
-import { ProjectStoreContext } from '../../src/contexts/ProjectStoreContext';
-import { ServicesContext } from '../../src/contexts/ServicesContext';
 import { HAIR_STYLES } from '../../src/data/hairStyles';
 import { HairScreen } from '../../src/screens/HairScreen';
 import { fakeHeadJobs } from '../fakes/headJobs';
 import { createFakeWorkerServices } from '../fakes/workerServices';
+import { AppProviders } from '../support/AppProviders';
 import { pressControl } from '../support/nativeControls';
 import { commitModel, createNewProject, openProjectStore } from '../support/projectFixtures';
 
@@ -15,11 +14,12 @@ test('a failed render offers Try again, which keeps the unsaved style', async ()
   const renderImages = jest.fn(fakeHeadJobs.renderImages);
   const navigation = { isFocused: () => true, goBack: jest.fn() };
   render(
-    <ServicesContext value={{ storage, ...createFakeWorkerServices({ renderImages }) }}>
-      <ProjectStoreContext value={store}>
-        <HairScreen navigation={navigation} route={{ params: { projectId } }} />
-      </ProjectStoreContext>
-    </ServicesContext>,
+    <AppProviders
+      services={{ storage, ...createFakeWorkerServices({ renderImages }) }}
+      store={store}
+    >
+      <HairScreen navigation={navigation} route={{ params: { projectId } }} />
+    </AppProviders>,
   );
   await screen.findByRole('img', { name: 'Your face with your own hair', busy: false });
 

@@ -2,13 +2,12 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Image, Platform } from 'react-native';
-import { ProjectStoreContext } from '../../src/contexts/ProjectStoreContext';
-import { ServicesContext } from '../../src/contexts/ServicesContext';
 import { SceneScreen } from '../../src/screens/SceneScreen';
 import { createFakeExpoGlContext } from '../fakes/expoGlContext';
 import { fakeHeadJobs } from '../fakes/headJobs';
 import { createFakePhotoServices } from '../fakes/photoServices';
 import { createFakeWorkerServices } from '../fakes/workerServices';
+import { AppProviders } from '../support/AppProviders';
 import { createNewProject, openProjectStore } from '../support/projectFixtures';
 
 jest.mock('expo-gl', () => ({ GLView: 'GLView' }));
@@ -26,15 +25,13 @@ async function renderScene(jobs = {}) {
     playAudio: jest.fn(async () => audioPlayback),
   };
   render(
-    <ServicesContext value={services}>
-      <ProjectStoreContext value={store}>
-        <NavigationContainer>
-          <Stack.Navigator>
-            <Stack.Screen name="Scene" component={SceneScreen} initialParams={{ projectId }} />
-          </Stack.Navigator>
-        </NavigationContainer>
-      </ProjectStoreContext>
-    </ServicesContext>,
+    <AppProviders services={services} store={store}>
+      <NavigationContainer>
+        <Stack.Navigator>
+          <Stack.Screen name="Scene" component={SceneScreen} initialParams={{ projectId }} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </AppProviders>,
   );
   return { services, audioPlayback };
 }

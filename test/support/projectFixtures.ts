@@ -5,12 +5,15 @@ import { createMemoryStorage } from '../fakes/memoryStorage';
 
 export const encodeText = (text) => Buffer.from(text).toString('base64');
 
+/** Returns a file that ends like a complete JPEG. */
+export const encodeFakeJpeg = (text) => btoa(`${text}\xff\xd9`);
+
 export function createNewProject(overrides = {}) {
   return {
     source: 'library',
-    photo: encodeText('photo'),
+    photo: encodeFakeJpeg('photo'),
     sourcePicture: null,
-    thumbnail: encodeText('thumbnail'),
+    thumbnail: encodeFakeJpeg('thumbnail'),
     fit: { featureGroups: TEMPLATE_LAYOUT, hasOpenMouth: false },
     ...overrides,
   };

@@ -91,6 +91,8 @@ async function checkExports(mediaWorker: MediaWorker): Promise<void> {
 
 /** The type requires one check per job. */
 export const JOB_CHECKS: Record<keyof WorkerJobs, (mediaWorker: MediaWorker) => Promise<void>> = {
+  getUserAgent: async (mediaWorker) => assert.match(await mediaWorker.getUserAgent(), /Safari/),
+  clearPersonalData: (mediaWorker) => mediaWorker.clearPersonalData(),
   warmUpDetection: (mediaWorker) => mediaWorker.warmUpDetection(),
 
   async detectFaces(mediaWorker) {

@@ -3,11 +3,12 @@ import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { Image } from 'expo-image';
-import { memo, useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/theme';
-import { useFileUri } from '../../hooks/common/useFileUri';
-import { useModelService } from '../../hooks/model/useModelService';
+import { useModelStoreApi } from '../../contexts/ModelStoreContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { useAsyncResource } from '../../hooks/common/useAsyncResource';
 import type { Project } from '../../types/project';
 import { AppText } from '../common/AppText';
 import { cardStyles } from '../common/Card';
@@ -29,13 +30,14 @@ function formatUpdatedAt(updatedAt: string): string {
   return format(updatedAt, isThisYear(updatedAt) ? 'd MMM' : 'd MMM yyyy');
 }
 
-export const ProjectCard = memo(function ProjectCard({
-  project,
-  onOpen,
-  onOpenMenu,
-}: ProjectCardProps): ReactElement {
-  const thumbnailUri = useFileUri(project.thumbPath);
-  const { repairThumbnail } = useModelService();
+export function ProjectCard({ project, onOpen, onOpenMenu }: ProjectCardProps): ReactElement {
+  const { storage } = useServices();
+  const thumbnailUri = useAsyncResource({
+    operation: 'getThumbnailUri',
+    key: project.thumbPath,
+    loadValue: () => storage.getFileUri(project.thumbPath),
+  });
+  const { repairThumbnail } = useModelStoreApi().getState();
   useEffect(() => {
     void repairThumbnail(project.id);
   }, [project.id, repairThumbnail]);
@@ -53,7 +55,7 @@ export const ProjectCard = memo(function ProjectCard({
         style={[cardStyles.surface, styles.card]}
       >
         <Image
-          source={thumbnailUri}
+          source={thumbnailUri.status === 'ready' ? thumbnailUri.value : null}
           aria-hidden
           cachePolicy="memory"
           recyclingKey={project.id}
@@ -80,7 +82,7 @@ export const ProjectCard = memo(function ProjectCard({
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   cell: { flex: 1, margin: CARD_MARGIN },

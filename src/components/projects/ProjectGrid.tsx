@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { Project, ProjectRecord } from '../../types/project';
@@ -22,13 +22,10 @@ interface ProjectGridProps {
   onOpenMenu: (project: Project) => void;
 }
 
-export const ProjectGrid = memo(function ProjectGrid({
-  records,
-  ...cardProps
-}: ProjectGridProps): ReactElement {
+export function ProjectGrid({ records, ...cardProps }: ProjectGridProps): ReactElement {
   const isFocused = useIsFocused();
   const [recordLimit, setRecordLimit] = useState(PAGE_SIZE);
-  const listedRecords = useMemo(() => records.slice(0, recordLimit), [records, recordLimit]);
+  const listedRecords = records.slice(0, recordLimit);
   return (
     <Entrance style={styles.grid}>
       <FlashList
@@ -43,7 +40,7 @@ export const ProjectGrid = memo(function ProjectGrid({
       />
     </Entrance>
   );
-});
+}
 
 const styles = StyleSheet.create({
   grid: { flex: 1, marginHorizontal: -spacing.gutter },

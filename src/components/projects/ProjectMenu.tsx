@@ -1,7 +1,9 @@
+import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useProjectStore } from '../../contexts/ProjectStoreContext';
+import { logRejection } from '../../services/common/logger';
 import type { Project } from '../../types/project';
 import { DialogCard } from '../common/DialogCard';
 import { OptionRow } from '../common/OptionRow';
@@ -30,7 +32,9 @@ export function ProjectMenu({ project, onFinish }: ProjectMenuProps): ReactEleme
 
   const handleClose = (): void => (page === 'sheet' ? setIsVisible(false) : onFinish());
   const handleDelete = async (): Promise<void> => {
-    if (await deleteProject(project.id)) onFinish();
+    if (!(await deleteProject(project.id))) return;
+    void logRejection('clearMemoryCache', Image.clearMemoryCache());
+    onFinish();
   };
 
   return (

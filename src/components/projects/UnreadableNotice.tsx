@@ -1,6 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../constants/theme';
 import { useProjectStore } from '../../contexts/ProjectStoreContext';
 import type { UnreadableProject } from '../../types/project';
 import { Dialog } from '../common/Dialog';
@@ -35,11 +33,7 @@ export function UnreadableNotice({ status }: UnreadableNoticeProps): ReactElemen
   };
 
   return (
-    <NoticeCard
-      tone="warning"
-      message={describeProjects(status, projects.length)}
-      style={styles.notice}
-    >
+    <NoticeCard tone="warning" message={describeProjects(status, projects.length)}>
       <PillButton
         label={label}
         variant="secondary"
@@ -60,7 +54,3 @@ export function UnreadableNotice({ status }: UnreadableNoticeProps): ReactElemen
     </NoticeCard>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { marginBottom: spacing.sm },
-});

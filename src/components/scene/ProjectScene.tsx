@@ -12,12 +12,11 @@ import { useThumbnailRefresh } from '../../hooks/model/useThumbnailRefresh';
 import type { EyeSide } from '../../types/animation';
 import type { ProjectRecord } from '../../types/project';
 import { ErrorBoundary } from '../common/ErrorBoundary';
-import { PillButton } from '../common/PillButton';
-import { StatusMessage } from '../common/StatusMessage';
 import { SpeechSheet } from '../speech/SpeechSheet';
 import { AnimationSheet } from './AnimationSheet';
 import { HeadViewport } from './HeadViewport';
 import { SceneBar, type SceneRouteName } from './SceneBar';
+import { SceneFailure } from './SceneFailure';
 import { SCENE_HEADER_HEIGHT, SceneHeader } from './SceneHeader';
 import type { SceneSheetName, SceneSheetProps, SceneTrayName } from './sceneSheet';
 import { SCENE_TRAY_HEIGHT, SceneTray } from './SceneTray';
@@ -34,7 +33,7 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
   const updateProject = useProjectStore((state) => state.updateProject);
   const { animationStore, cameraStore } = useSceneStores();
   const { isVisible, isActive } = useSceneActivity();
-  const { head, hasFailed, retryLoad } = useHeadScene(record, isVisible);
+  const { head, failure, retryLoad } = useHeadScene(record, isVisible);
   const speechPlayback = useSceneSpeech(animationStore, isVisible);
   useThumbnailRefresh(record, isActive && head !== null);
 
@@ -85,15 +84,9 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
 
   return (
     <View style={styles.screen}>
-      <View style={[styles.content, hasFailed && { paddingTop: top }]}>
-        {hasFailed ? (
-          <StatusMessage
-            hasGutter
-            title="Could not show your 3D face"
-            message="Your photo and outlines are safe."
-          >
-            <PillButton label="Try again" onPress={retryLoad} />
-          </StatusMessage>
+      <View style={[styles.content, failure && { paddingTop: top }]}>
+        {failure ? (
+          <SceneFailure error={failure.error} onRetry={retryLoad} />
         ) : (
           <ErrorBoundary>
             <HeadViewport head={head} animationStore={animationStore} cameraStore={cameraStore} />

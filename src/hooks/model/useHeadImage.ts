@@ -1,12 +1,6 @@
-import { useEffect, useState } from 'react';
-import { useProjectStoreApi } from '../../contexts/ProjectStoreContext';
-import { useServices } from '../../contexts/ServicesContext';
-import { createTaskQueue } from '../../core/taskQueue';
-import {
-  renderHeadImage,
-  type HeadImage,
-  type HeadImageRequest,
-} from '../../services/model/headImages';
+import { useModelStoreApi } from '../../contexts/ModelStoreContext';
+import type { HeadImage, HeadImageRequest } from '../../services/model/headImages';
+import { useAsyncResource } from '../common/useAsyncResource';
 
 export interface HeadImageState {
   /** The latest successful render, which belongs to an earlier request while `isLoading`. */
@@ -16,41 +10,20 @@ export interface HeadImageState {
   retryRender(): void;
 }
 
-/**
- * Renders a project's head in the media worker, unless `request` is null. One job runs at a time,
- * and a request that is superseded while it waits is skipped.
- */
+/** Renders a project's head in the media worker, unless `request` is null. */
 export function useHeadImage(projectId: string, request: HeadImageRequest | null): HeadImageState {
-  const services = useServices();
-  const projectStore = useProjectStoreApi();
-  const [enqueueTask] = useState(createTaskQueue);
-  const [image, setImage] = useState<HeadImageState['image']>(null);
-  const [outcome, setOutcome] = useState<{ requestJson: string; hasFailed: boolean } | null>(null);
-  const requestJson = request && JSON.stringify(request);
-  const isSettled = outcome?.requestJson === requestJson;
-
-  useEffect(() => {
-    if (requestJson === null || isSettled) return undefined;
-    let isCurrent = true;
-
-    enqueueTask(async () => {
-      if (!isCurrent) return;
-      const record = projectStore.getState().records[projectId];
-      const renderedImage = await renderHeadImage(services, record, JSON.parse(requestJson));
-      if (!isCurrent) return;
-      setImage(renderedImage);
-      setOutcome({ requestJson, hasFailed: false });
-    }).catch(() => isCurrent && setOutcome({ requestJson, hasFailed: true }));
-    return () => {
-      isCurrent = false;
-    };
-  }, [enqueueTask, isSettled, projectId, projectStore, requestJson, services]);
-
-  const hasFailed = isSettled && outcome.hasFailed;
+  const { renderImage } = useModelStoreApi().getState();
+  const key = JSON.stringify(request);
+  const { status, latestValue, retryLoad } = useAsyncResource({
+    operation: 'renderImage',
+    key,
+    isEnabled: request !== null,
+    loadValue: (signal) => renderImage(projectId, JSON.parse(key), signal),
+  });
   return {
-    image,
-    isLoading: request !== null && !isSettled,
-    hasFailed,
-    retryRender: () => setOutcome(hasFailed ? null : outcome),
+    image: latestValue,
+    isLoading: request !== null && status === 'loading',
+    hasFailed: status === 'failed',
+    retryRender: retryLoad,
   };
 }

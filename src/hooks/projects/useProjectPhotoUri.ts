@@ -1,19 +1,19 @@
-import { useEffect, useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
+import { hasCompleteImage } from '../../services/model/modelFiles';
 import { DEFAULT_PHOTO_ASSET } from '../../services/projects/projectPhoto';
+import { useAsyncResource } from '../common/useAsyncResource';
 
-/** Returns the photo's URI: undefined while it resolves, and null if the file is missing. */
+/** Returns the photo's URI: undefined while it resolves, and null if the file cannot be shown. */
 export function useProjectPhotoUri(photoPath: string | null): string | null | undefined {
   const { assetReader, storage } = useServices();
-  const [uri, setUri] = useState<string | null>();
-
-  useEffect(() => {
-    const resolveUri = async (): Promise<string | null> => {
+  const resource = useAsyncResource({
+    operation: 'getPhotoUri',
+    key: String(photoPath),
+    async loadValue() {
       if (photoPath === null) return assetReader.getAssetUri(DEFAULT_PHOTO_ASSET);
-      return (await storage.hasFile(photoPath)) ? storage.getFileUri(photoPath) : null;
-    };
-    resolveUri().then(setUri, () => setUri(null));
-  }, [assetReader, photoPath, storage]);
-
-  return uri;
+      return (await hasCompleteImage(storage, photoPath)) ? storage.getFileUri(photoPath) : null;
+    },
+  });
+  if (resource.status === 'loading') return undefined;
+  return resource.status === 'ready' ? resource.value : null;
 }

@@ -1,4 +1,3 @@
-import { createAsyncCache } from '../../core/asyncCache';
 import { createDataUri } from '../../core/dataUri';
 import { selectAppearance } from '../../core/projects/appearance';
 import type { HeadAppearance } from '../../types/appearance';
@@ -22,27 +21,24 @@ export interface HeadImage {
   appearance: HeadAppearance;
 }
 
-/** Holds one head's front renders, all of its hairstyles and its export preview. */
-const loadCachedImage = createAsyncCache<HeadImage>(16);
+/** Equal keys yield equal images, since each generated model has a new `meshPath`. */
+export function getHeadImageKey(record: ProjectRecord, request: HeadImageRequest): string {
+  const appearance = selectAppearance({ ...record.project, ...request.appearance });
+  return JSON.stringify([record.faceModel?.meshPath, { ...request, appearance }]);
+}
 
-/** Renders the stored model of `record` in the media worker, or returns a recent equal render. */
-export function renderHeadImage(
+/** Renders the stored model of `record` in the media worker. */
+export async function renderHeadImage(
   { storage, mediaWorker }: Pick<Services, 'storage' | 'mediaWorker'>,
   record: ProjectRecord,
-  request: HeadImageRequest,
+  { appearance, shot, size, background }: HeadImageRequest,
+  signal: AbortSignal,
 ): Promise<HeadImage> {
-  const { shot, size, background } = request;
-  const appearance = selectAppearance({ ...record.project, ...request.appearance });
-  // Each generated model has a new `meshPath`.
-  const key = JSON.stringify([record.faceModel?.meshPath, appearance, shot, size, background]);
-  return loadCachedImage(key, async () => {
-    const [image] = await mediaWorker.renderImages({
-      head: await readHeadDescription(storage, record, appearance),
-      shots: [shot],
-      size,
-      background,
-      mimeType: background === null ? 'image/png' : 'image/jpeg',
-    });
-    return { uri: createDataUri(image), appearance };
-  });
+  const head = await readHeadDescription(storage, record, { ...record.project, ...appearance });
+  const mimeType = background === null ? 'image/png' : 'image/jpeg';
+  const [image] = await mediaWorker.renderImages(
+    { head, shots: [shot], size, background, mimeType },
+    { signal },
+  );
+  return { uri: createDataUri(image), appearance: head.appearance };
 }

@@ -1,7 +1,6 @@
 import { validateLayout } from '../../core/layout/validation';
 import { computePointsHash } from '../../core/mesh/pointsHash';
 import type { ProjectRecord } from '../../types/project';
-import type { AppStorage } from '../../types/storage';
 
 export function hasValidLayout(record: ProjectRecord): boolean {
   return validateLayout(record.featureGroups).length === 0;
@@ -10,15 +9,6 @@ export function hasValidLayout(record: ProjectRecord): boolean {
 /** Returns true if `record` has no model, or one from other points or another generator version. */
 export function isModelStale(record: ProjectRecord): boolean {
   return record.faceModel?.pointsHash !== computePointsHash(record);
-}
-
-export async function hasModelFiles(
-  storage: AppStorage,
-  { faceModel }: ProjectRecord,
-): Promise<boolean> {
-  if (!faceModel) return false;
-  const paths = [faceModel.meshPath, faceModel.texturePath, faceModel.bareTexturePath];
-  return (await Promise.all(paths.map((path) => storage.hasFile(path)))).every(Boolean);
 }
 
 /** Returns the screen that opens `record`. The scene regenerates a stale or incomplete model. */

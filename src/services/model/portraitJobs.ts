@@ -1,9 +1,14 @@
 import type { FaceFit } from '../../types/layout';
-import type { JobOptions, MediaWorker } from '../../types/mediaWorker';
+import type { MediaWorker } from '../../types/mediaWorker';
 import type { GeneratedModel } from '../../types/model';
 import type { PortraitInput } from '../../types/parsing';
-import type { Project } from '../../types/project';
-import { DEFAULT_PHOTO_ASSET } from '../projects/projectPhoto';
+import type { Project, ProjectRecord } from '../../types/project';
+import type { Services } from '../../types/services';
+import { DEFAULT_PHOTO_ASSET, readProjectPhoto } from '../projects/projectPhoto';
+import { PhotoDamagedError } from './errors';
+import { hasCompleteImage } from './modelFiles';
+
+type PortraitServices = Pick<Services, 'storage' | 'assetReader' | 'mediaWorker'>;
 
 interface PortraitRequest {
   /** Identifies the result of `readPortrait`. */
@@ -13,19 +18,59 @@ interface PortraitRequest {
 }
 
 /** A stored file is never overwritten, so its path identifies its content. */
-export function getPhotoKey({ photoPath }: Pick<Project, 'photoPath'>): string {
+function getPhotoKey({ photoPath }: Project): string {
   return photoPath ?? DEFAULT_PHOTO_ASSET;
+}
+
+async function readPortrait(
+  services: PortraitServices,
+  { project }: ProjectRecord,
+): Promise<PortraitInput> {
+  if (
+    project.photoPath !== null &&
+    !(await hasCompleteImage(services.storage, project.photoPath))
+  ) {
+    throw new PhotoDamagedError(`projectId=${project.id} has a missing or truncated photo`);
+  }
+  return { photo: (await readProjectPhoto(services, project)).data, source: null };
+}
+
+/** Makes the worker page parse the pictures of `record` ahead of `generateProjectModel`. */
+export async function parseProjectPhoto(
+  services: PortraitServices,
+  record: ProjectRecord,
+  signal: AbortSignal,
+): Promise<void> {
+  const portrait = await readPortrait(services, record);
+  await services.mediaWorker.parsePhoto(
+    { photoKey: getPhotoKey(record.project), portrait },
+    { signal },
+  );
 }
 
 /** Generates a model. The pictures are read and sent only if the page has not parsed them. */
 export async function generatePortraitModel(
   mediaWorker: Pick<MediaWorker, 'generateModel'>,
-  { photoKey, readPortrait, fit }: PortraitRequest,
-  options?: JobOptions,
+  { readPortrait: readPictures, ...request }: PortraitRequest,
+  signal?: AbortSignal,
 ): Promise<GeneratedModel> {
   const model =
-    (await mediaWorker.generateModel({ photoKey, fit }, options)) ??
-    (await mediaWorker.generateModel({ photoKey, fit, portrait: await readPortrait() }, options));
-  if (!model) throw new Error(`generateModel returned null for photoKey=${photoKey}`);
+    (await mediaWorker.generateModel(request, { signal })) ??
+    (await mediaWorker.generateModel({ ...request, portrait: await readPictures() }, { signal }));
+  if (!model) throw new Error('generateModel returned null for a request with a portrait');
   return model;
+}
+
+export function generateProjectModel(
+  services: PortraitServices,
+  record: ProjectRecord,
+  signal: AbortSignal,
+): Promise<GeneratedModel> {
+  const { project, featureGroups, hasOpenMouth } = record;
+  const request = {
+    photoKey: getPhotoKey(project),
+    readPortrait: () => readPortrait(services, record),
+    fit: { featureGroups, hasOpenMouth },
+  };
+  return generatePortraitModel(services.mediaWorker, request, signal);
 }

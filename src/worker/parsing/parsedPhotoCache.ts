@@ -1,7 +1,9 @@
 import type { ParsedPhoto } from '../../core/generation/parsing/parsedPhoto';
+import { registerPersonalCache } from '../support/pageJobs';
 
 /** One entry, since a parsed photo takes 15 MB. */
 let entry: { photoKey: string; parsedPhoto: Promise<ParsedPhoto> } | null = null;
+registerPersonalCache(() => (entry = null));
 
 /** Returns null if `parsePhoto` last ran for another key, failed, or ran before a page restart. */
 export function getParsedPhoto(photoKey: string): Promise<ParsedPhoto> | null {

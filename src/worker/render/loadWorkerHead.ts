@@ -9,6 +9,7 @@ import type { HeadDescription } from '../../types/head';
 import { loadAsset } from '../support/assets';
 import { decodeBase64 } from '../support/base64';
 import { decodeBitmap } from '../support/images';
+import { registerPersonalCache } from '../support/pageJobs';
 
 /** Every head needs these files, so they cross the host's bridge only once. */
 const SHARED_ASSET_LOADERS = new Map(
@@ -24,6 +25,7 @@ function loadAssetBytes(name: string): Promise<Uint8Array<ArrayBuffer>> {
 
 /** Holds the two shared images, a project's two atlases and one hairstyle's image. */
 const loadCachedSource = createAsyncCache<TextureSource<ImageBitmap>>(5);
+registerPersonalCache(loadCachedSource.clear);
 
 /** Textures with one source share its decoded image and, while any is alive, its GPU copy. */
 async function loadTexture(

@@ -12,7 +12,7 @@ import { createFakeExportServices } from '../../fakes/exportServices';
 import { createMemoryStorage } from '../../fakes/memoryStorage';
 import { createFakeWorkerServices } from '../../fakes/workerServices';
 import { createNewProject, encodeText, openProjectStore } from '../../support/projectFixtures';
-import { GENERATED_MODEL } from '../modelService/serviceFixtures';
+import { GENERATED_MODEL } from '../model/modelFixtures';
 
 const SELECTION = resolveSelection(createInitialOptions(SPEECH_PHRASES[0], false), SPEECH_PHRASES);
 /** The content of a file whose write has failed. */

@@ -96,7 +96,7 @@ test('files resolve after the app directory has moved', async () => {
   const { photoPath } = getRecords()[projectIds[0]].project;
 
   expect(await movedStorage.getFileUri(photoPath)).toMatch(/^file:\/\/\/moved\/projects\//);
-  expect(await movedStorage.readFile(photoPath)).toBe(encodeText('photo'));
+  expect(await movedStorage.readFile(photoPath)).toBe(createNewProject().photo);
 });
 
 test('500 projects load newest first and use under 60% of the 6 MB that Android allows', async () => {

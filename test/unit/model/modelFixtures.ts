@@ -3,14 +3,18 @@ import {
   replaceFeatureGroup,
   translateFeatureGroup,
 } from '../../../src/core/layout/featureGroups';
-import { createModelGenerator } from '../../../src/services/model/modelGenerator';
-import { createThumbnailUpdater } from '../../../src/services/model/thumbnailUpdater';
-import { createNewProject, encodeText, openProjectStore } from '../../support/projectFixtures';
+import { createModelStore } from '../../../src/stores/modelStore';
+import {
+  createNewProject,
+  encodeFakeJpeg,
+  encodeText,
+  openProjectStore,
+} from '../../support/projectFixtures';
 
 export const GENERATED_MODEL = {
   mesh: encodeText('mesh'),
-  texture: encodeText('own-hair atlas'),
-  bareTexture: encodeText('bare atlas'),
+  texture: encodeFakeJpeg('own-hair atlas'),
+  bareTexture: encodeFakeJpeg('bare atlas'),
   vertexCount: 3,
 };
 
@@ -19,10 +23,13 @@ export async function createModelFixture(projectOverrides = {}) {
   const { storage, store, actions, showError, getRecords } = await openProjectStore();
   const projectId = await actions.createProject(createNewProject(projectOverrides));
   const mediaWorker = {
+    warmUpDetection: jest.fn().mockResolvedValue(undefined),
+    warmUpParsing: jest.fn().mockResolvedValue(undefined),
+    clearPersonalData: jest.fn().mockResolvedValue(undefined),
     parsePhoto: jest.fn().mockResolvedValue(undefined),
     generateModel: jest.fn().mockResolvedValue(GENERATED_MODEL),
     renderImages: jest.fn(async ({ head }) => [
-      { data: encodeText(`head glassesOn=${head.appearance.glassesOn}`) },
+      { data: encodeFakeJpeg(`head glassesOn=${head.appearance.glassesOn}`) },
     ]),
   };
   const services = {
@@ -31,11 +38,12 @@ export async function createModelFixture(projectOverrides = {}) {
     assetReader: { readAsset: async (name) => encodeText(name) },
     imageManipulator: { createSquareJpeg: async (image) => image },
   } as never;
+  const modelStore = createModelStore(services, store, showError);
   const getRecord = () => getRecords()[projectId];
 
   return {
-    ...createModelGenerator(services, store),
-    ...createThumbnailUpdater(services, store),
+    ...modelStore.getState(),
+    modelStore,
     projectId,
     services,
     storage,
@@ -43,7 +51,7 @@ export async function createModelFixture(projectOverrides = {}) {
     showError,
     mediaWorker,
     getRecord,
-    readText: (path) => storage.contents.files.get(path).toString(),
+    readText: (path) => storage.contents.files.get(path).toString('latin1').replace('\xff\xd9', ''),
     translateGroup(groupId, x) {
       const { featureGroups } = getRecord();
       const group = translateFeatureGroup(getFeatureGroup(featureGroups, groupId), x, 0);

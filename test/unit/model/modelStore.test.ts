@@ -3,16 +3,17 @@ import {
   JobCancelledError,
   WorkerUnavailableError,
 } from '../../../src/services/mediaWorker/errors';
+import { InvalidLayoutError, PhotoDamagedError } from '../../../src/services/model/errors';
 import { readHeadDescription } from '../../../src/services/model/headDescription';
 import { selectProjectRoute } from '../../../src/services/model/modelStatus';
-import { encodeText, openProjectStore } from '../../support/projectFixtures';
-import { createModelFixture, GENERATED_MODEL } from './serviceFixtures';
+import { createNewProject, encodeText, openProjectStore } from '../../support/projectFixtures';
+import { createModelFixture, GENERATED_MODEL } from './modelFixtures';
 
 describe('ensureModel', () => {
   it('stores the files and the record, with status "model"', async () => {
     const { ensureModel, projectId, storage, getRecord, readText } = await createModelFixture();
     expect(selectProjectRoute(getRecord())).toBe('FeatureEditor');
-    expect(await ensureModel(projectId)).toBe('ready');
+    expect(await ensureModel(projectId)).toEqual({ status: 'ready' });
 
     const record = (await openProjectStore(storage)).getRecords()[projectId];
     const { meshPath, texturePath, bareTexturePath, pointsHash } = record.faceModel;
@@ -26,14 +27,11 @@ describe('ensureModel', () => {
     expect(selectProjectRoute(record)).toBe('Scene');
   });
 
-  it('segments once and generates once for a prefetch and a double tap', async () => {
+  it('generates once for a prefetch and a double tap', async () => {
     const { prefetchModel, ensureModel, projectId, mediaWorker } = await createModelFixture();
     prefetchModel(projectId);
     await Promise.all([ensureModel(projectId), ensureModel(projectId)]);
-    expect(mediaWorker.parsePhoto).toHaveBeenCalledTimes(1);
-    expect(mediaWorker.generateModel.mock.calls.map(([request]) => request)).toMatchObject([
-      { photoKey: mediaWorker.parsePhoto.mock.calls[0][0].photoKey },
-    ]);
+    expect(mediaWorker.generateModel).toHaveBeenCalledTimes(1);
   });
 
   it('stores nothing on a prefetch, and discards its model if the points change', async () => {
@@ -47,7 +45,6 @@ describe('ensureModel', () => {
     await translateGroup('nose', 0.01);
     await ensureModel(projectId);
     expect(getRecord().faceModel.vertexCount).toBe(GENERATED_MODEL.vertexCount);
-    expect(mediaWorker.parsePhoto).toHaveBeenCalledTimes(1);
   });
 
   it.each(['an edit', 'a deletion'])('cancels a running prefetch on %s', async (change) => {
@@ -72,25 +69,26 @@ describe('ensureModel', () => {
     prefetchModel(projectId);
     const result = ensureModel(projectId);
     prefetchModel(projectId);
-    expect(await result).toBe('ready');
+    expect(await result).toEqual({ status: 'ready' });
     await new Promise(setImmediate);
     expect(mediaWorker.generateModel).toHaveBeenCalledTimes(1);
   });
 
-  it.each(['parsePhoto', 'generateModel'])('repeats %s if it failed in a prefetch', async (job) => {
+  it('repeats a generation that failed in a prefetch', async () => {
     const { prefetchModel, ensureModel, projectId, mediaWorker } = await createModelFixture();
-    mediaWorker[job].mockRejectedValueOnce(new Error('Out of memory'));
+    mediaWorker.generateModel.mockRejectedValueOnce(new Error('Out of memory'));
     prefetchModel(projectId);
     await new Promise(setImmediate);
-    expect(await ensureModel(projectId)).toBe('ready');
-    expect(mediaWorker[job]).toHaveBeenCalledTimes(2);
+    expect(await ensureModel(projectId)).toEqual({ status: 'ready' });
+    expect(mediaWorker.generateModel).toHaveBeenCalledTimes(2);
   });
 
   it('uses the bundled photo for the default face', async () => {
     const fixture = await createModelFixture({ source: 'default', photo: null });
+    fixture.mediaWorker.generateModel.mockResolvedValueOnce(null);
     await fixture.ensureModel(fixture.projectId);
-    const [request] = fixture.mediaWorker.generateModel.mock.calls[0];
-    expect(request.photo).toBe(encodeText('default_face'));
+    const [request] = fixture.mediaWorker.generateModel.mock.lastCall;
+    expect(request.portrait.photo).toBe(encodeText('default_face'));
   });
 
   it('replaces the files after the points change, and preserves updatedAt', async () => {
@@ -133,24 +131,33 @@ describe('ensureModel', () => {
     await ensureModel(projectId);
     const { faceModel } = getRecord();
     await translateGroup('eyeL', -0.15);
-    expect(await ensureModel(projectId)).toBe('invalidLayout');
+    expect(await ensureModel(projectId)).toEqual({
+      status: 'failed',
+      cause: expect.any(InvalidLayoutError),
+    });
     expect(getRecord().faceModel).toEqual(faceModel);
     expect(selectProjectRoute(getRecord())).toBe('FeatureEditor');
   });
 
-  it.each(['generateModel'])('can be retried if the worker dies in %s', async (job) => {
-    const { ensureModel, projectId, mediaWorker, getRecord } = await createModelFixture();
-    mediaWorker[job].mockRejectedValueOnce(new WorkerUnavailableError());
-    expect(await ensureModel(projectId)).toBe('failed');
-    expect(getRecord().project.status).toBe('points');
-    expect(await ensureModel(projectId)).toBe('ready');
+  it('retries once after a worker restart', async () => {
+    const { ensureModel, projectId, mediaWorker } = await createModelFixture();
+    mediaWorker.generateModel.mockRejectedValueOnce(new WorkerUnavailableError());
+    expect(await ensureModel(projectId)).toEqual({ status: 'ready' });
+  });
+
+  it('regenerates a truncated texture', async () => {
+    const { ensureModel, projectId, storage, getRecord, readText } = await createModelFixture();
+    await ensureModel(projectId);
+    await storage.writeFile(getRecord().faceModel.texturePath, encodeText('own'));
+    await ensureModel(projectId);
+    expect(readText(getRecord().faceModel.texturePath)).toBe('own-hair atlas');
   });
 
   it('keeps the previous state and leaves no file after a failed write', async () => {
     const { ensureModel, projectId, storage, showError, getRecord } = await createModelFixture();
     const expectedPaths = [...storage.contents.files.keys()];
     storage.failWrites(['writeValue']);
-    expect(await ensureModel(projectId)).toBe('notSaved');
+    expect(await ensureModel(projectId)).toEqual({ status: 'notSaved' });
     expect(showError).toHaveBeenCalledTimes(1);
     expect(getRecord()).toMatchObject({ faceModel: null, project: { status: 'points' } });
     expect([...storage.contents.files.keys()]).toEqual(expectedPaths);
@@ -163,10 +170,68 @@ describe('ensureModel', () => {
       if (signal.aborted) throw new JobCancelledError();
       return GENERATED_MODEL;
     });
-    expect(await ensureModel(projectId)).toBe('notSaved');
+    expect(await ensureModel(projectId)).toEqual({ status: 'notSaved' });
     expect(mediaWorker.generateModel.mock.calls[0][1].signal.aborted).toBe(true);
     expect(storage.contents.files.size).toBe(0);
   });
+});
+
+describe('loadModel', () => {
+  const readModel = (faceModel) => faceModel;
+
+  it('rejects with the cause of a failed regeneration, stores nothing, and can be retried', async () => {
+    const { loadModel, projectId, mediaWorker, getRecord, translateGroup } =
+      await createModelFixture();
+    const earlierModel = await loadModel(projectId, readModel);
+    await translateGroup('nose', 0.01);
+    mediaWorker.generateModel.mockRejectedValueOnce(new Error('Segmentation failed'));
+
+    await expect(loadModel(projectId, readModel)).rejects.toThrow('Segmentation failed');
+    expect(getRecord().faceModel).toBe(earlierModel);
+    expect((await loadModel(projectId, readModel)).pointsHash).toBe(computePointsHash(getRecord()));
+  });
+
+  it('regenerates a model that cannot be read, once', async () => {
+    const { loadModel, projectId, mediaWorker } = await createModelFixture();
+    const failToParse = () => Promise.reject(new RangeError('byteLength=0'));
+    await expect(loadModel(projectId, failToParse)).rejects.toThrow('byteLength=0');
+    expect(mediaWorker.generateModel).toHaveBeenCalledTimes(2);
+  });
+
+  it('names a truncated photo, and uses the earlier model while it has one', async () => {
+    const { loadModel, projectId, storage, mediaWorker, showError, getRecord, translateGroup } =
+      await createModelFixture();
+    const earlierModel = await loadModel(projectId, readModel);
+    await storage.writeFile(getRecord().project.photoPath, encodeText('pho'));
+    await translateGroup('nose', 0.01);
+    mediaWorker.generateModel.mockResolvedValue(null);
+
+    expect(await loadModel(projectId, readModel)).toBe(earlierModel);
+    expect(showError).toHaveBeenCalledWith(expect.stringContaining('photo is damaged'));
+    await expect(loadModel(projectId, () => Promise.reject(new Error()))).rejects.toThrow(
+      PhotoDamagedError,
+    );
+  });
+});
+
+test("a deletion empties the image cache, the pending model and the worker's caches", async () => {
+  const { ensureModel, renderImage, prefetchModel, modelStore, projectId, actions, mediaWorker } =
+    await createModelFixture();
+  const deletedId = await actions.createProject(createNewProject());
+  const request = { appearance: {}, shot: {}, size: 8, background: null };
+  const { signal } = new AbortController();
+  await ensureModel(projectId);
+  await Promise.all([0, 1].map(() => renderImage(projectId, request, signal)));
+  prefetchModel(deletedId);
+  await new Promise(setImmediate);
+  expect(mediaWorker.renderImages).toHaveBeenCalledTimes(1);
+
+  await actions.deleteProject(deletedId);
+  await renderImage(projectId, request, signal);
+
+  expect(mediaWorker.renderImages).toHaveBeenCalledTimes(2);
+  expect(modelStore.getState().generation).toEqual({ status: 'idle' });
+  expect(mediaWorker.clearPersonalData).toHaveBeenCalledTimes(1);
 });
 
 describe('readHeadDescription', () => {

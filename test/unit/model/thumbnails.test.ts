@@ -1,4 +1,4 @@
-import { createModelFixture } from './serviceFixtures';
+import { createModelFixture } from './modelFixtures';
 
 async function createThumbnailFixture({ hasModel }) {
   const fixture = await createModelFixture();

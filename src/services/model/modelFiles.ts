@@ -1,0 +1,43 @@
+import { isImageComplete } from '../../core/imageFormat';
+import { computePointsHash } from '../../core/mesh/pointsHash';
+import type { GeneratedModel } from '../../types/model';
+import type { FaceModel, ProjectRecord } from '../../types/project';
+import type { AppStorage, FileWrite } from '../../types/storage';
+import { createProjectFilePath } from '../projects/projectPaths';
+
+/** Returns the files and the record field that store `model`, which was generated from `record`. */
+export function createModelFiles(
+  record: ProjectRecord,
+  model: GeneratedModel,
+): { faceModel: FaceModel; files: FileWrite[] } {
+  const projectId = record.project.id;
+  const faceModel: FaceModel = {
+    projectId,
+    meshPath: createProjectFilePath(projectId, 'mesh.bin'),
+    texturePath: createProjectFilePath(projectId, 'texture.jpg'),
+    bareTexturePath: createProjectFilePath(projectId, 'bare-texture.jpg'),
+    vertexCount: model.vertexCount,
+    generatedAt: new Date().toISOString(),
+    pointsHash: computePointsHash(record),
+  };
+  const files = [
+    { path: faceModel.meshPath, data: model.mesh },
+    { path: faceModel.texturePath, data: model.texture },
+    { path: faceModel.bareTexturePath, data: model.bareTexture },
+  ];
+  return { faceModel, files };
+}
+
+export async function hasCompleteImage(storage: AppStorage, path: string): Promise<boolean> {
+  return (await storage.hasFile(path)) && isImageComplete(await storage.readFileBytes(path));
+}
+
+/** Returns false if a file is missing or a texture is truncated. A damaged mesh fails to parse. */
+export async function hasModelFiles(storage: AppStorage, faceModel: FaceModel): Promise<boolean> {
+  const checks = await Promise.all([
+    storage.hasFile(faceModel.meshPath),
+    hasCompleteImage(storage, faceModel.texturePath),
+    hasCompleteImage(storage, faceModel.bareTexturePath),
+  ]);
+  return checks.every(Boolean);
+}
