@@ -13,7 +13,7 @@ import { generateProjectModel, parseProjectPhoto } from '../services/model/portr
 import { createThumbnailFile, type ModelServices } from '../services/model/thumbnail';
 import { WARM_UP_STEPS } from '../services/model/workerWarmUp';
 import type { GeneratedModel } from '../types/model';
-import type { FaceModel, ProjectRecord } from '../types/project';
+import type { ProjectRecord } from '../types/project';
 import type { ProjectStore } from '../types/projectStore';
 import type { ModelOutcome, ModelReader, ModelState, ModelStore } from './modelState';
 

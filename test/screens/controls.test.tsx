@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { Backdrop } from '../../src/components/common/Backdrop';
 import { Sheet } from '../../src/components/common/Sheet';
 import { CropTools } from '../../src/components/photo/CropTools';
-import { RenameDialog } from '../../src/components/projects/RenameDialog';
+import { ProjectMenu } from '../../src/components/projects/ProjectMenu';
 import { ProjectStoreContext } from '../../src/contexts/ProjectStoreContext';
 import { createCenteredCrop } from '../../src/core/crop/cropEditing';
 import { getPhotoToCropMatrix, transformPoint } from '../../src/core/crop/cropTransform';
@@ -17,9 +17,10 @@ async function renderRenameDialog() {
   const onFinish = jest.fn();
   render(
     <ProjectStoreContext value={(await openProjectStore()).store}>
-      <RenameDialog project={{ name: 'Face 1' }} onFinish={onFinish} />
+      <ProjectMenu project={{ name: 'Face 1' }} onFinish={onFinish} />
     </ProjectStoreContext>,
   );
+  await pressControl('Rename');
   return onFinish;
 }
 

@@ -8,6 +8,7 @@ import { fakeHeadJobs } from '../fakes/headJobs';
 import { createFakePhotoServices } from '../fakes/photoServices';
 import { createFakeWorkerServices } from '../fakes/workerServices';
 import { AppProviders } from '../support/AppProviders';
+import { pressControl } from '../support/nativeControls';
 import { createNewProject, openProjectStore } from '../support/projectFixtures';
 
 jest.mock('expo-gl', () => ({ GLView: 'GLView' }));
@@ -34,11 +35,6 @@ async function renderScene(jobs = {}) {
     </AppProviders>,
   );
   return { services, audioPlayback };
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
 }
 
 /** Lays the newest canvas out and gives it `gl`, as the native view does. */
@@ -84,6 +80,8 @@ test("fiber's native canvas uploads file textures, and is rebuilt after the back
   await setAppState('background');
   firstContext.endFrameEXP.mockClear();
   await setAppState('active');
+  const hasSpinner = screen.queryByText('Preparing your 3D face') !== null;
+  expect(hasSpinner).toBe(Platform.OS === 'android');
   const secondContext = await attachContext();
   await waitForHead();
   expect(secondContext.endFrameEXP).toHaveBeenCalled();
@@ -99,7 +97,7 @@ test('a failed generation and a failed frame each offer Try again', async () => 
   expect(screen.getByRole('button', { name: 'Video' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Edit Points' })).toBeEnabled();
 
-  await pressButton('Try again');
+  await pressControl('Try again');
   const failingContext = createFakeExpoGlContext();
   failingContext.drawElements.mockImplementation(() => {
     throw new Error('EXGL: drawElements failed');
@@ -107,7 +105,7 @@ test('a failed generation and a failed frame each offer Try again', async () => 
   await attachContext(failingContext);
   expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
 
-  await pressButton('Try again');
+  await pressControl('Try again');
   await attachContext();
   await waitForHead();
   console.error.mockRestore();
@@ -117,24 +115,24 @@ test('speech stops a loop, and is stopped by Switch and the background but not b
   const { services, audioPlayback } = await renderScene();
   const playPhrase = async () => {
     services.playAudio.mockClear();
-    await pressButton('Hello');
+    await pressControl('Hello');
     await waitFor(() => expect(services.playAudio).toHaveBeenCalled());
   };
-  await pressButton('Animation');
+  await pressControl('Animation');
   fireEvent.press(screen.getByRole('switch', { name: 'Loop' }));
-  await pressButton('Anger');
-  await pressButton('Speech');
+  await pressControl('Anger');
+  await pressControl('Speech');
   await playPhrase();
-  await pressButton('Speech');
+  await pressControl('Speech');
   expect(screen.queryByRole('button', { name: 'Stop' })).toBeNull();
 
-  await pressButton('Eyes');
+  await pressControl('Eyes');
   expect(audioPlayback.stop).not.toHaveBeenCalled();
-  await pressButton('Switch');
+  await pressControl('Switch');
   expect(audioPlayback.stop).toHaveBeenCalledTimes(1);
   expect(screen.getByRole('button', { name: 'Switch' })).toBeSelected();
 
-  await pressButton('Speech');
+  await pressControl('Speech');
   await playPhrase();
   await setAppState('background');
   expect(audioPlayback.stop).toHaveBeenCalledTimes(2);

@@ -9,17 +9,22 @@ export const MAX_LOG_LINE_COUNT = 100;
 const enqueueTask = createTaskQueue();
 let logLines: readonly string[] = [];
 let logStorage: AppStorage | null = null;
+let hasSaveFailed = false;
 
 function appendLine(operation: string, error: unknown): void {
   const line = `${new Date().toISOString()} ${operation} ${describeError(error)}`;
   logLines = [...logLines, line].slice(-MAX_LOG_LINE_COUNT);
 }
 
-function saveLog(): Promise<void> {
-  return enqueueTask(async () => logStorage?.writeValue(LOG_KEY, logLines.join('\n'))).catch(
+async function saveLog(): Promise<void> {
+  try {
+    await logStorage?.writeValue(LOG_KEY, logLines.join('\n'));
+    hasSaveFailed = false;
+  } catch (error) {
     // `logError` would repeat the write that has failed.
-    (error: unknown) => appendLine('saveLog', error),
-  );
+    if (!hasSaveFailed) appendLine('saveLog', error);
+    hasSaveFailed = true;
+  }
 }
 
 /**
@@ -29,7 +34,7 @@ function saveLog(): Promise<void> {
 export function logError(operation: string, error: unknown): void {
   if (error instanceof JobCancelledError) return;
   appendLine(operation, error);
-  void saveLog();
+  void enqueueTask(saveLog);
 }
 
 /** Resolves when `work`, which the app can do without, has settled, and logs its rejection. */

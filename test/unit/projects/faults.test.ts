@@ -4,10 +4,11 @@ import { translateFeatureGroup } from '../../../src/core/layout/featureGroups';
 import { computePointsHash } from '../../../src/core/mesh/pointsHash';
 import { SPEECH_PHRASES } from '../../../src/data/speechPhrases';
 import { TEMPLATE_LAYOUT } from '../../../src/data/templateLayout';
-import { createModelGenerator } from '../../../src/services/model/modelGenerator';
+import { WorkerUnavailableError } from '../../../src/services/mediaWorker/errors';
 import { listReferencedPaths } from '../../../src/services/projects/projectPaths';
 import { saveSpeechClip } from '../../../src/services/speech/speechClips';
 import { createExportStore } from '../../../src/stores/exportStore';
+import { createModelStore } from '../../../src/stores/modelStore';
 import { createFakeExportServices } from '../../fakes/exportServices';
 import { createMemoryStorage } from '../../fakes/memoryStorage';
 import { createFakeWorkerServices } from '../../fakes/workerServices';
@@ -47,10 +48,10 @@ const OPERATIONS = {
   },
   rename: async ({ actions }, projectId, stepIndex) =>
     (await actions.updateProject(projectId, { name: `${stepIndex}` })) && { name: `${stepIndex}` },
-  async generate({ modelGenerator, getRecords }, projectId) {
+  async generate({ modelStore, getRecords }, projectId) {
     const modelHash = computePointsHash(getRecords()[projectId]);
-    const result = await modelGenerator.ensureModel(projectId, { isForced: true });
-    return result === 'ready' && { modelHash };
+    const { status } = await modelStore.getState().ensureModel(projectId, { isForced: true });
+    return status === 'ready' && { modelHash };
   },
   async record({ actions, getRecords }, projectId, stepIndex) {
     const { mood, effect, durationMs, visemes } = SPEECH_PHRASES[0];
@@ -75,7 +76,7 @@ const OPERATIONS = {
   delete: async ({ actions }, projectId) => (await actions.deleteProject(projectId)) && null,
 };
 
-/** Runs `steps`, failing the storage call at `faultIndex` and, if `isKill`, every later one. */
+/** Runs `steps`, failing the storage or worker call at `faultIndex` and, if `isKill`, every later one. */
 async function runSteps(steps, faultIndex, isKill) {
   const context = await openProjectStore();
   const { storage, store } = context;
@@ -87,17 +88,24 @@ async function runSteps(steps, faultIndex, isKill) {
       generateModel: async () => GENERATED_MODEL,
     }),
   };
-  Object.assign(context, { services, modelGenerator: createModelGenerator(services, store) });
+  Object.assign(context, { services, modelStore: createModelStore(services, store) });
   const model = {};
   const succeededKinds = [];
   let callCount = 0;
+  const isFaultInjected = (callIndex) =>
+    isKill ? callIndex >= faultIndex : callIndex === faultIndex;
   storage.beforeCall = (methodName, path) => {
     const callIndex = callCount++;
     if (callIndex === faultIndex && methodName === 'writeFile')
       storage.contents.files.set(path, PARTIAL_FILE);
-    if (isKill ? callIndex >= faultIndex : callIndex === faultIndex)
-      throw new Error(`Injected fault at callIndex=${callIndex}`);
+    if (isFaultInjected(callIndex)) throw new Error(`Injected fault at callIndex=${callIndex}`);
   };
+  for (const [jobName, runJob] of Object.entries(services.mediaWorker)) {
+    services.mediaWorker[jobName] = async (...jobArguments) => {
+      if (isFaultInjected(callCount++)) throw new WorkerUnavailableError(`job name=${jobName}`);
+      return runJob(...jobArguments);
+    };
+  }
 
   for (const [stepIndex, { kind, targetIndex }] of steps.entries()) {
     const projectIds = Object.keys(model);
@@ -145,7 +153,7 @@ function createSteps(kinds) {
   return kinds.map((kind) => ({ kind, targetIndex: 0 }));
 }
 
-test('a failure or kill at any storage call loses no project, restores none and orphans no file', async () => {
+test('a failure or kill at any storage or worker call loses no project, restores none and orphans no file', async () => {
   const everyStep = createSteps(['create', ...Object.keys(OPERATIONS)]);
   const { succeededKinds } = await runSteps(everyStep, Infinity, false);
   expect(succeededKinds).toEqual(Object.keys(OPERATIONS));
