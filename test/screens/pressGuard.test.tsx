@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { SpringPressable } from '../../src/components/common/SpringPressable';
 
 jest.mock('expo-haptics', () => ({
@@ -26,7 +26,7 @@ test.each([
 ])('a second tap on %s', (_, secondProps, secondTap, expectedCallCount) => {
   const onPress = jest.fn();
   const { key = 'first', ...props } = secondProps;
-  render(<SpringPressable key="first" aria-label="Record" onPress={onPress} />);
+  render(<SpringPressable key="first" aria-label="Record" onPress={onPress} />, { wrapper: View });
   fireTap();
   screen.rerender(<SpringPressable key={key} aria-label="Record" onPress={onPress} {...props} />);
   fireTap(secondTap);
