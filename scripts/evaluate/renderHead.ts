@@ -40,9 +40,9 @@ export async function renderHead(
   );
   const [photo, source] = [newProject.photo ?? '', newProject.sourcePicture];
   const fit = { featureGroups, hasOpenMouth };
-  const { mesh, texture } = await generateModel(mediaWorker, { photo, source, fit });
+  const { mesh, texture, hairTexture } = await generateModel(mediaWorker, { photo, source, fit });
   const images = await mediaWorker.renderImages({
-    head: { mesh, texture, appearance: project },
+    head: { mesh, texture, hairTexture, appearance: project },
     size: RENDER_SIZE,
     background: colors.sceneBackground,
     mimeType: 'image/png',

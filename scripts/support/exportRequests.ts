@@ -17,7 +17,7 @@ export async function generateDefaultHead(
   changes: Partial<HeadAppearance> = {},
 ): Promise<HeadDescription> {
   const photo = await nodeAssets.readAsset('default_face');
-  const { mesh, texture, bareTexture } = await generateModel(mediaWorker, {
+  const { mesh, texture, hairTexture } = await generateModel(mediaWorker, {
     photo,
     fit: DEFAULT_FACE_FIT,
   });
@@ -25,7 +25,7 @@ export async function generateDefaultHead(
     ...DEFAULT_APPEARANCE,
     ...changes,
   };
-  return { mesh, texture: appearance.hairStyleId === null ? texture : bareTexture, appearance };
+  return { mesh, texture, hairTexture, appearance };
 }
 
 /** Returns a clip in which `head` says the first bundled phrase, then smiles and winks. */

@@ -6,7 +6,9 @@ export interface HeadLoader {
   /** Loads a bundled `.bin` file that holds a JPEG or a PNG. */
   loadAssetTexture(name: string): Promise<Texture>;
   loadFaceMesh(): Promise<Uint8Array>;
-  loadAtlas(variant: 'ownHair' | 'bare'): Promise<Texture>;
+  loadAtlas(): Promise<Texture>;
+  /** Loads the texture of the person's own hair and headwear. */
+  loadHairTexture(): Promise<Texture>;
 }
 
 /** Sets the filter of `texture` and puts V = 0 at its top row. Every `HeadLoader` must call it. */

@@ -18,8 +18,9 @@ import { createSectionGeometry } from './headGeometry';
 import type { HeadLoader } from './headLoader';
 import { createHeadMaterial } from './headMaterial';
 import { createMorphTable, createMorphTexture } from './morphTable';
-import { createOwnHair } from './ownHair';
+import { loadOwnHair } from './ownHair/ownHair';
 import { createSkinning } from './skinning';
+import { fitHeadUnderCover } from '../core/mesh/coveredHead';
 
 export interface HeadScene {
   root: Group;
@@ -40,7 +41,7 @@ export async function loadHeadScene(
   const [asset, faceMesh, atlas, genericAtlas, creaseMap] = await Promise.all([
     loader.loadAssetBytes(HEAD_ASSET_NAME).then(parseHeadAsset),
     loader.loadFaceMesh().then(parseFaceMesh),
-    loader.loadAtlas(hasHairStyle ? 'bare' : 'ownHair'),
+    loader.loadAtlas(),
     loader.loadAssetTexture(GENERIC_ATLAS_NAME),
     loader.loadAssetTexture(CREASE_MAP_NAME),
   ]);
@@ -52,21 +53,27 @@ export async function loadHeadScene(
   }
   const hair = hasHairStyle
     ? await loadHairStyle(loader, asset, faceMesh, appearance)
-    : createOwnHair(faceMesh, atlas);
+    : await loadOwnHair(loader, faceMesh);
 
-  const shape = hasHairStyle
-    ? { ...faceMesh, positions: faceMesh.barePositions, normals: faceMesh.bareNormals }
-    : faceMesh;
+  const drawn = hasHairStyle ? { asset, faceMesh } : fitHeadUnderCover(asset, faceMesh);
   const morphTable = createMorphTable(asset, faceMesh.morphDeltas);
   const textures = { atlas, genericAtlas, creaseMap, morphTexture: createMorphTexture(morphTable) };
   const { material, updateUniforms } = createHeadMaterial(textures);
   const meshes = asset.sections.map((section) =>
-    Object.assign(new Mesh(createSectionGeometry(asset, shape, morphTable, section), material), {
-      name: section.name,
-    }),
+    Object.assign(
+      new Mesh(createSectionGeometry(drawn.asset, drawn.faceMesh, morphTable, section), material),
+      {
+        name: section.name,
+      },
+    ),
   );
   const head = Object.assign(new Group().add(...meshes), { name: 'head' });
-  const accessories = createAccessorySet({ parent: head, asset, positions: shape.positions, hair });
+  const accessories = createAccessorySet({
+    parent: head,
+    asset,
+    positions: faceMesh.positions,
+    hair,
+  });
   accessories.applyAppearance(appearance);
   const skinning = createSkinning(head);
   skinning.bindMaterials(head);

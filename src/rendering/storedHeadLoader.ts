@@ -17,9 +17,7 @@ export function createStoredHeadLoader(
     loadAssetBytes: (name) => assetReader.readAssetBytes(name),
     loadAssetTexture: (name) => loadTexture(assetReader.getAssetUri(name)),
     loadFaceMesh: async () => storage.readFileBytes((await faceModel).meshPath),
-    async loadAtlas(variant) {
-      const { texturePath, bareTexturePath } = await faceModel;
-      return loadTexture(storage.getFileUri(variant === 'bare' ? bareTexturePath : texturePath));
-    },
+    loadAtlas: async () => loadTexture(storage.getFileUri((await faceModel).texturePath)),
+    loadHairTexture: async () => loadTexture(storage.getFileUri((await faceModel).hairTexturePath)),
   };
 }

@@ -5,8 +5,9 @@ import type { Base64, EncodedImage } from './binary';
 /** Everything that the media worker needs to draw one project's head. */
 export interface HeadDescription {
   mesh: Base64;
-  /** The bare atlas if `appearance.hairStyleId` is set, otherwise the own-hair atlas. */
   texture: Base64;
+  /** Null if `appearance` has a hairstyle in place of the person's own hair. */
+  hairTexture: Base64 | null;
   appearance: HeadAppearance;
 }
 

@@ -18,7 +18,7 @@ export interface GeneratedModel {
   /** JPEG atlas with the person's own hair. */
   texture: Base64;
   /** JPEG atlas with a bare scalp. */
-  bareTexture: Base64;
+  hairTexture: Base64;
   vertexCount: number;
 }
 

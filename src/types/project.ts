@@ -24,7 +24,7 @@ const faceModelSchema = z.object({
   /** The atlas with the person's own hair. */
   texturePath: z.string(),
   /** The atlas with a bare scalp, used under a bundled hairstyle. */
-  bareTexturePath: z.string(),
+  hairTexturePath: z.string(),
   vertexCount: z.int(),
   generatedAt: z.iso.datetime(),
   pointsHash: z.string(),

@@ -2,6 +2,7 @@ import { nodeAssets } from '../../scripts/support/nodeAssets';
 import { GRID_SIZE } from '../../src/core/mesh/deformationGrid';
 import { encodeFaceMesh } from '../../src/core/mesh/faceMesh';
 import { decodeContainer } from '../../src/core/mesh/arrayContainer';
+import { NO_OWN_HAIR } from '../../src/core/mesh/ownHairMesh';
 
 /** Returns the undeformed, bald generic head. */
 async function generateModel() {
@@ -11,19 +12,17 @@ async function generateModel() {
   const mesh = encodeFaceMesh({
     positions,
     normals,
-    barePositions: positions,
-    bareNormals: normals,
     morphDeltas,
     gridOffsetsX: new Float32Array(GRID_SIZE ** 2),
     gridOffsetsY: new Float32Array(GRID_SIZE ** 2),
-    hairIndices: new Uint16Array(),
+    ...NO_OWN_HAIR,
     hairColor: [0, 0, 0],
     skinColor: [0, 0, 0],
   });
   return {
     mesh: Buffer.from(mesh).toString('base64'),
     texture: btoa('texture\xff\xd9'),
-    bareTexture: btoa('bare texture\xff\xd9'),
+    hairTexture: btoa('hair texture\xff\xd9'),
     vertexCount: positions.length / 3,
   };
 }

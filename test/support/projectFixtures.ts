@@ -39,12 +39,12 @@ export function commitModel(actions, projectId, pointsHash = 'hash') {
     path: createProjectFilePath(projectId, fileName),
     data: encodeText(pointsHash),
   }));
-  const [meshPath, texturePath, bareTexturePath] = files.map(({ path }) => path);
+  const [meshPath, texturePath, hairTexturePath] = files.map(({ path }) => path);
   const faceModel = {
     projectId,
     meshPath,
     texturePath,
-    bareTexturePath,
+    hairTexturePath,
     vertexCount: 3,
     generatedAt: new Date().toISOString(),
     pointsHash,

@@ -16,7 +16,7 @@ let renderLayers: (appearance: object, layers: HeadLayer[]) => Promise<Buffer[]>
 
 test.beforeAll(async ({ mediaWorker, assetReader }) => {
   const photo = await assetReader.readAsset(DEFAULT_PHOTO_ASSET);
-  const { mesh, bareTexture } = await generateModel(mediaWorker, {
+  const { mesh, texture } = await generateModel(mediaWorker, {
     photo,
     fit: DEFAULT_FACE_FIT,
   });
@@ -27,7 +27,7 @@ test.beforeAll(async ({ mediaWorker, assetReader }) => {
       ...overrides,
     };
     const images = await mediaWorker.renderImages({
-      head: { mesh, texture: bareTexture, appearance },
+      head: { mesh, texture, hairTexture: null, appearance },
       size: RENDER_SIZE,
       background: null,
       mimeType: 'image/png',

@@ -46,7 +46,7 @@ test("the left wink closes the subject's left eye", async ({ mediaWorker, assetR
     ...DEFAULT_APPEARANCE,
   };
   const images = await mediaWorker.renderImages({
-    head: { mesh: model.mesh, texture: model.texture, appearance },
+    head: { ...model, appearance },
     size: RENDER_SIZE,
     background: '#000000',
     mimeType: 'image/png',

@@ -13,7 +13,7 @@ const OVERLAY_SIZE = 512;
 async function buildOverlays(): Promise<void> {
   const { mediaWorker, assetReader, close } = await openMediaWorker();
   try {
-    const { mesh, bareTexture } = await generateModel(mediaWorker, {
+    const { mesh, texture } = await generateModel(mediaWorker, {
       photo: await assetReader.readAsset(DEFAULT_PHOTO_ASSET),
       fit: { featureGroups: TEMPLATE_LAYOUT, hasOpenMouth: false },
     });
@@ -24,7 +24,7 @@ async function buildOverlays(): Promise<void> {
         hairColorId: 'brown',
       };
       const [image] = await mediaWorker.renderImages({
-        head: { mesh, texture: bareTexture, appearance },
+        head: { mesh, texture, hairTexture: null, appearance },
         size: 2 * OVERLAY_SIZE,
         background: null,
         mimeType: 'image/png',

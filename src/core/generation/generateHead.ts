@@ -2,11 +2,8 @@ import type { FaceFit } from '../../types/layout';
 import type { Steps } from '../../types/steps';
 import type { FaceMesh } from '../mesh/faceMesh';
 import type { HeadAsset } from '../mesh/headAsset';
-import { computeVertexNormals } from '../mesh/normals';
 import type { RgbaImage } from '../raster/image';
 import { buildOwnHair } from './hair/buildOwnHair';
-import { packHairGeometry } from './hair/hairMesh';
-import { paintOwnHair } from './hair/paintOwnHair';
 import { analyzePhoto } from './parsing/analyzePhoto';
 import { measureSilhouette } from './parsing/silhouette';
 import { readControls } from './shape/controls';
@@ -30,7 +27,7 @@ export interface HeadSource {
 export interface GeneratedHead {
   mesh: FaceMesh;
   atlas: RgbaImage;
-  bareAtlas: RgbaImage;
+  hairTexture: RgbaImage;
 }
 
 /** Builds one person's head. The result depends only on the arguments, which are not modified. */
@@ -54,25 +51,22 @@ export function* generateHeadInSteps(
     head,
   };
   yield;
-  const hair = silhouette && buildOwnHair(portrait, silhouette);
+  const hair = buildOwnHair(portrait);
   yield;
   const { atlas, rimShades } = yield* bakeAtlas(genericAtlas, portrait);
 
-  const positions = hair?.headPositions ?? head.positions;
   return {
     mesh: {
-      positions,
-      normals: computeVertexNormals(positions, asset.indices, asset.weldIndices),
-      barePositions: head.positions,
-      bareNormals: head.normals,
+      positions: head.positions,
+      normals: head.normals,
       rimShades,
       morphDeltas: head.morphDeltas,
       ...head.grid,
-      ...packHairGeometry(hair?.geometry ?? { positions: [], uvs: [], colors: [], indices: [] }),
-      hairColor: analysis.hairColor,
+      ...hair.mesh,
+      hairColor: hair.hairColor ?? analysis.hairColor,
       skinColor: analysis.skinColor,
     },
-    atlas: viewAtlasImage((hair ? paintOwnHair(atlas, portrait, hair) : atlas).pixels),
-    bareAtlas: viewAtlasImage(atlas.pixels),
+    atlas: viewAtlasImage(atlas.pixels),
+    hairTexture: hair.texture,
   };
 }

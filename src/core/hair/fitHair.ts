@@ -84,7 +84,7 @@ function pushOutsideSkull(
 export function fitHair(
   positions: Float32Array,
   asset: HeadAsset,
-  faceMesh: DeformationGrid & { barePositions: Float32Array },
+  faceMesh: DeformationGrid & { positions: Float32Array },
   { hairOffsetX, hairOffsetY, hairScale }: HairPlacement,
 ): Float32Array {
   const fitted = warpPositions(faceMesh, positions);
@@ -94,6 +94,6 @@ export function fitHair(
       (fitted[offset + 1] - ANCHOR_Y) * hairScale + ANCHOR_Y - hairOffsetY * UNITS_PER_PIXEL;
     fitted[offset + 2] *= hairScale;
   }
-  pushOutsideSkull(fitted, faceMesh.barePositions, asset);
+  pushOutsideSkull(fitted, faceMesh.positions, asset);
   return fitted;
 }

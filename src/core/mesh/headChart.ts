@@ -20,6 +20,10 @@ export function getChartAzimuth(column: number): number {
   return (column / CENTER_COLUMN - 1) * Math.PI;
 }
 
+export function getChartColumn(azimuth: number): number {
+  return (azimuth / Math.PI + 1) * CENTER_COLUMN;
+}
+
 /** Returns the row of a point at height `y` and at `axisDistance` from the Y axis. */
 export function getChartRow(axisDistance: number, y: number): number {
   return y > 0 ? Math.atan2(axisDistance, y) * ROWS_PER_RADIAN : EQUATOR_ROW - y / CHART_CELL_SIZE;
@@ -43,7 +47,7 @@ export function computeChartPoints(positions: Float32Array): Float32Array {
   for (let vertex = 0; vertex < positions.length / 3; vertex++) {
     const x = positions[vertex * 3];
     const z = positions[vertex * 3 + 2];
-    points[vertex * 2] = (Math.atan2(x, z) / Math.PI + 1) * CENTER_COLUMN;
+    points[vertex * 2] = getChartColumn(Math.atan2(x, z));
     points[vertex * 2 + 1] = getChartRow(Math.sqrt(x * x + z * z), positions[vertex * 3 + 1]);
   }
   return points;

@@ -5,6 +5,7 @@ import { DEFAULT_APPEARANCE } from './appearance';
 /** The fields that the migration reads. The current schema validates all others afterwards. */
 const format1Schema = z.looseObject({
   project: z.looseObject({ id: z.string() }),
+  faceModel: z.looseObject({ bareTexturePath: z.string().optional() }).nullable(),
 });
 
 /** Converts a record from format 1 to format 2. The same input always yields the same paths. */
@@ -15,6 +16,11 @@ export function migrateFormat1(value: unknown): { record: unknown; files: FileWr
       ...record,
       schemaVersion: 2,
       project: { ...DEFAULT_APPEARANCE, ...record.project },
+      // The model is stale. Its second image stays referenced until regeneration replaces it.
+      faceModel: record.faceModel && {
+        hairTexturePath: record.faceModel.bareTexturePath,
+        ...record.faceModel,
+      },
     },
     files: [],
   };

@@ -11,11 +11,10 @@ export async function readHeadDescription(
   appearance: HeadAppearance = project,
 ): Promise<HeadDescription> {
   if (!faceModel) throw new Error(`projectId=${project.id} has faceModel=null`);
-  const [mesh, texture] = await Promise.all([
+  const [mesh, texture, hairTexture] = await Promise.all([
     storage.readFile(faceModel.meshPath),
-    storage.readFile(
-      appearance.hairStyleId === null ? faceModel.texturePath : faceModel.bareTexturePath,
-    ),
+    storage.readFile(faceModel.texturePath),
+    appearance.hairStyleId === null ? storage.readFile(faceModel.hairTexturePath) : null,
   ]);
-  return { mesh, texture, appearance: selectAppearance(appearance) };
+  return { mesh, texture, hairTexture, appearance: selectAppearance(appearance) };
 }

@@ -15,7 +15,7 @@ export function createModelFiles(
     projectId,
     meshPath: createProjectFilePath(projectId, 'mesh.bin'),
     texturePath: createProjectFilePath(projectId, 'texture.jpg'),
-    bareTexturePath: createProjectFilePath(projectId, 'bare-texture.jpg'),
+    hairTexturePath: createProjectFilePath(projectId, 'hair-texture.jpg'),
     vertexCount: model.vertexCount,
     generatedAt: new Date().toISOString(),
     pointsHash: computePointsHash(record),
@@ -23,7 +23,7 @@ export function createModelFiles(
   const files = [
     { path: faceModel.meshPath, data: model.mesh },
     { path: faceModel.texturePath, data: model.texture },
-    { path: faceModel.bareTexturePath, data: model.bareTexture },
+    { path: faceModel.hairTexturePath, data: model.hairTexture },
   ];
   return { faceModel, files };
 }
@@ -37,7 +37,7 @@ export async function hasModelFiles(storage: AppStorage, faceModel: FaceModel): 
   const checks = await Promise.all([
     storage.hasFile(faceModel.meshPath),
     hasCompleteImage(storage, faceModel.texturePath),
-    hasCompleteImage(storage, faceModel.bareTexturePath),
+    hasCompleteImage(storage, faceModel.hairTexturePath),
   ]);
   return checks.every(Boolean);
 }

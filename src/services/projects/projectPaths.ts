@@ -25,7 +25,7 @@ export function listReferencedPaths(record: ProjectRecord): string[] {
     project.thumbPath,
     faceModel?.meshPath,
     faceModel?.texturePath,
-    faceModel?.bareTexturePath,
+    faceModel?.hairTexturePath,
     ...speechClips.map((clip) => clip.audioFile),
     ...exports.map((exportRecord) => exportRecord.filePath),
   ].filter((path) => typeof path === 'string');

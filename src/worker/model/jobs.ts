@@ -25,16 +25,16 @@ const loadGenericHead = memoizeAsync(async (): Promise<GenericHead> => {
 });
 
 function* generateModelFiles(genericHead: GenericHead, source: HeadSource): Steps<GeneratedModel> {
-  const { mesh, atlas, bareAtlas } = yield* generateHeadInSteps(genericHead, source);
+  const { mesh, atlas, hairTexture: hairPixels } = yield* generateHeadInSteps(genericHead, source);
   yield;
   const texture = encodePixels(atlas, 'image/jpeg').data;
   yield;
-  const bareTexture = encodePixels(bareAtlas, 'image/jpeg').data;
+  const hairTexture = encodePixels(hairPixels, 'image/jpeg').data;
   yield;
   return {
     mesh: encodeBase64(encodeFaceMesh(mesh)),
     texture,
-    bareTexture,
+    hairTexture,
     vertexCount: mesh.positions.length / 3,
   };
 }

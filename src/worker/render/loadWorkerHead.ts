@@ -23,7 +23,7 @@ function loadAssetBytes(name: string): Promise<Uint8Array<ArrayBuffer>> {
   return SHARED_ASSET_LOADERS.get(name)?.() ?? loadAsset(name);
 }
 
-/** Holds the two shared images, a project's two atlases and one hairstyle's image. */
+/** Holds the two shared images, a project's two textures and one hairstyle's image. */
 const loadCachedSource = createAsyncCache<TextureSource<ImageBitmap>>(5);
 registerPersonalCache(loadCachedSource.clear);
 
@@ -41,13 +41,22 @@ async function loadTexture(
 }
 
 /** The caller disposes the returned scene. */
-export function loadWorkerHead({ mesh, texture, appearance }: HeadDescription): Promise<HeadScene> {
+export function loadWorkerHead({
+  mesh,
+  texture,
+  hairTexture,
+  appearance,
+}: HeadDescription): Promise<HeadScene> {
   return loadHeadScene(
     {
       loadAssetBytes,
       loadAssetTexture: (name) => loadTexture(name, () => loadAssetBytes(name)),
       loadFaceMesh: async () => decodeBase64(mesh),
       loadAtlas: () => loadTexture(texture, async () => texture),
+      async loadHairTexture() {
+        if (hairTexture === null) throw new TypeError('hairStyleId=null requires a hairTexture');
+        return loadTexture(hairTexture, async () => hairTexture);
+      },
     },
     appearance,
   );

@@ -37,6 +37,7 @@ export async function loadTestScene(faceMesh, appearance = {}) {
     {
       loadAssetBytes: nodeAssets.readAssetBytes,
       loadAssetTexture: loadTexture,
+      loadHairTexture: loadTexture,
       loadAtlas: loadTexture,
       loadFaceMesh: async () => encodeFaceMesh(faceMesh),
     },

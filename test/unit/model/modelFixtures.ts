@@ -13,8 +13,8 @@ import {
 
 export const GENERATED_MODEL = {
   mesh: encodeText('mesh'),
-  texture: encodeFakeJpeg('own-hair atlas'),
-  bareTexture: encodeFakeJpeg('bare atlas'),
+  texture: encodeFakeJpeg('atlas'),
+  hairTexture: encodeFakeJpeg('hair texture'),
   vertexCount: 3,
 };
 

@@ -16,13 +16,13 @@ describe('ensureModel', () => {
     expect(await ensureModel(projectId)).toEqual({ status: 'ready' });
 
     const record = (await openProjectStore(storage)).getRecords()[projectId];
-    const { meshPath, texturePath, bareTexturePath, pointsHash } = record.faceModel;
+    const { meshPath, texturePath, hairTexturePath, pointsHash } = record.faceModel;
     expect(record.project.status).toBe('model');
     expect(pointsHash).toBe(computePointsHash(record));
-    expect([meshPath, texturePath, bareTexturePath].map(readText)).toEqual([
+    expect([meshPath, texturePath, hairTexturePath].map(readText)).toEqual([
       'mesh',
-      'own-hair atlas',
-      'bare atlas',
+      'atlas',
+      'hair texture',
     ]);
     expect(selectProjectRoute(record)).toBe('Scene');
   });
@@ -104,7 +104,7 @@ describe('ensureModel', () => {
     expect(await storage.hasFile(staleRecord.faceModel.meshPath)).toBe(false);
   });
 
-  it.each(['meshPath', 'texturePath', 'bareTexturePath'])(
+  it.each(['meshPath', 'texturePath', 'hairTexturePath'])(
     'restores a missing %s',
     async (field) => {
       const { ensureModel, projectId, storage, getRecord } = await createModelFixture();
@@ -150,7 +150,7 @@ describe('ensureModel', () => {
     await ensureModel(projectId);
     await storage.writeFile(getRecord().faceModel.texturePath, encodeText('own'));
     await ensureModel(projectId);
-    expect(readText(getRecord().faceModel.texturePath)).toBe('own-hair atlas');
+    expect(readText(getRecord().faceModel.texturePath)).toBe('atlas');
   });
 
   it('keeps the previous state and leaves no file after a failed write', async () => {
@@ -235,7 +235,7 @@ test("a deletion empties the image cache, the pending model and the worker's cac
 });
 
 describe('readHeadDescription', () => {
-  it('selects the bare atlas only under a hairstyle', async () => {
+  it('selects the hair texture only under a hairstyle', async () => {
     const { ensureModel, projectId, storage, getRecord } = await createModelFixture();
     await ensureModel(projectId);
     const record = getRecord();
@@ -245,7 +245,7 @@ describe('readHeadDescription', () => {
       texture: GENERATED_MODEL.texture,
     });
     expect(await readHeadDescription(storage, record, styledAppearance)).toMatchObject({
-      texture: GENERATED_MODEL.bareTexture,
+      hairTexture: null,
       appearance: { hairStyleId: 'bob' },
     });
   });

@@ -1,41 +1,78 @@
-import {
-  createShellGeometry,
-  triangulateShell,
-  type HairGeometry,
-  type ShellSurface,
-} from './hairMesh';
-import { measureSkullRadii } from '../../mesh/headChart';
+import type { Rgb } from '../../../types/model';
+import { NO_OWN_HAIR, type OwnHairMesh } from '../../mesh/ownHairMesh';
+import { createSolidImage, type RgbaImage } from '../../raster/image';
 import type { FittedPortrait } from '../fittedPortrait';
-import type { Silhouette } from '../parsing/silhouette';
-import { measureEarCenter } from '../shape/fitEars';
-import { fitSkull } from './fitSkull';
-import { createHairShell, type HairShell } from './hairShell';
-import { estimateHairTraits, type HairTraits } from './hairTraits';
-import { addHairTufts } from './hairTufts';
+import { measureBodySurface } from './bodySurface';
+import { findCoverRegions } from './coverRegions';
+import { buildHairChart } from './hairChart';
+import type { HairContext } from './hairContext';
+import { countChartRows, packHairGeometry } from './hairGeometry';
+import { HAIR } from './hairParameters';
+import { buildHairSurface } from './hairSurface';
+import { paintHairTexture } from './hairTexture';
+import { computeOutlineDepths, createHairVolume } from './hairVolume';
+import { fitHeadwear } from './headwearShape';
+import { buildOutlineCard } from './outlineCard';
+import { findCoverBounds } from './photoTile';
+import { CELLS_PER_UNIT, createGridProjector, sampleGrid } from './viewGrid';
 
-export interface OwnHair {
-  shell: HairShell;
-  surface: ShellSurface;
-  traits: HairTraits;
-  geometry: HairGeometry;
-  /** The head with its skull inside the hair. */
-  headPositions: Float32Array;
+interface OwnHair {
+  mesh: OwnHairMesh;
+  texture: RgbaImage;
+  /** Null if the photo shows no hair. */
+  hairColor: Rgb | null;
 }
 
-/** Returns the person's own hair, or null if the photo shows none. */
-export function buildOwnHair(
-  { asset, analysis, shape, head }: FittedPortrait,
-  silhouette: Silhouette,
-): OwnHair | null {
-  if (!analysis.hair.some((value) => value > 0.5)) return null;
-  const skull = fitSkull(asset, head.positions, silhouette, shape);
-  const skullRadii = measureSkullRadii(asset, skull.positions);
-  const earY = measureEarCenter(asset, skull.positions).y;
-  const input = { analysis, silhouette, shape, skull, skullRadii, earY };
-  const shell = createHairShell(input);
-  const surface = triangulateShell(shell);
-  const traits = estimateHairTraits(analysis, input.silhouette, shell);
-  const geometry = createShellGeometry(surface);
-  addHairTufts(geometry, shell, surface, traits);
-  return { shell, surface, traits, geometry, headPositions: skull.positions };
+/** An ear that a turn hides counts as the visible one does. */
+function findCoveredEars(
+  { camera, project, regions }: HairContext,
+  { asset, head: { positions } }: FittedPortrait,
+): [boolean, boolean] {
+  const balances = [0, 0];
+  asset.earWeights.forEach((weight, vertex) => {
+    if (weight < 255) return;
+    const x = positions[3 * vertex];
+    const point = project(x, positions[3 * vertex + 1], positions[3 * vertex + 2]);
+    balances[Number(x > 0)] +=
+      sampleGrid(regions.cover, point) - HAIR.coveredEarRatio * sampleGrid(regions.exposed, point);
+  });
+  if (Math.abs(camera.yaw) > HAIR.mirrorYawRange[0])
+    balances.fill(balances[Number(camera.yaw < 0)]);
+  return [regions.isDraped || balances[0] > 0, regions.isDraped || balances[1] > 0];
+}
+
+/** Builds the person's hair and headwear as one mesh around the bare head. */
+export function buildOwnHair(portrait: FittedPortrait): OwnHair {
+  const { camera, parsed } = portrait;
+  const project = createGridProjector(camera);
+  const body = measureBodySurface(portrait, project);
+  const regions = findCoverRegions(portrait, body);
+  if (!regions.hasHair && !regions.hasHeadwear) {
+    return { mesh: NO_OWN_HAIR, texture: createSolidImage([0, 0, 0]), hairColor: null };
+  }
+  const context = { camera, project, body, regions };
+  const bounds = findCoverBounds(context);
+  const headwear = fitHeadwear(context, parsed);
+  const chart = buildHairChart(context, headwear);
+  const outlineDepths = computeOutlineDepths(context);
+  const volume = createHairVolume(context, chart, headwear, outlineDepths);
+  const card = buildOutlineCard(context, bounds, outlineDepths);
+
+  const { minCellSize, cellsPerSide, maxTriangleCount } = HAIR.surface;
+  const cellSize = Math.max(minCellSize, bounds.size / CELLS_PER_UNIT / cellsPerSide);
+  const input = { volume, chart, headwear, bounds, cellSize };
+  const maxIndexCount = 3 * maxTriangleCount - card.indices.length;
+  let surface = buildHairSurface(context, input);
+  while (surface.indices.length > maxIndexCount) {
+    input.cellSize *= 1.02 * Math.sqrt(surface.indices.length / maxIndexCount);
+    surface = buildHairSurface(context, input);
+  }
+  return {
+    mesh: {
+      ...packHairGeometry(card, surface, project, bounds),
+      hasHeadwear: regions.hasHeadwear,
+      coveredEars: findCoveredEars(context, portrait),
+    },
+    ...paintHairTexture(context, { ...input, parsed, rowCount: countChartRows(surface) }),
+  };
 }

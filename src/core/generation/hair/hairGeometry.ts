@@ -1,0 +1,85 @@
+import { clamp } from '../../math';
+import { getChartRow } from '../../mesh/headChart';
+import type { OwnHairMesh } from '../../mesh/ownHairMesh';
+import type { CoverBounds } from './photoTile';
+import { getQuiltUv } from './quiltTile';
+import type { GridProjector } from './viewGrid';
+
+/** One vertex of `OwnHairMesh`, which describes the weights. */
+export interface HairVertex {
+  position: number[];
+  normal: number[];
+  photoFacing: number;
+  coverage: number;
+  matteWeight: number;
+  edgeSoftness: number;
+  shade: number;
+  hairWeight: number;
+}
+
+export interface HairGeometry {
+  vertices: HairVertex[];
+  indices: number[];
+}
+
+/** Returns the number of chart rows that the triangles of `surface` span. */
+export function countChartRows({ vertices, indices }: HairGeometry): number {
+  const minY = indices.reduce((y, index) => Math.min(y, vertices[index].position[1]), 0);
+  return getChartRow(1, minY) + 1;
+}
+
+/** Joins `card` and `surface`, without the vertices that no triangle uses. */
+export function packHairGeometry(
+  card: HairGeometry,
+  surface: HairGeometry,
+  project: GridProjector,
+  { left, top, size }: CoverBounds,
+): Omit<OwnHairMesh, 'hasHeadwear' | 'coveredEars'> {
+  const usedVertices: HairVertex[] = [];
+  const [cardIndices, surfaceIndices] = [card, surface].map(({ vertices, indices }) => {
+    const newIndices = new Int32Array(vertices.length).fill(-1);
+    return indices.map((index) =>
+      newIndices[index] < 0
+        ? (newIndices[index] = usedVertices.push(vertices[index]) - 1)
+        : newIndices[index],
+    );
+  });
+  const vertexCount = usedVertices.length;
+  const mesh = {
+    hairPositions: new Float32Array(3 * vertexCount),
+    hairNormals: new Int8Array(3 * vertexCount),
+    hairUvs: new Uint16Array(4 * vertexCount),
+    hairBlendWeights: new Uint8Array(4 * vertexCount),
+    hairMaterialWeights: new Uint8Array(2 * vertexCount),
+    hairIndices: new Uint16Array(cardIndices.concat(surfaceIndices)),
+    hairCardIndexCount: cardIndices.length,
+  };
+  const rowCount = countChartRows(surface);
+  usedVertices.forEach((vertex, index) => {
+    const writeRatios = (array: Uint8Array | Uint16Array, ratios: number[]): void => {
+      const maxValue = 256 ** array.BYTES_PER_ELEMENT - 1;
+      ratios.forEach((ratio, offset) => {
+        array[index * ratios.length + offset] = Math.round(maxValue * clamp(ratio, 0, 1));
+      });
+    };
+    const [x, y, z] = vertex.position;
+    const { column, row } = project(x, y, z);
+    for (let axis = 0; axis < 3; axis++) {
+      mesh.hairPositions[3 * index + axis] = vertex.position[axis];
+      mesh.hairNormals[3 * index + axis] = Math.round(127 * vertex.normal[axis]);
+    }
+    writeRatios(mesh.hairUvs, [
+      ...getQuiltUv(rowCount, x, y, z),
+      (column - left) / size,
+      (row - top) / size,
+    ]);
+    writeRatios(mesh.hairBlendWeights, [
+      vertex.photoFacing,
+      vertex.coverage,
+      vertex.matteWeight,
+      vertex.edgeSoftness,
+    ]);
+    writeRatios(mesh.hairMaterialWeights, [vertex.shade, vertex.hairWeight]);
+  });
+  return mesh;
+}

@@ -1,0 +1,48 @@
+import { computeCameraRotation, unprojectFromView } from '../camera/photoCamera';
+import type { HairContext } from './hairContext';
+import type { HairGeometry } from './hairGeometry';
+import { HAIR } from './hairParameters';
+import type { CoverBounds } from './photoTile';
+import { CELLS_PER_UNIT, getViewX, getViewY, sampleGrid } from './viewGrid';
+
+const { card: CARD } = HAIR;
+
+/** Returns a sheet along the cover's outline, which shows the wisps that the volume is too coarse for. */
+export function buildOutlineCard(
+  { camera, regions }: HairContext,
+  { left, top, size }: CoverBounds,
+  outlineDepths: Float32Array,
+): HairGeometry {
+  const { vertices, indices }: HairGeometry = { vertices: [], indices: [] };
+  const normal = computeCameraRotation(camera).slice(6);
+  const step = size / CARD.cellCount;
+  const cellRadius = (0.7 * step) / CELLS_PER_UNIT;
+  const stride = CARD.cellCount + 1;
+  for (let index = 0; index < stride * stride; index++) {
+    const [nodeX, nodeY] = [index % stride, Math.floor(index / stride)];
+    const point = { column: left + nodeX * step, row: top + nodeY * step, depth: 0 };
+    const { x, y, z } = unprojectFromView(camera, {
+      x: getViewX(point.column),
+      y: getViewY(point.row),
+      z: sampleGrid(outlineDepths, point),
+    });
+    vertices.push({
+      position: [x, y, z],
+      normal,
+      photoFacing: 1,
+      coverage: 0,
+      matteWeight: 1,
+      edgeSoftness: CARD.edgeSoftness,
+      shade: 1,
+      hairWeight: regions.hasHeadwear ? sampleGrid(regions.hair, point) : 1,
+    });
+    if (nodeX === 0 || nodeY === 0) continue;
+    const center = { column: point.column - step / 2, row: point.row - step / 2, depth: 0 };
+    const distance = sampleGrid(regions.coverDistances, center);
+    if (distance < -CARD.outerDistance - cellRadius || distance > CARD.innerDistance + cellRadius)
+      continue;
+    const opposite = index - stride - 1;
+    indices.push(index, index - stride, opposite, index, opposite, index - 1);
+  }
+  return { vertices, indices };
+}

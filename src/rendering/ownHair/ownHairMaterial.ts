@@ -1,0 +1,68 @@
+import { CustomBlending, OneFactor, type RawShaderMaterial, type Texture } from 'three';
+import { HAIR_TILE_COUNT, HAIR_TILES } from '../../core/mesh/ownHairMesh';
+import { createShaderMaterial } from '../shaderMaterial';
+import { SKINNING_SHADER_CHUNK } from '../skinning';
+
+const VERTEX_SHADER = /* glsl */ `${SKINNING_SHADER_CHUNK}
+in vec3 normal;
+in vec4 tileUvs;
+in vec4 blendWeights;
+in vec2 materialWeights;
+out vec4 vTileUvs;
+out vec4 vBlendWeights;
+out vec2 vMaterialWeights;
+out float vViewFacing;
+
+void main() {
+  vec4 viewPosition = modelViewMatrix * applySkinning(position);
+  gl_Position = projectionMatrix * viewPosition;
+  vec3 skinnedNormal = mix(normal, mat3(torsoMatrix) * normal, torsoWeight);
+  vViewFacing = dot(normalize(mat3(modelViewMatrix) * skinnedNormal), normalize(-viewPosition.xyz));
+  vTileUvs = tileUvs;
+  vBlendWeights = blendWeights;
+  vMaterialWeights = materialWeights;
+}`;
+
+// The photo shows wherever this view does not stretch it, and the quilt elsewhere. The relief, a
+// texel's brightness over that of its surroundings, makes hairline and outline follow the strands.
+const FRAGMENT_SHADER = /* glsl */ `
+uniform sampler2D map;
+uniform float opacity;
+in vec4 vTileUvs;
+in vec4 vBlendWeights;
+in vec2 vMaterialWeights;
+in float vViewFacing;
+
+vec2 getTileUv(vec2 uv, int tile) {
+  return vec2((uv.x + float(tile)) / ${HAIR_TILE_COUNT}.0, uv.y);
+}
+
+void main() {
+  vec2 quiltUv = getTileUv(vTileUvs.xy, ${HAIR_TILES.quilt});
+  vec3 quilt = sampleMipmaps(map, quiltUv).rgb;
+  vec3 photo = sampleMipmaps(map, getTileUv(vTileUvs.zw, ${HAIR_TILES.photo})).rgb;
+  float matte = sampleMipmaps(map, getTileUv(vTileUvs.zw, ${HAIR_TILES.matte})).g;
+  float meanGreen = textureLod(map, quiltUv, 4.0).g;
+  float relief = clamp(3.0 * (quilt.g - meanGreen) / (meanGreen + 0.04), -1.0, 1.0) * vMaterialWeights.y;
+
+  float photoWeight = smoothstep(0.35, 0.7, vBlendWeights.x / max(vViewFacing, 0.1));
+  float coverage = smoothstep(0.2, 0.8, vBlendWeights.y + 0.19 * relief);
+  float alpha = mix(coverage, 1.06 * matte - 0.03, photoWeight * vBlendWeights.z);
+  float edge = vViewFacing / max(vBlendWeights.w, 0.01) + 0.3 * relief * vBlendWeights.y;
+  alpha = min(alpha, 1.0) * mix(1.0, smoothstep(0.35, 1.0, edge), smoothstep(0.06, 0.2, vBlendWeights.w));
+  if (alpha < 0.02) discard;
+  fragmentColor = vec4(mix(quilt * vMaterialWeights.x, photo, photoWeight), alpha * opacity);
+}`;
+
+/** Returns the unlit material of `OwnHairMesh`, whose texture is `map`. */
+export function createOwnHairMaterial(map: Texture, depthWrite: boolean): RawShaderMaterial {
+  return createShaderMaterial({
+    transparent: true,
+    depthWrite,
+    blending: CustomBlending,
+    blendSrcAlpha: OneFactor,
+    vertexShader: VERTEX_SHADER,
+    fragmentShader: FRAGMENT_SHADER,
+    uniforms: { map: { value: map }, opacity: { value: 1 } },
+  });
+}
