@@ -16,4 +16,9 @@ export function smoothstep(start: number, end: number, value: number): number {
   return ratio * ratio * (3 - 2 * ratio);
 }
 
+/** Returns the smooth step from 0 at the first value of `ramp` to 1 at its second. */
+export function applyRamp(ramp: readonly [start: number, end: number], value: number): number {
+  return smoothstep(ramp[0], ramp[1], value);
+}
+
 export const RADIANS_PER_DEGREE = Math.PI / 180;

@@ -10,7 +10,7 @@ import { composePhoto } from '../support/photoVariants';
 import { expect } from './support/fixtures';
 import { test } from './support/photoFixtures';
 
-test('evaluateDirectory writes a report per input, three renders per face and a contact sheet', async ({
+test('evaluateDirectory writes a report per input, nine renders per face and a contact sheet', async ({
   photoPage,
   mediaWorker,
 }, testInfo) => {
@@ -35,8 +35,14 @@ test('evaluateDirectory writes a report per input, three renders per face and a 
 
   expect(failureCount).toBe(0);
   expect(readdirSync(outputDirectory).sort()).toEqual([
+    'a&b.anger.png',
+    'a&b.disgust.png',
+    'a&b.fear.png',
     'a&b.front.png',
+    'a&b.happiness.png',
     'a&b.json',
+    'a&b.sadness.png',
+    'a&b.surprise.png',
     'a&b.yaw35.png',
     'a&b.yaw80.png',
     'blank.json',

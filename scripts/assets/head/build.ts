@@ -10,7 +10,9 @@ import { paintCreaseMap } from './creaseMap';
 import { paintGenericAtlas } from './genericAtlas';
 import { createHeadSurface } from './headSurface';
 import { computeOcclusion } from './occlusion';
+import { locateOutlineAnchors } from './outlineAnchors';
 import { packHeadAsset } from './packAsset';
+import { correctProportions } from './proportions';
 import { formatTemplateLayout } from './templateLayout';
 
 const REPOSITORY_ROOT = path.resolve(__dirname, '../../..');
@@ -28,7 +30,8 @@ async function buildHeadAssets(): Promise<void> {
   const surface = createHeadSurface();
   const occlusion = computeOcclusion([...surface.shell, ...surface.eyes, ...surface.teeth]);
   for (const { vertex } of surface.torso.nodes) occlusion.set(vertex, TORSO_OCCLUSION);
-  const asset = packHeadAsset(surface, occlusion);
+  const geometry = correctProportions(packHeadAsset(surface, occlusion));
+  const asset = { ...geometry, outlineAnchors: locateOutlineAnchors(geometry) };
   const skin = surface.shell.filter(({ part }) => part === 'skin');
   const atlas = await paintGenericAtlas([...skin, ...surface.torso.triangles], occlusion);
   writeAsset(HEAD_ASSET_NAME, encodeContainer(asset));

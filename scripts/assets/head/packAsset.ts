@@ -54,7 +54,7 @@ function packMorphTargets(
 export function packHeadAsset(
   { shell, eyes, teeth, torso, controls }: HeadSurface,
   occlusion: Map<Vertex, number>,
-): HeadAsset {
+): Omit<HeadAsset, 'outlineAnchors'> {
   const packedVertices: PackedVertex[] = [];
   const indices: number[] = [];
 

@@ -3,27 +3,15 @@ import { FEATURE_GROUP_IDS, type FeatureGroupId, type Point } from '../../types/
 import type { AffineMatrix, Crop } from '../../types/photo';
 import { transformPoint } from '../crop/cropTransform';
 import { computeCentroid, measureDistance } from '../layout/geometry';
+import { MIRROR_POINTS } from '../layout/mirrorPoints';
 import { RADIANS_PER_DEGREE } from '../math';
-
-/** Entry `i` is the index of the point that is symmetric to point `i`. */
-const MIRRORED_EYE_INDICES = [4, 3, 2, 1, 0, 7, 6, 5];
-const MIRRORED_NOSE_INDICES = [0, 5, 4, 3, 2, 1, 6];
-const MIRRORED_MOUTH_INDICES = [6, 5, 4, 3, 2, 1, 0, 9, 8, 7, 12, 11, 10, 15, 14, 13];
 
 /** Reorders groups and points so that they follow `POINT_COUNTS` after a reflection. */
 export function swapOutlineSides(outlines: FaceOutlines): FaceOutlines {
-  const reorderPoints = (points: Point[], indices: number[]): Point[] =>
-    indices.map((index) => points[index]);
-  const [forehead, ...sides] = outlines.contour;
-  return {
-    eyeL: reorderPoints(outlines.eyeR, MIRRORED_EYE_INDICES),
-    eyeR: reorderPoints(outlines.eyeL, MIRRORED_EYE_INDICES),
-    browL: [...outlines.browR].reverse(),
-    browR: [...outlines.browL].reverse(),
-    nose: reorderPoints(outlines.nose, MIRRORED_NOSE_INDICES),
-    mouth: reorderPoints(outlines.mouth, MIRRORED_MOUTH_INDICES),
-    contour: [forehead, ...sides.reverse()],
-  };
+  return createOutlines((groupId) => {
+    const [mirrorGroupId, pointIndices] = MIRROR_POINTS[groupId];
+    return pointIndices.map((index) => outlines[mirrorGroupId][index]);
+  });
 }
 
 export function createOutlines(createPoints: (groupId: FeatureGroupId) => Point[]): FaceOutlines {

@@ -1,3 +1,4 @@
+import type { Landmarks } from '../detection/landmarks';
 import type { HeadAsset } from '../mesh/headAsset';
 import type { RgbaImage } from '../raster/image';
 import type { PhotoCamera } from './camera/photoCamera';
@@ -13,6 +14,8 @@ export interface FittedPortrait {
   photo: RgbaImage;
   parsed: ParsedPhoto;
   analysis: PhotoAnalysis;
+  /** In photo coordinates; null if the landmark model finds no face in the outlines. */
+  landmarks: Landmarks | null;
   camera: PhotoCamera;
   shape: FaceShape;
   /** The bare head at rest, and the position of each of its vertices in the photo. */

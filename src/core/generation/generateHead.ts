@@ -1,12 +1,12 @@
 import type { FaceFit } from '../../types/layout';
 import type { Steps } from '../../types/steps';
+import type { Landmarks } from '../detection/landmarks';
 import type { FaceMesh } from '../mesh/faceMesh';
 import type { HeadAsset } from '../mesh/headAsset';
 import type { RgbaImage } from '../raster/image';
+import { fitCamera } from './camera/fitCamera';
 import { buildOwnHair } from './hair/buildOwnHair';
 import { analyzePhoto } from './parsing/analyzePhoto';
-import { measureSilhouette } from './parsing/silhouette';
-import { readControls } from './shape/controls';
 import { estimateFaceShape } from './shape/faceShape';
 import { fitShape } from './shape/fitShape';
 import { viewAtlasImage } from './texture/atlas';
@@ -22,6 +22,8 @@ export interface GenericHead {
 export interface HeadSource {
   parsed: ParsedPhoto;
   fit: FaceFit;
+  /** In photo coordinates; null if the landmark model finds no face in the outlines. */
+  landmarks: Landmarks | null;
 }
 
 export interface GeneratedHead {
@@ -35,18 +37,20 @@ export function* generateHeadInSteps(
   { asset, genericAtlas }: GenericHead,
   source: HeadSource,
 ): Steps<GeneratedHead> {
-  const shape = estimateFaceShape(readControls(asset.positions, asset.controlIndices), source.fit);
+  const { fit, landmarks } = source;
+  const camera = fitCamera(asset, fit, landmarks, source.parsed.masks);
+  const shape = estimateFaceShape(asset, fit, camera);
   const photo = correctLight(source.parsed.photo, shape);
   const analysis = analyzePhoto(photo, source.parsed.masks.person, shape);
-  const silhouette = analysis.hasSilhouette ? measureSilhouette(analysis) : null;
   yield;
-  const head = fitShape(asset, shape, silhouette);
+  const head = fitShape(asset, shape, source.parsed);
   const portrait = {
     asset,
     photo,
     parsed: { ...source.parsed, photo },
     analysis,
-    camera: shape.camera,
+    landmarks,
+    camera,
     shape,
     head,
   };

@@ -1,4 +1,4 @@
-import { clamp, smoothstep } from '../math';
+import { clamp } from '../math';
 
 /** Nodes per side of the deformation grid. */
 export const GRID_SIZE = 64;
@@ -7,9 +7,6 @@ export const GRID_SIZE = 64;
 const GRID_EXTENT = 2;
 
 const CELL_SIZE = (2 * GRID_EXTENT) / (GRID_SIZE - 1);
-
-/** The generic crown is this much higher than an average one. */
-const CROWN_EXCESS = 0.13;
 
 /** Displacements at the grid's nodes, row-major with Y ascending. */
 export interface DeformationGrid {
@@ -37,7 +34,6 @@ export function warpPositions(grid: DeformationGrid, positions: Float32Array): F
     const ratioY = row % 1;
     const lower = (row | 0) * GRID_SIZE + (column | 0);
     const upper = lower + GRID_SIZE;
-    warped[offset + 1] -= CROWN_EXCESS * smoothstep(0.45, 1.35, positions[offset + 1]);
     for (let axis = 0; axis < 2; axis++) {
       const values = axis === 0 ? gridOffsetsX : gridOffsetsY;
       warped[offset + axis] +=

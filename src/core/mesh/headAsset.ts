@@ -41,6 +41,8 @@ export interface HeadAsset {
   weldIndices: Uint16Array;
   /** One vertex per layout point, in the order of `FEATURE_GROUP_IDS` and `POINT_COUNTS`. */
   controlIndices: Uint16Array;
+  /** XYZ of each layout point, which can lie beside its control vertex. */
+  outlineAnchors: Float32Array;
   parts: Uint8Array;
   /** Ambient occlusion under a soft frontal light, as a factor for sRGB values. */
   occlusion: Uint8Array;
@@ -64,4 +66,11 @@ export interface HeadAsset {
 /** Returns views of `bytes` without copying them. */
 export function parseHeadAsset(bytes: Uint8Array): HeadAsset {
   return decodeContainer<HeadAsset>(bytes);
+}
+
+export function listVertices(
+  { parts }: HeadAsset,
+  predicate: (vertex: number) => boolean,
+): number[] {
+  return [...parts.keys()].filter(predicate);
 }

@@ -1,6 +1,12 @@
 import type { Rgb } from '../../types/model';
 import { clamp } from '../math';
 
+/** Pixels between the taps of `measurePatch`. */
+const TAP_SPACING = 2;
+
+/** Added to a luma before dividing by it, so that noise in the shadows gives no large ratio. */
+export const NOISE_LUMA = 12;
+
 /** RGBA bytes, row-major from the top. */
 export interface RgbaImage {
   data: Uint8ClampedArray;
@@ -51,4 +57,30 @@ export function computeTrimmedMean(colors: Rgb[], minQuantile: number, maxQuanti
   return [0, 1, 2].map((channel) =>
     trimmedColors.reduce((sum, color) => sum + color[channel] / trimmedColors.length, 0),
   ) as Rgb;
+}
+
+/** Returns the mean luma of 3×3 taps around the normalised `x` and `y`, and its relative deviation. */
+export function measurePatch(
+  { data, width, height }: RgbaImage,
+  x: number,
+  y: number,
+): { luma: number; contrast: number } {
+  const center =
+    (clamp(y * height, TAP_SPACING, height - 1 - TAP_SPACING) | 0) * width +
+    (clamp(x * width, TAP_SPACING, width - 1 - TAP_SPACING) | 0);
+  let sum = 0;
+  let squaredSum = 0;
+  for (let row = -1; row <= 1; row++) {
+    for (let column = -1; column <= 1; column++) {
+      const offset = (center + (row * width + column) * TAP_SPACING) * 4;
+      const value = computeLuma(data[offset], data[offset + 1], data[offset + 2]);
+      sum += value;
+      squaredSum += value * value;
+    }
+  }
+  const luma = sum / 9;
+  return {
+    luma,
+    contrast: Math.sqrt(Math.max(0, squaredSum / 9 - luma * luma)) / (luma + NOISE_LUMA),
+  };
 }

@@ -1,3 +1,4 @@
+import type { Landmarks } from '../../core/detection/landmarks';
 import {
   generateHeadInSteps,
   type GenericHead,
@@ -6,9 +7,12 @@ import {
 import { memoizeAsync } from '../../core/memoizeAsync';
 import { encodeFaceMesh } from '../../core/mesh/faceMesh';
 import { GENERIC_ATLAS_NAME, HEAD_ASSET_NAME, parseHeadAsset } from '../../core/mesh/headAsset';
+import type { RgbaImage } from '../../core/raster/image';
+import type { FaceFit } from '../../types/layout';
 import type { JobHandlers } from '../../types/mediaWorker';
 import type { GeneratedModel, ModelJobs } from '../../types/model';
 import type { Steps } from '../../types/steps';
+import { findLayoutLandmarks } from '../detection/convergeLandmarks';
 import { cacheParsedPhoto, getParsedPhoto } from '../parsing/parsedPhotoCache';
 import { parsePortrait } from '../parsing/parsePortrait';
 import { loadAsset } from '../support/assets';
@@ -23,6 +27,11 @@ const loadGenericHead = memoizeAsync(async (): Promise<GenericHead> => {
   ]);
   return { asset, genericAtlas };
 });
+
+async function findLandmarks({ data, width }: RgbaImage, fit: FaceFit): Promise<Landmarks | null> {
+  const bitmap = await createImageBitmap(new ImageData(data as ImageDataArray, width));
+  return findLayoutLandmarks(bitmap, fit.featureGroups).finally(() => bitmap.close());
+}
 
 function* generateModelFiles(genericHead: GenericHead, source: HeadSource): Steps<GeneratedModel> {
   const { mesh, atlas, hairTexture: hairPixels } = yield* generateHeadInSteps(genericHead, source);
@@ -45,6 +54,7 @@ export const modelJobs: JobHandlers<ModelJobs> = {
       getParsedPhoto(photoKey) ?? (portrait && cacheParsedPhoto(photoKey, parsePortrait(portrait)));
     if (!parsing) return null;
     const [genericHead, parsed] = await Promise.all([loadGenericHead(), parsing]);
-    return runSteps(generateModelFiles(genericHead, { parsed, fit }), signal);
+    const landmarks = await findLandmarks(parsed.photo, fit);
+    return runSteps(generateModelFiles(genericHead, { parsed, fit, landmarks }), signal);
   },
 };

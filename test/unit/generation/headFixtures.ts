@@ -7,6 +7,10 @@ import { RADIANS_PER_DEGREE } from '../../../src/core/math';
 import { getGroupControls, readControls } from '../../../src/core/generation/shape/controls';
 import { parseHeadAsset } from '../../../src/core/mesh/headAsset';
 import { projectToView } from '../../../src/core/generation/camera/photoCamera';
+import { fitCamera } from '../../../src/core/generation/camera/fitCamera';
+import { estimateFaceShape } from '../../../src/core/generation/shape/faceShape';
+import { createSolidImage } from '../../../src/core/raster/image';
+import { createParsedPhoto } from '../../support/parsedPhoto';
 import { FEATURE_GROUP_IDS } from '../../../src/types/layout';
 
 export const asset = parseHeadAsset(
@@ -43,4 +47,11 @@ export function createGenericFit({ yaw = 0, mouthGap = 0 } = {}) {
     ),
     hasOpenMouth: mouthGap > 0,
   };
+}
+
+const EMPTY_MASKS = createParsedPhoto(createSolidImage([0, 0, 0]), () => null).masks;
+
+/** Returns the shape that the outlines of `fit` give without landmarks or masks. */
+export function estimateShape(fit) {
+  return estimateFaceShape(asset, fit, fitCamera(asset, fit, null, EMPTY_MASKS));
 }

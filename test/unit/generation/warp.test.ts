@@ -15,10 +15,9 @@ import {
 } from '../../../src/core/generation/shape/controls';
 import { warpPositions } from '../../../src/core/mesh/deformationGrid';
 import { deformHead } from '../../../src/core/generation/shape/deformHead';
-import { estimateFaceShape } from '../../../src/core/generation/shape/faceShape';
 import { mapViewToPhoto, projectToView } from '../../../src/core/generation/camera/photoCamera';
 import { DEFAULT_FACE_FIT } from '../../../src/data/defaultFace';
-import { asset, createGenericFit, genericControls } from './headFixtures';
+import { asset, createGenericFit, estimateShape, genericControls } from './headFixtures';
 
 const { pupilDistance } = FACE_GUIDE;
 const signedRatio = fc.noBias(fc.integer({ min: -100, max: 100 })).map((value) => value / 100);
@@ -67,7 +66,7 @@ function countFlippedTriangles(positions) {
 
 describe('plausible layouts', () => {
   const heads = fc.sample(plausibleFit, { seed: 1, numRuns: 60 }).map((fit) => {
-    const shape = estimateFaceShape(genericControls, fit);
+    const shape = estimateShape(fit);
     const { positions } = deformHead(asset, shape);
     return { fit, shape, positions, controls: readControls(positions, asset.controlIndices) };
   });
@@ -100,10 +99,7 @@ describe('plausible layouts', () => {
 });
 
 test('the deformation grid follows the scalp to within 4 mm', () => {
-  const { positions, grid } = deformHead(
-    asset,
-    estimateFaceShape(genericControls, DEFAULT_FACE_FIT),
-  );
+  const { positions, grid } = deformHead(asset, estimateShape(DEFAULT_FACE_FIT));
   const errors = warpPositions(grid, asset.positions).map((value, offset) =>
     asset.positions[offset - (offset % 3) + 1] > 0.5 ? Math.abs(value - positions[offset]) : 0,
   );
@@ -111,7 +107,7 @@ test('the deformation grid follows the scalp to within 4 mm', () => {
 });
 
 test('the alae lie inside the nose outline, so that they take no texels from the cheeks', () => {
-  const shape = estimateFaceShape(genericControls, DEFAULT_FACE_FIT);
+  const shape = estimateShape(DEFAULT_FACE_FIT);
   const controls = readControls(deformHead(asset, shape).positions, asset.controlIndices);
   const [meshWidth, outlineWidth] = [controls, shape.targets]
     .map((points) => getGroupControls(points, 'nose'))
@@ -122,7 +118,7 @@ test('the alae lie inside the nose outline, so that they take no texels from the
 test.each([-15, 15])('a head turned by %d° gives a symmetric shape', (yaw) => {
   const fit = createGenericFit({ yaw });
   fit.featureGroups[0] = scaleFeatureGroup(fit.featureGroups[0], 0.9);
-  const { camera, targets } = estimateFaceShape(genericControls, fit);
+  const { camera, targets } = estimateShape(fit);
   expect(Math.abs(camera.yaw / RADIANS_PER_DEGREE - yaw)).toBeLessThan(2.5);
   targets.forEach(({ x, y }, index) => {
     expect(measureDistance({ x: -x, y }, targets[MIRROR_CONTROL_INDICES[index]])).toBeLessThan(
@@ -132,10 +128,7 @@ test.each([-15, 15])('a head turned by %d° gives a symmetric shape', (yaw) => {
 });
 
 test('an open mouth is closed, and the lips regain only a part of the gap', () => {
-  const { targets, mouthGap } = estimateFaceShape(
-    genericControls,
-    createGenericFit({ mouthGap: 0.1 }),
-  );
+  const { targets, mouthGap } = estimateShape(createGenericFit({ mouthGap: 0.1 }));
   const [mouth, genericMouth] = [targets, genericControls].map((list) =>
     getGroupControls(list, 'mouth'),
   );

@@ -4,6 +4,8 @@ import {
   type FeatureGroupId,
   type Point,
 } from '../../../types/layout';
+import { MIRROR_POINTS } from '../../layout/mirrorPoints';
+import type { HeadAsset } from '../../mesh/headAsset';
 
 // A control list holds one entry per layout point, in the order of `FEATURE_GROUP_IDS`.
 
@@ -27,7 +29,7 @@ export function getGroupControls<Control>(
   return controls.slice(start, start + POINT_COUNTS[groupId]);
 }
 
-export function readControls(positions: Float32Array, controlIndices: Uint16Array): Point3[] {
+export function readControls(positions: Float32Array, controlIndices: ArrayLike<number>): Point3[] {
   return Array.from(controlIndices, (vertex) => ({
     x: positions[vertex * 3],
     y: positions[vertex * 3 + 1],
@@ -35,17 +37,28 @@ export function readControls(positions: Float32Array, controlIndices: Uint16Arra
   }));
 }
 
-const EYE_MIRROR = [4, 3, 2, 1, 0, 7, 6, 5];
-const BROW_MIRROR = [4, 3, 2, 1, 0];
+/** Returns the position of each layout point on the generic head. */
+export function readAnchors({ outlineAnchors, controlIndices }: HeadAsset): Point3[] {
+  return readControls(outlineAnchors, [...controlIndices.keys()]);
+}
 
-const MIRROR_POINTS: Record<FeatureGroupId, [FeatureGroupId, number[]]> = {
-  eyeL: ['eyeR', EYE_MIRROR],
-  eyeR: ['eyeL', EYE_MIRROR],
-  browL: ['browR', BROW_MIRROR],
-  browR: ['browL', BROW_MIRROR],
-  nose: ['nose', [0, 5, 4, 3, 2, 1, 6]],
-  mouth: ['mouth', [6, 5, 4, 3, 2, 1, 0, 9, 8, 7, 12, 11, 10, 15, 14, 13]],
-  contour: ['contour', [0, 17, 16, 15, 14, 13, 12, 11, 10, 9, 8, 7, 6, 5, 4, 3, 2, 1]],
+/** Control indices. L and R are the subject's own sides. */
+export const CONTROL = {
+  lowerEyelidL: getControlIndex('eyeL', 6),
+  lowerEyelidR: getControlIndex('eyeR', 6),
+  noseBridge: getControlIndex('nose', 0),
+  alaL: getControlIndex('nose', 1),
+  noseBase: getControlIndex('nose', 3),
+  alaR: getControlIndex('nose', 5),
+  noseTip: getControlIndex('nose', 6),
+  upperLip: getControlIndex('mouth', 3),
+  lowerLip: getControlIndex('mouth', 8),
+  lipLine: getControlIndex('mouth', 11),
+  templeL: getControlIndex('contour', 3),
+  earRootL: getControlIndex('contour', 4),
+  chin: getControlIndex('contour', 9),
+  earRootR: getControlIndex('contour', 14),
+  templeR: getControlIndex('contour', 15),
 };
 
 /** For each control, the index of its mirror image; a control on the midline is its own. */

@@ -1,18 +1,18 @@
 import type { FaceFit, Point } from '../../../types/layout';
-import { clamp, lerp, RADIANS_PER_DEGREE, smoothstep } from '../../math';
-import { INNER_LIP_PAIRS, MIRROR_CONTROL_INDICES, type Point3 } from './controls';
-import { fitCamera } from '../camera/fitCamera';
+import { applyRamp, clamp, lerp, RADIANS_PER_DEGREE } from '../../math';
+import type { HeadAsset } from '../../mesh/headAsset';
+import { mapPhotoToView, unprojectToPlane, type PhotoCamera } from '../camera/photoCamera';
+import { locateVisibleAnchors } from '../camera/visibleAnchors';
 import { closeMouth, MAX_MOUTH_GAP } from '../features/closeMouth';
-import { mapPhotoToView, type PhotoCamera } from '../camera/photoCamera';
-
-/** Yaw in degrees up to which asymmetry counts as the person's own, and from which none does. */
-const SYMMETRY_YAW_RANGE = { min: 5, max: 9 };
+import { INNER_LIP_PAIRS, MIRROR_CONTROL_INDICES } from './controls';
+import { encloseFeatures } from './encloseFeatures';
+import { SHAPE } from './shapeParameters';
 
 export interface FaceShape {
   camera: PhotoCamera;
   /** The layout's points in view space. */
   viewPoints: Point[];
-  /** The control positions of the frontal head with closed lips, in head space. */
+  /** The layout's points on the frontal head with closed lips, in head space. */
   targets: Point[];
   /** Distance between the photographed lips in head space units; 0 for a closed mouth. */
   mouthGap: number;
@@ -29,30 +29,30 @@ function mergeInnerLips(points: Point[]): void {
   }
 }
 
-/** Removes the camera and the mouth opening from `fit`.  */
-export function estimateFaceShape(controls: Point3[], fit: FaceFit): FaceShape {
-  const photoPoints = fit.featureGroups.flatMap((group) => group.points);
-  if (!fit.hasOpenMouth) mergeInnerLips(photoPoints);
-  const camera = fitCamera(controls, photoPoints);
-  const viewPoints = photoPoints.map((point) => mapPhotoToView(camera, point));
-  const frontalPoints = viewPoints.map(({ x, y }, index) => ({
-    x: (x - controls[index].z * Math.sin(camera.yaw)) / Math.cos(camera.yaw),
-    y,
-  }));
+/** Removes `camera` and the mouth opening from `fit`. */
+export function estimateFaceShape(asset: HeadAsset, fit: FaceFit, camera: PhotoCamera): FaceShape {
+  const anchors = locateVisibleAnchors(asset, camera);
+  const viewPoints = fit.featureGroups.flatMap(({ points }) =>
+    points.map((point) => mapPhotoToView(camera, point)),
+  );
+  if (!fit.hasOpenMouth) mergeInnerLips(viewPoints);
+  const frontalPoints = viewPoints.map((point, index): Point =>
+    unprojectToPlane(camera, point, anchors[index].z),
+  );
   const { upper, lower } = INNER_LIP_PAIRS[1];
   const mouthGap = clamp(viewPoints[upper].y - viewPoints[lower].y, 0, MAX_MOUTH_GAP);
   if (mouthGap > 0) closeMouth(frontalPoints, mouthGap);
   mergeInnerLips(frontalPoints);
 
-  const yawDegrees = Math.abs(camera.yaw) / RADIANS_PER_DEGREE;
-  const symmetry = smoothstep(SYMMETRY_YAW_RANGE.min, SYMMETRY_YAW_RANGE.max, yawDegrees);
+  const symmetry = applyRamp(SHAPE.symmetryRamp, Math.abs(camera.yaw) / RADIANS_PER_DEGREE);
   const targets = frontalPoints.map(({ x, y }, index) => {
     const mirror = frontalPoints[MIRROR_CONTROL_INDICES[index]];
     return { x: lerp(x, -mirror.x, symmetry / 2), y: lerp(y, mirror.y, symmetry / 2) };
   });
   for (const pair of INNER_LIP_PAIRS) {
-    targets[pair.lower].x += controls[pair.lower].x - controls[pair.upper].x;
-    targets[pair.lower].y += controls[pair.lower].y - controls[pair.upper].y;
+    targets[pair.lower].x += anchors[pair.lower].x - anchors[pair.upper].x;
+    targets[pair.lower].y += anchors[pair.lower].y - anchors[pair.upper].y;
   }
+  encloseFeatures(targets);
   return { camera, viewPoints, targets, mouthGap, symmetry };
 }

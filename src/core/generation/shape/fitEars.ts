@@ -1,88 +1,100 @@
 import type { Point } from '../../../types/layout';
-import { getEarCoverage, type Silhouette } from '../parsing/silhouette';
 import { computeCentroid } from '../../layout/geometry';
-import { clamp, lerp, smoothstep } from '../../math';
-import { getGroupControls, readControls } from './controls';
-import type { HeadAsset } from '../../mesh/headAsset';
+import { applyRamp, clamp, lerp, smoothstep } from '../../math';
+import { listVertices, type HeadAsset } from '../../mesh/headAsset';
+import { projectToView } from '../camera/photoCamera';
+import type { PortraitMasks } from '../parsing/parsedPhoto';
+import { CONTROL, readControls } from './controls';
+import type { FaceShape } from './faceShape';
+import { SHAPE } from './shapeParameters';
+import { traceMask } from './silhouetteRays';
 
-/** How far an ear stands out from the face's contour, in head space units. */
-const EAR_WIDTH_RANGE = { min: 0.06, max: 0.19 };
+const { searchRangeY, widthRange, typicalWidth, maxShift, growthPerWidth, rootSlope, influence } =
+  SHAPE.ears;
 
-/** The edge of an ear that blends with the background and is not measured as skin. */
-const EAR_RIM_WIDTH = 0.025;
+/** An ear's distance from the face's contour to its rim, and the height of its centre. */
+interface Ear {
+  width: number;
+  y: number;
+}
 
-const TYPICAL_EAR_WIDTH = 0.13;
-const MAX_EAR_SHIFT = 0.12;
+/** Measures the skin beside the contour at `root`. The width is 0 if the ear is hidden. */
+function measureEar({ camera }: FaceShape, masks: PortraitMasks, root: Point): Ear {
+  const direction = { x: Math.sign(root.x), y: 0 };
+  let [width, weightSum, heightSum] = [0, Number.EPSILON, 0];
+  for (let y: number = searchRangeY[0]; y < searchRangeY[1]; y += SHAPE.rays.step) {
+    const origin = projectToView(camera, { x: root.x, y, z: 0 });
+    const rowWidth = traceMask(masks.faceSkin, camera, origin, direction);
+    width = Math.max(width, rowWidth);
+    weightSum += rowWidth;
+    heightSum += rowWidth * y;
+  }
+  return { width, y: heightSum / weightSum };
+}
 
-/** The generic ears lie this much further back than average ones. */
-const EAR_ADVANCE = 0.03;
-
-/** Moves the ear beside `contourX` to the height `y` and makes it stand out by `width`. */
-function fitEar(
+/** Moves the ear beside `rootX` from `centerY` to the height of `ear`, and gives it that width. */
+function moveEar(
   asset: HeadAsset,
   positions: Float32Array,
-  contourX: number,
-  ear: { width: number; y: number },
+  rootX: number,
+  centerY: number,
+  ear: Ear,
 ): void {
-  const sign = Math.sign(contourX);
-  const center = measureEarCenter(asset, positions);
-  // The ear's root slopes inwards towards the lobe.
+  const sign = Math.sign(rootX);
   const getProtrusion = (vertex: number): number =>
     Math.max(
       0,
-      (positions[vertex * 3] - contourX) * sign - 0.15 * (positions[vertex * 3 + 1] - center.y),
+      (positions[vertex * 3] - rootX) * sign -
+        rootSlope * Math.min(0, positions[vertex * 3 + 1] - centerY),
     );
-  const currentWidth = asset.earWeights.reduce(
+  const currentWidth = asset.earWeights.reduce<number>(
     (width, weight, vertex) => (weight > 127 ? Math.max(width, getProtrusion(vertex)) : width),
-    EAR_WIDTH_RANGE.min,
+    widthRange[0],
   );
-  // An ear that stands out further tends to be larger.
-  const enlargement = ear.width - 0.05;
-  const shift = clamp(ear.y - center.y, -MAX_EAR_SHIFT, MAX_EAR_SHIFT);
+  const enlargement = (ear.width - widthRange[0]) * growthPerWidth;
+  const shift = clamp(ear.y - centerY, -maxShift, maxShift);
   asset.earWeights.forEach((weight, vertex) => {
-    const sideWeight = smoothstep(0.3, 0.55, positions[vertex * 3] * sign);
+    const sideWeight = applyRamp(influence.sideRamp, positions[vertex * 3] * sign);
     if (sideWeight === 0) return;
     const growth = (ear.width / currentWidth - 1) * smoothstep(0, 128, weight);
-    const lobeWeight =
-      (weight / 255) * smoothstep(0.1, -0.15, positions[vertex * 3 + 1] - center.y);
-    positions[vertex * 3] +=
-      sign * (getProtrusion(vertex) * growth + 0.15 * ear.width * lobeWeight);
-    const distance = Math.hypot(
-      (positions[vertex * 3 + 1] - center.y) / 0.75,
-      positions[vertex * 3 + 2] / 0.45,
-    );
-    const falloff = sideWeight * smoothstep(1, 0.4, distance);
-    positions[vertex * 3 + 1] +=
-      (shift + (positions[vertex * 3 + 1] - center.y) * enlargement) * falloff;
-    positions[vertex * 3 + 2] += (EAR_ADVANCE + positions[vertex * 3 + 2] * enlargement) * falloff;
+    positions[vertex * 3] += sign * getProtrusion(vertex) * growth;
+    const [y, z] = [positions[vertex * 3 + 1] - centerY, positions[vertex * 3 + 2]];
+    const distance = Math.hypot(y / influence.radiusY, z / influence.radiusZ);
+    const falloff = sideWeight * applyRamp(influence.distanceRamp, distance);
+    positions[vertex * 3 + 1] += (shift + y * enlargement) * falloff;
+    positions[vertex * 3 + 2] += z * enlargement * falloff;
   });
 }
 
 /** Returns the centroid of both ears. */
 export function measureEarCenter(asset: HeadAsset, positions: Float32Array): Point {
-  const vertices = Uint16Array.from(asset.earWeights.keys()).filter(
-    (vertex) => asset.earWeights[vertex] > 127,
-  );
+  const vertices = listVertices(asset, (vertex) => asset.earWeights[vertex] > 127);
   return computeCentroid(readControls(positions, vertices));
 }
 
-/** Fits the ears in `positions` to `silhouette`. */
+/** Fits the ears in `positions` to the photographed ones. A covered ear lies flat. */
 export function fitEars(
   asset: HeadAsset,
   positions: Float32Array,
-  silhouette: Silhouette,
-  symmetry: number,
+  shape: FaceShape,
+  masks: PortraitMasks,
 ): void {
-  const contour = getGroupControls(readControls(positions, asset.controlIndices), 'contour');
-  [contour[14], contour[4]].forEach(({ x }, sideIndex) => {
-    const [own, other] = [silhouette[sideIndex], silhouette[1 - sideIndex]];
+  const centerY = measureEarCenter(asset, positions).y;
+  const roots = [shape.targets[CONTROL.earRootR], shape.targets[CONTROL.earRootL]];
+  const ears = roots.map((root) => measureEar(shape, masks, root));
+  const widerEar = ears[Number(ears[1].width > ears[0].width)];
+  const visibility = smoothstep(0, widthRange[0], widerEar.width);
+  const meanWidth = (ears[0].width + ears[1].width) / 2;
+  roots.forEach((root, index) => {
     // In a turned head, the face hides the far ear and the near one seems wider than it is.
-    const width =
-      lerp(lerp(own.earWidth, other.earWidth, 0.3) + EAR_RIM_WIDTH, TYPICAL_EAR_WIDTH, symmetry) *
-      (1 - getEarCoverage(own, other, symmetry));
-    fitEar(asset, positions, x, {
-      width: clamp(width, EAR_WIDTH_RANGE.min, EAR_WIDTH_RANGE.max),
-      y: lerp(own.earY, other.earY, other.earWidth / (own.earWidth + other.earWidth + 1e-6)) - 0.02,
+    const width = lerp(
+      Math.max(ears[index].width, meanWidth),
+      typicalWidth * visibility,
+      shape.symmetry,
+    );
+    moveEar(asset, positions, root.x, centerY, {
+      width: clamp(width, ...widthRange),
+      y: lerp(centerY, widerEar.y, visibility),
     });
   });
 }

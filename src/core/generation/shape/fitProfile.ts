@@ -1,69 +1,68 @@
-import type { Point } from '../../../types/layout';
-import { lerp, smoothstep } from '../../math';
-import { getGroupControls } from './controls';
+import { applyRamp, clamp, lerp } from '../../math';
 import type { HeadAsset } from '../../mesh/headAsset';
+import { computeMean } from '../../raster/profile';
+import { unprojectToPlane } from '../camera/photoCamera';
+import { CONTROL, readControls } from './controls';
+import { applyDepthOffsets } from './depthOffsets';
+import type { FaceShape } from './faceShape';
+import { SHAPE } from './shapeParameters';
 
-/** The generic jaw's angle and throat lie this much further back than average ones. */
-const JAW_ANGLE_OFFSET = 0.08;
-const THROAT_OFFSET = 0.09;
+const { regions, narrowNoseRamp, fullLipsRamp, asymmetryPerDepth, maxMeasuredDepth } =
+  SHAPE.profile;
 
-/** A Gaussian change of depth on the generic face, mirrored about X = 0. */
-interface DepthOffset extends Point {
-  radiusX: number;
-  radiusY: number;
-  /** Forward displacement at the centre. */
-  depth: number;
-}
+/** Each list is symmetric about the face's midline. */
+const REFERENCE_CONTROLS = [CONTROL.lowerEyelidL, CONTROL.lowerEyelidR];
+const MEASURED_REGIONS = [
+  { region: regions.noseTip, controls: [CONTROL.noseTip, CONTROL.alaL, CONTROL.alaR] },
+  { region: regions.lips, controls: [CONTROL.upperLip, CONTROL.lowerLip] },
+  { region: regions.chin, controls: [CONTROL.chin] },
+];
 
-function evaluateGaussian(x: number, y: number): number {
-  const squaredDistance = x * x + y * y;
-  return squaredDistance < 7 ? Math.exp(-squaredDistance) : 0;
-}
-
-/**
- * A front view holds no depth, so the offsets follow proportions: a long, narrow nose projects
- * further, with a stronger brow ridge and flatter cheeks, and so do full lips.
- */
-function listDepthOffsets(targets: Point[]): DepthOffset[] {
-  const [nose, mouth] = [getGroupControls(targets, 'nose'), getGroupControls(targets, 'mouth')];
-  const nasalIndex = (nose[1].x - nose[5].x) / Math.max(0.1, nose[0].y - nose[3].y);
-  const lipFullness = smoothstep(0.12, 0.26, mouth[3].y - mouth[8].y);
-  const relief = (smoothstep(1.1, 0.8, nasalIndex) + 1 - lipFullness) / 2;
-  return Object.values({
-    browRidge: { x: 0, y: 0.2, radiusX: 0.35, radiusY: 0.14, depth: lerp(0.01, 0.035, relief) },
-    browTail: { x: 0.54, y: 0.2, radiusX: 0.17, radiusY: 0.15, depth: 0.06 },
-    outerCanthus: { x: 0.48, y: 0, radiusX: 0.14, radiusY: 0.14, depth: -0.033 },
-    innerCanthus: { x: 0.17, y: 0, radiusX: 0.08, radiusY: 0.12, depth: 0.01 },
-    dorsum: { x: 0, y: -0.2, radiusX: 0.115, radiusY: 0.19, depth: lerp(0.035, 0.09, relief) },
-    nasalTip: { x: 0, y: -0.42, radiusX: 0.11, radiusY: 0.09, depth: lerp(-0.02, 0.01, relief) },
-    ala: { x: 0.18, y: -0.4, radiusX: 0.08, radiusY: 0.1, depth: lerp(0.01, -0.02, relief) },
-    cheek: { x: 0.42, y: -0.42, radiusX: 0.18, radiusY: 0.24, depth: lerp(0.01, -0.03, relief) },
-    jowl: { x: 0.42, y: -0.8, radiusX: 0.18, radiusY: 0.22, depth: 0.025 },
-    lips: { x: 0, y: -0.7, radiusX: 0.28, radiusY: 0.16, depth: lerp(-0.025, 0.03, lipFullness) },
-    chin: { x: 0, y: -1.03, radiusX: 0.25, radiusY: 0.16, depth: lerp(0, -0.025, lipFullness) },
+/** A long, narrow nose projects further, with a stronger brow ridge, and so do full lips. */
+function applyProportions(asset: HeadAsset, positions: Float32Array, { targets }: FaceShape): void {
+  const noseWidth = targets[CONTROL.alaL].x - targets[CONTROL.alaR].x;
+  const noseHeight = targets[CONTROL.noseBridge].y - targets[CONTROL.noseBase].y;
+  const thinLipsWeight =
+    1 - applyRamp(fullLipsRamp, targets[CONTROL.upperLip].y - targets[CONTROL.lowerLip].y);
+  const narrowNoseWeight = applyRamp(
+    narrowNoseRamp,
+    noseWidth / Math.max(Number.EPSILON, noseHeight),
+  );
+  const offsets = Object.values(regions).map((region) => {
+    const followsLips = region === regions.lips || region === regions.chin;
+    const ratio = followsLips ? thinLipsWeight : (narrowNoseWeight + thinLipsWeight) / 2;
+    return { ...region, depth: lerp(region.depths[0], region.depths[1], ratio) };
   });
+  applyDepthOffsets(asset.positions, positions, offsets);
 }
 
-/** Adjusts the depth of the face, the jaw and the throat in `positions`. */
-export function fitProfile(asset: HeadAsset, positions: Float32Array, targets: Point[]): void {
-  const depthOffsets = listDepthOffsets(targets);
-  for (let start = 0; start < positions.length; start += 3) {
-    const x = Math.abs(asset.positions[start]);
-    const y = asset.positions[start + 1];
-    const z = asset.positions[start + 2];
-    const jawWeight =
-      smoothstep(0.25, 0.45, x) * evaluateGaussian((y + 0.75) / 0.28, (z - 0.25) / 0.3);
-    const throatWeight =
-      smoothstep(-0.7, -1.1, y) * smoothstep(0.85, 0.35, z) * smoothstep(-1.2, 0.2, z);
-    positions[start + 2] += JAW_ANGLE_OFFSET * jawWeight + THROAT_OFFSET * throatWeight;
-    // The eyeballs and the teeth move with the skin in front of them.
-    const faceWeight = smoothstep(0.1, 0.55, z);
-    for (let index = 0; index < depthOffsets.length && faceWeight > 0; index++) {
-      const offset = depthOffsets[index];
-      positions[start + 2] +=
-        faceWeight *
-        offset.depth *
-        evaluateGaussian((x - offset.x) / offset.radiusX, (y - offset.y) / offset.radiusY);
-    }
-  }
+/** In a turned head, a wrong depth moves a point off the midline. Moves each region back onto it. */
+function applyParallax(
+  asset: HeadAsset,
+  positions: Float32Array,
+  { camera, viewPoints }: FaceShape,
+): void {
+  const [fitted, generic] = [positions, asset.positions].map((source) =>
+    readControls(source, asset.controlIndices),
+  );
+  const measureCenterX = (controls: number[]): number =>
+    computeMean(
+      controls.map((index) => {
+        const z = asset.outlineAnchors[index * 3 + 2] + fitted[index].z - generic[index].z;
+        return unprojectToPlane(camera, viewPoints[index], z).x;
+      }),
+    );
+  const slope = Math.tan(camera.yaw);
+  const depthPerOffset = slope / (slope ** 2 + asymmetryPerDepth ** 2);
+  const offsets = MEASURED_REGIONS.map(({ region, controls }) => {
+    const depth = (measureCenterX(controls) - measureCenterX(REFERENCE_CONTROLS)) * depthPerOffset;
+    return { ...region, depth: clamp(depth, -maxMeasuredDepth, maxMeasuredDepth) };
+  });
+  applyDepthOffsets(asset.positions, positions, offsets);
+}
+
+/** Sets the depth of the face in `positions`. */
+export function fitProfile(asset: HeadAsset, positions: Float32Array, shape: FaceShape): void {
+  applyProportions(asset, positions, shape);
+  applyParallax(asset, positions, shape);
 }

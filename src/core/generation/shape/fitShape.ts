@@ -2,25 +2,39 @@ import type { HeadAsset } from '../../mesh/headAsset';
 import { computeVertexNormals } from '../../mesh/normals';
 import { GENERIC_TORSO_SHAPE } from '../../mesh/torsoSurface';
 import { shapeBody } from '../body/shapeBody';
-import type { Silhouette } from '../parsing/silhouette';
+import { projectMesh } from '../camera/projectMesh';
+import type { ParsedPhoto } from '../parsing/parsedPhoto';
 import { projectSurface, type ProjectedSurface } from '../texture/projection';
-import { computeViewOffsets, deformHead, type DeformedHead } from './deformHead';
+import { deformHead, type DeformedHead } from './deformHead';
 import type { FaceShape } from './faceShape';
+import { estimateBeardWeight, fitBeard } from './fitBeard';
 import { fitEars } from './fitEars';
+import { fitSkull } from './fitSkull';
+import { isFaceSegmented } from './silhouetteRays';
+import { computeViewOffsets } from './viewOffsets';
 
-export type FittedHead = DeformedHead & ProjectedSurface;
+export interface FittedHead extends DeformedHead, ProjectedSurface {
+  /** 0 for a shaven chin and 1 for a bearded one. */
+  beardWeight: number;
+}
 
 /** Returns the generic head deformed to the outlines and the silhouette. */
-export function fitShape(
-  asset: HeadAsset,
-  shape: FaceShape,
-  silhouette: Silhouette | null,
-): FittedHead {
+export function fitShape(asset: HeadAsset, shape: FaceShape, parsed: ParsedPhoto): FittedHead {
   const deformed = deformHead(asset, shape);
   const { positions } = deformed;
   const viewOffsets = computeViewOffsets(asset, shape, positions);
+  const beardWeight = estimateBeardWeight(parsed, shape);
+  if (isFaceSegmented(parsed.masks, shape)) {
+    const { viewPoints } = projectMesh(shape.camera, positions, asset.normals, viewOffsets);
+    fitSkull(asset, positions, viewPoints, shape, parsed.masks);
+    fitEars(asset, positions, shape, parsed.masks);
+    fitBeard(asset, positions, viewPoints, shape, parsed.masks, beardWeight);
+  }
   shapeBody(asset, positions, GENERIC_TORSO_SHAPE);
-  if (silhouette) fitEars(asset, positions, silhouette, shape.symmetry);
   const normals = computeVertexNormals(positions, asset.indices, asset.weldIndices);
-  return { ...deformed, ...projectSurface(positions, normals, shape.camera, viewOffsets) };
+  return {
+    ...deformed,
+    beardWeight,
+    ...projectSurface(positions, normals, shape.camera, viewOffsets),
+  };
 }

@@ -1,35 +1,19 @@
+import { solve } from 'ml-matrix';
 import type { Point } from '../../../types/layout';
+import { SHAPE } from './shapeParameters';
 
-/** Keeps the system solvable when two sources coincide, as those of closed lips do. */
-const REGULARIZATION = 2e-5;
+const { regularization, boundary } = SHAPE.spline;
 
-const ANCHOR_POINTS = Array.from({ length: 10 }, (_, index) => ({
-  x: 1.1 * Math.sin((index * Math.PI) / 5),
-  y: 1.35 * Math.cos((index * Math.PI) / 5) - 0.3,
-}));
+const BOUNDARY_POINTS = Array.from({ length: boundary.pointCount }, (_, index) => {
+  const angle = (2 * Math.PI * index) / boundary.pointCount;
+  return {
+    x: boundary.radiusX * Math.sin(angle),
+    y: boundary.radiusY * Math.cos(angle) + boundary.centerY,
+  };
+});
 
 function evaluateKernel(squaredDistance: number): number {
   return squaredDistance * Math.log(squaredDistance + 1e-12);
-}
-
-/** Reduces the augmented matrix `rows` in place by Gauss-Jordan elimination with pivoting. */
-function solveLinearSystem(rows: Float64Array[]): void {
-  for (let pivot = 0; pivot < rows.length; pivot++) {
-    let largest = pivot;
-    for (let index = pivot + 1; index < rows.length; index++) {
-      if (Math.abs(rows[index][pivot]) > Math.abs(rows[largest][pivot])) largest = index;
-    }
-    const pivotRow = rows[largest].map((value) => value / rows[largest][pivot]);
-    rows[largest] = rows[pivot];
-    rows[pivot] = pivotRow;
-    for (const row of rows) {
-      const factor = row[pivot];
-      if (row === pivotRow) continue;
-      for (let column = pivot; column < row.length; column++) {
-        row[column] -= factor * pivotRow[column];
-      }
-    }
-  }
 }
 
 /** For each XYZ vertex of `positions`, adds the spline's value there to X and Y in `output`. */
@@ -40,24 +24,24 @@ export function fitThinPlateSpline(
   controls: readonly Point[],
   controlValues: readonly Point[],
 ): SplineAccumulator {
-  const sources = [...controls, ...ANCHOR_POINTS];
-  const values = [...controlValues, ...ANCHOR_POINTS.map(() => ({ x: 0, y: 0 }))];
+  const sources = [...controls, ...BOUNDARY_POINTS];
   const count = sources.length;
   const sourcesX = Float64Array.from(sources, ({ x }) => x);
   const sourcesY = Float64Array.from(sources, ({ y }) => y);
-  const equations = sources.map(({ x, y }, row) => [
+  const coefficients = sources.map(({ x, y }, row) => [
     ...sources.map((other, column) =>
-      row === column ? REGULARIZATION : evaluateKernel((x - other.x) ** 2 + (y - other.y) ** 2),
+      row === column ? regularization : evaluateKernel((x - other.x) ** 2 + (y - other.y) ** 2),
     ),
-    ...[1, x, y, values[row].x, values[row].y],
+    ...[1, x, y],
   ]);
-  for (const basis of [sourcesX.map(() => 1), sourcesX, sourcesY]) {
-    equations.push([...basis, 0, 0, 0, 0, 0]);
-  }
-  const rows = equations.map((equation) => new Float64Array(equation));
-  solveLinearSystem(rows);
-  const weightsX = Float64Array.from(rows, (row) => row[count + 3]);
-  const weightsY = Float64Array.from(rows, (row) => row[count + 4]);
+  for (const basis of [sourcesX.map(() => 1), sourcesX, sourcesY])
+    coefficients.push([...basis, 0, 0, 0]);
+  const values = coefficients.map((_, row) => [
+    controlValues[row]?.x ?? 0,
+    controlValues[row]?.y ?? 0,
+  ]);
+  const solution = solve(coefficients, values);
+  const [weightsX, weightsY] = [0, 1].map((axis) => Float64Array.from(solution.getColumn(axis)));
 
   return (positions, output) => {
     for (let offset = 0; offset < positions.length; offset += 3) {

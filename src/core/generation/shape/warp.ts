@@ -1,5 +1,5 @@
 import type { Point } from '../../../types/layout';
-import { smoothstep } from '../../math';
+import { applyRamp } from '../../math';
 import { blurField } from '../../raster/blur';
 import {
   GRID_SIZE,
@@ -7,13 +7,11 @@ import {
   warpPositions,
   type DeformationGrid,
 } from '../../mesh/deformationGrid';
+import { SHAPE } from './shapeParameters';
 import { fitThinPlateSpline } from './thinPlateSpline';
 
-const NEIGHBOR_COUNT = 4;
+const NEIGHBOR_COUNT = SHAPE.warp.neighborCount;
 const NODE_COUNT = GRID_SIZE * GRID_SIZE;
-
-/** Blur radius in grid cells of each pass over the controls' residuals. */
-const BLUR_RADII = [4, 2, 1];
 
 /** For each grid node, its `NEIGHBOR_COUNT` nearest controls and their normalised 1/d² weights. */
 interface BlendWeights {
@@ -27,9 +25,9 @@ export interface Warp {
   transformPositions(positions: Float32Array): Float32Array;
 }
 
-/** Returns the warp's strength at the height `y`. It fades out so that the bust keeps its shape. */
+/** Returns the warp's strength at the height `y`. It fades out so that the torso keeps its shape. */
 function getFalloff(y: number): number {
-  return smoothstep(-1.7, -1.15, y);
+  return applyRamp(SHAPE.warp.strengthRamp, y);
 }
 
 function computeBlendWeights(sources: readonly Point[]): BlendWeights {
@@ -80,7 +78,7 @@ export function createWarp(sources: readonly Point[], targets: readonly Point[])
     gridOffsetsX: new Float32Array(NODE_COUNT),
     gridOffsetsY: new Float32Array(NODE_COUNT),
   };
-  for (const blurRadius of BLUR_RADII) {
+  for (const blurRadius of SHAPE.warp.blurRadii) {
     const residuals = computeResiduals(grid, sources, targets);
     for (const axis of ['x', 'y'] as const) {
       const values = residuals.map((residual) => residual[axis]);

@@ -1,0 +1,98 @@
+/**
+ * Lengths and positions are in head space units (decimetres), and angles are in degrees. A ramp is
+ * the argument of `applyRamp`. The values were chosen by comparing renders with photos.
+ */
+export const SHAPE = {
+  /** Over the camera's yaw: asymmetry counts as the person's own at 0, and as error at 1. */
+  symmetryRamp: [7, 16],
+
+  /** The least skin that the contour leaves around the features, whatever the layout. */
+  margins: { besideEyes: 0.1, besideMouth: 0.1, belowLips: 0.15, belowLipLine: 0.28 },
+
+  warp: {
+    neighborCount: 4,
+    /** In grid cells, for each pass over the controls' residuals. */
+    blurRadii: [4, 2, 1],
+    /** Over Y: the warp fades out down the neck. */
+    strengthRamp: [-1.9, -1.15],
+    /** The contour marks no anatomical feature on the forehead, so it has only this weight there. */
+    foreheadWeight: 0.25,
+  },
+
+  spline: {
+    /** Keeps the system solvable when two controls coincide, as those of closed lips do. */
+    regularization: 2e-5,
+    /** The ellipse around the head on which every spline is 0. */
+    boundary: { pointCount: 10, radiusX: 1.1, radiusY: 1.35, centerY: -0.3 },
+  },
+
+  profile: {
+    /** Over Z: the part of the head that a change of depth moves. */
+    faceDepthRamp: [0.1, 0.55],
+    /** Over the nose's width divided by its height. */
+    narrowNoseRamp: [1.1, 0.8],
+    /** Over the height of both lips. */
+    fullLipsRamp: [0.12, 0.26],
+    /** Ratio of the typical asymmetry of a face to the typical deviation of its depth. */
+    asymmetryPerDepth: 0.4,
+    maxMeasuredDepth: 0.05,
+    regions: {
+      browRidge: { x: 0, y: 0.2, radiusX: 0.35, radiusY: 0.14, depths: [-0.012, 0.012] },
+      dorsum: { x: 0, y: -0.2, radiusX: 0.115, radiusY: 0.19, depths: [-0.027, 0.027] },
+      noseTip: { x: 0, y: -0.38, radiusX: 0.13, radiusY: 0.13, depths: [-0.02, 0.01] },
+      ala: { x: 0.18, y: -0.4, radiusX: 0.08, radiusY: 0.1, depths: [0.01, -0.02] },
+      cheek: { x: 0.42, y: -0.42, radiusX: 0.18, radiusY: 0.24, depths: [0.01, -0.03] },
+      lips: { x: 0, y: -0.7, radiusX: 0.32, radiusY: 0.18, depths: [0.03, -0.025] },
+      chin: { x: 0, y: -1.05, radiusX: 0.3, radiusY: 0.18, depths: [-0.02, 0.005] },
+    },
+  },
+
+  /** The shares of the layout's points that the masks of a person's face cover. */
+  minMaskCoverage: { person: 0.7, faceSkin: 0.2 },
+
+  /** Rays in view space that measure a silhouette. */
+  rays: { count: 48, step: 0.0125, maxRadius: 2, maxGap: 0.06 },
+
+  skull: {
+    /** Distance from the origin within which nothing moves. */
+    fixedRadius: 0.45,
+    offsetRange: [-0.2, 0.12],
+    minHairThickness: 0.03,
+    /** Over a ray's Y direction: the contour decides the width beside the eyes. */
+    heightRamp: [0.15, 0.5],
+  },
+
+  ears: {
+    searchRangeY: [-0.62, 0.3],
+    /** How far an ear stands out from the face's silhouette. */
+    widthRange: [0.05, 0.2],
+    typicalWidth: 0.12,
+    maxShift: 0.12,
+    /** Relative growth of an ear per unit by which it stands out beyond the minimum. */
+    growthPerWidth: 0.8,
+    /** The ear's root slopes inwards towards the lobe by this much per unit of height. */
+    rootSlope: 0.15,
+    /** The ellipse of skin that moves with an ear. */
+    influence: { radiusY: 0.75, radiusZ: 0.45, distanceRamp: [1, 0.4], sideRamp: [0.3, 0.55] },
+  },
+
+  beard: {
+    /** The point from which the beard's outline is measured and towards which it is scaled. */
+    center: { x: 0, y: -0.45, z: 0.55 },
+    maxLength: { side: 0.16, chin: 0.95 },
+    /** Over a ray's Y direction: higher rays meet the ears. */
+    heightRamp: [0.2, -0.15],
+    /** Over the distance from `center`, relative to the jaw's: the lips stay where they are. */
+    radiusRamp: [0.62, 1],
+    /** Over Z: the underside tapers towards the throat, and the sides towards the ears. */
+    depthRamp: [0.05, 0.4],
+    undersideRamp: [0.25, 0.7],
+    /** Forward growth per unit of length, and its limit. */
+    advancePerLength: 0.3,
+    maxAdvance: 0.09,
+    /** Over the chin's luma relative to the cheeks', its contrast, and its excess over theirs. */
+    darknessRamp: [0.72, 0.52],
+    contrastRamp: [0.08, 0.12],
+    excessContrastRamp: [0.02, 0.06],
+  },
+} as const;

@@ -1,0 +1,36 @@
+import type { HeadAsset } from '../../mesh/headAsset';
+import { projectToView } from '../camera/photoCamera';
+import { locateVisibleAnchors } from '../camera/visibleAnchors';
+import { computeMouthOpening } from '../features/closeMouth';
+import { INNER_LIP_PAIRS } from './controls';
+import type { FaceShape } from './faceShape';
+import { fitThinPlateSpline } from './thinPlateSpline';
+
+/**
+ * Returns, as XYZ per vertex, the view space offset from the projection of `positions` to the
+ * vertex's position in the photo. It restores the mouth opening and asymmetry that `shape` removed.
+ */
+export function computeViewOffsets(
+  asset: HeadAsset,
+  shape: FaceShape,
+  positions: Float32Array,
+): Float32Array {
+  const offsets = computeMouthOpening(asset, shape.mouthGap);
+  const opened = positions.map((value, index) => value + offsets[index]);
+  const anchors = locateVisibleAnchors(asset, shape.camera);
+  const controls = shape.targets.map(({ x, y }, index) => {
+    const offset = asset.controlIndices[index] * 3;
+    const depthChange = positions[offset + 2] - asset.positions[offset + 2];
+    return { x, y: y + offsets[offset + 1], z: anchors[index].z + depthChange };
+  });
+  const residuals = controls.map((control, index) => {
+    const projected = projectToView(shape.camera, control);
+    const { x, y } = shape.viewPoints[index];
+    return { x: x - projected.x, y: y - projected.y };
+  });
+  if (shape.mouthGap === 0) {
+    for (const { upper, lower } of INNER_LIP_PAIRS) residuals[lower] = residuals[upper];
+  }
+  fitThinPlateSpline(controls, residuals)(opened, offsets);
+  return offsets;
+}
