@@ -10,6 +10,9 @@ export const THUMBNAIL_SIZE = 384;
 /** Position of a centred face in a stored photo, in normalised image coordinates. */
 export const FACE_GUIDE = { pupilDistance: 0.19, eyeLineY: 0.47 } as const;
 
+/** The face search stops at this many faces. */
+export const MAX_FACE_COUNT = 60;
+
 export const GROUP_SCALE_RANGE = { min: 0.5, max: 2 } as const;
 export const GROUP_ROTATION_RANGE = { min: -30, max: 30 } as const;
 export const HAIR_SCALE_RANGE = { min: 0.5, max: 2 } as const;

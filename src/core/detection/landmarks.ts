@@ -34,6 +34,9 @@ export const LANDMARK = {
   irisL: 473,
 } as const;
 
+/** A landmark is near a contour point's normal within this fraction of the chord between its neighbours. */
+const SILHOUETTE_WINDOW_RATIO = 0.15;
+
 const ALL_INDICES = Array.from({ length: LANDMARK_COUNT }, (_, index) => index);
 
 /** The landmark index of each outline point; a pair stands for its mean. */
@@ -124,12 +127,41 @@ export function getLandmarkCrop(landmarks: Landmarks): Crop {
   return { centerX, centerY, size, rotation: angle / RADIANS_PER_DEGREE, isMirrored: false };
 }
 
+/**
+ * In a turned head the mesh's boundary is behind the far cheek. This moves each point of `contour`
+ * along its normal to the outermost landmark near that line.
+ */
+function expandToSilhouette(contour: Point[], landmarks: Landmarks): Point[] {
+  const center = computeCentroid(contour);
+  return contour.map(({ x, y }, index) => {
+    const previous = contour[(index + contour.length - 1) % contour.length];
+    const next = contour[(index + 1) % contour.length];
+    const chordLength = measureDistance(previous, next);
+    const [tangentX, tangentY] = [
+      (next.x - previous.x) / chordLength,
+      (next.y - previous.y) / chordLength,
+    ];
+    // A mirrored prediction has the opposite winding.
+    const sign = Math.sign(tangentY * (x - center.x) - tangentX * (y - center.y));
+    let distance = 0;
+    for (let offset = 0; offset < landmarks.length; offset += 3) {
+      const deltaX = landmarks[offset] - x;
+      const deltaY = landmarks[offset + 1] - y;
+      if (Math.abs(tangentX * deltaX + tangentY * deltaY) > SILHOUETTE_WINDOW_RATIO * chordLength)
+        continue;
+      distance = Math.max(distance, sign * (tangentY * deltaX - tangentX * deltaY));
+    }
+    return { x: x + sign * distance * tangentY, y: y - sign * distance * tangentX };
+  });
+}
+
 export function selectOutlines(landmarks: Landmarks): FaceOutlines {
-  return createOutlines((groupId) =>
+  const outlines = createOutlines((groupId) =>
     OUTLINE_INDICES[groupId].map((indices) =>
       computeCentroid([indices].flat().map((index) => getLandmark(landmarks, index))),
     ),
   );
+  return { ...outlines, contour: expandToSilhouette(outlines.contour, landmarks) };
 }
 
 /** Returns the angle in degrees between the image plane and the line between two landmarks. */

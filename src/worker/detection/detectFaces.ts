@@ -1,3 +1,4 @@
+import { MAX_FACE_COUNT } from '../../constants/limits';
 import { getFaceCircle } from '../../core/crop/faceCrop';
 import { listSearchWindows, listWindowSizes } from '../../core/detection/searchWindows';
 import { isPointInPolygon } from '../../core/layout/geometry';
@@ -8,8 +9,8 @@ import { yieldToEventLoop } from '../support/yieldToEventLoop';
 import { predictFaceBoxes } from './faceDetector';
 import { fitFace } from './fitFace';
 
-/** Bounds the time spent on a crowd. */
-const MAX_FIT_COUNT = 24;
+/** Bounds the time spent on false positives of the detector. */
+const MAX_REJECTION_COUNT = 24;
 
 /**
  * A face whose radius is this fraction of the window ends the search, because that level also
@@ -25,7 +26,7 @@ interface FaceSearch {
   signal: AbortSignal;
   /** Largest first. */
   faces: DetectedFace[];
-  fitCount: number;
+  rejectionCount: number;
 }
 
 function isInsideAnyFace(point: Point, faces: DetectedFace[]): boolean {
@@ -40,11 +41,12 @@ async function searchWindows(search: FaceSearch, windows: Crop[]): Promise<void>
     if (signal.aborted) return;
     boxes.push(...(await predictFaceBoxes(bitmap, window)));
   }
-  for (const { crop } of boxes.sort((first, second) => second.logit - first.logit)) {
-    if (isInsideAnyFace({ x: crop.centerX, y: crop.centerY }, faces)) continue;
-    if (++search.fitCount > MAX_FIT_COUNT) break;
-    const face = await fitFace(bitmap, crop);
+  for (const box of boxes.sort((first, second) => second.logit - first.logit)) {
+    if (isInsideAnyFace({ x: box.crop.centerX, y: box.crop.centerY }, faces)) continue;
+    if (faces.length === MAX_FACE_COUNT || search.rejectionCount === MAX_REJECTION_COUNT) break;
+    const face = await fitFace(bitmap, box);
     if (face && !isInsideAnyFace(getFaceCircle(face).center, faces)) faces.push(face);
+    else search.rejectionCount++;
   }
   faces.sort((first, second) => getFaceCircle(second).radius - getFaceCircle(first).radius);
 }
@@ -56,7 +58,7 @@ export async function detectFaces(
   signal: AbortSignal,
 ): Promise<DetectedFace[]> {
   const faces: DetectedFace[] = [];
-  const search: FaceSearch = { bitmap, signal, faces, fitCount: 0 };
+  const search: FaceSearch = { bitmap, signal, faces, rejectionCount: 0 };
   const sizes = listWindowSizes(bitmap);
   for (const size of sizes) {
     await searchWindows(search, listSearchWindows(bitmap, size, 0));

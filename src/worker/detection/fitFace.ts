@@ -1,5 +1,6 @@
 import { MIN_CROP_SIZE } from '../../core/crop/cropEditing';
 import { getCropToPhotoMatrix, getPhotoToCropMatrix } from '../../core/crop/cropTransform';
+import type { FaceBox } from '../../core/detection/faceBoxes';
 import {
   FACE_PATCH_SIZE,
   getFacePatchCrop,
@@ -10,13 +11,13 @@ import {
   getLandmarkCrop,
   selectOutlines,
 } from '../../core/detection/landmarks';
-import { detectOpenMouth } from '../../core/detection/openMouth';
 import {
   averageOutlines,
   getEyeFrame,
   swapOutlineSides,
   transformOutlines,
 } from '../../core/detection/outlines';
+import { isMouthOpen } from '../../core/detection/refineMouth';
 import { refineOutlines } from '../../core/detection/refineOutlines';
 import { MIN_EYE_DISTANCE } from '../../core/layout/validation';
 import type { DetectedFace, FaceOutlines } from '../../types/detection';
@@ -26,43 +27,51 @@ import { convergeLandmarks } from './convergeLandmarks';
 import { createCropReader } from './drawCrop';
 import { predictFaceBoxes } from './faceDetector';
 
-/** Upright faces score about 25. Upside-down faces, profiles and smileys score up to about 19. */
-const MIN_PRESENCE_LOGIT = 10;
-const UPRIGHT_PRESENCE_LOGIT = 21;
-/** Most photos are upright, so an inverted result must be this much stronger. */
-const INVERSION_LOGIT_MARGIN = 5;
-/** The landmarks of a profile are wrong. */
-const MAX_YAW_DEGREES = 50;
-
-/** The detector scores upright faces from about 1.6 and smileys under 1. */
-const MIN_CONFIRMATION_LOGIT = 1.3;
-const CONFIRMATION_WINDOW_RATIO = 1.4;
+const FIT_LIMITS = {
+  /** A difficult face has a presence logit of 12 to 20, and a dog's is under 10. */
+  minPresenceLogit: 11,
+  /** A clear face has 21 to 35, and up to 19 when it is upside down. */
+  uprightPresenceLogit: 21,
+  /** Most photos are upright, so an inverted result must be this much stronger. */
+  inversionLogitMargin: 5,
+  /** Detector logits: from about 1 for a face, under 0.6 for a smiley. */
+  minDetectorLogit: 0.9,
+  /** Side of the detector's window for a second opinion, relative to the landmark model's region. */
+  confirmationWindowRatio: 1.4,
+  /** A weak prediction with a greater roll is usually a misread profile. */
+  maxWeakRollDegrees: 60,
+  /** The landmarks of a profile are wrong. */
+  maxYawDegrees: 50,
+};
 
 const readFacePatch = createCropReader(FACE_PATCH_SIZE);
 
 /** The detector reports an upside-down face as upright, so a weak result is tried inverted too. */
 async function findUprightLandmarks(bitmap: ImageBitmap, crop: Crop): Promise<LandmarkPrediction> {
   const upright = await convergeLandmarks(bitmap, crop);
-  if (upright.presenceLogit >= UPRIGHT_PRESENCE_LOGIT) return upright;
+  if (upright.presenceLogit >= FIT_LIMITS.uprightPresenceLogit) return upright;
   const inverted = await convergeLandmarks(bitmap, { ...crop, rotation: crop.rotation + 180 });
-  return inverted.presenceLogit > upright.presenceLogit + INVERSION_LOGIT_MARGIN
+  return inverted.presenceLogit > upright.presenceLogit + FIT_LIMITS.inversionLogitMargin
     ? inverted
     : upright;
 }
 
-/** A weak prediction counts only if the detector agrees when it sees the face upright and centred. */
+/** Both models must agree. A weak box is scored again with the face upright and centred. */
 async function isFaceConfirmed(
   bitmap: ImageBitmap,
+  box: FaceBox,
   { landmarks, presenceLogit }: LandmarkPrediction,
 ): Promise<boolean> {
-  if (presenceLogit >= UPRIGHT_PRESENCE_LOGIT) return true;
-  if (presenceLogit < MIN_PRESENCE_LOGIT) return false;
+  if (presenceLogit < FIT_LIMITS.minPresenceLogit) return false;
+  const isStrong = presenceLogit >= FIT_LIMITS.uprightPresenceLogit;
+  if (isStrong && box.logit >= FIT_LIMITS.minDetectorLogit) return true;
   const crop = getLandmarkCrop(landmarks);
+  if (!isStrong && Math.abs(crop.rotation) > FIT_LIMITS.maxWeakRollDegrees) return false;
   const boxes = await predictFaceBoxes(bitmap, {
     ...crop,
-    size: CONFIRMATION_WINDOW_RATIO * crop.size,
+    size: FIT_LIMITS.confirmationWindowRatio * crop.size,
   });
-  return boxes.some(({ logit }) => logit >= MIN_CONFIRMATION_LOGIT);
+  return boxes.some(({ logit }) => logit >= FIT_LIMITS.minDetectorLogit);
 }
 
 function analyzeFacePatch(
@@ -70,29 +79,26 @@ function analyzeFacePatch(
   rawOutlines: FaceOutlines,
 ): Omit<DetectedFace, 'yaw' | 'pitch'> {
   const eyeFrame = getEyeFrame(rawOutlines);
-  const patch = readFacePatch(bitmap, getFacePatchCrop(eyeFrame)).data;
+  const { data, width, height } = readFacePatch(bitmap, getFacePatchCrop(eyeFrame));
+  const patch = { data, width, height };
   const outlines = transformOutlines(rawOutlines, getPhotoToCropMatrix(eyeFrame, 1));
-  const hasOpenMouth = detectOpenMouth(patch, outlines.mouth);
   return {
-    outlines: transformOutlines(
-      refineOutlines(patch, outlines, hasOpenMouth),
-      getCropToPhotoMatrix(eyeFrame, 1),
-    ),
-    hasOpenMouth,
+    outlines: transformOutlines(refineOutlines(patch, outlines), getCropToPhotoMatrix(eyeFrame, 1)),
+    hasOpenMouth: isMouthOpen(outlines.mouth),
     highlightLuma: measureHighlightLuma(patch),
   };
 }
 
-/** Returns the face in the detector's `crop`, or null if there is none that can become a head. */
-export async function fitFace(bitmap: ImageBitmap, crop: Crop): Promise<DetectedFace | null> {
-  const prediction = await findUprightLandmarks(bitmap, crop);
+/** Returns the face in the detector's `box`, or null if there is none that can become a head. */
+export async function fitFace(bitmap: ImageBitmap, box: FaceBox): Promise<DetectedFace | null> {
+  const prediction = await findUprightLandmarks(bitmap, box.crop);
   const { landmarks } = prediction;
   const outlines = selectOutlines(landmarks);
   const headRotation = estimateHeadRotation(landmarks);
   if (
-    !(await isFaceConfirmed(bitmap, prediction)) ||
-    Math.abs(headRotation.yaw) > MAX_YAW_DEGREES ||
-    getEyeFrame(outlines).size < Math.ceil(MIN_EYE_DISTANCE * MIN_CROP_SIZE)
+    Math.abs(headRotation.yaw) > FIT_LIMITS.maxYawDegrees ||
+    getEyeFrame(outlines).size < Math.ceil(MIN_EYE_DISTANCE * MIN_CROP_SIZE) ||
+    !(await isFaceConfirmed(bitmap, box, prediction))
   ) {
     return null;
   }
