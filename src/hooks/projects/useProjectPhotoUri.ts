@@ -1,5 +1,5 @@
 import { useServices } from '../../contexts/ServicesContext';
-import { hasCompleteImage } from '../../services/model/modelFiles';
+import { hasCompleteImage } from '../../services/projects/storedImage';
 import { DEFAULT_PHOTO_ASSET } from '../../services/projects/projectPhoto';
 import { useAsyncResource } from '../common/useAsyncResource';
 

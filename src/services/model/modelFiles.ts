@@ -1,9 +1,9 @@
-import { isImageComplete } from '../../core/imageFormat';
 import { computePointsHash } from '../../core/mesh/pointsHash';
 import type { GeneratedModel } from '../../types/model';
 import type { FaceModel, ProjectRecord } from '../../types/project';
 import type { AppStorage, FileWrite } from '../../types/storage';
 import { createProjectFilePath } from '../projects/projectPaths';
+import { hasCompleteImage } from '../projects/storedImage';
 
 /** Returns the files and the record field that store `model`, which was generated from `record`. */
 export function createModelFiles(
@@ -26,10 +26,6 @@ export function createModelFiles(
     { path: faceModel.hairTexturePath, data: model.hairTexture },
   ];
   return { faceModel, files };
-}
-
-export async function hasCompleteImage(storage: AppStorage, path: string): Promise<boolean> {
-  return (await storage.hasFile(path)) && isImageComplete(await storage.readFileBytes(path));
 }
 
 /** Returns false if a file is missing or a texture is truncated. A damaged mesh fails to parse. */

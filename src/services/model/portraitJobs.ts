@@ -5,8 +5,8 @@ import type { PortraitInput } from '../../types/parsing';
 import type { Project, ProjectRecord } from '../../types/project';
 import type { Services } from '../../types/services';
 import { DEFAULT_PHOTO_ASSET, readProjectPhoto } from '../projects/projectPhoto';
+import { hasCompleteImage } from '../projects/storedImage';
 import { PhotoDamagedError } from './errors';
-import { hasCompleteImage } from './modelFiles';
 
 type PortraitServices = Pick<Services, 'storage' | 'assetReader' | 'mediaWorker'>;
 

@@ -8,8 +8,9 @@ import type { FileWrite } from '../../types/storage';
 import { logError } from '../common/logger';
 import { createProjectFilePath } from '../projects/projectPaths';
 import { readProjectPhoto } from '../projects/projectPhoto';
+import { hasCompleteImage } from '../projects/storedImage';
 import { readHeadDescription } from './headDescription';
-import { hasCompleteImage, hasModelFiles } from './modelFiles';
+import { hasModelFiles } from './modelFiles';
 import { isModelStale } from './modelStatus';
 
 export type ModelServices = Pick<
