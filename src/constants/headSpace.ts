@@ -15,8 +15,8 @@ export const ATLAS_SIZE = 1024;
 /** The torso's texels. */
 export const TORSO_TILE = { left: 0, top: ATLAS_SIZE, width: ATLAS_SIZE, height: 512 } as const;
 
-/** Height in pixels of the texture atlas. The rows below `TORSO_TILE` hold the person's own hair. */
-export const ATLAS_HEIGHT = 2048;
+/** Height in pixels of the texture atlas. */
+export const ATLAS_HEIGHT = 1536;
 
 /** The square that a render with `framing: 'fixed'` shows at Z = 0, centred on X = 0. */
 export const FIXED_FRAME = { size: 4, centerY: -0.1 } as const;

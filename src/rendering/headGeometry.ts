@@ -5,6 +5,26 @@ import type { MorphTable } from './morphTable';
 
 type HeadShape = Pick<FaceMesh, 'positions' | 'normals' | 'rimShades'>;
 
+/** Values of the W of the `feature` attribute; skin has 0. */
+export const FEATURE_IDS = { leftEye: 1, rightEye: 2, mouth: 3 } as const;
+
+/** Returns, per vertex, the generic normal of an eyeball and the value of `FEATURE_IDS`. */
+function createFeatureAttribute(
+  { positions, normals }: HeadAsset,
+  { name, vertexStart, vertexEnd }: HeadSection,
+): BufferAttribute {
+  const values = new Float32Array(4 * (vertexEnd - vertexStart));
+  if (name === 'teeth') values.fill(FEATURE_IDS.mouth);
+  for (let vertex = vertexStart; name === 'eyes' && vertex < vertexEnd; vertex++) {
+    const featureId = positions[3 * vertex] > 0 ? FEATURE_IDS.leftEye : FEATURE_IDS.rightEye;
+    values.set(
+      [...normals.subarray(3 * vertex, 3 * vertex + 3), featureId],
+      4 * (vertex - vertexStart),
+    );
+  }
+  return new BufferAttribute(values, 4);
+}
+
 /** Returns the geometry of `section`, with the extra attributes that the head material reads. */
 export function createSectionGeometry(
   asset: HeadAsset,
@@ -29,6 +49,7 @@ export function createSectionGeometry(
     .setAttribute('torsoWeight', sliceWeights(asset.torsoWeights))
     .setAttribute('lashWeight', sliceWeights(asset.lashWeights))
     .setAttribute('rimShade', sliceWeights(shape.rimShades))
+    .setAttribute('feature', createFeatureAttribute(asset, section))
     .setAttribute('morphRange', sliceAttribute(morphTable.ranges, 2))
     .setIndex(new BufferAttribute(indices, 1));
 }

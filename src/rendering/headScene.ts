@@ -58,7 +58,11 @@ export async function loadHeadScene(
   const drawn = hasHairStyle ? { asset, faceMesh } : fitHeadUnderCover(asset, faceMesh);
   const morphTable = createMorphTable(asset, faceMesh.morphDeltas);
   const textures = { atlas, genericAtlas, creaseMap, morphTexture: createMorphTexture(morphTable) };
-  const { material, updateUniforms } = createHeadMaterial(textures);
+  const { material, updateUniforms } = createHeadMaterial(textures, {
+    ...faceMesh,
+    asset,
+    morphTable,
+  });
   const meshes = asset.sections.map((section) =>
     Object.assign(
       new Mesh(createSectionGeometry(drawn.asset, drawn.faceMesh, morphTable, section), material),

@@ -1,6 +1,6 @@
-import { DataTexture, FloatType, RGBAFormat } from 'three';
+import { DataTexture, FloatType, RGBAFormat, type Vector3 } from 'three';
 import type { HeadAsset } from '../core/mesh/headAsset';
-import { MORPH_TARGET_NAMES } from '../data/morphTargets';
+import { ASSET_TARGET_COUNT } from '../core/mesh/morphEntries';
 import type { ShadedMesh } from './shaderMaterial';
 
 const TEXTURE_WIDTH = 256;
@@ -18,7 +18,7 @@ export interface MorphTable {
 
 export const MORPH_SHADER_CHUNK = /* glsl */ `
 uniform highp sampler2D morphEntries;
-uniform float morphWeights[${MORPH_TARGET_NAMES.length}];
+uniform float morphWeights[${ASSET_TARGET_COUNT}];
 in vec2 morphRange;
 
 vec3 blendMorphTargets() {
@@ -47,7 +47,7 @@ export function createMorphTable(
 
   const rowCount = Math.ceil(morphVertexIndices.length / TEXTURE_WIDTH);
   const entries = new Float32Array(4 * TEXTURE_WIDTH * rowCount);
-  for (let target = 0; target < MORPH_TARGET_NAMES.length; target++) {
+  for (let target = 0; target < ASSET_TARGET_COUNT; target++) {
     for (let entry = morphOffsets[target]; entry < morphOffsets[target + 1]; entry++) {
       const offset = 4 * ranges[2 * morphVertexIndices[entry] + 1]++;
       entries[offset] = morphDeltas[3 * entry];
@@ -67,6 +67,24 @@ export function createMorphTexture({ entries }: MorphTable): DataTexture {
   return texture;
 }
 
+/** Sets `output` to the displacement of `vertex`, as `MORPH_SHADER_CHUNK` computes it. */
+export function blendVertex(
+  { entries, ranges }: MorphTable,
+  vertex: number,
+  weights: Float32Array,
+  output: Vector3,
+): Vector3 {
+  output.set(0, 0, 0);
+  for (let offset = 4 * ranges[2 * vertex]; offset < 4 * ranges[2 * vertex + 1]; offset += 4) {
+    const weight = weights[entries[offset + 3]];
+    if (weight === 0) continue;
+    output.x += weight * entries[offset];
+    output.y += weight * entries[offset + 1];
+    output.z += weight * entries[offset + 2];
+  }
+  return output;
+}
+
 /** Returns the XYZ delta of each vertex of a mesh, as `MORPH_SHADER_CHUNK` computes it. */
 export function blendMorphTargets(
   { geometry, material }: ShadedMesh,
@@ -79,7 +97,7 @@ export function blendMorphTargets(
   const entries = (material.uniforms.morphEntries.value as DataTexture).image.data as Float32Array;
   for (let vertex = 0; vertex < position.count; vertex++) {
     for (let entry = ranges[2 * vertex]; entry < ranges[2 * vertex + 1]; entry++) {
-      const weight = morphWeights[entries[4 * entry + 3]];
+      const weight = morphWeights[entries[4 * entry + 3]] ?? 0;
       for (let axis = 0; axis < 3; axis++) {
         deltas[3 * vertex + axis] += weight * entries[4 * entry + axis];
       }

@@ -1,24 +1,10 @@
 import { Vector2 } from 'three';
 import { TORSO_TILE } from '../../../src/constants/headSpace';
-
-export interface AtlasTile {
-  left: number;
-  top: number;
-  width: number;
-  height: number;
-}
-
-/** Margin in pixels inside each tile, which keeps filtering and JPEG blocks from mixing tiles. */
-const TILE_PADDING = 6;
+import { FEATURE_TILES, TILE_PADDING, type AtlasTile } from '../../../src/core/mesh/featureTiles';
 
 export const ATLAS_TILES = {
   skin: { left: 0, top: 0, width: 1024, height: 896 },
-  rightEye: { left: 0, top: 896, width: 128, height: 128 },
-  leftEye: { left: 128, top: 896, width: 128, height: 128 },
-  upperTeeth: { left: 384, top: 896, width: 384, height: 64 },
-  lowerTeeth: { left: 384, top: 960, width: 384, height: 64 },
-  tongue: { left: 768, top: 896, width: 128, height: 128 },
-  cavity: { left: 896, top: 896, width: 128, height: 128 },
+  ...FEATURE_TILES,
   torso: TORSO_TILE,
 } satisfies Record<string, AtlasTile>;
 

@@ -8,8 +8,10 @@ import { computeNormals, type TexturedFace, type Vertex } from './surface';
 import { LOWER_ARCH, UPPER_ARCH } from './teeth';
 import {
   CLAY_COLOR,
+  computeCatchlightColor,
   computeCavityColor,
-  computeEyeColor,
+  computeEyeballColor,
+  computeEyeShadeColor,
   computeTeethColor,
   computeTongueColor,
 } from './tileColors';
@@ -20,8 +22,12 @@ const CLAY_LIGHT_DIRECTION = new Vector3(-0.25, 0.55, 0.8).normalize();
 const TILE_PAINTERS: Record<keyof typeof ATLAS_TILES, (tileUv: Vector2) => Vector3> = {
   skin: () => shadeClay(0.6),
   torso: () => shadeClay(0.45),
-  leftEye: computeEyeColor,
-  rightEye: computeEyeColor,
+  leftEyeball: computeEyeballColor,
+  rightEyeball: computeEyeballColor,
+  leftEyeShade: computeEyeShadeColor,
+  rightEyeShade: computeEyeShadeColor,
+  leftCatchlight: computeCatchlightColor,
+  rightCatchlight: computeCatchlightColor,
   upperTeeth: (tileUv) => computeTeethColor(UPPER_ARCH, tileUv),
   lowerTeeth: (tileUv) => computeTeethColor(LOWER_ARCH, tileUv),
   tongue: computeTongueColor,

@@ -9,7 +9,7 @@ import { createEyeball } from './eyeballs';
 import { rigEyelid } from './eyelids';
 import { closeLips } from './lips';
 import { refineSkin } from './refine';
-import { triangulateFaces, type TexturedFace, type Vertex } from './surface';
+import { triangulateFaces, type GridNode, type TexturedFace, type Vertex } from './surface';
 import { createTeeth, LOWER_ARCH, UPPER_ARCH } from './teeth';
 import { createTongue } from './tongue';
 import { createTorso, type TorsoSurface } from './torso';
@@ -21,6 +21,8 @@ export interface HeadSurface {
   eyes: TexturedFace[];
   /** Both rows of teeth and the tongue. */
   teeth: TexturedFace[];
+  /** The nodes of both rows of teeth, in the order of `ARCH_GRID`. */
+  archNodes: GridNode[];
   torso: TorsoSurface;
   controls: Vertex[];
 }
@@ -38,10 +40,12 @@ export function createHeadSurface(): HeadSurface {
   const skin = unwrapSkin(triangles.filter(({ part }) => part === 'skin'));
   straightenNeck(skin);
   const cavity = triangles.filter(({ part }) => part === 'mouthInterior');
+  const arches = [UPPER_ARCH, LOWER_ARCH].map(createTeeth);
   return {
     shell: [...skin, ...unwrapCavity(cavity)],
     eyes: [...createEyeball(1), ...createEyeball(-1)],
-    teeth: [...createTeeth(UPPER_ARCH), ...createTeeth(LOWER_ARCH), ...createTongue()],
+    teeth: [...arches.flatMap((arch) => arch.triangles), ...createTongue()],
+    archNodes: arches.flatMap((arch) => arch.nodes),
     torso: createTorso(),
     controls: FEATURE_GROUP_IDS.flatMap((groupId) =>
       CONTROL_VERTICES[groupId].map((index) => surface.vertices[index]),

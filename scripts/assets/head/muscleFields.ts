@@ -8,6 +8,8 @@ export type MuscleField = (position: Vector3, jawWeight: number) => Vector3;
 
 const LIP_LINE_Y = -0.674;
 const MOUTH_CORNER_X = 0.255;
+/** The share of the jaw's motion that the corners of the mouth take. */
+const CORNER_JAW_WEIGHT = 0.5;
 const BROW_Y = 0.2;
 
 function scaleVector(x: number, y: number, z: number, factor: number): Vector3 {
@@ -45,6 +47,20 @@ function computeLipWeight({ x, y, z }: Vector3, height: number): number {
     computeFalloff((x / 0.235) ** 1.6, (Math.abs(y - LIP_LINE_Y) / height) ** 1.3) *
     smoothstep(0.6, 0.88, z)
   );
+}
+
+/** Returns the share of a lip's motion that `position` takes: positive for the upper lip, negative for the lower. */
+export function computePartingWeight({ y, z }: Vector3, jawWeight: number): number {
+  const side = 1 - 2 * smoothstep(-0.1, 0.1, jawWeight - CORNER_JAW_WEIGHT);
+  const reach = side > 0 ? 0.18 : 0.27;
+  return (
+    side * computeFalloff((Math.abs(y - LIP_LINE_Y) / reach) ** 1.5) * smoothstep(0.6, 0.86, z)
+  );
+}
+
+/** 1 at the middle of the lips and 0 from the corner. A greater `exponent` gives a squarer opening. */
+function computePartingProfile({ x }: Vector3, exponent: number): number {
+  return Math.max(0, 1 - (x / MOUTH_CORNER_X) ** exponent);
 }
 
 export const raiseOuterBrow: MuscleField = (position) =>
@@ -92,7 +108,7 @@ export const raiseCheek: MuscleField = (position) => {
 };
 
 export const raiseCorner: MuscleField = (position) =>
-  pullCorner(position, new Vector3(0.07, 0.092, -0.06));
+  pullCorner(position, new Vector3(0.066, 0.068, -0.06));
 
 export const lowerCorner: MuscleField = (position) =>
   pullCorner(position, new Vector3(0.008, -0.066, -0.005));
@@ -109,10 +125,20 @@ export const raiseChin: MuscleField = ({ x, y, z }) =>
   );
 
 export const raiseUpperLip: MuscleField = (position, jawWeight) =>
-  scaleVector(0, 0.065, 0.006, (1 - jawWeight) * computeLipWeight(position, 0.17));
+  scaleVector(
+    0,
+    0.06,
+    0.006,
+    Math.max(0, computePartingWeight(position, jawWeight)) * computePartingProfile(position, 4),
+  );
 
 export const dropLowerLip: MuscleField = (position, jawWeight) =>
-  scaleVector(0, -0.095, 0.008, jawWeight * computeLipWeight(position, 0.24));
+  scaleVector(
+    0,
+    -0.09,
+    0.008,
+    Math.max(0, -computePartingWeight(position, jawWeight)) * computePartingProfile(position, 3.5),
+  );
 
 export const tuckLowerLip: MuscleField = (position, jawWeight) => {
   const offsetY = 0.5 * (LIP_LINE_Y - position.y) - 0.016;

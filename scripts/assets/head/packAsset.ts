@@ -4,6 +4,7 @@ import { HEAD_PART, type HeadAsset, type HeadSection } from '../../../src/core/m
 import { computeTorsoWeight } from '../../../src/core/mesh/skinning';
 import { MORPH_TARGET_NAMES, type MorphTargetName } from '../../../src/data/morphTargets';
 import type { HeadSurface } from './headSurface';
+import { computePartingWeight } from './muscleFields';
 import { computeEarWeight, computeNeckWeight } from './regions';
 import {
   computeNormals,
@@ -15,6 +16,11 @@ import {
 
 /** Shorter morph deltas are omitted. */
 const MIN_DELTA_LENGTH = 0.0008;
+
+/** The targets that the open smile corrects. */
+const OPEN_SMILE_TARGETS = MORPH_TARGET_NAMES.filter((name) =>
+  /^(jawOpen|mouth(Smile|UpperUp|LowerDown))/.test(name),
+);
 
 interface PackedVertex {
   vertex: Vertex;
@@ -44,6 +50,13 @@ function packMorphTargets(
     });
     offsets.push(vertexIndices.length);
   }
+  // The generator writes the deltas of the open smile, so the asset only reserves its entries.
+  packedVertices.forEach(({ vertex }, index) => {
+    if (!OPEN_SMILE_TARGETS.some((name) => isMovedBy(vertex, name))) return;
+    vertexIndices.push(index);
+    deltas.push(0, 0, 0);
+  });
+  offsets.push(vertexIndices.length);
   return {
     morphOffsets: Uint32Array.from(offsets),
     morphVertexIndices: Uint16Array.from(vertexIndices),
@@ -52,7 +65,7 @@ function packMorphTargets(
 }
 
 export function packHeadAsset(
-  { shell, eyes, teeth, torso, controls }: HeadSurface,
+  { shell, eyes, teeth, archNodes, torso, controls }: HeadSurface,
   occlusion: Map<Vertex, number>,
 ): Omit<HeadAsset, 'outlineAnchors'> {
   const packedVertices: PackedVertex[] = [];
@@ -94,7 +107,7 @@ export function packHeadAsset(
       shell.filter((triangle) => !isAnimated(triangle)),
     ),
     packSection('eyes', eyes),
-    packSection('teeth', teeth),
+    packSection('teeth', teeth, archNodes),
     packSection('torso', torso.triangles, torso.nodes),
   ];
   const vertices = packedVertices.map(({ vertex }) => vertex);
@@ -118,6 +131,11 @@ export function packHeadAsset(
     occlusion: packWeights((vertex) => occlusion.get(vertex)!),
     eyelidWeights: packWeights((vertex) => vertex.eyelidWeight),
     lashWeights: packWeights((vertex) => vertex.lashWeight),
+    partingWeights: Int8Array.from(packedVertices, ({ vertex }, index) =>
+      index < sections[0].vertexEnd
+        ? Math.round(127 * computePartingWeight(vertex.position, vertex.jawWeight))
+        : 0,
+    ),
     earWeights: packWeights(({ position }) => computeEarWeight(position), ['skin']),
     neckWeights: packWeights(({ position }) => computeNeckWeight(position), ['skin', 'torso']),
     torsoWeights: packWeights(

@@ -1,3 +1,4 @@
+import { Vector3 } from 'three';
 import {
   applyDepthOffsets,
   type DepthOffset,
@@ -5,6 +6,7 @@ import {
 import { smoothstep } from '../../../src/core/math';
 import { HEAD_PART, type HeadAsset } from '../../../src/core/mesh/headAsset';
 import { computeVertexNormals } from '../../../src/core/mesh/normals';
+import { computeEyeballNormal } from './eyeballs';
 
 /** Differences from MakeHuman's base mesh to an average adult, in head space units. */
 const CORRECTIONS = { crownDrop: 0.13, jawAngleAdvance: 0.08 };
@@ -41,5 +43,12 @@ export function correctProportions<Head extends Geometry>(geometry: Head): Head 
       Math.exp(-squaredDistance);
   });
   const normals = computeVertexNormals(positions, geometry.indices, geometry.weldIndices);
+  geometry.parts.forEach((part, vertex) => {
+    if (part !== HEAD_PART.eyeball) return;
+    computeEyeballNormal(new Vector3().fromArray(positions, vertex * 3)).toArray(
+      normals,
+      vertex * 3,
+    );
+  });
   return { ...geometry, positions, normals };
 }

@@ -1,13 +1,12 @@
 import { EllipseCurve, Vector3 } from 'three';
 import { lerp, smoothstep } from '../../../src/core/math';
-import { ATLAS_TILES, mapToAtlas, type AtlasTile } from './atlasLayout';
+import { ARCH_HEIGHT, ROOT_DIRECTIONS, type ArchName } from '../../../src/core/mesh/dentalArches';
+import { ATLAS_TILES, mapToAtlas } from './atlasLayout';
 import { createJawVertex } from './jaw';
-import { createVertex, triangulateGrid, type TexturedFace } from './surface';
+import { createVertex, triangulateGrid, type GridNode, type TexturedFace } from './surface';
 
 export interface DentalArch {
-  tile: AtlasTile;
-  /** The direction along Y from the biting edge to the gum. */
-  rootDirection: 1 | -1;
+  name: ArchName;
   frontZ: number;
   edgeY: number;
   halfWidth: number;
@@ -15,58 +14,75 @@ export interface DentalArch {
   borders: number[];
   /** Per tooth, the distance by which its edge falls short of `edgeY`. */
   edgeInsets: number[];
-  /** Per tooth, the height of its rounded corners. */
-  cornerHeights: number[];
+  /** Per border, the distance from `edgeY` to the point where the two teeth touch. */
+  contactInsets: number[];
+  /** Per tooth, the exponent of its edge's curve: 2 is a cusp and more is a chisel. */
+  edgeExponents: number[];
 }
 
 export const UPPER_ARCH: DentalArch = {
-  tile: ATLAS_TILES.upperTeeth,
-  rootDirection: 1,
-  frontZ: 0.975,
-  edgeY: -0.712,
-  halfWidth: 0.285,
-  borders: [0, 0.085, 0.152, 0.228, 0.298, 0.366, 0.466, 0.56],
-  edgeInsets: [0, 0.009, 0.007, 0.017, 0.022, 0.028, 0.036],
-  cornerHeights: [0.008, 0.011, 0.02, 0.018, 0.016, 0.012, 0.012],
+  name: 'upper',
+  frontZ: 0.98,
+  edgeY: -0.716,
+  halfWidth: 0.325,
+  borders: [0, 0.084, 0.152, 0.229, 0.299, 0.367, 0.467, 0.56],
+  edgeInsets: [0, 0.008, 0.008, 0.018, 0.024, 0.03, 0.038],
+  contactInsets: [0.009, 0.019, 0.026, 0.034, 0.039, 0.043, 0.048, 0.052],
+  edgeExponents: [5, 3.5, 1.8, 2, 2, 3, 3],
 };
 
 export const LOWER_ARCH: DentalArch = {
-  tile: ATLAS_TILES.lowerTeeth,
-  rootDirection: -1,
-  frontZ: 0.94,
+  name: 'lower',
+  frontZ: 0.95,
   edgeY: -0.7,
-  halfWidth: 0.258,
+  halfWidth: 0.295,
   borders: [0, 0.054, 0.113, 0.181, 0.251, 0.322, 0.428, 0.53],
-  edgeInsets: [0, 0, -0.004, -0.006, -0.012, -0.018, -0.026],
-  cornerHeights: [0.005, 0.006, 0.014, 0.014, 0.014, 0.01, 0.01],
+  edgeInsets: [0, 0, -0.005, -0.009, -0.015, -0.022, -0.03],
+  contactInsets: [0.005, 0.005, 0.008, 0.008, 0.002, -0.006, -0.014, -0.02],
+  edgeExponents: [5, 5, 2, 2, 2, 3, 3],
 };
 
-/** The distance from the biting edge that an arch's tile covers, from V = 0 to V = 1. */
-export const ARCH_HEIGHT = 0.17;
-
 const ARCH_DEPTH = 0.42;
-const PUCKER_RETREAT = 0.04;
-const COLUMN_RATIOS = [0, 0.12, 0.5, 0.88];
+/** The columns of each tooth; `ARCH_GRID` counts them. */
+const COLUMN_RATIOS = [0, 0.07, 0.22, 0.5, 0.78, 0.93];
+/** Above 1, the front teeth get more of the tile than the molars. */
+const TEXEL_DENSITY_EXPONENT = 1.6;
 
 interface ToothLocation {
   toothIndex: number;
   /** From -1 at the tooth's front border to 1 at its back border. */
   offset: number;
+  /** The distance by which the biting edge falls short of `edgeY` here. */
+  edgeInset: number;
 }
 
 /** Returns the tooth at `distance` along the arch from the midline. */
-export function locateTooth({ borders }: DentalArch, distance: number): ToothLocation {
+export function locateTooth(arch: DentalArch, distance: number): ToothLocation {
+  const { borders } = arch;
   const toothIndex = Math.min(
     borders.findLastIndex((border) => border <= distance),
     borders.length - 2,
   );
   const [start, end] = borders.slice(toothIndex);
-  return { toothIndex, offset: Math.min(1, (2 * (distance - start)) / (end - start) - 1) };
+  const offset = Math.min(1, (2 * (distance - start)) / (end - start) - 1);
+  const edgeInset = lerp(
+    arch.edgeInsets[toothIndex],
+    arch.contactInsets[toothIndex + Number(offset > 0)],
+    Math.abs(offset) ** arch.edgeExponents[toothIndex],
+  );
+  return { toothIndex, offset, edgeInset };
 }
 
-/** Returns one row of teeth with its gum as a single strip with a scalloped biting edge. */
-export function createTeeth(arch: DentalArch): TexturedFace[] {
-  const { borders, rootDirection } = arch;
+/** Returns the distance along `arch` from the midline of the tile coordinate `u`. */
+export function mapTileToDistance({ borders }: DentalArch, u: number): number {
+  return (
+    borders.at(-1)! * (1 - Math.max(0, 1 - Math.abs(2 * u - 1)) ** (1 / TEXEL_DENSITY_EXPONENT))
+  );
+}
+
+/** Returns one row of teeth with its gum as a strip with a scalloped edge, in the order of `ARCH_GRID`. */
+export function createTeeth(arch: DentalArch): { nodes: GridNode[]; triangles: TexturedFace[] } {
+  const { borders, name } = arch;
   const archLength = borders.at(-1)!;
   const outline = new EllipseCurve(
     0,
@@ -83,46 +99,36 @@ export function createTeeth(arch: DentalArch): TexturedFace[] {
       .flatMap((end, index) => COLUMN_RATIOS.map((ratio) => lerp(borders[index], end, ratio))),
     archLength,
   ];
-  const signedDistances = [
-    ...distances
-      .slice(1)
-      .map((distance) => -distance)
-      .reverse(),
-    ...distances,
-  ];
-  const columns = signedDistances.map((signedDistance) => {
-    const distance = Math.abs(signedDistance);
+  const rightDistances = distances.slice(1).map((distance) => -distance);
+  const columns = [...rightDistances.reverse(), ...distances].map((signedDistance) => {
+    const [distance, sign] = [Math.abs(signedDistance), Math.sign(signedDistance)];
     const point = outline.getPointAt(distance / outline.getLength());
     const tangent = outline.getTangentAt(distance / outline.getLength());
-    const { toothIndex, offset } = locateTooth(arch, distance);
-    const edgeHeight = arch.edgeInsets[toothIndex] + arch.cornerHeights[toothIndex] * offset ** 4;
+    const { edgeInset } = locateTooth(arch, distance);
     const thickness = lerp(0.018, 0.07, smoothstep(0.15, 0.35, distance));
+    const u = 0.5 + (sign / 2) * (1 - (1 - distance / archLength) ** TEXEL_DENSITY_EXPONENT);
     const profile = [
       { height: ARCH_HEIGHT, inset: 0.035 },
-      { height: 0.06, inset: 0 },
-      { height: edgeHeight, inset: 0.003 },
-      { height: edgeHeight + 0.004, inset: thickness },
+      { height: 0.055, inset: 0 },
+      { height: 0, inset: 0.003 },
+      { height: 0.004, inset: thickness },
       { height: ARCH_HEIGHT, inset: thickness + 0.07 },
     ];
     return profile.map(({ height, inset }) => {
       const position = new Vector3(
-        Math.sign(signedDistance) * (point.x + inset * tangent.y),
-        arch.edgeY + rootDirection * height,
+        sign * (point.x + inset * tangent.y),
+        arch.edgeY + ROOT_DIRECTIONS[name] * (edgeInset + height),
         point.y - inset * tangent.x,
       );
-      const vertex = rootDirection > 0 ? createVertex(position) : createJawVertex(position);
-      // Puckered lips shade the teeth. The material is unlit, so the teeth recede instead.
-      vertex.deltas.mouthPucker.y = rootDirection * PUCKER_RETREAT;
       return {
-        vertex,
-        texel: mapToAtlas(
-          arch.tile,
-          0.5 + signedDistance / (2 * archLength),
-          Math.max(0, height) / ARCH_HEIGHT,
-        ),
+        vertex: name === 'upper' ? createVertex(position) : createJawVertex(position),
+        texel: mapToAtlas(ATLAS_TILES[`${name}Teeth`], u, height / ARCH_HEIGHT),
       };
     });
   });
   const rows = columns[0].map((_, rowIndex) => columns.map((column) => column[rowIndex]));
-  return triangulateGrid(rootDirection > 0 ? rows : rows.reverse(), 'mouthInterior');
+  return {
+    nodes: columns.flat(),
+    triangles: triangulateGrid(name === 'upper' ? rows : rows.reverse(), 'mouthInterior'),
+  };
 }

@@ -5,6 +5,7 @@ import type { FaceMesh } from '../mesh/faceMesh';
 import type { HeadAsset } from '../mesh/headAsset';
 import type { RgbaImage } from '../raster/image';
 import { fitCamera } from './camera/fitCamera';
+import { paintFeatures, rigHead } from './features/rigHead';
 import { buildOwnHair } from './hair/buildOwnHair';
 import { analyzePhoto } from './parsing/analyzePhoto';
 import { estimateFaceShape } from './shape/faceShape';
@@ -55,9 +56,11 @@ export function* generateHeadInSteps(
     head,
   };
   yield;
+  const features = rigHead(portrait);
   const hair = buildOwnHair(portrait);
   yield;
   const { atlas, rimShades } = yield* bakeAtlas(genericAtlas, portrait);
+  paintFeatures(atlas, portrait, features);
 
   return {
     mesh: {
@@ -65,6 +68,7 @@ export function* generateHeadInSteps(
       normals: head.normals,
       rimShades,
       morphDeltas: head.morphDeltas,
+      ...features.shading,
       ...head.grid,
       ...hair.mesh,
       hairColor: hair.hairColor ?? analysis.hairColor,

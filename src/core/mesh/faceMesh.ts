@@ -14,6 +14,10 @@ export interface FaceMesh extends DeformationGrid, OwnHairMesh {
   rimShades: Uint8Array;
   /** One XYZ position delta per morph entry of `HeadAsset`. */
   morphDeltas: Float32Array;
+  /** 0 for a neutral photo and 1 for a full smile, whose folds are in the atlas. */
+  photoSmileWeight: number;
+  /** True if the teeth are from the photo, with its shadows. */
+  hasOwnTeeth: boolean;
   /** The colour of the person's hair, or of the eyebrows if the photo shows no hair. */
   hairColor: Rgb;
   skinColor: Rgb;

@@ -16,7 +16,7 @@ export const HEAD_PART = {
   /** Collar, shoulders and chest: the grid of `torsoSurface.ts`, in which the neck ends. */
   torso: 1,
   eyeball: 2,
-  /** Mouth cavity, gums, teeth and tongue. Their texels are the same in every atlas. */
+  /** Mouth cavity, gums, teeth and tongue. */
   mouthInterior: 3,
 } as const;
 
@@ -50,6 +50,8 @@ export interface HeadAsset {
   eyelidWeights: Uint8Array;
   /** The edge of the upper eyelid, which the lashes darken when the eye is closed. */
   lashWeights: Uint8Array;
+  /** The share of a lip's motion that a vertex takes: up to 127 above the lips' line, to -127 below. */
+  partingWeights: Int8Array;
   earWeights: Uint8Array;
   /** Skin below the jaw and the skull. */
   neckWeights: Uint8Array;
@@ -73,4 +75,8 @@ export function listVertices(
   predicate: (vertex: number) => boolean,
 ): number[] {
   return [...parts.keys()].filter(predicate);
+}
+
+export function getSection({ sections }: HeadAsset, name: HeadSection['name']): HeadSection {
+  return sections.find((section) => section.name === name)!;
 }

@@ -1,80 +1,99 @@
-import { mirrorWeights, MORPH_TARGET_NAMES } from '../../../data/morphTargets';
+import { createWeightArray } from '../../../data/morphTargets';
 import type { Point } from '../../../types/layout';
-import { clamp, smoothstep } from '../../math';
+import { clamp, lerp, smoothstep } from '../../math';
 import type { HeadAsset } from '../../mesh/headAsset';
-import { getGroupControls, INNER_LIP_PAIRS, readControls } from '../shape/controls';
+import { blendTargets } from '../../mesh/morphEntries';
+import { getGroupControls, readControls } from '../shape/controls';
+import { getSideRatio } from './opening';
 
 /** Largest gap between the lips that closing the mouth accounts for, in head space units. */
 export const MAX_MOUTH_GAP = 0.3;
 
-/**
- * Fractions of the gap between the lips by which each feature moves when the mouth closes, measured
- * between smiling and neutral portraits of the same people. The corners move only part of the way,
- * since the cheeks keep the smile.
- */
-const CLOSING_RATIOS = {
-  upperLip: 0.4,
-  upperLipGrowth: 0.14,
-  lowerLipGrowth: 0.18,
-  cornerInward: 0.35,
-  cornerDownward: 0.1,
-  ala: 0.16,
-  chin: 0.3,
+/** How a gap between the lips divides among the upper lip, the jaw and the lower lip. */
+const PARTING = {
+  /** The upper lip's share of a small gap, and its greatest rise in head space units. */
+  upperShare: 0.55,
+  maxUpperRise: 0.062,
+  /** The jaw's share of the remainder. */
+  jawShare: 0.6,
+  /** The gap at `jawOpen` = 1 in head space units, and the share of it by which two features drop. */
+  jawOpenGap: 0.189,
+  cornerRatio: 0.41,
+  chinRatio: 0.63,
+  /** Motion of a lip's outer edge relative to its inner edge. */
+  outerEdgeRatio: 0.9,
 };
 
-/** Proportions of the morph targets that part the lips as a smile does. */
-const OPEN_MOUTH_WEIGHTS = mirrorWeights({ jawOpen: 0.3, mouthUpperUp: 1, mouthLowerDown: 0.8 });
+/** Returns the gap between the lips at `sideRatio`, from -1 at one corner to 1 at the other. */
+export type GapProfile = (sideRatio: number) => number;
 
-/** Moves the lips of `points` together and raises the jaw with them. */
+/** Returns the profile of a typical smile with the gap `centerGap` in its middle. */
+export function createSmileProfile(centerGap: number): GapProfile {
+  return (sideRatio) => centerGap * Math.max(0, 1 - Math.abs(sideRatio) ** 2.6);
+}
+
+interface Parting {
+  jawGap: number;
+  /** The upper lip's share of the gap that the jaw leaves. */
+  upperShare: number;
+}
+
+function divideGap(centerGap: number): Parting {
+  const upperRise =
+    PARTING.maxUpperRise * Math.tanh((PARTING.upperShare * centerGap) / PARTING.maxUpperRise);
+  const jawGap = PARTING.jawShare * (centerGap - upperRise);
+  return { jawGap, upperShare: upperRise / (centerGap - jawGap) };
+}
+
+/** Returns the share of the jaw's gap that shows between the lips at `sideRatio`. */
+function computeJawProfile(sideRatio: number): number {
+  return Math.max(0, 1 - Math.abs(sideRatio) ** 3) ** 0.8;
+}
+
+/** Moves the lips of `points` together and raises the jaw. It inverts `computeMouthOpening`. */
 export function closeMouth(points: Point[], mouthGap: number): void {
+  const { jawGap, upperShare } = divideGap(mouthGap);
   const mouth = getGroupControls(points, 'mouth');
-  const [leftGap, , rightGap] = INNER_LIP_PAIRS.map(({ upper, lower }) =>
-    clamp(points[upper].y - points[lower].y, 0, MAX_MOUTH_GAP),
-  );
-  const columns = [
-    { gap: leftGap, upperIndices: [1, 10], lowerIndices: [9, 13] },
-    { gap: mouthGap, upperIndices: [2, 3, 4, 11], lowerIndices: [8, 14] },
-    { gap: rightGap, upperIndices: [5, 12], lowerIndices: [7, 15] },
-  ];
-  for (const { gap, upperIndices, lowerIndices } of columns) {
-    for (const index of upperIndices) mouth[index].y -= gap * CLOSING_RATIOS.upperLip;
-    for (const index of lowerIndices) mouth[index].y += gap * (1 - CLOSING_RATIOS.upperLip);
-  }
-  // A smile stretches the lips thin, and lifts and widens the mouth's corners and the alae.
-  for (const point of mouth.slice(1, 6)) point.y += mouthGap * CLOSING_RATIOS.upperLipGrowth;
-  for (const point of mouth.slice(7, 10)) point.y -= mouthGap * CLOSING_RATIOS.lowerLipGrowth;
-  const nose = getGroupControls(points, 'nose');
-  for (const index of [1, 2, 4, 5]) {
-    nose[index].x += Math.sign(index - 3) * mouthGap * CLOSING_RATIOS.ala;
-    nose[index].y -= mouthGap * CLOSING_RATIOS.ala;
-  }
-  const centerX = (mouth[0].x + mouth[6].x) / 2;
-  const halfWidth = Math.max(mouth[6].x - centerX, mouthGap);
-  for (const point of mouth) {
-    const ratio = clamp((point.x - centerX) / halfWidth, -1, 1);
-    point.x -= ratio * mouthGap * CLOSING_RATIOS.cornerInward;
-    point.y -= ratio ** 2 * mouthGap * CLOSING_RATIOS.cornerDownward;
-  }
-  for (const corner of [mouth[0], mouth[6]]) {
-    corner.y -= clamp((corner.y - mouth[11].y) / 2, 0, mouthGap * CLOSING_RATIOS.upperLip);
-  }
+  const getGap = createSmileProfile(mouthGap);
+  const corners = { minX: mouth[0].x, maxX: Math.max(mouth[6].x, mouth[0].x + 1e-3) };
+  mouth.forEach((point, index) => {
+    const sideRatio = getSideRatio(corners, point.x);
+    const jawProfile = computeJawProfile(sideRatio);
+    const isUpper = index < 7 || (index >= 10 && index < 13);
+    const lipGap =
+      (getGap(sideRatio) - jawGap * jawProfile) * (index < 10 ? PARTING.outerEdgeRatio : 1);
+    point.y += jawGap * lerp(PARTING.cornerRatio, isUpper ? 0 : 1, jawProfile);
+    point.y += lipGap * (isUpper ? -upperShare : 1 - upperShare);
+  });
   getGroupControls(points, 'contour').forEach((point, index) => {
-    point.y += mouthGap * CLOSING_RATIOS.chin * smoothstep(5, 1, Math.abs(index - 9));
+    point.y += jawGap * PARTING.chinRatio * smoothstep(5, 1, Math.abs(index - 9));
   });
 }
 
-/** Returns the generic head's per-vertex XYZ displacement that parts its lips by `mouthGap`. */
-export function computeMouthOpening(asset: HeadAsset, mouthGap: number): Float32Array {
-  const deltas = new Float32Array(asset.positions.length);
-  if (mouthGap === 0) return deltas;
-  MORPH_TARGET_NAMES.forEach((name, target) => {
-    const weight = OPEN_MOUTH_WEIGHTS[name] ?? 0;
-    for (let entry = asset.morphOffsets[target]; entry < asset.morphOffsets[target + 1]; entry++) {
-      deltas[asset.morphVertexIndices[entry] * 3 + 1] += weight * asset.morphDeltas[entry * 3 + 1];
-    }
-  });
-  const controlDeltas = readControls(deltas, asset.controlIndices);
-  const { upper, lower } = INNER_LIP_PAIRS[1];
-  const scale = mouthGap / (controlDeltas[upper].y - controlDeltas[lower].y);
-  return deltas.map((delta) => delta * scale);
+/** Returns the XYZ displacement of each vertex that parts the lips of `positions` by `getGap`. */
+export function computeMouthOpening(
+  asset: HeadAsset,
+  positions: Float32Array,
+  getGap: GapProfile,
+): Float32Array {
+  const centerGap = clamp(getGap(0), 0, MAX_MOUTH_GAP);
+  if (centerGap === 0) return new Float32Array(positions.length);
+  const { jawGap, upperShare } = divideGap(centerGap);
+  const offsets = blendTargets(
+    asset,
+    asset.morphDeltas,
+    createWeightArray({ jawOpen: jawGap / PARTING.jawOpenGap }),
+  );
+  const mouth = getGroupControls(readControls(positions, asset.controlIndices), 'mouth');
+  const corners = { minX: mouth[0].x, maxX: Math.max(mouth[6].x, mouth[0].x + 1e-3) };
+  for (let vertex = 0; vertex < asset.partingWeights.length; vertex++) {
+    offsets[3 * vertex] = 0;
+    const weight = asset.partingWeights[vertex] / 127;
+    if (weight === 0) continue;
+    const sideRatio = clamp(getSideRatio(corners, positions[3 * vertex]), -1, 1);
+    const lipGap =
+      Math.min(getGap(sideRatio), MAX_MOUTH_GAP) - jawGap * computeJawProfile(sideRatio);
+    offsets[3 * vertex + 1] += weight * lipGap * (weight > 0 ? upperShare : 1 - upperShare);
+  }
+  return offsets;
 }

@@ -1,61 +1,195 @@
-import { getLidRange, measureEye, type EyeAppearance } from './measureEye';
-import { lerp, smoothstep } from '../../math';
-import { mapViewToPhoto, type PhotoCamera } from '../camera/photoCamera';
-import { sampleImage, type RgbaImage } from '../../raster/image';
-import { packPixel } from '../../raster/packedPixels';
-import type { SpanShader } from '../../raster/rasterize';
-import { HEAD_PART } from '../../mesh/headAsset';
-import type { FittedPortrait } from '../fittedPortrait';
-import { paintLayers, selectPartIndices, type Atlas } from '../texture/atlas';
+import type { EyeSide } from '../../../types/animation';
+import type { Rgb } from '../../../types/model';
+import { sampleNoise } from '../../animation/curves';
+import { clamp, lerp, smoothstep } from '../../math';
+import { EYE_SIDES } from '../../mesh/eyeballs';
+import { EYE_TILE_EXTENTS, FEATURE_TILES, NEUTRAL_EYE_SHADE } from '../../mesh/featureTiles';
+import { computeLuma, computeTrimmedMean } from '../../raster/image';
+import type { Atlas } from '../texture/atlas';
+import type { FittedEye } from './fitEyes';
+import { getLowerY, getSideRatio, getUpperY, measureInset, type ViewSampler } from './opening';
+import { mixColor, paintTile, scaleColor } from './tilePainter';
 
-/** Width in head space units of the blend from the photo to the completed eyeball. */
-const LID_BLEND_WIDTH = 0.008;
+// The photographed eye is split into three layers, whose composite at rest is the photo again:
+// eyeball × shade, screened with the catchlight.
 
-/**
- * Paints the eyeballs with the photo between the lids, and completes the iris and the sclera under
- * them, which a glance or a wide eye uncovers.
- */
-function createEyeLayer(
-  { pixels }: Atlas,
-  photo: RgbaImage,
-  camera: PhotoCamera,
-  eyes: EyeAppearance[],
-): SpanShader {
-  const color = new Float64Array(3);
-  // Lashes or shadow can darken the estimate of one eye.
-  const scleraColor = eyes[0].scleraColor.map((value, channel) =>
-    Math.max(value, eyes[1].scleraColor[channel]),
-  );
-  const middleX = (eyes[0].irisCenter.x + eyes[1].irisCenter.x) / 2;
-  return (start, end, values, steps) => {
-    for (let texel = start; texel < end; texel++) {
-      const x = values[0] + steps[0] * (texel - start);
-      const y = values[1] + steps[1] * (texel - start);
-      const eye = eyes[Number(x < middleX)];
-      const { minY, maxY } = getLidRange(eye, x);
-      const photoWeight = smoothstep(-LID_BLEND_WIDTH, 0, Math.min(y - minY, maxY - y));
-      if (photoWeight > 0) {
-        const photoPoint = mapViewToPhoto(camera, { x, y });
-        sampleImage(photo, photoPoint.x, photoPoint.y, color);
-      }
-      const irisRatio =
-        Math.sqrt((x - eye.irisCenter.x) ** 2 + (y - eye.irisCenter.y) ** 2) / eye.irisRadius;
-      const ringCount = eye.irisColors.length;
-      const irisColor = eye.irisColors[Math.min(ringCount - 1, Math.floor(irisRatio * ringCount))];
-      const scleraWeight = smoothstep(0.92, 1.1, irisRatio);
-      for (let channel = 0; channel < 3; channel++) {
-        const completed = lerp(irisColor[channel], scleraColor[channel], scleraWeight);
-        color[channel] = lerp(completed, color[channel], photoWeight);
-      }
-      pixels[texel] = packPixel(color[0], color[1], color[2]);
-    }
-  };
+/** Distances from the pupil are in radii of the iris. */
+const EYE_LAYERS = {
+  ringCount: 13,
+  ringSpacing: 0.1,
+  ringSampleCount: 32,
+  /** The upper lid's shadow at its edge, and its reach. */
+  lidShadow: 0.36,
+  lidShadowReach: 0.6,
+  /** Excess of luma over a ring's own from which a pixel counts as a reflection. */
+  reflectionLuma: { min: 14, max: 40 },
+  /** A photo whose strongest reflection is weaker than this gets a catchlight of this strength. */
+  minCatchlight: 0.5,
+};
+
+const sample = new Float64Array(3);
+
+function getLuma(color: ArrayLike<number>): number {
+  return computeLuma(color[0], color[1], color[2]);
 }
 
-export function paintEyes(atlas: Atlas, { asset, photo, shape, head }: FittedPortrait): void {
-  const eyes = [measureEye(photo, shape, 'eyeL'), measureEye(photo, shape, 'eyeR')];
-  const indices = selectPartIndices(asset, HEAD_PART.eyeball);
-  paintLayers(atlas, { uvs: asset.uvs, indices, attributes: head.viewPoints }, [
-    createEyeLayer(atlas, photo, shape.camera, eyes),
-  ]);
+/** Returns the factor by which the upper lid darkens a point of view space. */
+function computeLidShade({ opening, iris }: FittedEye, x: number, y: number): number {
+  const reach = Math.min(
+    EYE_LAYERS.lidShadowReach * iris.radius,
+    0.45 * (opening.maxY - opening.minY) + 1e-4,
+  );
+  return 1 - EYE_LAYERS.lidShadow * smoothstep(reach, 0, getUpperY(opening, x) - y);
+}
+
+/** Returns the colours of concentric rings from the pupil to the sclera, without shade or reflections. */
+function measureRings(sampleView: ViewSampler, eye: FittedEye): Rgb[] {
+  const { ringCount, ringSpacing, ringSampleCount } = EYE_LAYERS;
+  const { iris, opening, scleraColor } = eye;
+  return Array.from({ length: ringCount }, (_, ring) => {
+    const colors: Rgb[] = [];
+    for (let index = 0; index < ringSampleCount; index++) {
+      const angle = (2 * Math.PI * index) / ringSampleCount;
+      const x = iris.x + ring * ringSpacing * iris.radius * Math.cos(angle);
+      const y = iris.y + ring * ringSpacing * iris.radius * Math.sin(angle);
+      if (measureInset(opening, x, y) < 0.12 * (opening.maxY - opening.minY)) continue;
+      sampleView(x, y, sample);
+      scaleColor(sample, 1 / computeLidShade(eye, x, y));
+      colors.push([sample[0], sample[1], sample[2]]);
+    }
+    if (colors.length > 0)
+      return computeTrimmedMean(colors, 0.15, ring * ringSpacing < 0.6 ? 0.45 : 0.7);
+    return scleraColor.map((value) => value * (ring * ringSpacing > 1 ? 1 : 0.3)) as Rgb;
+  }).map((color, ring, rings) =>
+    // A reflection can cover the whole of a small ring, but the pupil is never brighter than the iris.
+    ring > 3
+      ? color
+      : rings
+          .slice(ring, 7)
+          .reduce((darkest, next) => (getLuma(next) < getLuma(darkest) ? next : darkest)),
+  );
+}
+
+/**
+ * Writes the eyeball's colour at an offset from the pupil to `color`, and returns the strength of
+ * the photo's reflection there. What the lids hide is completed from `rings`.
+ */
+function separateIris(
+  sampleView: ViewSampler,
+  eye: FittedEye,
+  rings: Rgb[],
+  offsetX: number,
+  offsetY: number,
+  color: Float64Array,
+): number {
+  const { iris, opening, scleraColor } = eye;
+  const distance = Math.sqrt(offsetX * offsetX + offsetY * offsetY);
+  const ringPosition = distance / EYE_LAYERS.ringSpacing;
+  if (ringPosition >= rings.length - 1) {
+    mixColor(color, scleraColor, 1);
+    return 0;
+  }
+  const ring = Math.floor(ringPosition);
+  mixColor(color, rings[ring], 1);
+  mixColor(color, rings[ring + 1], ringPosition - ring);
+
+  const [x, y] = [iris.x + offsetX * iris.radius, iris.y + offsetY * iris.radius];
+  const visibility =
+    smoothstep(0.04, 0.24, measureInset(opening, x, y) / iris.radius) *
+    smoothstep(0.95, 0.78, distance);
+  const shade = computeLidShade(eye, x, y);
+  const ringLuma = shade * getLuma(color);
+  sampleView(x, y, sample);
+  const excess = getLuma(sample) - ringLuma;
+  const reflectionWeight = smoothstep(
+    EYE_LAYERS.reflectionLuma.min,
+    EYE_LAYERS.reflectionLuma.max,
+    excess - 0.15 * ringLuma,
+  );
+  const fibre = sampleNoise(0, 6 * (Math.atan2(offsetY, offsetX) + Math.PI));
+  scaleColor(color, 1 + 0.09 * fibre * smoothstep(0.95, 0.7, distance));
+  scaleColor(sample, 1 / shade);
+  mixColor(color, sample, visibility * (1 - reflectionWeight));
+  mixColor(color, scleraColor, smoothstep(0.98, 1.2, distance));
+  return (visibility * reflectionWeight * excess) / Math.max(1, 255 - ringLuma);
+}
+
+/** Paints the ratio of the photo to the sclera's colour, which holds the lids' shadows and the caruncle. */
+function paintShade(atlas: Atlas, sampleView: ViewSampler, eye: FittedEye, side: EyeSide): void {
+  const { opening, restOpening, sphere, iris, scleraColor } = eye;
+  paintTile(atlas, FEATURE_TILES[`${side}EyeShade`], (u, v, color) => {
+    const restX = sphere.x + (2 * u - 1) * EYE_TILE_EXTENTS.shade.x * sphere.radius;
+    const restY = sphere.y + (1 - 2 * v) * EYE_TILE_EXTENTS.shade.y * sphere.radius;
+    const lowerY = getLowerY(restOpening, restX);
+    const heightRatio = clamp(
+      (restY - lowerY) / (getUpperY(restOpening, restX) - lowerY + 1e-4),
+      0,
+      1,
+    );
+    const sideRatio = clamp(getSideRatio(restOpening, restX), -1, 1);
+    const x = lerp(opening.minX, opening.maxX, (sideRatio + 1) / 2);
+    const y = lerp(getLowerY(opening, x), getUpperY(opening, x), heightRatio);
+    const irisDistance = Math.sqrt((x - iris.x) ** 2 + 0.6 * (y - iris.y) ** 2) / iris.radius;
+    const photoWeight = Math.max(
+      smoothstep(1.08, 1.5, irisDistance),
+      smoothstep(0.8, 0.95, Math.abs(sideRatio)),
+    );
+    sampleView(x, y, sample);
+    for (let channel = 0; channel < 3; channel++)
+      sample[channel] = (sample[channel] + 1) / (scleraColor[channel] + 1);
+    color.fill(
+      computeLidShade(eye, x, y) *
+        (1 - 0.3 * sideRatio ** 2) *
+        (1 - 0.3 * smoothstep(0.8, 1, heightRatio)) *
+        (1 - 0.12 * smoothstep(0.2, 0, heightRatio)),
+    );
+    mixColor(color, sample, photoWeight);
+    scaleColor(color, NEUTRAL_EYE_SHADE);
+  });
+}
+
+function paintEye(atlas: Atlas, sampleView: ViewSampler, eye: FittedEye, side: EyeSide): void {
+  const rings = measureRings(sampleView, eye);
+  const scale = eye.sphere.radius / eye.restIrisRadius;
+  paintTile(atlas, FEATURE_TILES[`${side}Eyeball`], (u, v, color) => {
+    separateIris(sampleView, eye, rings, (2 * u - 1) * scale, (1 - 2 * v) * scale, color);
+  });
+  paintShade(atlas, sampleView, eye, side);
+
+  const tile = FEATURE_TILES[`${side}Catchlight`];
+  const [scaleX, scaleY] = [
+    EYE_TILE_EXTENTS.catchlight.x * scale,
+    EYE_TILE_EXTENTS.catchlight.y * scale,
+  ];
+  let maxStrength = 0;
+  paintTile(atlas, tile, (u, v, color) => {
+    const reflection = separateIris(
+      sampleView,
+      eye,
+      rings,
+      (2 * u - 1) * scaleX,
+      (1 - 2 * v) * scaleY,
+      color,
+    );
+    // The shader clamps to the tile's border, which must therefore be black.
+    const strength =
+      reflection * smoothstep(0.48, 0.42, Math.max(Math.abs(u - 0.5), Math.abs(v - 0.5)));
+    maxStrength = Math.max(maxStrength, strength);
+    color.fill(255 * strength);
+  });
+  // An eye that is closed or behind dark lenses has no contrast, and gets no catchlight.
+  const contrast = smoothstep(15, 80, getLuma(eye.scleraColor) - getLuma(rings[0]));
+  const addedStrength = contrast * EYE_LAYERS.minCatchlight * smoothstep(0.3, 0.12, maxStrength);
+  if (addedStrength === 0) return;
+  paintTile(atlas, tile, (u, v, color) => {
+    const distance = Math.sqrt(
+      ((2 * u - 1) * scaleX + 0.25) ** 2 + ((1 - 2 * v) * scaleY - 0.15) ** 2,
+    );
+    color.fill(Math.max(color[0], 255 * addedStrength * smoothstep(0.2, 0.04, distance)));
+  });
+}
+
+/** Paints the three tiles of each of `eyes`, which are in the order of `EYE_SIDES`. */
+export function paintEyes(atlas: Atlas, sampleView: ViewSampler, eyes: FittedEye[]): void {
+  EYE_SIDES.forEach((side, index) => paintEye(atlas, sampleView, eyes[index], side));
 }

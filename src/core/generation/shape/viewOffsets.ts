@@ -1,7 +1,7 @@
 import type { HeadAsset } from '../../mesh/headAsset';
 import { projectToView } from '../camera/photoCamera';
 import { locateVisibleAnchors } from '../camera/visibleAnchors';
-import { computeMouthOpening } from '../features/closeMouth';
+import { computePhotoOpening } from '../features/photoMouth';
 import { INNER_LIP_PAIRS } from './controls';
 import type { FaceShape } from './faceShape';
 import { fitThinPlateSpline } from './thinPlateSpline';
@@ -15,7 +15,7 @@ export function computeViewOffsets(
   shape: FaceShape,
   positions: Float32Array,
 ): Float32Array {
-  const offsets = computeMouthOpening(asset, shape.mouthGap);
+  const offsets = computePhotoOpening(asset, shape, positions);
   const opened = positions.map((value, index) => value + offsets[index]);
   const anchors = locateVisibleAnchors(asset, shape.camera);
   const controls = shape.targets.map(({ x, y }, index) => {

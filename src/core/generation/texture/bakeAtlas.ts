@@ -1,6 +1,5 @@
 import type { Steps } from '../../../types/steps';
 import type { RgbaImage } from '../../raster/image';
-import { paintEyes } from '../features/paintEyes';
 import type { FittedPortrait } from '../fittedPortrait';
 import { createAtlas, padIslands, type Atlas } from './atlas';
 import { paintSkin } from './paintSkin';
@@ -13,7 +12,6 @@ export function* bakeAtlas(
   const atlas = createAtlas(genericAtlas);
   const rimShades = yield* paintSkin(atlas, portrait);
   yield;
-  paintEyes(atlas, portrait);
   padIslands(atlas);
   return { atlas, rimShades };
 }

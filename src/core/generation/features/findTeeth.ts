@@ -1,0 +1,111 @@
+import type { Rgb } from '../../../types/model';
+import { lerp, smoothstep } from '../../math';
+import { computeTrimmedMean } from '../../raster/image';
+import { computeMean } from '../../raster/profile';
+import {
+  getLowerY,
+  getSideRatio,
+  getUpperY,
+  measureInset,
+  sampleOpening,
+  type Opening,
+  type ViewSampler,
+} from './opening';
+
+/** Lengths are in view space units. */
+const TEETH_SEARCH = {
+  step: 0.004,
+  /** The least visible height at which an arch is taken from the photo. */
+  minUpperHeight: 0.04,
+  minLowerHeight: 0.025,
+  /** Incisors are seldom taller, so an edge below this is that of the lower teeth. */
+  maxCrownHeight: 0.105,
+  /** Candidates for the rise of the biting edge from its middle to the mouth's corners. */
+  edgeRises: [0, 0.025, 0.05, 0.075],
+  /** Enamel's green relative to the lips', below which the opening shows no teeth. */
+  minGreenRatio: 1.15,
+};
+
+const COLUMN_RATIOS = [
+  -0.55, -0.45, -0.35, -0.27, -0.19, -0.11, -0.05, 0.05, 0.11, 0.19, 0.27, 0.35, 0.45, 0.55,
+];
+
+export interface PhotoTeeth {
+  enamelColor: Rgb;
+  /** Returns the height in view space of the upper teeth's biting edge. */
+  getEdgeY(x: number): number;
+  /** The distance from that edge down to the lower teeth, or to the lip if it hides them. */
+  biteGap: number;
+  hasLowerTeeth: boolean;
+}
+
+/** Returns 1 for a colour as bright as `enamelColor` and no redder, and 0 for gums, tongue and shadow. */
+export function computeEnamelWeight(color: ArrayLike<number>, enamelColor: Rgb): number {
+  const redness = color[0] / (color[1] + 1) - enamelColor[0] / (enamelColor[1] + 1);
+  return smoothstep(0.25, 0.9, color[1] / (enamelColor[1] + 1)) * smoothstep(0.5, 0.15, redness);
+}
+
+/** Locates the teeth in the photographed mouth, whose midline is at `middleX`. Returns null if too little shows. */
+export function findTeeth(
+  sampleView: ViewSampler,
+  opening: Opening,
+  middleX: number,
+  lipColor: Rgb,
+): PhotoTeeth | null {
+  const { step, minUpperHeight, maxCrownHeight } = TEETH_SEARCH;
+  const samples = sampleOpening(sampleView, opening, [0.3, 0.95]).slice(12, -12).flat();
+  const enamelColor = computeTrimmedMean(
+    samples.map(({ color }) => color),
+    0.75,
+    0.97,
+  );
+  if (enamelColor[1] < TEETH_SEARCH.minGreenRatio * lipColor[1]) return null;
+
+  const color = new Float64Array(3);
+  const halfWidth = (opening.maxX - opening.minX) / 2;
+  const tilt = (getUpperY(opening, opening.maxX) - getUpperY(opening, opening.minX)) / 4;
+  const [topY, bottomY] = [getUpperY(opening, middleX), getLowerY(opening, middleX)];
+  const getCurveY = (depth: number, rise: number, x: number): number => {
+    const sideRatio = getSideRatio(opening, x) - getSideRatio(opening, middleX);
+    return topY - depth + rise * sideRatio ** 2 + tilt * sideRatio;
+  };
+  /** Returns the mean enamel weight along curves of the given `rise`, at each step below the upper lip. */
+  const measureProfile = (rise: number): number[] =>
+    Array.from({ length: Math.ceil((topY - bottomY) / step) + 4 }, (_, row) =>
+      computeMean(
+        COLUMN_RATIOS.map((ratio) => {
+          const x = middleX + ratio * halfWidth;
+          const y = getCurveY(row * step, rise, x);
+          sampleView(x, y, color);
+          return measureInset(opening, x, y) < -step ? 0 : computeEnamelWeight(color, enamelColor);
+        }),
+      ),
+    );
+
+  let best = { score: 0, row: 0, crownRow: 0, rise: 0, profile: [0] };
+  for (const rise of TEETH_SEARCH.edgeRises) {
+    const profile = measureProfile(rise);
+    const crownRow = profile.findIndex((weight) => weight > 0.4);
+    if (crownRow < 0 || crownRow * step > 0.05) continue;
+    for (let row = crownRow + 2; row < profile.length - 2 && profile[row - 2] > 0.3; row++) {
+      const drop = profile[row - 2] - Math.min(profile[row + 1], profile[row + 2]);
+      const score =
+        drop *
+        lerp(1, 0.05, smoothstep(maxCrownHeight, 1.25 * maxCrownHeight, (row - crownRow) * step));
+      if (score > best.score) best = { score, row, crownRow, rise, profile };
+    }
+  }
+  if ((best.row - best.crownRow) * step < minUpperHeight) return null;
+
+  const lowerProfile = best.profile.slice(best.row + 2, -4);
+  const hasLowerTeeth =
+    lowerProfile.filter((weight) => weight > 0.25).length * step >= TEETH_SEARCH.minLowerHeight;
+  const gapRowCount = lowerProfile.findIndex((weight) => weight > 0.25);
+  return {
+    enamelColor,
+    getEdgeY: (x) => getCurveY(best.row * step, best.rise, x),
+    biteGap:
+      step * (gapRowCount < 0 ? lowerProfile.length + 3 : gapRowCount === 0 ? -3 : gapRowCount + 1),
+    hasLowerTeeth,
+  };
+}

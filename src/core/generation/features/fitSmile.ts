@@ -1,0 +1,193 @@
+import { EXPRESSIONS } from '../../../data/expressions';
+import {
+  createWeightArray,
+  MORPH_TARGET_INDICES,
+  MORPH_TARGET_NAMES,
+  MORPH_TARGET_REGIONS,
+  type MorphTargetName,
+} from '../../../data/morphTargets';
+import { clamp, lerp, smoothstep } from '../../math';
+import { blendTargets, getTargetEntries, OPEN_SMILE_INDEX } from '../../mesh/morphEntries';
+import type { FittedPortrait } from '../fittedPortrait';
+import { getControlIndex, getGroupControls, readControls } from '../shape/controls';
+import { computeMouthOpening, createSmileProfile } from './closeMouth';
+import { measureGapProfile } from './photoMouth';
+
+/** Lengths are in head space units. A lift is the height of a corner above the middle of the lips. */
+const SMILE = {
+  /** The mean neutral mouth. */
+  neutralHalfWidth: 0.262,
+  /** A smile's excess of half-width plus `liftGain` × lift, from which it counts as one and as a full one. */
+  excessRange: { min: 0.015, max: 0.085 },
+  liftGain: 0.6,
+  /** The rest of a smiling photo keeps this lift, because its texture keeps the smile's folds. */
+  restLift: 0.02,
+  /** The share of the excess width that relaxing removes, and the most that it removes. */
+  narrowingRatio: 0.65,
+  maxNarrowing: 0.06,
+  /** The share of the photo's raised cheeks and squint that relaxing removes. */
+  cheekRatio: 0.5,
+  /** Eyes that a smile narrows further than this open by up to a whole `eyeSquint`. */
+  minEyeHeight: 0.075,
+  /** The gap between the lips in happiness, unless the photo's is within `ownGapRange` or above. */
+  defaultGap: 0.1,
+  ownGapRange: { min: 0.025, max: 0.05 },
+};
+
+const HAPPINESS = EXPRESSIONS.happiness.morphWeights;
+
+const SIDES = [
+  { suffix: 'Left', cornerIndex: 6, eyeGroupId: 'eyeL' },
+  { suffix: 'Right', cornerIndex: 0, eyeGroupId: 'eyeR' },
+] as const;
+
+export interface FittedSmile {
+  /** 0 for a neutral photo and 1 for a full smile. */
+  photoSmileWeight: number;
+  /** The degree to which happiness parts the lips as the photo does. */
+  ownOpeningWeight: number;
+}
+
+/**
+ * Subtracts the target `name`, weighted per axis by `restWeights`, from the head, and rescales the
+ * target so that happiness restores the photo and adds only what the photo's smile lacks.
+ */
+function relaxTarget(
+  { asset, head }: FittedPortrait,
+  name: MorphTargetName,
+  restWeights: number[],
+  smileWeight: number,
+  minGain = 0,
+): void {
+  const { vertices, deltas } = getTargetEntries(
+    asset,
+    head.morphDeltas,
+    MORPH_TARGET_INDICES[name],
+  );
+  restWeights.forEach((restWeight, axis) => {
+    const gain = Math.max(minGain, restWeight / (HAPPINESS[name] ?? 1) + 1 - smileWeight);
+    for (let entry = 0; entry < vertices.length; entry++) {
+      head.positions[3 * vertices[entry] + axis] -= restWeight * deltas[3 * entry + axis];
+      deltas[3 * entry + axis] *= gain;
+    }
+  });
+}
+
+/** Adds `getOffset(offset)` to the target `targetIndex`; `offset` indexes XYZ per vertex. */
+function addToTarget(
+  { asset, head }: FittedPortrait,
+  targetIndex: number,
+  getOffset: (offset: number) => number,
+): void {
+  const { vertices, deltas } = getTargetEntries(asset, head.morphDeltas, targetIndex);
+  for (let entry = 0; entry < vertices.length; entry++) {
+    for (let axis = 0; axis < 3; axis++)
+      deltas[3 * entry + axis] += getOffset(3 * vertices[entry] + axis);
+  }
+}
+
+function relaxHead(portrait: FittedPortrait, smileWeight: number): void {
+  const { asset, head } = portrait;
+  const controls = readControls(head.positions, asset.controlIndices);
+  const mouth = getGroupControls(controls, 'mouth');
+  const narrowing = clamp(
+    SMILE.narrowingRatio * ((mouth[6].x - mouth[0].x) / 2 - SMILE.neutralHalfWidth),
+    0,
+    SMILE.maxNarrowing,
+  );
+  for (const { suffix, cornerIndex, eyeGroupId } of SIDES) {
+    const { vertices, deltas } = getTargetEntries(
+      asset,
+      head.morphDeltas,
+      MORPH_TARGET_INDICES[`mouthSmile${suffix}`],
+    );
+    const cornerEntry = vertices.indexOf(
+      asset.controlIndices[getControlIndex('mouth', cornerIndex)],
+    );
+    const drop = mouth[cornerIndex].y - mouth[11].y - SMILE.restLift;
+    const restWeights = [narrowing, drop].map(
+      (travel, axis) =>
+        smileWeight * clamp(travel / (Math.abs(deltas[3 * cornerEntry + axis]) + 1e-6), 0, 1.3),
+    );
+    relaxTarget(portrait, `mouthSmile${suffix}`, restWeights, smileWeight, 0.6);
+
+    const cheekWeight = smileWeight * SMILE.cheekRatio * (HAPPINESS[`cheekSquint${suffix}`] ?? 0);
+    relaxTarget(portrait, `cheekSquint${suffix}`, [cheekWeight, cheekWeight], smileWeight);
+
+    const eye = getGroupControls(controls, eyeGroupId);
+    const squintWeight =
+      smileWeight *
+      lerp(
+        SMILE.cheekRatio * (HAPPINESS[`eyeSquint${suffix}`] ?? 0) * 0.6,
+        1,
+        smoothstep(SMILE.minEyeHeight, SMILE.minEyeHeight / 2, eye[2].y - eye[6].y),
+      );
+    const squint = blendTargets(
+      asset,
+      head.morphDeltas,
+      createWeightArray({ [`eyeSquint${suffix}`]: squintWeight }),
+    );
+    addToTarget(portrait, MORPH_TARGET_INDICES[`eyeBlink${suffix}`], (offset) => squint[offset]);
+    relaxTarget(
+      portrait,
+      `eyeSquint${suffix}`,
+      [squintWeight, squintWeight, squintWeight],
+      smileWeight,
+      0.5,
+    );
+  }
+}
+
+/**
+ * Relaxes `portrait.head`, which has the photo's smile with closed lips, to its rest. The smile
+ * moves into the head's targets, so that happiness is the photographed shape.
+ */
+export function fitSmile(portrait: FittedPortrait): FittedSmile {
+  const { asset, shape, head } = portrait;
+  const mouth = getGroupControls(readControls(head.positions, asset.controlIndices), 'mouth');
+  const lift = Math.max(0, (mouth[0].y + mouth[6].y) / 2 - mouth[11].y);
+  const excess = (mouth[6].x - mouth[0].x) / 2 - SMILE.neutralHalfWidth + SMILE.liftGain * lift;
+  const photoSmileWeight = smoothstep(SMILE.excessRange.min, SMILE.excessRange.max, excess);
+  const ownOpeningWeight =
+    smoothstep(0.2, 0.6, photoSmileWeight) *
+    smoothstep(SMILE.ownGapRange.min, SMILE.ownGapRange.max, shape.mouthGap);
+
+  const photographed = head.positions.slice();
+  if (photoSmileWeight > 0) relaxHead(portrait, photoSmileWeight);
+
+  const blendRegion = (region: string): Float32Array =>
+    blendTargets(
+      asset,
+      head.morphDeltas,
+      createWeightArray(HAPPINESS).map((weight, index) =>
+        MORPH_TARGET_REGIONS[MORPH_TARGET_NAMES[index]] === region ? weight : 0,
+      ),
+    );
+  const [cornerOffsets, lipOffsets] = [blendRegion('mouthCorners'), blendRegion('mouth')];
+  const closedSmile = head.positions.map((value, offset) =>
+    // The photo gives no depth, so the corners recede as they do in the generic smile.
+    lerp(
+      value + cornerOffsets[offset],
+      photographed[offset],
+      offset % 3 === 2 ? 0 : ownOpeningWeight * Math.min(1, Math.abs(cornerOffsets[offset]) / 0.01),
+    ),
+  );
+  const [getDefaultGap, getPhotoGap] = [
+    createSmileProfile(SMILE.defaultGap),
+    measureGapProfile(shape),
+  ];
+  const opening = computeMouthOpening(asset, closedSmile, (sideRatio) =>
+    lerp(getDefaultGap(sideRatio), getPhotoGap(sideRatio), ownOpeningWeight),
+  );
+  addToTarget(
+    portrait,
+    OPEN_SMILE_INDEX,
+    (offset) =>
+      closedSmile[offset] +
+      opening[offset] -
+      head.positions[offset] -
+      cornerOffsets[offset] -
+      lipOffsets[offset],
+  );
+  return { photoSmileWeight: Math.max(photoSmileWeight, ownOpeningWeight), ownOpeningWeight };
+}

@@ -1,0 +1,109 @@
+import type { Point } from '../../../types/layout';
+import type { Rgb } from '../../../types/model';
+import { EXPRESSIONS } from '../../../data/expressions';
+import { createWeightArray } from '../../../data/morphTargets';
+import { clamp } from '../../math';
+import { ARCH_GRID, listEdgeVertices, type ArchName } from '../../mesh/dentalArches';
+import { getSection } from '../../mesh/headAsset';
+import {
+  blendTargets,
+  getTargetEntries,
+  OPEN_SMILE_INDEX,
+  resolveCorrectives,
+} from '../../mesh/morphEntries';
+import { projectToView } from '../camera/photoCamera';
+import type { FittedPortrait } from '../fittedPortrait';
+import { getGroupControls, readControls } from '../shape/controls';
+import { findTeeth } from './findTeeth';
+import type { FittedSmile } from './fitSmile';
+import { createViewSampler, type Opening } from './opening';
+import { computePhotoOpening, createMouthOpening } from './photoMouth';
+
+/** Limits in head space units of the shift from the generic biting edge to the photographed one. */
+const EDGE_SHIFT_RANGE = { min: -0.045, max: 0.035 };
+
+const MIDDLE_COLUMN = (ARCH_GRID.columnCount - 1) / 2;
+
+export interface OwnTeeth {
+  opening: Opening;
+  enamelColor: Rgb;
+  /** For each arch that the photo shows, the view space position of each column's biting edge. */
+  edges: Partial<Record<ArchName, Point[]>>;
+}
+
+/** Makes the teeth and the tongue a rigid, scaled copy of the generic ones behind the lips at rest. */
+function placeTeeth({ asset, head }: FittedPortrait): void {
+  const [generic, mouth] = [asset.positions, head.positions].map((positions) =>
+    getGroupControls(readControls(positions, asset.controlIndices), 'mouth'),
+  );
+  const widthRatio = Math.abs(mouth[6].x - mouth[0].x) / (generic[6].x - generic[0].x);
+  const scale = Math.min(widthRatio, Math.sqrt(widthRatio));
+  const centerX = (mouth[0].x + mouth[6].x + 2 * mouth[11].x) / 4;
+  const { vertexStart, vertexEnd } = getSection(asset, 'teeth');
+  for (let offset = 3 * vertexStart; offset < 3 * vertexEnd; offset += 3) {
+    head.positions[offset] = centerX + scale * asset.positions[offset];
+    head.positions[offset + 1] =
+      mouth[11].y + Math.min(1, scale) * (asset.positions[offset + 1] - generic[11].y);
+  }
+}
+
+/** Places the teeth of `portrait.head`, on the photographed ones if there are any, and returns those. */
+export function fitTeeth(
+  portrait: FittedPortrait,
+  smile: FittedSmile,
+  lipColor: Rgb,
+): OwnTeeth | null {
+  const { asset, photo, camera, shape, head } = portrait;
+  const { positions, morphDeltas } = head;
+  placeTeeth(portrait);
+  if (shape.mouthGap === 0) return null;
+  const opening = createMouthOpening(shape);
+  const viewLip = getGroupControls(shape.viewPoints, 'mouth')[11];
+  const teeth = findTeeth(createViewSampler(photo, camera), opening, viewLip.x, lipColor);
+  if (!teeth) return null;
+
+  // Projections are taken relative to the upper lip, which cancels the residual of the camera.
+  const [restLip, lipOffset] = [positions, computePhotoOpening(asset, shape, positions)].map(
+    (values) => getGroupControls(readControls(values, asset.controlIndices), 'mouth')[11],
+  );
+  const projectedLip = projectToView(camera, { ...restLip, y: restLip.y + lipOffset.y });
+  const projectEdge = (arch: ArchName): Point[] =>
+    listEdgeVertices(asset, arch).map((vertex) => {
+      const [x, y, z] = positions.subarray(3 * vertex, 3 * vertex + 3);
+      const point = projectToView(camera, { x, y, z });
+      return { x: point.x + viewLip.x - projectedLip.x, y: point.y + viewLip.y - projectedLip.y };
+    });
+
+  const getEdgeY = (x: number): number => teeth.getEdgeY(clamp(x, opening.minX, opening.maxX));
+  const [upperEdge, lowerEdge] = [projectEdge('upper'), projectEdge('lower')];
+  const shifts = upperEdge.map(({ x, y }) =>
+    clamp(getEdgeY(x) - y, EDGE_SHIFT_RANGE.min, EDGE_SHIFT_RANGE.max),
+  );
+  const { vertexStart, vertexEnd } = getSection(asset, 'teeth');
+  for (let vertex = vertexStart; vertex < vertexEnd; vertex++) {
+    const column = Math.floor((vertex - vertexStart) / ARCH_GRID.rowCount);
+    positions[3 * vertex + 1] += shifts[column < ARCH_GRID.columnCount ? column : MIDDLE_COLUMN];
+  }
+
+  // In happiness, the lower teeth and the tongue stand where the photo has them.
+  const lowerMiddle = lowerEdge[MIDDLE_COLUMN];
+  const photoShift = getEdgeY(lowerMiddle.x) - teeth.biteGap - lowerMiddle.y;
+  const happiness = blendTargets(
+    asset,
+    morphDeltas,
+    resolveCorrectives(createWeightArray(EXPRESSIONS.happiness.morphWeights)),
+  );
+  const happinessShift =
+    shifts[MIDDLE_COLUMN] + happiness[3 * listEdgeVertices(asset, 'lower')[MIDDLE_COLUMN] + 1];
+  const { vertices, deltas } = getTargetEntries(asset, morphDeltas, OPEN_SMILE_INDEX);
+  vertices.forEach((vertex, entry) => {
+    if (vertex < vertexStart + ARCH_GRID.columnCount * ARCH_GRID.rowCount || vertex >= vertexEnd)
+      return;
+    deltas[3 * entry + 1] += smile.ownOpeningWeight * (photoShift - happinessShift);
+  });
+
+  const edges: OwnTeeth['edges'] = { upper: upperEdge.map(({ x }) => ({ x, y: getEdgeY(x) })) };
+  if (teeth.hasLowerTeeth)
+    edges.lower = lowerEdge.map(({ x, y }) => ({ x, y: Math.min(y + photoShift, getEdgeY(x)) }));
+  return { opening, enamelColor: teeth.enamelColor, edges };
+}
