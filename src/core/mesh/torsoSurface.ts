@@ -1,4 +1,5 @@
-import { clamp, lerp, smoothstep } from '../math';
+import { lerp, smoothstep } from '../math';
+import { sampleProfile } from '../raster/profile';
 import { computeTorsoWeight } from './skinning';
 
 // The torso is a grid. Its columns run around the body from the spine over the subject's right
@@ -21,12 +22,31 @@ const NECK = { centerY: -1, centerZ: -0.1, slope: 0.16, baseDepth: 0.14, depthPe
 /** Heights at which the torso leaves a bare neck. */
 const NECK_BASE = { frontY: -1.52, sideY: -1.17, backY: -1.08 };
 
+const BODY = {
+  /** From the side of the neck to the top of the arm. */
+  shoulderLength: 1.3,
+  shoulderY: -2,
+  /** The arms lie this far behind the middle of the chest. */
+  armSetback: 0.16,
+  /** Raised shoulders raise the chest by this share. */
+  chestLiftShare: 0.45,
+  /** Radians by which columns move towards the middle of the chest, where the texture needs them. */
+  chestColumnBias: 0.14,
+  /** Keeps the collar's triangles from collapsing on a bare neck. */
+  minCollarHeight: 0.03,
+  /** A lower collar is also thinner. */
+  fullCollarHeight: 0.2,
+};
+
+const ARM_CREASE = { x: 1.68, halfWidth: 0.2, depth: 0.16, startY: -2.4, fullY: -3.6 };
+
 /** The rows of a collar, from its lining over its edge to its foot, as shares of its measures. */
 const COLLAR_ROWS = [
   { height: 0.5, thickness: 0, offset: -0.04 },
   { height: 1, thickness: 0.55, offset: -0.008 },
   { height: 0.88, thickness: 0.9, offset: 0.002 },
   { height: 0.45, thickness: 1.05, offset: 0.004 },
+  { height: 0, thickness: 1.1, offset: 0.008 },
 ];
 
 /** A cross-section: a superellipse whose height varies between its front, sides and back. */
@@ -66,32 +86,31 @@ const BODY_RINGS: Ring[] = [
 ];
 
 /** The row at the foot of the collar, which lies on a bare neck. */
-export const NECK_BASE_ROW = COLLAR_ROWS.length;
+export const NECK_BASE_ROW = COLLAR_ROWS.length - 1;
 
 export const TORSO_ROW_COUNT = NECK_BASE_ROW + 1 + BODY_RINGS.length;
 
-export interface ShoulderShape {
-  /** A factor for the distance from the neck. */
-  widthScale: number;
-  /** Added to the height of the shoulder line beside the neck, and at the arm. */
-  innerLift: number;
-  outerLift: number;
-}
-
 export interface TorsoShape {
   neckRadius: number;
-  /** The subject's right (-X), then left. */
-  shoulders: [ShoulderShape, ShoulderShape];
-  /** Heights above `NECK_BASE`, and the distance from the neck. */
-  collar: { frontHeight: number; sideHeight: number; thickness: number };
+  /** A factor for the distance from the neck to the arms. */
+  widthScale: number;
+  /** Added to the height of the shoulders and of the neck's base. */
+  lift: number;
+  /** Added to the height of the arms alone, which squares the shoulders. */
+  armLift: number;
+  /** Heights above the neck's base, at equal steps from the throat to the side of the neck. */
+  collarHeights: number[];
+  /** Distance of a raised collar from the neck. */
+  collarThickness: number;
 }
-
-const GENERIC_SHOULDER: ShoulderShape = { widthScale: 1, innerLift: 0, outerLift: 0 };
 
 export const GENERIC_TORSO_SHAPE: TorsoShape = {
   neckRadius: 0.51,
-  shoulders: [GENERIC_SHOULDER, GENERIC_SHOULDER],
-  collar: { frontHeight: 0, sideHeight: 0, thickness: 0 },
+  widthScale: 1,
+  lift: 0,
+  armLift: 0,
+  collarHeights: [0, 0],
+  collarThickness: 0,
 };
 
 export function getNeckCenterZ(y: number): number {
@@ -117,50 +136,81 @@ function interpolateAround(back: number, side: number, front: number, cosine: nu
   return side + (cosine * (front - back)) / 2 + cosine ** 2 * ((front + back) / 2 - side);
 }
 
-function computeCollarPoint(
-  { neckRadius, collar }: TorsoShape,
-  { height, thickness, offset }: (typeof COLLAR_ROWS)[number],
+/** Returns how far `lift` raises the body at the `cosine` of an azimuth. */
+export function computeLift(lift: number, cosine: number): number {
+  return interpolateAround(lift, lift, BODY.chestLiftShare * lift, cosine);
+}
+
+/** Returns the height at which the torso leaves a bare neck, at the `cosine` of an azimuth. */
+export function computeNeckBaseY(lift: number, cosine: number): number {
+  const { backY, sideY, frontY } = NECK_BASE;
+  return interpolateAround(backY, sideY, frontY, cosine) + computeLift(lift, cosine);
+}
+
+export function getCollarHeight({ collarHeights }: TorsoShape, azimuth: number): number {
+  return sampleProfile(
+    collarHeights,
+    (Math.abs(azimuth) / (Math.PI / 2)) * (collarHeights.length - 1),
+  );
+}
+
+function getCollarThickness(shape: TorsoShape, azimuth: number): number {
+  return (
+    shape.collarThickness * smoothstep(0, BODY.fullCollarHeight, getCollarHeight(shape, azimuth))
+  );
+}
+
+/** Returns the point `height` above the neck's base and `distance` outside the neck. */
+export function computeNeckPoint(
+  { neckRadius, lift }: TorsoShape,
   azimuth: number,
+  height: number,
+  distance: number,
 ): number[] {
-  const cosine = Math.cos(azimuth);
-  const collarHeight = lerp(collar.sideHeight, collar.frontHeight, smoothstep(0.3, 1, cosine));
-  const y =
-    interpolateAround(NECK_BASE.backY, NECK_BASE.sideY, NECK_BASE.frontY, cosine) +
-    height * (collarHeight + 0.03);
-  const distance = offset + thickness * collar.thickness * smoothstep(0, 0.2, collarHeight);
+  const y = computeNeckBaseY(lift, Math.cos(azimuth)) + height;
   return [
     (neckRadius + distance) * Math.sin(azimuth),
     y,
-    getNeckCenterZ(y) + (getNeckDepth(neckRadius) + distance) * cosine,
+    getNeckCenterZ(y) + (getNeckDepth(neckRadius) + distance) * Math.cos(azimuth),
   ];
+}
+
+/** Returns 1 in the crease between the generic torso's arm and chest, and 0 away from it. */
+export function computeArmCreaseWeight(x: number, y: number): number {
+  const offset = (Math.abs(x) - ARM_CREASE.x) / ARM_CREASE.halfWidth;
+  return Math.exp(-offset * offset) * smoothstep(ARM_CREASE.startY, ARM_CREASE.fullY, y);
 }
 
 function computeBodyPoint(shape: TorsoShape, ring: Ring, azimuth: number): number[] {
   const [halfWidth, sideY, frontY, backY, frontZ, backZ, exponent] = ring;
-  const genericRadius = GENERIC_TORSO_SHAPE.neckRadius;
-  const shoulderRatio = clamp((halfWidth - genericRadius) / 1.3, 0, 1);
-  // Wide rings take more columns on the chest, where the texture needs them.
-  const angle = azimuth - 0.14 * shoulderRatio * Math.sin(2 * azimuth);
+  const neckDistance = Math.max(0, halfWidth - GENERIC_TORSO_SHAPE.neckRadius);
+  const shoulderRatio = Math.min(1, neckDistance / BODY.shoulderLength);
+  const angle = azimuth - BODY.chestColumnBias * shoulderRatio * Math.sin(2 * azimuth);
   const [sine, cosine] = [Math.sin(angle), Math.cos(angle)];
   const radius = (Math.abs(sine) ** exponent + Math.abs(cosine) ** exponent) ** (-1 / exponent);
-  const [right, left] = shape.shoulders;
-  const blendSides = (name: keyof ShoulderShape): number =>
-    lerp(right[name], left[name], (1 + sine) / 2);
-  const upperWeight = smoothstep(-4.2, -2, sideY);
-  const neckGrowth = (shape.neckRadius - genericRadius) * (1 - shoulderRatio) * upperWeight;
-  const width =
-    halfWidth +
-    neckGrowth +
-    Math.max(0, halfWidth - genericRadius) * (blendSides('widthScale') - 1);
-  const depth = (frontZ - backZ) / 2 + NECK.depthPerRadius * neckGrowth;
-  const lift = lerp(blendSides('innerLift'), blendSides('outerLift'), shoulderRatio) * upperWeight;
-  // The shoulders' ridge lies behind the middle of the chest.
-  const ridgeShift = -0.12 * shoulderRatio * (radius * sine) ** 2;
+  const upperWeight = smoothstep(TORSO_MIN_FRAME_Y, BODY.shoulderY, sideY);
+  const neckGrowth =
+    (shape.neckRadius - GENERIC_TORSO_SHAPE.neckRadius + getCollarThickness(shape, azimuth)) *
+    (1 - shoulderRatio) *
+    upperWeight;
+  const width = halfWidth + neckGrowth + neckDistance * (shape.widthScale - 1);
+  const depth =
+    (frontZ - backZ) / 2 +
+    neckGrowth -
+    ARM_CREASE.depth * computeArmCreaseWeight(halfWidth * radius * sine, sideY);
+  const lift = computeLift(shape.lift, cosine) + shape.armLift * shoulderRatio * sine ** 2;
   return [
     width * radius * sine,
-    interpolateAround(backY + lift, sideY + lift, frontY + 0.4 * lift, cosine),
-    (frontZ + backZ) / 2 + depth * radius * cosine + ridgeShift,
+    interpolateAround(backY, sideY, frontY, cosine) + lift * upperWeight,
+    (frontZ + backZ) / 2 +
+      depth * radius * cosine -
+      BODY.armSetback * shoulderRatio * (radius * sine) ** 2,
   ];
+}
+
+/** Returns the frontal outline of the left shoulder as XYZ points, from the neck to the upper arm. */
+export function computeShoulderLine(shape: TorsoShape): number[][] {
+  return BODY_RINGS.slice(1, 14).map((ring) => computeBodyPoint(shape, ring, Math.PI / 2));
 }
 
 /** Returns XYZ per grid vertex, row by row. */
@@ -168,9 +218,19 @@ export function computeTorsoPositions(shape: TorsoShape): Float32Array {
   const positions = new Float32Array(3 * TORSO_COLUMN_COUNT * TORSO_ROW_COUNT);
   for (let column = 0; column < TORSO_COLUMN_COUNT; column++) {
     const azimuth = getTorsoAzimuth(column);
+    const [collarHeight, collarThickness] = [
+      getCollarHeight(shape, azimuth),
+      getCollarThickness(shape, azimuth),
+    ];
     const points = [
-      ...COLLAR_ROWS.map((row) => computeCollarPoint(shape, row, azimuth)),
-      computeCollarPoint(shape, { height: 0, thickness: 1.1, offset: 0.008 }, azimuth),
+      ...COLLAR_ROWS.map(({ height, thickness, offset }) =>
+        computeNeckPoint(
+          shape,
+          azimuth,
+          height * (collarHeight + BODY.minCollarHeight),
+          offset + thickness * collarThickness,
+        ),
+      ),
       ...BODY_RINGS.map((ring) => computeBodyPoint(shape, ring, azimuth)),
     ];
     points.forEach((point, row) => positions.set(point, 3 * (row * TORSO_COLUMN_COUNT + column)));

@@ -1,10 +1,18 @@
 import { HEAD_PART, type HeadAsset } from '../../mesh/headAsset';
 import {
+  computeLift,
   computeNeckShapeWeight,
   computeTorsoPositions,
+  getNeckCenterZ,
   moveOntoNeck,
   type TorsoShape,
 } from '../../mesh/torsoSurface';
+
+/** Returns the cosine of the azimuth about the neck's axis of the XYZ point at `offset`. */
+export function measureNeckCosine(positions: Float32Array, offset: number): number {
+  const z = positions[offset + 2] - getNeckCenterZ(positions[offset + 1]);
+  return z / Math.hypot(positions[offset], z);
+}
 
 /** Gives the neck and the torso in `positions` the measures of `shape`. */
 export function shapeBody(asset: HeadAsset, positions: Float32Array, shape: TorsoShape): void {
@@ -12,9 +20,10 @@ export function shapeBody(asset: HeadAsset, positions: Float32Array, shape: Tors
     if (part !== HEAD_PART.skin || asset.torsoWeights[vertex] === 0) return;
     const offset = 3 * vertex;
     const genericY = asset.positions[offset + 1];
+    // The end of the neck follows the torso, whatever the length of the face.
+    const y = genericY + computeLift(shape.lift, measureNeckCosine(asset.positions, offset));
+    positions[offset + 1] += ((y - positions[offset + 1]) * asset.torsoWeights[vertex]) / 255;
     const weight = computeNeckShapeWeight(genericY, asset.positions[offset + 2]);
-    // A short face must not pull the end of the neck out of the torso.
-    positions[offset + 1] += Math.min(0, genericY - positions[offset + 1]) * weight;
     moveOntoNeck(positions, offset, shape.neckRadius, weight);
   });
   positions.set(computeTorsoPositions(shape), 3 * asset.parts.indexOf(HEAD_PART.torso));

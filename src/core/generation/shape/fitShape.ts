@@ -1,6 +1,6 @@
 import type { HeadAsset } from '../../mesh/headAsset';
 import { computeVertexNormals } from '../../mesh/normals';
-import { GENERIC_TORSO_SHAPE } from '../../mesh/torsoSurface';
+import { fitBody, type FittedBody } from '../body/fitBody';
 import { shapeBody } from '../body/shapeBody';
 import { projectMesh } from '../camera/projectMesh';
 import type { ParsedPhoto } from '../parsing/parsedPhoto';
@@ -16,6 +16,7 @@ import { computeViewOffsets } from './viewOffsets';
 export interface FittedHead extends DeformedHead, ProjectedSurface {
   /** 0 for a shaven chin and 1 for a bearded one. */
   beardWeight: number;
+  body: FittedBody;
 }
 
 /** Returns the generic head deformed to the outlines and the silhouette. */
@@ -30,11 +31,13 @@ export function fitShape(asset: HeadAsset, shape: FaceShape, parsed: ParsedPhoto
     fitEars(asset, positions, shape, parsed.masks);
     fitBeard(asset, positions, viewPoints, shape, parsed.masks, beardWeight);
   }
-  shapeBody(asset, positions, GENERIC_TORSO_SHAPE);
+  const body = fitBody(shape, parsed.masks);
+  shapeBody(asset, positions, body.shape);
   const normals = computeVertexNormals(positions, asset.indices, asset.weldIndices);
   return {
     ...deformed,
     beardWeight,
+    body,
     ...projectSurface(positions, normals, shape.camera, viewOffsets),
   };
 }

@@ -1,5 +1,6 @@
 import type { Steps } from '../../../types/steps';
 import type { RgbaImage } from '../../raster/image';
+import { paintBody } from '../body/paintBody';
 import type { FittedPortrait } from '../fittedPortrait';
 import { createAtlas, padIslands, type Atlas } from './atlas';
 import { paintSkin } from './paintSkin';
@@ -12,6 +13,7 @@ export function* bakeAtlas(
   const atlas = createAtlas(genericAtlas);
   const rimShades = yield* paintSkin(atlas, portrait);
   yield;
+  paintBody(atlas, portrait, portrait.analysis.skinColor);
   padIslands(atlas);
   return { atlas, rimShades };
 }

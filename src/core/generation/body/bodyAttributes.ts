@@ -1,0 +1,138 @@
+import { smoothstep } from '../../math';
+import { HEAD_PART, type HeadAsset } from '../../mesh/headAsset';
+import {
+  computeArmCreaseWeight,
+  computeNeckBaseY,
+  getCollarHeight,
+  getTorsoAzimuth,
+  NECK_BASE_ROW,
+  TORSO_CENTER_COLUMN,
+  TORSO_COLUMN_COUNT,
+  TORSO_ROW_COUNT,
+} from '../../mesh/torsoSurface';
+import type { FittedHead } from '../shape/fitShape';
+import { getMapColumn, getMapRow } from './bodyMap';
+import { CLOTHES, FABRIC } from './bodyParameters';
+import { projectToBodyView } from './bodyView';
+import { measureNeckCosine, shapeBody } from './shapeBody';
+
+/** Offsets of a vertex's values. */
+export const BODY_ATTRIBUTE = {
+  mapColumn: 0,
+  mapRow: 1,
+  /** How squarely the photo sees the surface. */
+  visibility: 2,
+  /** On the neck, the opacity over the face's skin. On the torso, a bias of the opening. */
+  skinWeight: 3,
+  shade: 4,
+  /** Position in pixels of the fabric tile. */
+  fabricX: 5,
+  fabricY: 6,
+} as const;
+
+export const BODY_ATTRIBUTE_COUNT = Object.keys(BODY_ATTRIBUTE).length;
+
+function measureEdge(positions: Float32Array, first: number, second: number): number {
+  return Math.hypot(
+    ...[0, 1, 2].map((axis) => positions[3 * first + axis] - positions[3 * second + axis]),
+  );
+}
+
+/** Returns the brightness of continued fabric, which has no light of the photo on it. */
+function computeShade(
+  asset: HeadAsset,
+  normals: Float32Array,
+  vertex: number,
+  azimuth: number,
+): number {
+  const { side, underside, armCrease, folds } = CLOTHES.shading;
+  const [x, y] = asset.positions.subarray(3 * vertex);
+  const [normalX, normalY] = normals.subarray(3 * vertex);
+  // Two incommensurate waves give irregular folds that hang from the shoulders.
+  const fold = Math.sin(13 * azimuth + 1.3 * y * Math.sign(x)) * Math.sin(5.3 * azimuth + 1.1 * y);
+  return (
+    (1 - side * normalX ** 2 + side * Math.max(0, normalY) * 0.4) *
+    (1 - underside * smoothstep(0, -1, normalY)) *
+    (1 - armCrease * computeArmCreaseWeight(x, y)) *
+    (1 + folds * fold * smoothstep(-1.8, -3, y))
+  );
+}
+
+function setTorsoAttributes(
+  attributes: Float32Array,
+  asset: HeadAsset,
+  { positions, normals, body }: FittedHead,
+): void {
+  const { skinWeight, shade, visibility, fabricX, fabricY } = BODY_ATTRIBUTE;
+  const { lining, collarFoot } = CLOTHES.shading;
+  const firstVertex = asset.parts.indexOf(HEAD_PART.torso);
+  // Columns are visited from the midline outwards, since `fabricX` accumulates along a row.
+  const columns = [...Array(TORSO_COLUMN_COUNT).keys()].sort(
+    (first, second) =>
+      Math.abs(first - TORSO_CENTER_COLUMN) - Math.abs(second - TORSO_CENTER_COLUMN),
+  );
+  for (const column of columns) {
+    const azimuth = getTorsoAzimuth(column);
+    const direction = Math.sign(azimuth);
+    const collarWeight = smoothstep(
+      ...CLOTHES.raisedCollarRange,
+      getCollarHeight(body.shape, azimuth),
+    );
+    const backWeight = smoothstep(0, -0.5, Math.cos(azimuth));
+    for (let row = 0; row < TORSO_ROW_COUNT; row++) {
+      const vertex = firstVertex + row * TORSO_COLUMN_COUNT + column;
+      const values = attributes.subarray(vertex * BODY_ATTRIBUTE_COUNT);
+      const isCollar = row <= NECK_BASE_ROW;
+      values[fabricX] =
+        attributes[(vertex - direction) * BODY_ATTRIBUTE_COUNT + fabricX] +
+        direction * measureEdge(positions, vertex, vertex - direction) * FABRIC.pixelsPerUnit;
+      if (row > 0) {
+        const above = vertex - TORSO_COLUMN_COUNT;
+        values[fabricY] =
+          attributes[above * BODY_ATTRIBUTE_COUNT + fabricY] +
+          measureEdge(positions, vertex, above) * FABRIC.pixelsPerUnit;
+      }
+      // The back is always clothed, and so is a raised collar.
+      values[skinWeight] = -Math.max(backWeight, isCollar ? collarWeight : 0);
+      values[shade] = isCollar ? 1 : computeShade(asset, normals, vertex, azimuth);
+      if (row === NECK_BASE_ROW + 1) values[shade] *= 1 - collarFoot * collarWeight;
+      if (row === 0) values[shade] = 1 - lining * collarWeight;
+      // The collar's edge faces up and inwards, but shows what its outside shows.
+      if (isCollar)
+        values[visibility] = smoothstep(
+          CLOTHES.facing.min,
+          CLOTHES.facing.full,
+          Math.cos(azimuth + body.camera.yaw),
+        );
+    }
+  }
+}
+
+/** Returns `BODY_ATTRIBUTE_COUNT` values per vertex, set for the neck and the torso. */
+export function computeBodyAttributes(asset: HeadAsset, head: FittedHead): Float32Array {
+  const { positions, normals, body } = head;
+  const posed = positions.slice();
+  shapeBody(asset, posed, body.photoShape);
+  const attributes = new Float32Array(asset.parts.length * BODY_ATTRIBUTE_COUNT);
+  const { yaw } = body.camera;
+  asset.torsoWeights.forEach((torsoWeight, vertex) => {
+    if (asset.neckWeights[vertex] === 0 && torsoWeight === 0) return;
+    const offset = 3 * vertex;
+    const { x, y } = projectToBodyView(body.camera, posed.subarray(offset, offset + 3));
+    const facing = normals[offset + 2] * Math.cos(yaw) - normals[offset] * Math.sin(yaw);
+    const height =
+      positions[offset + 1] -
+      computeNeckBaseY(body.shape.lift, measureNeckCosine(positions, offset));
+    attributes.set(
+      [
+        getMapColumn(x),
+        getMapRow(y),
+        smoothstep(CLOTHES.facing.min, CLOTHES.facing.full, facing),
+        smoothstep(...CLOTHES.neckBlendRange, height) * smoothstep(0, 128, torsoWeight),
+      ],
+      vertex * BODY_ATTRIBUTE_COUNT,
+    );
+  });
+  setTorsoAttributes(attributes, asset, head);
+  return attributes;
+}

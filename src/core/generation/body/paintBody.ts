@@ -1,0 +1,161 @@
+import type { Rgb } from '../../../types/model';
+import { clamp } from '../../math';
+import { HEAD_PART } from '../../mesh/headAsset';
+import { blendPixels, packPixel, samplePixels, viewPackedPixels } from '../../raster/packedPixels';
+import type { SpanShader } from '../../raster/rasterize';
+import { mapViewToPhoto, type PhotoCamera } from '../camera/photoCamera';
+import type { FittedPortrait } from '../fittedPortrait';
+import { mapCropToFrame, type ParsedPhoto } from '../parsing/parsedPhoto';
+import { paintLayers, selectPartIndices, type Atlas } from '../texture/atlas';
+import { BODY_ATTRIBUTE, BODY_ATTRIBUTE_COUNT, computeBodyAttributes } from './bodyAttributes';
+import { createBodyMap, getMapX, getMapY } from './bodyMap';
+import { CLOTHES, FABRIC } from './bodyParameters';
+import { continueClothes } from './continueClothes';
+import { createFabricTile } from './fabricTile';
+
+const { mapColumn, mapRow, visibility, skinWeight, shade, fabricX, fabricY } = BODY_ATTRIBUTE;
+
+/** Returns the packed pixel at a position in cells of `CLOTHES.map`. */
+type Sampler = (column: number, row: number) => number;
+
+/** Packed pixels over `CLOTHES.map`, except for `tile`. */
+interface BodyTextures {
+  /** Red is `BodyMap.known`, green is the opening and blue is `BodyMap.skin`. */
+  weights: Int32Array;
+  fabric: Int32Array;
+  opening: Int32Array;
+  skin: Int32Array;
+  tile: Int32Array;
+}
+
+function packFields([red, green, blue]: Float32Array[], scale = 1): Int32Array {
+  return new Int32Array(red.length).map((_, cell) =>
+    packPixel(red[cell] * scale, green[cell] * scale, blue[cell] * scale),
+  );
+}
+
+function sampleMap(pixels: Int32Array, column: number, row: number): number {
+  return samplePixels(pixels, CLOTHES.map.size, (column * 256) | 0, (row * 256) | 0);
+}
+
+function createPhotoSampler({ frameImage }: ParsedPhoto, camera: PhotoCamera): Sampler {
+  const { data, width } = frameImage;
+  const pixels = viewPackedPixels(data);
+  const [[originX, originY], [nextX, nextY]] = [0, 1].map((column) => {
+    const { x, y } = mapViewToPhoto(camera, { x: getMapX(column), y: getMapY(0) });
+    return [x, y].map((coordinate) => (mapCropToFrame(coordinate) * width - 0.5) * 256);
+  });
+  const [stepX, stepY] = [nextX - originX, nextY - originY];
+  return (column, row) =>
+    samplePixels(
+      pixels,
+      width,
+      (originX + column * stepX - row * stepY) | 0,
+      (originY + column * stepY + row * stepX) | 0,
+    );
+}
+
+/** Returns (`first` + `sign` × (`second` − 128)) × `gain` in each channel. */
+function addPixels(first: number, second: number, sign: number, gain: number): number {
+  return packPixel(
+    ((first & 255) + sign * ((second & 255) - 128)) * gain,
+    (((first >> 8) & 255) + sign * (((second >> 8) & 255) - 128)) * gain,
+    (((first >> 16) & 255) + sign * (((second >> 16) & 255) - 128)) * gain,
+  );
+}
+
+function createTorsoShader(
+  { pixels }: Atlas,
+  { weights, fabric, opening, tile }: BodyTextures,
+  samplePhoto: Sampler,
+): SpanShader {
+  const { tileSize } = FABRIC;
+  const { hem } = CLOTHES.shading;
+  const { necklineSharpness } = CLOTHES;
+  return (start, end, values, steps) => {
+    for (let texel = start, step = 0; texel < end; texel++, step++) {
+      const column = values[mapColumn] + step * steps[mapColumn];
+      const row = values[mapRow] + step * steps[mapRow];
+      const weight = sampleMap(weights, column, row);
+      const photoWeight =
+        (((weight & 255) + 1.5) * (values[visibility] + step * steps[visibility])) & ~1;
+      let pixel = 0;
+      if (photoWeight < 256) {
+        const coverage =
+          ((weight >> 8) & 255) / 255 + values[skinWeight] + step * steps[skinWeight];
+        const tileX = Math.floor(values[fabricX] + step * steps[fabricX]) & (tileSize - 1);
+        const tileY = (values[fabricY] + step * steps[fabricY]) & (tileSize - 1);
+        const gain =
+          (values[shade] + step * steps[shade]) * (coverage > 0 ? 1 - 2 * hem * coverage : 1);
+        pixel = addPixels(sampleMap(fabric, column, row), tile[tileY * tileSize + tileX], 1, gain);
+        const openingWeight = clamp(128 + (coverage - 0.5) * 256 * necklineSharpness, 0, 256) | 0;
+        if (openingWeight > 0)
+          pixel = blendPixels(pixel, sampleMap(opening, column, row), openingWeight);
+      }
+      pixels[texel] =
+        photoWeight > 0 ? blendPixels(pixel, samplePhoto(column, row), photoWeight) : pixel;
+    }
+  };
+}
+
+/** Blends the base of the neck into the skin of the torso, so that no seam shows between them. */
+function createNeckShader(
+  { pixels }: Atlas,
+  { weights, skin }: BodyTextures,
+  samplePhoto: Sampler,
+): SpanShader {
+  return (start, end, values, steps) => {
+    for (let texel = start, step = 0; texel < end; texel++, step++) {
+      const column = values[mapColumn] + step * steps[mapColumn];
+      const row = values[mapRow] + step * steps[mapRow];
+      const photoWeight =
+        ((sampleMap(weights, column, row) >> 16) & 255) *
+        (values[visibility] + step * steps[visibility]);
+      const pixel = blendPixels(
+        sampleMap(skin, column, row),
+        samplePhoto(column, row),
+        photoWeight | 0,
+      );
+      pixels[texel] = blendPixels(
+        pixels[texel],
+        pixel,
+        (256 * (values[skinWeight] + step * steps[skinWeight])) | 0,
+      );
+    }
+  };
+}
+
+/** Paints the torso, and the base of the neck over the skin that is already in `atlas`. */
+export function paintBody(
+  atlas: Atlas,
+  { asset, parsed, head }: FittedPortrait,
+  skinColor: Rgb,
+): void {
+  const map = createBodyMap(parsed, head.body);
+  const clothes = continueClothes(map, skinColor.map((value) => value * CLOTHES.neckShade) as Rgb);
+  const samplePhoto = createPhotoSampler(parsed, head.body.camera);
+  const fabric = packFields(clothes.fabricColors);
+  const textures = {
+    weights: packFields([map.known, clothes.opening, map.skin], 255),
+    fabric,
+    opening: packFields(clothes.openingColors),
+    skin: packFields(clothes.skinColors),
+    tile: createFabricTile(clothes.fabric, (column, row) =>
+      addPixels(samplePhoto(column, row), sampleMap(fabric, column, row), -1, 1),
+    ),
+  };
+  const attributes = computeBodyAttributes(asset, head);
+  const neckIndices = selectPartIndices(asset, HEAD_PART.skin).filter((_, index, indices) => {
+    const start = index - (index % 3);
+    const getOpacity = (corner: number): number =>
+      attributes[indices[start + corner] * BODY_ATTRIBUTE_COUNT + skinWeight];
+    return getOpacity(0) + getOpacity(1) + getOpacity(2) > 0;
+  });
+  const { uvs } = asset;
+  paintLayers(atlas, { uvs, attributes, indices: neckIndices }, [
+    createNeckShader(atlas, textures, samplePhoto),
+  ]);
+  paintLayers(atlas, { uvs, attributes, indices: selectPartIndices(asset, HEAD_PART.torso) }, [
+    createTorsoShader(atlas, textures, samplePhoto),
+  ]);
+}
