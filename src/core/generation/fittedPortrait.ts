@@ -2,7 +2,7 @@ import type { Landmarks } from '../detection/landmarks';
 import type { HeadAsset } from '../mesh/headAsset';
 import type { RgbaImage } from '../raster/image';
 import type { PhotoCamera } from './camera/photoCamera';
-import type { PhotoAnalysis } from './parsing/analyzePhoto';
+import type { FaceColors } from './light/faceColors';
 import type { FaceShape } from './shape/faceShape';
 import type { FittedHead } from './shape/fitShape';
 import type { ParsedPhoto } from './parsing/parsedPhoto';
@@ -13,7 +13,7 @@ export interface FittedPortrait {
   /** The crop after `correctLight`. */
   photo: RgbaImage;
   parsed: ParsedPhoto;
-  analysis: PhotoAnalysis;
+  colors: FaceColors;
   /** In photo coordinates; null if the landmark model finds no face in the outlines. */
   landmarks: Landmarks | null;
   camera: PhotoCamera;

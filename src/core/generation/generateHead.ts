@@ -7,13 +7,13 @@ import type { RgbaImage } from '../raster/image';
 import { fitCamera } from './camera/fitCamera';
 import { paintFeatures, rigHead } from './features/rigHead';
 import { buildOwnHair } from './hair/buildOwnHair';
-import { analyzePhoto } from './parsing/analyzePhoto';
+import { correctLight } from './light/correctLight';
+import { measureFaceColors } from './light/faceColors';
+import type { ParsedPhoto } from './parsing/parsedPhoto';
 import { estimateFaceShape } from './shape/faceShape';
 import { fitShape } from './shape/fitShape';
 import { viewAtlasImage } from './texture/atlas';
 import { bakeAtlas } from './texture/bakeAtlas';
-import { correctLight } from './texture/lighting';
-import type { ParsedPhoto } from './parsing/parsedPhoto';
 
 export interface GenericHead {
   asset: HeadAsset;
@@ -41,20 +41,11 @@ export function* generateHeadInSteps(
   const { fit, landmarks } = source;
   const camera = fitCamera(asset, fit, landmarks, source.parsed.masks);
   const shape = estimateFaceShape(asset, fit, camera);
-  const photo = correctLight(source.parsed.photo, shape);
-  const analysis = analyzePhoto(photo, source.parsed.masks.person, shape);
-  yield;
   const head = fitShape(asset, shape, source.parsed);
-  const portrait = {
-    asset,
-    photo,
-    parsed: { ...source.parsed, photo },
-    analysis,
-    landmarks,
-    camera,
-    shape,
-    head,
-  };
+  yield;
+  const parsed = correctLight(asset, source.parsed, shape, head);
+  const colors = measureFaceColors(parsed, shape);
+  const portrait = { asset, photo: parsed.photo, parsed, colors, landmarks, camera, shape, head };
   yield;
   const features = rigHead(portrait);
   const hair = buildOwnHair(portrait);
@@ -71,8 +62,8 @@ export function* generateHeadInSteps(
       ...features.shading,
       ...head.grid,
       ...hair.mesh,
-      hairColor: hair.hairColor ?? analysis.hairColor,
-      skinColor: analysis.skinColor,
+      hairColor: hair.hairColor ?? colors.brow,
+      skinColor: colors.skin,
     },
     atlas: viewAtlasImage(atlas.pixels),
     hairTexture: hair.texture,

@@ -1,4 +1,5 @@
 import type { Point } from '../../types/layout';
+import { blurField } from './blur';
 
 // A field is a square, row-major `Float32Array`. Cell centres are at integer coordinates.
 
@@ -52,34 +53,74 @@ export function fillPolygons(size: number, polygons: Point[][]): Float32Array {
   return field;
 }
 
+/** A blurred weight under this is the rounding error of the running sum. */
+const MIN_WEIGHT_SUM = 1e-4;
+
+/** Returns the sums of `field` times `weights` over blocks of 2×2 cells. */
+function sumBlocks(field: Float32Array, weights: Float32Array | null, size: number): Float32Array {
+  const sums = new Float32Array(field.length / 4);
+  for (let row = 0, cell = 0; row < size; row++) {
+    const start = (row >> 1) * (size >> 1);
+    for (let column = 0; column < size; column++, cell++) {
+      sums[start + (column >> 1)] += weights ? field[cell] * weights[cell] : field[cell];
+    }
+  }
+  return sums;
+}
+
+/** Divides `field` in place, and returns it. A cell whose divisor is not positive becomes 0. */
+function divideField(field: Float32Array, divisors: Float32Array): Float32Array {
+  for (let cell = 0; cell < field.length; cell++)
+    field[cell] = divisors[cell] > 0 ? field[cell] / divisors[cell] : 0;
+  return field;
+}
+
 /**
  * Returns `channels` with the cells whose weight is under 1 interpolated from the others, by
  * push-pull over an image pyramid. The side length must be a power of two.
  */
 export function inpaintFields(channels: Float32Array[], weights: Float32Array): Float32Array[] {
-  const size = Math.sqrt(weights.length);
+  const size = Math.sqrt(weights.length) | 0;
   if (size === 1) return channels;
-  const coarseSize = size / 2;
-  const weightSums = new Float32Array(coarseSize * coarseSize);
-  const coarseChannels = channels.map((channel, channelIndex) => {
-    const sums = new Float32Array(weightSums.length);
+  const weightSums = sumBlocks(weights, null, size);
+  const coarseChannels = channels.map((channel) =>
+    divideField(sumBlocks(channel, weights, size), weightSums),
+  );
+  for (let cell = 0; cell < weightSums.length; cell++)
+    weightSums[cell] = Math.min(1, weightSums[cell] / 2);
+  return inpaintFields(coarseChannels, weightSums).map((coarse, channelIndex) => {
+    const field = channels[channelIndex].slice();
     for (let row = 0, cell = 0; row < size; row++) {
       for (let column = 0; column < size; column++, cell++) {
-        const coarseCell = (row >> 1) * coarseSize + (column >> 1);
-        sums[coarseCell] += channel[cell] * weights[cell];
-        if (channelIndex === 0) weightSums[coarseCell] += weights[cell];
+        if (weights[cell] >= 1) continue;
+        const estimate =
+          size === 2
+            ? coarse[0]
+            : sampleField(coarse, size >> 1, column / 2 - 0.25, row / 2 - 0.25);
+        field[cell] = estimate + (field[cell] - estimate) * weights[cell];
       }
     }
-    return sums.map((sum, cell) => (weightSums[cell] > 0 ? sum / weightSums[cell] : 0));
+    return field;
   });
-  const coarseWeights = weightSums.map((sum) => Math.min(1, sum / 2));
-  return inpaintFields(coarseChannels, coarseWeights).map((coarse, channelIndex) =>
-    createField(size, (cell, column, row) => {
-      const estimate =
-        size === 2 ? coarse[0] : sampleField(coarse, coarseSize, column / 2 - 0.25, row / 2 - 0.25);
-      return estimate + (channels[channelIndex][cell] - estimate) * weights[cell];
-    }),
-  );
+}
+
+/** Returns the means of `channels` under `weights` within about `radius` cells, inpainted elsewhere. */
+export function extendFields(
+  channels: Float32Array[],
+  weights: Float32Array,
+  radius: number,
+): Float32Array[] {
+  const weightSums = blurField(weights, radius, 2);
+  const products = new Float32Array(weights.length);
+  const means = channels.map((channel) => {
+    for (let cell = 0; cell < products.length; cell++)
+      products[cell] = channel[cell] * weights[cell];
+    return divideField(blurField(products, radius, 2), weightSums);
+  });
+  for (let cell = 0; cell < weightSums.length; cell++) {
+    weightSums[cell] = weightSums[cell] < MIN_WEIGHT_SUM ? 0 : Math.min(1, 2 * weightSums[cell]);
+  }
+  return inpaintFields(means, weightSums);
 }
 
 /** Returns 1 for the cells of `field` above 0.5 that are connected to a positive cell of `seeds`. */

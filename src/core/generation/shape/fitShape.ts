@@ -2,9 +2,8 @@ import type { HeadAsset } from '../../mesh/headAsset';
 import { computeVertexNormals } from '../../mesh/normals';
 import { fitBody, type FittedBody } from '../body/fitBody';
 import { shapeBody } from '../body/shapeBody';
-import { projectMesh } from '../camera/projectMesh';
+import { projectMesh, type MeshProjection } from '../camera/projectMesh';
 import type { ParsedPhoto } from '../parsing/parsedPhoto';
-import { projectSurface, type ProjectedSurface } from '../texture/projection';
 import { deformHead, type DeformedHead } from './deformHead';
 import type { FaceShape } from './faceShape';
 import { estimateBeardWeight, fitBeard } from './fitBeard';
@@ -13,7 +12,8 @@ import { fitSkull } from './fitSkull';
 import { isFaceSegmented } from './silhouetteRays';
 import { computeViewOffsets } from './viewOffsets';
 
-export interface FittedHead extends DeformedHead, ProjectedSurface {
+export interface FittedHead extends DeformedHead, MeshProjection {
+  normals: Float32Array;
   /** 0 for a shaven chin and 1 for a bearded one. */
   beardWeight: number;
   body: FittedBody;
@@ -38,6 +38,7 @@ export function fitShape(asset: HeadAsset, shape: FaceShape, parsed: ParsedPhoto
     ...deformed,
     beardWeight,
     body,
-    ...projectSurface(positions, normals, shape.camera, viewOffsets),
+    normals,
+    ...projectMesh(shape.camera, positions, normals, viewOffsets),
   };
 }

@@ -1,55 +1,58 @@
+import { ATLAS_HEIGHT, ATLAS_SIZE } from '../../../constants/headSpace';
 import type { Steps } from '../../../types/steps';
 import { HEAD_PART } from '../../mesh/headAsset';
-import { createSolidImage } from '../../raster/image';
-import { measureEye } from '../features/measureEye';
 import { removeTeeth } from '../features/removeTeeth';
 import type { FittedPortrait } from '../fittedPortrait';
 import { paintLayers, selectPartIndices, type Atlas } from './atlas';
-import { computeSkinFill, maskSamples } from './colorFill';
-import { getSkinTile } from './detailTiles';
-import { createPhotoLayers, createSkinLayer } from './layers';
-import { createLightingCorrection, liftCheekShading } from './lighting';
-import { mirrorHiddenSide } from './mirrorHiddenSide';
-import { createPhotoMasks } from './photoMasks';
-import { computeHeadPhotoWeights } from './photoWeights';
+import { createDetailTiles } from './detailTiles';
+import { paintHiddenBrows } from './paintBrows';
+import { computePhotoWeights } from './photoWeights';
 import { computeRimShades } from './rimShades';
-import { createAttributes, setSkinAttributes } from './vertexAttributes';
+import { computeSkinFill, sampleSkin } from './skinFill';
+import { createSkinGrid } from './skinGrid';
+import { composeSkin, createProjectionLayer, SKIN_ATTRIBUTE } from './skinLayers';
+import { SKIN } from './skinParameters';
+
+function createAttributes({ asset, head, shape }: FittedPortrait): Float32Array {
+  const { columnsPerRadian, rowsPerTexel } = SKIN.detail;
+  const attributes = new Float32Array(asset.parts.length * SKIN_ATTRIBUTE.count);
+  for (
+    let vertex = 0, start = 0;
+    start < attributes.length;
+    vertex++, start += SKIN_ATTRIBUTE.count
+  ) {
+    const azimuth = Math.atan2(
+      Math.abs(head.positions[vertex * 3]),
+      head.positions[vertex * 3 + 2],
+    );
+    attributes[start + SKIN_ATTRIBUTE.photoX] = head.photoPoints[vertex * 2];
+    attributes[start + SKIN_ATTRIBUTE.photoY] = head.photoPoints[vertex * 2 + 1];
+    attributes[start + SKIN_ATTRIBUTE.tileColumn] =
+      (Math.PI + Math.sign(asset.uvs[vertex * 2] - 0.5) * azimuth) * columnsPerRadian;
+    attributes[start + SKIN_ATTRIBUTE.tileRow] =
+      asset.uvs[vertex * 2 + 1] * ATLAS_HEIGHT * rowsPerTexel;
+  }
+  return attributes;
+}
 
 /** Paints the skin of the bare head, and returns the `rimShades` of `FaceMesh`. */
 export function* paintSkin(atlas: Atlas, portrait: FittedPortrait): Steps<Uint8Array> {
-  const { asset, shape, analysis, head } = portrait;
-  const photo = removeTeeth(portrait.photo, shape);
-  const masks = createPhotoMasks(analysis);
-  const eyes = [measureEye(photo, shape, 'eyeL'), measureEye(photo, shape, 'eyeR')];
-  const gains = createLightingCorrection(analysis, shape)(head);
-  const weights = computeHeadPhotoWeights(asset, head, analysis);
-  const samples = { surface: head, weights, gains: gains.slice() };
-  liftCheekShading(samples.gains, head, analysis);
+  const { asset, photo, shape } = portrait;
+  const indices = selectPartIndices(asset, HEAD_PART.skin);
+  const grid = createSkinGrid(portrait, indices);
+  const weights = computePhotoWeights(portrait, grid);
   yield;
-  const attributes = createAttributes(samples);
-  const skinFill = computeSkinFill(asset, maskSamples(samples, masks.fillSource), analysis);
-  setSkinAttributes(attributes, asset, skinFill, eyes);
-  const skinLayer = createSkinLayer(atlas, getSkinTile());
-  const skin = { uvs: asset.uvs, indices: selectPartIndices(asset, HEAD_PART.skin), attributes };
-  const { pixels } = atlas;
-  const photoLayers = createPhotoLayers(photo, shape.camera, [{ pixels, mask: masks.bare }]);
-  if (masks.hiddenBrows) {
-    const target = { pixels, mask: masks.hiddenBrows };
-    photoLayers.push(
-      ...createPhotoLayers(createSolidImage(analysis.hairColor), shape.camera, [target]),
-    );
-  }
+  const samples = sampleSkin(portrait, grid, weights);
+  const fill = computeSkinFill(portrait, grid, weights, samples);
+  const tiles = createDetailTiles(photo, grid, samples);
   yield;
-  paintLayers(atlas, skin, [skinLayer, ...photoLayers]);
-  mirrorHiddenSide(atlas, skin, head, shape);
-  const { symmetry } = shape;
-  return computeRimShades({
-    asset,
-    head,
-    analysis,
-    symmetry,
-    attributes,
-    photoMask: masks.ownHair,
-    gains,
-  });
+  const texels = {
+    photoPixels: new Int32Array(ATLAS_SIZE ** 2),
+    tileCells: new Uint16Array(ATLAS_SIZE ** 2),
+  };
+  const mesh = { uvs: asset.uvs, indices, attributes: createAttributes(portrait) };
+  paintLayers(atlas, mesh, [createProjectionLayer(removeTeeth(photo, shape), texels)]);
+  composeSkin(atlas.pixels, texels, weights, fill, tiles);
+  paintHiddenBrows(atlas.pixels, portrait, weights);
+  return computeRimShades(portrait, grid, weights, fill);
 }

@@ -1,0 +1,120 @@
+/**
+ * Positions and lengths are in head space units on the generic head, radii are in cells of the grid
+ * that they blur, and a ramp is the argument of `applyRamp`. The values were chosen by comparing
+ * renders with photos.
+ */
+export const SKIN = {
+  /** Ellipses on the front of the face, mirrored about X = 0. */
+  regions: {
+    eye: { x: 0.32, y: 0.01, radiusX: 0.21, radiusY: 0.115 },
+    brow: { x: 0.36, y: 0.19, radiusX: 0.29, radiusY: 0.12 },
+    nose: { x: 0, y: -0.25, radiusX: 0.28, radiusY: 0.38 },
+    nostrils: { x: 0, y: -0.42, radiusX: 0.2, radiusY: 0.09 },
+    mouth: { x: 0, y: -0.68, radiusX: 0.33, radiusY: 0.16 },
+    lips: { x: 0, y: -0.685, radiusX: 0.24, radiusY: 0.1 },
+  },
+  /** Over the distance from a region's centre, in radii, and over Z. */
+  regionEdgeRamp: [1.2, 0.9],
+  regionDepthRamp: [0.5, 0.65],
+
+  /** The skin around an ear, onto which a misaligned photo would put a second ear. */
+  earSurround: { y: -0.18, radiusY: 0.42, radiusZ: 0.28, sideRamp: [0.4, 0.5] },
+
+  /** Where a beard can grow: under the cheekbone, before the ear and above the throat. */
+  beardZone: {
+    topRamp: [-0.05, -0.3],
+    /** Over Z plus `backSlope` times the depth below the earlobe at `lobeY`. */
+    backRamp: [0.02, 0.24],
+    backSlope: -0.25,
+    lobeY: -0.55,
+    /** Over the share of a vertex that follows the torso. */
+    throatRamp: [0.45, 0.08],
+  },
+
+  mask: {
+    /** Keeps the photo this far from anything that is not skin. */
+    erosionRadius: 1,
+    erosionRamp: [0.7, 0.97],
+    featherRadius: 2,
+    featherRamp: [0.45, 0.98],
+    /** The rectangle before the eyes in which accessories stay on the face. */
+    spectacles: { halfWidth: 0.62, minY: -0.36, maxY: 0.26, z: 0.9 },
+    /** Over the share of the lower face under an accessory or cloth: a face mask stays on. */
+    faceCoveringRamp: [0.5, 0.6],
+    /** Body skin further than this from the neck's axis and above `minY` is a hand. */
+    hand: { minX: 0.75, minY: -1.1, areaRamp: [0.02, 0.06] },
+  },
+
+  /** Over the cosine between the normal and the camera's direction. */
+  facing: {
+    skinRamp: [0.22, 0.55],
+    beardRamp: [0.12, 0.42],
+    /** Over the amount by which the mirror image faces the camera more. */
+    mirrorRamp: [0.22, 0.42],
+    blurRadius: 4,
+    /** A vertex further than this behind the nearest surface is hidden. */
+    depthTolerance: 0.1,
+  },
+
+  fill: {
+    blurRadius: 4,
+    /** The photo's colours fade to the skin tone over this radius. */
+    reachRadius: 13,
+    reachRamp: [0, 0.45],
+    toneQuantiles: [0.3, 0.8],
+    /** Limit of the log ratio by which mirrored texels are matched to their new surroundings. */
+    maxMirrorCorrection: 0.5,
+    /** Standard deviations of the luma, relative to its mean. */
+    skinContrastRange: [0.012, 0.05],
+    maxBeardContrast: 0.32,
+    /** A cell is beard by its luma relative to the skin's, or by its contrast. */
+    beardDarknessRamp: [0.75, 0.5],
+    beardContrastRamp: [0.04, 0.09],
+    /** Brightness of a closed eyelid relative to the skin around it. */
+    eyelidShade: 0.92,
+    /** Exponents for the skin's channel ratios, which leave a monochrome photo monochrome. */
+    saturation: { perShade: 0.7, ear: 0.12, lips: 0.5 },
+    lipShade: 0.8,
+  },
+
+  /** The light that is drawn where the photo shows nothing. */
+  shading: {
+    /** Exponents of the ambient occlusion; an ear's folds need stronger shading. */
+    occlusion: 0.85,
+    earOcclusion: 1.7,
+    earGain: 1.16,
+    topLight: 0.08,
+    /** Darkening of the jaw's underside and of the neck below it, which outlines the jaw. */
+    jawShadow: 0.22,
+    undersideRamp: [-0.25, -0.75],
+    neckShadowRamp: [0.7, 0.05],
+    neckDepthRamp: [-0.3, 0.1],
+  },
+
+  /** A detail tile has the photo's scale on the side of the head. */
+  detail: {
+    columnsPerRadian: 220,
+    rowsPerTexel: 0.75,
+    patchSize: 32,
+    minFacing: 0.55,
+    maxDeviation: 2.2,
+  },
+
+  brows: {
+    /** Over the photo's mean weight along a brow. */
+    hiddenRamp: [0.8, 0.5],
+    hairCount: 420,
+    /** In texels. */
+    halfHeight: 12,
+    hairLength: 16,
+    opacity: 0.22,
+    maxLumaRatio: 0.55,
+  },
+
+  rim: {
+    minShade: 0.5,
+    /** The shade of edge-on skin where the photo gives no measurement, over the normal's Z. */
+    typicalShade: 0.8,
+    normalRamp: [0.6, 0.05],
+  },
+} as const;
