@@ -34,8 +34,6 @@ const PAIRED_UNITS: Partial<Record<TargetPairName, ActionUnit>> = {
     fields: [
       [muscles.raiseCorner, 1],
       [muscles.raiseCheek, 0.7],
-      // The lips touch at different depths, so a sloping lip line would otherwise gape from the side.
-      [muscles.dropLowerLip, -0.17],
     ],
   },
   mouthFrown: { fields: [[muscles.lowerCorner, 1]] },

@@ -108,7 +108,7 @@ export const raiseCheek: MuscleField = (position) => {
 };
 
 export const raiseCorner: MuscleField = (position) =>
-  pullCorner(position, new Vector3(0.066, 0.068, -0.06));
+  pullCorner(position, new Vector3(0.068, 0.076, -0.06));
 
 export const lowerCorner: MuscleField = (position) =>
   pullCorner(position, new Vector3(0.008, -0.066, -0.005));

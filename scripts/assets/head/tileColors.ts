@@ -15,7 +15,7 @@ const ENAMEL_COLOR = new Vector3(240, 229, 213);
 const INCISAL_COLOR = new Vector3(205, 196, 190);
 const DENTINE_COLOR = new Vector3(222, 194, 162);
 const INTERDENTAL_COLOR = new Vector3(140, 92, 70);
-const GUM_COLOR = new Vector3(200, 116, 114);
+const GUM_COLOR = new Vector3(196, 120, 116);
 const TONGUE_COLOR = new Vector3(214, 116, 122);
 const TONGUE_SHEEN_COLOR = new Vector3(240, 184, 184);
 const INNER_LIP_COLOR = new Vector3(128, 52, 54);
@@ -30,7 +30,7 @@ export function computeTeethColor(arch: DentalArch, { x: u, y: v }: Vector2): Ve
   const { toothIndex, offset, edgeInset } = locateTooth(arch, distance);
   const edgeDistance = v * ARCH_HEIGHT;
   const height = edgeDistance + edgeInset - arch.edgeInsets[toothIndex];
-  const gumDistance = 0.104 - 0.005 * toothIndex - 0.034 * Math.abs(offset) ** 3 - height;
+  const gumDistance = 0.104 - 0.005 * toothIndex - 0.026 * Math.abs(offset) ** 2.4 - height;
   const borderDistance =
     ((1 - Math.abs(offset)) * (arch.borders[toothIndex + 1] - arch.borders[toothIndex])) / 2;
   // Each tooth behind the incisors stands in the shadow of the one before it.

@@ -22,6 +22,8 @@ const PARTING = {
   chinRatio: 0.63,
   /** Motion of a lip's outer edge relative to its inner edge. */
   outerEdgeRatio: 0.9,
+  /** The share by which the closed lips' line approaches a parabola. */
+  lineSmoothing: 0.6,
 };
 
 /** Returns the gap between the lips at `sideRatio`, from -1 at one corner to 1 at the other. */
@@ -65,6 +67,13 @@ export function closeMouth(points: Point[], mouthGap: number): void {
     point.y += jawGap * lerp(PARTING.cornerRatio, isUpper ? 0 : 1, jawProfile);
     point.y += lipGap * (isUpper ? -upperShare : 1 - upperShare);
   });
+  // Parted lips curve more than the line along which they close.
+  const middleY = (mouth[11].y + mouth[14].y) / 2;
+  for (const point of [10, 12, 13, 15].map((index) => mouth[index])) {
+    const sideRatio = getSideRatio(corners, point.x);
+    const lineY = lerp(middleY, mouth[sideRatio < 0 ? 0 : 6].y, Math.min(1, sideRatio ** 2));
+    point.y = lerp(point.y, lineY, PARTING.lineSmoothing);
+  }
   getGroupControls(points, 'contour').forEach((point, index) => {
     point.y += jawGap * PARTING.chinRatio * smoothstep(5, 1, Math.abs(index - 9));
   });

@@ -1,14 +1,15 @@
 import type { Point } from '../../../types/layout';
+import { measureDistance } from '../../layout/geometry';
 import { clamp, lerp } from '../../math';
 import { computeLuma } from '../../raster/image';
 import { computeMean } from '../../raster/profile';
 import type { EyeAppearance } from './measureEye';
-import { getLowerY, getUpperY, measureInset, type ViewSampler } from './opening';
+import { getLowerY, getSideRatio, getUpperY, measureInset, type ViewSampler } from './opening';
 
 const IRIS_SEARCH = {
   /** The expected radius relative to the distance between the eye's corners. */
   radiusRatio: 0.215,
-  radiusFactors: [0.85, 0.9, 0.95, 1, 1.05, 1.1, 1.15],
+  radiusFactors: [0.9, 0.95, 1, 1.04, 1.08],
   /** The expected height of the centre, from the lower lid (0) to the upper lid (1). */
   heightRatio: 0.6,
   /** Greatest distance of the centre from the middle of the eye, relative to the eye's width. */
@@ -16,8 +17,8 @@ const IRIS_SEARCH = {
   /** Radii at which the limbus is probed, relative to its own. */
   innerProbe: 0.84,
   outerProbe: 1.16,
-  /** Loss of score for a centre that is one radius above or below the expected height. */
-  heightPenalty: 0.5,
+  /** Loss of score for a centre that is one radius from its first estimate. */
+  offsetPenalty: 0.8,
 };
 
 /** Directions from the centre to the limbus. The lids hide its top and its bottom. */
@@ -74,30 +75,23 @@ function scoreIris(sampleView: ViewSampler, eye: EyeAppearance, iris: Iris): num
     );
     const weight = clamp(inset / (0.15 * iris.radius), 0, 1);
     if (weight === 0) continue;
-    const inner = sampleLuma(direction, IRIS_SEARCH.innerProbe);
-    contrast += weight * (sampleLuma(direction, IRIS_SEARCH.outerProbe) - inner) * (1.3 - inner);
+    contrast +=
+      weight *
+      (sampleLuma(direction, IRIS_SEARCH.outerProbe) -
+        sampleLuma(direction, IRIS_SEARCH.innerProbe));
     totalWeight += weight;
   }
-  const heightError = (iris.y - getExpectedY(eye)) / iris.radius;
-  return contrast / (totalWeight + 3) - IRIS_SEARCH.heightPenalty * heightError ** 2;
+  return contrast / (totalWeight + 3);
 }
 
-/** Returns the iris of each of the two `eyes`. They share their radius and, nearly, their direction. */
-export function findIrises(sampleView: ViewSampler, eyes: EyeAppearance[]): Iris[] {
-  const width = computeMean(eyes.map(({ opening }) => opening.maxX - opening.minX));
-  const scorePair = (pair: Iris[]): number =>
-    computeMean(pair.map((iris, index) => scoreIris(sampleView, eyes[index], iris)));
-  const refineCenters = (pair: Iris[], step: number, stepCount: number): Iris[] =>
-    pair.map(({ x, y, radius }, index) =>
-      findBest(
-        listSteps(x, step, stepCount).flatMap((nextX) =>
-          listSteps(y, step, 2).map((nextY) => ({ x: nextX, y: nextY, radius })),
-        ),
-        (iris) => scoreIris(sampleView, eyes[index], iris),
-      ),
-    );
+function scorePair(sampleView: ViewSampler, eyes: EyeAppearance[], pair: Iris[]): number {
+  return computeMean(pair.map((iris, index) => scoreIris(sampleView, eyes[index], iris)));
+}
 
-  const directions = listSteps(0, (IRIS_SEARCH.maxOffsetRatio * width) / 10, 10).flatMap((offset) =>
+/** Returns irises of the typical size, in the common direction that has the most contrast. */
+function searchDirections(sampleView: ViewSampler, eyes: EyeAppearance[]): Iris[] {
+  const width = computeMean(eyes.map(({ opening }) => opening.maxX - opening.minX));
+  const pairs = listSteps(0, (IRIS_SEARCH.maxOffsetRatio * width) / 10, 10).flatMap((offset) =>
     // The outline includes the caruncle, so the iris lies a little towards the temple.
     listSteps(0.02 * width, 0.03 * width, 1).map((spread) =>
       eyes.map((eye, index) => ({
@@ -107,9 +101,42 @@ export function findIrises(sampleView: ViewSampler, eyes: EyeAppearance[]): Iris
       })),
     ),
   );
-  const coarsePair = refineCenters(findBest(directions, scorePair), 0.02 * width, 2);
-  const sizes = IRIS_SEARCH.radiusFactors.map((factor) =>
-    coarsePair.map((iris) => ({ ...iris, radius: iris.radius * factor })),
+  return findBest(pairs, (pair) => scorePair(sampleView, eyes, pair));
+}
+
+/**
+ * Returns the iris of the left and the right of `eyes`. The search starts from `detectedIrises`
+ * unless there are none or the user has moved an outline off them.
+ */
+export function findIrises(
+  sampleView: ViewSampler,
+  eyes: EyeAppearance[],
+  detectedIrises: Iris[] | null,
+): Iris[] {
+  const isInOutline = ({ x, y, radius }: Iris, index: number): boolean =>
+    Math.abs(getSideRatio(eyes[index].opening, x)) < 0.8 &&
+    measureInset(eyes[index].opening, x, y) > -0.3 * radius;
+  const estimates = detectedIrises?.every(isInOutline)
+    ? detectedIrises
+    : searchDirections(sampleView, eyes);
+  const meanRadius = computeMean(estimates.map(({ radius }) => radius));
+  const refineCenters = (pair: Point[], radius: number, stepRatio: number): Iris[] =>
+    pair.map((center, index) =>
+      findBest(
+        listSteps(center.x, stepRatio * radius, 2).flatMap((x) =>
+          listSteps(center.y, stepRatio * radius, 2).map((y) => ({ x, y, radius })),
+        ),
+        (iris) =>
+          scoreIris(sampleView, eyes[index], iris) -
+          IRIS_SEARCH.offsetPenalty * (measureDistance(iris, estimates[index]) / radius) ** 2,
+      ),
+    );
+  const centers = refineCenters(estimates, meanRadius, 0.1);
+  const sizedPair = findBest(
+    IRIS_SEARCH.radiusFactors.map((factor) =>
+      centers.map((iris) => ({ ...iris, radius: factor * meanRadius })),
+    ),
+    (pair) => scorePair(sampleView, eyes, pair),
   );
-  return refineCenters(findBest(sizes, scorePair), 0.008 * width, 2);
+  return refineCenters(sizedPair, sizedPair[0].radius, 0.04);
 }

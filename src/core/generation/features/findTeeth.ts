@@ -1,5 +1,5 @@
 import type { Rgb } from '../../../types/model';
-import { lerp, smoothstep } from '../../math';
+import { clamp, lerp, smoothstep } from '../../math';
 import { computeTrimmedMean } from '../../raster/image';
 import { computeMean } from '../../raster/profile';
 import {
@@ -17,7 +17,11 @@ const TEETH_SEARCH = {
   step: 0.004,
   /** The least visible height at which an arch is taken from the photo. */
   minUpperHeight: 0.04,
-  minLowerHeight: 0.025,
+  minLowerHeight: 0.012,
+  /** Enamel that starts further below the upper lip belongs to the lower teeth. */
+  maxGumHeight: 0.08,
+  /** A narrower band under the upper teeth, without lower teeth, is the lower lip. */
+  minBiteGap: 0.05,
   /** Incisors are seldom taller, so an edge below this is that of the lower teeth. */
   maxCrownHeight: 0.105,
   /** Candidates for the rise of the biting edge from its middle to the mouth's corners. */
@@ -31,6 +35,8 @@ const COLUMN_RATIOS = [
 ];
 
 export interface PhotoTeeth {
+  /** The mouth's opening without the inner side of a lower lip that touches the upper teeth. */
+  opening: Opening;
   enamelColor: Rgb;
   /** Returns the height in view space of the upper teeth's biting edge. */
   getEdgeY(x: number): number;
@@ -40,9 +46,20 @@ export interface PhotoTeeth {
 }
 
 /** Returns 1 for a colour as bright as `enamelColor` and no redder, and 0 for gums, tongue and shadow. */
-export function computeEnamelWeight(color: ArrayLike<number>, enamelColor: Rgb): number {
+function computeEnamelWeight(color: ArrayLike<number>, enamelColor: Rgb): number {
   const redness = color[0] / (color[1] + 1) - enamelColor[0] / (enamelColor[1] + 1);
-  return smoothstep(0.25, 0.9, color[1] / (enamelColor[1] + 1)) * smoothstep(0.5, 0.15, redness);
+  return smoothstep(0.25, 0.9, color[1] / (enamelColor[1] + 1)) * smoothstep(0.38, 0.12, redness);
+}
+
+function raiseLowerEdge(opening: Opening, getMinY: (x: number) => number): Opening {
+  const lowerEdge = opening.lowerEdge.map((y, column, { length }) =>
+    clamp(
+      getMinY(lerp(opening.minX, opening.maxX, column / (length - 1))),
+      y,
+      (y + opening.upperEdge[column]) / 2,
+    ),
+  );
+  return { ...opening, lowerEdge };
 }
 
 /** Locates the teeth in the photographed mouth, whose midline is at `middleX`. Returns null if too little shows. */
@@ -86,7 +103,7 @@ export function findTeeth(
   for (const rise of TEETH_SEARCH.edgeRises) {
     const profile = measureProfile(rise);
     const crownRow = profile.findIndex((weight) => weight > 0.4);
-    if (crownRow < 0 || crownRow * step > 0.05) continue;
+    if (crownRow < 0 || crownRow * step > TEETH_SEARCH.maxGumHeight) continue;
     for (let row = crownRow + 2; row < profile.length - 2 && profile[row - 2] > 0.3; row++) {
       const drop = profile[row - 2] - Math.min(profile[row + 1], profile[row + 2]);
       const score =
@@ -101,11 +118,17 @@ export function findTeeth(
   const hasLowerTeeth =
     lowerProfile.filter((weight) => weight > 0.25).length * step >= TEETH_SEARCH.minLowerHeight;
   const gapRowCount = lowerProfile.findIndex((weight) => weight > 0.25);
+  // Without a gap, the lower teeth continue behind the upper ones.
+  const biteRowCount = gapRowCount === 0 ? -3 : gapRowCount + 1;
+  const biteGap = step * (hasLowerTeeth ? biteRowCount : lowerProfile.length + 4);
+  const getEdgeY = (x: number): number =>
+    getCurveY(best.row * step, best.rise, clamp(x, opening.minX, opening.maxX));
+  const touchesLip = !hasLowerTeeth && biteGap < TEETH_SEARCH.minBiteGap;
   return {
+    opening: touchesLip ? raiseLowerEdge(opening, getEdgeY) : opening,
     enamelColor,
-    getEdgeY: (x) => getCurveY(best.row * step, best.rise, x),
-    biteGap:
-      step * (gapRowCount < 0 ? lowerProfile.length + 3 : gapRowCount === 0 ? -3 : gapRowCount + 1),
+    getEdgeY,
+    biteGap,
     hasLowerTeeth,
   };
 }

@@ -1,24 +1,18 @@
 import { MORPH_TARGET_INDICES } from '../../../data/morphTargets';
 import type { EyeSide } from '../../../types/animation';
+import { measureIris } from '../../detection/landmarks';
 import { measureDistance } from '../../layout/geometry';
-import { sampleOutline } from '../../layout/outline';
 import { clamp } from '../../math';
 import { EYE_SIDES, getEyeballRange, measureEyeball, type Sphere } from '../../mesh/eyeballs';
 import { HEAD_PART } from '../../mesh/headAsset';
 import { getTargetEntries } from '../../mesh/morphEntries';
 import { computeMean } from '../../raster/profile';
+import { mapPhotoToView } from '../camera/photoCamera';
 import type { FittedPortrait } from '../fittedPortrait';
 import { getGroupControls, readControls, type Point3 } from '../shape/controls';
 import { findIrises, type Iris } from './findIrises';
-import { measureEye, type EyeAppearance } from './measureEye';
-import {
-  createOpening,
-  createViewSampler,
-  getLowerY,
-  getSideRatio,
-  getUpperY,
-  type Opening,
-} from './opening';
+import { createEyeOpening, EYE_GROUP_IDS, measureEye, type EyeAppearance } from './measureEye';
+import { createViewSampler, getLowerY, getSideRatio, getUpperY, type Opening } from './opening';
 
 const EYE_FIT = {
   /** The eyeball's radius relative to the distance from its axis to the furthest point of the lids. */
@@ -31,7 +25,6 @@ const EYE_FIT = {
   marginClearance: 0.005,
 };
 
-const EYE_GROUP_IDS = ['eyeL', 'eyeR'] as const;
 const LID_ACTIONS = ['Blink', 'Squint', 'Wide', 'LookUp', 'LookDown'] as const;
 
 export interface FittedEye extends EyeAppearance {
@@ -104,14 +97,28 @@ function placeEyeball({ asset, head }: FittedPortrait, side: EyeSide, sphere: Sp
   }
 }
 
+function listDetectedIrises({ landmarks, camera }: FittedPortrait): Iris[] | null {
+  if (!landmarks) return null;
+  return EYE_GROUP_IDS.map((groupId) => {
+    const { center, radius } = measureIris(landmarks, groupId);
+    return {
+      ...mapPhotoToView(camera, center),
+      radius: radius / Math.hypot(camera.axisX.x, camera.axisX.y),
+    };
+  });
+}
+
 /**
  * Gives `portrait.head` spherical eyeballs that look straight ahead, wherever the photo looks.
  * Returns the eyes in the order of `EYE_SIDES`.
  */
 export function fitEyes(portrait: FittedPortrait): FittedEye[] {
   const { asset, photo, camera, shape, head } = portrait;
-  const eyes = EYE_GROUP_IDS.map((groupId) => measureEye(photo, shape, groupId));
-  const irises = findIrises(createViewSampler(photo, camera), eyes);
+  const sampleView = createViewSampler(photo, camera);
+  const eyes = EYE_GROUP_IDS.map((groupId) =>
+    measureEye(sampleView, createEyeOpening(shape.viewPoints, groupId)),
+  );
+  const irises = findIrises(sampleView, eyes, listDetectedIrises(portrait));
   // The offset that both irises share is the photo's gaze. The rest is the person's anatomy.
   const [leftRatio, rightRatio] = eyes.map(({ opening }, index) =>
     getSideRatio(opening, irises[index].x),
@@ -126,7 +133,7 @@ export function fitEyes(portrait: FittedPortrait): FittedEye[] {
   return EYE_GROUP_IDS.map((groupId, index) => {
     const [{ opening }, iris, side] = [eyes[index], irises[index], EYE_SIDES[index]];
     const points = getGroupControls(controls, groupId);
-    const restOpening = createOpening(sampleOutline({ groupId, points }));
+    const restOpening = createEyeOpening(controls, groupId);
     const restIrisRadius = iris.radius * (1 - camera.perspective * points[2].z);
     const { minX, maxX } = restOpening;
     const x = (minX + maxX + (side === 'left' ? spread : -spread) * (maxX - minX)) / 2;

@@ -11,6 +11,7 @@ import { blendTargets, getTargetEntries, OPEN_SMILE_INDEX } from '../../mesh/mor
 import type { FittedPortrait } from '../fittedPortrait';
 import { getControlIndex, getGroupControls, readControls } from '../shape/controls';
 import { computeMouthOpening, createSmileProfile } from './closeMouth';
+import type { Opening } from './opening';
 import { measureGapProfile } from './photoMouth';
 
 /** Lengths are in head space units. A lift is the height of a corner above the middle of the lips. */
@@ -20,6 +21,8 @@ const SMILE = {
   /** A smile's excess of half-width plus `liftGain` × lift, from which it counts as one and as a full one. */
   excessRange: { min: 0.015, max: 0.085 },
   liftGain: 0.6,
+  /** The lift of the generic head's `mouthSmile`. */
+  genericLift: 0.07,
   /** The rest of a smiling photo keeps this lift, because its texture keeps the smile's folds. */
   restLift: 0.02,
   /** The share of the excess width that relaxing removes, and the most that it removes. */
@@ -86,6 +89,18 @@ function addToTarget(
   }
 }
 
+/** Scales the vertical travel of the smile, which must first undo any downturn of the corners. */
+function amplifyLift({ asset, head }: FittedPortrait, gain: number): void {
+  for (const { suffix } of SIDES) {
+    const { deltas } = getTargetEntries(
+      asset,
+      head.morphDeltas,
+      MORPH_TARGET_INDICES[`mouthSmile${suffix}`],
+    );
+    for (let offset = 1; offset < deltas.length; offset += 3) deltas[offset] *= gain;
+  }
+}
+
 function relaxHead(portrait: FittedPortrait, smileWeight: number): void {
   const { asset, head } = portrait;
   const controls = readControls(head.positions, asset.controlIndices);
@@ -142,16 +157,18 @@ function relaxHead(portrait: FittedPortrait, smileWeight: number): void {
  * Relaxes `portrait.head`, which has the photo's smile with closed lips, to its rest. The smile
  * moves into the head's targets, so that happiness is the photographed shape.
  */
-export function fitSmile(portrait: FittedPortrait): FittedSmile {
+export function fitSmile(portrait: FittedPortrait, photoOpening: Opening): FittedSmile {
   const { asset, shape, head } = portrait;
   const mouth = getGroupControls(readControls(head.positions, asset.controlIndices), 'mouth');
-  const lift = Math.max(0, (mouth[0].y + mouth[6].y) / 2 - mouth[11].y);
+  const cornerHeight = (mouth[0].y + mouth[6].y) / 2 - mouth[11].y;
+  const lift = Math.max(0, cornerHeight);
   const excess = (mouth[6].x - mouth[0].x) / 2 - SMILE.neutralHalfWidth + SMILE.liftGain * lift;
   const photoSmileWeight = smoothstep(SMILE.excessRange.min, SMILE.excessRange.max, excess);
   const ownOpeningWeight =
     smoothstep(0.2, 0.6, photoSmileWeight) *
     smoothstep(SMILE.ownGapRange.min, SMILE.ownGapRange.max, shape.mouthGap);
 
+  if (cornerHeight < 0) amplifyLift(portrait, 1 + Math.min(0.5, -cornerHeight / SMILE.genericLift));
   const photographed = head.positions.slice();
   if (photoSmileWeight > 0) relaxHead(portrait, photoSmileWeight);
 
@@ -174,10 +191,14 @@ export function fitSmile(portrait: FittedPortrait): FittedSmile {
   );
   const [getDefaultGap, getPhotoGap] = [
     createSmileProfile(SMILE.defaultGap),
-    measureGapProfile(shape),
+    measureGapProfile(shape, photoOpening),
   ];
   const opening = computeMouthOpening(asset, closedSmile, (sideRatio) =>
-    lerp(getDefaultGap(sideRatio), getPhotoGap(sideRatio), ownOpeningWeight),
+    lerp(
+      getDefaultGap(sideRatio),
+      lerp(getPhotoGap(sideRatio), getPhotoGap(-sideRatio), shape.symmetry / 2),
+      ownOpeningWeight,
+    ),
   );
   addToTarget(
     portrait,

@@ -1,8 +1,7 @@
 import type { Point } from '../../../types/layout';
-import type { Rgb } from '../../../types/model';
 import { EXPRESSIONS } from '../../../data/expressions';
 import { createWeightArray } from '../../../data/morphTargets';
-import { clamp } from '../../math';
+import { clamp, RADIANS_PER_DEGREE } from '../../math';
 import { ARCH_GRID, listEdgeVertices, type ArchName } from '../../mesh/dentalArches';
 import { getSection } from '../../mesh/headAsset';
 import {
@@ -13,20 +12,20 @@ import {
 } from '../../mesh/morphEntries';
 import { projectToView } from '../camera/photoCamera';
 import type { FittedPortrait } from '../fittedPortrait';
-import { getGroupControls, readControls } from '../shape/controls';
-import { findTeeth } from './findTeeth';
+import { CONTROL, getGroupControls, readControls } from '../shape/controls';
+import type { PhotoTeeth } from './findTeeth';
 import type { FittedSmile } from './fitSmile';
-import { createViewSampler, type Opening } from './opening';
-import { computePhotoOpening, createMouthOpening } from './photoMouth';
+import { computePhotoOpening } from './photoMouth';
 
 /** Limits in head space units of the shift from the generic biting edge to the photographed one. */
 const EDGE_SHIFT_RANGE = { min: -0.045, max: 0.035 };
 
+/** Beyond this yaw of the photo, the far half of each arch is a mirror image of the near half. */
+const MIRROR_YAW = 16 * RADIANS_PER_DEGREE;
+
 const MIDDLE_COLUMN = (ARCH_GRID.columnCount - 1) / 2;
 
-export interface OwnTeeth {
-  opening: Opening;
-  enamelColor: Rgb;
+export interface OwnTeeth extends PhotoTeeth {
   /** For each arch that the photo shows, the view space position of each column's biting edge. */
   edges: Partial<Record<ArchName, Point[]>>;
 }
@@ -51,30 +50,36 @@ function placeTeeth({ asset, head }: FittedPortrait): void {
 export function fitTeeth(
   portrait: FittedPortrait,
   smile: FittedSmile,
-  lipColor: Rgb,
+  teeth: PhotoTeeth | null,
 ): OwnTeeth | null {
-  const { asset, photo, camera, shape, head } = portrait;
+  const { asset, camera, shape, head } = portrait;
   const { positions, morphDeltas } = head;
   placeTeeth(portrait);
-  if (shape.mouthGap === 0) return null;
-  const opening = createMouthOpening(shape);
-  const viewLip = getGroupControls(shape.viewPoints, 'mouth')[11];
-  const teeth = findTeeth(createViewSampler(photo, camera), opening, viewLip.x, lipColor);
   if (!teeth) return null;
+  const viewLip = shape.viewPoints[CONTROL.lipLine];
 
   // Projections are taken relative to the upper lip, which cancels the residual of the camera.
   const [restLip, lipOffset] = [positions, computePhotoOpening(asset, shape, positions)].map(
     (values) => getGroupControls(readControls(values, asset.controlIndices), 'mouth')[11],
   );
-  const projectedLip = projectToView(camera, { ...restLip, y: restLip.y + lipOffset.y });
+  const lip = { ...restLip, y: restLip.y + lipOffset.y };
+  const frontZ = positions[3 * listEdgeVertices(asset, 'upper')[MIDDLE_COLUMN] + 2];
+  // Vertical parallax is left out, so that the front view shows as much of the teeth as the photo.
+  const origin = {
+    x: viewLip.x - projectToView(camera, lip).x,
+    y: viewLip.y - projectToView(camera, { ...lip, z: frontZ }).y,
+  };
+  const farSide = Math.abs(camera.yaw) > MIRROR_YAW ? Math.sign(camera.yaw) : 0;
   const projectEdge = (arch: ArchName): Point[] =>
-    listEdgeVertices(asset, arch).map((vertex) => {
+    listEdgeVertices(asset, arch).map((ownVertex, column, vertices) => {
+      const vertex =
+        (column - MIDDLE_COLUMN) * farSide > 0 ? vertices[2 * MIDDLE_COLUMN - column] : ownVertex;
       const [x, y, z] = positions.subarray(3 * vertex, 3 * vertex + 3);
       const point = projectToView(camera, { x, y, z });
-      return { x: point.x + viewLip.x - projectedLip.x, y: point.y + viewLip.y - projectedLip.y };
+      return { x: origin.x + point.x, y: origin.y + point.y };
     });
 
-  const getEdgeY = (x: number): number => teeth.getEdgeY(clamp(x, opening.minX, opening.maxX));
+  const { getEdgeY } = teeth;
   const [upperEdge, lowerEdge] = [projectEdge('upper'), projectEdge('lower')];
   const shifts = upperEdge.map(({ x, y }) =>
     clamp(getEdgeY(x) - y, EDGE_SHIFT_RANGE.min, EDGE_SHIFT_RANGE.max),
@@ -105,5 +110,5 @@ export function fitTeeth(
   const edges: OwnTeeth['edges'] = { upper: upperEdge.map(({ x }) => ({ x, y: getEdgeY(x) })) };
   if (teeth.hasLowerTeeth)
     edges.lower = lowerEdge.map(({ x, y }) => ({ x, y: Math.min(y + photoShift, getEdgeY(x)) }));
-  return { opening, enamelColor: teeth.enamelColor, edges };
+  return { ...teeth, edges };
 }

@@ -1,18 +1,12 @@
+import type { Point } from '../../../types/layout';
 import type { Rgb } from '../../../types/model';
 import { sampleOutline } from '../../layout/outline';
-import { computeTrimmedMean, type RgbaImage } from '../../raster/image';
+import { computeTrimmedMean } from '../../raster/image';
 import { getGroupControls } from '../shape/controls';
-import type { FaceShape } from '../shape/faceShape';
-import {
-  createOpening,
-  createViewSampler,
-  getLowerY,
-  getUpperY,
-  sampleOpening,
-  type Opening,
-} from './opening';
+import { createOpening, sampleOpening, type Opening, type ViewSampler } from './opening';
 
-const LID_MARGIN = 0.004;
+/** In the order of `EYE_SIDES`. */
+export const EYE_GROUP_IDS = ['eyeL', 'eyeR'] as const;
 
 /** One photographed eye, in view space. */
 export interface EyeAppearance {
@@ -20,31 +14,13 @@ export interface EyeAppearance {
   scleraColor: Rgb;
 }
 
-/** Returns the height nearest to `y` at which the vertical line `x` meets a lid, not the eyeball. */
-export function clampToLids({ opening }: EyeAppearance, x: number, y: number): number {
-  if (x < opening.minX || x > opening.maxX) return y;
-  const [minY, maxY] = [getLowerY(opening, x), getUpperY(opening, x)];
-  const margin = Math.min(LID_MARGIN, (maxY - minY) / 4);
-  return y > (minY + maxY) / 2 ? Math.max(y, maxY + margin) : Math.min(y, minY - margin);
+export function createEyeOpening(controls: readonly Point[], groupId: 'eyeL' | 'eyeR'): Opening {
+  return createOpening(sampleOutline({ groupId, points: getGroupControls(controls, groupId) }));
 }
 
-export function measureEye(
-  photo: RgbaImage,
-  { camera, viewPoints }: FaceShape,
-  groupId: 'eyeL' | 'eyeR',
-): EyeAppearance {
-  const opening = createOpening(
-    sampleOutline({ groupId, points: getGroupControls(viewPoints, groupId) }),
-  );
-  const samples = sampleOpening(createViewSampler(photo, camera), opening, [0.15, 0.75]).slice(
-    4,
-    -4,
-  );
+export function measureEye(sampleView: ViewSampler, opening: Opening): EyeAppearance {
+  const samples = sampleOpening(sampleView, opening, [0.15, 0.75]).slice(4, -4).flat();
+  const colors = samples.map(({ color }) => color);
   // The iris covers about half of the opening, and catchlights are its brightest pixels.
-  const scleraColor = computeTrimmedMean(
-    samples.flat().map(({ color }) => color),
-    0.72,
-    0.95,
-  );
-  return { opening, scleraColor };
+  return { opening, scleraColor: computeTrimmedMean(colors, 0.72, 0.95) };
 }

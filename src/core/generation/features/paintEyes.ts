@@ -1,13 +1,21 @@
 import type { EyeSide } from '../../../types/animation';
 import type { Rgb } from '../../../types/model';
 import { sampleNoise } from '../../animation/curves';
+import { measureDistance } from '../../layout/geometry';
 import { clamp, lerp, smoothstep } from '../../math';
 import { EYE_SIDES } from '../../mesh/eyeballs';
 import { EYE_TILE_EXTENTS, FEATURE_TILES, NEUTRAL_EYE_SHADE } from '../../mesh/featureTiles';
 import { computeLuma, computeTrimmedMean } from '../../raster/image';
 import type { Atlas } from '../texture/atlas';
 import type { FittedEye } from './fitEyes';
-import { getLowerY, getSideRatio, getUpperY, measureInset, type ViewSampler } from './opening';
+import {
+  getLowerY,
+  getSideRatio,
+  getUpperY,
+  measureInset,
+  sampleOpening,
+  type ViewSampler,
+} from './opening';
 import { mixColor, paintTile, scaleColor } from './tilePainter';
 
 // The photographed eye is split into three layers, whose composite at rest is the photo again:
@@ -40,6 +48,18 @@ function computeLidShade({ opening, iris }: FittedEye, x: number, y: number): nu
     0.45 * (opening.maxY - opening.minY) + 1e-4,
   );
   return 1 - EYE_LAYERS.lidShadow * smoothstep(reach, 0, getUpperY(opening, x) - y);
+}
+
+/** Returns the colour of the sclera beside the iris, which the sclera behind the iris continues. */
+function measureAdjacentSclera(
+  sampleView: ViewSampler,
+  { opening, iris, scleraColor }: FittedEye,
+): Rgb {
+  const colors = sampleOpening(sampleView, opening, [0.2, 0.7])
+    .flat()
+    .filter((point) => Math.abs(measureDistance(point, iris) / iris.radius - 1.35) < 0.22)
+    .map(({ color }) => color);
+  return colors.length > 0 ? computeTrimmedMean(colors, 0.4, 0.95) : scleraColor;
 }
 
 /** Returns the colours of concentric rings from the pupil to the sclera, without shade or reflections. */
@@ -131,7 +151,7 @@ function paintShade(atlas: Atlas, sampleView: ViewSampler, eye: FittedEye, side:
     const y = lerp(getLowerY(opening, x), getUpperY(opening, x), heightRatio);
     const irisDistance = Math.sqrt((x - iris.x) ** 2 + 0.6 * (y - iris.y) ** 2) / iris.radius;
     const photoWeight = Math.max(
-      smoothstep(1.08, 1.5, irisDistance),
+      smoothstep(1.08, 1.65, irisDistance),
       smoothstep(0.8, 0.95, Math.abs(sideRatio)),
     );
     sampleView(x, y, sample);
@@ -191,5 +211,8 @@ function paintEye(atlas: Atlas, sampleView: ViewSampler, eye: FittedEye, side: E
 
 /** Paints the three tiles of each of `eyes`, which are in the order of `EYE_SIDES`. */
 export function paintEyes(atlas: Atlas, sampleView: ViewSampler, eyes: FittedEye[]): void {
-  EYE_SIDES.forEach((side, index) => paintEye(atlas, sampleView, eyes[index], side));
+  EYE_SIDES.forEach((side, index) => {
+    const scleraColor = measureAdjacentSclera(sampleView, eyes[index]);
+    paintEye(atlas, sampleView, { ...eyes[index], scleraColor }, side);
+  });
 }

@@ -61,17 +61,17 @@ function createColorTransfer(
   const minExposure = Math.max(whiteRatio, computeLuma(...lipColor) / REFERENCE_LIGHT.lipLuma);
   const exposure = ownTeeth
     ? whiteRatio
-    : clamp(minExposure ** 0.6, exposureRange.min, exposureRange.max);
+    : clamp(minExposure ** 0.7, exposureRange.min, exposureRange.max);
   const saturation = smoothstep(
     rednessRange.min,
     rednessRange.max,
     computeRedness(lipColor) - Math.min(0.15, computeRedness(scleraColor)),
   );
+  // A dim sclera is mostly tinted by the lids and the lashes, not by the light.
+  const castWeight = ownTeeth ? 1 : 0.35 * smoothstep(0.45, 0.9, whiteRatio);
   const gains = white.map((value, channel) => {
     const colorCast = clamp((value + 1) / referenceWhite[channel] / whiteRatio, 0.75, 1.25);
-    return (
-      exposure * lerp((value + 1) / whiteLuma, lerp(1, colorCast, ownTeeth ? 1 : 0.45), saturation)
-    );
+    return exposure * lerp((value + 1) / whiteLuma, lerp(1, colorCast, castWeight), saturation);
   });
   return (color) => {
     const luma = computeLuma(color[0], color[1], color[2]);
@@ -107,7 +107,7 @@ function projectArch(
     const facingWeight = smoothstep(
       0.1,
       0.35,
-      ((edge[index + 1].x - edge[index].x) * tile.width) / span,
+      (Math.abs(edge[index + 1].x - edge[index].x) * tile.width) / span,
     );
     return {
       x,

@@ -1,14 +1,16 @@
 import type { FaceMesh } from '../../mesh/faceMesh';
 import { computeLuma } from '../../raster/image';
 import type { FittedPortrait } from '../fittedPortrait';
+import { CONTROL } from '../shape/controls';
 import type { Atlas } from '../texture/atlas';
+import { findTeeth } from './findTeeth';
 import { fitEyes, type FittedEye } from './fitEyes';
 import { fitSmile } from './fitSmile';
 import { fitTeeth, type OwnTeeth } from './fitTeeth';
 import { createViewSampler } from './opening';
 import { paintEyes } from './paintEyes';
 import { paintMouth, type MouthLight } from './paintMouth';
-import { measureLipColor } from './removeTeeth';
+import { createMouthOpening, measureLipColor } from './photoMouth';
 
 interface RiggedFeatures {
   eyes: FittedEye[];
@@ -19,10 +21,17 @@ interface RiggedFeatures {
 
 /** Modifies the positions and the targets of `portrait.head`: its rest and smile, eyeballs and teeth. */
 export function rigHead(portrait: FittedPortrait): RiggedFeatures {
-  const smile = fitSmile(portrait);
+  const { photo, camera, shape } = portrait;
+  const sampleView = createViewSampler(photo, camera);
+  const lipColor = measureLipColor(sampleView, shape);
+  const opening = createMouthOpening(shape);
+  const teeth =
+    shape.mouthGap > 0
+      ? findTeeth(sampleView, opening, shape.viewPoints[CONTROL.lipLine].x, lipColor)
+      : null;
+  const smile = fitSmile(portrait, teeth?.opening ?? opening);
+  const ownTeeth = fitTeeth(portrait, smile, teeth);
   const eyes = fitEyes(portrait);
-  const lipColor = measureLipColor(portrait.photo, portrait.shape);
-  const ownTeeth = fitTeeth(portrait, smile, lipColor);
   const [scleraColor] = eyes
     .map((eye) => eye.scleraColor)
     .sort((first, second) => computeLuma(...second) - computeLuma(...first));

@@ -1,7 +1,7 @@
 import { ATLAS_HEIGHT, ATLAS_SIZE } from '../../../constants/headSpace';
 import type { Steps } from '../../../types/steps';
 import { HEAD_PART } from '../../mesh/headAsset';
-import { removeTeeth } from '../features/removeTeeth';
+import { removeFeatures } from '../features/removeFeatures';
 import type { FittedPortrait } from '../fittedPortrait';
 import { paintLayers, selectPartIndices, type Atlas } from './atlas';
 import { createDetailTiles } from './detailTiles';
@@ -51,7 +51,7 @@ export function* paintSkin(atlas: Atlas, portrait: FittedPortrait): Steps<Uint8A
     tileCells: new Uint16Array(ATLAS_SIZE ** 2),
   };
   const mesh = { uvs: asset.uvs, indices, attributes: createAttributes(portrait) };
-  paintLayers(atlas, mesh, [createProjectionLayer(removeTeeth(photo, shape), texels)]);
+  paintLayers(atlas, mesh, [createProjectionLayer(removeFeatures(photo, shape), texels)]);
   composeSkin(atlas.pixels, texels, weights, fill, tiles);
   paintHiddenBrows(atlas.pixels, portrait, weights);
   return computeRimShades(portrait, grid, weights, fill);
