@@ -9,6 +9,7 @@ import { colors } from './src/constants/theme';
 import { ModelStoreContext } from './src/contexts/ModelStoreContext';
 import { ProjectStoreContext } from './src/contexts/ProjectStoreContext';
 import { ServicesContext } from './src/contexts/ServicesContext';
+import { SpeechStoresContext } from './src/contexts/SpeechStoresContext';
 import { useAppFonts } from './src/hooks/common/useAppFonts';
 import { useProjectPersistence } from './src/hooks/projects/useProjectPersistence';
 import { ScreenStack } from './src/navigation/ScreenStack';
@@ -16,6 +17,7 @@ import { attachLogStorage } from './src/services/common/logger';
 import { showErrorToast } from './src/services/common/toast';
 import { createModelStore } from './src/stores/modelStore';
 import { createProjectStore } from './src/stores/projectStore';
+import { createSpeechStores } from './src/stores/speech/speechStore';
 import type { Services } from './src/types/services';
 
 /** Returns the root component, which reaches the device only through `services`. */
@@ -23,6 +25,7 @@ export function createApp(services: Services): ComponentType {
   void attachLogStorage(services.storage);
   const projectStore = createProjectStore(services.storage, showErrorToast);
   const modelStore = createModelStore(services, projectStore, showErrorToast);
+  const getSpeechStore = createSpeechStores(services, projectStore, showErrorToast);
   const { MediaWorkerHost } = services;
 
   return function App(): ReactElement | null {
@@ -40,7 +43,9 @@ export function createApp(services: Services): ComponentType {
               <ModelStoreContext value={modelStore}>
                 <StatusBar style="light" />
                 <ErrorBoundary>
-                  <ScreenStack onReady={() => setIsFirstScreenMounted(true)} />
+                  <SpeechStoresContext value={getSpeechStore}>
+                    <ScreenStack onReady={() => setIsFirstScreenMounted(true)} />
+                  </SpeechStoresContext>
                 </ErrorBoundary>
                 {isFirstScreenMounted && <MediaWorkerHost />}
                 <ToastHost />

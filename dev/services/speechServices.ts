@@ -8,7 +8,7 @@ import type {
 } from '../../src/types/speech';
 import { arePermissionsDenied } from './permissions';
 
-const MIME_TYPES = { mp3: 'audio/mpeg', wav: 'audio/wav' };
+const MIME_TYPES = { m4a: 'audio/mp4', mp3: 'audio/mpeg', wav: 'audio/wav' };
 
 /** A phone's recorder applies none of the browser's call processing. */
 const MICROPHONE_CONSTRAINTS = {

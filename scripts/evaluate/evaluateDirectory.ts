@@ -4,7 +4,7 @@ import { sampleOutline } from '../../src/core/layout/outline';
 import { validateLayout } from '../../src/core/layout/validation';
 import { PhotoImportError } from '../../src/services/photo/decodePickedPhoto';
 import type { MediaWorker } from '../../src/types/mediaWorker';
-import { detectFileVisemes } from '../support/speechFile';
+import { detectFileVisemes, speakFileText } from '../support/speechFile';
 import { createSheetRow, writeContactSheet } from './contactSheet';
 import { importFile, type ImportedFile } from './importFile';
 import type { PhotoPage } from './photoPage';
@@ -20,6 +20,7 @@ interface FileResult {
   summary: string;
   renders?: Record<string, Buffer>;
   sheetRow?: Buffer;
+  wavFile?: Buffer;
 }
 
 /** Returns the smooth outlines that the editor draws, as `[x, y]` in pixels of the source file. */
@@ -56,6 +57,8 @@ async function evaluatePhoto(services: EvaluationServices, filePath: string): Pr
 }
 
 async function evaluateFile(services: EvaluationServices, filePath: string): Promise<FileResult> {
+  if (/\.txt$/i.test(filePath))
+    return speakFileText(services.mediaWorker, readFileSync(filePath, 'utf8'));
   if (/\.wav$/i.test(filePath)) {
     const visemes = await detectFileVisemes(services.mediaWorker, readFileSync(filePath, 'base64'));
     return { report: visemes, summary: `visemeCount=${visemes.length}` };
@@ -88,7 +91,7 @@ export async function evaluateDirectory(
     const outputPrefix = path.join(outputDirectory, outputNames.has(name) ? fileName : name);
     outputNames.add(name);
     try {
-      const { report, summary, renders, sheetRow } = await evaluateFile(
+      const { report, summary, renders, sheetRow, wavFile } = await evaluateFile(
         services,
         path.join(inputDirectory, fileName),
       );
@@ -96,6 +99,7 @@ export async function evaluateDirectory(
       for (const [shotName, file] of Object.entries(renders ?? {})) {
         writeFileSync(`${outputPrefix}.${shotName}.png`, file);
       }
+      if (wavFile) writeFileSync(`${outputPrefix}.wav`, wavFile);
       if (sheetRow) sheetRows.push(sheetRow);
       printLine(`${fileName}: ${summary}`);
     } catch (error) {

@@ -17,8 +17,9 @@ export const CREDIT_SECTIONS = [
     icon: 'account-voice',
     title: 'Voices and lip sync',
     paragraphs: [
-      'Typed words are spoken by Flite and its slt, rms and awb voices, © Carnegie Mellon University, under a BSD-style licence.',
-      'The phrases were made with Festival, from the University of Edinburgh, and the CMU ARCTIC slt voice by the HTS Working Group, Nagoya Institute of Technology and Carnegie Mellon University.',
+      'Typed words are spoken by two Piper voices from the Rhasspy project, run with Microsoft’s ONNX Runtime under the MIT License. Female is “ljspeech”, trained on the LJ Speech recordings. Male is “john”. Both were trained on public-domain recordings.',
+      'The phrases were made with Kokoro-82M by hexgrad and its voices “Heart” and “Michael”, under the Apache License 2.0.',
+      'Pronunciations come from the CMU Pronouncing Dictionary, © Carnegie Mellon University, under a BSD licence.',
       'Recordings are analysed with the CMU Sphinx US English model from SoundSwallower, © Alpha Cephei Inc., under a BSD licence.',
     ],
   },

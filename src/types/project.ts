@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { headAppearanceSchema } from './appearance';
 import { exportRecordSchema } from './export';
 import { storedLayoutSchema } from './layout';
-import { storedSpeechClipSchema } from './speech';
+import { storedSpeechClipSchema, VOICE_IDS } from './speech';
 
 export const SCHEMA_VERSION = 2;
 
@@ -15,6 +15,8 @@ const projectSchema = z.object({
   photoPath: z.string().nullable(),
   thumbPath: z.string(),
   status: z.enum(['points', 'model']),
+  /** The voice of phrases and of new typed clips. */
+  voiceId: z.enum(VOICE_IDS),
   ...headAppearanceSchema.shape,
 });
 

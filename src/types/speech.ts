@@ -3,28 +3,52 @@ import { EXPRESSION_IDS } from './animation';
 import type { Base64 } from './binary';
 import { visemeSchema } from './viseme';
 
-export const storedSpeechClipSchema = z.object({
-  id: z.string(),
-  source: z.enum(['bundled', 'typed', 'recorded']),
-  label: z.string(),
-  /** The asset name of an MP3 file if `source` is `bundled`, else the storage path of a WAV file. */
-  audioFile: z.string(),
-  durationMs: z.int(),
+export const VOICE_IDS = ['female', 'male'] as const;
+
+/** `text` is as the user typed it, with its punctuation and any emoji that follows it. */
+const timedWordSchema = z.object({ text: z.string(), startMs: z.int(), endMs: z.int() });
+
+/** The content of a clip's `timingFile`. `words` is empty where their times are unknown. */
+export const speechTimingSchema = z.object({
   visemes: z.array(visemeSchema),
-  /** Applied during playback and export; it changes neither `audioFile` nor the timing. */
-  effect: z.enum(['normal', 'high', 'deep']),
-  /** The expression that the upper face holds during the clip. */
-  mood: z.enum(EXPRESSION_IDS).nullable(),
+  words: z.array(timedWordSchema),
 });
 
-export type SpeechClip = z.infer<typeof storedSpeechClipSchema>;
-export type VoiceEffect = SpeechClip['effect'];
-export type SpeechStyle = Pick<SpeechClip, 'effect' | 'mood'>;
-export type VoiceId = 'slt' | 'rms' | 'awb';
+/** An invalid field affects only its clip: an empty file name fails when the clip is loaded. */
+export const storedSpeechClipSchema = z.object({
+  id: z.string(),
+  source: z.enum(['typed', 'recorded']).catch('recorded'),
+  /** The whole text of a typed clip, or the name of a recording. */
+  label: z.string().catch('Clip'),
+  /** Null for a recording, and for a voice that the app no longer has. */
+  voiceId: z.enum(VOICE_IDS).nullable().catch(null),
+  /** The storage path of an M4A or WAV file. */
+  audioFile: z.string().catch(''),
+  timingFile: z.string().catch(''),
+  durationMs: z.int().catch(0),
+  /** Applied during playback and export; it changes neither `audioFile` nor the timing. */
+  effect: z.enum(['normal', 'high', 'deep']).catch('normal'),
+  /** The expression that the upper face holds during the clip. */
+  mood: z.enum(EXPRESSION_IDS).nullable().catch(null),
+});
+
+export type VoiceId = (typeof VOICE_IDS)[number];
+export type TimedWord = z.infer<typeof timedWordSchema>;
+export type SpeechTiming = z.infer<typeof speechTimingSchema>;
+export type SavedClip = z.infer<typeof storedSpeechClipSchema>;
+export type VoiceEffect = SavedClip['effect'];
+export type SpeechStyle = Pick<SavedClip, 'effect' | 'mood'>;
+
+/** Its `audioFile` is the asset name of an MP3 file. */
+export interface BundledClip extends Omit<SavedClip, 'source' | 'timingFile'>, SpeechTiming {
+  source: 'bundled';
+}
+
+export type SpeechClip = SavedClip | BundledClip;
 
 export interface EncodedAudio {
   data: Base64;
-  format: 'mp3' | 'wav';
+  format: 'm4a' | 'mp3' | 'wav';
 }
 
 /** A clip's audio file and the effect that has yet to be applied to it. */
@@ -32,27 +56,35 @@ export interface SpeechAudio extends EncodedAudio {
   effect: VoiceEffect;
 }
 
-/** Trimmed, loudness-normalised speech. */
-export interface GeneratedSpeech extends Pick<SpeechClip, 'durationMs' | 'visemes'> {
-  /** A 16-bit mono WAV file. */
-  audio: Base64;
-  /** Position of the first sample of `audio` in the untrimmed input. */
-  trimStartMs: number;
+/** All that playing or exporting a clip needs. The audio is trimmed and loudness-normalised. */
+export interface Speech extends SpeechTiming, Pick<SavedClip, 'durationMs' | 'mood'> {
+  audio: SpeechAudio;
 }
 
-export type SpeechRejection = 'empty' | 'notEnglish' | 'tooLong' | 'silent';
+export type SpeechRejection =
+  { reason: 'empty' | 'tooLong' | 'silent' } | { reason: 'unspeakable'; word: string };
 
-export type SpeechResult = { speech: GeneratedSpeech } | { rejection: SpeechRejection };
-
-export type SpeechEngine = 'synthesis' | 'analysis';
+export type SpeechResult<Details = unknown> =
+  ({ speech: Speech } & Details) | { rejection: SpeechRejection };
 
 export interface SpeechJobs {
-  /** Loads an engine ahead of its first job. */
-  prepareSpeechEngine(request: { engine: SpeechEngine }): Promise<void>;
-  /** `text` is the user's unmodified input. */
-  synthesizeSpeech(request: { text: string; voiceId: VoiceId }): Promise<SpeechResult>;
-  /** `audio` is any file that Web Audio decodes; the result is truncated to `maxDurationMs`. */
-  analyzeSpeech(request: { audio: Base64; maxDurationMs: number }): Promise<SpeechResult>;
+  /** Loads a voice, or the recogniser for recordings, ahead of its first job. */
+  prepareSpeechEngine(request: { engine: VoiceId | 'recognizer' }): Promise<void>;
+  /** `text` is the user's unmodified input. `regionCode` (ISO 3166) decides the order of dates. */
+  synthesizeSpeech(request: {
+    text: string;
+    voiceId: VoiceId;
+    regionCode: string;
+  }): Promise<SpeechResult<{ spokenText: string }>>;
+  /**
+   * `audio` is any file that Web Audio decodes. The result starts at `trimStartMs` in it and is
+   * truncated to `maxDurationMs`.
+   */
+  analyzeSpeech(request: {
+    audio: Base64;
+    maxDurationMs: number;
+  }): Promise<SpeechResult<{ trimStartMs: number }>>;
+  /** Returns a WAV file. */
   applyVoiceEffect(request: SpeechAudio): Promise<EncodedAudio>;
 }
 
@@ -69,6 +101,12 @@ export interface RecordingStatus {
   levelDb: number;
   /** False after the system has interrupted the recording. */
   isRecording: boolean;
+}
+
+export interface RecordingProgress {
+  durationMs: number;
+  /** The input level in dBFS at each poll, oldest first. */
+  levelsDb: readonly number[];
 }
 
 export interface AudioRecording {

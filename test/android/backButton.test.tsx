@@ -6,7 +6,7 @@ import { fakeHeadJobs } from '../fakes/headJobs';
 import { createMemoryStorage } from '../fakes/memoryStorage';
 import { createFakePhotoServices } from '../fakes/photoServices';
 import { createFakePickerServices } from '../fakes/pickerServices';
-import { createFakeSpeechServices } from '../fakes/speechServices';
+import { createFakeSpeechJobs, createFakeSpeechServices } from '../fakes/speechServices';
 import { createFakeWorkerServices } from '../fakes/workerServices';
 import { pressControl } from '../support/nativeControls';
 
@@ -26,10 +26,7 @@ async function startApp(buttonNames) {
     ...createFakeSpeechServices(),
     ...createFakeWorkerServices({
       ...fakeHeadJobs,
-      prepareSpeechEngine: async () => {},
-      analyzeSpeech: async ({ audio }) => ({
-        speech: { audio, durationMs: 900, visemes: [], trimStartMs: 0 },
-      }),
+      ...createFakeSpeechJobs(),
     }),
   };
   const App = createApp(services);

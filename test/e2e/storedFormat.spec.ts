@@ -32,9 +32,11 @@ test('a project stored in format 1 opens whole', async ({ page }) => {
   // The thumbnail and the model are derived data, which the current generator replaces.
   const { thumbPath: _, ...project } = record.project;
   const { featureGroups, initialFit, speechClips, exports } = record;
-  await expect(page.getByText(speechClips[0].label)).toBeVisible();
+  const { visemes: _visemes, ...clip } = speechClips[0];
+  await tapButton(page, clip.label);
+  await expect(page.getByRole('button', { name: clip.label, pressed: true })).toBeVisible();
   expect(await readStoredRecords(page)).toMatchObject([
-    { project, featureGroups, initialFit, speechClips, exports },
+    { project, featureGroups, initialFit, speechClips: [clip], exports },
   ]);
   expect(await listStoredFiles(page)).toEqual(
     expect.arrayContaining([project.photoPath, speechClips[0].audioFile]),

@@ -17,3 +17,25 @@ export function createFakeSpeechServices() {
     }),
   } satisfies SpeechServices;
 }
+
+const createSpeechResult = (data, words) => ({
+  speech: {
+    audio: { data, format: 'm4a', effect: 'normal' },
+    durationMs: 900,
+    visemes: [{ tMs: 0, shape: 'A' }],
+    words,
+    mood: null,
+  },
+});
+
+/** Jobs whose audio is a text that names their input. */
+export function createFakeSpeechJobs() {
+  return {
+    prepareSpeechEngine: jest.fn(async () => {}),
+    synthesizeSpeech: jest.fn(async ({ text, voiceId }) =>
+      createSpeechResult(btoa(voiceId), [{ text, startMs: 0, endMs: 900 }]),
+    ),
+    analyzeSpeech: jest.fn(async ({ audio }) => createSpeechResult(audio, [])),
+    applyVoiceEffect: jest.fn(async ({ effect }) => ({ data: btoa(effect), format: 'wav' })),
+  };
+}

@@ -7,7 +7,7 @@ import { SHIPPED_PACKAGES } from '../../licences/shippedPackages';
 import { runExpo } from './expoCli';
 import { compileBytecode, evaluateThree } from './hermesLaunch';
 
-const MAX_TOTAL_BYTES = 60e6;
+const MAX_TOTAL_BYTES = 100e6;
 
 describe('production bundles', () => {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'facelet-bundles-'));
@@ -53,7 +53,7 @@ describe('production bundles', () => {
       );
     });
 
-    test(`${platform}: bundle and assets total less than 60 MB`, (context) => {
+    test(`${platform}: bundle and assets total less than 100 MB`, (context) => {
       const byteCount = listOutputPaths(platform).reduce(
         (sum, file) => sum + statSync(file).size,
         0,

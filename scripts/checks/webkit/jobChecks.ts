@@ -36,7 +36,7 @@ function assertSpeech(result: SpeechResult): void {
   const { durationMs, visemes, audio } = result.speech;
   assert.ok(durationMs > 1000, `durationMs=${durationMs}`);
   assert.ok(new Set(visemes.map(({ shape }) => shape)).size >= 4, JSON.stringify(visemes));
-  assert.ok(findSoundOnsetMs(Buffer.from(audio, 'base64')) >= 0, 'audio is silent');
+  assert.ok(findSoundOnsetMs(Buffer.from(audio.data, 'base64')) >= 0, 'audio is silent');
 }
 
 /** Exports the first `durationS` of a 5 s clip, in which speech starts within a second. */
@@ -145,13 +145,17 @@ export const JOB_CHECKS: Record<keyof WorkerJobs, (mediaWorker: MediaWorker) => 
   },
 
   async prepareSpeechEngine(mediaWorker) {
-    await mediaWorker.prepareSpeechEngine({ engine: 'synthesis' });
-    await mediaWorker.prepareSpeechEngine({ engine: 'analysis' });
+    await mediaWorker.prepareSpeechEngine({ engine: 'female' });
+    await mediaWorker.prepareSpeechEngine({ engine: 'recognizer' });
   },
 
   async synthesizeSpeech(mediaWorker) {
     assertSpeech(
-      await mediaWorker.synthesizeSpeech({ text: 'My five blue boats are here.', voiceId: 'slt' }),
+      await mediaWorker.synthesizeSpeech({
+        text: 'My five blue boats are here.',
+        voiceId: 'male',
+        regionCode: 'GB',
+      }),
     );
   },
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { describeClip } from '../../data/speechOptions';
 import type { SpeechClip } from '../../types/speech';
 import { OptionRow } from '../common/OptionRow';
 import { Sheet } from '../common/Sheet';
@@ -23,15 +24,15 @@ export function PhraseSheet({
   return (
     <Sheet isVisible={isVisible} title="Choose a phrase" onClose={onClose} style={styles.sheet}>
       <ScrollView role="radiogroup" aria-label="Phrase" contentContainerStyle={styles.list}>
-        {clips.map(({ id, label, durationMs }) => (
+        {clips.map((clip) => (
           <OptionRow
-            key={id}
+            key={clip.id}
             role="radio"
-            label={label}
-            description={`${(durationMs / 1000).toFixed(1)} s`}
-            isSelected={id === selectedId}
+            label={clip.label}
+            description={describeClip(clip)}
+            isSelected={clip.id === selectedId}
             isRaised
-            onPress={() => onSelect(id)}
+            onPress={() => onSelect(clip.id)}
           />
         ))}
       </ScrollView>

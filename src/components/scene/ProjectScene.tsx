@@ -34,7 +34,7 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
   const { animationStore, cameraStore } = useSceneStores();
   const { isVisible, isActive } = useSceneActivity();
   const { head, failure, retryLoad } = useHeadScene(record, isVisible);
-  const speechPlayback = useSceneSpeech(animationStore, isVisible);
+  const speechStore = useSceneSpeech(projectId, animationStore, isVisible);
   useThumbnailRefresh(record, isActive && head !== null);
 
   const [openTray, setOpenTray] = useState<SceneTrayName | null>(null);
@@ -68,7 +68,8 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
     setOpenTray('glasses');
   };
 
-  const handleNavigate = (routeName: SceneRouteName): void => {
+  const handleNavigate = async (routeName: SceneRouteName): Promise<void> => {
+    if (!(await speechStore.getState().finishRecording())) return;
     // An open sheet would consume Android's back button on the next screen.
     setOpenSheet(null);
     setOpenTray(null);
@@ -110,11 +111,7 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
         )}
         <ViewSheet cameraStore={cameraStore} {...createSheetProps('view')} />
         <AnimationSheet animationStore={animationStore} {...createSheetProps('animation')} />
-        <SpeechSheet
-          projectId={projectId}
-          playback={speechPlayback}
-          {...createSheetProps('speech')}
-        />
+        <SpeechSheet store={speechStore} {...createSheetProps('speech')} />
       </View>
       <SceneBar
         animationStore={animationStore}

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useStore } from 'zustand';
 import { colors, MIN_TOUCH_TARGET, radii, spacing } from '../../constants/theme';
-import { useIsCompactHeight } from '../../hooks/common/useIsCompactHeight';
-import type { SpeechLibrary } from '../../hooks/speech/useSpeechLibrary';
+import { getSelectedClip } from '../../stores/speech/librarySlice';
+import type { SpeechStore } from '../../stores/speech/speechState';
 import type { SpeechClip } from '../../types/speech';
 import { AppText } from '../common/AppText';
 import { cardStyles } from '../common/Card';
@@ -11,23 +12,27 @@ import { SpringPressable } from '../common/SpringPressable';
 
 interface ClipButtonProps {
   clip: SpeechClip;
-  library: SpeechLibrary;
+  store: SpeechStore;
   detail?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-/** Plays `clip`, or stops it while it plays. */
-export function ClipButton({ clip, library, detail, style }: ClipButtonProps): ReactElement {
-  const isCompact = useIsCompactHeight();
-  const isPlaying = library.activeClipId === clip.id;
-  const isSelected = isPlaying || library.selectedClipId === clip.id;
+/** Plays `clip`, or stops it while it plays. A selected clip shows its whole text. */
+export function ClipButton({ clip, store, detail, style }: ClipButtonProps): ReactElement {
+  const isPlaying = useStore(
+    store,
+    ({ playback }) => playback.status !== 'idle' && playback.clipId === clip.id,
+  );
+  const isSelected =
+    useStore(store, (state) => getSelectedClip(state)?.id === clip.id) || isPlaying;
   return (
     <SpringPressable
       aria-label={clip.label}
+      accessibilityHint={detail}
       aria-pressed={isPlaying}
       accessibilityState={{ selected: isPlaying }}
       haptic="selection"
-      onPress={() => library.toggleClip(clip)}
+      onPress={() => store.getState().toggleClip(clip)}
       style={[cardStyles.surface, styles.button, isSelected && cardStyles.selected, style]}
     >
       <Icon
@@ -35,19 +40,20 @@ export function ClipButton({ clip, library, detail, style }: ClipButtonProps): R
         size={18}
         color={isSelected ? 'lightAccent' : 'secondaryText'}
       />
-      <AppText
-        variant="strongSmall"
-        color={isPlaying ? 'lightAccent' : 'text'}
-        numberOfLines={isCompact && detail !== undefined ? 1 : 2}
-        style={styles.label}
-      >
-        {clip.label}
-      </AppText>
-      {detail !== undefined && (
-        <AppText variant="caption" color="secondaryText" style={styles.detail}>
-          {detail}
+      <View style={styles.texts}>
+        <AppText
+          variant="strongSmall"
+          color={isPlaying ? 'lightAccent' : 'text'}
+          numberOfLines={detail === undefined ? 2 : isSelected ? undefined : 1}
+        >
+          {clip.label}
         </AppText>
-      )}
+        {detail !== undefined && (
+          <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+            {detail}
+          </AppText>
+        )}
+      </View>
     </SpringPressable>
   );
 }
@@ -62,6 +68,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     backgroundColor: colors.raisedCard,
   },
-  label: { flex: 1 },
-  detail: { marginLeft: spacing.xs, marginRight: 12 },
+  texts: { flex: 1, paddingVertical: 2, paddingRight: spacing.xs },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_SPEECH_DURATION_MS } from '../../constants/speech';
 import { colors, spacing } from '../../constants/theme';
 import { lerp, smoothstep } from '../../core/math';
-import type { RecordingProgress } from '../../services/speech/speechRecording';
+import type { RecordingProgress } from '../../types/speech';
 import { AppText } from '../common/AppText';
 
 const BAR_COUNT = 28;

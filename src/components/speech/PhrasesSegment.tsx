@@ -1,19 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { spacing } from '../../constants/theme';
-import type { SpeechLibrary } from '../../hooks/speech/useSpeechLibrary';
+import type { SpeechStore } from '../../stores/speech/speechState';
 import { ClipButton } from './ClipButton';
 
 interface PhrasesSegmentProps {
-  library: SpeechLibrary;
+  store: SpeechStore;
 }
 
-export function PhrasesSegment({ library }: PhrasesSegmentProps): ReactElement {
+export function PhrasesSegment({ store }: PhrasesSegmentProps): ReactElement {
+  const clips = useStore(store, (state) => state.clips);
   return (
     <View style={styles.grid}>
-      {library.listClips('bundled').map((clip) => (
-        <ClipButton key={clip.id} clip={clip} library={library} style={styles.cell} />
-      ))}
+      {clips
+        .filter(({ source }) => source === 'bundled')
+        .map((clip) => (
+          <ClipButton key={clip.id} clip={clip} store={store} style={styles.cell} />
+        ))}
     </View>
   );
 }

@@ -1,26 +1,30 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { spacing } from '../../constants/theme';
-import type { SpeechLibrary } from '../../hooks/speech/useSpeechLibrary';
-import type { SpeechClip } from '../../types/speech';
+import { describeClip } from '../../data/speechOptions';
+import type { SpeechStore } from '../../stores/speech/speechState';
+import type { SavedClip } from '../../types/speech';
 import { Dialog } from '../common/Dialog';
 import { IconButton } from '../common/IconButton';
 import { ClipButton } from './ClipButton';
 import { SegmentHint } from './SegmentHint';
 
 interface SavedClipListProps {
-  library: SpeechLibrary;
+  store: SpeechStore;
   source: 'typed' | 'recorded';
   emptyMessage: string;
 }
 
-export function SavedClipList({ library, source, emptyMessage }: SavedClipListProps): ReactElement {
-  const [clipToDelete, setClipToDelete] = useState<SpeechClip | null>(null);
-  const clips = library.listClips(source);
+export function SavedClipList({ store, source, emptyMessage }: SavedClipListProps): ReactElement {
+  const [clipToDelete, setClipToDelete] = useState<SavedClip | null>(null);
+  const clips = useStore(store, (state) => state.clips).filter(
+    (clip): clip is SavedClip => clip.source === source,
+  );
 
-  const handleDelete = (clip: SpeechClip): void => {
+  const handleDelete = (clip: SavedClip): void => {
     setClipToDelete(null);
-    library.deleteClip(clip);
+    void store.getState().deleteClip(clip.id);
   };
 
   if (clips.length === 0) return <SegmentHint message={emptyMessage} />;
@@ -28,12 +32,16 @@ export function SavedClipList({ library, source, emptyMessage }: SavedClipListPr
     <View style={styles.list}>
       {clips.map((clip) => (
         <View key={clip.id} style={styles.row}>
-          <ClipButton
-            clip={clip}
-            library={library}
-            detail={`${(clip.durationMs / 1000).toFixed(1)} s`}
-            style={styles.clip}
-          />
+          <ClipButton clip={clip} store={store} detail={describeClip(clip)} style={styles.clip} />
+          {source === 'typed' && (
+            <IconButton
+              icon="pencil-outline"
+              label={`Edit ${clip.label}`}
+              variant="plain"
+              color="secondaryText"
+              onPress={() => store.getState().startEdit(clip)}
+            />
+          )}
           <IconButton
             icon="trash-can-outline"
             label={`Delete ${clip.label}`}
@@ -61,6 +69,6 @@ export function SavedClipList({ library, source, emptyMessage }: SavedClipListPr
 const styles = StyleSheet.create({
   // The negative margin aligns the Delete buttons with the sheet's Close button.
   list: { gap: spacing.sm, paddingBottom: spacing.sm, marginRight: spacing.xs - spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  clip: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  clip: { flex: 1, marginRight: spacing.xs },
 });

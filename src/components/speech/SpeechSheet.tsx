@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -6,14 +6,13 @@ import {
   View,
   type LayoutChangeEvent,
 } from 'react-native';
+import { useStore } from 'zustand';
 import { spacing } from '../../constants/theme';
 import { useIsCompactHeight } from '../../hooks/common/useIsCompactHeight';
 import { useKeyboardOverlap } from '../../hooks/common/useKeyboardOverlap';
 import { useSceneActivity } from '../../hooks/scene/useSceneActivity';
-import { useSpeechDraft } from '../../hooks/speech/useSpeechDraft';
-import { useSpeechLibrary } from '../../hooks/speech/useSpeechLibrary';
-import { updateSpeechDraft, type SpeechDraft } from '../../stores/speechDraftStore';
-import type { SpeechPlayback } from '../../stores/speechPlaybackStore';
+import { isRecordingBusy } from '../../stores/speech/recordingSlice';
+import type { SpeechStore } from '../../stores/speech/speechState';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Sheet } from '../common/Sheet';
 import { PhrasesSegment } from './PhrasesSegment';
@@ -31,31 +30,29 @@ const SEGMENTS = [
 ] as const;
 
 interface SpeechSheetProps {
-  projectId: string;
-  playback: SpeechPlayback;
+  store: SpeechStore;
   isVisible: boolean;
   onClose: () => void;
   onLayout: (event: LayoutChangeEvent) => void;
 }
 
-export function SpeechSheet({
-  projectId,
-  playback,
-  ...sheetProps
-}: SpeechSheetProps): ReactElement {
-  const library = useSpeechLibrary(projectId, playback);
-  const segment = useSpeechDraft(projectId, 'segment');
+export function SpeechSheet({ store, ...sheetProps }: SpeechSheetProps): ReactElement {
+  const segment = useStore(store, (state) => state.segment);
+  const isRecording = useStore(store, ({ recording }) => isRecordingBusy(recording));
+  const isEditing = useStore(store, ({ edit }) => edit !== null);
   const isActive = useSceneActivity().isVisible && sheetProps.isVisible;
   const height = Math.floor(useWindowDimensions().height * HEIGHT_RATIO);
   const boundsRef = useRef<View>(null);
   const keyboardOverlap = useKeyboardOverlap(boundsRef);
   // On a short phone, a pinned bar would hide the messages and clips of Type and Record.
   const isStyleBarPinned = !useIsCompactHeight() || segment === 'phrases';
-  const styleBar = keyboardOverlap === 0 && <SpeechStyleBar library={library} />;
+  const styleBar = keyboardOverlap === 0 && !isRecording && <SpeechStyleBar store={store} />;
 
-  const handleSegmentChange = (value: SpeechDraft['segment']): void => {
-    updateSpeechDraft(projectId, { segment: value, selectedClipId: null });
-  };
+  useEffect(() => {
+    const { setSheetActive } = store.getState();
+    setSheetActive(isActive);
+    return () => setSheetActive(false);
+  }, [store, isActive]);
 
   return (
     <View ref={boundsRef} collapsable={false} style={styles.bounds}>
@@ -70,22 +67,22 @@ export function SpeechSheet({
             label="Speech source"
             options={SEGMENTS}
             value={segment}
-            onChange={handleSegmentChange}
+            onChange={store.getState().setSegment}
             style={styles.segments}
           />
         }
       >
         <ScrollView
-          key={segment}
+          key={`${segment} ${isEditing}`}
           indicatorStyle="white"
           keyboardShouldPersistTaps="handled"
           style={styles.scrollView}
           contentContainerStyle={styles.content}
         >
           <View style={styles.segment}>
-            {segment === 'phrases' && <PhrasesSegment library={library} />}
-            {segment === 'type' && <TypeSegment library={library} isActive={isActive} />}
-            {segment === 'record' && <RecordSegment library={library} isActive={isActive} />}
+            {segment === 'phrases' && <PhrasesSegment store={store} />}
+            {segment === 'type' && <TypeSegment store={store} />}
+            {segment === 'record' && <RecordSegment store={store} />}
           </View>
           {!isStyleBarPinned && styleBar}
         </ScrollView>

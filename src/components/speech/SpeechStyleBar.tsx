@@ -1,73 +1,83 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { colors, MIN_TOUCH_TARGET, spacing } from '../../constants/theme';
 import { EXPRESSION_LABELS } from '../../data/expressionLabels';
-import { EFFECT_OPTIONS } from '../../data/speechOptions';
-import { useSpeechDraft } from '../../hooks/speech/useSpeechDraft';
-import type { SpeechLibrary } from '../../hooks/speech/useSpeechLibrary';
-import { EXPRESSION_IDS } from '../../types/animation';
-import type { SpeechStyle } from '../../types/speech';
+import { EFFECT_LABELS, VOICE_LABELS } from '../../data/speechOptions';
+import { getNextStyle, getSelectedClip } from '../../stores/speech/librarySlice';
+import type { SpeechState, SpeechStore } from '../../stores/speech/speechState';
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { SpringPressable } from '../common/SpringPressable';
 
+const MOOD_LABELS = { none: 'None', ...EXPRESSION_LABELS };
+
 interface StyleMenu {
-  field: keyof SpeechStyle;
   label: string;
-  options: readonly { value: SpeechStyle[keyof SpeechStyle]; label: string }[];
+  options: { label: string; isSelected: boolean; onPress: () => void }[];
 }
 
-const MENUS: readonly StyleMenu[] = [
-  { field: 'effect', label: 'Effect', options: EFFECT_OPTIONS },
-  {
-    field: 'mood',
-    label: 'Mood',
-    options: [
-      { value: null, label: 'None' },
-      ...EXPRESSION_IDS.map((value) => ({ value, label: EXPRESSION_LABELS[value] })),
-    ],
-  },
-];
+function createMenu<Value extends string>(
+  label: string,
+  labels: Record<Value, string>,
+  selectedValue: NoInfer<Value>,
+  onChange: (value: Value) => void,
+): StyleMenu {
+  const options = (Object.keys(labels) as Value[]).map((value) => ({
+    label: labels[value],
+    isSelected: value === selectedValue,
+    onPress: () => onChange(value),
+  }));
+  return { label, options };
+}
+
+function listMenus(state: SpeechState): StyleMenu[] {
+  const { segment, changeStyle, changeVoice } = state;
+  const clip = getSelectedClip(state);
+  const { effect, mood } = clip ?? getNextStyle(state);
+  return [
+    ...(segment === 'record'
+      ? []
+      : [createMenu('Voice', VOICE_LABELS, clip?.voiceId ?? state.voiceId, changeVoice)]),
+    createMenu('Effect', EFFECT_LABELS, effect ?? 'normal', (value) =>
+      changeStyle({ effect: value }),
+    ),
+    createMenu('Mood', MOOD_LABELS, mood ?? 'none', (value) =>
+      changeStyle({ mood: value === 'none' ? null : value }),
+    ),
+  ];
+}
 
 interface SpeechStyleBarProps {
-  library: SpeechLibrary;
+  store: SpeechStore;
 }
 
-/** Shows the selected effect and mood. A tap on either replaces the row with its options. */
-export function SpeechStyleBar({ library }: SpeechStyleBarProps): ReactElement {
-  const [openMenu, setOpenMenu] = useState<StyleMenu | null>(null);
-  const speechStyle: SpeechStyle = {
-    effect: useSpeechDraft(library.projectId, 'effect'),
-    mood: useSpeechDraft(library.projectId, 'mood'),
-  };
+/** Shows the voice, effect and mood. A tap on one replaces the row with its options. */
+export function SpeechStyleBar({ store }: SpeechStyleBarProps): ReactElement {
+  const [openMenuLabel, setOpenMenuLabel] = useState<string | null>(null);
+  const menus = listMenus(useStore(store));
+  const openMenu = menus.find(({ label }) => label === openMenuLabel);
 
   if (openMenu) {
-    const { field, label, options } = openMenu;
     return (
       <View style={styles.bar}>
         <IconButton
           icon="chevron-left"
-          label="Effect and mood"
+          label="Voice, effect and mood"
           variant="plain"
-          onPress={() => setOpenMenu(null)}
+          onPress={() => setOpenMenuLabel(null)}
         />
         <ScrollView
           horizontal
           role="radiogroup"
-          aria-label={label}
+          aria-label={openMenu.label}
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.options}
         >
-          {options.map((option) => (
-            <Chip
-              key={option.label}
-              label={option.label}
-              isSelected={option.value === speechStyle[field]}
-              onPress={() => library.changeStyle({ [field]: option.value })}
-              style={styles.option}
-            />
+          {openMenu.options.map((option) => (
+            <Chip key={option.label} {...option} style={styles.option} />
           ))}
         </ScrollView>
       </View>
@@ -75,26 +85,23 @@ export function SpeechStyleBar({ library }: SpeechStyleBarProps): ReactElement {
   }
   return (
     <View style={styles.bar}>
-      {MENUS.map((menu) => {
-        const selectedOption = menu.options.find(({ value }) => value === speechStyle[menu.field]);
+      {menus.map(({ label, options }) => {
+        const valueLabel = options.find(({ isSelected }) => isSelected)?.label;
         return (
           <SpringPressable
-            key={menu.field}
-            aria-label={`${menu.label} ${selectedOption?.label}`}
-            onPress={() => setOpenMenu(menu)}
+            key={label}
+            aria-label={`${label} ${valueLabel}`}
+            onPress={() => setOpenMenuLabel(label)}
             style={styles.menuButton}
           >
-            <AppText variant="small" color="secondaryText">
-              {menu.label}
-            </AppText>
-            <AppText
-              variant="strongSmall"
-              color={selectedOption === menu.options[0] ? 'text' : 'lightAccent'}
-              numberOfLines={1}
-              style={styles.value}
-            >
-              {selectedOption?.label}
-            </AppText>
+            <View style={styles.value}>
+              <AppText variant="caption" color="secondaryText">
+                {label}
+              </AppText>
+              <AppText variant="strongSmall" color="lightAccent" numberOfLines={1}>
+                {valueLabel}
+              </AppText>
+            </View>
             <Icon name="chevron-right" size={16} color="secondaryText" />
           </SpringPressable>
         );

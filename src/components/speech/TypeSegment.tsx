@@ -1,27 +1,22 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type TextStyle } from 'react-native';
+import { Bar as ProgressBar } from 'react-native-progress';
+import { useStore } from 'zustand';
 import { MAX_SPEECH_TEXT_LENGTH } from '../../constants/speech';
-import { spacing, typography } from '../../constants/theme';
-import { useServices } from '../../contexts/ServicesContext';
+import { colors, spacing, typography } from '../../constants/theme';
 import { collapseWhitespace } from '../../core/speech/whitespace';
-import { VOICE_OPTIONS } from '../../data/speechOptions';
-import { useExclusiveAction } from '../../hooks/common/useExclusiveAction';
 import { useFontScale } from '../../hooks/common/useFontScale';
 import { useIsCompactHeight } from '../../hooks/common/useIsCompactHeight';
-import { useSpeechDraft } from '../../hooks/speech/useSpeechDraft';
-import { useSpeechEngine } from '../../hooks/speech/useSpeechEngine';
-import type { SpeechLibrary } from '../../hooks/speech/useSpeechLibrary';
-import { updateSpeechDraft } from '../../stores/speechDraftStore';
-import type { VoiceId } from '../../types/speech';
+import type { SpeechStore } from '../../stores/speech/speechState';
 import { AlertText } from '../common/AlertText';
-import { Chip } from '../common/Chip';
 import { PillButton } from '../common/PillButton';
 import { TextField } from '../common/TextField';
 import { SavedClipList } from './SavedClipList';
 
+const PROGRESS_HEIGHT = 4;
+
 interface TypeSegmentProps {
-  library: SpeechLibrary;
-  isActive: boolean;
+  store: SpeechStore;
 }
 
 /** Returns a style that shows two whole lines inside the input's padding and border. */
@@ -32,47 +27,22 @@ function createInputStyle(isCompact: boolean, fontScale: number): TextStyle {
   return { fontSize, lineHeight, height, paddingVertical, textAlignVertical: 'top' };
 }
 
-export function TypeSegment({ library, isActive }: TypeSegmentProps): ReactElement {
-  const { projectId } = library;
-  const { mediaWorker } = useServices();
+export function TypeSegment({ store }: TypeSegmentProps): ReactElement {
   const isCompact = useIsCompactHeight();
   const fontScale = useFontScale();
-  const text = useSpeechDraft(projectId, 'text');
-  const selectedVoiceId = useSpeechDraft(projectId, 'voiceId');
-  const saveResult = useSpeechEngine('synthesis', library, isActive);
-  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+  const { text, edit, synthesis, setText, sayText, cancelSynthesis, cancelEdit } = useStore(store);
 
-  const label = collapseWhitespace(text);
-  const length = [...label].length;
+  const length = [...collapseWhitespace(text)].length;
   // `maxLength` would truncate pasted text silently, and counts UTF-16 units.
   const isTooLong = length > MAX_SPEECH_TEXT_LENGTH;
   const errorMessage = isTooLong
     ? `Use ${MAX_SPEECH_TEXT_LENGTH} characters or fewer. You have ${length}.`
-    : failureMessage;
-  const replacedClipId = library.listClips('typed').find((clip) => clip.label === label)?.id;
+    : synthesis.status === 'failed' && synthesis.message;
 
-  const [synthesizeClip, isBusy] = useExclusiveAction(async (voiceId: VoiceId) => {
+  const handleSubmit = (): void => {
     if (isTooLong) return;
     Keyboard.dismiss();
-    library.deselectClip();
-    try {
-      const result = await mediaWorker.synthesizeSpeech({ text, voiceId });
-      setFailureMessage(await saveResult(result, { source: 'typed', label, replacedClipId }));
-    } catch {
-      setFailureMessage('Could not read this aloud. Try again.');
-    }
-  });
-
-  const handleSubmit = (): void => void synthesizeClip(selectedVoiceId);
-
-  const handleTextChange = (value: string): void => {
-    setFailureMessage(null);
-    updateSpeechDraft(projectId, { text: value, selectedClipId: null });
-  };
-
-  const handleVoiceChange = (voiceId: VoiceId): void => {
-    updateSpeechDraft(projectId, { voiceId });
-    if (replacedClipId === library.selectedClipId) void synthesizeClip(voiceId);
+    void sayText();
   };
 
   return (
@@ -84,39 +54,63 @@ export function TypeSegment({ library, isActive }: TypeSegmentProps): ReactEleme
           placeholder="Words to say"
           value={text}
           multiline
+          autoFocus={edit !== null}
           enterKeyHint="done"
           submitBehavior="blurAndSubmit"
-          onChangeText={handleTextChange}
+          onChangeText={setText}
           onSubmitEditing={handleSubmit}
           containerStyle={styles.field}
           style={createInputStyle(isCompact, fontScale)}
         />
-        <PillButton
-          label="Say it"
-          isCompact
-          isBusy={isBusy}
-          disabled={isTooLong}
-          onPress={handleSubmit}
-        />
+        {synthesis.status === 'running' ? (
+          <PillButton
+            label="Cancel"
+            variant="secondary"
+            isCompact
+            onPress={cancelSynthesis}
+            style={styles.action}
+          />
+        ) : (
+          <PillButton
+            label={edit ? 'Save' : 'Say it'}
+            isCompact
+            disabled={isTooLong}
+            onPress={handleSubmit}
+            style={styles.action}
+          />
+        )}
+      </View>
+      <View style={styles.progress}>
+        {synthesis.status === 'running' && (
+          <View
+            accessible
+            role="progressbar"
+            aria-label="Making the speech"
+            aria-valuenow={Math.round(100 * synthesis.progress)}
+          >
+            {/* The first report follows the loading of the voice. */}
+            <ProgressBar
+              progress={synthesis.progress}
+              indeterminate={synthesis.progress === 0}
+              width={null}
+              height={PROGRESS_HEIGHT}
+              borderWidth={0}
+              color={colors.lightAccent}
+              unfilledColor={colors.strongBorder}
+            />
+          </View>
+        )}
       </View>
       {errorMessage && <AlertText color="errorText" message={errorMessage} />}
-      <View role="radiogroup" aria-label="Voice" style={styles.row}>
-        {VOICE_OPTIONS.map((voice) => (
-          <Chip
-            key={voice.value}
-            label={voice.label}
-            isSelected={voice.value === selectedVoiceId}
-            disabled={isBusy}
-            onPress={() => handleVoiceChange(voice.value)}
-            style={styles.voice}
-          />
-        ))}
-      </View>
-      <SavedClipList
-        library={library}
-        source="typed"
-        emptyMessage="Type in English. Your clips are kept here."
-      />
+      {edit ? (
+        <PillButton label="Keep the old words" variant="tertiary" isCompact onPress={cancelEdit} />
+      ) : (
+        <SavedClipList
+          store={store}
+          source="typed"
+          emptyMessage="Type in English. Your clips are kept here."
+        />
+      )}
     </>
   );
 }
@@ -124,6 +118,6 @@ export function TypeSegment({ library, isActive }: TypeSegmentProps): ReactEleme
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   field: { flex: 1 },
-
-  voice: { flexGrow: 1, flexShrink: 1 },
+  action: { minWidth: 88 },
+  progress: { height: PROGRESS_HEIGHT },
 });

@@ -1,5 +1,9 @@
 import { VISEME_WEIGHTS } from '../../data/expressions';
-import { createWeightArray, MORPH_TARGET_NAMES } from '../../data/morphTargets';
+import {
+  createWeightArray,
+  MORPH_TARGET_INDICES,
+  MORPH_TARGET_NAMES,
+} from '../../data/morphTargets';
 import type { SpeechTrack } from '../../types/animation';
 import type { VisemeShape } from '../../types/viseme';
 import { lerp, smoothstep } from '../math';
@@ -23,7 +27,7 @@ const SHAPE_WEIGHTS = Object.fromEntries(
 ) as Record<VisemeShape, Float32Array>;
 
 const MOUTH_TARGET_INDICES = listTargetIndices('mouth');
-const ROUNDING_TARGET_INDEX = MORPH_TARGET_NAMES.indexOf('mouthPucker');
+const { mouthPucker: PUCKER_INDEX, mouthFunnel: FUNNEL_INDEX } = MORPH_TARGET_INDICES;
 
 /** Returns the fraction of a kernel centred on `positionMs` that `cue` covers. */
 function computeCoverage(cue: VisemeCue, positionMs: number, radiusMs: number): number {
@@ -50,8 +54,8 @@ export function computeMouthWeights(track: SpeechTrack, positionMs: number): Flo
     const coverage = computeCoverage(cue, positionMs, BLEND_RADIUS_MS);
     const roundingCoverage = computeCoverage(cue, positionMs, ROUNDING_RADIUS_MS);
     for (const index of MOUTH_TARGET_INDICES) {
-      weights[index] +=
-        shapeWeights[index] * (index === ROUNDING_TARGET_INDEX ? roundingCoverage : coverage);
+      const isRounding = index === PUCKER_INDEX || index === FUNNEL_INDEX;
+      weights[index] += shapeWeights[index] * (isRounding ? roundingCoverage : coverage);
     }
   }
 

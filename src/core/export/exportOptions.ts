@@ -25,7 +25,7 @@ export function getClipContent({ options, speechClip }: ExportSelection): ClipCo
     hasMorph,
     expressionIds,
     hasWink,
-    speechTrack: speechClip && createSpeechTrack(speechClip),
+    speechTrack: speechClip && createSpeechTrack({ ...speechClip, visemes: [] }),
   };
 }
 

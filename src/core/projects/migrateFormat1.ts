@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { DEFAULT_VOICE_ID } from '../../constants/speech';
 import type { FileWrite } from '../../types/storage';
 import { DEFAULT_APPEARANCE } from './appearance';
+import { migrateFormat1Clips } from './migrateFormat1Clips';
 
 /** The fields that the migration reads. The current schema validates all others afterwards. */
 const format1Schema = z.looseObject({
@@ -11,17 +13,19 @@ const format1Schema = z.looseObject({
 /** Converts a record from format 1 to format 2. The same input always yields the same paths. */
 export function migrateFormat1(value: unknown): { record: unknown; files: FileWrite[] } {
   const record = format1Schema.parse(value);
+  const { speechClips, timingFiles } = migrateFormat1Clips(record.speechClips);
   return {
     record: {
       ...record,
       schemaVersion: 2,
-      project: { ...DEFAULT_APPEARANCE, ...record.project },
+      project: { ...DEFAULT_APPEARANCE, ...record.project, voiceId: DEFAULT_VOICE_ID },
+      speechClips,
       // The model is stale. Its second image stays referenced until regeneration replaces it.
       faceModel: record.faceModel && {
         hairTexturePath: record.faceModel.bareTexturePath,
         ...record.faceModel,
       },
     },
-    files: [],
+    files: timingFiles,
   };
 }

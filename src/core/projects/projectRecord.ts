@@ -1,3 +1,4 @@
+import { DEFAULT_VOICE_ID } from '../../constants/speech';
 import type { FaceFit } from '../../types/layout';
 import { SCHEMA_VERSION, type Project, type ProjectRecord } from '../../types/project';
 import { DEFAULT_APPEARANCE } from './appearance';
@@ -39,6 +40,7 @@ export function createProjectRecord(
       ...fields,
       updatedAt: fields.createdAt,
       status: 'points',
+      voiceId: DEFAULT_VOICE_ID,
       ...DEFAULT_APPEARANCE,
     },
     ...initialFit,

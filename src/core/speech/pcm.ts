@@ -54,3 +54,13 @@ export function applyHighPass({ samples, sampleRate }: Pcm, cutoffHz: number): P
   });
   return { samples: filtered, sampleRate };
 }
+
+export function concatenateSamples(parts: readonly Float32Array[]): Float32Array {
+  const samples = new Float32Array(parts.reduce((sum, part) => sum + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    samples.set(part, offset);
+    offset += part.length;
+  }
+  return samples;
+}

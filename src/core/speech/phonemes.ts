@@ -1,37 +1,52 @@
 import type { Viseme, VisemeShape } from '../../types/viseme';
+import { lerp } from '../math';
 
-/** A phone that starts where its predecessor ends. Names outside ARPAbet denote silence. */
+export const SILENCE_PHONE = 'SIL';
+
+/** An ARPAbet phone or `SILENCE_PHONE`, which starts where its predecessor ends. */
 export interface TimedPhone {
   phone: string;
   endMs: number;
 }
 
 /**
- * Tongue consonants have no lip shape of their own. A `coronal` raises the jaw and keeps the
- * rounding of the adjacent vowel; a `dorsal` takes that vowel's whole shape.
+ * A `coronal` raises the jaw and keeps the rounding of the adjacent vowel; a `dorsal` takes that
+ * vowel's whole shape.
  */
-export type Articulation = Exclude<VisemeShape, 'TH' | 'DD' | 'SS' | 'CH'> | 'coronal' | 'dorsal';
+export type Articulation = VisemeShape | 'coronal' | 'dorsal';
 
-const PHONES_BY_ARTICULATION: [Articulation, string][] = [
-  ['A', 'AA AE AH AX AY AW'],
-  ['E', 'EH EY IH IY Y'],
-  ['O', 'AO OW OY'],
-  ['U', 'UH UW W'],
-  ['MBP', 'M B P'],
-  ['FV', 'F V'],
-  ['coronal', 'T D N S Z TH DH SH ZH CH JH R ER AXR'],
-  ['dorsal', 'K G NG HH L'],
-];
+export interface TimedArticulation {
+  articulation: Articulation;
+  endMs: number;
+}
+
+const PHONES_BY_ARTICULATION: Record<Articulation, string> = {
+  rest: SILENCE_PHONE,
+  A: 'AA AE AH AY AW',
+  E: 'EH EY IH IY Y',
+  O: 'AO OW OY',
+  U: 'UH UW W',
+  MBP: 'M B P',
+  FV: 'F V',
+  TH: 'TH DH',
+  DD: 'T D N L',
+  SS: 'S Z',
+  CH: 'SH ZH CH JH',
+  coronal: 'R ER',
+  dorsal: 'K G NG HH',
+};
 
 const ARTICULATION_BY_PHONE = new Map(
-  PHONES_BY_ARTICULATION.flatMap(([articulation, phones]) =>
-    phones.split(' ').map((phone) => [phone, articulation] as const),
+  Object.entries(PHONES_BY_ARTICULATION).flatMap(([articulation, phones]) =>
+    phones.split(' ').map((phone) => [phone, articulation as Articulation] as const),
   ),
 );
 
-/** `phone` is case-insensitive. */
+/** `phone` may end in a stress digit. */
 export function getArticulation(phone: string): Articulation {
-  return ARTICULATION_BY_PHONE.get(phone.toUpperCase()) ?? 'rest';
+  const articulation = ARTICULATION_BY_PHONE.get(phone.replace(/\d$/, ''));
+  if (!articulation) throw new RangeError(`phone=${phone} has no mouth shape`);
+  return articulation;
 }
 
 function isVowelShape(articulation?: Articulation): articulation is 'A' | 'E' | 'O' | 'U' {
@@ -51,10 +66,29 @@ export function mergeRepeatedVisemes(visemes: readonly Viseme[]): Viseme[] {
 }
 
 /** Returns visemes that start at 0 and end with `rest`. */
-export function convertPhonesToVisemes(phones: readonly TimedPhone[]): Viseme[] {
-  const articulations = phones.map(({ phone }) => getArticulation(phone)).concat('rest');
-  const startTimesMs = [0, ...phones.map(({ endMs }) => Math.round(endMs))];
+export function convertArticulationsToVisemes(segments: readonly TimedArticulation[]): Viseme[] {
+  const articulations = segments.map(({ articulation }) => articulation).concat('rest');
+  const startTimesMs = [0, ...segments.map(({ endMs }) => Math.round(endMs))];
   return mergeRepeatedVisemes(
     startTimesMs.map((tMs, index) => ({ tMs, shape: resolveShape(articulations, index) })),
+  );
+}
+
+/** The shape to which a diphthong glides, and the share of its duration before the glide. */
+const GLIDE_SHAPES: Partial<Record<string, VisemeShape>> = { AY: 'E', AW: 'U', OY: 'E' };
+const NUCLEUS_RATIO = 0.65;
+
+export function convertPhonesToVisemes(phones: readonly TimedPhone[]): Viseme[] {
+  return convertArticulationsToVisemes(
+    phones.flatMap(({ phone, endMs }, index) => {
+      const articulation = getArticulation(phone);
+      const glideShape = GLIDE_SHAPES[phone.slice(0, 2)];
+      if (!glideShape) return { articulation, endMs };
+      const nucleusEndMs = lerp(phones[index - 1]?.endMs ?? 0, endMs, NUCLEUS_RATIO);
+      return [
+        { articulation, endMs: nucleusEndMs },
+        { articulation: glideShape, endMs },
+      ];
+    }),
   );
 }

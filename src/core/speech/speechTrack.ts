@@ -1,6 +1,10 @@
 import type { SpeechTrack } from '../../types/animation';
-import type { SpeechClip } from '../../types/speech';
+import type { Speech } from '../../types/speech';
 
-export function createSpeechTrack({ visemes, durationMs, mood }: SpeechClip): SpeechTrack {
+export function createSpeechTrack({
+  visemes,
+  durationMs,
+  mood,
+}: Omit<Speech, 'audio' | 'words'>): SpeechTrack {
   return { kind: 'speech', visemes, durationMs, mood };
 }

@@ -1,6 +1,5 @@
-import type { Viseme } from '../../types/viseme';
+import { listSoundIntervals, type TimeInterval } from './intervals';
 import { applyHighPass, FRAME_MS, measureFrameLevels, type Pcm } from './pcm';
-import { mergeRepeatedVisemes } from './phonemes';
 
 /** Hum and rumble below this frequency do not count as activity. */
 const CUTOFF_HZ = 200;
@@ -13,17 +12,8 @@ const MIN_SIGNAL_TO_NOISE_DB = 7;
 /** A frame is active if it exceeds the noise by this margin and is within range of the speech. */
 const NOISE_MARGIN_DB = 4;
 const SPEECH_RANGE_DB = 38;
-/** A shorter gap is a consonant, not a pause. */
-const MIN_PAUSE_MS = 200;
 /** A shorter sound is a click. */
 const MIN_SPEECH_MS = 80;
-/** Keeps quiet consonants at both ends of an interval. */
-const PADDING_MS = 40;
-
-export interface TimeInterval {
-  startMs: number;
-  endMs: number;
-}
 
 /** Returns the intervals in which `pcm` is louder than its steady background noise. */
 export function detectVoiceActivity(pcm: Pcm): TimeInterval[] {
@@ -34,36 +24,10 @@ export function detectVoiceActivity(pcm: Pcm): TimeInterval[] {
   const noiseLevel = sortedLevels[Math.floor(sortedLevels.length * NOISE_PERCENTILE)];
   const threshold = Math.max(noiseLevel + NOISE_MARGIN_DB, speechLevel - SPEECH_RANGE_DB);
 
-  const intervals: (TimeInterval & { loudMs: number })[] = [];
-  levels.forEach((level, frame) => {
-    if (level < threshold) return;
-    const startMs = frame * FRAME_MS;
-    if (startMs - (intervals[intervals.length - 1]?.endMs ?? -Infinity) >= MIN_PAUSE_MS) {
-      intervals.push({ startMs, endMs: startMs, loudMs: 0 });
-    }
-    const interval = intervals[intervals.length - 1];
-    interval.endMs = startMs + FRAME_MS;
-    if (level >= noiseLevel + MIN_SIGNAL_TO_NOISE_DB) interval.loudMs += FRAME_MS;
+  return listSoundIntervals(levels, threshold).filter(({ startMs, endMs }) => {
+    const loudLevels = levels
+      .subarray(startMs / FRAME_MS, endMs / FRAME_MS)
+      .filter((level) => level >= noiseLevel + MIN_SIGNAL_TO_NOISE_DB);
+    return loudLevels.length * FRAME_MS >= MIN_SPEECH_MS;
   });
-  return intervals
-    .filter(({ loudMs }) => loudMs >= MIN_SPEECH_MS)
-    .map(({ startMs, endMs }) => ({
-      startMs: Math.max(0, startMs - PADDING_MS),
-      endMs: endMs + PADDING_MS,
-    }));
-}
-
-/** Returns `visemes` with the shape `rest` at every time outside `intervals`. */
-export function gateVisemes(
-  visemes: readonly Viseme[],
-  intervals: readonly TimeInterval[],
-): Viseme[] {
-  const gated: Viseme[] = [{ tMs: 0, shape: 'rest' }];
-  for (const { startMs, endMs } of intervals) {
-    for (const { tMs, shape } of visemes) {
-      if (tMs < endMs) gated.push({ tMs: Math.max(tMs, startMs), shape });
-    }
-    gated.push({ tMs: endMs, shape: 'rest' });
-  }
-  return mergeRepeatedVisemes(gated.filter(({ tMs }, index) => tMs !== gated[index + 1]?.tMs));
 }

@@ -1,27 +1,36 @@
 import { useEffect } from 'react';
+import { useSpeechStore } from '../../contexts/SpeechStoresContext';
 import type { AnimationStore } from '../../stores/animationStore';
-import type { SpeechPlayback } from '../../stores/speechPlaybackStore';
-import { useSpeechPlayback } from './useSpeechPlayback';
+import type { SpeechStore } from '../../stores/speech/speechState';
 
-/** Returns a player whose clips drive the speech track. Another track or `!isVisible` stops it. */
-export function useSceneSpeech(animationStore: AnimationStore, isVisible: boolean): SpeechPlayback {
-  const playback = useSpeechPlayback({
-    onStart: (track) => animationStore.getState().playTrack(track),
-    onEnd: () => animationStore.getState().stopTrack('speech'),
-  });
-  const { stop, getPositionMs } = playback;
+/** Returns the store whose playback drives the speech track. Another track or `!isVisible` stops it. */
+export function useSceneSpeech(
+  projectId: string,
+  animationStore: AnimationStore,
+  isVisible: boolean,
+): SpeechStore {
+  const store = useSpeechStore(projectId);
 
   useEffect(() => {
-    animationStore.setState({ getAudioPositionMs: getPositionMs });
-    return animationStore.subscribe(({ playingTrack }, previous) => {
-      const hasTrackStarted = playingTrack !== null && playingTrack !== previous.playingTrack;
-      if (hasTrackStarted && playingTrack.kind !== 'speech') stop();
+    if (!isVisible) return undefined;
+    const { stopPlayback } = store.getState();
+    const unsubscribeFromPlayback = store.subscribe(({ playback }, previous) => {
+      if (playback === previous.playback) return;
+      if (previous.playback.status === 'playing') animationStore.getState().stopTrack('speech');
+      if (playback.status !== 'playing') return;
+      animationStore.setState({ getAudioPositionMs: playback.player.getPositionMs });
+      animationStore.getState().playTrack(playback.track);
     });
-  }, [animationStore, getPositionMs, stop]);
+    const unsubscribeFromTracks = animationStore.subscribe(({ playingTrack }, previous) => {
+      const hasTrackStarted = playingTrack !== null && playingTrack !== previous.playingTrack;
+      if (hasTrackStarted && playingTrack.kind !== 'speech') stopPlayback();
+    });
+    return () => {
+      stopPlayback();
+      unsubscribeFromPlayback();
+      unsubscribeFromTracks();
+    };
+  }, [store, animationStore, isVisible]);
 
-  useEffect(() => {
-    if (!isVisible) stop();
-  }, [isVisible, stop]);
-
-  return playback;
+  return store;
 }

@@ -94,6 +94,17 @@ async function playAudio(
   return { getPositionMs: () => (isStopped ? 0 : clock.getPositionMs()), stop: stopPlayer };
 }
 
+/**
+ * On Android, expo-audio requests audio focus only in a player's `play`. A player without a source
+ * never starts or ends, so it holds the focus, and other apps stay paused, until the session ends.
+ */
+function requestAudioFocus(): AudioPlayer | null {
+  if (Platform.OS !== 'android') return null;
+  const player = createAudioPlayer(null);
+  player.play();
+  return player;
+}
+
 /** Records mono AAC in an MPEG-4 container on both platforms. */
 async function startRecording(): Promise<AudioRecording> {
   await acquireAudioSession(true);
@@ -107,14 +118,18 @@ async function startRecording(): Promise<AudioRecording> {
     isMeteringEnabled: true,
     ...(Platform.OS === 'ios' ? ios : android),
   });
+  let focusPlayer: AudioPlayer | null = null;
   const releaseRecorder = (): void => {
     const { uri } = recorder;
     recorder.release();
+    focusPlayer?.remove();
+    focusPlayer?.release();
     releaseAudioSession();
     if (uri) removeEntry(new File(uri));
   };
 
   try {
+    focusPlayer = requestAudioFocus();
     await recorder.prepareToRecordAsync();
     recorder.record();
   } catch (error) {

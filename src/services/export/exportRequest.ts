@@ -1,11 +1,12 @@
 import { getClipContent, type ExportSelection } from '../../core/export/exportOptions';
 import { createPictureShot } from '../../core/export/pictureShot';
 import { createExportTimeline } from '../../core/export/timeline';
+import { createSpeechTrack } from '../../core/speech/speechTrack';
 import type { ExportRequest } from '../../types/exportJobs';
 import type { ProjectRecord } from '../../types/project';
 import type { Services } from '../../types/services';
 import { readHeadDescription } from '../model/headDescription';
-import { readSpeechAudio } from '../speech/speechAudio';
+import { loadSpeech } from '../speech/loadSpeech';
 
 /** Reads the model and the audio that the media worker needs to export `selection`. */
 export async function createExportRequest(
@@ -25,11 +26,15 @@ export async function createExportRequest(
     return { format, head, shot, background: options.isTransparent ? null : background };
   }
 
-  const timeline = createExportTimeline(getClipContent(selection), 1000 * durationS);
+  const speech = speechClip && (await loadSpeech(services, speechClip));
+  const content = {
+    ...getClipContent(selection),
+    speechTrack: speech && createSpeechTrack(speech),
+  };
+  const timeline = createExportTimeline(content, 1000 * durationS);
   const clip = { head, timeline, durationS, background };
   if (format === 'gif') return { format, ...clip };
   const speechTrack = timeline.tracks.find(({ kind }) => kind === 'speech');
-  if (!speechClip || !speechTrack) return { format, ...clip, speech: null };
-  const audio = await readSpeechAudio(services, speechClip);
-  return { format, ...clip, speech: { audio, startMs: speechTrack.startMs } };
+  if (!speech || !speechTrack) return { format, ...clip, speech: null };
+  return { format, ...clip, speech: { audio: speech.audio, startMs: speechTrack.startMs } };
 }

@@ -26,7 +26,7 @@ export function listReferencedPaths(record: ProjectRecord): string[] {
     faceModel?.meshPath,
     faceModel?.texturePath,
     faceModel?.hairTexturePath,
-    ...speechClips.map((clip) => clip.audioFile),
+    ...speechClips.flatMap((clip) => [clip.audioFile, clip.timingFile].filter(Boolean)),
     ...exports.map((exportRecord) => exportRecord.filePath),
   ].filter((path) => typeof path === 'string');
 }

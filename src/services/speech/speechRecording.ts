@@ -1,16 +1,8 @@
 import { MAX_SPEECH_DURATION_MS } from '../../constants/speech';
 import type { Base64 } from '../../types/binary';
-import type { MediaWorker } from '../../types/mediaWorker';
-import type { SpeechResult, SpeechServices } from '../../types/speech';
-import { WorkerUnavailableError } from '../mediaWorker/errors';
+import type { RecordingProgress, SpeechServices } from '../../types/speech';
 
 const POLL_INTERVAL_MS = 100;
-
-export interface RecordingProgress {
-  durationMs: number;
-  /** The input level in dBFS at each poll, oldest first. */
-  levelsDb: readonly number[];
-}
 
 interface RecordingOptions {
   shouldStop(): boolean;
@@ -34,13 +26,4 @@ export async function recordSpeech(
     status = recording.getStatus();
   } while (status.isRecording && status.durationMs < MAX_SPEECH_DURATION_MS && !shouldStop());
   return recording.stop();
-}
-
-/** Retries once if the media worker died, because the caller holds the only copy of `audio`. */
-export function analyzeRecording(mediaWorker: MediaWorker, audio: Base64): Promise<SpeechResult> {
-  const request = { audio, maxDurationMs: MAX_SPEECH_DURATION_MS };
-  return mediaWorker.analyzeSpeech(request).catch((error: unknown) => {
-    if (error instanceof WorkerUnavailableError) return mediaWorker.analyzeSpeech(request);
-    throw error;
-  });
 }

@@ -2,68 +2,90 @@ import { MAX_SPEECH_DURATION_MS } from '../../constants/speech';
 import { memoizeAsync } from '../../core/memoizeAsync';
 import { decodeContainer } from '../../core/mesh/arrayContainer';
 import { normalizeLoudness } from '../../core/speech/loudness';
-import { normalizeSpeechText } from '../../core/speech/normalizeText';
 import { applyHighPass, getDurationMs } from '../../core/speech/pcm';
-import { convertPhonesToVisemes } from '../../core/speech/phonemes';
 import { MODEL_SAMPLE_RATE, type AcousticModel } from '../../core/speech/recognition/acousticModel';
-import { recognizePhones } from '../../core/speech/recognition/recognizePhones';
+import { recognizeVisemes } from '../../core/speech/recognition/recognizeVisemes';
+import { speakReading } from '../../core/speech/synthesis/speakReading';
+import { formatSpokenText, readText } from '../../core/speech/text/readText';
 import { trimSilence, type TrimmedSpeech } from '../../core/speech/trimSilence';
-import { detectVoiceActivity, gateVisemes } from '../../core/speech/voiceActivity';
 import { encodeWav } from '../../core/speech/wav';
-import type { SpeechJobs, SpeechResult } from '../../types/speech';
+import type { JobHandlers } from '../../types/mediaWorker';
+import type { Speech, SpeechJobs, TimedWord } from '../../types/speech';
+import { registerAacEncoder } from '../support/aacEncoder';
 import { loadAsset } from '../support/assets';
 import { decodeBase64, encodeBase64 } from '../support/base64';
+import { yieldToEventLoop } from '../support/yieldToEventLoop';
+import { isDayFirstRegion } from './dateOrder';
 import { decodeAudioFile, decodeSpeechAudio } from './decodeAudio';
-import { loadSynthesizer, synthesizeText } from './synthesizer';
+import { encodeM4a } from './encodeM4a';
+import { loadLexicon, VOICE_LOADERS } from './synthesisEngine';
 
 /** The rate of stored recordings and of played voice effects. */
 const OUTPUT_SAMPLE_RATE = 32_000;
 /** Removes a DC offset and handling noise from a recording. */
 const RECORDING_CUTOFF_HZ = 70;
+/** No voice averages less per word, so a text with more words is rejected without synthesis. */
+const MIN_WORD_DURATION_MS = 230;
 
 const loadAcousticModel = memoizeAsync(async () =>
   decodeContainer<AcousticModel>(await loadAsset('acoustic_model')),
 );
 
-function encodeSpeech({ pcm, visemes, startMs }: TrimmedSpeech): SpeechResult {
-  const audio = encodeBase64(encodeWav(normalizeLoudness(pcm)));
-  return { speech: { audio, durationMs: getDurationMs(pcm), visemes, trimStartMs: startMs } };
+async function encodeSpeech({ pcm, visemes }: TrimmedSpeech, words: TimedWord[]): Promise<Speech> {
+  const data = encodeBase64(await encodeM4a(normalizeLoudness(pcm)));
+  const audio = { data, format: 'm4a', effect: 'normal' } as const;
+  return { audio, durationMs: getDurationMs(pcm), visemes, words, mood: null };
 }
 
-export const speechJobs: SpeechJobs = {
+export const speechJobs: JobHandlers<SpeechJobs> = {
   async prepareSpeechEngine({ engine }) {
-    await (engine === 'synthesis' ? loadSynthesizer() : loadAcousticModel());
+    const loaders =
+      engine === 'recognizer' ? [loadAcousticModel] : [loadLexicon, VOICE_LOADERS[engine]];
+    await Promise.all([...loaders, registerAacEncoder].map((loadPart) => loadPart()));
   },
 
-  async synthesizeSpeech({ text, voiceId }) {
-    const normalized = normalizeSpeechText(text);
-    if ('rejection' in normalized) return normalized;
-    const { pcm, phones } = await synthesizeText(normalized.text, voiceId);
-    const speech = trimSilence(pcm, convertPhonesToVisemes(phones));
-    if (!speech) return { rejection: 'notEnglish' };
-    if (getDurationMs(speech.pcm) > MAX_SPEECH_DURATION_MS) return { rejection: 'tooLong' };
-    return encodeSpeech(speech);
+  async synthesizeSpeech({ text, voiceId, regionCode }, { signal, reportProgress }) {
+    const lexicon = await loadLexicon();
+    const result = readText(text, {
+      isKnownWord: lexicon.isKnownWord,
+      isDayFirst: isDayFirstRegion(regionCode),
+    });
+    if ('rejection' in result) return result;
+    const { reading } = result;
+    if (reading.spokenWords.length * MIN_WORD_DURATION_MS > MAX_SPEECH_DURATION_MS) {
+      return { rejection: { reason: 'tooLong' } };
+    }
+
+    const voice = await VOICE_LOADERS[voiceId]();
+    signal.throwIfAborted();
+    const spoken = await speakReading(reading, lexicon, voice, async (ratio) => {
+      reportProgress(ratio);
+      await yieldToEventLoop();
+      signal.throwIfAborted();
+    });
+    if (getDurationMs(spoken.pcm) > MAX_SPEECH_DURATION_MS)
+      return { rejection: { reason: 'tooLong' } };
+    return {
+      speech: await encodeSpeech(spoken, spoken.words),
+      spokenText: formatSpokenText(reading),
+    };
   },
 
   async analyzeSpeech({ audio, maxDurationMs }) {
     const file = decodeBase64(audio);
-    const [analysisPcm, outputPcm] = await Promise.all([
+    const [model, analysisPcm, outputPcm] = await Promise.all([
+      loadAcousticModel(),
       decodeAudioFile(file, MODEL_SAMPLE_RATE),
       decodeAudioFile(file, OUTPUT_SAMPLE_RATE),
     ]);
-    const intervals = detectVoiceActivity(analysisPcm);
-    if (intervals.length === 0) return { rejection: 'silent' };
-    const phones = recognizePhones(
-      await loadAcousticModel(),
-      normalizeLoudness(analysisPcm).samples,
-    );
-    const visemes = gateVisemes(convertPhonesToVisemes(phones), intervals);
-    const speech = trimSilence(
+    const visemes = recognizeVisemes(model, analysisPcm);
+    const trimmed = trimSilence(
       applyHighPass(outputPcm, RECORDING_CUTOFF_HZ),
       visemes,
       maxDurationMs,
     );
-    return speech ? encodeSpeech(speech) : { rejection: 'silent' };
+    if (!trimmed) return { rejection: { reason: 'silent' } };
+    return { speech: await encodeSpeech(trimmed, []), trimStartMs: trimmed.startMs };
   },
 
   async applyVoiceEffect(audio) {

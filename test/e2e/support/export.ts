@@ -66,7 +66,12 @@ export async function readExportTimeline(page: Page) {
   const [{ exports, speechClips }] = await readStoredRecords(page);
   const { options, durationS } = exports.find(({ state }) => state === 'done')!;
   const selection = resolveSelection(options, [...speechClips, ...SPEECH_PHRASES]);
-  return createExportTimeline(getClipContent(selection), 1000 * durationS);
+  const content = getClipContent(selection);
+  const clip = selection.speechClip;
+  if (clip)
+    content.speechTrack.visemes =
+      clip.visemes ?? JSON.parse(String(await readStoredFile(page, clip.timingFile))).visemes;
+  return createExportTimeline(content, 1000 * durationS);
 }
 
 /** Renders the only project's stored head in `poses`, as video frames without an encoder. */

@@ -6,11 +6,12 @@ import { SPEECH_PHRASES } from '../../../src/data/speechPhrases';
 import { TEMPLATE_LAYOUT } from '../../../src/data/templateLayout';
 import { WorkerUnavailableError } from '../../../src/services/mediaWorker/errors';
 import { listReferencedPaths } from '../../../src/services/projects/projectPaths';
-import { saveSpeechClip } from '../../../src/services/speech/speechClips';
 import { createExportStore } from '../../../src/stores/exportStore';
 import { createModelStore } from '../../../src/stores/modelStore';
+import { createSpeechStores } from '../../../src/stores/speech/speechStore';
 import { createFakeExportServices } from '../../fakes/exportServices';
 import { createMemoryStorage } from '../../fakes/memoryStorage';
+import { createFakeSpeechJobs } from '../../fakes/speechServices';
 import { createFakeWorkerServices } from '../../fakes/workerServices';
 import { createNewProject, encodeText, openProjectStore } from '../../support/projectFixtures';
 import { GENERATED_MODEL } from '../model/modelFixtures';
@@ -53,17 +54,28 @@ const OPERATIONS = {
     const { status } = await modelStore.getState().ensureModel(projectId, { isForced: true });
     return status === 'ready' && { modelHash };
   },
-  async record({ actions, getRecords }, projectId, stepIndex) {
-    const { mood, effect, durationMs, visemes } = SPEECH_PHRASES[0];
-    const clip = await saveSpeechClip(actions, projectId, {
-      source: 'recorded',
-      label: `${stepIndex}`,
-      mood,
-      effect,
-      speech: { audio: encodeText('audio'), durationMs, visemes },
-      replacedClipId: getRecords()[projectId].speechClips[0]?.id,
-    });
-    return clip !== null && { clipLabels: [clip.label] };
+  /** Saves a held recording, whose files are its audio and its timing. */
+  async record({ getSpeechStore, getRecords }, projectId) {
+    const { setState, getState } = getSpeechStore(projectId);
+    const { clipLabels } = summarizeRecord(getRecords()[projectId]);
+    const label = `Recording ${clipLabels.filter((text) => text.startsWith('Recording')).length + 1}`;
+    setState({ recording: { status: 'unsaved', unsaved: { audio: encodeText('audio') } } });
+    await getState().retrySaving();
+    return getState().recording.status === 'idle' && { clipLabels: [label, ...clipLabels] };
+  },
+  /** Edits the typed clip, or creates it. */
+  async type({ getSpeechStore, getRecords }, projectId, stepIndex) {
+    const { getState } = getSpeechStore(projectId);
+    const { speechClips } = getRecords()[projectId];
+    const typedClip = speechClips.find(({ source }) => source === 'typed');
+    if (typedClip) getState().startEdit(typedClip);
+    await getState().sayText(`${stepIndex}`);
+    const otherLabels = speechClips.filter((clip) => clip !== typedClip).map(({ label }) => label);
+    return (
+      getState().clips[0].label === `${stepIndex}` && {
+        clipLabels: [`${stepIndex}`, ...otherLabels],
+      }
+    );
   },
   /** At an odd `stepIndex`, the result is still on screen when the process ends. */
   async export({ services, store }, projectId, stepIndex) {
@@ -84,11 +96,16 @@ async function runSteps(steps, faultIndex, isKill) {
     storage,
     ...createFakeExportServices(),
     ...createFakeWorkerServices({
+      ...createFakeSpeechJobs(),
       parsePhoto: async () => undefined,
       generateModel: async () => GENERATED_MODEL,
     }),
   };
-  Object.assign(context, { services, modelStore: createModelStore(services, store) });
+  Object.assign(context, {
+    services,
+    modelStore: createModelStore(services, store),
+    getSpeechStore: createSpeechStores(services, store, () => {}),
+  });
   const model = {};
   const succeededKinds = [];
   let callCount = 0;

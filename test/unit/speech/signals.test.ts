@@ -1,8 +1,9 @@
+import { gateVisemes } from '../../../src/core/speech/intervals';
 import { normalizeLoudness } from '../../../src/core/speech/loudness';
 import { applyHighPass, getDurationMs, measureLevel } from '../../../src/core/speech/pcm';
 import { convertPhonesToVisemes } from '../../../src/core/speech/phonemes';
 import { trimSilence } from '../../../src/core/speech/trimSilence';
-import { detectVoiceActivity, gateVisemes } from '../../../src/core/speech/voiceActivity';
+import { detectVoiceActivity } from '../../../src/core/speech/voiceActivity';
 import { shiftPitch } from '../../../src/core/speech/voiceEffects';
 import { createNoiseGenerator, createPcm, sampleTone } from '../../support/audioSignals';
 
@@ -12,22 +13,28 @@ const createVisemes = (phones: string, phoneMs: number) =>
     phones.split(' ').map((phone, index) => ({ phone, endMs: (index + 1) * phoneMs })),
   );
 
-test('the phoneme map closes the lips on M, B and P and coarticulates tongue consonants', () => {
-  expect(formatVisemes(createVisemes('pau m aa b s uw p k ow f iy', 10))).toBe(
-    '0:rest 10:MBP 20:A 30:MBP 40:U 60:MBP 70:O 90:FV 100:E 110:rest',
-  );
-  expect(createVisemes('SIL M AA', 10)).toEqual(createVisemes('pau m aa', 10));
+test.each([
+  ['SIL M AA1 B', '0:rest 100:MBP 200:A 300:MBP 400:rest'],
+  ['TH IH1 N SH S F', '0:TH 100:E 200:DD 300:CH 400:SS 500:FV 600:rest'],
+  ['K OW1 R', '0:O 200:U 300:rest'],
+  ['AW1', '0:A 65:U 100:rest'],
+])('the phones %s have the visemes %s', (phones, expected) => {
+  expect(formatVisemes(createVisemes(phones, 100))).toBe(expected);
+});
+
+test('an unknown phone is an error', () => {
+  expect(() => createVisemes('M QQ', 100)).toThrow('phone=QQ');
 });
 
 test('trimSilence keeps margins, shifts the visemes and truncates to maxDurationMs', () => {
   const pcm = createPcm(4000, () => 0.5);
-  const visemes = createVisemes('pau aa m pau', 1000);
+  const visemes = createVisemes('SIL AA M SIL', 1000);
   const trimmed = trimSilence(pcm, visemes)!;
   expect([trimmed.startMs, getDurationMs(trimmed.pcm)]).toEqual([880, 2300]);
   expect(formatVisemes(trimmed.visemes)).toBe('0:rest 120:A 1120:MBP 2120:rest');
   expect([trimmed.pcm.samples[0], trimmed.pcm.samples.at(-1)]).toEqual([0, 0]);
   expect(formatVisemes(trimSilence(pcm, visemes, 500)!.visemes)).toBe('0:rest 120:A 500:rest');
-  expect(trimSilence(pcm, createVisemes('pau', 4000))).toBeNull();
+  expect(trimSilence(pcm, createVisemes('SIL', 4000))).toBeNull();
 });
 
 test.each([0.003, 1])(
@@ -90,7 +97,7 @@ test('detectVoiceActivity ignores hiss, hum and a click, and bridges a short gap
   );
   const intervals = detectVoiceActivity(pcm);
   expect(intervals).toEqual([{ startMs: 950, endMs: 2050 }]);
-  expect(formatVisemes(gateVisemes(createVisemes('f aa iy m', 750), intervals))).toBe(
+  expect(formatVisemes(gateVisemes(createVisemes('F AA IY M', 750), intervals))).toBe(
     '0:rest 950:A 1500:E 2050:rest',
   );
 });

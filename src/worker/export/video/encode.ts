@@ -10,7 +10,8 @@ import { VIDEO_FORMAT } from '../../../constants/export';
 import { convertToI420, getI420ByteCount } from '../../../core/export/convertToI420';
 import { CHUNK_BYTE_COUNT } from '../sendBytes';
 import { BT709_COLOR_SPACE, type H264Encoder, type H264Stream } from './h264Encoder';
-import { addSoundtrack, createAacSource } from './soundtrack';
+import { createAacSource } from '../../support/aacEncoder';
+import { addSoundtrack, AUDIO_BITRATE } from './soundtrack';
 
 const { size, frameRate } = VIDEO_FORMAT;
 
@@ -57,7 +58,7 @@ export async function encode(
     target: new StreamTarget(stream, { chunked: true, chunkSize: CHUNK_BYTE_COUNT }),
   });
   const videoSource = new EncodedVideoPacketSource('avc');
-  const audioSource = await createAacSource();
+  const audioSource = await createAacSource(AUDIO_BITRATE);
   output.addVideoTrack(videoSource, { frameRate });
   output.addAudioTrack(audioSource);
 
