@@ -13,11 +13,11 @@ export interface HeadAccessory {
   dispose(): void;
 }
 
-/** Groups `meshes`, whose materials have an `opacity` uniform, and owns them and `texture`. */
+/** Groups `meshes`, whose materials have an `opacity` uniform, and owns them and `textures`. */
 export function createAccessory(
   name: string,
   meshes: ShadedMesh[],
-  texture?: Texture,
+  textures: Texture[] = [],
 ): HeadAccessory {
   const object = Object.assign(new Group().add(...meshes), { name });
   return {
@@ -34,7 +34,7 @@ export function createAccessory(
         geometry.dispose();
         material.dispose();
       }
-      texture?.dispose();
+      for (const texture of textures) texture.dispose();
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { Group } from 'three';
-import { HEAD_PART, type HeadAsset } from '../core/mesh/headAsset';
+import type { HeadAsset } from '../core/mesh/headAsset';
+import { createSkullMap } from '../core/mesh/headRadii';
 import { createRadiusMap, type RadiusMap } from '../core/mesh/radiusMap';
 import type { HeadAppearance } from '../types/appearance';
 import type { HeadAccessory } from './accessory';
@@ -21,17 +22,6 @@ interface AccessorySetOptions {
 interface AccessorySet extends Omit<HeadAccessory, 'object'> {
   /** Replaces the glasses and the hat with those of `appearance`. Returns whether either changed. */
   applyAppearance(appearance: HeadAppearance): boolean;
-}
-
-function createSkullMap(
-  { indices, parts, earWeights }: HeadAsset,
-  positions: Float32Array,
-): RadiusMap {
-  const skullIndices = indices.filter((_, index) => {
-    const vertex = indices[index - (index % 3)];
-    return parts[vertex] === HEAD_PART.skin && earWeights[vertex] < 128;
-  });
-  return createRadiusMap({ positions, indices: skullIndices });
 }
 
 export function createAccessorySet({

@@ -1,63 +1,32 @@
-// Writes the mesh and the texture of the hairstyles named by the arguments, or of all of them.
+// Writes the meshes of the hairstyles named by the arguments, or all meshes and both textures.
 import { writeFileSync } from 'node:fs';
-import { Vector3 } from 'three';
-import { HAIR_STYLE_IDS } from '../../../src/constants/hair';
-import { getHairAssetName } from '../../../src/core/hair/hairMesh';
+import {
+  getHairAssetName,
+  STRAND_TEXTURE_NAME,
+  STUBBLE_TEXTURE_NAME,
+} from '../../../src/core/hair/hairMesh';
+import { lerp } from '../../../src/core/math';
 import { encodeContainer } from '../../../src/core/mesh/arrayContainer';
-import { HEAD_ASSET_NAME, parseHeadAsset } from '../../../src/core/mesh/headAsset';
-import { nodeAssets } from '../../support/nodeAssets';
-import { readBaseMesh, readProxyMesh } from '../makehuman/meshes';
-import { triangulateMesh } from '../makehuman/triangulate';
-import { bakeShell } from './bakeShell';
-import { createGreyTexture, encodeGreyTexture } from './greyTexture';
+import { createRandom } from '../../../src/core/random';
+import { STYLE_DESIGNS } from './designs';
 import { createHairMesh } from './hairGeometry';
-import { createRadiusMap, liftAboveScalp } from './scalpClearance';
-import { simplifyHair } from './simplify';
-import { HAIR_SOURCES } from './sources';
-import { tessellateHair } from './tessellate';
-import { computeVisibility } from './visibility';
+import { createStrandTexture, createStubbleTexture } from './textures';
 
 async function buildHairStyles(requestedIds: string[]): Promise<void> {
-  const head = parseHeadAsset(await nodeAssets.readAssetBytes(HEAD_ASSET_NAME));
-  const radiusMap = createRadiusMap(head);
-  const basePositions = readBaseMesh().positions;
-
-  for (const styleId of HAIR_STYLE_IDS) {
+  if (requestedIds.length === 0) {
+    writeFileSync(`assets/hair/${STRAND_TEXTURE_NAME}.bin`, await createStrandTexture());
+    writeFileSync(`assets/hair/${STUBBLE_TEXTURE_NAME}.bin`, await createStubbleTexture());
+  }
+  for (const [styleId, { scalp, sections, gloss }] of Object.entries(STYLE_DESIGNS)) {
     if (requestedIds.length > 0 && !requestedIds.includes(styleId)) continue;
-    const {
-      proxyName,
-      reshapes = [],
-      volume = 1,
-      gloss = 1,
-      isBakedToShell,
-      strands,
-    } = HAIR_SOURCES[styleId];
-    const proxy = readProxyMesh(`hair/${proxyName}`, basePositions);
-    const source = triangulateMesh(proxy);
-    const sourcePoints = Array.from(source.sourceIndices, (_, index) =>
-      new Vector3().fromArray(source.positions, 3 * index),
-    );
-    const points = reshapes
-      .reduce((current, reshape) => reshape(current, source), sourcePoints)
-      .map((point) => liftAboveScalp(point, radiusMap, volume));
-    const cards = {
-      triangles: tessellateHair(points, source),
-      texture: await createGreyTexture(proxy.texturePath, source, strands),
-    };
-    const { triangles, texture } = isBakedToShell ? bakeShell(cards) : cards;
-    const mesh = createHairMesh(
-      computeVisibility(await simplifyHair(triangles), texture, head),
-      gloss,
-    );
-
-    writeFileSync(
-      `assets/hair/${getHairAssetName(styleId, 'texture')}.bin`,
-      await encodeGreyTexture(texture),
-    );
+    const getRandom = createRandom(1);
+    const getBetween = (min: number, max: number): number => lerp(min, max, getRandom());
+    const strands = sections.flatMap((createStrands) => createStrands(getBetween));
+    const mesh = createHairMesh(scalp, strands, gloss, getBetween);
     writeFileSync(`assets/hair/${getHairAssetName(styleId, 'mesh')}.bin`, encodeContainer(mesh));
-    console.log(
-      `${styleId}: ${mesh.opaqueIndices.length / 3} opaque, ${mesh.cutoutIndices.length / 3} cutout and ${mesh.blendedIndices.length / 3} blended triangles`,
-    );
+    const indexCount =
+      mesh.scalpIndices.length + mesh.innerIndices.length + mesh.outerIndices.length;
+    console.log(`${styleId}: triangleCount=${indexCount / 3} vertexCount=${mesh.shades.length}`);
   }
 }
 

@@ -9,7 +9,7 @@ import type { IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { MoveButtons } from '../common/MoveButtons';
 
-const SCALE_STEP = 1.025;
+const SCALE_STEP = 1.1;
 
 /** In pixels of the front render. */
 const OFFSET_STEP = 6;

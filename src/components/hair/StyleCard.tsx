@@ -35,9 +35,10 @@ export function StyleCard({
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         <View style={styles.preview}>
           <Image source={headUri} accessibilityLabel="" cachePolicy="memory" style={styles.image} />
-          {hairStyle && (
-            <Image source={hairStyle.imageFile} accessibilityLabel="" style={styles.image} />
-          )}
+          {hairStyle &&
+            [hairStyle.imageFile, hairStyle.shadingFile].map((source, index) => (
+              <Image key={index} source={source} accessibilityLabel="" style={styles.image} />
+            ))}
         </View>
       </View>
       <AppText

@@ -1,99 +1,95 @@
+import { HAIR_RENDER_SIZE } from '../../constants/hair';
 import { FIXED_FRAME } from '../../constants/headSpace';
-import { HAIR_ANCHOR_Y, HAIR_RENDER_SIZE } from '../../constants/hair';
 import type { HairPlacement } from '../../types/appearance';
-import { smoothstep } from '../math';
-import { warpPositions, type DeformationGrid } from '../mesh/deformationGrid';
-import { HEAD_PART, type HeadAsset } from '../mesh/headAsset';
+import { clamp, lerp, smoothstep } from '../math';
+import {
+  convertToCapsule,
+  EQUATOR_ROW,
+  sampleRadius,
+  scaleRadius,
+  type RadiusMap,
+} from '../mesh/radiusMap';
+import { HAIR_FIXED_POINT, type HairMesh } from './hairMesh';
+import { translatePlacement } from './placement';
 
 const UNITS_PER_PIXEL = FIXED_FRAME.size / HAIR_RENDER_SIZE;
-const ANCHOR_Y = FIXED_FRAME.centerY + (0.5 - HAIR_ANCHOR_Y) * FIXED_FRAME.size;
 
-/** Hair below `max` above the skull is compressed into this range, so layers keep their order. */
-const CLEARANCE = { min: 0.018, max: 0.04 };
+/** Lengths are in head space units. */
+const FIT = {
+  /** Loose hair hangs from the skull's width at this row, just above the ears. */
+  supportRow: EQUATOR_ROW - 2,
+  /** Loose hair below this Y lengthens with the square root of the scale. */
+  lengthOriginY: -0.1,
+  /** The height that scaling leaves unchanged, so that no hair touches the skin. */
+  baseHeight: 0.02,
+  /** Height added to thick hair per unit of scale above 1, and the height that counts as thick. */
+  growth: 0.3,
+  thickHeight: 0.25,
+  /** Distances of the innermost and the outermost loose layer from the ears, neck and torso. */
+  minClearance: 0.005,
+  maxClearance: 0.07,
+  /** Hair that would have to move further to clear a shoulder ends inside it. */
+  maxLift: 0.3,
+};
 
-/** The radius map is a stereographic projection of directions, centred on +Y. */
-const MAP_SIZE = 32;
-const MAP_EXTENT = 1.6;
-
-/** Calls `visitNode` with the four map nodes around the direction of (`x`, `y`, `z`). */
-function visitMapNodes(
-  x: number,
-  y: number,
-  z: number,
-  visitNode: (nodeIndex: number, weight: number) => void,
-): void {
-  const factor = (MAP_SIZE - 1) / (2 * MAP_EXTENT * (Math.hypot(x, y, z) + y));
-  const column = x * factor + (MAP_SIZE - 1) / 2;
-  const row = z * factor + (MAP_SIZE - 1) / 2;
-  if (!(column >= 0 && row >= 0 && column < MAP_SIZE - 1 && row < MAP_SIZE - 1)) return;
-  const nodeIndex = (row | 0) * MAP_SIZE + (column | 0);
-  const ratioX = column % 1;
-  const ratioZ = row % 1;
-  visitNode(nodeIndex, (1 - ratioX) * (1 - ratioZ));
-  visitNode(nodeIndex + 1, ratioX * (1 - ratioZ));
-  visitNode(nodeIndex + MAP_SIZE, (1 - ratioX) * ratioZ);
-  visitNode(nodeIndex + MAP_SIZE + 1, ratioX * ratioZ);
+export interface HeadSurfaces {
+  skullMap: RadiusMap;
+  bodyMap: RadiusMap;
 }
 
-/** Returns 1 on the cranium, which extends lower behind the temples, and 0 on the face. */
-function getCraniumWeight(y: number, z: number): number {
-  return smoothstep(0.05, 0.2, y - Math.min(-0.45 * smoothstep(0.65, 0.4, z), z + 0.2));
-}
-
-/** Moves every vertex of `hair` that is inside the cranium of `head` radially to its surface. */
-function pushOutsideSkull(
-  hair: Float32Array,
-  head: Float32Array,
-  { parts, earWeights }: HeadAsset,
-): void {
-  const radiusSums = new Float32Array(MAP_SIZE * MAP_SIZE);
-  const weightSums = new Float32Array(MAP_SIZE * MAP_SIZE);
-  let radius = 0;
-  const addSample = (nodeIndex: number, weight: number): void => {
-    radiusSums[nodeIndex] += weight * radius;
-    weightSums[nodeIndex] += weight;
-  };
-  for (let offset = 0; offset < head.length; offset += 3) {
-    if (parts[offset / 3] !== HEAD_PART.skin || earWeights[offset / 3] > 32) continue;
-    if (getCraniumWeight(head[offset + 1], head[offset + 2]) < 0.8) continue;
-    radius = Math.hypot(head[offset], head[offset + 1], head[offset + 2]);
-    visitMapNodes(head[offset], head[offset + 1], head[offset + 2], addSample);
-  }
-
-  for (let offset = 0; offset < hair.length; offset += 3) {
-    const x = hair[offset];
-    const y = hair[offset + 1];
-    const z = hair[offset + 2];
-    let radiusSum = 0;
-    let weightSum = 0;
-    visitMapNodes(x, y, z, (nodeIndex, weight) => {
-      radiusSum += weight * radiusSums[nodeIndex];
-      weightSum += weight * weightSums[nodeIndex];
-    });
-    if (weightSum === 0) continue;
-    const distance = Math.hypot(x, y, z);
-    const depth = radiusSum / weightSum + CLEARANCE.max - distance;
-    if (depth <= 0) continue;
-    const lift = depth ** 2 / (depth + CLEARANCE.max - CLEARANCE.min);
-    const scale = 1 + (lift / distance) * getCraniumWeight(y, z);
-    for (let axis = 0; axis < 3; axis++) hair[offset + axis] *= scale;
-  }
-}
-
-/** Returns a style's generic `positions` on the head `faceMesh`, moved and scaled by `placement`. */
+/**
+ * Returns the XYZ positions of `hair` on a head. Each vertex keeps its height above the skull, so no
+ * placement can tear the style or sink it: offsets slide it over the head, and the scale changes
+ * its thickness and length.
+ */
 export function fitHair(
-  positions: Float32Array,
-  asset: HeadAsset,
-  faceMesh: DeformationGrid & { positions: Float32Array },
-  { hairOffsetX, hairOffsetY, hairScale }: HairPlacement,
+  hair: HairMesh,
+  { skullMap, bodyMap }: HeadSurfaces,
+  placement: HairPlacement,
 ): Float32Array {
-  const fitted = warpPositions(faceMesh, positions);
+  // Format 1 allowed greater offsets.
+  const { hairOffsetX, hairOffsetY, hairScale } = translatePlacement(placement, 0, 0);
+  const lengthGrowth = Math.sqrt(hairScale) - 1;
+  const fitted = new Float32Array(hair.positions.length);
   for (let offset = 0; offset < fitted.length; offset += 3) {
-    fitted[offset] = fitted[offset] * hairScale + hairOffsetX * UNITS_PER_PIXEL;
-    fitted[offset + 1] =
-      (fitted[offset + 1] - ANCHOR_Y) * hairScale + ANCHOR_Y - hairOffsetY * UNITS_PER_PIXEL;
-    fitted[offset + 2] *= hairScale;
+    const looseLayer = hair.looseLayers[offset / 3];
+    const maxRow = looseLayer > 0 ? FIT.supportRow : Infinity;
+    let x = hair.positions[offset] / HAIR_FIXED_POINT;
+    let y = hair.positions[offset + 1] / HAIR_FIXED_POINT;
+    const z = hair.positions[offset + 2] / HAIR_FIXED_POINT;
+    const source = convertToCapsule(x, y, z);
+    let height =
+      source.radius - sampleRadius(hair.skullMap, source.column, Math.min(source.row, maxRow));
+    const thickness = clamp(height - FIT.baseHeight, 0, 2 * FIT.thickHeight);
+    height +=
+      (hairScale - 1) *
+      (hairScale < 1 ? 1.3 * thickness : FIT.growth * Math.min(1, thickness / FIT.thickHeight));
+
+    // Hair around the ears and beside the face stays there.
+    const slide = UNITS_PER_PIXEL * smoothstep(-0.3, 0.7, y);
+    x += hairOffsetX * slide;
+    if (looseLayer > 0) y += lengthGrowth * Math.min(0, y - FIT.lengthOriginY);
+    y -= hairOffsetY * (looseLayer > 0 ? UNITS_PER_PIXEL : slide);
+
+    const { column, row, radius } = convertToCapsule(x, y, z);
+    let fittedRadius = sampleRadius(skullMap, column, Math.min(row, maxRow)) + height;
+    if (looseLayer > 0) {
+      const obstacleRadius = lerp(
+        sampleRadius(skullMap, column, row),
+        sampleRadius(bodyMap, column, row),
+        smoothstep(FIT.supportRow - 2, FIT.supportRow + 1, row),
+      );
+      const clearance = lerp(
+        FIT.minClearance,
+        FIT.maxClearance,
+        (looseLayer / 255) * smoothstep(0.5, 0, y),
+      );
+      fittedRadius += clamp(obstacleRadius + clearance - fittedRadius, 0, FIT.maxLift);
+    }
+    fitted[offset] = x;
+    fitted[offset + 1] = y;
+    fitted[offset + 2] = z;
+    scaleRadius(fitted, offset, fittedRadius / radius);
   }
-  pushOutsideSkull(fitted, faceMesh.positions, asset);
   return fitted;
 }

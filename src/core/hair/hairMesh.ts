@@ -1,25 +1,37 @@
-/** Every hairstyle's texture is grey, with this mean in linear light. */
+import type { RadiusMap } from '../mesh/radiusMap';
+
+/** Base names of the two grey and alpha PNGs that all styles share. */
+export const STRAND_TEXTURE_NAME = 'hair_strands';
+export const STUBBLE_TEXTURE_NAME = 'hair_stubble';
+
+/** The mean of both textures in linear light. */
 export const HAIR_TEXTURE_MEAN = 0.42;
 
-/** Texels with at least this alpha count as opaque. */
-export const SOLID_ALPHA = 0.9;
+/** The value that stands for 1 in `positions` and `uvs`. */
+export const HAIR_FIXED_POINT = 8192;
 
-/** A bundled hairstyle on the generic head. */
+/** A bundled hairstyle on the head that `skullMap` describes. */
 export interface HairMesh {
-  positions: Float32Array;
-  /** 65535 stands for 1. */
-  uvs: Uint16Array;
-  /** Baked light per vertex, with 255 for 1: scattered by the hair, and reflected by its surface. */
-  diffuseLight: Uint8Array;
-  sheenLight: Uint8Array;
-  /** Triangles whose texels are all opaque, outermost first. */
-  opaqueIndices: Uint16Array;
-  /** Other triangles whose opaque texels must write depth, outermost first. */
-  cutoutIndices: Uint16Array;
-  /** Triangles that show translucent texels, innermost first. */
-  blendedIndices: Uint16Array;
+  skullMap: RadiusMap;
+  /** A factor for the highlights. */
+  gloss: number;
+  positions: Int16Array;
+  uvs: Int16Array;
+  /** Unit vectors out of the body of hair and along its strands; 127 stands for 1. */
+  normals: Int8Array;
+  tangents: Int8Array;
+  /** A factor for the colour; 128 stands for 1. */
+  shades: Uint8Array;
+  alphas: Uint8Array;
+  /** 0 for hair that follows the skull. Hair that hangs has 1 (innermost) to 255 (outermost). */
+  looseLayers: Uint8Array;
+  /** The layer of stubble that hides the skin. */
+  scalpIndices: Uint16Array;
+  /** Dense strands, which write depth, and the thin ones over them. Both lists run outwards. */
+  innerIndices: Uint16Array;
+  outerIndices: Uint16Array;
 }
 
-export function getHairAssetName(styleId: string, part: 'mesh' | 'texture' | 'overlay'): string {
+export function getHairAssetName(styleId: string, part: 'mesh' | 'overlay' | 'shading'): string {
   return `hair_${styleId}_${part}`;
 }

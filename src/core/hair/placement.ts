@@ -3,6 +3,9 @@ import { HAIR_SCALE_RANGE } from '../../constants/limits';
 import type { HairPlacement } from '../../types/appearance';
 import { clamp } from '../math';
 
+/** A style's outline in the front view grows with about this power of `hairScale`. */
+const OUTLINE_SCALE_EXPONENT = 0.16;
+
 /** Returns `placement` moved by pixels of the front render, within `MAX_HAIR_OFFSET`. */
 export function translatePlacement(
   placement: HairPlacement,
@@ -36,7 +39,7 @@ export function computeOverlayTransform(
   anchorY: number,
 ): { translateX: number; translateY: number; scale: number } {
   'worklet';
-  const scale = target.hairScale / source.hairScale;
+  const scale = (target.hairScale / source.hairScale) ** OUTLINE_SCALE_EXPONENT;
   return {
     translateX: (target.hairOffsetX - scale * source.hairOffsetX) / HAIR_RENDER_SIZE,
     translateY:

@@ -100,3 +100,19 @@ export function createRadiusMap(
   const secondRow = map.subarray(COLUMN_COUNT, 2 * COLUMN_COUNT);
   return map.fill(secondRow.reduce((sum, radius) => sum + radius) / COLUMN_COUNT, 0, COLUMN_COUNT);
 }
+
+function computeMean(first: number, second: number, third: number): number {
+  return (first + second + third) / 3;
+}
+
+/** Combines each node with its two neighbours, first along rows and then along columns. */
+export function filterMap(map: Float32Array, combineNodes = computeMean): Float32Array {
+  const rows = map.map((value, node) => {
+    const rowStart = node - (node % COLUMN_COUNT);
+    const left = map[rowStart + ((node + COLUMN_COUNT - 1) % COLUMN_COUNT)];
+    return combineNodes(left, value, map[rowStart + ((node + 1) % COLUMN_COUNT)]);
+  });
+  return rows.map((value, node) =>
+    combineNodes(rows[node - COLUMN_COUNT] ?? value, value, rows[node + COLUMN_COUNT] ?? value),
+  );
+}

@@ -34,7 +34,13 @@ function createRequest(layer: HeadLayer, appearance: Partial<HeadAppearance>): H
   const background = layer === 'hair' ? null : colors.sceneBackground;
   // Glasses would be drawn in both layers and would move with the overlay.
   return {
-    appearance: { ...DEFAULT_HAIR_PLACEMENT, hairColorId: null, ...appearance, glassesOn: false },
+    appearance: {
+      ...DEFAULT_HAIR_PLACEMENT,
+      hairColorId: null,
+      ...appearance,
+      glassesOn: false,
+      hatId: null,
+    },
     shot: { layer, framing: 'fixed' },
     size: IMAGE_SIZE,
     background,

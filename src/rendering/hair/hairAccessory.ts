@@ -18,7 +18,7 @@ export interface HairAccessory extends HeadAccessory {
 export function createHairAccessory(
   meshes: ShadedMesh[],
   looseIndices: Uint16Array = new Uint16Array(),
-  texture?: Texture,
+  textures: Texture[] = [],
 ): HairAccessory {
   const position = meshes[0].geometry.attributes.position as BufferAttribute;
   const positions = position.array as Float32Array;
@@ -26,7 +26,7 @@ export function createHairAccessory(
   for (const { geometry } of meshes) geometry.setAttribute('torsoWeight', torsoWeight);
   const indices = meshes.flatMap(({ geometry }) => Array.from(geometry.index?.array ?? []));
   return {
-    ...createAccessory('hair', meshes, texture),
+    ...createAccessory('hair', meshes, textures),
     surface: { positions, indices },
     avoidAccessories(glassesFit, hatFit) {
       const displaced = glassesFit

@@ -2,62 +2,74 @@ import {
   BufferAttribute,
   BufferGeometry,
   Color,
-  DoubleSide,
+  LinearMipmapLinearFilter,
   Mesh,
-  type ShaderMaterialParameters,
+  RepeatWrapping,
 } from 'three';
+import { BALD_STYLE_ID } from '../../constants/hair';
 import { fitHair } from '../../core/hair/fitHair';
 import { computeHairVertexColors, selectHairColor } from '../../core/hair/hairColor';
-import { getHairAssetName, SOLID_ALPHA, type HairMesh } from '../../core/hair/hairMesh';
+import {
+  getHairAssetName,
+  HAIR_FIXED_POINT,
+  STRAND_TEXTURE_NAME,
+  STUBBLE_TEXTURE_NAME,
+  type HairMesh,
+} from '../../core/hair/hairMesh';
 import { decodeContainer } from '../../core/mesh/arrayContainer';
 import type { FaceMesh } from '../../core/mesh/faceMesh';
 import type { HeadAsset } from '../../core/mesh/headAsset';
+import { createBodyMap, createSkullMap } from '../../core/mesh/headRadii';
 import type { HeadAppearance } from '../../types/appearance';
+import { RENDER_ORDER } from '../accessory';
 import type { HeadLoader } from '../headLoader';
-import type { ShadedMesh } from '../shaderMaterial';
 import { createHairAccessory, type HairAccessory } from './hairAccessory';
-import { createHairMaterial } from './hairMaterial';
+import { createStyleMaterial } from './styleMaterial';
 
-/** Inner layers receive less `diffuseLight` than this. */
-const MIN_OUTER_LIGHT = 120;
-
-/** Returns the hairstyle of `appearance`, whose `hairStyleId` must be set, fitted to `faceMesh`. */
+/** Returns the hairstyle of `appearance` fitted to `faceMesh`, or null if it has no hair. */
 export async function loadHairStyle(
   loader: HeadLoader,
   asset: HeadAsset,
   faceMesh: FaceMesh,
   appearance: HeadAppearance,
-): Promise<HairAccessory> {
+): Promise<HairAccessory | null> {
   const { hairStyleId, hairColorId } = appearance;
-  if (hairStyleId === null) throw new RangeError('loadHairStyle requires a non-null hairStyleId');
-  const [bytes, map] = await Promise.all([
+  if (hairStyleId === null || hairStyleId === BALD_STYLE_ID) return null;
+  const [bytes, strandMap, stubbleMap] = await Promise.all([
     loader.loadAssetBytes(getHairAssetName(hairStyleId, 'mesh')),
-    loader.loadAssetTexture(getHairAssetName(hairStyleId, 'texture')),
+    loader.loadAssetTexture(STRAND_TEXTURE_NAME),
+    loader.loadAssetTexture(STUBBLE_TEXTURE_NAME),
   ]);
+  stubbleMap.wrapS = stubbleMap.wrapT = RepeatWrapping;
+  stubbleMap.minFilter = strandMap.minFilter = LinearMipmapLinearFilter;
   const hair = decodeContainer<HairMesh>(bytes);
-  const position = new BufferAttribute(fitHair(hair.positions, asset, faceMesh, appearance), 3);
-  const uv = new BufferAttribute(hair.uvs, 2, true);
+  const skullMap = createSkullMap(asset, faceMesh.positions);
+  const bodyMap = createBodyMap(asset, faceMesh.positions, skullMap);
   const tint = new Color(selectHairColor(hairColorId, faceMesh)).toArray();
-  const vertexColor = new BufferAttribute(computeHairVertexColors(hair, tint), 4);
+  const attributes = {
+    position: new BufferAttribute(fitHair(hair, { skullMap, bodyMap }, appearance), 3),
+    uv: new BufferAttribute(
+      new Float32Array(hair.uvs).map((value) => value / HAIR_FIXED_POINT),
+      2,
+    ),
+    color: new BufferAttribute(computeHairVertexColors(hair, tint), 4),
+    hairNormal: new BufferAttribute(hair.normals, 3, true),
+    hairTangent: new BufferAttribute(hair.tangents, 3, true),
+  };
 
-  function createPass(indices: Uint16Array, parameters: ShaderMaterialParameters): ShadedMesh {
-    const geometry = new BufferGeometry()
-      .setAttribute('position', position)
-      .setAttribute('uv', uv)
-      .setAttribute('color', vertexColor)
-      .setIndex(new BufferAttribute(indices, 1));
-    return new Mesh(geometry, createHairMaterial(map, { ...parameters, side: DoubleSide }));
-  }
-  // Blended triangles cannot be sorted exactly, so where that shows, a cutout writes their depth.
-  const passes = [
-    createPass(hair.opaqueIndices, {}),
-    createPass(hair.cutoutIndices, { alphaTest: SOLID_ALPHA }),
-    createPass(hair.blendedIndices, { transparent: true, depthWrite: false }),
-  ].filter(({ geometry }) => geometry.index?.count);
-  // All follow the skin, with which they blend.
-  passes.forEach((pass, index) => (pass.renderOrder = 2 + index));
-  const outerIndices = hair.opaqueIndices.filter(
-    (vertex) => hair.diffuseLight[vertex] > MIN_OUTER_LIGHT,
-  );
-  return createHairAccessory(passes, outerIndices, map);
+  // Blended triangles cannot be sorted for every view, so dense hair hides what lies behind it by depth.
+  const meshes = [
+    { indices: hair.scalpIndices, map: stubbleMap, alphaTest: 0.01 },
+    { indices: hair.innerIndices, map: strandMap, alphaTest: 0.35 },
+    { indices: hair.outerIndices, map: strandMap, alphaTest: 0 },
+  ]
+    .filter(({ indices }) => indices.length > 0)
+    .map(({ indices, ...options }, index) => {
+      const geometry = new BufferGeometry().setIndex(new BufferAttribute(indices, 1));
+      geometry.attributes = { ...attributes };
+      const mesh = new Mesh(geometry, createStyleMaterial({ ...options, gloss: hair.gloss }));
+      return Object.assign(mesh, { renderOrder: RENDER_ORDER.hairStyle + index });
+    });
+  const looseIndices = hair.innerIndices.filter((vertex) => hair.looseLayers[vertex] > 0);
+  return createHairAccessory(meshes, looseIndices, [strandMap, stubbleMap]);
 }

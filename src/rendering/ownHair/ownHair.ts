@@ -28,7 +28,7 @@ export async function loadOwnHair(
     const material = createOwnHairMaterial(texture, renderOrder > 0);
     return Object.assign(new Mesh(geometry, material), { renderOrder });
   });
-  const accessory = createHairAccessory(meshes, undefined, texture);
+  const accessory = createHairAccessory(meshes, undefined, [texture]);
   // Headwear does not fade in Switch, which would bare the head.
   return mesh.hasHeadwear ? { ...accessory, setOpacity: () => undefined } : accessory;
 }

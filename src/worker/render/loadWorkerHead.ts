@@ -23,8 +23,8 @@ function loadAssetBytes(name: string): Promise<Uint8Array<ArrayBuffer>> {
   return SHARED_ASSET_LOADERS.get(name)?.() ?? loadAsset(name);
 }
 
-/** Holds the two shared images, a project's two textures and one hairstyle's image. */
-const loadCachedSource = createAsyncCache<TextureSource<ImageBitmap>>(5);
+/** Holds the two shared images, a project's two textures and the two of the hairstyles. */
+const loadCachedSource = createAsyncCache<TextureSource<ImageBitmap>>(6);
 registerPersonalCache(loadCachedSource.clear);
 
 /** Textures with one source share its decoded image and, while any is alive, its GPU copy. */
