@@ -18,10 +18,8 @@ export const EXPRESSIONS: Record<ExpressionId, Expression> = {
       mouthUpperUp: 0.65,
       mouthLowerDown: 0.35,
       jawOpen: 0.12,
-      eyeSquint: 0.6,
-      cheekSquint: 0.6,
-      browOuterUp: 0.15,
-      browInnerUp: 0.1,
+      eyeSquint: 0.65,
+      cheekSquint: 0.8,
     }),
   },
   anger: {
@@ -101,7 +99,7 @@ export const VISEME_WEIGHTS: Record<VisemeShape, MorphWeights> = {
   O: mirrorWeights({ jawOpen: 0.55, mouthPucker: 0.55, mouthFunnel: 0.6 }),
   U: mirrorWeights({ jawOpen: 0.14, mouthPucker: 0.85, mouthFunnel: 0.4 }),
   MBP: mirrorWeights({ mouthPress: 1 }),
-  FV: mirrorWeights({ mouthRollLower: 0.9, mouthUpperUp: 0.45 }),
+  FV: mirrorWeights({ mouthRollLower: 0.9, mouthUpperUp: 0.6 }),
   TH: mirrorWeights({ jawOpen: 0.25, tongueOut: 0.35, mouthUpperUp: 0.35, mouthLowerDown: 0.25 }),
   DD: mirrorWeights({ jawOpen: 0.2, tongueOut: 0.12, mouthUpperUp: 0.3, mouthLowerDown: 0.3 }),
   SS: mirrorWeights({ jawOpen: 0.05, mouthStretch: 0.35, mouthUpperUp: 0.4, mouthLowerDown: 0.55 }),
@@ -110,8 +108,20 @@ export const VISEME_WEIGHTS: Record<VisemeShape, MorphWeights> = {
 
 /** A closed eye, squeezed by the cheek and the brow of its side. */
 export const WINK_WEIGHTS: Record<EyeSide, MorphWeights> = {
-  left: { eyeBlinkLeft: 1, cheekSquintLeft: 1, browDownLeft: 0.5, mouthSmileLeft: 0.6 },
-  right: { eyeBlinkRight: 1, cheekSquintRight: 1, browDownRight: 0.5, mouthSmileRight: 0.6 },
+  left: {
+    eyeBlinkLeft: 1,
+    cheekSquintLeft: 1,
+    browDownLeft: 0.3,
+    mouthSmileLeft: 0.7,
+    mouthSmileRight: 0.15,
+  },
+  right: {
+    eyeBlinkRight: 1,
+    cheekSquintRight: 1,
+    browDownRight: 0.3,
+    mouthSmileRight: 0.7,
+    mouthSmileLeft: 0.15,
+  },
 };
 
 export const BLINK_WEIGHTS = mirrorWeights({ eyeBlink: 1 });

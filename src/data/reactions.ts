@@ -17,7 +17,14 @@ function createKeyframe(tMs: number, weights: SymmetricWeights, motion?: Keyfram
 
 const HAPPINESS = EXPRESSIONS.happiness.morphWeights;
 const SLIGHT_SMILE = { mouthSmile: 0.5, cheekSquint: 0.3, eyeSquint: 0.25 };
-const LAUGH = { ...HAPPINESS, eyeSquint: 1, eyeBlink: 0.3, cheekSquint: 1, browInnerUp: 0.35 };
+const LAUGH = {
+  ...HAPPINESS,
+  eyeBlink: 1,
+  cheekSquint: 1,
+  mouthDimple: 0.45,
+  browOuterUp: 0,
+  browInnerUp: 0.15,
+};
 const KISS = { mouthPucker: 1, mouthShrugLower: 0.3, browInnerUp: 0.4, browOuterUp: 0.3 };
 const TONGUE_OUT = {
   tongueOut: 1,
@@ -39,8 +46,8 @@ const CRY = {
   browInnerUp: 1,
   browDown: 0.6,
   eyeSquint: 1,
-  eyeBlink: 0.75,
-  cheekSquint: 0.8,
+  eyeBlink: 1,
+  cheekSquint: 0.55,
   noseSneer: 0.3,
   mouthFrown: 1,
   mouthStretch: 0.6,
@@ -67,16 +74,16 @@ const REFUSAL = {
 export const REACTIONS: Record<ReactionId, Reaction> = {
   laugh: {
     label: 'Laugh',
-    peakMs: 480,
+    peakMs: 970,
     keyframes: [
       createKeyframe(260, HAPPINESS, { pitch: 1, breath: 0.6 }),
-      createKeyframe(480, { ...LAUGH, jawOpen: 0.55 }, { pitch: -7, roll: 3, breath: 1 }),
-      createKeyframe(600, { ...LAUGH, jawOpen: 0.32 }, { pitch: -5.5, roll: 3.5, breath: 0.5 }),
-      createKeyframe(720, { ...LAUGH, jawOpen: 0.55 }, { pitch: -7.5, roll: 4, breath: 0.9 }),
-      createKeyframe(840, { ...LAUGH, jawOpen: 0.3 }, { pitch: -4, roll: 4.5, breath: 0.35 }),
-      createKeyframe(970, { ...LAUGH, jawOpen: 0.5 }, { pitch: -5, roll: 5, breath: 0.75 }),
-      createKeyframe(1100, { ...LAUGH, jawOpen: 0.25 }, { pitch: -1, roll: 5, breath: 0.2 }),
-      createKeyframe(1240, { ...LAUGH, jawOpen: 0.4 }, { pitch: -2, roll: 4.5, breath: 0.5 }),
+      createKeyframe(480, { ...LAUGH, jawOpen: 0.5 }, { pitch: -5, roll: 3, breath: 1 }),
+      createKeyframe(600, { ...LAUGH, jawOpen: 0.32 }, { pitch: -3.5, roll: 3.5, breath: 0.5 }),
+      createKeyframe(720, { ...LAUGH, jawOpen: 0.5 }, { pitch: -5.5, roll: 4, breath: 0.9 }),
+      createKeyframe(840, { ...LAUGH, jawOpen: 0.3 }, { pitch: -1.5, roll: 4.5, breath: 0.35 }),
+      createKeyframe(970, { ...LAUGH, jawOpen: 0.5 }, { pitch: -2, roll: 5, breath: 0.75 }),
+      createKeyframe(1100, { ...LAUGH, jawOpen: 0.25 }, { pitch: 1.5, roll: 5, breath: 0.2 }),
+      createKeyframe(1240, { ...LAUGH, jawOpen: 0.4 }, { pitch: 0.5, roll: 4.5, breath: 0.5 }),
       createKeyframe(1500, HAPPINESS, { pitch: 2.5, roll: 4 }),
       createKeyframe(1950, HAPPINESS, { roll: 3, breath: 0.5 }),
     ],
@@ -188,7 +195,7 @@ export const REACTIONS: Record<ReactionId, Reaction> = {
         { ...CRY, jawOpen: 0.26, mouthLowerDown: 0.3 },
         { roll: -5, breath: 0.7 },
       ),
-      createKeyframe(1900, { ...CRY, eyeBlink: 1 }, { pitch: 5, yaw: -3, roll: -5 }),
+      createKeyframe(1900, CRY, { pitch: 5, yaw: -3, roll: -5 }),
       createKeyframe(2400, EXPRESSIONS.sadness.morphWeights, { pitch: 2, roll: -3, breath: 0.6 }),
     ],
   },

@@ -1,6 +1,6 @@
 import { LinearFilter, type RawShaderMaterial, type Texture } from 'three';
 import { createNeutralPose } from '../core/animation/pose';
-import { ASSET_TARGET_COUNT, resolveCorrectives } from '../core/mesh/morphEntries';
+import { ASSET_TARGET_NAMES, resolveCorrectives } from '../core/mesh/morphEntries';
 import type { Pose } from '../types/animation';
 import {
   CREASE_FRAGMENT_CHUNK,
@@ -93,7 +93,7 @@ export function createHeadMaterial(
     genericMap: { value: atlas },
     creaseMap: { value: creaseMap },
     morphEntries: { value: morphTexture },
-    morphWeights: { value: new Float32Array(ASSET_TARGET_COUNT) },
+    morphWeights: { value: new Float32Array(ASSET_TARGET_NAMES.length) },
     genericWeight: { value: 0 },
   };
   const features = [createCreaseShading(rig), createEyeShading(rig), createMouthShading(rig)];

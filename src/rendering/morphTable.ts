@@ -1,6 +1,6 @@
 import { DataTexture, FloatType, RGBAFormat, type Vector3 } from 'three';
 import type { HeadAsset } from '../core/mesh/headAsset';
-import { ASSET_TARGET_COUNT } from '../core/mesh/morphEntries';
+import { ASSET_TARGET_NAMES } from '../core/mesh/morphEntries';
 import type { ShadedMesh } from './shaderMaterial';
 
 const TEXTURE_WIDTH = 256;
@@ -18,7 +18,7 @@ export interface MorphTable {
 
 export const MORPH_SHADER_CHUNK = /* glsl */ `
 uniform highp sampler2D morphEntries;
-uniform float morphWeights[${ASSET_TARGET_COUNT}];
+uniform float morphWeights[${ASSET_TARGET_NAMES.length}];
 in vec2 morphRange;
 
 vec3 blendMorphTargets() {
@@ -47,7 +47,7 @@ export function createMorphTable(
 
   const rowCount = Math.ceil(morphVertexIndices.length / TEXTURE_WIDTH);
   const entries = new Float32Array(4 * TEXTURE_WIDTH * rowCount);
-  for (let target = 0; target < ASSET_TARGET_COUNT; target++) {
+  for (let target = 0; target < ASSET_TARGET_NAMES.length; target++) {
     for (let entry = morphOffsets[target]; entry < morphOffsets[target + 1]; entry++) {
       const offset = 4 * ranges[2 * morphVertexIndices[entry] + 1]++;
       entries[offset] = morphDeltas[3 * entry];

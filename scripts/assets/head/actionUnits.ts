@@ -23,7 +23,8 @@ const PAIRED_UNITS: Partial<Record<TargetPairName, ActionUnit>> = {
   cheekSquint: {
     fields: [
       [muscles.raiseCheek, 0.6],
-      [muscles.dipOuterBrow, 0.4],
+      [muscles.tightenOrbit, 1],
+      [muscles.dipOuterBrow, 0.6],
     ],
   },
   noseSneer: {
@@ -34,6 +35,9 @@ const PAIRED_UNITS: Partial<Record<TargetPairName, ActionUnit>> = {
     fields: [
       [muscles.raiseCorner, 1],
       [muscles.raiseCheek, 0.7],
+      [muscles.flareAla, 1],
+      // Stretched lips are thinner.
+      [muscles.pressLips, 0.25],
     ],
   },
   mouthFrown: { fields: [[muscles.lowerCorner, 1]] },
@@ -48,7 +52,7 @@ const CENTRAL_UNITS: Partial<Record<MorphTargetName, ActionUnit>> = {
   browInnerUp: { fields: [[muscles.raiseInnerBrow, 1]] },
   cheekPuff: { fields: [[muscles.puffCheek, 1]] },
   mouthFunnel: { units: { 'mouth-pursing': 0.3 }, fields: [[muscles.roundLips, 2]] },
-  mouthPucker: { units: { 'mouth-pursing': 0.75 } },
+  mouthPucker: { units: { 'mouth-pursing': 0.85 } },
   mouthRollLower: { fields: [[muscles.tuckLowerLip, 1]] },
   mouthRollUpper: { fields: [[muscles.tuckUpperLip, 1]] },
   mouthShrugLower: { fields: [[muscles.raiseChin, 1.6]] },

@@ -53,7 +53,7 @@ function createForeheadLine(y: number, depth: number): Shade {
   ]);
 }
 
-function createWorryLine(y: number, depth: number): Shade {
+function createInnerForeheadLine(y: number, depth: number): Shade {
   return createCrease(0.015, depth, [
     [-0.34, y - 0.01],
     [-0.12, y + 0.004],
@@ -77,37 +77,44 @@ const SNEER_FOLD: [number, number][] = [
   [0.32, -0.72],
 ];
 
-/** Each channel holds one upper-face and one lower-face pattern; `headMaterial.ts` weights them. */
+/** Each channel holds patterns at different heights; `creaseShading.ts` weights them. */
 const CHANNEL_SHADES: Shade[][] = [
   [
-    // browRaise
+    // browOuterUp
     createForeheadLine(0.37, 0.19),
     createForeheadLine(0.46, 0.22),
     createForeheadLine(0.55, 0.14),
     // mouthSmile
-    createCrease(0.018, 0.13, SMILE_FOLD),
+    createCrease(0.018, 0.17, SMILE_FOLD),
     createCrease(0.055, 0.22, SMILE_FOLD),
     createPatch(0.13, [0.39, -0.3], [0.13, 0.11]),
     createPatch(-0.3, [0.262, -0.672], [0.03, 0.035]),
-    createCrease(0.016, 0.17, [
-      [0.19, -0.08],
-      [0.33, -0.125],
-      [0.53, -0.07],
+    // cheekSquint
+    createPatch(0.1, [0.33, -0.078], [0.11, 0.018]),
+    createCrease(0.024, 0.4, [
+      [0.16, -0.06],
+      [0.32, -0.128],
+      [0.55, -0.07],
     ]),
-    createCrease(0.008, 0.17, [
-      [0.46, 0],
-      [0.53, 0.01],
-      [0.61, 0.04],
+    createCrease(0.01, 0.26, [
+      [0.43, 0.005],
+      [0.52, 0.012],
+      [0.62, 0.045],
     ]),
-    createCrease(0.008, 0.17, [
-      [0.46, -0.02],
-      [0.54, -0.04],
-      [0.61, -0.09],
+    createCrease(0.01, 0.3, [
+      [0.43, 0],
+      [0.53, -0.028],
+      [0.62, -0.07],
+    ]),
+    createCrease(0.01, 0.2, [
+      [0.43, -0.03],
+      [0.51, -0.08],
+      [0.57, -0.16],
     ]),
   ],
   [
-    // browLower
-    createCrease(0.02, 0.4, [
+    // browDown
+    createCrease(0.024, 0.36, [
       [0.05, 0.03],
       [0.055, 0.17],
       [0.085, 0.36],
@@ -131,13 +138,13 @@ const CHANNEL_SHADES: Shade[][] = [
     ]),
   ],
   [
-    // browInnerRaise
-    createWorryLine(0.31, 0.2),
-    createWorryLine(0.4, 0.22),
-    createWorryLine(0.49, 0.16),
-    // noseWrinkle
-    createCrease(0.018, 0.15, SNEER_FOLD),
-    createCrease(0.05, 0.2, SNEER_FOLD),
+    // browInnerUp
+    createInnerForeheadLine(0.31, 0.2),
+    createInnerForeheadLine(0.4, 0.22),
+    createInnerForeheadLine(0.49, 0.16),
+    // noseSneer
+    createCrease(0.02, 0.22, SNEER_FOLD),
+    createCrease(0.055, 0.26, SNEER_FOLD),
     createCrease(0.015, 0.24, [
       [-0.11, -0.01],
       [0, 0.015],

@@ -1,6 +1,6 @@
 import { Vector3 } from 'three';
 import { EYEBALL } from '../../../src/constants/headSpace';
-import { smoothstep } from '../../../src/core/math';
+import { lerp, smoothstep } from '../../../src/core/math';
 import { CONTROL_VERTICES } from '../makehuman/controlVertices';
 import type { BaseSurface } from './baseSurface';
 import { createCurve, evaluateCurve } from './curves';
@@ -15,6 +15,11 @@ const LASH_ROW = 6;
 /** Each row's share of the margin's rotation. Only a closing upper lid unfolds. */
 const UNFOLDING_ROW_FACTORS = [1, 1, 1, 1, 1, 0.96, 0.9, 0.14, 0.08, 0.03];
 const SLIDING_ROW_FACTORS = [1, 1, 1, 1, 0.97, 0.88, 0.76, 0.62, 0.46, 0.24];
+const UNFOLDING_WEIGHTS: Partial<Record<string, number>> = {
+  Blink: 1,
+  Squeeze: 0.3,
+  LookDown: 0.7,
+};
 
 /** The rows inserted above `LASH_ROW`. They have almost no area until the eye closes. */
 const FOLD_ROWS = [
@@ -32,10 +37,11 @@ const LASH_OVERHANG = 0.009;
 /** Per action, each lid's travel towards the other, as a share of the eye's opening. */
 const LID_ACTIONS = [
   { name: 'Blink', upper: 0.87, lower: 0.13, overlap: 0.005 },
-  { name: 'Squint', upper: 0.14, lower: 0.34, overlap: 0 },
-  { name: 'Wide', upper: -0.2, lower: -0.08, overlap: 0 },
-  { name: 'LookUp', upper: -0.18, lower: 0.08, overlap: 0 },
-  { name: 'LookDown', upper: 0.34, lower: -0.12, overlap: 0 },
+  { name: 'Squeeze', upper: 0.44, lower: 0.56, overlap: 0.005 },
+  { name: 'Squint', upper: 0.14, lower: 0.38, overlap: 0 },
+  { name: 'Wide', upper: -0.27, lower: -0.06, overlap: 0 },
+  { name: 'LookUp', upper: -0.3, lower: 0.18, overlap: 0 },
+  { name: 'LookDown', upper: 0.56, lower: -0.2, overlap: 0 },
 ] as const;
 
 /** Index of the outer corner in the margin loop, which starts at the inner corner and runs upwards. */
@@ -129,7 +135,7 @@ export function rigEyelid({ vertices, faces }: BaseSurface, side: 'Left' | 'Righ
     }
     const rigUpperVertex = (vertex: Vertex, row: number, unfoldingFactor: number): void =>
       rigVertex(vertex, marginVertex, 'upper', (actionName) =>
-        actionName === 'Blink' ? unfoldingFactor : SLIDING_ROW_FACTORS[row],
+        lerp(SLIDING_ROW_FACTORS[row], unfoldingFactor, UNFOLDING_WEIGHTS[actionName] ?? 0),
       );
     column.forEach((vertex, row) => rigUpperVertex(vertex, row, UNFOLDING_ROW_FACTORS[row]));
     LASH_WEIGHTS.forEach((weight, row) => {
@@ -137,6 +143,7 @@ export function rigEyelid({ vertices, faces }: BaseSurface, side: 'Left' | 'Righ
       const lashWeight = weight * smoothstep(0, 0.05, closeDelta.length());
       column[row].lashWeight = lashWeight;
       closeDelta.z += LASH_OVERHANG * lashWeight;
+      column[row].deltas[`eyeSqueeze${side}`].z += LASH_OVERHANG * lashWeight;
     });
     const foldVertices = FOLD_ROWS.map(({ factor, eyelidWeight }, row) => {
       const vertex = interpolateVertices(lashVertex, creaseVertex, (row + 1) * FOLD_ROW_SPACING);

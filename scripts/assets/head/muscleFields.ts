@@ -107,14 +107,37 @@ export const raiseCheek: MuscleField = (position) => {
   );
 };
 
+/** Bunches the skin under the eye towards its outer corner. */
+export const tightenOrbit: MuscleField = (position) => {
+  const { x, y, z } = position;
+  const weight = computeFalloff((x - 0.38) / 0.2, (y + 0.14) / 0.13) * smoothstep(0.4, 0.7, z);
+  return scaleVector(
+    -0.004,
+    0.028,
+    0.012,
+    weight * computeEyelidMask(position) * smoothstep(0.05, 0.2, x),
+  );
+};
+
+/** Draws the wing of the nose up and out, as a smile does. */
+export const flareAla: MuscleField = ({ x, y, z }) =>
+  scaleVector(
+    0.014,
+    0.008,
+    0,
+    smoothstep(0, 0.16, x) *
+      computeFalloff((x - 0.17) / 0.12, (y + 0.41) / 0.11) *
+      smoothstep(0.7, 0.9, z),
+  );
+
 export const raiseCorner: MuscleField = (position) =>
-  pullCorner(position, new Vector3(0.068, 0.076, -0.06));
+  pullCorner(position, new Vector3(0.068, 0.088, -0.06));
 
 export const lowerCorner: MuscleField = (position) =>
   pullCorner(position, new Vector3(0.008, -0.066, -0.005));
 
 export const stretchCorner: MuscleField = (position) =>
-  pullCorner(position, new Vector3(0.062, -0.012, -0.04));
+  pullCorner(position, new Vector3(0.07, -0.016, -0.04));
 
 export const raiseChin: MuscleField = ({ x, y, z }) =>
   scaleVector(
@@ -149,16 +172,17 @@ export const pressLips: MuscleField = (position) =>
   scaleVector(0, 0.45 * (LIP_LINE_Y - position.y), -0.012, computeLipWeight(position, 0.17));
 
 /** Parts the middle of the lips, so that a puckered mouth has a round opening. */
-export const roundLips: MuscleField = (position, jawWeight) =>
-  scaleVector(
+export const roundLips: MuscleField = (position, jawWeight) => {
+  const weight = computePartingWeight(position, jawWeight) * computePartingProfile(position, 3);
+  return new Vector3(
     0,
-    0.016 - 0.038 * jawWeight,
-    0.02,
-    computeFalloff(position.x / 0.12) * computeLipWeight(position, 0.16),
+    weight * (weight > 0 ? 0.011 : 0.014),
+    0.02 * computeLipWeight(position, 0.16),
   );
+};
 
 export const dimpleCorner: MuscleField = (position) =>
-  pullCorner(position, new Vector3(0.035, 0.012, -0.05));
+  pullCorner(position, new Vector3(0.03, 0.026, -0.045));
 
 export const tuckUpperLip: MuscleField = (position, jawWeight) =>
   scaleVector(

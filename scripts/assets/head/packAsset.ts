@@ -2,7 +2,7 @@ import type { Vector2 } from 'three';
 import { ATLAS_HEIGHT, ATLAS_SIZE } from '../../../src/constants/headSpace';
 import { HEAD_PART, type HeadAsset, type HeadSection } from '../../../src/core/mesh/headAsset';
 import { computeTorsoWeight } from '../../../src/core/mesh/skinning';
-import { MORPH_TARGET_NAMES, type MorphTargetName } from '../../../src/data/morphTargets';
+import { ASSET_TARGET_NAMES, type AssetTargetName } from '../../../src/core/mesh/morphEntries';
 import type { HeadSurface } from './headSurface';
 import { computePartingWeight } from './muscleFields';
 import { computeEarWeight, computeNeckWeight } from './regions';
@@ -18,7 +18,7 @@ import {
 const MIN_DELTA_LENGTH = 0.0008;
 
 /** The targets that the open smile corrects. */
-const OPEN_SMILE_TARGETS = MORPH_TARGET_NAMES.filter((name) =>
+const OPEN_SMILE_TARGETS = ASSET_TARGET_NAMES.filter((name) =>
   /^(jawOpen|mouth(Smile|UpperUp|LowerDown))/.test(name),
 );
 
@@ -28,12 +28,14 @@ interface PackedVertex {
   part: Face['part'];
 }
 
-function isMovedBy(vertex: Vertex, targetName: MorphTargetName): boolean {
+function isMovedBy(vertex: Vertex, targetName: AssetTargetName): boolean {
+  // The generator writes the deltas of the open smile, so the asset only reserves its entries.
+  if (targetName === 'openSmile') return OPEN_SMILE_TARGETS.some((name) => isMovedBy(vertex, name));
   return vertex.deltas[targetName].length() >= MIN_DELTA_LENGTH;
 }
 
 function isAnimated({ vertices }: Face): boolean {
-  return vertices.some((vertex) => MORPH_TARGET_NAMES.some((name) => isMovedBy(vertex, name)));
+  return vertices.some((vertex) => ASSET_TARGET_NAMES.some((name) => isMovedBy(vertex, name)));
 }
 
 function packMorphTargets(
@@ -42,7 +44,7 @@ function packMorphTargets(
   const offsets = [0];
   const vertexIndices: number[] = [];
   const deltas: number[] = [];
-  for (const targetName of MORPH_TARGET_NAMES) {
+  for (const targetName of ASSET_TARGET_NAMES) {
     packedVertices.forEach(({ vertex }, index) => {
       if (!isMovedBy(vertex, targetName)) return;
       vertexIndices.push(index);
@@ -50,13 +52,6 @@ function packMorphTargets(
     });
     offsets.push(vertexIndices.length);
   }
-  // The generator writes the deltas of the open smile, so the asset only reserves its entries.
-  packedVertices.forEach(({ vertex }, index) => {
-    if (!OPEN_SMILE_TARGETS.some((name) => isMovedBy(vertex, name))) return;
-    vertexIndices.push(index);
-    deltas.push(0, 0, 0);
-  });
-  offsets.push(vertexIndices.length);
   return {
     morphOffsets: Uint32Array.from(offsets),
     morphVertexIndices: Uint16Array.from(vertexIndices),

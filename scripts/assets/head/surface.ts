@@ -1,14 +1,11 @@
 import { Triangle, Vector2, Vector3 } from 'three';
 import type { HEAD_PART } from '../../../src/core/mesh/headAsset';
-import {
-  MORPH_TARGET_NAMES,
-  type MorphTargetName,
-  type MorphWeights,
-} from '../../../src/data/morphTargets';
+import { ASSET_TARGET_NAMES, type AssetTargetName } from '../../../src/core/mesh/morphEntries';
+import { MORPH_TARGET_NAMES, type MorphWeights } from '../../../src/data/morphTargets';
 
 export interface Vertex {
   position: Vector3;
-  deltas: Record<MorphTargetName, Vector3>;
+  deltas: Record<AssetTargetName, Vector3>;
   eyelidWeight: number;
   lashWeight: number;
   /** 1 on the lower lip and the chin, and 0 on the upper lip. */
@@ -27,7 +24,7 @@ export interface TexturedFace extends Face {
 }
 
 export function createVertex(position: Vector3): Vertex {
-  const deltas = Object.fromEntries(MORPH_TARGET_NAMES.map((name) => [name, new Vector3()]));
+  const deltas = Object.fromEntries(ASSET_TARGET_NAMES.map((name) => [name, new Vector3()]));
   return {
     position,
     deltas: deltas as Vertex['deltas'],
@@ -39,7 +36,7 @@ export function createVertex(position: Vector3): Vertex {
 
 export function interpolateVertices(start: Vertex, end: Vertex, ratio: number): Vertex {
   const vertex = createVertex(start.position.clone().lerp(end.position, ratio));
-  for (const name of MORPH_TARGET_NAMES) {
+  for (const name of ASSET_TARGET_NAMES) {
     vertex.deltas[name].lerpVectors(start.deltas[name], end.deltas[name], ratio);
   }
   for (const name of ['eyelidWeight', 'lashWeight', 'jawWeight'] as const) {

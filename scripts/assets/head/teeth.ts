@@ -43,6 +43,8 @@ export const LOWER_ARCH: DentalArch = {
 };
 
 const ARCH_DEPTH = 0.42;
+/** Puckered lips hide the teeth. The lips' mesh cannot lengthen that much, so the teeth recede. */
+const PUCKER_RETREAT = 0.04;
 /** The columns of each tooth; `ARCH_GRID` counts them. */
 const COLUMN_RATIOS = [0, 0.07, 0.22, 0.5, 0.78, 0.93];
 /** Above 1, the front teeth get more of the tile than the molars. */
@@ -120,8 +122,10 @@ export function createTeeth(arch: DentalArch): { nodes: GridNode[]; triangles: T
         arch.edgeY + ROOT_DIRECTIONS[name] * (edgeInset + height),
         point.y - inset * tangent.x,
       );
+      const vertex = name === 'upper' ? createVertex(position) : createJawVertex(position);
+      vertex.deltas.mouthPucker.y = ROOT_DIRECTIONS[name] * PUCKER_RETREAT;
       return {
-        vertex: name === 'upper' ? createVertex(position) : createJawVertex(position),
+        vertex,
         texel: mapToAtlas(ATLAS_TILES[`${name}Teeth`], u, height / ARCH_HEIGHT),
       };
     });

@@ -16,7 +16,7 @@ const REST_LINE = createCenterLine(
 );
 const EXTENDED_LINE = createCenterLine(
   [0.6, 0.9, 1.08, 1.18, 1.21],
-  [-0.7, -0.64, -0.63, -0.71, -0.85],
+  [-0.7, -0.64, -0.63, -0.695, -0.815],
 );
 
 /** Distance by which the tongue sinks into the floor of the mouth at `jawOpen` = 1. */
@@ -34,7 +34,7 @@ function computeSurfacePoint(
   const height =
     girth * lerp(0.07, 0.03, smoothstep(0, 0.5, lengthRatio)) * (Math.cos(sectionAngle) - groove);
   return new Vector3(
-    girth * lerp(0.21, 0.15, lengthRatio) * Math.sin(sectionAngle),
+    girth * lerp(0.23, 0.16, lengthRatio) * Math.sin(sectionAngle),
     center.y + height * tangent.x,
     center.x - height * tangent.y,
   );

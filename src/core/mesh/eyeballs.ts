@@ -3,6 +3,9 @@ import { getSection, type HeadAsset } from './headAsset';
 
 export const EYE_SIDES = ['left', 'right'] as const;
 
+/** The ending of the names of each side's targets. */
+export const SIDE_SUFFIXES = { left: 'Left', right: 'Right' } as const;
+
 export interface Sphere {
   x: number;
   y: number;

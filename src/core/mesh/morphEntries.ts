@@ -3,12 +3,27 @@ import { MORPH_TARGET_INDICES, MORPH_TARGET_NAMES } from '../../data/morphTarget
 import type { HeadAsset } from './headAsset';
 
 /**
- * After ARKit's targets the asset has one corrective, the open smile. It holds the difference from
- * the sum of the targets of happiness to this head's own smile.
+ * ARKit's targets, then the correctives that combinations of them imply:
+ *
+ * - `eyeSqueeze…` replaces a blink as the cheek rises. Its lids meet in an arch.
+ * - `openSmile` is the difference from the sum of the targets of happiness to this head's own smile.
  */
-export const OPEN_SMILE_INDEX = MORPH_TARGET_NAMES.length;
+export const ASSET_TARGET_NAMES = [
+  ...MORPH_TARGET_NAMES,
+  'eyeSqueezeLeft',
+  'eyeSqueezeRight',
+  'openSmile',
+] as const;
 
-export const ASSET_TARGET_COUNT = OPEN_SMILE_INDEX + 1;
+export type AssetTargetName = (typeof ASSET_TARGET_NAMES)[number];
+
+export const OPEN_SMILE_INDEX = ASSET_TARGET_NAMES.indexOf('openSmile');
+
+const SQUEEZE_INDICES = (['Left', 'Right'] as const).map((side) => ({
+  blink: MORPH_TARGET_INDICES[`eyeBlink${side}`],
+  cheek: MORPH_TARGET_INDICES[`cheekSquint${side}`],
+  squeeze: ASSET_TARGET_NAMES.indexOf(`eyeSqueeze${side}`),
+}));
 
 const SMILE_LIP_RAISE = EXPRESSIONS.happiness.morphWeights.mouthUpperUpLeft ?? 1;
 
@@ -18,23 +33,23 @@ interface TargetEntries {
   deltas: Float32Array;
 }
 
-/** Returns views of the entries of the target `targetIndex`. */
+/** Returns views of the entries of the target `name`. */
 export function getTargetEntries(
   asset: HeadAsset,
   morphDeltas: Float32Array,
-  targetIndex: number,
+  name: AssetTargetName,
 ): TargetEntries {
-  const [start, end] = asset.morphOffsets.subarray(targetIndex);
+  const [start, end] = asset.morphOffsets.subarray(ASSET_TARGET_NAMES.indexOf(name));
   return {
     vertices: asset.morphVertexIndices.subarray(start, end),
     deltas: morphDeltas.subarray(3 * start, 3 * end),
   };
 }
 
-/** Writes `morphWeights` and the weight of the open smile, which they imply, to `output`. */
+/** Writes `morphWeights` and the weights of the correctives to `output`. */
 export function resolveCorrectives(
   morphWeights: Float32Array,
-  output: Float32Array = new Float32Array(ASSET_TARGET_COUNT),
+  output: Float32Array = new Float32Array(ASSET_TARGET_NAMES.length),
 ): Float32Array {
   const { mouthSmileLeft, mouthSmileRight, mouthUpperUpLeft, mouthUpperUpRight } =
     MORPH_TARGET_INDICES;
@@ -42,6 +57,10 @@ export function resolveCorrectives(
   const lipRaise = Math.min(morphWeights[mouthUpperUpLeft], morphWeights[mouthUpperUpRight]);
   output.set(morphWeights);
   output[OPEN_SMILE_INDEX] = smileWeight ** 2 * Math.min(1, lipRaise / SMILE_LIP_RAISE);
+  for (const { blink, cheek, squeeze } of SQUEEZE_INDICES) {
+    output[squeeze] = morphWeights[blink] * morphWeights[cheek];
+    output[blink] -= output[squeeze];
+  }
   return output;
 }
 
@@ -54,7 +73,11 @@ export function blendTargets(
   const offsets = new Float32Array(asset.positions.length);
   weights.forEach((weight, targetIndex) => {
     if (weight === 0) return;
-    const { vertices, deltas } = getTargetEntries(asset, morphDeltas, targetIndex);
+    const { vertices, deltas } = getTargetEntries(
+      asset,
+      morphDeltas,
+      ASSET_TARGET_NAMES[targetIndex],
+    );
     for (let entry = 0; entry < vertices.length; entry++) {
       for (let axis = 0; axis < 3; axis++) {
         offsets[3 * vertices[entry] + axis] += weight * deltas[3 * entry + axis];

@@ -14,22 +14,31 @@ const CREASE_TARGETS = (['Left', 'Right'] as const).flatMap(
     ] as const,
 );
 
+const EYE_TARGETS = (['Left', 'Right'] as const).map((side) => ({
+  blinkIndex: MORPH_TARGET_INDICES[`eyeBlink${side}`],
+  cheekIndex: MORPH_TARGET_INDICES[`cheekSquint${side}`],
+}));
+
 // Each channel of the crease map holds an upper-face pattern above a height and a lower-face one below.
+// Between those two, red holds the creases around the eyes.
 export const CREASE_VERTEX_CHUNK = /* glsl */ `
 uniform vec3 creaseWeights[4];
+uniform vec2 eyeCreaseWeights;
 uniform vec2 eyeClosures;
 in float lashWeight;
 
 vec3 selectCreaseWeights(vec3 point) {
   vec3 isUpperFace = step(vec3(0.2, -0.3, 0.15), point.yyy);
-  return mix(
+  vec3 weights = mix(
     mix(creaseWeights[3], creaseWeights[2], isUpperFace),
     mix(creaseWeights[1], creaseWeights[0], isUpperFace),
     smoothstep(-0.1, 0.1, point.x));
+  if (abs(point.y) < 0.2) weights.r = point.x > 0.0 ? eyeCreaseWeights.x : eyeCreaseWeights.y;
+  return weights;
 }
 
 float computeLashShade(vec3 point) {
-  return 1.0 - 0.52 * lashWeight * (point.x > 0.0 ? eyeClosures.x : eyeClosures.y);
+  return 1.0 - 0.4 * lashWeight * (point.x > 0.0 ? eyeClosures.x : eyeClosures.y);
 }
 `;
 
@@ -46,6 +55,7 @@ vec3 shadeCreases(vec3 color, vec2 uv, vec3 weights) {
 export function createCreaseShading({ photoSmileWeight }: HeadRig): FeatureShading {
   const uniforms = {
     creaseWeights: { value: new Float32Array(CREASE_TARGETS.length) },
+    eyeCreaseWeights: { value: new Float32Array(2) },
     eyeClosures: { value: new Float32Array(2) },
   };
   // The texture of a smiling photo already has the folds of its smile.
@@ -54,12 +64,15 @@ export function createCreaseShading({ photoSmileWeight }: HeadRig): FeatureShadi
   );
   return {
     uniforms,
-    applyPose(_, weights) {
+    applyPose({ morphWeights: weights }) {
       CREASE_TARGETS.forEach((name, index) => {
         uniforms.creaseWeights.value[index] = gains[index] * weights[MORPH_TARGET_INDICES[name]];
       });
-      uniforms.eyeClosures.value[0] = weights[MORPH_TARGET_INDICES.eyeBlinkLeft];
-      uniforms.eyeClosures.value[1] = weights[MORPH_TARGET_INDICES.eyeBlinkRight];
+      EYE_TARGETS.forEach(({ blinkIndex, cheekIndex }, index) => {
+        uniforms.eyeClosures.value[index] = weights[blinkIndex];
+        uniforms.eyeCreaseWeights.value[index] =
+          weights[cheekIndex] * (1 - photoSmileWeight * (1 - weights[blinkIndex] / 2));
+      });
     },
   };
 }

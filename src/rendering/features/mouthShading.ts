@@ -21,13 +21,13 @@ vec3 shadeMouth(vec3 color, vec3 point) {
   float gap = mouthOpening[2].y - mouthOpening[3].y;
   float depth = mouthOpening[2].z - point.z;
   float lipLight = mix(0.66, 1.0, smoothstep(-0.01, 0.045, upperLipY - point.y))
-    * (1.0 - 0.5 * smoothstep(0.5, 1.05, abs(side)))
+    * (1.0 - 0.42 * smoothstep(0.6, 1.05, abs(side)))
     * mix(0.7, 1.0, smoothstep(0.0, 0.09, gap))
-    * (1.0 - 0.45 * smoothstep(0.09, 0.26, depth) * (1.0 - smoothstep(0.3, 0.9, abs(side)) * 0.6));
+    * (1.0 - 0.4 * smoothstep(0.09, 0.26, depth) * (1.0 - smoothstep(0.3, 0.9, abs(side)) * 0.6));
   float light = mix(1.0, lipLight, lipShadowWeight * smoothstep(-0.05, 0.04, depth))
     * mix(0.15, 1.0, smoothstep(0.0, 0.025, gap));
   // Light that the lips scatter is red.
-  return color * pow(vec3(light), vec3(0.85, 1.08, 1.16));
+  return color * pow(vec3(light), vec3(0.92, 1.04, 1.09));
 }
 `;
 

@@ -24,6 +24,9 @@ const TEETH_SEARCH = {
   minBiteGap: 0.05,
   /** Incisors are seldom taller, so an edge below this is that of the lower teeth. */
   maxCrownHeight: 0.105,
+  /** Up to this much of a tooth's edge is cut off where its red excess shows it to be lip or tongue. */
+  maxEdgeInset: 0.02,
+  maxEdgeRedness: 0.28,
   /** Candidates for the rise of the biting edge from its middle to the mouth's corners. */
   edgeRises: [0, 0.025, 0.05, 0.075],
   /** Enamel's green relative to the lips', below which the opening shows no teeth. */
@@ -40,15 +43,24 @@ export interface PhotoTeeth {
   enamelColor: Rgb;
   /** Returns the height in view space of the upper teeth's biting edge. */
   getEdgeY(x: number): number;
+  /** Returns the distance from that smooth curve up to the enamel of the tooth at `x`. */
+  measureEdgeInset(x: number): number;
   /** The distance from that edge down to the lower teeth, or to the lip if it hides them. */
   biteGap: number;
   hasLowerTeeth: boolean;
 }
 
+/** Returns the ratio of red to green in `color`, less that in `enamelColor`. */
+function computeRedExcess(color: ArrayLike<number>, enamelColor: Rgb): number {
+  return color[0] / (color[1] + 1) - enamelColor[0] / (enamelColor[1] + 1);
+}
+
 /** Returns 1 for a colour as bright as `enamelColor` and no redder, and 0 for gums, tongue and shadow. */
 function computeEnamelWeight(color: ArrayLike<number>, enamelColor: Rgb): number {
-  const redness = color[0] / (color[1] + 1) - enamelColor[0] / (enamelColor[1] + 1);
-  return smoothstep(0.25, 0.9, color[1] / (enamelColor[1] + 1)) * smoothstep(0.38, 0.12, redness);
+  return (
+    smoothstep(0.25, 0.9, color[1] / (enamelColor[1] + 1)) *
+    smoothstep(0.38, 0.12, computeRedExcess(color, enamelColor))
+  );
 }
 
 function raiseLowerEdge(opening: Opening, getMinY: (x: number) => number): Opening {
@@ -128,6 +140,13 @@ export function findTeeth(
     opening: touchesLip ? raiseLowerEdge(opening, getEdgeY) : opening,
     enamelColor,
     getEdgeY,
+    measureEdgeInset(x) {
+      for (let inset = 0; inset < TEETH_SEARCH.maxEdgeInset; inset += step / 2) {
+        sampleView(x, getEdgeY(x) + inset + step, color);
+        if (computeRedExcess(color, enamelColor) < TEETH_SEARCH.maxEdgeRedness) return inset;
+      }
+      return TEETH_SEARCH.maxEdgeInset;
+    },
     biteGap,
     hasLowerTeeth,
   };

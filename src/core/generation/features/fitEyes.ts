@@ -1,9 +1,14 @@
-import { MORPH_TARGET_INDICES } from '../../../data/morphTargets';
 import type { EyeSide } from '../../../types/animation';
 import { measureIris } from '../../detection/landmarks';
 import { measureDistance } from '../../layout/geometry';
 import { clamp } from '../../math';
-import { EYE_SIDES, getEyeballRange, measureEyeball, type Sphere } from '../../mesh/eyeballs';
+import {
+  EYE_SIDES,
+  getEyeballRange,
+  measureEyeball,
+  SIDE_SUFFIXES,
+  type Sphere,
+} from '../../mesh/eyeballs';
 import { HEAD_PART } from '../../mesh/headAsset';
 import { getTargetEntries } from '../../mesh/morphEntries';
 import { computeMean } from '../../raster/profile';
@@ -23,9 +28,13 @@ const EYE_FIT = {
   maxClearance: 0.02,
   /** Distance from the eyeball to the middle of the lids' margins, in head space units. */
   marginClearance: 0.005,
+  /** The height of the generic eye's opening relative to its eyeball's radius. */
+  genericHeightRatio: 0.6,
+  /** A greater gain would close a narrow eye when it looks down. */
+  maxFollowGain: 1.7,
 };
 
-const LID_ACTIONS = ['Blink', 'Squint', 'Wide', 'LookUp', 'LookDown'] as const;
+const LID_ACTIONS = ['Blink', 'Squeeze', 'Squint', 'Wide', 'LookUp', 'LookDown'] as const;
 
 export interface FittedEye extends EyeAppearance {
   iris: Iris;
@@ -60,6 +69,18 @@ function clampDepth(point: Point3, sphere: Sphere, genericPoint: Point3, generic
   return squaredDepth > 0 ? Math.max(point.z, surfaceZ) : point.z;
 }
 
+/** The lids' targets are proportional to the eye's opening, but lids that follow the iris travel with the radius. */
+function scaleLidFollow({ asset, head }: FittedPortrait, side: EyeSide, gain: number): void {
+  for (const direction of ['Up', 'Down'] as const) {
+    const { deltas } = getTargetEntries(
+      asset,
+      head.morphDeltas,
+      `eyeLook${direction}${SIDE_SUFFIXES[side]}`,
+    );
+    for (let offset = 1; offset < deltas.length; offset += 3) deltas[offset] *= gain;
+  }
+}
+
 /** Moves one eyeball onto `sphere`, and the skin along Z so that the lids enclose it in every target. */
 function placeEyeball({ asset, head }: FittedPortrait, side: EyeSide, sphere: Sphere): void {
   const { positions, morphDeltas } = head;
@@ -85,9 +106,9 @@ function placeEyeball({ asset, head }: FittedPortrait, side: EyeSide, sphere: Sp
     );
   }
   for (const action of LID_ACTIONS) {
-    const targetIndex = MORPH_TARGET_INDICES[`eye${action}${side === 'left' ? 'Left' : 'Right'}`];
-    const genericDeltas = getTargetEntries(asset, asset.morphDeltas, targetIndex).deltas;
-    const { vertices, deltas } = getTargetEntries(asset, morphDeltas, targetIndex);
+    const name = `eye${action}${SIDE_SUFFIXES[side]}` as const;
+    const genericDeltas = getTargetEntries(asset, asset.morphDeltas, name).deltas;
+    const { vertices, deltas } = getTargetEntries(asset, morphDeltas, name);
     vertices.forEach((vertex, entry) => {
       const rest = readPoint(positions, vertex);
       const genericPoint = readPoint(genericDeltas, entry, readPoint(asset.positions, vertex));
@@ -155,6 +176,14 @@ export function fitEyes(portrait: FittedPortrait): FittedEye[] {
       ),
     );
     const sphere = { x, y, z, radius };
+    scaleLidFollow(
+      portrait,
+      side,
+      Math.min(
+        EYE_FIT.maxFollowGain,
+        (EYE_FIT.genericHeightRatio * radius) / (2 * halfHeight + 1e-4),
+      ),
+    );
     placeEyeball(portrait, side, sphere);
     return { ...eyes[index], iris, sphere, restOpening, restIrisRadius };
   });

@@ -1,13 +1,8 @@
-import { MORPH_TARGET_NAMES, MORPH_TARGET_REGIONS } from '../../../data/morphTargets';
 import { measureDistance } from '../../layout/geometry';
-import { smoothstep } from '../../math';
 import { getGroupControls, readControls } from '../shape/controls';
 import type { HeadAsset } from '../../mesh/headAsset';
+import { ASSET_TARGET_NAMES, getTargetEntries } from '../../mesh/morphEntries';
 import type { Warp } from '../shape/warp';
-
-/** Height of a smile's corners above the generic head's, in head space units. */
-const SMILE_CORNER_LIFT = 0.06;
-const SMILE_FROWN_GAIN = 0.7;
 
 /** Replaces `deltas`, which belong to `vertices`, with `warp(base + delta) - warp(base)`. */
 function warpDeltas(
@@ -44,31 +39,22 @@ export function fitMorphTargets(
     return {
       width: measureDistance(mouth[0], mouth[6]),
       height: measureDistance(mouth[3], mouth[8]),
-      cornerLift: (mouth[0].y + mouth[6].y) / 2 - mouth[11].y,
     };
   });
   const widthRatio = fitted.width / generic.width;
-  const smileWeight = smoothstep(0, SMILE_CORNER_LIFT, fitted.cornerLift - generic.cornerLift);
-  const heightRatios: Partial<Record<string, number>> = {
-    // Pressing rolls the lips in, and thin lips have less to roll.
-    mouthPress: fitted.height / generic.height,
-    // A frown must first undo the smile that the photo left in the corners.
-    mouthFrown: Math.sqrt(widthRatio) + SMILE_FROWN_GAIN * smileWeight,
-  };
   const morphDeltas = asset.morphDeltas.slice();
-  MORPH_TARGET_NAMES.forEach((name, target) => {
-    const [start, end] = asset.morphOffsets.subarray(target);
-    const deltas = morphDeltas.subarray(start * 3, end * 3);
-    const region = MORPH_TARGET_REGIONS[name];
-    if (region === 'mouth' || region === 'mouthCorners') {
-      const heightRatio = heightRatios[name.replace(/Left|Right/, '')] ?? Math.sqrt(widthRatio);
-      for (let offset = 0; offset < deltas.length; offset += 3) {
-        deltas[offset] *= widthRatio;
-        deltas[offset + 1] *= heightRatio;
-      }
-    } else if (region !== 'upperFace') {
-      warpDeltas(asset, warp, positions, asset.morphVertexIndices.subarray(start, end), deltas);
+  for (const name of ASSET_TARGET_NAMES) {
+    const { vertices, deltas } = getTargetEntries(asset, morphDeltas, name);
+    if (name.startsWith('eye')) warpDeltas(asset, warp, positions, vertices, deltas);
+    if (!/^(mouth|jaw|tongue)/.test(name)) continue;
+    // Pressing and rolling turn the lips in, and thin lips have less to turn.
+    const heightRatio = /^mouth(Press|Roll)/.test(name)
+      ? fitted.height / generic.height
+      : Math.sqrt(widthRatio);
+    for (let offset = 0; offset < deltas.length; offset += 3) {
+      deltas[offset] *= widthRatio;
+      deltas[offset + 1] *= heightRatio;
     }
-  });
+  }
   return morphDeltas;
 }

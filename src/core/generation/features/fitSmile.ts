@@ -1,13 +1,12 @@
 import { EXPRESSIONS } from '../../../data/expressions';
 import {
   createWeightArray,
-  MORPH_TARGET_INDICES,
   MORPH_TARGET_NAMES,
   MORPH_TARGET_REGIONS,
   type MorphTargetName,
 } from '../../../data/morphTargets';
 import { clamp, lerp, smoothstep } from '../../math';
-import { blendTargets, getTargetEntries, OPEN_SMILE_INDEX } from '../../mesh/morphEntries';
+import { blendTargets, getTargetEntries, type AssetTargetName } from '../../mesh/morphEntries';
 import type { FittedPortrait } from '../fittedPortrait';
 import { getControlIndex, getGroupControls, readControls } from '../shape/controls';
 import { computeMouthOpening, createSmileProfile } from './closeMouth';
@@ -22,7 +21,7 @@ const SMILE = {
   excessRange: { min: 0.015, max: 0.085 },
   liftGain: 0.6,
   /** The lift of the generic head's `mouthSmile`. */
-  genericLift: 0.07,
+  genericLift: 0.075,
   /** The rest of a smiling photo keeps this lift, because its texture keeps the smile's folds. */
   restLift: 0.02,
   /** The share of the excess width that relaxing removes, and the most that it removes. */
@@ -62,11 +61,7 @@ function relaxTarget(
   smileWeight: number,
   minGain = 0,
 ): void {
-  const { vertices, deltas } = getTargetEntries(
-    asset,
-    head.morphDeltas,
-    MORPH_TARGET_INDICES[name],
-  );
+  const { vertices, deltas } = getTargetEntries(asset, head.morphDeltas, name);
   restWeights.forEach((restWeight, axis) => {
     const gain = Math.max(minGain, restWeight / (HAPPINESS[name] ?? 1) + 1 - smileWeight);
     for (let entry = 0; entry < vertices.length; entry++) {
@@ -76,26 +71,29 @@ function relaxTarget(
   });
 }
 
-/** Adds `getOffset(offset)` to the target `targetIndex`; `offset` indexes XYZ per vertex. */
+/** Adds `getOffset(offset)` to the target `name`; `offset` indexes XYZ per vertex. */
 function addToTarget(
   { asset, head }: FittedPortrait,
-  targetIndex: number,
+  name: AssetTargetName,
   getOffset: (offset: number) => number,
 ): void {
-  const { vertices, deltas } = getTargetEntries(asset, head.morphDeltas, targetIndex);
+  const { vertices, deltas } = getTargetEntries(asset, head.morphDeltas, name);
   for (let entry = 0; entry < vertices.length; entry++) {
     for (let axis = 0; axis < 3; axis++)
       deltas[3 * entry + axis] += getOffset(3 * vertices[entry] + axis);
   }
 }
 
-/** Scales the vertical travel of the smile, which must first undo any downturn of the corners. */
-function amplifyLift({ asset, head }: FittedPortrait, gain: number): void {
-  for (const { suffix } of SIDES) {
+/** Lengthens the smile of a mouth whose corners rest low, or the frown of one whose corners rest high. */
+function compensateRestLift({ asset, head }: FittedPortrait): void {
+  const mouth = getGroupControls(readControls(head.positions, asset.controlIndices), 'mouth');
+  for (const { suffix, cornerIndex } of SIDES) {
+    const lift = mouth[cornerIndex].y - mouth[11].y;
+    const gain = 1 + Math.min(0.5, Math.abs(lift) / SMILE.genericLift);
     const { deltas } = getTargetEntries(
       asset,
       head.morphDeltas,
-      MORPH_TARGET_INDICES[`mouthSmile${suffix}`],
+      `mouth${lift < 0 ? 'Smile' : 'Frown'}${suffix}`,
     );
     for (let offset = 1; offset < deltas.length; offset += 3) deltas[offset] *= gain;
   }
@@ -111,11 +109,7 @@ function relaxHead(portrait: FittedPortrait, smileWeight: number): void {
     SMILE.maxNarrowing,
   );
   for (const { suffix, cornerIndex, eyeGroupId } of SIDES) {
-    const { vertices, deltas } = getTargetEntries(
-      asset,
-      head.morphDeltas,
-      MORPH_TARGET_INDICES[`mouthSmile${suffix}`],
-    );
+    const { vertices, deltas } = getTargetEntries(asset, head.morphDeltas, `mouthSmile${suffix}`);
     const cornerEntry = vertices.indexOf(
       asset.controlIndices[getControlIndex('mouth', cornerIndex)],
     );
@@ -142,7 +136,9 @@ function relaxHead(portrait: FittedPortrait, smileWeight: number): void {
       head.morphDeltas,
       createWeightArray({ [`eyeSquint${suffix}`]: squintWeight }),
     );
-    addToTarget(portrait, MORPH_TARGET_INDICES[`eyeBlink${suffix}`], (offset) => squint[offset]);
+    for (const action of ['Blink', 'Squeeze'] as const) {
+      addToTarget(portrait, `eye${action}${suffix}`, (offset) => squint[offset]);
+    }
     relaxTarget(
       portrait,
       `eyeSquint${suffix}`,
@@ -160,17 +156,16 @@ function relaxHead(portrait: FittedPortrait, smileWeight: number): void {
 export function fitSmile(portrait: FittedPortrait, photoOpening: Opening): FittedSmile {
   const { asset, shape, head } = portrait;
   const mouth = getGroupControls(readControls(head.positions, asset.controlIndices), 'mouth');
-  const cornerHeight = (mouth[0].y + mouth[6].y) / 2 - mouth[11].y;
-  const lift = Math.max(0, cornerHeight);
+  const lift = Math.max(0, (mouth[0].y + mouth[6].y) / 2 - mouth[11].y);
   const excess = (mouth[6].x - mouth[0].x) / 2 - SMILE.neutralHalfWidth + SMILE.liftGain * lift;
   const photoSmileWeight = smoothstep(SMILE.excessRange.min, SMILE.excessRange.max, excess);
   const ownOpeningWeight =
     smoothstep(0.2, 0.6, photoSmileWeight) *
     smoothstep(SMILE.ownGapRange.min, SMILE.ownGapRange.max, shape.mouthGap);
 
-  if (cornerHeight < 0) amplifyLift(portrait, 1 + Math.min(0.5, -cornerHeight / SMILE.genericLift));
   const photographed = head.positions.slice();
   if (photoSmileWeight > 0) relaxHead(portrait, photoSmileWeight);
+  compensateRestLift(portrait);
 
   const blendRegion = (region: string): Float32Array =>
     blendTargets(
@@ -202,7 +197,7 @@ export function fitSmile(portrait: FittedPortrait, photoOpening: Opening): Fitte
   );
   addToTarget(
     portrait,
-    OPEN_SMILE_INDEX,
+    'openSmile',
     (offset) =>
       closedSmile[offset] +
       opening[offset] -

@@ -4,12 +4,8 @@ import { createWeightArray } from '../../../data/morphTargets';
 import { clamp, RADIANS_PER_DEGREE } from '../../math';
 import { ARCH_GRID, listEdgeVertices, type ArchName } from '../../mesh/dentalArches';
 import { getSection } from '../../mesh/headAsset';
-import {
-  blendTargets,
-  getTargetEntries,
-  OPEN_SMILE_INDEX,
-  resolveCorrectives,
-} from '../../mesh/morphEntries';
+import { blendTargets, getTargetEntries, resolveCorrectives } from '../../mesh/morphEntries';
+import { smoothProfile } from '../../raster/profile';
 import { projectToView } from '../camera/photoCamera';
 import type { FittedPortrait } from '../fittedPortrait';
 import { CONTROL, getGroupControls, readControls } from '../shape/controls';
@@ -81,8 +77,13 @@ export function fitTeeth(
 
   const { getEdgeY } = teeth;
   const [upperEdge, lowerEdge] = [projectEdge('upper'), projectEdge('lower')];
-  const shifts = upperEdge.map(({ x, y }) =>
-    clamp(getEdgeY(x) - y, EDGE_SHIFT_RANGE.min, EDGE_SHIFT_RANGE.max),
+  const insets = smoothProfile(
+    upperEdge.map(({ x }) => teeth.measureEdgeInset(x)),
+    1,
+  );
+  const photoEdge = upperEdge.map(({ x }, column) => ({ x, y: getEdgeY(x) + insets[column] }));
+  const shifts = upperEdge.map(({ y }, column) =>
+    clamp(photoEdge[column].y - y, EDGE_SHIFT_RANGE.min, EDGE_SHIFT_RANGE.max),
   );
   const { vertexStart, vertexEnd } = getSection(asset, 'teeth');
   for (let vertex = vertexStart; vertex < vertexEnd; vertex++) {
@@ -100,14 +101,14 @@ export function fitTeeth(
   );
   const happinessShift =
     shifts[MIDDLE_COLUMN] + happiness[3 * listEdgeVertices(asset, 'lower')[MIDDLE_COLUMN] + 1];
-  const { vertices, deltas } = getTargetEntries(asset, morphDeltas, OPEN_SMILE_INDEX);
+  const { vertices, deltas } = getTargetEntries(asset, morphDeltas, 'openSmile');
   vertices.forEach((vertex, entry) => {
     if (vertex < vertexStart + ARCH_GRID.columnCount * ARCH_GRID.rowCount || vertex >= vertexEnd)
       return;
     deltas[3 * entry + 1] += smile.ownOpeningWeight * (photoShift - happinessShift);
   });
 
-  const edges: OwnTeeth['edges'] = { upper: upperEdge.map(({ x }) => ({ x, y: getEdgeY(x) })) };
+  const edges: OwnTeeth['edges'] = { upper: photoEdge };
   if (teeth.hasLowerTeeth)
     edges.lower = lowerEdge.map(({ x, y }) => ({ x, y: Math.min(y + photoShift, getEdgeY(x)) }));
   return { ...teeth, edges };
