@@ -10,8 +10,9 @@ export const PRIVACY_SECTIONS = [
     icon: 'cellphone',
     title: 'What is kept on this phone',
     paragraphs: [
-      'For each face, Facelet keeps the cropped photo, its outlines, the 3D head and anything that you typed or recorded for it.',
-      'Location and camera details are removed from the photo, and nothing that you export contains them.',
+      'For each face, Facelet keeps a copy of the whole picture that you picked, the cropped photo, its outlines, the 3D head and anything that you typed or recorded for it.',
+      'The whole picture supplies the hair, hats and clothes outside the crop, and lets you change the crop later. An export never shows more of it than its preview did.',
+      'Location and camera details are removed from both pictures, and nothing that you export contains them.',
     ],
   },
   {
@@ -26,7 +27,8 @@ export const PRIVACY_SECTIONS = [
     icon: 'cloud-outline',
     title: 'Your phone’s backup',
     paragraphs: [
-      'If you back up your phone, your faces can be part of that backup. You control it in your phone’s settings, and the makers of Facelet have no access to it.',
+      'If you back up your phone, the cropped photos, outlines, typed words and recordings can be part of that backup. The whole pictures are not, and Facelet builds each head again after a restore.',
+      'You control the backup in your phone’s settings, and the makers of Facelet have no access to it.',
     ],
   },
   {

@@ -8,8 +8,8 @@ import {
 } from '../core/projects/projectRecord';
 import { createTaskQueue, type TaskQueue } from '../core/taskQueue';
 import { logError } from '../services/common/logger';
+import { createPhotoFiles } from '../services/projects/photoFiles';
 import { loadStoredProjects, type LoadedProject } from '../services/projects/projectLoader';
-import { createProjectFilePath } from '../services/projects/projectPaths';
 import { createProjectWriter } from '../services/projects/projectWriter';
 import type { ProjectRecord } from '../types/project';
 import type {
@@ -126,24 +126,14 @@ export function createProjectStore(
     });
   }
 
-  function createProject({ source, photo, thumbnail, fit }: NewProject): Promise<string | null> {
+  function createProject({ source, fit, ...pictures }: NewProject): Promise<string | null> {
     const id = randomUUID();
-    const thumbnailFile = { path: createProjectFilePath(id, 'thumbnail.jpg'), data: thumbnail };
-    const photoFiles =
-      photo === null ? [] : [{ path: createProjectFilePath(id, 'photo.jpg'), data: photo }];
+    const { paths, sourcePicture, files } = createPhotoFiles(id, pictures);
     return enqueueTask(id, async () => {
-      const record = createProjectRecord(
-        {
-          id,
-          name: createDefaultName(Object.values(store.getState().records)),
-          createdAt: new Date().toISOString(),
-          source,
-          photoPath: photoFiles.at(0)?.path ?? null,
-          thumbPath: thumbnailFile.path,
-        },
-        fit,
-      );
-      if (!(await saveRecord(record, [...photoFiles, thumbnailFile]))) return null;
+      const name = createDefaultName(Object.values(store.getState().records));
+      const fields = { id, name, createdAt: new Date().toISOString(), source, ...paths };
+      const record = { ...createProjectRecord(fields, fit), sourcePicture };
+      if (!(await saveRecord(record, files))) return null;
       setRecord(id, record);
       return id;
     });

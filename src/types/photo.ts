@@ -1,4 +1,4 @@
-import type { EncodedImage } from './binary';
+import type { Base64, EncodedImage } from './binary';
 
 export interface ImageSize {
   width: number;
@@ -39,6 +39,16 @@ export interface SourcePicture {
   picture: EncodedImage;
   /** The square that the project's photo shows, in pixels of `picture`. */
   crop: Crop;
+}
+
+/** The pictures that a project stores. */
+export interface ProjectPictures {
+  /** The 1024 px JPEG. It and `sourcePicture` are null for the default face. */
+  photo: Base64 | null;
+  /** The name of the photo's file, if the worker has already parsed the photo under that key. */
+  photoFileName?: string;
+  sourcePicture: SourcePicture | null;
+  thumbnail: Base64;
 }
 
 /** An axis-aligned square inside an image, in integer pixels. */

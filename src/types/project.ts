@@ -32,6 +32,22 @@ const faceModelSchema = z.object({
   pointsHash: z.string(),
 });
 
+const storedFitSchema = z.object({ featureGroups: storedLayoutSchema, hasOpenMouth: z.boolean() });
+
+/** A `SourcePicture`. Its file is missing after a restore from the device backup. */
+const storedSourcePictureSchema = z.object({
+  path: z.string(),
+  width: z.int(),
+  height: z.int(),
+  crop: z.object({
+    centerX: z.number(),
+    centerY: z.number(),
+    size: z.number(),
+    rotation: z.number(),
+    isMirrored: z.boolean(),
+  }),
+});
+
 /** The JSON value under one project's storage key. All paths are relative to app storage. */
 export const projectRecordSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
@@ -39,7 +55,10 @@ export const projectRecordSchema = z.object({
   featureGroups: storedLayoutSchema,
   hasOpenMouth: z.boolean(),
   /** The state that Reset restores. */
-  initialFit: z.object({ featureGroups: storedLayoutSchema, hasOpenMouth: z.boolean() }),
+  initialFit: storedFitSchema,
+  /** The state that Undo restores when the Feature Editor next opens. */
+  previousFit: storedFitSchema.nullable(),
+  sourcePicture: storedSourcePictureSchema.nullable(),
   faceModel: faceModelSchema.nullable(),
   speechClips: z.array(storedSpeechClipSchema),
   exports: z.array(exportRecordSchema),

@@ -1,17 +1,11 @@
 import type { StoreApi } from 'zustand';
-import type { Base64 } from './binary';
 import type { FaceFit } from './layout';
-import type { SourcePicture } from './photo';
+import type { ProjectPictures } from './photo';
 import type { Project, ProjectRecord, UnreadableProject } from './project';
 import type { FileWrite } from './storage';
 
-export interface NewProject {
+export interface NewProject extends ProjectPictures {
   source: Project['source'];
-  /** The 1024 px JPEG; null for the default face. */
-  photo: Base64 | null;
-  /** Null for the default face. */
-  sourcePicture: SourcePicture | null;
-  thumbnail: Base64;
   fit: FaceFit;
 }
 

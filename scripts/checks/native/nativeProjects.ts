@@ -66,6 +66,29 @@ describe('generated native projects', () => {
     assert.equal(manifest.application?.[0].$['android:supportsRtl'], 'false');
   });
 
+  test('android: the cloud backup includes only the database and the projects directory', async () => {
+    const { manifest } = await readAndroidManifestAsync(manifestPath);
+    const attributes: Record<string, string | undefined> = manifest.application?.[0].$ ?? {};
+    for (const name of ['android:fullBackupContent', 'android:dataExtractionRules']) {
+      const rulesPath = path.join(
+        androidAppDirectory,
+        `src/main/res/${attributes[name]?.slice(1)}.xml`,
+      );
+      const [cloudRules] = readFileSync(rulesPath, 'utf8').split('<device-transfer>');
+      assert.deepEqual(cloudRules.match(/domain="\w+" path="[^"]+"/g), [
+        'domain="database" path="."',
+        'domain="file" path="projects"',
+      ]);
+    }
+  });
+
+  test('ios: the local directory is excluded from the backup at launch', () => {
+    assert.match(
+      readFileSync(path.join(projectDirectory, 'ios/Facelet/AppDelegate.swift'), 'utf8'),
+      /didFinishLaunchingWithOptions[^]+"local"[^]+isExcludedFromBackup = true[^]+return super/,
+    );
+  });
+
   test('ios: the scene life cycle is adopted, without which an Xcode 27 build cannot launch', () => {
     assert.match(
       JSON.stringify(readPlist('Info.plist').UIApplicationSceneManifest),

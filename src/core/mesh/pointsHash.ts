@@ -1,4 +1,5 @@
 import type { FaceFit } from '../../types/layout';
+import type { Crop } from '../../types/photo';
 
 /** Increment when generation or the head asset changes, so that stored models are regenerated. */
 const GENERATOR_VERSION = 3;
@@ -19,10 +20,22 @@ function hashIntegers(values: number[]): string {
   return (hash >>> 0).toString(16).padStart(8, '0');
 }
 
-/** Identifies the model that the current generator makes from `fit`. */
-export function computePointsHash({ featureGroups, hasOpenMouth }: FaceFit): string {
+/** Quantises to a quarter of a pixel and of a degree. */
+function hashCrop({ centerX, centerY, size, rotation, isMirrored }: Crop): string {
+  return hashIntegers(
+    [centerX, centerY, size, rotation, Number(isMirrored)].map((value) => Math.round(4 * value)),
+  );
+}
+
+/** Identifies the model that the current generator makes from a fit and a crop. */
+export function computePointsHash({
+  featureGroups,
+  hasOpenMouth,
+  sourcePicture,
+}: FaceFit & { sourcePicture?: { crop: Crop } | null }): string {
   const points = featureGroups.flatMap((group) => group.points);
   const hashAxis = (axis: 'x' | 'y'): string =>
     hashIntegers(points.map((point) => Math.round(point[axis] * QUANTIZATION_STEP_COUNT)));
-  return `v${GENERATOR_VERSION}-${Number(hasOpenMouth)}-${hashAxis('x')}${hashAxis('y')}`;
+  const cropHash = sourcePicture ? `-${hashCrop(sourcePicture.crop)}` : '';
+  return `v${GENERATOR_VERSION}-${Number(hasOpenMouth)}-${hashAxis('x')}${hashAxis('y')}${cropHash}`;
 }

@@ -20,6 +20,8 @@ export function migrateFormat1(value: unknown): { record: unknown; files: FileWr
       schemaVersion: 2,
       project: { ...DEFAULT_APPEARANCE, ...record.project, voiceId: DEFAULT_VOICE_ID },
       speechClips,
+      previousFit: null,
+      sourcePicture: null,
       // The model is stale. Its second image stays referenced until regeneration replaces it.
       faceModel: record.faceModel && {
         hairTexturePath: record.faceModel.bareTexturePath,

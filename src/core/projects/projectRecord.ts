@@ -45,6 +45,8 @@ export function createProjectRecord(
     },
     ...initialFit,
     initialFit,
+    previousFit: null,
+    sourcePicture: null,
     faceModel: null,
     speechClips: [],
     exports: [],

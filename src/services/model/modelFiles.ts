@@ -2,7 +2,7 @@ import { computePointsHash } from '../../core/mesh/pointsHash';
 import type { GeneratedModel } from '../../types/model';
 import type { FaceModel, ProjectRecord } from '../../types/project';
 import type { AppStorage, FileWrite } from '../../types/storage';
-import { createProjectFilePath } from '../projects/projectPaths';
+import { createLocalFilePath } from '../projects/projectPaths';
 import { hasCompleteImage } from '../projects/storedImage';
 
 /** Returns the files and the record field that store `model`, which was generated from `record`. */
@@ -13,9 +13,9 @@ export function createModelFiles(
   const projectId = record.project.id;
   const faceModel: FaceModel = {
     projectId,
-    meshPath: createProjectFilePath(projectId, 'mesh.bin'),
-    texturePath: createProjectFilePath(projectId, 'texture.jpg'),
-    hairTexturePath: createProjectFilePath(projectId, 'hair-texture.jpg'),
+    meshPath: createLocalFilePath(projectId, 'mesh.bin'),
+    texturePath: createLocalFilePath(projectId, 'texture.jpg'),
+    hairTexturePath: createLocalFilePath(projectId, 'hair-texture.jpg'),
     vertexCount: model.vertexCount,
     generatedAt: new Date().toISOString(),
     pointsHash: computePointsHash(record),

@@ -4,7 +4,7 @@ import type { GeneratedModel } from '../../types/model';
 import type { PortraitInput } from '../../types/parsing';
 import type { Project, ProjectRecord } from '../../types/project';
 import type { Services } from '../../types/services';
-import { DEFAULT_PHOTO_ASSET, readProjectPhoto } from '../projects/projectPhoto';
+import { DEFAULT_PHOTO_ASSET, readProjectPhoto, readSourcePicture } from '../projects/projectPhoto';
 import { hasCompleteImage } from '../projects/storedImage';
 import { PhotoDamagedError } from './errors';
 
@@ -17,14 +17,14 @@ interface PortraitRequest {
   fit: FaceFit;
 }
 
-/** A stored file is never overwritten, so its path identifies its content. */
+/** A stored file is never overwritten, so its name identifies its content. */
 function getPhotoKey({ photoPath }: Project): string {
-  return photoPath ?? DEFAULT_PHOTO_ASSET;
+  return photoPath?.split('/').pop() ?? DEFAULT_PHOTO_ASSET;
 }
 
 async function readPortrait(
   services: PortraitServices,
-  { project }: ProjectRecord,
+  { project, sourcePicture }: ProjectRecord,
 ): Promise<PortraitInput> {
   if (
     project.photoPath !== null &&
@@ -32,7 +32,11 @@ async function readPortrait(
   ) {
     throw new PhotoDamagedError(`projectId=${project.id} has a missing or truncated photo`);
   }
-  return { photo: (await readProjectPhoto(services, project)).data, source: null };
+  const [photo, source] = await Promise.all([
+    readProjectPhoto(services, project),
+    readSourcePicture(services, { sourcePicture }),
+  ]);
+  return { photo: photo.data, source };
 }
 
 /** Makes the worker page parse the pictures of `record` ahead of `generateProjectModel`. */

@@ -6,7 +6,7 @@ import type { ProjectRecord } from '../../types/project';
 import type { Services } from '../../types/services';
 import type { FileWrite } from '../../types/storage';
 import { logError } from '../common/logger';
-import { createProjectFilePath } from '../projects/projectPaths';
+import { createLocalFilePath } from '../projects/projectPaths';
 import { readProjectPhoto } from '../projects/projectPhoto';
 import { hasCompleteImage } from '../projects/storedImage';
 import { readHeadDescription } from './headDescription';
@@ -66,7 +66,7 @@ export async function createThumbnailFile(
   const image = headImage ?? (await readProjectPhoto(services, project));
   const { data } = await services.imageManipulator.createSquareJpeg(image, THUMBNAIL_SIZE);
   return {
-    path: createProjectFilePath(project.id, headImage ? headName : PHOTO_THUMBNAIL_NAME),
+    path: createLocalFilePath(project.id, headImage ? headName : PHOTO_THUMBNAIL_NAME),
     data,
   };
 }

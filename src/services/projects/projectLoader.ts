@@ -4,9 +4,9 @@ import type { AppStorage, FileWrite } from '../../types/storage';
 import { logError, logRejection } from '../common/logger';
 import {
   getOwnerProjectId,
-  getProjectDirectory,
+  listProjectDirectories,
   listReferencedPaths,
-  PROJECTS_DIRECTORY,
+  ROOT_DIRECTORIES,
 } from './projectPaths';
 import { listProjectIds, readIndex, readRecords, writeRecord } from './projectRepository';
 
@@ -47,9 +47,10 @@ async function removeOrphanedFiles(
 ): Promise<void> {
   const readableIds = new Set(records.map(({ project }) => project.id));
   const referencedPaths = new Set(records.flatMap(listReferencedPaths));
-  const orphanedPaths = (await storage.listFiles(PROJECTS_DIRECTORY)).flatMap((path) => {
+  const listings = await Promise.all(ROOT_DIRECTORIES.map((root) => storage.listFiles(root)));
+  const orphanedPaths = listings.flat().flatMap((path) => {
     const projectId = getOwnerProjectId(path);
-    if (!storedIds.has(projectId)) return [getProjectDirectory(projectId)];
+    if (!storedIds.has(projectId)) return listProjectDirectories(projectId);
     return readableIds.has(projectId) && !referencedPaths.has(path) ? [path] : [];
   });
   await Promise.all(

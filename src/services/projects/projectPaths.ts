@@ -1,10 +1,22 @@
 import { randomUUID } from 'expo-crypto';
 import type { ProjectRecord } from '../../types/project';
 
-export const PROJECTS_DIRECTORY = 'projects';
+/** Holds the files that cannot be recreated. It is in the device backup. */
+const PROJECTS_DIRECTORY = 'projects';
+/** Holds source pictures and regenerable files. `plugins/withBackupRules.js` excludes it. */
+const LOCAL_DIRECTORY = 'local';
+export const ROOT_DIRECTORIES = [PROJECTS_DIRECTORY, LOCAL_DIRECTORY];
 
 export function getProjectDirectory(projectId: string): string {
   return `${PROJECTS_DIRECTORY}/${projectId}`;
+}
+
+export function getLocalDirectory(projectId: string): string {
+  return `${LOCAL_DIRECTORY}/${projectId}`;
+}
+
+export function listProjectDirectories(projectId: string): string[] {
+  return [getProjectDirectory(projectId), getLocalDirectory(projectId)];
 }
 
 /** Returns the id of the project whose directory contains `path`. */
@@ -12,9 +24,19 @@ export function getOwnerProjectId(path: string): string {
   return path.split('/')[1];
 }
 
-/** Returns an unused path ending in `fileName`, so that a write never replaces a referenced file. */
+/** Returns an unused name ending in `fileName`, so that a write never replaces a referenced file. */
+export function createUniqueFileName(fileName: string): string {
+  return `${randomUUID().slice(0, 8)}-${fileName}`;
+}
+
+/** Returns an unused path outside the device backup. */
+export function createLocalFilePath(projectId: string, fileName: string): string {
+  return `${getLocalDirectory(projectId)}/${createUniqueFileName(fileName)}`;
+}
+
+/** Returns an unused path in the device backup. */
 export function createProjectFilePath(projectId: string, fileName: string): string {
-  return `${getProjectDirectory(projectId)}/${randomUUID().slice(0, 8)}-${fileName}`;
+  return `${getProjectDirectory(projectId)}/${createUniqueFileName(fileName)}`;
 }
 
 /** Returns the path of every file that `record` refers to. */
@@ -23,6 +45,7 @@ export function listReferencedPaths(record: ProjectRecord): string[] {
   return [
     project.photoPath,
     project.thumbPath,
+    record.sourcePicture?.path,
     faceModel?.meshPath,
     faceModel?.texturePath,
     faceModel?.hairTexturePath,

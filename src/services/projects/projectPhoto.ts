@@ -1,7 +1,9 @@
 import { PHOTO_SIZE } from '../../constants/limits';
 import type { EncodedImage } from '../../types/binary';
-import type { Project } from '../../types/project';
+import type { SourcePicture } from '../../types/photo';
+import type { Project, ProjectRecord } from '../../types/project';
 import type { Services } from '../../types/services';
+import { hasCompleteImage } from './storedImage';
 
 export const DEFAULT_PHOTO_ASSET = 'default_face';
 
@@ -14,4 +16,17 @@ export async function readProjectPhoto(
     ? assetReader.readAsset(DEFAULT_PHOTO_ASSET)
     : storage.readFile(photoPath));
   return { data, mimeType: 'image/jpeg', width: PHOTO_SIZE, height: PHOTO_SIZE };
+}
+
+/** Returns null if the project has no source picture, or its file is missing or truncated. */
+export async function readSourcePicture(
+  { storage }: Pick<Services, 'storage'>,
+  { sourcePicture }: Pick<ProjectRecord, 'sourcePicture'>,
+): Promise<SourcePicture | null> {
+  if (!sourcePicture || !(await hasCompleteImage(storage, sourcePicture.path))) return null;
+  const { path, width, height, crop } = sourcePicture;
+  return {
+    picture: { data: await storage.readFile(path), mimeType: 'image/jpeg', width, height },
+    crop,
+  };
 }

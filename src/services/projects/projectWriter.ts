@@ -3,7 +3,7 @@ import type { ProjectRecord } from '../../types/project';
 import type { AppStorage, FileWrite } from '../../types/storage';
 import { logError, logRejection } from '../common/logger';
 import type { LoadedProject } from './projectLoader';
-import { getProjectDirectory, listReferencedPaths } from './projectPaths';
+import { listProjectDirectories, listReferencedPaths } from './projectPaths';
 import { removeRecord, writeIndex, writeRecord } from './projectRepository';
 
 /**
@@ -55,7 +55,7 @@ export function createProjectWriter(storage: AppStorage): ProjectWriter {
         await storage.writeFile(path, data);
       await writeRecord(storage, record);
     } catch (error) {
-      await removePaths(previousRecord ? newPaths : [getProjectDirectory(projectId)]);
+      await removePaths(previousRecord ? newPaths : listProjectDirectories(projectId));
       throw error;
     }
     writtenRecords.set(projectId, record);
@@ -74,7 +74,7 @@ export function createProjectWriter(storage: AppStorage): ProjectWriter {
     writtenRecords.delete(projectId);
     unwrittenFiles.delete(projectId);
     await updateIndex();
-    await removePaths([getProjectDirectory(projectId)]);
+    await removePaths(listProjectDirectories(projectId));
   }
 
   return { writtenRecords, addLoadedProject, saveProject, removeProject, updateIndex };
