@@ -1,4 +1,4 @@
-import { systemPhotoPicker } from '../../src/services/photo/systemPhotoPicker';
+import { pickSystemPhoto } from '../../src/services/photo/systemPhotoPicker';
 import { showToast } from '../../src/services/common/toast';
 import type { PickerServices } from '../../src/types/picker';
 import { arePermissionsDenied } from './permissions';
@@ -6,9 +6,9 @@ import { arePermissionsDenied } from './permissions';
 export function createBrowserPickerServices(): PickerServices {
   return {
     photoPicker: {
-      ...systemPhotoPicker,
+      takePendingPhoto: async () => null,
       pickPhoto: async (source) =>
-        arePermissionsDenied() ? { status: 'denied' } : systemPhotoPicker.pickPhoto(source),
+        arePermissionsDenied() ? { status: 'denied' } : pickSystemPhoto(source),
     },
     openSettings: async () => showToast('On a phone, this opens Settings.'),
   };

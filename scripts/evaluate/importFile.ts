@@ -2,8 +2,9 @@ import { createCenteredCrop } from '../../src/core/crop/cropEditing';
 import { getCropToPhotoMatrix, transformPoint } from '../../src/core/crop/cropTransform';
 import { proposeCrop } from '../../src/core/crop/faceCrop';
 import { TEMPLATE_LAYOUT } from '../../src/data/templateLayout';
+import { cropPhoto } from '../../src/services/photo/cropPhoto';
 import { openPhoto } from '../../src/services/photo/openPhoto';
-import { preparePhotoProject } from '../../src/services/photo/newProject';
+import type { FitNotice } from '../../src/types/detection';
 import type { Point } from '../../src/types/layout';
 import type { MediaWorker } from '../../src/types/mediaWorker';
 import type { NewProject } from '../../src/types/projectStore';
@@ -11,7 +12,7 @@ import type { PhotoPage } from './photoPage';
 
 export interface ImportedFile {
   project: NewProject;
-  notice?: string;
+  notice: FitNotice | null;
   faceCount: number;
   /** False if `project` has the template's layout. */
   hasDetectedFit: boolean;
@@ -27,13 +28,16 @@ export async function importFile(
   const picked = await services.pickFile(filePath);
   const opened = await openPhoto(services, picked);
   const { photo } = opened;
-  const faces = await opened.faceSearch;
-  const crop = faces.length > 0 ? proposeCrop(faces[0], photo) : createCenteredCrop(photo);
-  const prepared = await preparePhotoProject(services, { ...opened, crop, faces });
+  const search = await opened.faceSearch;
+  if (search.status === 'failed') throw search.cause;
+  const faces = search.status === 'found' ? search.faces : [];
+  const proposal = faces.length > 0 ? proposeCrop(faces[0], photo) : createCenteredCrop(photo);
+  const { crop, pictures, fit, notice } = await cropPhoto(services, opened, proposal, faces[0]);
   return {
-    ...prepared,
+    project: { ...pictures, source: picked.source, fit },
+    notice,
     faceCount: faces.length,
-    hasDetectedFit: prepared.project.fit.featureGroups !== TEMPLATE_LAYOUT,
+    hasDetectedFit: fit.featureGroups !== TEMPLATE_LAYOUT,
     convertToSource(point) {
       const { x, y } = transformPoint(getCropToPhotoMatrix(crop, 1), point);
       return { x: (x * picked.width) / photo.width, y: (y * picked.height) / photo.height };

@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { StatusMessage } from '../components/common/StatusMessage';
 import { EditorToolbar } from '../components/editor/EditorToolbar';
@@ -7,7 +8,6 @@ import { FeatureEditor } from '../components/editor/FeatureEditor';
 import { useProjectRecord } from '../contexts/ProjectStoreContext';
 import { isFineTuning } from '../core/layout/selection';
 import { useEditorStore } from '../hooks/editor/useEditorStore';
-import { useExclusiveAction } from '../hooks/common/useExclusiveAction';
 import { useModelGeneration } from '../hooks/model/useModelGeneration';
 import { playErrorHaptic } from '../services/common/haptics';
 import { areFitsEqual, resetGroup } from '../stores/editorStore';
@@ -17,23 +17,32 @@ export function FeatureEditorScreen({
   navigation,
   route,
 }: ScreenProps<'FeatureEditor'>): ReactElement {
-  const { projectId, notice } = route.params;
+  const { projectId, notice, isNewFace = false } = route.params;
   const record = useProjectRecord(projectId);
   const editor = useEditorStore(projectId);
   const { selection } = editor;
   const generateModel = useModelGeneration(projectId);
+  const [isGenerating, setIsGenerating] = useState(false);
 
-  const [openScene, isGenerating] = useExclusiveAction(async () => {
-    if ((await generateModel()) && navigation.isFocused()) navigation.popTo('Scene', { projectId });
-  });
-
-  const handleNext = (): void => {
-    if (editor.submitLayout()) void openScene();
-    else playErrorHaptic();
+  const openScene = (): void => {
+    if (!isNewFace) return navigation.popTo('Scene', { projectId });
+    // Keeping the key preserves the mounted Projects screen.
+    const { key } = navigation.getState().routes[0];
+    navigation.reset({
+      index: 1,
+      routes: [
+        { name: 'Projects', key },
+        { name: 'Scene', params: { projectId } },
+      ],
+    });
   };
 
-  const handleBack = (): void => {
-    if (navigation.isFocused()) navigation.pop();
+  const handleNext = async (): Promise<void> => {
+    if (!editor.submitLayout()) return playErrorHaptic();
+    setIsGenerating(true);
+    const isSaved = await generateModel();
+    setIsGenerating(false);
+    if (isSaved && navigation.isFocused()) openScene();
   };
 
   // Android's back button (GO_BACK) leaves fine-tuning first; the header's (POP) does not.
@@ -45,9 +54,20 @@ export function FeatureEditorScreen({
 
   return (
     <Screen
-      title="Check the outlines"
-      step={3}
-      onBack={handleBack}
+      title={isNewFace ? 'Check outlines' : 'Edit Points'}
+      step={isNewFace ? 3 : undefined}
+      onBack={() => navigation.pop()}
+      headerAccessory={
+        !isNewFace &&
+        Boolean(record?.project.photoPath) && (
+          <IconButton
+            icon="crop"
+            label="Change crop"
+            disabled={isGenerating}
+            onPress={() => navigation.navigate('Crop', { projectId })}
+          />
+        )
+      }
       footer={
         record && (
           <EditorToolbar

@@ -10,12 +10,13 @@ import { SquareArea } from '../components/photo/SquareArea';
 import { spacing } from '../constants/theme';
 import { useProjectStore } from '../contexts/ProjectStoreContext';
 import { useServices } from '../contexts/ServicesContext';
-import { useExclusiveAction } from '../hooks/common/useExclusiveAction';
+import { PREPARATION_FAILED_MESSAGE } from '../data/cropText';
+import { DEFAULT_FACE_FIT } from '../data/defaultFace';
 import { useIsCompactHeight } from '../hooks/common/useIsCompactHeight';
-import { useProjectCreation } from '../hooks/photo/useProjectCreation';
 import { useWorkerWarmUp } from '../hooks/model/useWorkerWarmUp';
-import { prepareDefaultProject } from '../services/photo/newProject';
+import { logError } from '../services/common/logger';
 import { showErrorToast } from '../services/common/toast';
+import { createDefaultPictures } from '../services/photo/defaultPictures';
 import type { ScreenProps } from '../types/navigation';
 import type { PhotoSource } from '../types/picker';
 import type { Project } from '../types/project';
@@ -40,8 +41,8 @@ export function PhotoSourceScreen({ navigation }: ScreenProps<'PhotoSource'>): R
   const services = useServices();
   const isCompact = useIsCompactHeight();
   const flushPendingWrites = useProjectStore((state) => state.flushPendingWrites);
-  const createProject = useProjectCreation();
-  const [chosenSource, setChosenSource] = useState<Project['source'] | null>(null);
+  const createProject = useProjectStore((state) => state.createProject);
+  const [isChoosing, setIsChoosing] = useState(false);
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
 
   useWorkerWarmUp();
@@ -55,12 +56,30 @@ export function PhotoSourceScreen({ navigation }: ScreenProps<'PhotoSource'>): R
     if (result.status === 'picked') navigation.navigate('Crop', { photo: result.photo });
   };
 
-  const [handleChoose, isChoosing] = useExclusiveAction((source: Project['source']) => {
-    setChosenSource(source);
-    return source === 'default'
-      ? createProject(prepareDefaultProject(services).then((project) => ({ project })))
-      : pickPhoto(source);
-  });
+  const createDefaultProject = async (): Promise<void> => {
+    const pictures = await createDefaultPictures(services);
+    if (!navigation.isFocused()) return;
+    const projectId = await createProject({
+      ...pictures,
+      source: 'default',
+      fit: DEFAULT_FACE_FIT,
+    });
+    if (projectId !== null && navigation.isFocused()) {
+      navigation.replace('FeatureEditor', { projectId, isNewFace: true });
+    }
+  };
+
+  const handleChoose = async (source: Project['source']): Promise<void> => {
+    if (isChoosing) return;
+    setIsChoosing(true);
+    await (source === 'default' ? createDefaultProject() : pickPhoto(source)).catch(
+      (error: unknown) => {
+        logError('chooseSource', error);
+        showErrorToast(PREPARATION_FAILED_MESSAGE);
+      },
+    );
+    setIsChoosing(false);
+  };
 
   return (
     <Screen
@@ -69,12 +88,7 @@ export function PhotoSourceScreen({ navigation }: ScreenProps<'PhotoSource'>): R
       onBack={navigation.goBack}
       footer={SOURCE_BUTTONS.map(({ source, ...button }, index) => (
         <Entrance key={source} index={index + 1}>
-          <PillButton
-            {...button}
-            isCompact={isCompact}
-            isBusy={isChoosing && source === chosenSource}
-            onPress={() => handleChoose(source)}
-          />
+          <PillButton {...button} isCompact={isCompact} onPress={() => handleChoose(source)} />
         </Entrance>
       ))}
     >

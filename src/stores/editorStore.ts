@@ -10,17 +10,25 @@ import type { ProjectStore } from '../types/projectStore';
 
 const MAX_UNDO_STEP_COUNT = 20;
 
-/** The project store holds the current fit; this store holds what lasts for one visit. */
+type EditKind = 'adjustment' | 'reset';
+
+/** The project store holds the current fit and one earlier fit; this store lasts for one visit. */
 export interface EditorState {
   selection: EditorSelection | null;
-  /** Earlier fits, oldest first. */
+  /** Earlier fits, oldest first. It starts with the record's `previousFit`. */
   undoStack: readonly FaceFit[];
   /** True if the layout was invalid when the editor opened or at the last `submitLayout`. */
   areViolationsVisible: boolean;
+  lastEditKind: EditKind | null;
+  /** The photo whose coordinates `undoStack` is in. */
+  photoPath: string | null | undefined;
 
   setSelection(selection: EditorSelection | null): void;
-  /** Applies `update` as one undo step, unless it changes nothing. */
-  editFit(update: (record: ProjectRecord) => FaceFit): void;
+  /**
+   * Applies `update` as one undo step, unless it changes nothing. The fit before a visit's first
+   * edit, or before its latest run of resets, is stored as `previousFit`.
+   */
+  editFit(update: (record: ProjectRecord) => FaceFit, kind?: EditKind): void;
   editGroup(group: FeatureGroup): void;
   toggleMouth(): void;
   undoEdit(): void;
@@ -28,7 +36,7 @@ export interface EditorState {
   resetAllGroups(): void;
   /** Clears the selection and returns true if the layout is valid. */
   submitLayout(): boolean;
-  /** Drops undo steps that a failed write has reverted, and a selected handle that no longer exists. */
+  /** Drops undo steps that a failed write or a new crop has invalidated, and a stale handle selection. */
   reconcileWithRecord(): void;
 }
 
@@ -58,20 +66,30 @@ export function createEditorStore(
     return record !== undefined && validateLayout(record.featureGroups).length === 0;
   }
 
+  function getInitialHistory(): Pick<EditorState, 'undoStack' | 'photoPath'> {
+    const record = getRecord();
+    const undoStack =
+      record?.previousFit && !areFitsEqual(record.previousFit, record) ? [record.previousFit] : [];
+    return { undoStack, photoPath: record?.project.photoPath };
+  }
+
   return createStore<EditorState>()((set, get) => ({
     selection: null,
-    undoStack: [],
+    ...getInitialHistory(),
+    lastEditKind: null,
     areViolationsVisible: !isLayoutValid(),
 
     setSelection: (selection) => set({ selection }),
 
-    editFit(update) {
+    editFit(update, kind = 'adjustment') {
       const record = getRecord();
       if (!record) return;
       const fit = update(record);
       if (areFitsEqual(fit, record)) return;
-      projectStore.getState().editFit(projectId, fit);
-      set({ undoStack: [...get().undoStack, record].slice(-MAX_UNDO_STEP_COUNT) });
+      const { undoStack, lastEditKind } = get();
+      const isCheckpoint = lastEditKind === null || (kind === 'reset' && lastEditKind !== 'reset');
+      projectStore.getState().editFit(projectId, fit, isCheckpoint ? record : undefined);
+      set({ undoStack: [...undoStack, record].slice(-MAX_UNDO_STEP_COUNT), lastEditKind: kind });
     },
 
     editGroup(group) {
@@ -84,18 +102,22 @@ export function createEditorStore(
     toggleMouth: () => get().editFit(toggleOpenMouth),
 
     undoEdit() {
-      const previousFit = get().undoStack.at(-1);
-      if (!previousFit) return;
-      set({ undoStack: get().undoStack.slice(0, -1) });
-      projectStore.getState().editFit(projectId, previousFit);
+      const { undoStack, lastEditKind } = get();
+      const fit = undoStack.at(-1);
+      if (!fit) return;
+      set({ undoStack: undoStack.slice(0, -1), lastEditKind: 'adjustment' });
+      // Undoing an earlier visit replaces all of its edits, so the next visit can undo that too.
+      projectStore
+        .getState()
+        .editFit(projectId, fit, lastEditKind === null ? getRecord() : undefined);
     },
 
     resetSelectedGroup() {
       const { selection, editFit } = get();
-      if (selection) editFit((record) => resetGroup(record, selection.groupId));
+      if (selection) editFit((record) => resetGroup(record, selection.groupId), 'reset');
     },
 
-    resetAllGroups: () => get().editFit(({ initialFit }) => initialFit),
+    resetAllGroups: () => get().editFit(({ initialFit }) => initialFit, 'reset'),
 
     submitLayout() {
       const isValid = isLayoutValid();
@@ -106,6 +128,7 @@ export function createEditorStore(
     reconcileWithRecord() {
       const record = getRecord();
       if (!record) return;
+      if (record.project.photoPath !== get().photoPath) set(getInitialHistory());
       const { undoStack, selection } = get();
       // Only a rollback restores an earlier `featureGroups` array by identity.
       const stepIndex = undoStack.findIndex((fit) => fit.featureGroups === record.featureGroups);

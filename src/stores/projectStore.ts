@@ -192,8 +192,12 @@ export function createProjectStore(
       return loading;
     },
 
-    editFit(projectId, fit) {
-      editRecord(projectId, (record) => ({ ...record, ...createStoredFit(projectId, fit) }));
+    editFit(projectId, fit, previousFit) {
+      editRecord(projectId, (record) => ({
+        ...record,
+        ...createStoredFit(projectId, fit),
+        previousFit: previousFit ? createStoredFit(projectId, previousFit) : record.previousFit,
+      }));
     },
 
     updateProject(projectId, changes) {

@@ -5,10 +5,13 @@ import type { Crop } from './photo';
 /** The points of every group, ordered as `POINT_COUNTS` describes. */
 export type FaceOutlines = Record<FeatureGroupId, Point[]>;
 
-export interface DetectedFace {
+export interface OutlinedFace {
   /** In pixels of the photo. Left, right and clockwise refer to the upright face. */
   outlines: FaceOutlines;
   hasOpenMouth: boolean;
+}
+
+export interface DetectedFace extends OutlinedFace {
   /** Head rotation in degrees; 0 faces the camera. */
   yaw: number;
   pitch: number;
@@ -16,10 +19,20 @@ export interface DetectedFace {
   highlightLuma: number;
 }
 
+/** A reason why another photo would give a better head. */
+export type FaceAdvice = 'occluded' | 'eyesShut' | 'turned' | 'underexposed';
+
+/** The last two mean that the fit is the template. */
+export type FitNotice = FaceAdvice | 'noFace' | 'searchFailed';
+
+export interface SelectableFace extends OutlinedFace {
+  advice: FaceAdvice | null;
+}
+
 export interface DetectFacesRequest {
   photo: EncodedImage;
-  /** True limits the search to large upright faces. */
-  isCropped?: boolean;
+  /** Limits the search to this square, in its orientation. */
+  region?: Crop;
 }
 
 interface CompositeImageRequest {
@@ -36,6 +49,10 @@ export interface DetectionJobs {
   warmUpDetection(): Promise<void>;
   /** Returns the faces in `photo` at any orientation, largest first. */
   detectFaces(request: DetectFacesRequest): Promise<DetectedFace[]>;
+  /** For a photo without a fitted face: returns true if the detector is confident that it shows one. */
+  detectProfile(request: { photo: EncodedImage }): Promise<boolean>;
+  /** Returns the fraction of `points`, in normalised coordinates of a parsed photo, that is not face or hair. */
+  measureOcclusion(request: { photoKey: string; points: Point[] }): Promise<number>;
   /** Returns the content of `crop` as an opaque, upright square. */
   compositeImage(request: CompositeImageRequest): Promise<EncodedImage>;
   /** Returns `photo` as an opaque JPEG, downsampled if a side exceeds `maxSide`. */

@@ -1,12 +1,13 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { PickedPhoto } from './photo';
+import type { FitNotice } from './detection';
+import type { CropInput } from './photo';
 
 export type RouteParams = {
   Projects: undefined;
   PhotoSource: undefined;
-  Crop: { photo: PickedPhoto };
-  /** `notice` is one sentence for the user about the automatic fit. */
-  FeatureEditor: { projectId: string; notice?: string };
+  Crop: CropInput;
+  /** `isNewFace` shows the editor as step 3. */
+  FeatureEditor: { projectId: string; isNewFace?: boolean; notice?: FitNotice | null };
   Scene: { projectId: string };
   Hair: { projectId: string };
   Export: { projectId: string };

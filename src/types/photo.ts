@@ -15,6 +15,9 @@ export interface PickedPhoto {
   height: number;
 }
 
+/** What Crop opens: a new picture, or that of a stored project. */
+export type CropInput = { photo: PickedPhoto } | { projectId: string };
+
 /** An upright, downsampled copy of a picked photo, without metadata. Only a PNG has alpha. */
 export type DecodedPhoto = EncodedImage;
 

@@ -8,7 +8,7 @@ export type PickResult =
 /** No method rejects. */
 export interface PhotoPicker {
   pickPhoto(source: PhotoSource): Promise<PickResult>;
-  /** Returns, once, a photo that the picker delivered after Android had destroyed the activity. */
+  /** Returns, once, the photo that the camera took while Android destroyed the activity or the process. */
   takePendingPhoto(): Promise<PickedPhoto | null>;
 }
 

@@ -32,7 +32,7 @@ export interface ProjectState {
   /** Resolves to the new project's id. */
   createProject(project: NewProject): Promise<string | null>;
   /** Updates memory immediately and writes after the autosave debounce. */
-  editFit(projectId: string, fit: FaceFit): void;
+  editFit(projectId: string, fit: FaceFit, previousFit?: FaceFit): void;
   /** Updates memory and writes, both immediately. */
   updateProject(projectId: string, changes: Partial<Project>): Promise<boolean>;
   /** Writes `files`, then the updated record, then removes files that it no longer refers to. */

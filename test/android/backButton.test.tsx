@@ -80,7 +80,7 @@ test('the editor leaves fine-tuning first, then returns to Projects', async () =
 
 test('the project menu and its dialogs close without changing the project', async () => {
   const { storage } = await startApp(EDITOR_STEPS);
-  await findHeading('Check the outlines');
+  await findHeading('Check outlines');
   await pressHardwareBack();
   await pressControl('More for Face 1');
   await pressHardwareBack();

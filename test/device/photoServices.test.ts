@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 import { createDevicePhotoServices } from '../../src/services/device/photoServices';
 
 const PICKED_URI = 'file:///cache/ImagePicker/photo.jpg';
@@ -108,4 +109,15 @@ test('createSquareJpeg crops to the region and resizes', async () => {
   expect(ImageManipulator.manipulate).toHaveBeenCalledWith('data:image/jpeg;base64,BBBB');
   expect(context.crop).toHaveBeenCalledWith({ originX: 10, originY: 20, width: 500, height: 500 });
   expect(context.resize).toHaveBeenCalledWith({ width: 1024, height: 1024 });
+});
+
+test('createSquareJpeg reduces by at most half per step on Android, and in one step on iOS', async () => {
+  const { imageManipulator, context } = setUpModules('');
+  await imageManipulator.createSquareJpeg(
+    { data: 'BBBB', mimeType: 'image/jpeg', width: 2048, height: 2048 },
+    384,
+  );
+  expect(context.resize.mock.calls.map(([{ width }]) => width)).toEqual(
+    Platform.OS === 'android' ? [1024, 512, 384] : [384],
+  );
 });

@@ -20,7 +20,9 @@ export function createDetectedFace(crop: Partial<Crop> = {}): DetectedFace {
 
 export const fakeDetectionJobs: DetectionJobs = {
   warmUpDetection: async () => undefined,
-  detectFaces: async ({ isCropped }) => (isCropped ? [] : [createDetectedFace()]),
+  detectFaces: async ({ region }) => (region ? [] : [createDetectedFace()]),
+  detectProfile: async () => false,
+  measureOcclusion: async () => 0,
   compositeImage: async ({ size }) => ({
     data: btoa('composite'),
     mimeType: 'image/jpeg',

@@ -1,7 +1,7 @@
 import type { DecodedPhoto, PhotoServices } from '../../src/types/photo';
 
 export const FAKE_DECODED_PHOTO: DecodedPhoto = {
-  data: btoa('decoded photo'),
+  data: btoa('decoded photo\xff\xd9'),
   mimeType: 'image/jpeg',
   width: 1200,
   height: 1600,

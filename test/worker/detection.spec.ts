@@ -37,7 +37,7 @@ for (const rotation of [0, 38, 90, 180, 270]) {
       );
     }
     expect(fit.hasOpenMouth).toBe(false);
-    expect(getFaceAdvice(faces[0])).toBeUndefined();
+    expect(getFaceAdvice(faces[0])).toBeNull();
     expect(
       validateLayout(createFaceFit(faces[0], proposeCrop(faces[0], photo)).featureGroups),
     ).toEqual([]);
@@ -90,7 +90,45 @@ test('a very dark photo is fitted, with advice', async ({ mediaWorker }) => {
     await (await openDefaultPhoto()).linear(0.25, 0).toBuffer(),
   );
   const [face] = await mediaWorker.detectFaces({ photo });
-  expect(getFaceAdvice(face)).toContain('dark');
+  expect(getFaceAdvice(face)).toBe('underexposed');
+});
+
+test('all 30 faces of a crowd are found', async ({ mediaWorker }) => {
+  const placements = Array.from({ length: 30 }, (_, index) => ({
+    left: 320 * (index % 6),
+    top: 320 * Math.floor(index / 6),
+    size: 320,
+  }));
+  const photo = await createEncodedImage(await composePhoto(1920, 1600, placements));
+  expect(await mediaWorker.detectFaces({ photo })).toHaveLength(30);
+});
+
+test('the eyes and lips of a greyscale copy are within 5 px of the colour photo', async ({
+  mediaWorker,
+}) => {
+  const [color, grey] = await Promise.all(
+    [false, true].map(async (isGrey) => {
+      const photo = await createEncodedImage(
+        await (await openDefaultPhoto()).greyscale(isGrey).toBuffer(),
+      );
+      const [{ outlines }] = await mediaWorker.detectFaces({ photo });
+      return [...outlines.eyeL, ...outlines.eyeR, ...outlines.mouth];
+    }),
+  );
+  expect(
+    Math.max(...color.map((point, index) => measureDistance(point, grey[index]))),
+  ).toBeLessThan(5);
+});
+
+test('measureOcclusion is low on the face and high on the background', async ({ mediaWorker }) => {
+  const photo = (await (await openDefaultPhoto()).toBuffer()).toString('base64');
+  await mediaWorker.parsePhoto({ photoKey: 'occlusion', portrait: { photo, source: null } });
+  const measureOcclusion = (points) =>
+    mediaWorker.measureOcclusion({ photoKey: 'occlusion', points });
+  expect(
+    await measureOcclusion(getFeatureGroup(DEFAULT_FACE_FIT.featureGroups, 'mouth').points),
+  ).toBeLessThan(0.2);
+  expect(await measureOcclusion([{ x: 0.05, y: 0.05 }])).toBeGreaterThan(0.8);
 });
 
 test('compositeImage rotates, mirrors and pads', async ({ mediaWorker }) => {

@@ -168,6 +168,6 @@ test('an empty, truncated or non-image file is rejected with its cause', async (
 test('a photo without a face gets the template and a notice', async ({ importPhoto }) => {
   const imported = await importPhoto(await composePhoto(400, 300, []));
   expect(imported.project.fit).toEqual({ featureGroups: TEMPLATE_LAYOUT, hasOpenMouth: false });
-  expect(imported.notice).toContain('move the outlines');
+  expect(imported.notice).toBe('noFace');
   expect(await openStoredPhoto(imported).metadata()).toMatchObject({ width: 1024, height: 1024 });
 });

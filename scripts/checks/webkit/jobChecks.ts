@@ -101,6 +101,21 @@ export const JOB_CHECKS: Record<keyof WorkerJobs, (mediaWorker: MediaWorker) => 
     assert.ok(measureDistance(center, { x: 1800, y: 530 }) < 40, JSON.stringify(center));
   },
 
+  async detectProfile(mediaWorker) {
+    const photo = await createEncodedImage(await composePhoto(600, 600, []));
+    assert.equal(await mediaWorker.detectProfile({ photo }), false);
+  },
+
+  async measureOcclusion(mediaWorker) {
+    const photo = (await (await openDefaultPhoto()).toBuffer()).toString('base64');
+    await mediaWorker.parsePhoto({ photoKey: 'default', portrait: { photo, source: null } });
+    const ratio = await mediaWorker.measureOcclusion({
+      photoKey: 'default',
+      points: [{ x: 0.5, y: 0.6 }],
+    });
+    assert.ok(ratio < 0.2, `ratio=${ratio}`);
+  },
+
   async flattenImage(mediaWorker) {
     const photo = await createEncodedImage(await (await openDefaultPhoto()).toBuffer());
     const image = await mediaWorker.flattenImage({ photo, maxSide: 512 });

@@ -12,7 +12,7 @@ interface EditorToolbarProps {
   onUndo: () => void;
   onResetGroup: () => void;
   onResetAll: () => void;
-  onNext: () => void;
+  onNext: () => Promise<void>;
 }
 
 export function EditorToolbar({
@@ -40,7 +40,7 @@ export function EditorToolbar({
         disabled={!canResetAll || isGenerating}
         onPress={onResetAll}
       />
-      <PillButton label="Next" isBusy={isGenerating} onPress={onNext} style={styles.next} />
+      <PillButton label="Next" onPress={onNext} style={styles.next} />
     </View>
   );
 }

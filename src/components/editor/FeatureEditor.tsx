@@ -1,12 +1,14 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { changeSelectedGroup, isFineTuning } from '../../core/layout/selection';
 import { validateLayout } from '../../core/layout/validation';
+import { FIT_NOTICES } from '../../data/cropText';
 import { EDITOR_HINTS, VIOLATION_MESSAGES } from '../../data/editorText';
 import { useProjectPhotoUri } from '../../hooks/projects/useProjectPhotoUri';
 import { playSelectionHaptic } from '../../services/common/haptics';
 import type { EditorState } from '../../stores/editorStore';
+import type { FitNotice } from '../../types/detection';
 import type { EditorSelection } from '../../types/editor';
 import type { ProjectRecord } from '../../types/project';
 import { HintLine, type Hint } from '../photo/HintLine';
@@ -19,8 +21,8 @@ import { GroupChips } from './GroupChips';
 interface FeatureEditorProps {
   record: ProjectRecord;
   editor: EditorState;
-  /** A sentence about the automatic fit, shown while nothing is selected. */
-  notice?: string;
+  /** Shown while nothing is selected. */
+  notice?: FitNotice | null;
   isGenerating: boolean;
 }
 
@@ -37,13 +39,10 @@ export function FeatureEditor({
   const violations = editor.areViolationsVisible ? validateLayout(record.featureGroups) : [];
   const invalidGroupIds = violations.flatMap(({ groupIds }) => groupIds);
 
-  const handleCanvasSelect = useCallback(
-    (nextSelection: EditorSelection | null) => {
-      if (nextSelection) playSelectionHaptic();
-      setSelection(nextSelection);
-    },
-    [setSelection],
-  );
+  const handleCanvasSelect = (nextSelection: EditorSelection | null): void => {
+    if (nextSelection) playSelectionHaptic();
+    setSelection(nextSelection);
+  };
 
   const getInstruction = (): string => {
     if (selection === null) return EDITOR_HINTS.noSelection;
@@ -56,7 +55,7 @@ export function FeatureEditor({
     if (photoUri === null) return { tone: 'error', message: EDITOR_HINTS.missingPhoto };
     if (violations.length > 0)
       return { tone: 'error', message: VIOLATION_MESSAGES[violations[0].rule] };
-    if (notice !== undefined && selection === null) return { tone: 'advice', message: notice };
+    if (notice && selection === null) return { tone: 'advice', message: FIT_NOTICES[notice] };
     return { tone: 'hint', message: getInstruction() };
   };
 

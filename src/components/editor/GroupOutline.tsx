@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { getFeatureGroup } from '../../core/layout/featureGroups';
 import { createOutlinePath } from '../../core/layout/outline';
@@ -8,7 +8,7 @@ import { OverlayPath } from './OverlayPath';
 
 const STROKES = {
   normal: { color: 'text', width: 1.25, opacity: 0.9 },
-  dimmed: { color: 'text', width: 1, opacity: 0.4 },
+  dimmed: { color: 'text', width: 1, opacity: 0.5 },
   selected: { color: 'lightAccent', width: 1.75, opacity: 1 },
   invalid: { color: 'error', width: 2, opacity: 1 },
 } as const;
@@ -37,7 +37,7 @@ export function createGroupPath(
   });
 }
 
-export const GroupOutline = memo(function GroupOutline({
+export function GroupOutline({
   groupId,
   variant,
   layout,
@@ -46,4 +46,4 @@ export const GroupOutline = memo(function GroupOutline({
 }: GroupOutlineProps): ReactElement {
   const path = useDerivedValue(() => createGroupPath(layout.get(), groupId, viewport.get()));
   return <OverlayPath testID={testID} path={path} {...STROKES[variant]} />;
-});
+}

@@ -14,7 +14,7 @@ interface OverlayPathProps {
   testID?: string;
 }
 
-/** An animated stroke with a dark edge, which is visible on light and dark photos. */
+/** An animated stroke. Its dark edge ignores `opacity`, so it stays visible on a bright photo. */
 export function OverlayPath({
   path,
   color,
@@ -29,7 +29,6 @@ export function OverlayPath({
         animatedProps={animatedProps}
         stroke={colors.overlayShadow}
         strokeWidth={width + SHADOW_WIDTH}
-        strokeOpacity={opacity * opacity}
       />
       <AnimatedPath
         testID={testID}

@@ -3,33 +3,38 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { getFaceCircle } from '../../core/crop/faceCrop';
 import { measureDistance } from '../../core/layout/geometry';
-import type { CropEditor } from '../../hooks/photo/useCropEditor';
+import { useAnimatedCrop } from '../../hooks/photo/useAnimatedCrop';
 import { useCropGestures } from '../../hooks/photo/useCropGestures';
 import { playSelectionHaptic } from '../../services/common/haptics';
+import type { CropActions, ReadyCropSession } from '../../stores/cropState';
 import type { Point } from '../../types/layout';
-import type { DecodedPhoto } from '../../types/photo';
 import { FaceGuide } from '../common/FaceGuide';
 import { PhotoFrame } from '../common/PhotoFrame';
 import { CroppedPhoto } from './CroppedPhoto';
 
 interface CropCanvasProps {
-  photo: DecodedPhoto;
-  editor: CropEditor;
+  session: ReadyCropSession;
+  actions: CropActions;
   size: number;
 }
 
-export function CropCanvas({ photo, editor, size }: CropCanvasProps): ReactElement {
-  const { faces, selectedFaceIndex, selectFace, displayedCrop } = editor;
+export function CropCanvas({ session, actions, size }: CropCanvasProps): ReactElement {
+  const { photo } = session.opened;
+  const isSearching = session.search.status === 'running';
+  const animatedCrop = useAnimatedCrop(session.crop);
 
   const handleTap = (photoPoint: Point): void => {
-    const faceIndex = (faces ?? [])
+    const faceIndex = session.faces
       .map(getFaceCircle)
       .findIndex(({ center, radius }) => measureDistance(center, photoPoint) <= radius);
-    if (faceIndex < 0 || faceIndex === selectedFaceIndex) return;
+    if (faceIndex < 0 || faceIndex === session.faceIndex) return;
     playSelectionHaptic();
-    selectFace(faceIndex);
+    actions.selectFace(faceIndex);
   };
-  const gesture = useCropGestures(editor, photo, size, handleTap);
+  const gesture = useCropGestures(animatedCrop, photo, size, {
+    onTap: handleTap,
+    onEnd: actions.endGesture,
+  });
 
   return (
     <GestureDetector gesture={gesture}>
@@ -37,11 +42,11 @@ export function CropCanvas({ photo, editor, size }: CropCanvasProps): ReactEleme
         accessible
         role="img"
         aria-label="Photo to crop"
-        aria-busy={faces === null}
+        aria-busy={isSearching}
         collapsable={false}
       >
-        <PhotoFrame size={size} isScanning={faces === null}>
-          <CroppedPhoto photo={photo} crop={displayedCrop} size={size} />
+        <PhotoFrame size={size} isScanning={isSearching}>
+          <CroppedPhoto photo={photo} crop={animatedCrop.displayedCrop} size={size} />
           <FaceGuide size={size} />
         </PhotoFrame>
       </View>

@@ -1,73 +1,73 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { MAX_FACE_COUNT } from '../../constants/limits';
 import { spacing } from '../../constants/theme';
-import { getFaceAdvice } from '../../core/detection/advice';
-import type { CropEditor } from '../../hooks/photo/useCropEditor';
-import type { DecodedPhoto } from '../../types/photo';
+import { isCropSharp } from '../../core/crop/cropEditing';
+import { CROP_HINTS, FIT_NOTICES } from '../../data/cropText';
+import { describeJobFailure } from '../../services/mediaWorker/jobFailures';
+import type { CropActions, ReadyCropSession } from '../../stores/cropState';
+import { PillButton } from '../common/PillButton';
 import { CropTools } from './CropTools';
-import { FaceOption } from './FaceOption';
+import { FaceSelector } from './FaceSelector';
 import { HintLine, type Hint } from './HintLine';
 
 interface CropControlsProps {
-  photo: DecodedPhoto;
-  editor: CropEditor;
+  session: ReadyCropSession;
+  actions: CropActions;
   isFineTuning: boolean;
 }
 
-function getHint({ faces, selectedFaceIndex, isSharp }: CropEditor): Hint {
-  if (!isSharp)
-    return {
-      tone: 'advice',
-      message: 'This close, your face may look blurry.',
-    };
-  if (faces === null) return { tone: 'hint', message: 'Looking for a face.' };
-  if (faces.length === 0)
-    return {
-      tone: 'advice',
-      message: 'No face was found. Fit one inside the oval.',
-    };
-  const advice = getFaceAdvice(faces[selectedFaceIndex]);
-  if (advice !== undefined) return { tone: 'advice', message: advice };
+function getSearchHint({ search }: ReadyCropSession): Hint {
+  if (search.status === 'running') return { tone: 'hint', message: CROP_HINTS.searching };
+  if (search.status === 'failed') {
+    return { tone: 'error', message: describeJobFailure(search.cause, CROP_HINTS.searchFailed) };
+  }
   return {
-    tone: 'hint',
-    message:
-      faces.length > 1
-        ? `There are ${faces.length} faces.\nTap the one to use.`
-        : 'Face found.\nDrag or pinch to adjust.',
+    tone: 'advice',
+    message: search.status === 'profile' ? CROP_HINTS.profile : CROP_HINTS.noFace,
   };
 }
 
+function getHint(session: ReadyCropSession): Hint {
+  const { crop, faces, faceIndex, search } = session;
+  const face = faces.at(faceIndex);
+  if (!isCropSharp(crop) && (face || search.status === 'none'))
+    return { tone: 'advice', message: CROP_HINTS.blurry };
+  if (!face) return getSearchHint(session);
+  if (face.advice) return { tone: 'advice', message: FIT_NOTICES[face.advice] };
+  if (search.status === 'skipped') return { tone: 'hint', message: CROP_HINTS.storedFace };
+  if (faces.length === 1) return { tone: 'hint', message: CROP_HINTS.oneFace };
+  const count = faces.length < MAX_FACE_COUNT ? faces.length : `at least ${faces.length}`;
+  return { tone: 'hint', message: `There are ${count} faces.\nTap the one to use.` };
+}
+
 /** The hint, the choice between several faces, and the tools under the crop frame. */
-export function CropControls({ photo, editor, isFineTuning }: CropControlsProps): ReactElement {
-  const { faces, selectedFaceIndex, selectFace } = editor;
+export function CropControls({ session, actions, isFineTuning }: CropControlsProps): ReactElement {
+  const { opened, faces, faceIndex, search } = session;
 
   return (
     <View style={styles.controls}>
       <View style={styles.guidance}>
-        <HintLine {...getHint(editor)} />
-        {faces !== null && faces.length > 1 && (
-          <ScrollView
-            horizontal
-            role="radiogroup"
-            aria-label="Face to use"
-            showsHorizontalScrollIndicator={false}
-            style={styles.scroller}
-            contentContainerStyle={styles.faces}
-          >
-            {faces.map((face, index) => (
-              <FaceOption
-                key={index}
-                photo={photo}
-                face={face}
-                label={`Person ${index + 1}`}
-                isSelected={index === selectedFaceIndex}
-                onPress={() => selectFace(index)}
-              />
-            ))}
-          </ScrollView>
+        <HintLine {...getHint(session)} />
+        {faces.length === 0 && search.status === 'failed' && (
+          <PillButton
+            isCompact
+            variant="secondary"
+            label="Try again"
+            onPress={actions.retrySearch}
+            style={styles.retry}
+          />
+        )}
+        {faces.length > 1 && (
+          <FaceSelector
+            photo={opened.photo}
+            faces={faces}
+            selectedIndex={faceIndex}
+            onSelect={actions.selectFace}
+          />
         )}
       </View>
-      <CropTools photo={photo} editor={editor} isFineTuning={isFineTuning} />
+      <CropTools session={session} actions={actions} isFineTuning={isFineTuning} />
     </View>
   );
 }
@@ -80,6 +80,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingVertical: spacing.xs,
   },
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  faces: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+  retry: { alignSelf: 'center', paddingHorizontal: spacing.lg },
 });

@@ -1,13 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { useServices } from '../../contexts/ServicesContext';
-import { useCropEditor } from '../../hooks/photo/useCropEditor';
-import { useExclusiveAction } from '../../hooks/common/useExclusiveAction';
 import { useIsCompactHeight } from '../../hooks/common/useIsCompactHeight';
-import { useProjectCreation } from '../../hooks/photo/useProjectCreation';
-import { preparePhotoProject } from '../../services/photo/newProject';
-import type { OpenedPhoto } from '../../services/photo/openPhoto';
+import type { CropActions, ReadyCropSession } from '../../stores/cropState';
 import { PillButton } from '../common/PillButton';
 import { CropCanvas } from './CropCanvas';
 import { CropControls } from './CropControls';
@@ -15,32 +10,23 @@ import { PhotoAction } from './PhotoAction';
 import { SquareArea } from './SquareArea';
 
 interface CropFormProps {
-  opened: OpenedPhoto;
+  session: ReadyCropSession;
+  actions: CropActions;
+  onConfirm: () => Promise<void>;
 }
 
-/** Edits the crop of a decoded photo and creates the project from it. */
-export function CropForm({ opened }: CropFormProps): ReactElement {
-  const { photo, faceSearch } = opened;
-  const services = useServices();
+/** The content of Crop once its picture is decoded. */
+export function CropForm({ session, actions, onConfirm }: CropFormProps): ReactElement {
   const isCompact = useIsCompactHeight();
-  const editor = useCropEditor(photo, faceSearch);
   const [isFineTuning, setIsFineTuning] = useState(false);
-  const createProject = useProjectCreation();
-  const [handleConfirm, isConfirming] = useExclusiveAction(() =>
-    createProject(
-      editor
-        .resolveCrop()
-        .then((resolved) => preparePhotoProject(services, { ...opened, ...resolved })),
-    ),
-  );
 
   return (
     <View style={styles.form}>
-      <View style={[styles.editor, isConfirming && styles.locked]}>
+      <View style={[styles.editor, session.isSaving && styles.locked]}>
         <SquareArea>
           {(size) => (
             <View>
-              <CropCanvas photo={photo} editor={editor} size={size} />
+              <CropCanvas session={session} actions={actions} size={size} />
               <PhotoAction
                 photoSize={size}
                 icon={isFineTuning ? 'check' : 'cursor-move'}
@@ -51,12 +37,11 @@ export function CropForm({ opened }: CropFormProps): ReactElement {
             </View>
           )}
         </SquareArea>
-        <CropControls photo={photo} editor={editor} isFineTuning={isFineTuning} />
+        <CropControls session={session} actions={actions} isFineTuning={isFineTuning} />
       </View>
       <PillButton
         label="Use photo"
-        isBusy={isConfirming}
-        onPress={handleConfirm}
+        onPress={onConfirm}
         style={{ marginVertical: isCompact ? spacing.sm : spacing.md }}
       />
     </View>

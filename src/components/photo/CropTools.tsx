@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { flipCrop, panCrop, rotateCrop, zoomCrop } from '../../core/crop/cropEditing';
-import type { CropEditor } from '../../hooks/photo/useCropEditor';
-import type { DecodedPhoto } from '../../types/photo';
+import { stepFaceRoll } from '../../core/crop/faceCrop';
+import type { CropActions, ReadyCropSession } from '../../stores/cropState';
 import { ButtonCluster } from '../common/ButtonCluster';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
@@ -20,14 +20,16 @@ const TILT_STEPS = [
 const FRAME_CENTER = { x: 0.5, y: 0.5 };
 
 interface CropToolsProps {
-  photo: DecodedPhoto;
-  editor: CropEditor;
+  session: ReadyCropSession;
+  actions: CropActions;
   /** Replaces the tools with the alternatives to the drag and rotation gestures. */
   isFineTuning: boolean;
 }
 
-export function CropTools({ photo, editor, isFineTuning }: CropToolsProps): ReactElement {
-  const { selectedFaceIndex, selectFace, editCrop } = editor;
+export function CropTools({ session, actions, isFineTuning }: CropToolsProps): ReactElement {
+  const { selectFace, editCrop } = actions;
+  const { photo } = session.opened;
+  const face = session.faces.at(session.faceIndex);
   const handleZoom = (factor: number): void =>
     editCrop((crop) => zoomCrop(crop, photo, factor, FRAME_CENTER));
 
@@ -60,7 +62,7 @@ export function CropTools({ photo, editor, isFineTuning }: CropToolsProps): Reac
       <ToolButton
         icon="rotate-right"
         label="Rotate"
-        onPress={() => editCrop((crop) => rotateCrop(crop, 90))}
+        onPress={() => editCrop((crop) => (face ? stepFaceRoll(crop, face) : rotateCrop(crop, 90)))}
       />
       <ToolButton icon="flip-horizontal" label="Flip" onPress={() => editCrop(flipCrop)} />
       <ToolButton
@@ -76,7 +78,7 @@ export function CropTools({ photo, editor, isFineTuning }: CropToolsProps): Reac
       <ToolButton
         icon="backup-restore"
         label="Reset"
-        onPress={() => selectFace(selectedFaceIndex)}
+        onPress={() => selectFace(session.faceIndex)}
       />
     </Card>
   );

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 import { colors } from '../../constants/theme';
@@ -19,7 +19,7 @@ interface CroppedPhotoProps {
 
 /** Shows `crop` as it will be stored, with the fill colour outside the photo. */
 export function CroppedPhoto({ photo, crop, size }: CroppedPhotoProps): ReactElement {
-  const source = useMemo(() => ({ uri: createDataUri(photo) }), [photo]);
+  const source = { uri: createDataUri(photo) };
   const { width, height } = photo;
   const viewWidth = (VIEW_LONG_SIDE * width) / Math.max(width, height);
   const viewHeight = (viewWidth * height) / width;

@@ -3,19 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { colors } from '../../constants/theme';
 import { getFaceCircle, proposeCrop } from '../../core/crop/faceCrop';
-import type { DetectedFace } from '../../types/detection';
+import type { OutlinedFace } from '../../types/detection';
 import type { DecodedPhoto } from '../../types/photo';
 import { SpringPressable } from '../common/SpringPressable';
 import { CroppedPhoto } from './CroppedPhoto';
 
 const PREVIEW_SIZE = 48;
+const RING_WIDTH = 2;
+export const FACE_OPTION_SIZE = PREVIEW_SIZE + 4 * RING_WIDTH;
 
 /** The preview's diameter in radii of the face. */
 const PREVIEW_SPAN = 2.5;
 
 interface FaceOptionProps {
   photo: DecodedPhoto;
-  face: DetectedFace;
+  face: OutlinedFace;
   label: string;
   isSelected: boolean;
   onPress: () => void;
@@ -53,7 +55,12 @@ export function FaceOption({
 }
 
 const styles = StyleSheet.create({
-  ring: { padding: 2, borderRadius: PREVIEW_SIZE, borderWidth: 2, borderColor: colors.border },
+  ring: {
+    padding: RING_WIDTH,
+    borderRadius: PREVIEW_SIZE,
+    borderWidth: RING_WIDTH,
+    borderColor: colors.border,
+  },
   selected: { borderColor: colors.lightAccent },
   preview: { overflow: 'hidden', borderRadius: PREVIEW_SIZE / 2 },
 });

@@ -77,12 +77,20 @@ export function rotateCrop(crop: Crop, degrees: number): Crop {
 
 /** Mirrors the displayed photo about the frame's vertical axis. */
 export function flipCrop(crop: Crop): Crop {
-  'worklet';
   return { ...crop, isMirrored: !crop.isMirrored };
 }
 
+/** Ignores differences under a hundredth of a pixel or a degree. */
+export function areCropsEqual(first: Crop, second: Crop): boolean {
+  return (
+    first.isMirrored === second.isMirrored &&
+    (['centerX', 'centerY', 'size', 'rotation'] as const).every(
+      (key) => Math.abs(first[key] - second[key]) < 0.01,
+    )
+  );
+}
+
 export function isCropSharp(crop: Crop): boolean {
-  'worklet';
   return crop.size >= MIN_SHARP_CROP_SIZE;
 }
 

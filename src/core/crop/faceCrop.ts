@@ -1,47 +1,108 @@
 import { FACE_GUIDE } from '../../constants/limits';
-import type { DetectedFace } from '../../types/detection';
+import type { OutlinedFace } from '../../types/detection';
 import type { Point } from '../../types/layout';
 import type { Crop, ImageSize } from '../../types/photo';
+import { isFaceValidInCrop } from '../detection/faceFit';
 import { getEyeFrame } from '../detection/outlines';
-import { computeCentroid, measureDistance } from '../layout/geometry';
+import {
+  computeBounds,
+  computeCentroid,
+  isPointInPolygon,
+  measureDistance,
+} from '../layout/geometry';
 import { MIN_EYE_DISTANCE } from '../layout/validation';
 import { clamp } from '../math';
-import { clampCrop } from './cropEditing';
+import { clampCrop, rotateCrop } from './cropEditing';
 import { getCropToPhotoMatrix, getPhotoToCropMatrix, transformPoint } from './cropTransform';
 
-/** Lower bound of a proposal's normalised eye distance, with a margin over validation. */
-const MIN_PROPOSED_EYE_DISTANCE = MIN_EYE_DISTANCE + 0.01;
+/** Lengths are fractions of the crop's side. */
+const FACE_CROP_LIMITS = {
+  /** Both have a margin over validation. */
+  minEyeDistance: MIN_EYE_DISTANCE + 0.003,
+  minProposedEyeDistance: MIN_EYE_DISTANCE + 0.01,
+  /** From the eye line to the chin, in a proposal. */
+  maxChinOffset: 0.37,
+  /** From any outline to the crop's edge. */
+  minMargin: 0.03,
+  /** With it, every group stays within `GROUP_ROTATION_RANGE`. */
+  maxRollDegrees: 20,
+  rollStepDegrees: 10,
+};
 
-/** Upper bound of the normalised distance from the eye line to the chin. */
-const MAX_CHIN_OFFSET = 0.37;
+/** Returns the rotation of `crop` relative to the eye line of `face`, in [-180, 180] degrees. */
+function measureRoll(crop: Crop, { outlines }: OutlinedFace): number {
+  const roll = crop.rotation - getEyeFrame(outlines).rotation;
+  return roll - 360 * Math.round(roll / 360);
+}
+
+/** Returns the nearest crop to `crop` in which `face` passes validation; null if it finds none. */
+export function constrainCrop(crop: Crop, face: OutlinedFace): Crop | null {
+  const { maxRollDegrees, minMargin, minEyeDistance } = FACE_CROP_LIMITS;
+  const roll = measureRoll(crop, face);
+  const rotation = crop.rotation + (clamp(roll, -maxRollDegrees, maxRollDegrees) - roll);
+  // The frame has the crop's axes and the picture's scale, and the crop's centre is at (0.5, 0.5).
+  const frame = { ...crop, rotation, size: 1 };
+  const photoToFrame = getPhotoToCropMatrix(frame, 1);
+  const { minX, minY, maxX, maxY } = computeBounds(
+    Object.values(face.outlines)
+      .flat()
+      .map((point) => transformPoint(photoToFrame, point)),
+  );
+  const minSize = Math.max(maxX - minX, maxY - minY) / (1 - 2 * minMargin);
+  const size = Math.min(
+    Math.max(crop.size, minSize),
+    getEyeFrame(face.outlines).size / minEyeDistance,
+  );
+  const maxOffset = (0.5 - minMargin) * size;
+  const center = transformPoint(getCropToPhotoMatrix(frame, 1), {
+    x: clamp(0.5, maxX - maxOffset, minX + maxOffset),
+    y: clamp(0.5, maxY - maxOffset, minY + maxOffset),
+  });
+  const constrained = { ...frame, centerX: center.x, centerY: center.y, size };
+  return isFaceValidInCrop(face, constrained) ? constrained : null;
+}
 
 /**
  * Returns the upright crop that aligns `face` with `FACE_GUIDE`. It is larger for a long or turned
  * face, and extends past the photo's edges instead of cutting the head.
  */
-export function proposeCrop({ outlines }: DetectedFace, photo: ImageSize): Crop {
-  const eyeFrame = getEyeFrame(outlines);
+export function proposeCrop(face: OutlinedFace, photo: ImageSize): Crop {
+  const eyeFrame = getEyeFrame(face.outlines);
   const photoToFrame = getPhotoToCropMatrix(eyeFrame, 1);
-  const contour = outlines.contour.map((point) => transformPoint(photoToFrame, point));
+  const contour = face.outlines.contour.map((point) => transformPoint(photoToFrame, point));
   const chinOffset = Math.max(...contour.map(({ y }) => y)) - 0.5;
   const size = clamp(
-    chinOffset / MAX_CHIN_OFFSET,
+    chinOffset / FACE_CROP_LIMITS.maxChinOffset,
     1 / FACE_GUIDE.pupilDistance,
-    1 / MIN_PROPOSED_EYE_DISTANCE,
+    1 / FACE_CROP_LIMITS.minProposedEyeDistance,
   );
   const center = transformPoint(getCropToPhotoMatrix(eyeFrame, 1), {
     x: computeCentroid(contour).x,
     y: 0.5 + (0.5 - FACE_GUIDE.eyeLineY) * size,
   });
-  return clampCrop(
+  const crop = clampCrop(
     { ...eyeFrame, centerX: center.x, centerY: center.y, size: size * eyeFrame.size },
     photo,
   );
+  return constrainCrop(crop, face) ?? crop;
+}
+
+/** Rotates the displayed face one step clockwise, and from that limit to the opposite one. */
+export function stepFaceRoll(crop: Crop, face: OutlinedFace): Crop {
+  const { maxRollDegrees, rollStepDegrees } = FACE_CROP_LIMITS;
+  const rotated = rotateCrop(crop, rollStepDegrees);
+  return Math.abs(measureRoll(rotated, face)) > maxRollDegrees + rollStepDegrees / 2
+    ? rotateCrop(crop, -2 * maxRollDegrees)
+    : rotated;
 }
 
 /** Returns a circle that encloses the contour of `face`, in pixels of the photo. */
-export function getFaceCircle({ outlines }: DetectedFace): { center: Point; radius: number } {
+export function getFaceCircle({ outlines }: OutlinedFace): { center: Point; radius: number } {
   const center = computeCentroid(outlines.contour);
   const radius = Math.max(...outlines.contour.map((point) => measureDistance(center, point)));
   return { center, radius };
+}
+
+export function isInsideAnyFace(point: Point, faces: readonly OutlinedFace[]): boolean {
+  return faces.some(({ outlines }) => isPointInPolygon(point, outlines.contour));
 }

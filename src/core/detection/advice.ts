@@ -1,16 +1,41 @@
-import type { DetectedFace } from '../../types/detection';
+import type { DetectedFace, FaceAdvice } from '../../types/detection';
+import type { Point } from '../../types/layout';
+import { measureDistance } from '../layout/geometry';
 
-const MAX_YAW_DEGREES = 20;
-const MAX_PITCH_DEGREES = 25;
-const MIN_HIGHLIGHT_LUMA = 0.3;
+const ADVICE_LIMITS = {
+  /** The estimate is low: a turn of 45° measures 31° to 43°. */
+  maxYawDegrees: 31,
+  maxPitchDegrees: 25,
+  minHighlightLuma: 0.3,
+  /** Height over width of an eye's outline. A shut eye measures about 0.07 and a squint over 0.17. */
+  minEyeAspectRatio: 0.135,
+  /** Fraction of the nose and the mouth that is not face skin or hair. */
+  maxOcclusionRatio: 0.5,
+};
 
-/** Returns one sentence for the user if another photo would give a better head. */
-export function getFaceAdvice({ yaw, pitch, highlightLuma }: DetectedFace): string | undefined {
-  if (Math.abs(yaw) > MAX_YAW_DEGREES || Math.abs(pitch) > MAX_PITCH_DEGREES) {
-    return 'This head is turned. A photo that faces the camera gives a closer likeness.';
-  }
-  if (highlightLuma < MIN_HIGHLIGHT_LUMA) {
-    return 'This photo is quite dark. A brighter one gives a closer likeness.';
-  }
-  return undefined;
+function isEyeShut(eye: readonly Point[]): boolean {
+  return (
+    measureDistance(eye[2], eye[6]) <
+    ADVICE_LIMITS.minEyeAspectRatio * measureDistance(eye[0], eye[4])
+  );
+}
+
+export function isFaceOccluded(occlusionRatio: number): boolean {
+  return occlusionRatio > ADVICE_LIMITS.maxOcclusionRatio;
+}
+
+/** Returns the main reason why another photo would give a better head, or null. */
+export function getFaceAdvice({
+  outlines,
+  yaw,
+  pitch,
+  highlightLuma,
+}: DetectedFace): FaceAdvice | null {
+  if (isEyeShut(outlines.eyeL) && isEyeShut(outlines.eyeR)) return 'eyesShut';
+  if (
+    Math.abs(yaw) > ADVICE_LIMITS.maxYawDegrees ||
+    Math.abs(pitch) > ADVICE_LIMITS.maxPitchDegrees
+  )
+    return 'turned';
+  return highlightLuma < ADVICE_LIMITS.minHighlightLuma ? 'underexposed' : null;
 }

@@ -3,7 +3,7 @@ import { getGroupCenter } from './featureGroups';
 import { computeBounds, measureDistance } from './geometry';
 
 /** Tests the group's bounding box, grown to at least `minBoxSize` on each axis. */
-export function isPointInGroupBox(group: FeatureGroup, point: Point, minBoxSize: number): boolean {
+function isPointInGroupBox(group: FeatureGroup, point: Point, minBoxSize: number): boolean {
   'worklet';
   const { minX, minY, maxX, maxY } = computeBounds(group.points);
   return (

@@ -2,7 +2,7 @@ import type { DragTarget, EditorSelection } from '../../types/editor';
 import type { FaceFit, FeatureGroupId, Point } from '../../types/layout';
 import { getFeatureGroup } from './featureGroups';
 import { getHandlePoints } from './fineTuning';
-import { findGroupAtPoint, findNearestPointIndex, isPointInGroupBox } from './hitTest';
+import { findGroupAtPoint, findNearestPointIndex } from './hitTest';
 
 /** The distance within which a touch grabs a handle, as a fraction of `targetSize`. */
 const HANDLE_RADIUS = 0.75;
@@ -58,25 +58,10 @@ export function resolveTap(touch: EditorTouch): EditorSelection | null {
   return changeSelectedGroup(selection, groupId);
 }
 
-/** A drag that starts on no other feature moves the selection, so the finger need not cover it. */
-function findDraggedGroupId({
-  fit,
-  selection,
-  point,
-  targetSize,
-}: EditorTouch): FeatureGroupId | null {
-  'worklet';
-  const touchedGroupId = findGroupAtPoint(fit.featureGroups, point, targetSize);
-  if (selection === null) return touchedGroupId;
-  const keepsSelection =
-    touchedGroupId === null ||
-    touchedGroupId === 'contour' ||
-    isFineTuning(selection) ||
-    isPointInGroupBox(getFeatureGroup(fit.featureGroups, selection.groupId), point, targetSize);
-  return keepsSelection ? selection.groupId : touchedGroupId;
-}
-
-/** Returns what a gesture edits and selects. With several pointers it acts on the selected group. */
+/**
+ * Returns what a gesture edits and selects: the group that a tap would select. Outside every group,
+ * or with several pointers, it is the selected group.
+ */
 export function resolveDrag(
   touch: EditorTouch,
   pointerCount: number,
@@ -85,10 +70,7 @@ export function resolveDrag(
   const handle = pointerCount === 1 ? findTouchedHandle(touch) : null;
   if (handle) return { target: { ...handle, focusIndex: handle.handleIndex }, selection: handle };
 
-  const selection =
-    pointerCount === 1
-      ? changeSelectedGroup(touch.selection, findDraggedGroupId(touch))
-      : touch.selection;
+  const selection = (pointerCount === 1 ? resolveTap(touch) : null) ?? touch.selection;
   if (selection === null) return { target: null, selection };
   const { groupId, points } = getFeatureGroup(touch.fit.featureGroups, selection.groupId);
   const focusIndex =

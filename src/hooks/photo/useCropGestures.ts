@@ -6,26 +6,40 @@ import { getCropToPhotoMatrix, transformPoint } from '../../core/crop/cropTransf
 import { RADIANS_PER_DEGREE } from '../../core/math';
 import type { Point } from '../../types/layout';
 import type { Crop, ImageSize } from '../../types/photo';
-import type { CropEditor } from './useCropEditor';
+import type { AnimatedCrop } from './useAnimatedCrop';
 
 /** Two fingers must turn this many radians before the photo follows, so a pinch keeps it level. */
 const ROTATION_THRESHOLD = 10 * RADIANS_PER_DEGREE;
 
-/** Drag, pinch and rotate on the UI thread. `onTap` receives a position in pixels of the photo. */
+interface CropGestureCallbacks {
+  /** Receives a position in pixels of the photo. */
+  onTap: (photoPoint: Point) => void;
+  /** Called once, when the last of the simultaneous gestures ends. */
+  onEnd: (crop: Crop) => void;
+}
+
+/** Drag, pinch and rotate on the UI thread. */
 export function useCropGestures(
-  { targetCrop, hasUserEdit }: CropEditor,
+  { targetCrop, activeGestureCount }: AnimatedCrop,
   { width, height }: ImageSize,
   frameSize: number,
-  onTap: (photoPoint: Point) => void,
+  { onTap, onEnd }: CropGestureCallbacks,
 ): ComposedGesture {
   // Worklets copy what they capture, which must not include the photo's data.
   const photoSize = { width, height };
   const isRotating = useSharedValue(false);
 
-  const setCrop = (crop: Crop): void => {
+  const startEdit = (): void => {
     'worklet';
-    hasUserEdit.set(true);
-    targetCrop.set(crop);
+    activeGestureCount.set(activeGestureCount.get() + 1);
+  };
+
+  const endEdit = (): void => {
+    'worklet';
+    activeGestureCount.set(Math.max(0, activeGestureCount.get() - 1));
+    if (activeGestureCount.get() > 0) return;
+    isRotating.set(false);
+    scheduleOnRN(onEnd, targetCrop.get());
   };
 
   const tap = Gesture.Tap().onEnd(({ x, y }, isSuccessful) => {
@@ -37,21 +51,26 @@ export function useCropGestures(
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
       const delta = { x: changeX / frameSize, y: changeY / frameSize };
-      setCrop(panCrop(targetCrop.get(), photoSize, delta));
+      targetCrop.set(panCrop(targetCrop.get(), photoSize, delta));
     });
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
     const focus = { x: focalX / frameSize, y: focalY / frameSize };
-    setCrop(zoomCrop(targetCrop.get(), photoSize, scaleChange, focus));
+    targetCrop.set(zoomCrop(targetCrop.get(), photoSize, scaleChange, focus));
   });
 
-  const rotationGesture = Gesture.Rotation()
-    .onStart(() => isRotating.set(false))
-    .onChange(({ rotation, rotationChange }) => {
-      if (Math.abs(rotation) > ROTATION_THRESHOLD) isRotating.set(true);
-      if (isRotating.get())
-        setCrop(rotateCrop(targetCrop.get(), rotationChange / RADIANS_PER_DEGREE));
-    });
+  const rotationGesture = Gesture.Rotation().onChange(({ rotation, rotationChange }) => {
+    if (Math.abs(rotation) > ROTATION_THRESHOLD) isRotating.set(true);
+    if (isRotating.get())
+      targetCrop.set(rotateCrop(targetCrop.get(), rotationChange / RADIANS_PER_DEGREE));
+  });
 
-  return Gesture.Race(Gesture.Simultaneous(pan, pinch, rotationGesture), tap);
+  return Gesture.Race(
+    Gesture.Simultaneous(
+      pan.onStart(startEdit).onEnd(endEdit),
+      pinch.onStart(startEdit).onEnd(endEdit),
+      rotationGesture.onStart(startEdit).onEnd(endEdit),
+    ),
+    tap,
+  );
 }

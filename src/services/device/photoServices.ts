@@ -1,6 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 import { IMAGE_HEADER_BYTE_COUNT, selectDecodedMimeType } from '../../core/imageFormat';
 import type { DecodedPhoto, PhotoServices } from '../../types/photo';
 import { createImageManipulator, encodeManipulatedImage } from '../photo/imageManipulator';
@@ -46,6 +47,10 @@ export function createDevicePhotoServices(): PhotoServices {
   void Image.clearDiskCache();
   return {
     photoDecoder: { decodePhoto, deleteCachedCopies },
-    imageManipulator: createImageManipulator(deleteCacheFile),
+    // Android resizes with a 2×2 bilinear filter, which aliases beyond a ratio of 2.
+    imageManipulator: createImageManipulator(
+      deleteCacheFile,
+      Platform.OS === 'android' ? 2 : Infinity,
+    ),
   };
 }

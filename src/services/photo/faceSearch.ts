@@ -1,46 +1,41 @@
-import type { EncodedImage } from '../../types/binary';
-import type { DetectedFace, DetectFacesRequest } from '../../types/detection';
+import { getFaceAdvice } from '../../core/detection/advice';
+import type { DetectFacesRequest, SelectableFace } from '../../types/detection';
 import type { WorkerServices } from '../../types/mediaWorker';
+import { logError } from '../common/logger';
+import { JobCancelledError } from '../mediaWorker/errors';
 
-/** Covers a cold start of the worker and an exhaustive search on a slow phone. */
-const DETECTION_TIMEOUT_MS = 15_000;
-const CROPPED_DETECTION_TIMEOUT_MS = 5000;
+export type FaceSearchOutcome =
+  | { status: 'found'; faces: SelectableFace[] }
+  /** `profile`: the detector sees a face that the landmark model cannot fit. */
+  | { status: 'none' | 'profile' }
+  | { status: 'failed'; cause: unknown };
 
-type FaceSearchServices = Pick<WorkerServices, 'mediaWorker'>;
-
-/** Loads the detector, and never rejects. After a failure, `findFaces` loads it again. */
-export function warmUpFaceSearch({ mediaWorker }: FaceSearchServices): Promise<void> {
-  return mediaWorker.warmUpDetection().catch(() => undefined);
-}
-
-async function runDetection(
-  { mediaWorker }: FaceSearchServices,
-  request: DetectFacesRequest,
-  timeoutMs: number,
-): Promise<DetectedFace[]> {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), timeoutMs);
-  try {
-    return await mediaWorker.detectFaces(request, { signal: controller.signal });
-  } catch {
-    return [];
-  } finally {
-    clearTimeout(timer);
-  }
-}
-
-/** Resolves to the faces in `photo`, largest first; to none on a timeout or a worker failure. */
+/** Never rejects. A failure, such as a worker restart or an unreadable asset, is retried once. */
 export function findFaces(
-  services: FaceSearchServices,
-  photo: EncodedImage,
-): Promise<DetectedFace[]> {
-  return runDetection(services, { photo }, DETECTION_TIMEOUT_MS);
-}
+  { mediaWorker }: Pick<WorkerServices, 'mediaWorker'>,
+  request: DetectFacesRequest,
+  signal?: AbortSignal,
+): Promise<FaceSearchOutcome> {
+  async function runSearch(): Promise<FaceSearchOutcome> {
+    const faces = await mediaWorker.detectFaces(request, { signal });
+    if (faces.length > 0) {
+      return {
+        status: 'found',
+        faces: faces.map((face) => ({ ...face, advice: getFaceAdvice(face) })),
+      };
+    }
+    const hasProfile = !request.region && (await mediaWorker.detectProfile(request, { signal }));
+    return { status: hasProfile ? 'profile' : 'none' };
+  }
 
-/** Like `findFaces`, for a photo that the user has cropped and is waiting for. */
-export function findUprightFaces(
-  services: FaceSearchServices,
-  photo: EncodedImage,
-): Promise<DetectedFace[]> {
-  return runDetection(services, { photo, isCropped: true }, CROPPED_DETECTION_TIMEOUT_MS);
+  return runSearch()
+    .catch((error: unknown) => {
+      if (error instanceof JobCancelledError) throw error;
+      logError('detectFaces', error);
+      return runSearch();
+    })
+    .catch((cause: unknown) => {
+      logError('detectFaces', cause);
+      return { status: 'failed', cause };
+    });
 }

@@ -28,12 +28,23 @@ export async function encodeManipulatedImage(
   return { data: base64, mimeType, width, height };
 }
 
-export function createImageManipulator(deleteResult: DeleteResult): ImageManipulator {
+/** No resize step reduces the size by more than `maxStepRatio`. */
+export function createImageManipulator(
+  deleteResult: DeleteResult,
+  maxStepRatio = Infinity,
+): ImageManipulator {
   return {
     async createSquareJpeg(image, size, region) {
       const context = ExpoImageManipulator.manipulate(createDataUri(image));
       const { width, height } = region ? { width: region.size, height: region.size } : image;
       if (region) context.crop({ originX: region.left, originY: region.top, width, height });
+      for (
+        let side = Math.ceil(width / maxStepRatio);
+        side > size;
+        side = Math.ceil(side / maxStepRatio)
+      ) {
+        context.resize({ width: side, height: side });
+      }
       if (width !== size || height !== size) context.resize({ width: size, height: size });
       return encodeManipulatedImage(context, 'image/jpeg', deleteResult);
     },

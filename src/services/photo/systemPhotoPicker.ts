@@ -1,6 +1,7 @@
 import * as ImagePicker from 'expo-image-picker';
 import type { PickedPhoto } from '../../types/photo';
-import type { PhotoPicker, PhotoSource, PickResult } from '../../types/picker';
+import type { PhotoSource, PickResult } from '../../types/picker';
+import { logError } from '../common/logger';
 
 /** `quality: 1` and the current representation make both platforms copy the file without decoding. */
 const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
@@ -49,7 +50,8 @@ async function launchPicker(source: PhotoSource): Promise<ImagePicker.ImagePicke
   return (await isLibraryDenied()) ? null : ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS);
 }
 
-async function pickPhoto(source: PhotoSource): Promise<PickResult> {
+/** Opens the system's camera or photo picker; in a browser, a file input. Never rejects. */
+export async function pickSystemPhoto(source: PhotoSource): Promise<PickResult> {
   try {
     const result = await launchPicker(source);
     if (result === null) return { status: 'denied' };
@@ -58,17 +60,8 @@ async function pickPhoto(source: PhotoSource): Promise<PickResult> {
       ? { status: 'picked', photo: createPickedPhoto(asset, source) }
       : { status: 'cancelled' };
   } catch (error) {
+    logError('pickPhoto', error);
     const isDenied = DENIAL_ERROR_CODES.includes((error as { code?: unknown } | null)?.code);
     return { status: isDenied ? 'denied' : 'failed' };
   }
 }
-
-/** The pending result does not name its source; it is the camera app that evicts the activity. */
-async function takePendingPhoto(): Promise<PickedPhoto | null> {
-  const result = await ImagePicker.getPendingResultAsync().catch(() => null);
-  const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
-  return asset ? createPickedPhoto(asset, 'camera') : null;
-}
-
-/** The system's camera and photo picker; in a browser, a file input. */
-export const systemPhotoPicker: PhotoPicker = { pickPhoto, takePendingPhoto };

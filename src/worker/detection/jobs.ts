@@ -1,10 +1,12 @@
 import { colors } from '../../constants/theme';
+import { sampleMask } from '../../core/generation/parsing/parsedPhoto';
 import type { EncodedImage } from '../../types/binary';
 import type { DetectionJobs } from '../../types/detection';
 import type { JobHandlers } from '../../types/mediaWorker';
+import { getParsedPhoto } from '../parsing/parsedPhotoCache';
 import { createCanvasContext, decodeBitmap, encodeCanvas } from '../support/images';
 import { warmUpAttentionMesh } from './attentionMesh';
-import { detectFaces } from './detectFaces';
+import { detectFaces, detectProfile } from './detectFaces';
 import { drawCrop } from './drawCrop';
 import { warmUpFaceDetector } from './faceDetector';
 
@@ -27,8 +29,19 @@ export const detectionJobs: JobHandlers<DetectionJobs> = {
   async warmUpDetection() {
     await Promise.all([warmUpFaceDetector(), warmUpAttentionMesh()]);
   },
-  detectFaces: ({ photo, isCropped = false }, { signal }) =>
-    withBitmap(photo, (bitmap) => detectFaces(bitmap, isCropped, signal)),
+  detectFaces: ({ photo, region }, { signal }) =>
+    withBitmap(photo, (bitmap) => detectFaces(bitmap, region, signal)),
+  detectProfile: ({ photo }) => withBitmap(photo, detectProfile),
+  async measureOcclusion({ photoKey, points }) {
+    const parsed = await getParsedPhoto(photoKey);
+    if (!parsed) throw new Error(`photoKey=${photoKey} is not parsed`);
+    const { faceSkin, hair } = parsed.masks;
+    const sum = points.reduce(
+      (total, { x, y }) => total + sampleMask(faceSkin, x, y) + sampleMask(hair, x, y),
+      0,
+    );
+    return 1 - sum / points.length;
+  },
   compositeImage: ({ photo, crop, size, fillColor }) =>
     withBitmap(photo, (bitmap) => {
       const { canvas } = drawCrop(bitmap, crop, size, fillColor, 'high');

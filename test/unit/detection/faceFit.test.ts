@@ -1,5 +1,5 @@
 import { getFaceAdvice } from '../../../src/core/detection/advice';
-import { createFaceFit, findFaceInCrop } from '../../../src/core/detection/faceFit';
+import { createFaceFit } from '../../../src/core/detection/faceFit';
 import { measureDistance } from '../../../src/core/layout/geometry';
 import { TEMPLATE_LAYOUT } from '../../../src/data/templateLayout';
 import { createDetectedFace } from '../../fakes/detectionJobs';
@@ -21,20 +21,20 @@ test.each([false, true])(
   },
 );
 
-test('findFaceInCrop selects the upright face nearest to the centre', () => {
-  const centered = createDetectedFace({ ...CROP, size: 400 });
-  const offCenter = createDetectedFace({ ...CROP, centerX: 700 });
-  expect(findFaceInCrop([offCenter, centered], CROP)).toBe(centered);
-  expect(findFaceInCrop([centered], { ...CROP, isMirrored: true })).toBe(centered);
-  expect(findFaceInCrop([centered], { ...CROP, centerX: 1500 })).toBeNull();
-  expect(findFaceInCrop([centered], { ...CROP, rotation: 110 })).toBeNull();
-  expect(findFaceInCrop([centered], { ...CROP, rotation: 200, isMirrored: true })).toBeNull();
+test.each([
+  [{ yaw: 25, pitch: -15, highlightLuma: 0.45 }, null],
+  [{ yaw: -35 }, 'turned'],
+  [{ pitch: 35 }, 'turned'],
+  [{ highlightLuma: 0.2 }, 'underexposed'],
+])('getFaceAdvice for %j is %s', (changes, expectedAdvice) => {
+  expect(getFaceAdvice({ ...createDetectedFace(), ...changes })).toBe(expectedAdvice);
 });
 
-test('getFaceAdvice names a far turn or darkness and nothing else', () => {
-  const face = createDetectedFace();
-  expect(getFaceAdvice({ ...face, yaw: 15, pitch: -15, highlightLuma: 0.45 })).toBeUndefined();
-  expect(getFaceAdvice({ ...face, yaw: -35 })).toContain('turned');
-  expect(getFaceAdvice({ ...face, pitch: 35 })).toContain('turned');
-  expect(getFaceAdvice({ ...face, highlightLuma: 0.2 })).toContain('dark');
+test.each([
+  [['eyeL'], null],
+  [['eyeL', 'eyeR'], 'eyesShut'],
+])('getFaceAdvice with %j shut is %s', (eyeIds, expectedAdvice) => {
+  const face = createDetectedFace(CROP);
+  for (const eyeId of eyeIds) face.outlines[eyeId][2] = face.outlines[eyeId][6];
+  expect(getFaceAdvice(face)).toBe(expectedAdvice);
 });

@@ -4,9 +4,10 @@ import { createNewProject, openProjectStore } from '../../support/projectFixture
 
 beforeEach(() => void jest.useFakeTimers());
 
-async function openEditor() {
-  const { store, storage, actions, getRecords } = await openProjectStore();
-  const projectId = await actions.createProject(createNewProject());
+async function openEditor(existingStorage) {
+  const { store, storage, actions, getRecords } = await openProjectStore(existingStorage);
+  const projectId =
+    Object.keys(getRecords())[0] ?? (await actions.createProject(createNewProject()));
   const { getState: getEditor } = createEditorStore(store, projectId);
   store.subscribe(getEditor().reconcileWithRecord);
   const getRecord = () => getRecords()[projectId];
@@ -57,6 +58,27 @@ test('each reset restores the initial fit and can be undone', async () => {
   getEditor().undoEdit();
   expect(getRecord()).toMatchObject({ featureGroups, hasOpenMouth: true });
 });
+
+test.each([true, false])(
+  'after a restart, Undo restores the fit before two resets, with isSameVisit=%s',
+  async (isSameVisit) => {
+    const first = await openEditor();
+    first.moveGroup('nose', 0.02);
+    first.moveGroup('mouth', 0.02);
+    const { featureGroups } = first.getRecord();
+    await first.actions.flushPendingWrites();
+
+    const second = isSameVisit ? first : await openEditor(first.storage);
+    second.getEditor().setSelection({ groupId: 'mouth', handleIndex: null });
+    second.getEditor().resetSelectedGroup();
+    second.getEditor().resetAllGroups();
+    await second.actions.flushPendingWrites();
+
+    const third = await openEditor(first.storage);
+    third.getEditor().undoEdit();
+    expect(third.getRecord().featureGroups).toEqual(featureGroups);
+  },
+);
 
 test('violations become visible on submit, not during editing', async () => {
   const { getEditor, moveGroup } = await openEditor();

@@ -35,9 +35,10 @@ test('a tap on the cheek selects the contour, and one on the background clears t
 
 test.each([
   ['an unselected feature', getCenter('mouth'), 'eyeL', 1, 'mouth'],
-  ['the cheek', CHEEK, 'eyeL', 1, 'eyeL'],
+  ["the brow, inside the selected eye's grown box", getCenter('browL'), 'eyeL', 1, 'browL'],
+  ['the cheek', CHEEK, 'eyeL', 1, 'contour'],
   ['the background', BACKGROUND, 'eyeL', 1, 'eyeL'],
-  ['a feature inside the selected contour', getCenter('nose'), 'contour', 1, 'contour'],
+  ['a feature inside the selected contour', getCenter('nose'), 'contour', 1, 'nose'],
   ['another feature with two pointers', getCenter('mouth'), 'eyeL', 2, 'eyeL'],
   ['the background without a selection', BACKGROUND, null, 1, undefined],
 ])(

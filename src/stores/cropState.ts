@@ -1,0 +1,47 @@
+import type { StoreApi } from 'zustand';
+import type { CropSelection } from '../core/crop/cropSelection';
+import type { FaceSearchOutcome } from '../services/photo/faceSearch';
+import type { OpenedPhoto } from '../services/photo/openPhoto';
+import type { FitNotice } from '../types/detection';
+import type { Crop } from '../types/photo';
+
+export interface ReadyCropSession extends CropSelection {
+  status: 'ready';
+  opened: OpenedPhoto;
+  /** The search of the whole picture. `skipped`: the one face is a stored project's. */
+  search: { status: 'running' | 'skipped' } | FaceSearchOutcome;
+  /** False lets the search replace the crop with its proposal. */
+  hasUserEdit: boolean;
+  isSaving: boolean;
+  /** The project that stores this picture, with its crop and its face. */
+  saved: { projectId: string; crop: Crop; faceIndex: number | null } | null;
+}
+
+type CropSession =
+  { status: 'idle' | 'opening' } | { status: 'failed'; cause: unknown } | ReadyCropSession;
+
+/** `notSaved`: the user has left, or has been shown the failure. */
+export type ConfirmOutcome =
+  { status: 'saved'; projectId: string; notice: FitNotice | null } | { status: 'notSaved' };
+
+/** No action rejects. */
+export interface CropActions {
+  /** Decodes the picture and searches it. Repeated calls do nothing. */
+  openPicture(): Promise<void>;
+  retrySearch(): Promise<void>;
+  /** Applies the proposal for that face, or the centred crop if there is no such face. */
+  selectFace(faceIndex: number): void;
+  /** Applies a button's edit, as far as the selected face stays valid. */
+  editCrop(update: (crop: Crop) => Crop): void;
+  /** Applies the result of a gesture, then selects the nearest face and makes the crop valid for it. */
+  endGesture(crop: Crop): void;
+  /** Replaces the saved face's outlines with those that the user has edited since. */
+  syncOutlines(): void;
+  /** Creates the project, or updates the one that stores this picture. */
+  confirmCrop(): Promise<ConfirmOutcome>;
+  /** Cancels all jobs, and deletes a project that this store created unless the user has edited it. */
+  cancelCrop(): Promise<void>;
+}
+
+export type CropState = CropActions & { session: CropSession };
+export type CropStore = StoreApi<CropState>;

@@ -1,0 +1,294 @@
+import { createStore } from 'zustand';
+import { areCropsEqual, createCenteredCrop } from '../core/crop/cropEditing';
+import {
+  addFaces,
+  applyCrop,
+  isCenteredOnFace,
+  selectFace,
+  snapToNearestFace,
+} from '../core/crop/cropSelection';
+import { createOutlinedFace } from '../core/detection/faceFit';
+import { validateLayout } from '../core/layout/validation';
+import { remapFits, replaceFits } from '../core/projects/recrop';
+import { createTaskQueue } from '../core/taskQueue';
+import { PREPARATION_FAILED_MESSAGE } from '../data/cropText';
+import { logError, logRejection } from '../services/common/logger';
+import { describeJobFailure, retryAfterRestart } from '../services/mediaWorker/jobFailures';
+import { cropPhoto, type CroppedPhoto } from '../services/photo/cropPhoto';
+import { findFaces, type FaceSearchOutcome } from '../services/photo/faceSearch';
+import { openPhoto, openStoredPhoto } from '../services/photo/openPhoto';
+import { parseCroppedPhoto } from '../services/photo/parseCroppedPhoto';
+import { createPhotoFileName, createPhotoFiles } from '../services/projects/photoFiles';
+import type { SelectableFace } from '../types/detection';
+import type { Crop, CropInput } from '../types/photo';
+import type { ProjectRecord } from '../types/project';
+import type { ProjectStore } from '../types/projectStore';
+import type { Services } from '../types/services';
+import type { ConfirmOutcome, CropState, CropStore, ReadyCropSession } from './cropState';
+
+/** Longer than the interval between repeated edits, because parsing occupies the worker. */
+const PARSE_DEBOUNCE_MS = 900;
+
+const INITIAL_SESSION = {
+  status: 'ready',
+  faces: [],
+  faceIndex: 0,
+  hasUserEdit: false,
+  isSaving: false,
+  saved: null,
+} as const;
+
+interface Preparation {
+  crop: Crop;
+  outlines: SelectableFace['outlines'] | undefined;
+  photoFileName: string;
+  cropped: Promise<CroppedPhoto>;
+}
+
+/** Owns one picture from its decoding to the project that stores its crop. */
+export function createCropStore(
+  services: Services,
+  projectStore: ProjectStore,
+  input: CropInput,
+  showError: (message: string) => void,
+): CropStore {
+  const { createProject, commitRecord, deleteProject } = projectStore.getState();
+  const controller = new AbortController();
+  const { signal } = controller;
+  /** Serialises opening, searches, saving and cancelling. */
+  const enqueueTask = createTaskQueue();
+  let preparation: Preparation | null = null;
+  let parseTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function getSession(): ReadyCropSession {
+    const { session } = store.getState();
+    if (session.status !== 'ready') throw new Error(`status=${session.status}, expected ready`);
+    return session;
+  }
+
+  function updateSession(changes: Partial<ReadyCropSession>): void {
+    store.setState({ session: { ...getSession(), ...changes } });
+  }
+
+  function getSavedRecord(): ProjectRecord | undefined {
+    const { session } = store.getState();
+    const projectId = session.status === 'ready' ? session.saved?.projectId : undefined;
+    return projectId === undefined ? undefined : projectStore.getState().records[projectId];
+  }
+
+  /** Crops the picture once for each crop and face. */
+  function prepareCrop(): Preparation {
+    const { opened, crop, faces, faceIndex } = getSession();
+    const face = faces.at(faceIndex);
+    if (preparation?.crop === crop && preparation.outlines === face?.outlines) return preparation;
+    const cropped = retryAfterRestart(() => cropPhoto(services, opened, crop, face)).catch(
+      (error: unknown) => {
+        preparation = null;
+        throw error;
+      },
+    );
+    preparation = { crop, outlines: face?.outlines, photoFileName: createPhotoFileName(), cropped };
+    return preparation;
+  }
+
+  async function parseCrop(): Promise<void> {
+    const { faceIndex } = getSession();
+    const { cropped, photoFileName } = prepareCrop();
+    if (!(await parseCroppedPhoto(services, await cropped, photoFileName))) return;
+    const faces = getSession().faces.map((face, index): SelectableFace =>
+      index === faceIndex ? { ...face, advice: 'occluded' } : face,
+    );
+    updateSession({ faces });
+  }
+
+  function updateSelection(
+    changes: Partial<ReadyCropSession>,
+    parseDelayMs = PARSE_DEBOUNCE_MS,
+  ): void {
+    updateSession(changes);
+    clearTimeout(parseTimer);
+    if (getSession().faces.length === 0 || signal.aborted) return;
+    parseTimer = setTimeout(() => void logRejection('parseCrop', parseCrop()), parseDelayMs);
+  }
+
+  /** Searches the crop if it is not centred on a known face, then snaps it to the nearest face. */
+  async function snapCrop(crop: Crop): Promise<void> {
+    const session = getSession();
+    if (session.crop !== crop) return;
+    if (session.search.status !== 'skipped' && !isCenteredOnFace(session)) {
+      const search = await findFaces(
+        services,
+        { photo: session.opened.photo, region: crop },
+        signal,
+      );
+      if (search.status === 'found') updateSession(addFaces(getSession(), search.faces));
+      if (search.status === 'failed') updateSession({ search });
+    }
+    if (getSession().crop === crop)
+      updateSelection(snapToNearestFace(getSession(), session.opened.photo));
+  }
+
+  function endGesture(crop: Crop): void {
+    clearTimeout(parseTimer);
+    updateSession({ crop, hasUserEdit: true });
+    void enqueueTask(() => snapCrop(crop));
+  }
+
+  async function applySearch(pendingSearch: Promise<FaceSearchOutcome>): Promise<void> {
+    const search = await pendingSearch;
+    updateSession({
+      ...addFaces(getSession(), search.status === 'found' ? search.faces : []),
+      search,
+    });
+    const session = getSession();
+    if (session.hasUserEdit) await snapCrop(session.crop);
+    else updateSelection(selectFace(session, 0, session.opened.photo), 0);
+  }
+
+  function syncOutlines(): void {
+    const record = getSavedRecord();
+    if (!record) return;
+    const { saved, faces, search } = getSession();
+    if (!saved || (search.status !== 'skipped' && record.previousFit === null)) return;
+    const fit = validateLayout(record.featureGroups).length === 0 ? record : record.initialFit;
+    const faceIndex = saved.faceIndex ?? faces.length;
+    const face = {
+      advice: faces.at(faceIndex)?.advice ?? null,
+      ...createOutlinedFace(fit, saved.crop),
+    };
+    updateSession({
+      faces: Object.assign([...faces], { [faceIndex]: face }),
+      faceIndex,
+      saved: { ...saved, faceIndex },
+    });
+  }
+
+  async function loadPicture(): Promise<void> {
+    if ('photo' in input) {
+      const { faceSearch, ...opened } = await openPhoto(services, input.photo, signal);
+      const crop = createCenteredCrop(opened.photo);
+      store.setState({
+        session: { ...INITIAL_SESSION, opened, crop, search: { status: 'running' } },
+      });
+      return applySearch(faceSearch);
+    }
+    const { picture, crop } = await openStoredPhoto(
+      services,
+      projectStore.getState().records[input.projectId],
+    );
+    const saved = { projectId: input.projectId, crop, faceIndex: 0 };
+    store.setState({
+      session: {
+        ...INITIAL_SESSION,
+        opened: { photo: picture },
+        crop,
+        saved,
+        search: { status: 'skipped' },
+      },
+    });
+    return syncOutlines();
+  }
+
+  async function saveCrop(): Promise<ConfirmOutcome> {
+    clearTimeout(parseTimer);
+    const session = getSession();
+    const { saved } = session;
+    const face = session.faces.at(session.faceIndex);
+    const faceIndex = face ? session.faceIndex : null;
+    const keepsOutlines = face !== undefined && faceIndex === saved?.faceIndex;
+    if (keepsOutlines && areCropsEqual(saved.crop, session.crop)) {
+      return { status: 'saved', projectId: saved.projectId, notice: face.advice };
+    }
+
+    const { cropped, photoFileName } = prepareCrop();
+    const { crop, pictures, fit, notice } = await cropped;
+    if (signal.aborted) return { status: 'notSaved' };
+    let projectId: string | null = null;
+    if (saved) {
+      const { paths, sourcePicture, files } = createPhotoFiles(saved.projectId, {
+        ...pictures,
+        photoFileName,
+      });
+      const updateRecord = (record: ProjectRecord): ProjectRecord => ({
+        ...(keepsOutlines ? remapFits(record, saved.crop, crop) : replaceFits(record, fit)),
+        project: { ...record.project, ...paths },
+        sourcePicture,
+      });
+      if (await commitRecord(saved.projectId, updateRecord, { files })) projectId = saved.projectId;
+    } else if ('photo' in input) {
+      projectId = await createProject({
+        ...pictures,
+        photoFileName,
+        source: input.photo.source,
+        fit,
+      });
+    }
+    if (projectId === null) return { status: 'notSaved' };
+    // A stored file is never written again, so the next save needs another file name.
+    preparation = null;
+    updateSession({ crop, saved: { projectId, crop, faceIndex } });
+    return {
+      status: 'saved',
+      projectId,
+      notice: getSession().faces.at(session.faceIndex)?.advice ?? notice,
+    };
+  }
+
+  const store = createStore<CropState>()((set, get) => ({
+    session: { status: 'idle' },
+    endGesture,
+    syncOutlines,
+
+    async openPicture() {
+      if (get().session.status !== 'idle') return;
+      set({ session: { status: 'opening' } });
+      await enqueueTask(loadPicture).catch((cause: unknown) => {
+        logError('openPicture', cause);
+        set({ session: { status: 'failed', cause } });
+      });
+    },
+
+    retrySearch() {
+      updateSession({ search: { status: 'running' } });
+      const { photo } = getSession().opened;
+      return enqueueTask(() => applySearch(findFaces(services, { photo }, signal)));
+    },
+
+    selectFace(faceIndex) {
+      const session = getSession();
+      updateSelection({
+        ...selectFace(session, faceIndex, session.opened.photo),
+        hasUserEdit: false,
+      });
+    },
+
+    editCrop(update) {
+      const session = getSession();
+      const crop = update(session.crop);
+      if (session.faces.length === 0) endGesture(crop);
+      else updateSelection(applyCrop(session, crop, session.opened.photo));
+    },
+
+    async confirmCrop() {
+      updateSession({ isSaving: true });
+      const outcome = await enqueueTask(saveCrop).catch((error: unknown): ConfirmOutcome => {
+        logError('saveCrop', error);
+        showError(describeJobFailure(error, PREPARATION_FAILED_MESSAGE));
+        return { status: 'notSaved' };
+      });
+      updateSession({ isSaving: false });
+      return signal.aborted ? { status: 'notSaved' } : outcome;
+    },
+
+    cancelCrop() {
+      controller.abort();
+      clearTimeout(parseTimer);
+      return enqueueTask(async () => {
+        const record = getSavedRecord();
+        const isUnedited = record?.project.status === 'points' && record.previousFit === null;
+        if ('photo' in input && isUnedited) await deleteProject(record.project.id);
+      });
+    },
+  }));
+  return store;
+}
