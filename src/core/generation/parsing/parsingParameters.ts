@@ -19,6 +19,8 @@ export const PARSING = {
   minBystanderAreaRatio: 0.08,
   /** Largest offset between parts of one face that spectacles or a mask divide. */
   maxFacePartOffset: { column: 50, row: 130 },
+  /** Hair is wholly the subject's if this much of its border with faces is with the subject's. */
+  minHairContactRatio: 0.65,
   /** Distance from the subject within which translucent hair is kept. */
   wispRadius: 5,
   /** The fill of crops that were stored without their source picture. */
