@@ -5,6 +5,9 @@ export const HAIR_TILE_SIZE = 672;
 export const HAIR_TILES = { photo: 0, matte: 1, quilt: 2 } as const;
 export const HAIR_TILE_COUNT = 3;
 
+/** The greatest factor by which shading scales the quilt's sRGB values. */
+export const MAX_HAIR_SHADE = 1.5;
+
 /** The person's own hair and headwear. The arrays are empty for a bare head; 255 stands for 1. */
 export interface OwnHairMesh {
   hairPositions: Float32Array;
@@ -17,7 +20,7 @@ export interface OwnHairMesh {
    * weight of the photo's matte, and the cosine to the viewer under which it fades out.
    */
   hairBlendWeights: Uint8Array;
-  /** Per vertex: the quilt's shading as a factor for sRGB values, and 1 for hair or 0 for cloth. */
+  /** Per vertex: the quilt's shading over `MAX_HAIR_SHADE`, and 1 for hair or 0 for cloth. */
   hairMaterialWeights: Uint8Array;
   /** The card that shows the photo's outline, then the volume from the inside out. */
   hairIndices: Uint16Array;

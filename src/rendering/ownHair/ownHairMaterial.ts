@@ -1,5 +1,5 @@
 import { CustomBlending, OneFactor, type RawShaderMaterial, type Texture } from 'three';
-import { HAIR_TILE_COUNT, HAIR_TILES } from '../../core/mesh/ownHairMesh';
+import { HAIR_TILE_COUNT, HAIR_TILES, MAX_HAIR_SHADE } from '../../core/mesh/ownHairMesh';
 import { createShaderMaterial } from '../shaderMaterial';
 import { SKINNING_SHADER_CHUNK } from '../skinning';
 
@@ -21,6 +21,7 @@ void main() {
   vTileUvs = tileUvs;
   vBlendWeights = blendWeights;
   vMaterialWeights = materialWeights;
+  vMaterialWeights.x *= ${MAX_HAIR_SHADE} * (0.8 + 0.25 * vViewFacing);
 }`;
 
 // The photo shows wherever this view does not stretch it, and the quilt elsewhere. The relief, a

@@ -1,9 +1,11 @@
 import { HEAD_PART } from '../../mesh/headAsset';
-import { CHART_SIZE, getChartRow, measureSkullRadii } from '../../mesh/headChart';
+import { CHART_SIZE, getChartColumn, getChartRow, measureSkullRadii } from '../../mesh/headChart';
 import { rasterizeMesh } from '../../raster/rasterize';
 import type { FittedPortrait } from '../fittedPortrait';
 import { HAIR } from './hairParameters';
-import { GRID_SIZE, type GridProjector } from './viewGrid';
+import { GRID_SIZE } from './viewGrid';
+import type { GridCamera } from './gridCamera';
+import { sampleField } from '../../raster/field';
 
 /** The depth of a cell that no triangle covers. */
 export const NO_DEPTH = -9;
@@ -23,9 +25,20 @@ export interface BodySurface {
   backRadii: Float32Array;
 }
 
+/** Samples a square field whose first rows and columns are those of the head chart. */
+export function sampleHairChart(field: Float32Array, x: number, y: number, z: number): number {
+  const row = getChartRow(Math.sqrt(x * x + z * z), y);
+  return sampleField(field, Math.sqrt(field.length), getChartColumn(Math.atan2(x, z)), row);
+}
+
+/** Returns the distance of a point from the skin along its ray of the head chart. */
+export function measureSkinHeight(body: BodySurface, x: number, y: number, z: number): number {
+  return Math.sqrt(x * x + (y > 0 ? y * y : 0) + z * z) - sampleHairChart(body.skullRadii, x, y, z);
+}
+
 /** Draws a mesh into the depth buffer `depths`, and its `vertexValues` into `values`. */
 export function drawDepths(
-  project: GridProjector,
+  project: GridCamera['project'],
   { positions, indices }: { positions: ArrayLike<number>; indices: ArrayLike<number> },
   depths: Float32Array,
   shading?: { vertexValues: ArrayLike<number>; values: Float32Array },
@@ -57,7 +70,7 @@ export function drawDepths(
 
 export function measureBodySurface(
   { asset, head: { positions } }: FittedPortrait,
-  project: GridProjector,
+  project: GridCamera['project'],
 ): BodySurface {
   const backRadii = new Float32Array(HAIR_ROW_COUNT);
   const vertexValues = asset.parts.map((part, vertex) => {

@@ -14,7 +14,8 @@ import { computeOutlineDepths, createHairVolume } from './hairVolume';
 import { fitHeadwear } from './headwearShape';
 import { buildOutlineCard } from './outlineCard';
 import { findCoverBounds } from './photoTile';
-import { CELLS_PER_UNIT, createGridProjector, sampleGrid } from './viewGrid';
+import { CELLS_PER_UNIT, sampleGrid } from './viewGrid';
+import { createGridCamera } from './gridCamera';
 
 interface OwnHair {
   mesh: OwnHairMesh;
@@ -36,43 +37,42 @@ function findCoveredEars(
     balances[Number(x > 0)] +=
       sampleGrid(regions.cover, point) - HAIR.coveredEarRatio * sampleGrid(regions.exposed, point);
   });
-  if (Math.abs(camera.yaw) > HAIR.mirrorYawRange[0])
-    balances.fill(balances[Number(camera.yaw < 0)]);
+  if (Math.abs(camera.yaw) > HAIR.mirrorYawRamp[0]) balances.fill(balances[Number(camera.yaw < 0)]);
   return [regions.isDraped || balances[0] > 0, regions.isDraped || balances[1] > 0];
 }
 
 /** Builds the person's hair and headwear as one mesh around the bare head. */
 export function buildOwnHair(portrait: FittedPortrait): OwnHair {
   const { camera, parsed } = portrait;
-  const project = createGridProjector(camera);
-  const body = measureBodySurface(portrait, project);
-  const regions = findCoverRegions(portrait, body);
-  if (!regions.hasHair && !regions.hasHeadwear) {
+  const gridCamera = createGridCamera(camera, portrait.head.body.camera);
+  const body = measureBodySurface(portrait, gridCamera.project);
+  const regions = findCoverRegions(parsed.masks, gridCamera, body);
+  if (!regions) {
     return { mesh: NO_OWN_HAIR, texture: createSolidImage([0, 0, 0]), hairColor: null };
   }
-  const context = { camera, project, body, regions };
+  const context = { ...gridCamera, camera, body, regions };
   const bounds = findCoverBounds(context);
   const headwear = fitHeadwear(context, parsed);
   const chart = buildHairChart(context, headwear);
   const outlineDepths = computeOutlineDepths(context);
   const volume = createHairVolume(context, chart, headwear, outlineDepths);
-  const card = buildOutlineCard(context, bounds, outlineDepths);
+  const card = buildOutlineCard(context, headwear, bounds, outlineDepths);
 
   const { minCellSize, cellsPerSide, maxTriangleCount } = HAIR.surface;
-  const cellSize = Math.max(minCellSize, bounds.size / CELLS_PER_UNIT / cellsPerSide);
-  const input = { volume, chart, headwear, bounds, cellSize };
+  let cellSize = Math.max(minCellSize, bounds.size / CELLS_PER_UNIT / cellsPerSide);
+  const shape = { volume, chart, headwear };
   const maxIndexCount = 3 * maxTriangleCount - card.indices.length;
-  let surface = buildHairSurface(context, input);
+  let surface = buildHairSurface(context, shape, bounds, cellSize);
   while (surface.indices.length > maxIndexCount) {
-    input.cellSize *= 1.02 * Math.sqrt(surface.indices.length / maxIndexCount);
-    surface = buildHairSurface(context, input);
+    cellSize *= 1.02 * Math.sqrt(surface.indices.length / maxIndexCount);
+    surface = buildHairSurface(context, shape, bounds, cellSize);
   }
   return {
     mesh: {
-      ...packHairGeometry(card, surface, project, bounds),
+      ...packHairGeometry(card, surface, context.project, bounds),
       hasHeadwear: regions.hasHeadwear,
       coveredEars: findCoveredEars(context, portrait),
     },
-    ...paintHairTexture(context, { ...input, parsed, rowCount: countChartRows(surface) }),
+    ...paintHairTexture(context, { ...shape, bounds, parsed, rowCount: countChartRows(surface) }),
   };
 }

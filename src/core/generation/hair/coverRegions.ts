@@ -1,59 +1,49 @@
-import { smoothstep } from '../../math';
+import { applyRamp } from '../../math';
 import { blurField } from '../../raster/blur';
-import { findComponents } from '../../raster/components';
 import { computeSignedDistances } from '../../raster/signedDistance';
-import type { FittedPortrait } from '../fittedPortrait';
-import { sampleMask } from '../parsing/parsedPhoto';
-import { NO_DEPTH, type BodySurface } from './bodySurface';
+import { sampleMask, type PortraitMasks } from '../parsing/parsedPhoto';
+import type { BodySurface } from './bodySurface';
+import type { GridCamera } from './gridCamera';
 import { HAIR } from './hairParameters';
-import {
-  CELLS_PER_UNIT,
-  getGridPlacement,
-  getViewX,
-  getViewY,
-  GRID_SIZE,
-  measureArea,
-} from './viewGrid';
+import { findHeadwearRegion, type GridMasks, type HeadwearRegion } from './headwearRegion';
+import { selectAnchoredParts } from './selectAnchoredParts';
+import { CELLS_PER_UNIT, getCellX, getCellY, GRID_SIZE, measureArea } from './viewGrid';
 
 const { regions: REGIONS } = HAIR;
 
 /** Fields over the view grid. The cover is the hair and the headwear together. */
-export interface CoverRegions {
+export interface CoverRegions extends HeadwearRegion {
   hair: Float32Array;
-  headwear: Float32Array;
   cover: Float32Array;
   /** The rest of the person, which the cover must not hide. */
   exposed: Float32Array;
   valid: Float32Array;
   /** Signed distances in head space units, positive inside. */
   coverDistances: Float32Array;
+  /** As `coverDistances`, with the cover continued past the picture's edges. */
+  completedDistances: Float32Array;
   exposedDistances: Float32Array;
   backgroundDistances: Float32Array;
   hasHair: boolean;
   hasHeadwear: boolean;
-  /** True for a hood or a headscarf that reaches the shoulders. */
-  isDraped: boolean;
 }
 
-const getCellX = (cell: number): number => getViewX(cell % GRID_SIZE);
-const getCellY = (cell: number): number => getViewY((cell / GRID_SIZE) | 0);
+const createGridField = (): Float32Array => new Float32Array(GRID_SIZE ** 2);
 
-function mapCells(computeValue: (cell: number) => number): Float32Array {
-  const field = new Float32Array(GRID_SIZE ** 2);
-  for (let cell = 0; cell < field.length; cell++) field[cell] = computeValue(cell);
-  return field;
-}
-
-function resampleMask({ camera }: FittedPortrait, mask: Float32Array): Float32Array {
-  const { origin, axisX } = getGridPlacement(camera);
-  const field = new Float32Array(GRID_SIZE ** 2);
+function resampleMasks(masks: PortraitMasks, { locateInPhoto }: GridCamera): GridMasks {
+  const [hair, clothes, accessory, person, valid] = Array.from({ length: 5 }, createGridField);
   for (let row = 0, cell = 0; row < GRID_SIZE; row++) {
     for (let column = 0; column < GRID_SIZE; column++, cell++) {
-      const x = origin.x + axisX.x * column - axisX.y * row;
-      field[cell] = sampleMask(mask, x, origin.y + axisX.y * column + axisX.x * row);
+      const { x, y } = locateInPhoto(column, row);
+      valid[cell] = sampleMask(masks.valid, x, y);
+      person[cell] = sampleMask(masks.person, x, y);
+      if (person[cell] < 0.01) continue;
+      hair[cell] = sampleMask(masks.hair, x, y);
+      clothes[cell] = sampleMask(masks.clothes, x, y);
+      accessory[cell] = sampleMask(masks.accessory, x, y);
     }
   }
-  return field;
+  return { hair, clothes, accessory, person, valid };
 }
 
 function measureDistances(field: Float32Array): Float32Array {
@@ -62,91 +52,65 @@ function measureDistances(field: Float32Array): Float32Array {
   return distances;
 }
 
-/** Returns `field` on and near those components of `cores` that have `minArea` and an anchor. */
-function selectAnchoredParts(
-  field: Float32Array,
-  cores: Float32Array,
-  threshold: number,
-  minArea: number,
-  isAnchor: (cell: number) => boolean,
-): Float32Array {
-  const selection = new Float32Array(field.length);
-  for (const { cells } of findComponents(cores, threshold)) {
-    if (cells.filter(isAnchor).length < minArea * CELLS_PER_UNIT ** 2) continue;
-    for (const cell of cells) selection[cell] = 1;
-  }
-  const proximity = blurField(selection, REGIONS.edgeRadius);
-  for (let cell = 0; cell < field.length; cell++) {
-    selection[cell] = field[cell] * Math.min(1, 20 * proximity[cell]);
-  }
-  return selection;
+/** Hair that lies only on the lower face is a beard, and hair that is apart is someone else's. */
+function selectOwnHair({ hair }: GridMasks, { lowerFace }: BodySurface): Float32Array {
+  const { headHalfWidth, neckHalfWidth, neckY } = REGIONS.hairAnchor;
+  return selectAnchoredParts(hair, {
+    cores: hair,
+    threshold: REGIONS.hairThreshold,
+    minAnchorArea: REGIONS.minHairAnchorArea,
+    isAnchor: (cell) =>
+      lowerFace[cell] < 0.5 &&
+      Math.abs(getCellX(cell)) < (getCellY(cell) > neckY ? headHalfWidth : neckHalfWidth),
+  });
 }
 
-/** Returns the cloth that lies on the crown. Spectacles, masks and headphones are too thin or low. */
-function findHeadwear(
-  clothes: Float32Array,
-  accessory: Float32Array,
-  { lowerFace }: BodySurface,
-): Pick<CoverRegions, 'headwear' | 'isDraped'> {
-  const selectCloth = (clothesMinY: number, accessoryMinY: number, fade: number): Float32Array => {
-    const cloth = mapCells((cell) => {
-      if (clothes[cell] + accessory[cell] < 0.01) return 0;
-      const y = getCellY(cell);
-      return (
-        clothes[cell] * smoothstep(clothesMinY - fade, clothesMinY + fade, y) +
-        accessory[cell] *
-          smoothstep(accessoryMinY - fade, accessoryMinY + fade, y) *
-          (1 - lowerFace[cell])
-      );
-    });
-    const isOnCrown = (cell: number): boolean =>
-      Math.abs(getCellX(cell)) < REGIONS.crown.halfWidth && getCellY(cell) > REGIONS.crown.minY;
-    const cores = blurField(cloth, REGIONS.clothErosionRadius);
-    return selectAnchoredParts(cloth, cores, 0.8, REGIONS.minCrownClothArea, isOnCrown);
-  };
-  const drape = selectCloth(REGIONS.drapeMinY, REGIONS.drapeMinY, REGIONS.drapeFade);
-  if (!drape.some((value) => value > 0.5)) return { headwear: drape, isDraped: false };
-  const isDraped = [
-    [-2, 0],
-    [0, 2],
-  ].every((xRange) =>
-    REGIONS.drapeTestYs.every(
-      (y) => measureArea(drape, xRange, [y - 0.25, y]) > REGIONS.minDrapeArea,
-    ),
+/** Returns `cover` with a rounded continuation wherever the picture cuts it off. */
+function completeCover(cover: Float32Array, valid: Float32Array): Float32Array {
+  const [coverShares, validShares] = [cover, valid].map((field) =>
+    blurField(field, REGIONS.completionRadius, 2),
   );
-  return {
-    headwear: isDraped ? drape : selectCloth(REGIONS.hatClothesMinY, REGIONS.hatMinY, 0.05),
-    isDraped,
-  };
-}
-
-export function findCoverRegions(portrait: FittedPortrait, body: BodySurface): CoverRegions {
-  const { masks } = portrait.parsed;
-  const [allHair, clothes, accessory, person, valid] = (
-    ['hair', 'clothes', 'accessory', 'person', 'valid'] as const
-  ).map((name) => resampleMask(portrait, masks[name]));
-  const { headwear, isDraped } = findHeadwear(clothes, accessory, body);
-  // Hair that lies only on the lower face is a beard, and hair that is apart is someone else's.
-  const hair = selectAnchoredParts(
-    allHair,
-    allHair,
-    0.4,
-    REGIONS.minHairArea,
-    (cell) =>
-      body.lowerFace[cell] < 0.5 &&
-      Math.abs(getCellX(cell)) < REGIONS.maxHairAnchorX &&
-      (body.depths[cell] === NO_DEPTH || getCellY(cell) > REGIONS.hatMinY),
-  );
-  const cover = mapCells((cell) => Math.min(1, hair[cell] + headwear[cell]));
-  // Bands, clips and headphones in the hair are part of it.
-  const surroundings = blurField(cover, REGIONS.ornamentRadius);
   for (let cell = 0; cell < cover.length; cell++) {
-    if (accessory[cell] < 0.01 || body.lowerFace[cell] > 0) continue;
-    const ornament = accessory[cell] * smoothstep(0.25, 0.4, surroundings[cell]);
-    cover[cell] = Math.min(1, Math.max(cover[cell], hair[cell] + ornament));
+    const estimate = coverShares[cell] / (validShares[cell] + REGIONS.completionDamping);
+    coverShares[cell] = cover[cell] + (1 - valid[cell]) * estimate;
   }
-  const exposed = mapCells((cell) => Math.max(0, person[cell] - cover[cell]));
-  const measureHeadArea = (field: Float32Array): number => measureArea(field, [-2, 2], [-2, 2.5]);
+  return coverShares;
+}
+
+/** Returns null for a bare head. */
+export function findCoverRegions(
+  portraitMasks: PortraitMasks,
+  camera: GridCamera,
+  body: BodySurface,
+): CoverRegions | null {
+  const masks = resampleMasks(portraitMasks, camera);
+  const { clothes, accessory, person, valid } = masks;
+  const { headwear, isDraped } = findHeadwearRegion(masks, body);
+  const hair = selectOwnHair(masks, body);
+  const hasHeadwear = headwear.some((value) => value > 0.5);
+  // The dark outline of a bald crown is often misclassified as a thin strip of hair.
+  const hasHair = REGIONS.hairTests.some(
+    ({ yRange, minArea }) => measureArea(hair, [-2, 2], yRange) > minArea,
+  );
+  if (!hasHair && !hasHeadwear) return null;
+
+  const surroundings = blurField(hair, REGIONS.ornamentRadius);
+  const [cover, exposed, background] = Array.from({ length: 3 }, createGridField);
+  for (let cell = 0; cell < cover.length; cell++) {
+    let value = hair[cell] + headwear[cell];
+    if (surroundings[cell] > 0.001 && body.lowerFace[cell] === 0) {
+      // Bands and clips belong to the hair, as does hair that is misclassified as cloth.
+      const ornament =
+        getCellY(cell) > HAIR.browY
+          ? (accessory[cell] + clothes[cell]) *
+            applyRamp(REGIONS.upperOrnamentRamp, surroundings[cell])
+          : accessory[cell] * applyRamp(REGIONS.lowerOrnamentRamp, surroundings[cell]);
+      value = Math.max(value, hair[cell] + ornament);
+    }
+    cover[cell] = Math.min(1, value);
+    exposed[cell] = Math.max(0, person[cell] - value);
+    background[cell] = valid[cell] - person[cell];
+  }
   return {
     hair,
     headwear,
@@ -154,10 +118,11 @@ export function findCoverRegions(portrait: FittedPortrait, body: BodySurface): C
     exposed,
     valid,
     coverDistances: measureDistances(cover),
+    completedDistances: measureDistances(completeCover(cover, valid)),
     exposedDistances: measureDistances(exposed),
-    backgroundDistances: measureDistances(mapCells((cell) => valid[cell] - person[cell])),
-    hasHair: measureHeadArea(hair) > REGIONS.maxBaldHairArea,
-    hasHeadwear: measureHeadArea(headwear) > REGIONS.minCrownClothArea,
+    backgroundDistances: measureDistances(background),
+    hasHair,
+    hasHeadwear,
     isDraped,
   };
 }

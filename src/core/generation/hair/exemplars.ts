@@ -1,13 +1,14 @@
 import type { Rgb } from '../../../types/model';
 import { clamp } from '../../math';
 import { HAIR_TILE_SIZE } from '../../mesh/ownHairMesh';
+import { sampleField } from '../../raster/field';
 import { computeLuma } from '../../raster/image';
 import { computeMean } from '../../raster/profile';
 import { computeSignedDistances } from '../../raster/signedDistance';
 import { computeQuantile } from '../../statistics';
 import { HAIR } from './hairParameters';
 import type { CoverBounds } from './photoTile';
-import { CELLS_PER_UNIT, getViewX, getViewY, GRID_SIZE } from './viewGrid';
+import { CELLS_PER_UNIT, getCellX, getCellY, GRID_SIZE } from './viewGrid';
 
 const { quilt: QUILT } = HAIR;
 const TAP_RADIUS = 5;
@@ -23,31 +24,38 @@ export interface Exemplar {
   luma: number;
   /** Standard deviation of the green channel. */
   contrast: number;
-  /** Direction of the strands or the folds in the tile, in radians. */
+  /** Direction of the strands in the tile, in radians. */
   angle: number;
   /** 1 for parallel strands, and 0 for a texture without a direction. */
   coherence: number;
+  /** How far the material continues to both sides along `angle`, in head space units. */
+  halfLength: number;
 }
 
 export interface Material {
+  kind: 'hair' | 'cloth';
   exemplars: Exemplar[];
+  /** Small discs from all over the material, which give its local colour. */
+  swatches: Exemplar[];
   /** Of every exemplar, in head space units. */
   radius: number;
   color: Rgb;
-  coherence: number;
 }
 
-/** Measures the mean colour and the structure tensor around a texel. */
-function measureDisc(
-  colors: Int32Array,
-  texelX: number,
-  texelY: number,
-  radius: number,
-): Omit<Exemplar, 'x' | 'y'> {
+interface TileView {
+  colors: Int32Array;
+  bounds: CoverBounds;
+}
+
+/** Measures the mean colour and the structure tensor within `radius` of a cell of the view grid. */
+function measureDisc({ colors, bounds }: TileView, cell: number, radius: number): Exemplar {
+  const texelsPerCell = HAIR_TILE_SIZE / bounds.size;
+  const texelX = ((cell % GRID_SIZE) - bounds.left) * texelsPerCell;
+  const texelY = (Math.floor(cell / GRID_SIZE) - bounds.top) * texelsPerCell;
   const color: Rgb = [0, 0, 0];
   let [xx, xy, yy, squaredGreen] = [0, 0, 0, 0];
   const tapWeight = 1 / (2 * TAP_RADIUS + 1) ** 2;
-  const spacing = (0.75 * radius) / TAP_RADIUS;
+  const spacing = (Math.SQRT1_2 * radius * CELLS_PER_UNIT * texelsPerCell) / TAP_RADIUS;
   const readGreen = (texel: number): number => (colors[texel] >> 8) & 255;
   for (let tapY = -TAP_RADIUS; tapY <= TAP_RADIUS; tapY++) {
     const start = (clamp(texelY + tapY * spacing, 2, HAIR_TILE_SIZE - 3) | 0) * HAIR_TILE_SIZE;
@@ -56,7 +64,7 @@ function measureDisc(
       for (let channel = 0; channel < 3; channel++) {
         color[channel] += ((colors[texel] >> (8 * channel)) & 255) * tapWeight;
       }
-      squaredGreen += readGreen(texel) ** 2 * tapWeight;
+      squaredGreen += readGreen(texel) * readGreen(texel) * tapWeight;
       const slopeX = readGreen(texel + 2) - readGreen(texel - 2);
       const slopeY = readGreen(texel + 2 * HAIR_TILE_SIZE) - readGreen(texel - 2 * HAIR_TILE_SIZE);
       xx += slopeX * slopeX;
@@ -67,67 +75,102 @@ function measureDisc(
   return {
     texelX,
     texelY,
+    x: getCellX(cell),
+    y: getCellY(cell),
     color,
     luma: computeLuma(...color),
     contrast: Math.sqrt(Math.max(0, squaredGreen - color[1] ** 2)),
-    angle: Math.atan2(2 * xy, xx - yy) / 2 + Math.PI / 2,
+    angle: Math.atan2(2 * xy, xx - yy + QUILT.verticalBias * (xx + yy)) / 2 + Math.PI / 2,
     coherence: Math.hypot(2 * xy, xx - yy) / (xx + yy + 1),
+    halfLength: radius,
   };
 }
 
-/** Returns typical discs of the part of the tile `colors` that `mask` selects in the view grid. */
-export function findMaterial(
-  mask: Float32Array,
-  colors: Int32Array,
-  bounds: CoverBounds,
-): Material | null {
-  const distances = computeSignedDistances(mask);
-  const innerCells: number[] = [];
-  for (let cell = 0; cell < distances.length; cell++)
-    if (distances[cell] > 0) innerCells.push(cell);
-  if (innerCells.length === 0) return null;
-  const minDistance = Math.min(
-    QUILT.maxRadius * CELLS_PER_UNIT,
-    computeQuantile(
-      innerCells.map((cell) => distances[cell]),
-      QUILT.radiusQuantile,
-    ),
-  );
-  const radius = Math.max(QUILT.minRadius, (0.9 * minDistance) / CELLS_PER_UNIT);
-  const cells = innerCells.filter((cell) => distances[cell] >= minDistance);
-  const texelsPerCell = HAIR_TILE_SIZE / bounds.size;
-  const count = Math.min(cells.length, QUILT.exemplarCount);
-  const candidates = Array.from({ length: count }, (_, index): Exemplar => {
-    const cell = cells[Math.floor((index * cells.length) / count)];
-    const [column, row] = [cell % GRID_SIZE, Math.floor(cell / GRID_SIZE)];
-    const disc = measureDisc(
-      colors,
-      (column - bounds.left) * texelsPerCell,
-      (row - bounds.top) * texelsPerCell,
-      radius * CELLS_PER_UNIT * texelsPerCell,
-    );
-    return { ...disc, x: getViewX(column), y: getViewY(row) };
-  });
+/** Returns the half length of the longest ellipse along the strands that stays in the material. */
+function measureStrandLength(
+  distances: Float32Array,
+  cell: number,
+  { angle, halfLength: radius }: Exemplar,
+): number {
+  const fitsAt = (offset: number): boolean =>
+    sampleField(
+      distances,
+      GRID_SIZE,
+      (cell % GRID_SIZE) + offset * CELLS_PER_UNIT * Math.cos(angle),
+      Math.floor(cell / GRID_SIZE) + offset * CELLS_PER_UNIT * Math.sin(angle),
+    ) >
+    (radius * CELLS_PER_UNIT) / 2;
+  let length = radius;
+  while (length < QUILT.maxAspect * radius && fitsAt(length) && fitsAt(-length))
+    length += radius / 4;
+  return length;
+}
 
-  // A parting, a logo, a highlight or a gap differs from the median in luma or in contrast.
+function selectEvenly(cells: number[], maxCount: number): number[] {
+  const count = Math.min(cells.length, maxCount);
+  return Array.from(
+    { length: count },
+    (_, index) => cells[Math.floor((index * cells.length) / count)],
+  );
+}
+
+/** A parting, a logo, a highlight or a gap differs from the rest in luma or in contrast. */
+function selectTypical(candidates: Exemplar[]): Exemplar[] {
   const [luma, contrast] = (['luma', 'contrast'] as const).map((name) =>
     computeQuantile(
       candidates.map((candidate) => candidate[name]),
-      0.5,
+      QUILT.typicalQuantile,
     ),
   );
   const measureDeviation = (candidate: Exemplar): number =>
-    Math.abs(Math.log((candidate.luma + 8) / (luma + 8))) +
-    Math.abs(Math.log((candidate.contrast + 2) / (contrast + 2)));
-  const exemplars = candidates
+    Math.abs(Math.log((candidate.luma + QUILT.noiseLevel) / (luma + QUILT.noiseLevel))) +
+    Math.abs(Math.log((candidate.contrast + QUILT.noiseLevel) / (contrast + QUILT.noiseLevel))) -
+    QUILT.lengthPreference * Math.log(candidate.halfLength);
+  return candidates
     .sort((first, second) => measureDeviation(first) - measureDeviation(second))
-    .slice(0, Math.ceil(QUILT.typicalRatio * count));
-  return {
-    exemplars,
-    radius,
-    color: [0, 1, 2].map((channel) =>
-      computeMean(exemplars.map(({ color }) => color[channel])),
-    ) as Rgb,
-    coherence: computeMean(exemplars.map(({ coherence }) => coherence)),
-  };
+    .slice(0, Math.ceil(QUILT.typicalRatio * candidates.length));
+}
+
+/** Returns samples of the part of the photo tile that `mask` selects in the view grid. */
+export function findMaterial(
+  kind: Material['kind'],
+  mask: Float32Array,
+  tile: TileView,
+): Material | null {
+  const distances = computeSignedDistances(mask);
+  const cells: number[] = [];
+  for (let cell = 0; cell < distances.length; cell++) if (distances[cell] > 0) cells.push(cell);
+  if (cells.length === 0) return null;
+  const cellDistances = cells.map((cell) => distances[cell]);
+  const minDistance = Math.min(
+    QUILT.maxRadius * CELLS_PER_UNIT,
+    computeQuantile(cellDistances, QUILT.radiusQuantile),
+  );
+  const radius = Math.max(QUILT.minRadius, (minDistance - 1) / CELLS_PER_UNIT);
+  const selectCells = (distance: number): number[] =>
+    selectEvenly(
+      cells.filter((cell) => distances[cell] >= distance),
+      QUILT.exemplarCount,
+    );
+
+  const candidates = selectCells(minDistance).map((cell) => {
+    const disc = measureDisc(tile, cell, radius);
+    // Ribs, folds and patterns of cloth keep the direction that they have in the photo.
+    return kind === 'cloth'
+      ? { ...disc, angle: Math.PI / 2, coherence: 0 }
+      : { ...disc, halfLength: measureStrandLength(distances, cell, disc) };
+  });
+  const discs = selectCells(Math.min(minDistance, QUILT.minRadius * CELLS_PER_UNIT)).map((cell) =>
+    measureDisc(tile, cell, QUILT.minRadius),
+  );
+  // Rim light, and scalp that shows through, make the visible hair brighter than the rest.
+  const maxLuma = computeQuantile(
+    discs.map(({ luma }) => luma),
+    QUILT.maxLumaQuantiles[kind],
+  );
+  const swatches = discs.filter(({ luma }) => luma <= maxLuma);
+  const color = [0, 1, 2].map((channel) =>
+    computeMean(swatches.map((swatch) => swatch.color[channel])),
+  ) as Rgb;
+  return { kind, exemplars: selectTypical(candidates), swatches, radius, color };
 }

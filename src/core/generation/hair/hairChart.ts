@@ -1,19 +1,11 @@
-import { lerp, smoothstep } from '../../math';
-import {
-  CHART_SIZE,
-  EQUATOR_ROW,
-  getChartAzimuth,
-  getChartColumn,
-  getChartPoint,
-  getChartRow,
-} from '../../mesh/headChart';
+import { applyRamp, lerp, smoothstep } from '../../math';
+import { CHART_SIZE, EQUATOR_ROW, getChartAzimuth, getChartPoint } from '../../mesh/headChart';
 import { blurField } from '../../raster/blur';
-import { sampleField } from '../../raster/field';
 import { computeMean, sampleProfile, smoothProfile } from '../../raster/profile';
 import { HAIR_ROW_COUNT } from './bodySurface';
 import type { HairContext } from './hairContext';
 import { HAIR } from './hairParameters';
-import type { HeadwearShape } from './headwearShape';
+import { measureClothHeight, type HeadwearShape } from './headwearShape';
 import { measureOutline, type OutlineProfile } from './outlineProfile';
 
 const { chart: CHART } = HAIR;
@@ -24,11 +16,6 @@ export interface HairChart {
   radii: Float32Array;
   /** The expected opacity of the cover on skin that the photo does not show. */
   coverages: Float32Array;
-}
-
-export function sampleHairChart(field: Float32Array, x: number, y: number, z: number): number {
-  const row = getChartRow(Math.sqrt(x * x + z * z), y);
-  return sampleField(field, Math.sqrt(field.length), getChartColumn(Math.atan2(x, z)), row);
 }
 
 function blendProfiles(
@@ -73,7 +60,7 @@ function inferBack(
 function listMeridians(context: HairContext): OutlineProfile[] {
   const nearSide = context.camera.yaw > 0 ? -1 : 1;
   const [near, far] = [nearSide, -nearSide].map((side) => measureOutline(context, side));
-  const turnWeight = smoothstep(...HAIR.mirrorYawRange, Math.abs(context.camera.yaw));
+  const turnWeight = applyRamp(HAIR.mirrorYawRamp, Math.abs(context.camera.yaw));
   const back = inferBack(context, [near, far], blendProfiles(far, near, 0.5 + turnWeight / 2, 0));
   return [
     { ...back, azimuth: -Math.PI },
@@ -89,6 +76,8 @@ function listMeridians(context: HairContext): OutlineProfile[] {
 export function buildHairChart(context: HairContext, headwear: HeadwearShape | null): HairChart {
   const { body, regions } = context;
   const meridians = listMeridians(context);
+  const crownDensity = computeMean(meridians[0].densities.slice(0, CHART.fade.crownRowCount));
+  const crownWeight = applyRamp(CHART.densityRamp, crownDensity);
   const radii = new Float32Array(HAIR_ROW_COUNT ** 2);
   const coverages = new Float32Array(radii.length);
   for (let column = 0; column < CHART_SIZE; column++) {
@@ -110,7 +99,7 @@ export function buildHairChart(context: HairContext, headwear: HeadwearShape | n
       const skinRadius = body.skullRadii[Math.min(row, CHART_SIZE - 1) * CHART_SIZE + column];
       const baseRadius = body.skullRadii[Math.min(row, EQUATOR_ROW) * CHART_SIZE + column];
       const { y, z } = getChartPoint(column, row, skinRadius);
-      const clothHeight = headwear ? headwear.measureHeight(y, z) : -1;
+      const clothHeight = measureClothHeight(headwear, y, z);
       const scalpWeight = regions.hasHair
         ? smoothstep(-1, 1, (y - hairlineY) / CHART.hairlineFade)
         : 0;
@@ -125,7 +114,10 @@ export function buildHairChart(context: HairContext, headwear: HeadwearShape | n
         radii[cell] = Math.max(radii[cell], skinRadius + sideThickness * napeWeight);
       }
       coverages[cell] = Math.max(
-        scalpWeight * smoothstep(...CHART.densityRange, density),
+        scalpWeight * applyRamp(CHART.densityRamp, density),
+        scalpWeight *
+          crownWeight *
+          lerp(...CHART.fade.opacities, applyRamp(CHART.fade.yRamp, y + backWeight / 2)),
         smoothstep(-0.05, 0.05, clothHeight),
       );
       // The blur reads past the last column.

@@ -1,12 +1,11 @@
 import type { PhotoCamera } from '../camera/photoCamera';
 import type { BodySurface } from './bodySurface';
 import type { CoverRegions } from './coverRegions';
-import type { GridProjector } from './viewGrid';
+import type { GridCamera } from './gridCamera';
 
 /** The measurements that every step of the hair stage reads. */
-export interface HairContext {
+export interface HairContext extends GridCamera {
   camera: PhotoCamera;
-  project: GridProjector;
   body: BodySurface;
   regions: CoverRegions;
 }

@@ -1,14 +1,17 @@
 import { clamp } from '../../math';
 import { getChartRow } from '../../mesh/headChart';
-import type { OwnHairMesh } from '../../mesh/ownHairMesh';
+import { MAX_HAIR_SHADE, type OwnHairMesh } from '../../mesh/ownHairMesh';
 import type { CoverBounds } from './photoTile';
 import { getQuiltUv } from './quiltTile';
-import type { GridProjector } from './viewGrid';
+import type { GridCamera } from './gridCamera';
+import type { Point3 } from '../shape/controls';
+
+const AXES = ['x', 'y', 'z'] as const;
 
 /** One vertex of `OwnHairMesh`, which describes the weights. */
 export interface HairVertex {
-  position: number[];
-  normal: number[];
+  position: Point3;
+  normal: Point3;
   photoFacing: number;
   coverage: number;
   matteWeight: number;
@@ -24,7 +27,7 @@ export interface HairGeometry {
 
 /** Returns the number of chart rows that the triangles of `surface` span. */
 export function countChartRows({ vertices, indices }: HairGeometry): number {
-  const minY = indices.reduce((y, index) => Math.min(y, vertices[index].position[1]), 0);
+  const minY = indices.reduce((y, index) => Math.min(y, vertices[index].position.y), 0);
   return getChartRow(1, minY) + 1;
 }
 
@@ -32,7 +35,7 @@ export function countChartRows({ vertices, indices }: HairGeometry): number {
 export function packHairGeometry(
   card: HairGeometry,
   surface: HairGeometry,
-  project: GridProjector,
+  project: GridCamera['project'],
   { left, top, size }: CoverBounds,
 ): Omit<OwnHairMesh, 'hasHeadwear' | 'coveredEars'> {
   const usedVertices: HairVertex[] = [];
@@ -62,12 +65,12 @@ export function packHairGeometry(
         array[index * ratios.length + offset] = Math.round(maxValue * clamp(ratio, 0, 1));
       });
     };
-    const [x, y, z] = vertex.position;
+    const { x, y, z } = vertex.position;
     const { column, row } = project(x, y, z);
-    for (let axis = 0; axis < 3; axis++) {
-      mesh.hairPositions[3 * index + axis] = vertex.position[axis];
-      mesh.hairNormals[3 * index + axis] = Math.round(127 * vertex.normal[axis]);
-    }
+    AXES.forEach((axis, offset) => {
+      mesh.hairPositions[3 * index + offset] = vertex.position[axis];
+      mesh.hairNormals[3 * index + offset] = Math.round(127 * vertex.normal[axis]);
+    });
     writeRatios(mesh.hairUvs, [
       ...getQuiltUv(rowCount, x, y, z),
       (column - left) / size,
@@ -79,7 +82,7 @@ export function packHairGeometry(
       vertex.matteWeight,
       vertex.edgeSoftness,
     ]);
-    writeRatios(mesh.hairMaterialWeights, [vertex.shade, vertex.hairWeight]);
+    writeRatios(mesh.hairMaterialWeights, [vertex.shade / MAX_HAIR_SHADE, vertex.hairWeight]);
   });
   return mesh;
 }

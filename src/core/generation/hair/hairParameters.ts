@@ -1,9 +1,9 @@
-/** The two edges of a `smoothstep`. */
-const range = (start: number, end: number): [number, number] => [start, end];
+const createPair = (start: number, end: number): [number, number] => [start, end];
 
 /**
  * Lengths and heights are in head space units (decimetres), areas in their squares, angles in
- * radians and radii of filters in cells of the view grid. Rows are those of the head chart.
+ * radians and radii of filters in cells of the view grid. Rows are those of the head chart. A ramp
+ * is the two edges of a smooth step.
  */
 export const HAIR = {
   browY: 0.25,
@@ -12,29 +12,62 @@ export const HAIR = {
   /** Height of the shortest hair above the skin. */
   skinClearance: 0.02,
   /** Yaw over which the far side changes from its own outline to the near side's mirror image. */
-  mirrorYawRange: range(0.12, 0.35),
+  mirrorYawRamp: createPair(0.12, 0.35),
   /** An ear is covered if this many times more of it lies under the cover than is exposed. */
   coveredEarRatio: 2.5,
+
+  /** Heights over which hair changes from following the head to following the body in the photo. */
+  bodyYRamp: createPair(-1, -2),
+  /** Heights above the lower edge of headwear over which hair changes to cloth. */
+  clothEdgeRamp: createPair(-0.05, 0.05),
 
   regions: {
     crown: { halfWidth: 0.7, minY: 0.5 },
     minCrownClothArea: 0.04,
     clothErosionRadius: 2,
-    /** Reach of a region's soft edge past its core. */
-    edgeRadius: 6,
-    ornamentRadius: 8,
-    /** A hood or a headscarf fades into the torso's clothes at this height. */
-    drapeMinY: -1.85,
-    drapeFade: 0.3,
-    /** A drape has `minDrapeArea` on each side in the quarter unit under each of these heights. */
-    drapeTestYs: [0.5, -0.45],
-    minDrapeArea: 0.015,
+    clothThreshold: 0.8,
     /** Lowest cloth of a hat that the model labels as clothes, and as an accessory. */
     hatClothesMinY: -0.3,
     hatMinY: -1.1,
-    minHairArea: 0.004,
-    maxHairAnchorX: 1.1,
-    maxBaldHairArea: 0.04,
+    hairThreshold: 0.4,
+    minHairAnchorArea: 0.004,
+    hairAnchor: { headHalfWidth: 1.1, neckHalfWidth: 0.75, neckY: -0.3 },
+    /** A head has hair if it has enough anywhere, or above the ears. */
+    hairTests: [
+      { yRange: [-2, 2.5], minArea: 0.12 },
+      { yRange: [-0.3, 0.4], minArea: 0.025 },
+    ],
+    /** Reach of a region's soft edge past its core. */
+    edgeRadius: 6,
+    /** The share of hair within `ornamentRadius` over which cloth joins it, above and below the brows. */
+    ornamentRadius: 14,
+    upperOrnamentRamp: createPair(0.01, 0.04),
+    lowerOrnamentRamp: createPair(0.25, 0.4),
+    /** Together these continue a wide cover by about 0.3 past the picture's edge. */
+    completionRadius: 8,
+    completionDamping: 0.03,
+  },
+
+  drape: {
+    /** Degrees from the crown. Cloth must border `minBorderRatio` of each. */
+    sectors: [
+      [-130, -95],
+      [-95, -45],
+      [-45, 45],
+      [45, 95],
+      [95, 130],
+    ],
+    rayStepDegrees: 5,
+    rayRadii: createPair(0.5, 1.45),
+    minBorderRatio: 0.55,
+    upperHead: { xRange: [-1.5, 1.5], yRange: [0.25, 2] },
+    throat: { xRange: [-0.3, 0.3], yRange: [-1.55, -1.3] },
+    minThroatArea: 0.1,
+    faceHalfWidth: 0.55,
+    /** The drape fades into the torso's clothes. The hem rises per squared unit of X. */
+    hemYRamp: createPair(-2.3, -1.8),
+    hemCurvature: 0.15,
+    edgeY: -4,
   },
 
   outline: {
@@ -56,11 +89,13 @@ export const HAIR = {
     /** An average hairline every 10° from the forehead to the nape. */
     // prettier-ignore
     hairlineYs: [
-      0.74, 0.74, 0.74, 0.72, 0.62, 0.44, 0.2, -0.1, 0.02, 0.08, 0.04, -0.16, -0.4, -0.54, -0.62,
-      -0.66, -0.68, -0.68, -0.68,
+      0.74, 0.74, 0.74, 0.72, 0.62, 0.44, 0.2, -0.1, 0.02, 0.08, 0.04, -0.16, -0.36, -0.5, -0.57,
+      -0.6, -0.62, -0.62, -0.62,
     ],
     hairlineFade: 0.16,
-    densityRange: range(0.15, 0.6),
+    /** Under a full crown, sides that look bare are a fade with this opacity, from its top down. */
+    fade: { crownRowCount: 12, yRamp: createPair(-0.6, 0.75), opacities: createPair(0.36, 0.8) },
+    densityRamp: createPair(0.15, 0.6),
     maxNapeThickness: 0.45,
     napeTaperHeight: 0.6,
     /** Hair at the back bridges this many rows in which the ears hide it. */
@@ -77,14 +112,14 @@ export const HAIR = {
     /** Hair that exposed skin hides ends at this depth, behind the ears. */
     hiddenDepth: -0.25,
     /** Heights over which hair comes to lie on the torso. */
-    hangingYRange: range(-1, -1.4),
+    hangingYRamp: createPair(-1, -1.4),
     torsoClearance: 0.06,
     /** The cover rises from the skin towards `maxRise`, and has half of it at `halfRiseDistance`. */
     maxRise: 0.5,
     halfRiseDistance: 0.35,
     recessSlope: 5,
     /** Radius of curvature of buns, puffs and locks at their outline. */
-    inflationRadius: 0.25,
+    inflationRadius: 0.33,
     outlineInset: 0.015,
     blendRadius: 0.08,
     /** Beyond this distance from the surface, a bound replaces the exact value. */
@@ -96,52 +131,100 @@ export const HAIR = {
   },
 
   headwear: {
-    edgeRowRange: range(8, 40),
-    minBrimHalfWidth: 1.25,
-    minBrimY: -0.3,
-    maxBrimSine: 0.7,
-    /** At least half the diagonal of a cell of the surface. */
-    plateHalfThickness: 0.06,
+    edgeRows: createPair(8, 34),
+    extremeBand: 0.06,
+    /** The lower edge above the ears is this quantile of the heights of the cloth at the sides. */
+    sideMinX: 0.6,
+    sideQuantile: 0.06,
+    maxEdgeY: 0.45,
+    maxEdgeSlope: 0.6,
+    napeY: -0.65,
+  },
+
+  brim: {
+    minHalfWidth: 1.25,
+    maxSideRise: 0.3,
+    slopeLimits: createPair(-0.5, 1),
+    lengthRatio: 1.1,
+    /** Height above the edge on the forehead. */
+    lift: 0.05,
+    halfThickness: 0.018,
+    faceOverlap: 0.03,
+    minSpokeRatio: 0.5,
+    spokeCount: 48,
+    ringCount: 9,
+  },
+
+  peak: {
+    length: 0.7,
+    shape: { halfWidth: 0.9, curvature: 0.35 },
+    edgeSlope: 0.3,
+    minRootY: 0.45,
+    /** A front edge above this height belongs to a peak that is seen from below. */
+    minRaisedY: 0.62,
+    /** From `minYaw`, a peak extends further to the facing side by `minOverhang`. */
+    minYaw: 0.17,
+    minOverhang: 0.22,
+    /** A peak shades the forehead to under this ratio of the cheeks' luma. */
+    maxLightRatio: 0.68,
+    foreheadSamples: { xs: [-0.08, 0, 0.08], drop: 0.16 },
     cheekSamples: { xs: [-0.42, -0.32, 0.32, 0.42], y: -0.35, z: 0.85 },
-    peak: {
-      tipZ: 1.65,
-      minRootY: 0.5,
-      halfWidth: 0.82,
-      curvature: 0.4,
-      /** A camera that is lower than this sees a peak from below. */
-      minPitch: 0.2,
-      /** A peak shades the forehead to under this ratio of the cheeks' luma. */
-      maxLightRatio: 0.55,
-    },
   },
 
   surface: {
     minCellSize: 0.07,
     cellsPerSide: 44,
     maxTriangleCount: 12_000,
-    minHalfWidth: 1.1,
-    minTopY: 1.9,
-    napeY: -1.1,
-    torsoY: -1.7,
-    /** Distance behind the nearest surface over which a vertex becomes visible. */
-    occlusionDepthRange: range(0.3, 0.12),
-    /** Cosines over which the photo replaces the average hairline. */
-    seenFacingRange: range(0.15, 0.4),
-    /** Heights above the skin over which the cover becomes opaque. */
-    opaqueHeightRange: range(0.05, 0.1),
-    /** Distance in front of the skin over which the photo's matte comes to cut the surface. */
-    matteGapRange: range(0.6, 0.35),
+    /** The sampled box holds at least this, and the cover's outline with `margin`. */
+    minBox: { halfWidth: 1.3, halfDepth: 1.7, minY: -1.1, maxY: 1.7 },
+    margin: 0.3,
+    /** Taubin's alternating steps smooth without shrinking. */
+    relaxationWeights: [0.55, -0.5, 0.55, -0.5],
+    maxLift: 0.1,
     minCoverage: 0.08,
-    /** Cosines to the viewer under which the surface fades out. */
-    hairSoftness: 0.4,
-    clothSoftness: 0.06,
-    occlusionProbeDistance: 0.15,
-    /** Greatest loss of brightness. */
-    undersideShade: 0.25,
-    occlusionShade: 0.3,
+    /** Triangles are drawn by their distance from a vertical line at the back of the head. */
+    sortOriginZ: -1,
   },
 
-  card: { cellCount: 26, outerDistance: 0.1, innerDistance: 0.2, edgeSoftness: 0.8 },
+  vertex: {
+    /** Distance behind the nearest surface over which a vertex becomes visible. */
+    occlusionDepthRamp: createPair(0.3, 0.12),
+    /** Cosines over which the photo replaces the average hairline. */
+    seenFacingRamp: createPair(0.1, 0.4),
+    mirrorFacingPenalty: 0.15,
+    /** Heights above the skin over which the cover becomes opaque. */
+    opaqueHeightRamp: createPair(0.05, 0.1),
+    faceHalfWidth: 0.6,
+    faceMargin: 0.08,
+    /** The matte cuts what is this near to the skin behind it, and this far inside the outline. */
+    matteGapRamp: createPair(0.6, 0.35),
+    matteInsetRamp: createPair(0.03, 0.1),
+    detailRamp: createPair(-0.08, -0.02),
+    /** The cosine to the viewer under which hair fades out. */
+    hairSoftness: 0.42,
+    /** Changes of brightness. A crease has little free distance, as a ratio of `probeDistance`. */
+    topLight: 0.16,
+    creaseShade: 0.25,
+    creaseRamp: createPair(0.6, -0.2),
+    probeDistance: 0.15,
+    /** A drape's folds fan out from the throat. */
+    folds: {
+      originY: -1.7,
+      originZ: 1.1,
+      frequency: 34,
+      depth: 0.16,
+      yRamp: createPair(0.9, -0.8),
+    },
+  },
+
+  card: {
+    cellCount: 26,
+    outerDistance: 0.1,
+    innerDistance: 0.2,
+    edgeSoftness: 0.8,
+    clothRadius: 8,
+    maxClothProximity: 0.02,
+  },
 
   matte: {
     /** Signed distances from the outline: the furthest wisp and the nearest pure background. */
@@ -163,17 +246,28 @@ export const HAIR = {
     /** The share of a material's area that is too near its edge for an exemplar's centre. */
     radiusQuantile: 0.62,
     exemplarCount: 120,
-    typicalRatio: 0.6,
-    /** Coherence over which patches are stretched to `strandHalfLength`. */
-    coherenceRange: range(0.35, 0.7),
-    strandHalfLength: 0.36,
+    /** The share of the exemplars that is kept: those nearest to a quantile of luma and contrast. */
+    typicalRatio: 0.5,
+    typicalQuantile: 0.45,
+    lengthPreference: 0.4,
+    /** In 8-bit levels. */
+    noiseLevel: 4,
+    maxLumaQuantiles: { hair: 0.75, cloth: 1 },
+    /** Strands with less coherence than this tend to be taken as vertical. */
+    verticalBias: 0.15,
+    maxAspect: 3,
+    /** Coherence over which patches come to be stretched by `maxStretch`. */
+    coherenceRamp: createPair(0.25, 0.6),
+    maxStretch: 2.4,
+    maxHalfLength: 0.8,
     /** Between the centres of patches, in their half extents. */
     spacing: 1.05,
     /** The share of a patch's area that is translucent. */
-    feather: 0.45,
+    feathers: { hair: 0.55, cloth: 0.8 },
     reliefWeight: 0.35,
     /** Exemplars within this distance of a patch's height decide its colour. */
     localityDistance: 0.55,
+    sideWeight: 0.4,
     /** 1 gives every patch the local mean colour; 0 keeps its own. */
     colorMatch: 0.85,
   },

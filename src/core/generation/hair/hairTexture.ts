@@ -6,7 +6,7 @@ import type { ParsedPhoto } from '../parsing/parsedPhoto';
 import { findMaterial } from './exemplars';
 import type { HairChart } from './hairChart';
 import type { HairContext } from './hairContext';
-import type { HeadwearShape } from './headwearShape';
+import { measureClothHeight, type HeadwearShape } from './headwearShape';
 import { cutOutCover, type CoverBounds, type PhotoTile } from './photoTile';
 import { quiltMaterial } from './quiltTile';
 import { CELLS_PER_UNIT } from './viewGrid';
@@ -43,8 +43,8 @@ export function paintHairTexture(
 ): { texture: RgbaImage; hairColor: Rgb | null } {
   const { regions } = context;
   const tile = cutOutCover(context, parsed, bounds);
-  const hair = regions.hasHair ? findMaterial(regions.hair, tile.colors, bounds) : null;
-  const cloth = headwear && findMaterial(regions.headwear, tile.colors, bounds);
+  const hair = regions.hasHair ? findMaterial('hair', regions.hair, { ...tile, bounds }) : null;
+  const cloth = headwear && findMaterial('cloth', regions.headwear, { ...tile, bounds });
   const layout = {
     radii: chart.radii,
     rowCount,
@@ -59,7 +59,7 @@ export function paintHairTexture(
       quilt,
       layout,
       hiddenHair,
-      ({ y, z }) => (headwear?.measureHeight(y, z) ?? 0) < hiddenHair.radius,
+      ({ y, z }) => measureClothHeight(headwear, y, z) < hiddenHair.radius,
     );
   }
   if (cloth) {
@@ -67,7 +67,7 @@ export function paintHairTexture(
       quilt,
       layout,
       cloth,
-      ({ y, z }) => !hiddenHair || headwear.measureHeight(y, z) > cloth.radius / 2,
+      ({ y, z }) => !hiddenHair || measureClothHeight(headwear, y, z) > cloth.radius / 2,
     );
   }
   return { texture: joinTiles(tile, quilt), hairColor: hair?.color ?? null };

@@ -1,4 +1,4 @@
-import { lerp, smoothstep } from '../../math';
+import { applyRamp, lerp, smoothstep } from '../../math';
 import { CHART_SIZE, getChartColumn, getChartRow } from '../../mesh/headChart';
 import type { ImplicitVolume } from '../../mesh/surfaceNets';
 import { blurField } from '../../raster/blur';
@@ -7,7 +7,7 @@ import { HAIR_ROW_COUNT } from './bodySurface';
 import type { HairChart } from './hairChart';
 import type { HairContext } from './hairContext';
 import { HAIR } from './hairParameters';
-import type { HeadwearShape } from './headwearShape';
+import { measureClothHeight, type HeadwearShape } from './headwearShape';
 import { getViewY, GRID_SIZE, sampleGrid } from './viewGrid';
 
 const { volume: VOLUME } = HAIR;
@@ -25,7 +25,7 @@ export function computeOutlineDepths({ body }: HairContext): Float32Array {
     lerp(
       VOLUME.outlineDepth,
       Math.max(VOLUME.outlineDepth, body.depths[cell] + VOLUME.torsoClearance),
-      smoothstep(...VOLUME.hangingYRange, getViewY(row)),
+      applyRamp(VOLUME.hangingYRamp, getViewY(row)),
     ),
   );
   return blurField(depths, 3, 2);
@@ -95,8 +95,7 @@ export function createHairVolume(
   const frontDepths = computeFrontDepths(context);
   const slopeFactors = computeSlopeFactors(frontDepths);
   const backgroundDistances = blurField(regions.backgroundDistances, 1);
-  const turnWeight = smoothstep(...HAIR.mirrorYawRange, Math.abs(camera.yaw));
-  const extension = headwear?.extension;
+  const turnWeight = applyRamp(HAIR.mirrorYawRamp, Math.abs(camera.yaw));
 
   const measureFrontDistance = (x: number, y: number, z: number): number => {
     const point = project(x, y, z);
@@ -115,12 +114,12 @@ export function createHairVolume(
     const outsideDistance = sampleGrid(backgroundDistances, point) + VOLUME.outlineInset;
     if (outsideDistance > VOLUME.exactDistance) return Math.min(outsideDistance, shellDistance);
 
-    const coverDistance = sampleGrid(regions.coverDistances, point);
+    const coverDistance = sampleGrid(regions.completedDistances, point);
     const exposedDistance = sampleGrid(regions.exposedDistances, point);
     let distance = radius - sampleField(chart.radii, HAIR_ROW_COUNT, column, row);
-    if (extension && (y > VOLUME.hatMinY || sampleGrid(regions.hair, point) < 0.5)) {
+    if (headwear?.brim && (y > VOLUME.hatMinY || sampleGrid(regions.hair, point) < 0.5)) {
       // The brim's outline says nothing about the crown under it.
-      const crownWeight = smoothstep(-0.1, 0.1, headwear.measureHeight(y, z));
+      const crownWeight = smoothstep(-0.1, 0.1, measureClothHeight(headwear, y, z));
       const top = headwear.kind === 'brimmed' ? VOLUME.crownHeight * smoothstep(0.6, 1.4, y) : 0;
       distance = Math.max(
         distance,
@@ -141,10 +140,6 @@ export function createHairVolume(
       );
     }
     distance = -blendMinimum(-distance, -frontDistance, VOLUME.blendRadius);
-    if (extension) {
-      const isInFront = project(x, y, z).depth > 0;
-      distance = Math.min(distance, Math.max(extension(x, y, z), isInFront ? exposedDistance : -1));
-    }
     return Math.min(Math.max(distance, outsideDistance), shellDistance);
   };
 }

@@ -1,34 +1,35 @@
-import { computeCameraRotation, unprojectFromView } from '../camera/photoCamera';
+import { computeCameraRotation } from '../camera/photoCamera';
 import type { HairContext } from './hairContext';
 import type { HairGeometry } from './hairGeometry';
 import { HAIR } from './hairParameters';
 import type { CoverBounds } from './photoTile';
-import { CELLS_PER_UNIT, getViewX, getViewY, sampleGrid } from './viewGrid';
+import { CELLS_PER_UNIT, sampleGrid } from './viewGrid';
+import type { HeadwearShape } from './headwearShape';
+import { blurField } from '../../raster/blur';
 
 const { card: CARD } = HAIR;
 
 /** Returns a sheet along the cover's outline, which shows the wisps that the volume is too coarse for. */
 export function buildOutlineCard(
-  { camera, regions }: HairContext,
+  { camera, unproject, regions }: HairContext,
+  headwear: HeadwearShape | null,
   { left, top, size }: CoverBounds,
   outlineDepths: Float32Array,
 ): HairGeometry {
   const { vertices, indices }: HairGeometry = { vertices: [], indices: [] };
-  const normal = computeCameraRotation(camera).slice(6);
+  const [x, y, z] = computeCameraRotation(camera).slice(6);
   const step = size / CARD.cellCount;
   const cellRadius = (0.7 * step) / CELLS_PER_UNIT;
+  const clothProximity =
+    headwear && headwear.kind !== 'brimmed' ? blurField(regions.headwear, CARD.clothRadius) : null;
   const stride = CARD.cellCount + 1;
   for (let index = 0; index < stride * stride; index++) {
     const [nodeX, nodeY] = [index % stride, Math.floor(index / stride)];
     const point = { column: left + nodeX * step, row: top + nodeY * step, depth: 0 };
-    const { x, y, z } = unprojectFromView(camera, {
-      x: getViewX(point.column),
-      y: getViewY(point.row),
-      z: sampleGrid(outlineDepths, point),
-    });
+    const position = unproject({ ...point, depth: sampleGrid(outlineDepths, point) });
     vertices.push({
-      position: [x, y, z],
-      normal,
+      position,
+      normal: { x, y, z },
       photoFacing: 1,
       coverage: 0,
       matteWeight: 1,
@@ -41,6 +42,8 @@ export function buildOutlineCard(
     const distance = sampleGrid(regions.coverDistances, center);
     if (distance < -CARD.outerDistance - cellRadius || distance > CARD.innerDistance + cellRadius)
       continue;
+    // Cloth has no wisps, but a brim can have a wavy edge.
+    if (clothProximity && sampleGrid(clothProximity, center) > CARD.maxClothProximity) continue;
     const opposite = index - stride - 1;
     indices.push(index, index - stride, opposite, index, opposite, index - 1);
   }

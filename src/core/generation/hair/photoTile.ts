@@ -5,7 +5,7 @@ import { packPixel, samplePixels, viewPackedPixels } from '../../raster/packedPi
 import { mapCropToFrame, type ParsedPhoto } from '../parsing/parsedPhoto';
 import type { HairContext } from './hairContext';
 import { HAIR } from './hairParameters';
-import { CELLS_PER_UNIT, getGridPlacement, GRID_SIZE } from './viewGrid';
+import { CELLS_PER_UNIT, GRID_SIZE } from './viewGrid';
 
 const { matte: MATTE } = HAIR;
 const COLOR_GRID_SIZE = 64;
@@ -44,15 +44,13 @@ export function findCoverBounds({ regions: { cover } }: HairContext): CoverBound
 
 /** Reads the crop where it has pixels, since it is sharper than the frame. */
 function createPixelReader(
-  { camera }: HairContext,
+  { locateInPhoto }: HairContext,
   { photo, frameImage }: ParsedPhoto,
 ): PixelReader {
-  const { origin, axisX } = getGridPlacement(camera);
   const [cropPixels, framePixels] = [photo, frameImage].map(({ data }) => viewPackedPixels(data));
   const [cropSize, frameSize] = [photo.width, frameImage.width];
   return (column, row) => {
-    const x = origin.x + axisX.x * column - axisX.y * row;
-    const y = origin.y + axisX.y * column + axisX.x * row;
+    const { x, y } = locateInPhoto(column, row);
     const isInCrop = x > 0.002 && x < 0.998 && y > 0.002 && y < 0.998;
     const size = isInCrop ? cropSize : frameSize;
     return samplePixels(

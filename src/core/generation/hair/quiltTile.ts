@@ -1,4 +1,4 @@
-import { clamp, lerp, smoothstep } from '../../math';
+import { applyRamp, clamp, lerp } from '../../math';
 import { CHART_CELL_SIZE, getChartColumn, getChartPoint, getChartRow } from '../../mesh/headChart';
 import { HAIR_TILE_SIZE } from '../../mesh/ownHairMesh';
 import { createRandom } from '../../random';
@@ -8,6 +8,7 @@ import type { Point3 } from '../shape/controls';
 import { HAIR_ROW_COUNT } from './bodySurface';
 import type { Exemplar, Material } from './exemplars';
 import { HAIR } from './hairParameters';
+import { computeMean } from '../../raster/profile';
 
 // The quilt is an azimuthal map of the head chart about the crown. It has no seam, and hair that
 // grows away from the crown runs along its radii.
@@ -33,9 +34,10 @@ interface Patch {
   /** Half extents in texels, along and across the radius. */
   halfLength: number;
   halfWidth: number;
-  /** In texels of the photo tile. */
-  sourceRadius: number;
-  sourceAngle: number;
+  /** The corresponding half extents in texels of the photo tile. */
+  sourceHalfLength: number;
+  sourceHalfWidth: number;
+  feather: number;
   gains: number[];
 }
 
@@ -49,14 +51,14 @@ export function getQuiltUv(rowCount: number, x: number, y: number, z: number): [
 
 /** Blends an ellipse over `quilt`. Its bright strands reach further than its dark ones. */
 function drawPatch(quilt: Int32Array, sourceColors: Int32Array, patch: Patch): void {
-  const { exemplar, distance, halfLength, halfWidth } = patch;
+  const { exemplar, distance, halfLength, halfWidth, sourceHalfLength, sourceHalfWidth, feather } =
+    patch;
   const [redGain, greenGain, blueGain] = patch.gains;
   const [sine, cosine] = [Math.sin(patch.azimuth), Math.cos(patch.azimuth)];
   const [centerX, centerY] = [CENTER + sine * distance, CENTER + cosine * distance];
   const extentX = Math.hypot(sine * halfLength, cosine * halfWidth);
   const extentY = Math.hypot(cosine * halfLength, sine * halfWidth);
-  const axisX = 256 * patch.sourceRadius * Math.cos(patch.sourceAngle);
-  const axisY = 256 * patch.sourceRadius * Math.sin(patch.sourceAngle);
+  const [axisX, axisY] = [256 * Math.cos(exemplar.angle), 256 * Math.sin(exemplar.angle)];
   const [sourceX, sourceY] = [256 * exemplar.texelX, 256 * exemplar.texelY];
   const meanGreen = exemplar.color[1];
   const reliefScale = QUILT.reliefWeight / (exemplar.contrast + 2);
@@ -74,12 +76,12 @@ function drawPatch(quilt: Int32Array, sourceColors: Int32Array, patch: Patch): v
       const pixel = samplePixels(
         sourceColors,
         HAIR_TILE_SIZE,
-        (sourceX + along * axisX + across * axisY) | 0,
-        (sourceY + along * axisY - across * axisX) | 0,
+        (sourceX + along * sourceHalfLength * axisX + across * sourceHalfWidth * axisY) | 0,
+        (sourceY + along * sourceHalfLength * axisY - across * sourceHalfWidth * axisX) | 0,
       );
       const green = (pixel >> 8) & 255;
       const opacity = clamp(
-        (margin / QUILT.feather) * (1 + (green - meanGreen) * reliefScale),
+        (margin / feather) * (1 + (green - meanGreen) * reliefScale),
         margin,
         1,
       );
@@ -94,25 +96,33 @@ function drawPatch(quilt: Int32Array, sourceColors: Int32Array, patch: Patch): v
   }
 }
 
-/** Returns one of the exemplars at the height and on the side of `point`, and their mean colour. */
-function chooseExemplar(
-  { exemplars }: Material,
-  point: Point3,
-  random: () => number,
-): { exemplar: Exemplar; color: number[] } {
-  const color = [0, 0, 0];
+/** Favours what the photo shows at the height and on the side of `point`. */
+function computeProximity({ x, y }: Exemplar, point: Point3): number {
+  const [offsetX, offsetY] = [QUILT.sideWeight * (x - point.x), y - point.y];
+  const divisor =
+    offsetX * offsetX + offsetY * offsetY + QUILT.localityDistance * QUILT.localityDistance;
+  return 1 / (divisor * divisor);
+}
+
+function chooseExemplar({ exemplars }: Material, point: Point3, random: () => number): Exemplar {
   let [chosen] = exemplars;
   let weightSum = 0;
   for (const exemplar of exemplars) {
-    const squaredDistance = (exemplar.y - point.y) ** 2 + 0.15 * (exemplar.x - point.x) ** 2;
-    const weight = 1 / (squaredDistance + QUILT.localityDistance ** 2) ** 2;
-    const ratio = weight / (weightSum += weight);
-    for (let channel = 0; channel < 3; channel++) {
-      color[channel] += (exemplar.color[channel] - color[channel]) * ratio;
-    }
-    if (random() < ratio) chosen = exemplar;
+    const weight = computeProximity(exemplar, point);
+    if (random() * (weightSum += weight) < weight) chosen = exemplar;
   }
-  return { exemplar: chosen, color };
+  return chosen;
+}
+
+function interpolateColor({ swatches }: Material, point: Point3): number[] {
+  const color = [0, 0, 0];
+  let weightSum = 0;
+  for (const swatch of swatches) {
+    const weight = computeProximity(swatch, point);
+    weightSum += weight;
+    for (let channel = 0; channel < 3; channel++) color[channel] += swatch.color[channel] * weight;
+  }
+  return color.map((sum) => sum / weightSum);
 }
 
 /** Covers the part of `quilt` that `isCovered` selects with overlapping patches of `material`. */
@@ -125,9 +135,12 @@ export function quiltMaterial(
   const random = createRandom(1);
   const { radius } = material;
   const texelsPerRow = CENTER / rowCount;
-  const strandWeight = smoothstep(...QUILT.coherenceRange, material.coherence);
+  const [coherence, sourceLength] = (['coherence', 'halfLength'] as const).map((name) =>
+    computeMean(material.exemplars.map((exemplar) => exemplar[name])),
+  );
   // Parallel strands can be stretched along their length unnoticed.
-  const halfLength = lerp(radius, Math.max(radius, QUILT.strandHalfLength), strandWeight);
+  const stretch = lerp(1, QUILT.maxStretch, applyRamp(QUILT.coherenceRamp, coherence));
+  const halfLength = Math.min(QUILT.maxHalfLength, stretch * sourceLength);
   const halfRowCount = halfLength / CHART_CELL_SIZE;
   const patches: { order: number; patch: Patch }[] = [];
   for (
@@ -142,15 +155,17 @@ export function quiltMaterial(
       const point = getChartPoint(column, row, surfaceRadius);
       const halfAngle = radius / Math.hypot(point.x, point.z);
       if (isCovered(point)) {
-        const { exemplar, color } = chooseExemplar(material, point, random);
+        const exemplar = chooseExemplar(material, point, random);
+        const color = interpolateColor(material, point);
         const patch = {
           exemplar,
           azimuth,
           distance: row * texelsPerRow,
           halfLength: halfRowCount * texelsPerRow,
           halfWidth: halfAngle * row * texelsPerRow,
-          sourceRadius: radius * sourceScale,
-          sourceAngle: exemplar.angle,
+          sourceHalfLength: Math.min(halfLength, exemplar.halfLength) * sourceScale,
+          sourceHalfWidth: Math.sign(random() - 0.5) * radius * sourceScale,
+          feather: QUILT.feathers[material.kind],
           gains: color.map(
             (value, channel) => ((value + 2) / (exemplar.color[channel] + 2)) ** QUILT.colorMatch,
           ),

@@ -1,5 +1,4 @@
 import { sampleField } from '../../raster/field';
-import { computeCameraRotation, mapViewToPhoto, type PhotoCamera } from '../camera/photoCamera';
 
 // The view grid is an upright square of the camera's view space, with one scale for every face.
 
@@ -13,6 +12,13 @@ export const getGridRow = (y: number): number => ORIGIN_ROW - y * CELLS_PER_UNIT
 export const getViewX = (column: number): number => (column - ORIGIN_COLUMN) / CELLS_PER_UNIT;
 export const getViewY = (row: number): number => (ORIGIN_ROW - row) / CELLS_PER_UNIT;
 
+export const getCellX = (cell: number): number => getViewX(cell % GRID_SIZE);
+export const getCellY = (cell: number): number => getViewY((cell / GRID_SIZE) | 0);
+
+export function getCellAt(x: number, y: number): number {
+  return Math.round(getGridRow(y)) * GRID_SIZE + Math.round(getGridColumn(x));
+}
+
 export interface GridPoint {
   column: number;
   row: number;
@@ -20,32 +26,8 @@ export interface GridPoint {
   depth: number;
 }
 
-/** Projects a head space point. Every call overwrites the previous result. */
-export type GridProjector = (x: number, y: number, z: number) => GridPoint;
-
-export function createGridProjector(camera: PhotoCamera): GridProjector {
-  const rotation = Float64Array.from(computeCameraRotation(camera));
-  const { perspective } = camera;
-  const point = { column: 0.5, row: 0.5, depth: 0.5 };
-  return (x, y, z) => {
-    point.depth = rotation[6] * x + rotation[7] * y + rotation[8] * z;
-    const scale = 1 / Math.max(0.2, 1 - perspective * point.depth);
-    point.column = getGridColumn((rotation[0] * x + rotation[2] * z) * scale);
-    point.row = getGridRow((rotation[3] * x + rotation[4] * y + rotation[5] * z) * scale);
-    return point;
-  };
-}
-
 export function sampleGrid(field: Float32Array, { column, row }: GridPoint): number {
   return sampleField(field, GRID_SIZE, column, row);
-}
-
-/** Returns the crop coordinates of the grid's first cell, and their step along one row. */
-export function getGridPlacement(camera: PhotoCamera): Pick<PhotoCamera, 'origin' | 'axisX'> {
-  return {
-    origin: mapViewToPhoto(camera, { x: getViewX(0), y: getViewY(0) }),
-    axisX: { x: camera.axisX.x / CELLS_PER_UNIT, y: camera.axisX.y / CELLS_PER_UNIT },
-  };
 }
 
 /** Returns the sum of `field` over a rectangle of view space, as an area in square units. */
