@@ -18,9 +18,6 @@ import { formatTemplateLayout } from './templateLayout';
 const REPOSITORY_ROOT = path.resolve(__dirname, '../../..');
 const TEMPLATE_LAYOUT_PATH = path.join(REPOSITORY_ROOT, 'src/data/templateLayout.ts');
 
-/** The torso is convex, so one value serves. It matches the base of the neck. */
-const TORSO_OCCLUSION = 0.86;
-
 function writeAsset(name: string, bytes: Uint8Array): void {
   writeFileSync(path.join(REPOSITORY_ROOT, 'assets/head', `${name}.bin`), bytes);
   console.log(`${name}.bin: ${bytes.byteLength} bytes`);
@@ -29,11 +26,10 @@ function writeAsset(name: string, bytes: Uint8Array): void {
 async function buildHeadAssets(): Promise<void> {
   const surface = createHeadSurface();
   const occlusion = computeOcclusion([...surface.shell, ...surface.eyes, ...surface.teeth]);
-  for (const { vertex } of surface.torso.nodes) occlusion.set(vertex, TORSO_OCCLUSION);
   const geometry = correctProportions(packHeadAsset(surface, occlusion));
   const asset = { ...geometry, outlineAnchors: locateOutlineAnchors(geometry) };
   const skin = surface.shell.filter(({ part }) => part === 'skin');
-  const atlas = await paintGenericAtlas([...skin, ...surface.torso.triangles], occlusion);
+  const atlas = await paintGenericAtlas(skin, surface.torso.triangles, occlusion);
   writeAsset(HEAD_ASSET_NAME, encodeContainer(asset));
   writeAsset(GENERIC_ATLAS_NAME, atlas);
   writeAsset(CREASE_MAP_NAME, await paintCreaseMap(skin));

@@ -1,8 +1,10 @@
 import sharp from 'sharp';
 import { Vector3, type Vector2 } from 'three';
 import { ATLAS_HEIGHT, ATLAS_SIZE } from '../../../src/constants/headSpace';
+import { DRAPERY_LEVEL } from '../../../src/core/mesh/torsoSurface';
 import { ATLAS_TILES, mapToTile } from './atlasLayout';
 import { computeFalloff } from './curves';
+import { computeDraperyShade } from './drapery';
 import { forEachTexel } from './rasterize';
 import { computeNormals, type TexturedFace, type Vertex } from './surface';
 import { LOWER_ARCH, UPPER_ARCH } from './teeth';
@@ -20,8 +22,8 @@ const CLAY_SHADOW_COLOR = new Vector3(40, 28, 62);
 const CLAY_LIGHT_DIRECTION = new Vector3(-0.25, 0.55, 0.8).normalize();
 
 const TILE_PAINTERS: Record<keyof typeof ATLAS_TILES, (tileUv: Vector2) => Vector3> = {
-  skin: () => shadeClay(0.6),
-  torso: () => shadeClay(0.45),
+  skin: () => computeGenericSkinColor(0.6),
+  torso: () => computeGenericSkinColor(0.8),
   leftEyeball: computeEyeballColor,
   rightEyeball: computeEyeballColor,
   leftEyeShade: computeEyeShadeColor,
@@ -34,7 +36,7 @@ const TILE_PAINTERS: Record<keyof typeof ATLAS_TILES, (tileUv: Vector2) => Vecto
   cavity: computeCavityColor,
 };
 
-function shadeClay(brightness: number): Vector3 {
+function computeGenericSkinColor(brightness: number): Vector3 {
   return CLAY_SHADOW_COLOR.clone().lerp(CLAY_COLOR, brightness);
 }
 
@@ -50,6 +52,7 @@ function computeClayBrightness(vertex: Vertex, normal: Vector3, occlusion: numbe
 /** Returns the generic head's atlas as a JPEG. */
 export function paintGenericAtlas(
   skin: readonly TexturedFace[],
+  torso: readonly TexturedFace[],
   occlusion: Map<Vertex, number>,
 ): Promise<Buffer> {
   const pixels = new Uint8ClampedArray(ATLAS_SIZE * ATLAS_HEIGHT * 3);
@@ -67,7 +70,20 @@ export function paintGenericAtlas(
     skin,
     ATLAS_SIZE,
     (vertex) => [computeClayBrightness(vertex, normals.get(vertex)!, occlusion.get(vertex)!)],
-    (pixelIndex, [brightness]) => pixels.set([...shadeClay(brightness)], pixelIndex * 3),
+    (pixelIndex, [brightness]) =>
+      pixels.set([...computeGenericSkinColor(brightness)], pixelIndex * 3),
+  );
+
+  const torsoNormals = computeNormals(torso);
+  forEachTexel(
+    torso,
+    ATLAS_SIZE,
+    (vertex) => [...vertex.position, ...torsoNormals.get(vertex)!],
+    (pixelIndex, values) => {
+      const [position, normal] = [0, 3].map((offset) => new Vector3().fromArray(values, offset));
+      const gain = (computeDraperyShade(position, normal) * DRAPERY_LEVEL) / CLAY_COLOR.y;
+      pixels.set([...CLAY_COLOR.clone().multiplyScalar(gain)], pixelIndex * 3);
+    },
   );
 
   return sharp(pixels, { raw: { width: ATLAS_SIZE, height: ATLAS_HEIGHT, channels: 3 } })

@@ -123,7 +123,7 @@ export function packHeadAsset(
     weldIndices: Uint16Array.from(vertices, (vertex) => vertices.indexOf(vertex)),
     controlIndices: Uint16Array.from(controls, (vertex) => vertices.indexOf(vertex)),
     parts: Uint8Array.from(packedVertices, ({ part }) => HEAD_PART[part]),
-    occlusion: packWeights((vertex) => occlusion.get(vertex)!),
+    occlusion: packWeights((vertex) => occlusion.get(vertex) ?? 1),
     eyelidWeights: packWeights((vertex) => vertex.eyelidWeight),
     lashWeights: packWeights((vertex) => vertex.lashWeight),
     partingWeights: Int8Array.from(packedVertices, ({ vertex }, index) =>

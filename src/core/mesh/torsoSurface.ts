@@ -16,6 +16,9 @@ export const TORSO_CENTER_COLUMN = (TORSO_COLUMN_COUNT - 1) / 2;
 /** The underside is below this height wherever a frame around the face can show it. */
 export const TORSO_MIN_FRAME_Y = -4.25;
 
+/** The green level of the generic atlas on an unshaded part of the torso. */
+export const DRAPERY_LEVEL = 170;
+
 /** The neck is an elliptical cylinder whose axis leans forwards by `slope`. */
 const NECK = { centerY: -1, centerZ: -0.1, slope: 0.16, baseDepth: 0.14, depthPerRadius: 0.74 };
 

@@ -1,15 +1,16 @@
-import { smoothstep } from '../../math';
+import { applyRamp, lerp, smoothstep } from '../../math';
 import { HEAD_PART, type HeadAsset } from '../../mesh/headAsset';
 import {
-  computeArmCreaseWeight,
   computeNeckBaseY,
   getCollarHeight,
   getTorsoAzimuth,
   NECK_BASE_ROW,
+  SHOULDER_COLUMN_OFFSET,
   TORSO_CENTER_COLUMN,
   TORSO_COLUMN_COUNT,
   TORSO_ROW_COUNT,
 } from '../../mesh/torsoSurface';
+import { sampleProfile } from '../../raster/profile';
 import type { FittedHead } from '../shape/fitShape';
 import { getMapColumn, getMapRow } from './bodyMap';
 import { CLOTHES, FABRIC } from './bodyParameters';
@@ -38,30 +39,37 @@ function measureEdge(positions: Float32Array, first: number, second: number): nu
   );
 }
 
-/** Returns the brightness of continued fabric, which has no light of the photo on it. */
-function computeShade(
-  asset: HeadAsset,
-  normals: Float32Array,
-  vertex: number,
-  azimuth: number,
-): number {
-  const { side, underside, armCrease, folds } = CLOTHES.shading;
-  const [x, y] = asset.positions.subarray(3 * vertex);
-  const [normalX, normalY] = normals.subarray(3 * vertex);
-  // Two incommensurate waves give irregular folds that hang from the shoulders.
-  const fold = Math.sin(13 * azimuth + 1.3 * y * Math.sign(x)) * Math.sin(5.3 * azimuth + 1.1 * y);
-  return (
-    (1 - side * normalX ** 2 + side * Math.max(0, normalY) * 0.4) *
-    (1 - underside * smoothstep(0, -1, normalY)) *
-    (1 - armCrease * computeArmCreaseWeight(x, y)) *
-    (1 + folds * fold * smoothstep(-1.8, -3, y))
-  );
+/**
+ * Gives the upper back the map positions of the shoulder line, ever further from the neck towards
+ * the spine. A collar then continues around the neck, and a wide neckline closes behind it.
+ */
+function wrapNeckline(attributes: Float32Array, firstVertex: number, column: number): void {
+  const azimuth = getTorsoAzimuth(column);
+  const ridgeColumn = TORSO_CENTER_COLUMN + Math.sign(azimuth) * SHOULDER_COLUMN_OFFSET;
+  const getOffset = (row: number, gridColumn: number): number =>
+    (firstVertex + row * TORSO_COLUMN_COUNT + gridColumn) * BODY_ATTRIBUTE_COUNT;
+  for (const attribute of [BODY_ATTRIBUTE.mapColumn, BODY_ATTRIBUTE.mapRow]) {
+    const ridge = Array.from(
+      { length: TORSO_ROW_COUNT },
+      (_, row) => attributes[getOffset(row, ridgeColumn) + attribute],
+    );
+    for (let row = 0; row < TORSO_ROW_COUNT; row++) {
+      const bodyRow = Math.max(0, row - NECK_BASE_ROW);
+      const offset = getOffset(row, column) + attribute;
+      const wrapped = sampleProfile(ridge, row + bodyRow * Math.cos(azimuth) ** 2);
+      attributes[offset] = lerp(
+        wrapped,
+        attributes[offset],
+        applyRamp(CLOTHES.back.wrapRows, bodyRow),
+      );
+    }
+  }
 }
 
 function setTorsoAttributes(
   attributes: Float32Array,
   asset: HeadAsset,
-  { positions, normals, body }: FittedHead,
+  { positions, body }: FittedHead,
 ): void {
   const { skinWeight, shade, visibility, fabricX, fabricY } = BODY_ATTRIBUTE;
   const { lining, collarFoot } = CLOTHES.shading;
@@ -74,10 +82,9 @@ function setTorsoAttributes(
   for (const column of columns) {
     const azimuth = getTorsoAzimuth(column);
     const direction = Math.sign(azimuth);
-    const collarWeight = smoothstep(
-      ...CLOTHES.raisedCollarRange,
-      getCollarHeight(body.shape, azimuth),
-    );
+    const collarWeight = applyRamp(CLOTHES.raisedCollarRange, getCollarHeight(body.shape, azimuth));
+    if (Math.abs(column - TORSO_CENTER_COLUMN) > SHOULDER_COLUMN_OFFSET)
+      wrapNeckline(attributes, firstVertex, column);
     const backWeight = smoothstep(0, -0.5, Math.cos(azimuth));
     for (let row = 0; row < TORSO_ROW_COUNT; row++) {
       const vertex = firstVertex + row * TORSO_COLUMN_COUNT + column;
@@ -93,17 +100,15 @@ function setTorsoAttributes(
           measureEdge(positions, vertex, above) * FABRIC.pixelsPerUnit;
       }
       // The back is always clothed, and so is a raised collar.
-      values[skinWeight] = -Math.max(backWeight, isCollar ? collarWeight : 0);
-      values[shade] = isCollar ? 1 : computeShade(asset, normals, vertex, azimuth);
-      if (row === NECK_BASE_ROW + 1) values[shade] *= 1 - collarFoot * collarWeight;
+      values[skinWeight] = -Math.max(
+        backWeight * applyRamp(CLOTHES.back.clothedRows, row - NECK_BASE_ROW),
+        isCollar ? collarWeight : 0,
+      );
+      values[shade] = row === NECK_BASE_ROW + 1 ? 1 - collarFoot * collarWeight : 1;
       if (row === 0) values[shade] = 1 - lining * collarWeight;
       // The collar's edge faces up and inwards, but shows what its outside shows.
       if (isCollar)
-        values[visibility] = smoothstep(
-          CLOTHES.facing.min,
-          CLOTHES.facing.full,
-          Math.cos(azimuth + body.camera.yaw),
-        );
+        values[visibility] = applyRamp(CLOTHES.facingRamp, Math.cos(azimuth + body.camera.yaw));
     }
   }
 }
@@ -127,8 +132,8 @@ export function computeBodyAttributes(asset: HeadAsset, head: FittedHead): Float
       [
         getMapColumn(x),
         getMapRow(y),
-        smoothstep(CLOTHES.facing.min, CLOTHES.facing.full, facing),
-        smoothstep(...CLOTHES.neckBlendRange, height) * smoothstep(0, 128, torsoWeight),
+        applyRamp(CLOTHES.facingRamp, facing),
+        applyRamp(CLOTHES.neckBlendRange, height) * smoothstep(0, 128, torsoWeight),
       ],
       vertex * BODY_ATTRIBUTE_COUNT,
     );

@@ -23,12 +23,18 @@ export interface BodyMap {
   skin: Float32Array;
   /** 1 where a T-shirt leaves the skin bare. */
   crewNeck: Float32Array;
+  /** The height at which the shoulders meet the neck. */
+  shoulderY: number;
 }
 
 export const getMapX = (column: number): number => left + column * cellSize;
 export const getMapY = (row: number): number => top - row * cellSize;
 export const getMapColumn = (x: number): number => (x - left) / cellSize;
 export const getMapRow = (y: number): number => (top - y) / cellSize;
+
+export function measureMapArea(field: Float32Array): number {
+  return field.reduce((sum, value) => sum + value, 0) * cellSize ** 2;
+}
 
 export function readMapColor([red, green, blue]: Float32Array[], cell: number): Rgb {
   return [red[cell], green[cell], blue[cell]];
@@ -49,7 +55,7 @@ function createCrewNeck({ camera, photoShape: { neckRadius, lift } }: FittedBody
 function findLimbs(skin: Float32Array, cloth: Float32Array, shape: TorsoShape): Float32Array {
   const { minArea, coverHeight, minNeckDistance } = CLOTHES.limb;
   const clothAbove = new Float32Array(size);
-  const shoulderY = computeNeckBaseY(shape.lift, 0);
+  const shoulderY = computeNeckBaseY(0, 0);
   const evidence = createField(size, (cell, column, row) => {
     clothAbove[column] += cloth[cell] * cellSize;
     const isRaised =
@@ -62,6 +68,18 @@ function findLimbs(skin: Float32Array, cloth: Float32Array, shape: TorsoShape): 
     if (area > minArea) for (const cell of cells) limbs[cell] = 1;
   }
   return limbs;
+}
+
+/** Moves specks of `skin` on the chest to `cloth`: they are ties and prints in a skin-like colour. */
+function reclassifyIslands(skin: Float32Array, cloth: Float32Array): void {
+  for (const { cells, row } of findComponents(skin, 0.2)) {
+    if (
+      cells.length * cellSize ** 2 > CLOTHES.limb.maxIslandArea ||
+      getMapY(row) > CLOTHES.maxAccessoryY
+    )
+      continue;
+    for (const cell of cells) [cloth[cell], skin[cell]] = [cloth[cell] + skin[cell], 0];
+  }
 }
 
 function erodeField(field: Float32Array): Float32Array {
@@ -77,8 +95,9 @@ export function createBodyMap(parsed: ParsedPhoto, body: FittedBody): BodyMap {
     ),
   );
   const crewNeck = createCrewNeck(body);
+  reclassifyIslands(skin, cloth);
   const limbs = blurField(findLimbs(skin, cloth, body.photoShape), 1);
-  const clothArea = erodeField(cloth).reduce((sum, value) => sum + value, 0) * cellSize ** 2;
+  const clothArea = measureMapArea(erodeField(cloth));
   const colors = [0, 1, 2].map(() => new Float32Array(size * size));
   const color = new Float64Array(3);
   const known = erodeField(
@@ -96,5 +115,12 @@ export function createBodyMap(parsed: ParsedPhoto, body: FittedBody): BodyMap {
   );
   const selectKnown = (field: Float32Array): Float32Array =>
     erodeField(field).map((value, cell) => value * known[cell]);
-  return { colors, known, cloth: selectKnown(cloth), skin: selectKnown(skin), crewNeck };
+  return {
+    colors,
+    known,
+    cloth: selectKnown(cloth),
+    skin: selectKnown(skin),
+    crewNeck,
+    shoulderY: computeNeckBaseY(body.photoShape.lift, 0),
+  };
 }

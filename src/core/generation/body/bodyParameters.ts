@@ -8,20 +8,32 @@ export const BODY_FIT = {
   /** The depth of the shoulders' outline, which a turn of the body does not move. */
   outlineZ: -0.2,
   /** An average neck's radius per half-width of the face, and the range of a measured one. */
-  neckRatio: { typical: 0.73, min: 0.68, max: 0.87 },
+  neckRatio: { typical: 0.73, min: 0.68, max: 0.82 },
+  minNeckRadius: 0.4,
   /** Heights in the photo at which the neck is measured, from the pivot. */
   neckScanYs: [0.4, 0.35, 0.3, 0.25, 0.2, 0.15, 0.1],
   faceHalfWidthRange: [0.6, 0.82],
   scanStep: 0.02,
-  /** Distances on both sides of the shoulder line at which the masks are compared with it. */
-  outlineProbes: [0.04, 0.12, 0.25, 0.45],
+  /** The grid, about the pivot, on which the masks are compared with the shoulder line. */
+  samples: {
+    spacing: 0.12,
+    maxX: 3,
+    minY: -1.3,
+    maxY: 1.1,
+    neckRamp: [0.55, 1.1],
+    edgeWidth: 0.25,
+  },
   /** Standard deviations of the unknowns among everyday portraits. */
-  deviations: { offsetX: 0.14, roll: 0.2, widthScale: 0.2, lift: 0.3, armLift: 0.12 },
-  /** Mismatched probes that one standard deviation costs. */
-  priorWeight: 1,
-  searchSteps: [1, 0.4, 0.15],
+  deviations: { offsetX: 0.1, roll: 0.16, widthScale: 0.16, lift: 0.45, armLift: 0.12 },
+  /** Shoulders that the photo does not show have this `widthScale` per unit of the neck's radius. */
+  widthPerNeckRadius: 1.75,
+  /** The mismatched area that one standard deviation costs. */
+  priorWeight: 0.04,
+  /** Shoulders above this belong to a leaning body, whose chest is no higher for it. */
+  photoLiftRange: [-0.25, 0.45],
+  searchSteps: [0.7, 0.4, 0.15],
   /** The portrait stands upright, so it takes only this much of a photographed posture. */
-  postureLimits: { widthScale: [0.84, 1.06], lift: [-0.1, 0.2], armLift: [-0.08, 0.08] },
+  postureLimits: { widthScale: [0.82, 1], lift: [-0.1, 0.2], armLift: [-0.08, 0.08] },
   /** The lowest skin of a neckline lies this far in front of `outlineZ`. */
   necklineDepth: 0.62,
   necklineHeight: 0.15,
@@ -30,6 +42,13 @@ export const BODY_FIT = {
   collar: {
     sampleCount: 7,
     maxHeight: 0.5,
+    /** The least height if cloth reaches the chin, which hides the collar. */
+    hiddenHeight: 0.15,
+    /** Cloth that just reaches the neck still has a hem of this height. */
+    hemHeight: 0.05,
+    /** An open collar is at most this much higher at the sides, and this thick per unit of height. */
+    maxRise: 0.2,
+    thicknessRatio: 0.55,
     /** No collar rises above the earlobes. */
     maxY: -0.66,
     /** The side of a collar is searched this far outside the neck. */
@@ -46,11 +65,11 @@ export const CLOTHES = {
   /** A neighbourhood with a lower share of known cells is not painted from the photo. */
   knownShare: { min: 0.72, full: 0.97 },
   /** Skin is a hand or an arm if this area of it has `coverHeight` of cloth above it. */
-  limb: { minArea: 0.16, coverHeight: 0.25, minNeckDistance: 0.3 },
+  limb: { minArea: 0.16, coverHeight: 0.25, minNeckDistance: 0.3, maxIslandArea: 0.1 },
   /** Accessories below this height are necklaces and badges. */
-  maxAccessoryY: -1.55,
+  maxAccessoryY: -1.45,
   /** With less visible cloth than this area, the person wears the plain T-shirt. */
-  minClothArea: 0.12,
+  minClothArea: 0.04,
   tShirtColor: [62, 72, 96] as Rgb,
   /** The T-shirt's neckline: its distance from the side of the neck and its drop at the throat. */
   crewNeck: { margin: 0.1, drop: 0.2 },
@@ -65,17 +84,21 @@ export const CLOTHES = {
   colorReach: 8,
   /** The share of known cells within `colorReach` from which the local colour alone counts. */
   fullProximity: 0.25,
-  /** Radii in cells within which known cells vote on the neckline, against the crew neck. */
-  necklineVote: { radii: [1, 4], crewNeckWeight: 0.08 },
   /** Steepens the opening's blurred edge to about two texels. */
   necklineSharpness: 8,
   /** The main fabric is judged outside this distance from the midline, and a shirt inside it. */
   innerHalfWidth: 0.75,
-  /** Where the photo ends, a shirt under a jacket narrows by this much on each side per unit. */
-  lapelSlope: 0.2,
-  minInnerWidth: 0.25,
+  /** Weight of other cloth against the main fabric in the colour that is continued. */
+  secondFabricWeight: 0.3,
+  /** Cloth down to this far below the shoulders is collar, not shirt front. */
+  collarDrop: 0.4,
+  skinLikeShade: 0.78,
+  /** The photo fades out over `radius` cells, at these distances from the neck. */
+  edgeFade: { radius: 5, shareRamp: [0.5, 0.95], sideRamp: [0.8, 1.3], heightRamp: [-1.9, -2.6] },
   /** Cosines between the normal and the camera over which the photo fades in. */
-  facing: { min: 0.12, full: 0.42 },
+  facingRamp: [0.12, 0.42],
+  /** Rows below the neck's base over which the back becomes clothed, and stops following the shoulders. */
+  back: { clothedRows: [2, 5], wrapRows: [4, 12] },
   /** The neck takes the torso's colours between these heights above its base. */
   neckBlendRange: [0.34, 0.05],
   /** Heights over which a neckline becomes a raised collar. */
@@ -83,15 +106,26 @@ export const CLOTHES = {
   /** Brightness of unseen neck skin relative to the face. */
   neckShade: 0.84,
   /** Relative darkening of continued fabric. */
-  shading: {
-    side: 0.14,
-    underside: 0.5,
-    armCrease: 0.3,
-    folds: 0.05,
-    hem: 0.14,
-    lining: 0.55,
-    collarFoot: 0.18,
-  },
+  shading: { hem: 0.14, lining: 0.55, collarFoot: 0.2 },
+} as const;
+
+export const OPENING = {
+  /** Radius in cells within which known cells vote on the neckline, against the crew neck. */
+  voteRadius: 3,
+  crewNeckWeight: 0.04,
+  /** Limits of the line along which the picture cuts an opening; `maxGap` is in cells. */
+  minWidth: 0.12,
+  maxHalfWidth: 1,
+  maxGap: 4,
+  maxSlope: 0.4,
+  /** Depth per half-width of the curve that closes a cut neckline. */
+  roundingRatio: 0.5,
+  /** An inner garment has at most this height of the main fabric above it. */
+  maxFabricHeight: 0.45,
+  /** Below a cut, a shirt under a jacket narrows by this much on each side per unit. */
+  lapelSlope: 0.17,
+  /** A cut less far below the shoulders runs through a collar, and a narrower one through a print. */
+  wedge: { minDrop: 0.4, minHalfWidth: 0.2 },
 } as const;
 
 export const FABRIC = {
@@ -104,10 +138,12 @@ export const FABRIC = {
   minFabricShare: 0.97,
   minPatchCount: 10,
   maxPatchCount: 48,
-  /** Patches of higher contrast hold lettering, seams and folds, unless the fabric is patterned. */
-  contrastQuantile: { plain: 0.3, patterned: 0.85 },
-  /** RMS contrast in sRGB levels from which even the calmest patches count as a pattern. */
-  patternContrast: 14,
+  /** Patches above this quantile of contrast hold lettering, seams and folds. */
+  contrastQuantile: { plain: 0.35, patterned: 0.85 },
+  /** A fabric is patterned if its calm patches have this median contrast in sRGB levels and it is this large. */
+  pattern: { minContrast: 22, minArea: 0.8, minClothShare: 0.55 },
+  /** A plain fabric keeps its weave: detail within `radius` pixels, up to `limit` times its median. */
+  weave: { radius: 2, limit: 1.8, maxContrast: 7 },
   /** Amplitude in sRGB levels of the grain of a fabric that the photo does not show. */
-  grain: 5,
+  grain: 7,
 } as const;

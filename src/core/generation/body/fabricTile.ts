@@ -1,7 +1,10 @@
+import { clamp } from '../../math';
 import { createRandom } from '../../random';
 import { blurField } from '../../raster/blur';
 import { createField } from '../../raster/field';
 import { blendPixels, packPixel } from '../../raster/packedPixels';
+import { computeQuantile } from '../../statistics';
+import { measureMapArea } from './bodyMap';
 import { CLOTHES, FABRIC } from './bodyParameters';
 
 const { tileSize } = FABRIC;
@@ -37,7 +40,7 @@ function findPatches(fabric: Float32Array, side: number, sampleDetail: DetailSam
       const readPixel = (x: number, y: number): number =>
         sampleDetail(left + x * CELLS_PER_PIXEL, top + y * CELLS_PER_PIXEL);
       const preview = readPreview(side, readPixel);
-      return { readPixel, preview, contrast: Math.hypot(...preview) / PREVIEW_SIZE };
+      return { readPixel, preview, contrast: Math.hypot(...preview) };
     })
     .sort((first, second) => first.contrast - second.contrast);
 }
@@ -88,24 +91,55 @@ function quiltPatches(patches: Patch[], step: number, side: number): Int32Array 
   return tile;
 }
 
-/** Returns a repeating tile of the weave and pattern of `fabric`, in the form of `DetailSampler`. */
-export function createFabricTile(fabric: Float32Array, sampleDetail: DetailSampler): Int32Array {
+function packGrey(levels: Float32Array): Int32Array {
+  return new Int32Array(levels.length).map((_, index) =>
+    packPixel(128 + levels[index], 128 + levels[index], 128 + levels[index]),
+  );
+}
+
+function measureMedianContrast(levels: Float32Array): number {
+  return computeQuantile(levels.map(Math.abs), 0.5);
+}
+
+/** Returns the finest detail of `tile`. Repeated seams and folds would read as a pattern. */
+function extractWeave(tile: Int32Array): Int32Array {
+  const { radius, limit, maxContrast } = FABRIC.weave;
+  const levels = createField(tileSize, (index) => readGreen(tile[index]));
+  const detail = blurField(levels, radius).map((mean, index) => levels[index] - mean);
+  const maxLevel = Math.min(
+    maxContrast,
+    limit * measureMedianContrast(detail.subarray(0, 16 * tileSize)),
+  );
+  return packGrey(detail.map((level) => clamp(level, -maxLevel, maxLevel)));
+}
+
+/** Returns a repeating tile of the weave or pattern of `fabric`, in the form of `DetailSampler`. */
+export function createFabricTile(
+  fabric: Float32Array,
+  cloth: Float32Array,
+  sampleDetail: DetailSampler,
+): Int32Array {
+  const { pattern, contrastQuantile } = FABRIC;
+  const isLarge =
+    measureMapArea(fabric) >
+    Math.max(pattern.minArea, pattern.minClothShare * measureMapArea(cloth));
   for (const step of FABRIC.patchSteps) {
     const side = step * (1 + FABRIC.overlapRatio);
     const patches = findPatches(fabric, side, sampleDetail);
     if (patches.length < FABRIC.minPatchCount) continue;
-    const { plain, patterned } = FABRIC.contrastQuantile;
-    const isPatterned =
-      patches[Math.floor((plain * patches.length) / 2)].contrast > FABRIC.patternContrast;
-    return quiltPatches(
-      patches.slice(0, Math.ceil((isPatterned ? patterned : plain) * patches.length)),
-      step,
-      side,
+    const selectPatches = (quantile: number): Patch[] =>
+      patches.slice(0, Math.ceil(quantile * patches.length));
+    const calmPatches = selectPatches(contrastQuantile.plain);
+    const contrast = computeQuantile(
+      calmPatches.map(({ preview }) => measureMedianContrast(preview)),
+      0.5,
     );
+    if (isLarge && contrast > pattern.minContrast)
+      return quiltPatches(selectPatches(contrastQuantile.patterned), step, side);
+    // The smallest patches lie along seams and hems, and only a pattern dominates those.
+    if (step !== FABRIC.patchSteps.at(-1))
+      return extractWeave(quiltPatches(calmPatches, step, side));
   }
   const random = createRandom(1);
-  return new Int32Array(tileSize * tileSize).map(() => {
-    const level = 128 + FABRIC.grain * (random() - 0.5);
-    return packPixel(level, level, level);
-  });
+  return packGrey(createField(tileSize, () => FABRIC.grain * (random() - 0.5)));
 }

@@ -1,9 +1,10 @@
-import { clamp } from '../../math';
+import type { Point } from '../../../types/layout';
+import { applyRamp, clamp, lerp } from '../../math';
 import { JOINT_PIVOTS } from '../../mesh/skinning';
 import { computeShoulderLine, GENERIC_TORSO_SHAPE, type TorsoShape } from '../../mesh/torsoSurface';
 import { mapViewToPhoto, projectToView, type PhotoCamera } from '../camera/photoCamera';
 import type { PortraitMasks } from '../parsing/parsedPhoto';
-import { getGroupControls } from '../shape/controls';
+import { CONTROL, getGroupControls } from '../shape/controls';
 import type { FaceShape } from '../shape/faceShape';
 import { BODY_FIT } from './bodyParameters';
 import { sampleViewMask } from './bodyView';
@@ -43,34 +44,62 @@ function moveCamera(camera: PhotoCamera, offsetX: number, roll: number): PhotoCa
 }
 
 function createShape(neckRadius: number, { widthScale, lift, armLift }: Posture): TorsoShape {
-  return { ...GENERIC_TORSO_SHAPE, neckRadius, widthScale: 1 + widthScale, lift, armLift };
+  return {
+    ...GENERIC_TORSO_SHAPE,
+    neckRadius,
+    widthScale: Math.min(1, neckRadius * BODY_FIT.widthPerNeckRadius) + widthScale,
+    lift,
+    armLift,
+  };
 }
 
-/** Counts background inside the shoulder line and body outside it. Hair and the face are neutral. */
-function countMismatches(camera: PhotoCamera, shape: TorsoShape, masks: PortraitMasks): number {
-  const line = computeShoulderLine(shape);
-  let count = 0;
-  for (let index = 1; index < line.length; index++) {
-    const [x, y] = line[index];
-    const [tangentX, tangentY] = [x - line[index - 1][0], y - line[index - 1][1]];
-    const length = Math.hypot(tangentX, tangentY);
-    for (const side of [-1, 1]) {
-      const sampleAt = (mask: Float32Array, distance: number): number =>
-        sampleViewMask(
-          camera,
-          mask,
-          side * (x - (distance * tangentY) / length),
-          y + (distance * tangentX) / length,
-        );
-      for (const distance of BODY_FIT.outlineProbes) {
-        count += sampleAt(masks.valid, -distance) - sampleAt(masks.person, -distance);
-        // A collar or a hood rises above the shoulders beside the neck.
-        if (index > 2)
-          count += sampleAt(masks.clothes, distance) + sampleAt(masks.bodySkin, distance);
-      }
+/** A point relative to the pivot, with a `weight` that is positive on the body and negative on the background. */
+interface OutlineSample extends Point {
+  weight: number;
+}
+
+/** Samples the masks beside the neck. Hair, the face and what lies outside the picture are neutral. */
+function sampleShoulders(camera: PhotoCamera, masks: PortraitMasks): OutlineSample[] {
+  const { spacing, neckRamp, maxX, minY, maxY } = BODY_FIT.samples;
+  const samples: OutlineSample[] = [];
+  for (let y = minY; y < maxY; y += spacing) {
+    for (let x = -maxX; x < maxX; x += spacing) {
+      const sampleAt = (mask: Float32Array): number =>
+        sampleViewMask(camera, mask, x, y + BODY_FIT.pivotY);
+      const evidence =
+        sampleAt(masks.clothes) +
+        sampleAt(masks.bodySkin) * Number(y < 0) +
+        sampleAt(masks.person) -
+        sampleAt(masks.valid);
+      const weight = evidence * applyRamp(neckRamp, Math.abs(x)) * spacing ** 2;
+      if (Math.abs(evidence) > 0.2 && weight !== 0) samples.push({ x, y, weight });
     }
   }
-  return count;
+  return samples;
+}
+
+/** Returns the area of body minus the area of background that the shoulder line of `posture` encloses. */
+function measureOverlap(
+  samples: OutlineSample[],
+  shape: TorsoShape,
+  { offsetX, roll }: Posture,
+): number {
+  // In axes turned by 45°, the shoulder and the arm are one function with a bounded slope.
+  const line = computeShoulderLine(shape);
+  const alongs = line.map(([x, y]) => x - y);
+  const acrosses = line.map(([x, y]) => x + y);
+  const [sine, cosine] = [Math.sin(roll), Math.cos(roll)];
+  let overlap = 0;
+  for (const sample of samples) {
+    const x = Math.abs((sample.x - offsetX) * cosine + sample.y * sine);
+    const y = sample.y * cosine - (sample.x - offsetX) * sine + BODY_FIT.pivotY;
+    let end = 1;
+    while (end < line.length - 1 && alongs[end] < x - y) end++;
+    const ratio = (x - y - alongs[end - 1]) / (alongs[end] - alongs[end - 1]);
+    const inset = lerp(acrosses[end - 1], acrosses[end], ratio) - x - y;
+    overlap += sample.weight * clamp(0.5 + inset / BODY_FIT.samples.edgeWidth, 0, 1);
+  }
+  return overlap;
 }
 
 /** Minimises `computeCost` plus the prior by pattern search. */
@@ -103,16 +132,24 @@ export function fitBody(face: FaceShape, masks: PortraitMasks): FittedBody {
   const contourXs = getGroupControls(face.targets, 'contour').map(({ x }) => x);
   const upright = createUprightCamera(face.camera);
   const neck = measureNeck(upright, masks, (Math.max(...contourXs) - Math.min(...contourXs)) / 2);
-  const createCamera = ({ offsetX, roll }: Posture): PhotoCamera =>
-    moveCamera(upright, neck.centerX + offsetX, roll);
-  const posture = searchPosture((candidate) =>
-    countMismatches(createCamera(candidate), createShape(neck.radius, candidate), masks),
+  const centered = moveCamera(upright, neck.centerX, 0);
+  const samples = sampleShoulders(centered, masks);
+  const posture = searchPosture(
+    (candidate) => -measureOverlap(samples, createShape(neck.radius, candidate), candidate),
   );
-  const posed = createShape(neck.radius, posture);
-  const level = createCamera(posture);
+  const posed = createShape(neck.radius, {
+    ...posture,
+    lift: clamp(posture.lift, ...BODY_FIT.photoLiftRange),
+  });
+  const level = moveCamera(centered, posture.offsetX, posture.roll);
   const camera = { ...level, yaw: measureBodyYaw(level, posed, masks) };
   const photoShape = { ...posed, ...measureCollar(camera, posed, masks) };
-  const shape = { ...photoShape };
+  // A neck wider than the jaw would stand out in a corner below it.
+  const jawHalfWidth = Math.abs(face.targets[CONTROL.jawL].x - face.targets[CONTROL.jawR].x) / 2;
+  const shape = {
+    ...photoShape,
+    neckRadius: clamp(jawHalfWidth, BODY_FIT.minNeckRadius, neck.radius),
+  };
   for (const name of ['widthScale', 'lift', 'armLift'] as const) {
     const [min, max] = BODY_FIT.postureLimits[name];
     shape[name] = clamp(shape[name], min, max);

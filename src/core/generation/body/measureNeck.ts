@@ -89,12 +89,19 @@ export function measureBodyYaw(
 export function measureCollar(
   camera: PhotoCamera,
   shape: TorsoShape,
-  { clothes }: PortraitMasks,
+  { clothes, faceSkin }: PortraitMasks,
 ): Pick<TorsoShape, 'collarHeights' | 'collarThickness'> {
   const sampleCloth = (azimuth: number, height: number, distance: number): number => {
     const { x, y } = projectToBodyView(camera, computeNeckPoint(shape, azimuth, height, distance));
     return sampleViewMask(camera, clothes, x, y);
   };
+  const chinY =
+    COLLAR.maxY -
+    measureRun(
+      (drop) => sampleViewMask(camera, faceSkin, 0, COLLAR.maxY - drop),
+      BODY_FIT.maxNecklineDrop,
+    );
+  const isNeckHidden = sampleViewMask(camera, clothes, 0, chinY - 2 * scanStep) > 0.5;
   const uprightLift = Math.min(shape.lift, BODY_FIT.postureLimits.lift[1]);
   const heights = Array.from({ length: COLLAR.sampleCount }, (_, index) => {
     const azimuth = (index / (COLLAR.sampleCount - 1)) * (Math.PI / 2);
@@ -105,8 +112,9 @@ export function measureCollar(
     const distance = COLLAR.sideOffset * Math.sin(azimuth) ** 2;
     // The face or hair can hide one side, and nothing makes a collar look higher than it is.
     return Math.max(
+      isNeckHidden ? COLLAR.hiddenHeight : 0,
       ...[-azimuth, azimuth].map((angle) =>
-        measureRun((height) => sampleCloth(angle, height, distance), limit),
+        measureRun((height) => sampleCloth(angle, height - COLLAR.hemHeight, distance), limit),
       ),
     );
   });
@@ -121,11 +129,10 @@ export function measureCollar(
       COLLAR.thickness.max,
     ),
   );
-  return {
-    collarHeights: smoothProfile(heights, 1),
-    collarThickness: Math.min(
-      COLLAR.thickness.min + computeMean(thicknesses),
-      COLLAR.thickness.max,
-    ),
-  };
+  const collarHeights = smoothProfile(heights, 1).map((height) =>
+    Math.min(height, heights[1] + COLLAR.maxRise),
+  );
+  const { min, max } = COLLAR.thickness;
+  const maxThickness = Math.min(max, COLLAR.thicknessRatio * Math.max(...collarHeights));
+  return { collarHeights, collarThickness: Math.min(min + computeMean(thicknesses), maxThickness) };
 }

@@ -1,6 +1,7 @@
-import type { Rgb } from '../../../types/model';
 import { clamp } from '../../math';
 import { HEAD_PART } from '../../mesh/headAsset';
+import { DRAPERY_LEVEL } from '../../mesh/torsoSurface';
+import { sampleField } from '../../raster/field';
 import { blendPixels, packPixel, samplePixels, viewPackedPixels } from '../../raster/packedPixels';
 import type { SpanShader } from '../../raster/rasterize';
 import { mapViewToPhoto, type PhotoCamera } from '../camera/photoCamera';
@@ -18,14 +19,15 @@ const { mapColumn, mapRow, visibility, skinWeight, shade, fabricX, fabricY } = B
 /** Returns the packed pixel at a position in cells of `CLOTHES.map`. */
 type Sampler = (column: number, row: number) => number;
 
-/** Packed pixels over `CLOTHES.map`, except for `tile`. */
+/** Maps over `CLOTHES.map`, except for `tile`. */
 interface BodyTextures {
-  /** Red is `BodyMap.known`, green is the opening and blue is `BodyMap.skin`. */
+  /** Red is the photo's opacity, green is the opening and blue is the opacity of `tile`. */
   weights: Int32Array;
   fabric: Int32Array;
   opening: Int32Array;
   skin: Int32Array;
   tile: Int32Array;
+  knownSkin: Float32Array;
 }
 
 function packFields([red, green, blue]: Float32Array[], scale = 1): Int32Array {
@@ -72,11 +74,25 @@ function createTorsoShader(
   const { tileSize } = FABRIC;
   const { hem } = CLOTHES.shading;
   const { necklineSharpness } = CLOTHES;
+  const plainDetail = packPixel(128, 128, 128);
   return (start, end, values, steps) => {
+    // A span is a few cells long, so the blurred fabric is linear along it and most weights are constant.
+    const length = end - start;
+    const sampleAt = (map: Int32Array, step: number): number =>
+      sampleMap(
+        map,
+        values[mapColumn] + step * steps[mapColumn],
+        values[mapRow] + step * steps[mapRow],
+      );
+    const startColor = sampleAt(fabric, 0);
+    const endColor = sampleAt(fabric, length);
+    let weight = sampleAt(weights, 0);
+    const isUniform =
+      weight === sampleAt(weights, length) && weight === sampleAt(weights, length / 2);
     for (let texel = start, step = 0; texel < end; texel++, step++) {
       const column = values[mapColumn] + step * steps[mapColumn];
       const row = values[mapRow] + step * steps[mapRow];
-      const weight = sampleMap(weights, column, row);
+      if (!isUniform) weight = sampleMap(weights, column, row);
       const photoWeight =
         (((weight & 255) + 1.5) * (values[visibility] + step * steps[visibility])) & ~1;
       let pixel = 0;
@@ -85,9 +101,23 @@ function createTorsoShader(
           ((weight >> 8) & 255) / 255 + values[skinWeight] + step * steps[skinWeight];
         const tileX = Math.floor(values[fabricX] + step * steps[fabricX]) & (tileSize - 1);
         const tileY = (values[fabricY] + step * steps[fabricY]) & (tileSize - 1);
+        const detail = blendPixels(
+          plainDetail,
+          tile[tileY * tileSize + tileX],
+          (weight >> 16) & 255,
+        );
+        // The generic atlas holds the light and the folds of a plain garment.
+        const drapery = ((pixels[texel] >> 8) & 255) / DRAPERY_LEVEL;
         const gain =
-          (values[shade] + step * steps[shade]) * (coverage > 0 ? 1 - 2 * hem * coverage : 1);
-        pixel = addPixels(sampleMap(fabric, column, row), tile[tileY * tileSize + tileX], 1, gain);
+          drapery *
+          (values[shade] + step * steps[shade]) *
+          (coverage > 0 ? 1 - 2 * hem * coverage : 1);
+        pixel = addPixels(
+          blendPixels(startColor, endColor, ((step << 8) / length) | 0),
+          detail,
+          1,
+          gain,
+        );
         const openingWeight = clamp(128 + (coverage - 0.5) * 256 * necklineSharpness, 0, 256) | 0;
         if (openingWeight > 0)
           pixel = blendPixels(pixel, sampleMap(opening, column, row), openingWeight);
@@ -101,7 +131,7 @@ function createTorsoShader(
 /** Blends the base of the neck into the skin of the torso, so that no seam shows between them. */
 function createNeckShader(
   { pixels }: Atlas,
-  { weights, skin }: BodyTextures,
+  { knownSkin, skin }: BodyTextures,
   samplePhoto: Sampler,
 ): SpanShader {
   return (start, end, values, steps) => {
@@ -109,7 +139,8 @@ function createNeckShader(
       const column = values[mapColumn] + step * steps[mapColumn];
       const row = values[mapRow] + step * steps[mapRow];
       const photoWeight =
-        ((sampleMap(weights, column, row) >> 16) & 255) *
+        256 *
+        sampleField(knownSkin, CLOTHES.map.size, column, row) *
         (values[visibility] + step * steps[visibility]);
       const pixel = blendPixels(
         sampleMap(skin, column, row),
@@ -126,21 +157,18 @@ function createNeckShader(
 }
 
 /** Paints the torso, and the base of the neck over the skin that is already in `atlas`. */
-export function paintBody(
-  atlas: Atlas,
-  { asset, parsed, head }: FittedPortrait,
-  skinColor: Rgb,
-): void {
+export function paintBody(atlas: Atlas, { asset, parsed, head, colors }: FittedPortrait): void {
   const map = createBodyMap(parsed, head.body);
-  const clothes = continueClothes(map, skinColor.map((value) => value * CLOTHES.neckShade) as Rgb);
+  const clothes = continueClothes(map, colors.skin);
   const samplePhoto = createPhotoSampler(parsed, head.body.camera);
   const fabric = packFields(clothes.fabricColors);
   const textures = {
-    weights: packFields([map.known, clothes.opening, map.skin], 255),
+    weights: packFields([clothes.photoWeights, clothes.opening, clothes.patternWeights], 255),
+    knownSkin: map.skin,
     fabric,
     opening: packFields(clothes.openingColors),
     skin: packFields(clothes.skinColors),
-    tile: createFabricTile(clothes.fabric, (column, row) =>
+    tile: createFabricTile(clothes.fabric, map.cloth, (column, row) =>
       addPixels(samplePhoto(column, row), sampleMap(fabric, column, row), -1, 1),
     ),
   };

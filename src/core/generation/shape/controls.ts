@@ -56,7 +56,9 @@ export const CONTROL = {
   lipLine: getControlIndex('mouth', 11),
   templeL: getControlIndex('contour', 3),
   earRootL: getControlIndex('contour', 4),
+  jawL: getControlIndex('contour', 6),
   chin: getControlIndex('contour', 9),
+  jawR: getControlIndex('contour', 12),
   earRootR: getControlIndex('contour', 14),
   templeR: getControlIndex('contour', 15),
 };

@@ -13,7 +13,7 @@ export function* bakeAtlas(
   const atlas = createAtlas(genericAtlas);
   const rimShades = yield* paintSkin(atlas, portrait);
   yield;
-  paintBody(atlas, portrait, portrait.colors.skin);
+  paintBody(atlas, portrait);
   padIslands(atlas);
   return { atlas, rimShades };
 }
