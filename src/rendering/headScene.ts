@@ -12,6 +12,7 @@ import type { Pose } from '../types/animation';
 import type { HeadAppearance } from '../types/appearance';
 import type { Framing, HeadLayer, OrbitView } from '../types/head';
 import { createAccessorySet } from './accessorySet';
+import type { HeadRig } from './features/headRig';
 import { loadHairStyle } from './hair/hairStyle';
 import { fitCameraFrame, FIXED_CAMERA_FRAME, placeOrbitCamera } from './headCamera';
 import { createSectionGeometry } from './headGeometry';
@@ -24,6 +25,7 @@ import { fitHeadUnderCover } from '../core/mesh/coveredHead';
 
 export interface HeadScene {
   root: Group;
+  rig: HeadRig;
   applyPose(pose: Pose): void;
   /** A change applies at once, except to the fields of `getReloadKey`. */
   appearanceStore: StoreApi<HeadAppearance>;
@@ -58,11 +60,12 @@ export async function loadHeadScene(
   const drawn = hasHairStyle ? { asset, faceMesh } : fitHeadUnderCover(asset, faceMesh);
   const morphTable = createMorphTable(asset, faceMesh.morphDeltas);
   const textures = { atlas, genericAtlas, creaseMap, morphTexture: createMorphTexture(morphTable) };
-  const { material, updateUniforms } = createHeadMaterial(textures, {
+  const rig = {
     ...faceMesh,
     asset,
     morphTable,
-  });
+  };
+  const { material, updateUniforms } = createHeadMaterial(textures, rig);
   const meshes = asset.sections.map((section) =>
     Object.assign(
       new Mesh(createSectionGeometry(drawn.asset, drawn.faceMesh, morphTable, section), material),
@@ -90,6 +93,7 @@ export async function loadHeadScene(
 
   return {
     root: new Group().add(head),
+    rig,
 
     applyPose(pose) {
       // Accessories fit only the user's head, so they fade before the shapes diverge.

@@ -3,12 +3,21 @@ import { computePose } from '../core/animation/computePose';
 import type { FrameMotion } from '../core/animation/frameScheduler';
 import {
   alignSpeechTrack,
+  appendLayer,
   appendTrack,
   appendWink,
   findPlayingTrack,
   isTimelineSettled,
 } from '../core/animation/timeline';
-import type { EyeSide, Pose, Timeline, Track } from '../types/animation';
+import {
+  isFollowSettled,
+  NO_TOUCH_FOLLOW,
+  retargetFollow,
+  sampleFollow,
+} from '../core/animation/touchFollow';
+import { FLINCH_KEYFRAMES, GREETING_KEYFRAMES } from '../data/reactions';
+import type { EyeSide, GazeTarget, Pose, Timeline, Track } from '../types/animation';
+import type { Point } from '../types/layout';
 
 interface AnimationState {
   /** Changes only when a track starts or ends, so a component can subscribe to it. */
@@ -22,12 +31,20 @@ interface AnimationState {
   /** Blends to the neutral pose; with `kind`, only if the latest track is of that kind. */
   stopTrack(kind?: Track['kind']): void;
   playWink(eye: EyeSide): void;
-  samplePose(): { pose: Pose; motion: FrameMotion };
+  /** Plays a smile, unless a track is playing or idle motion is off. */
+  playGreeting(): void;
+  /** Layers a flinch over the playing track, unless idle motion is off. */
+  playFlinch(): void;
+  /** Turns the eyes to a finger at `offset` from them in head space units; null releases it. */
+  followTouch(offset: Point | null): void;
+  /** The eyes keep contact with `gazeTarget`, the direction of the camera. */
+  samplePose(gazeTarget?: GazeTarget): { pose: Pose; motion: FrameMotion };
 }
 
 export type AnimationStore = StoreApi<AnimationState>;
 
 interface AnimationStoreOptions {
+  /** Null disables idle motion, the greeting and the flinch, for Reduce Motion. */
   idleSeed: number | null;
   getTimeMs(): number;
 }
@@ -39,6 +56,7 @@ export function createAnimationStore({
 }: AnimationStoreOptions): AnimationStore {
   const originMs = getTimeMs();
   let timeline: Timeline = { tracks: [], winks: [], idleSeed };
+  let follow = NO_TOUCH_FOLLOW;
 
   return createStore<AnimationState>()((set, get) => ({
     playingTrack: null,
@@ -65,14 +83,40 @@ export function createAnimationStore({
       set({ requestCount: get().requestCount + 1 });
     },
 
-    samplePose() {
+    playGreeting() {
+      if (idleSeed === null || get().playingTrack) return;
+      get().playTrack({ kind: 'keyframes', keyframes: GREETING_KEYFRAMES });
+    },
+
+    playFlinch() {
+      if (idleSeed === null) return;
+      timeline = appendLayer(timeline, {
+        startMs: getTimeMs() - originMs,
+        keyframes: FLINCH_KEYFRAMES,
+      });
+      set({ requestCount: get().requestCount + 1 });
+    },
+
+    followTouch(offset) {
+      follow = retargetFollow(follow, offset, getTimeMs() - originMs);
+      set({ requestCount: get().requestCount + 1 });
+    },
+
+    samplePose(gazeTarget) {
       const timeMs = getTimeMs() - originMs;
       timeline = alignSpeechTrack(timeline, timeMs, get().getAudioPositionMs());
       if (get().playingTrack && !findPlayingTrack(timeline, timeMs)) set({ playingTrack: null });
       const restMotion = timeline.idleSeed === null ? 'settled' : 'idle';
+      const isSettled =
+        isTimelineSettled({ ...timeline, idleSeed: null }, timeMs) &&
+        isFollowSettled(follow, timeMs);
+      const layers = [
+        ...(timeline.layers ?? []),
+        { startMs: timeMs, keyframes: [sampleFollow(follow, timeMs)] },
+      ];
       return {
-        pose: computePose(timeline, timeMs),
-        motion: isTimelineSettled({ ...timeline, idleSeed: null }, timeMs) ? restMotion : 'active',
+        pose: computePose({ ...timeline, layers, gazeTarget }, timeMs),
+        motion: isSettled ? restMotion : 'active',
       };
     },
   }));

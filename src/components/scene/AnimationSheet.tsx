@@ -1,20 +1,27 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
-import { colors, spacing } from '../../constants/theme';
 import { EXPRESSION_HOLD_MS } from '../../core/animation/timing';
 import { EXPRESSION_LABELS } from '../../data/expressionLabels';
-import { useIsCompactHeight } from '../../hooks/common/useIsCompactHeight';
+import { REACTIONS } from '../../data/reactions';
 import type { AnimationStore } from '../../stores/animationStore';
-import { EXPRESSION_IDS, type ExpressionId } from '../../types/animation';
-import { AppText } from '../common/AppText';
+import { EXPRESSION_IDS, REACTION_IDS, type ExpressionId } from '../../types/animation';
 import { cardStyles } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { IconButton } from '../common/IconButton';
+import { SegmentedControl } from '../common/SegmentedControl';
 import { Sheet } from '../common/Sheet';
-import { SpringPressable } from '../common/SpringPressable';
-import { ExpressionIcon } from './ExpressionIcon';
+import { AnimationGrid } from './AnimationGrid';
 import type { SceneSheetProps } from './sceneSheet';
+
+const SEGMENTS = [
+  { value: 'expressions', label: 'Expressions' },
+  { value: 'reactions', label: 'Reactions' },
+] as const;
+
+/** Widths in points at a font scale of 1: of the segments, and of a header that fits Loop's label. */
+const SEGMENTS_WIDTH = 228;
+const LABELLED_HEADER_WIDTH = 350;
 
 interface AnimationSheetProps extends SceneSheetProps {
   animationStore: AnimationStore;
@@ -24,12 +31,11 @@ export function AnimationSheet({
   animationStore,
   ...sheetProps
 }: AnimationSheetProps): ReactElement {
-  const isCompact = useIsCompactHeight();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]['value']>('expressions');
   const [isLoopOn, setIsLoopOn] = useState(false);
-  const playingExpression = useStore(animationStore, ({ playingTrack }) =>
-    playingTrack?.kind === 'expression' ? playingTrack : null,
-  );
+  const track = useStore(animationStore, (state) => state.playingTrack);
+  const playingExpressionId = track?.kind === 'expression' ? track.expressionId : null;
   const { playTrack, stopTrack } = animationStore.getState();
 
   const playExpression = (expressionId: ExpressionId, isLooping: boolean): void => {
@@ -39,87 +45,65 @@ export function AnimationSheet({
   const handleToggleLoop = (): void => {
     setIsLoopOn(!isLoopOn);
     if (isLoopOn) stopTrack('expression');
-    else if (playingExpression) playExpression(playingExpression.expressionId, true);
+    else if (playingExpressionId) playExpression(playingExpressionId, true);
   };
 
-  // With large text, a small screen has room for the title and only one chip.
-  const stopControl =
-    isCompact && fontScale > 1 ? (
-      <IconButton icon="stop" label="Stop" variant="plain" onPress={() => stopTrack()} />
+  const loopProps = {
+    role: 'switch',
+    icon: 'repeat',
+    label: 'Loop',
+    onPress: handleToggleLoop,
+  } as const;
+  const loopControl =
+    width >= LABELLED_HEADER_WIDTH * fontScale ? (
+      <Chip {...loopProps} isSelected={isLoopOn} />
     ) : (
-      <Chip role="button" icon="stop" label="Stop" onPress={() => stopTrack()} />
+      <IconButton
+        {...loopProps}
+        aria-checked={isLoopOn}
+        color={isLoopOn ? 'lightAccent' : 'text'}
+        style={isLoopOn && cardStyles.selected}
+      />
     );
 
   return (
     <Sheet
       {...sheetProps}
       title="Animation"
+      isTitleHidden
       isModal={false}
       headerAccessory={
         <>
-          {playingExpression?.isLooping && stopControl}
-          <Chip
-            role="switch"
-            icon={isCompact ? undefined : 'repeat'}
-            label="Loop"
-            isSelected={isLoopOn}
-            onPress={handleToggleLoop}
+          <SegmentedControl
+            label="Kind of animation"
+            options={SEGMENTS}
+            value={segment}
+            onChange={setSegment}
+            style={[styles.segments, { maxWidth: SEGMENTS_WIDTH * fontScale }]}
           />
+          {segment === 'expressions' && loopControl}
         </>
       }
     >
-      <View style={[styles.grid, isCompact && styles.compactGrid]}>
-        {EXPRESSION_IDS.map((expressionId) => {
-          const isPlaying = playingExpression?.expressionId === expressionId;
-          const color = isPlaying ? 'lightAccent' : 'text';
-          return (
-            <SpringPressable
-              key={expressionId}
-              aria-label={EXPRESSION_LABELS[expressionId]}
-              aria-pressed={isPlaying}
-              accessibilityState={{ selected: isPlaying }}
-              haptic="selection"
-              onPress={() => playExpression(expressionId, isLoopOn)}
-              style={[
-                cardStyles.surface,
-                styles.card,
-                isCompact && styles.compactCard,
-                isPlaying && cardStyles.selected,
-              ]}
-            >
-              <ExpressionIcon
-                expressionId={expressionId}
-                size={isCompact ? 26 : 32}
-                color={color}
-              />
-              <AppText variant={isCompact ? 'caption' : 'strongSmall'} color={color}>
-                {EXPRESSION_LABELS[expressionId]}
-              </AppText>
-            </SpringPressable>
-          );
-        })}
-      </View>
+      {segment === 'expressions' ? (
+        <AnimationGrid
+          ids={EXPRESSION_IDS}
+          playingId={playingExpressionId}
+          getLabel={(expressionId) => EXPRESSION_LABELS[expressionId]}
+          onPlay={(expressionId) => playExpression(expressionId, isLoopOn)}
+        />
+      ) : (
+        <AnimationGrid
+          ids={REACTION_IDS}
+          playingId={track?.kind === 'reaction' ? track.reactionId : null}
+          getLabel={(reactionId) => REACTIONS[reactionId].label}
+          onPlay={(reactionId) => playTrack({ kind: 'reaction', reactionId })}
+        />
+      )}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
-  },
-  compactGrid: { paddingTop: 0, paddingBottom: spacing.sm },
-  card: {
-    flexBasis: '30%',
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: 2,
-    paddingVertical: 10,
-    backgroundColor: colors.raisedCard,
-  },
-  compactCard: { paddingVertical: 6 },
+  segments: { flex: 1, marginRight: 'auto' },
 });

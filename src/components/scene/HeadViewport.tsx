@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { colors } from '../../constants/theme';
 import { useOrbitGestures } from '../../hooks/scene/useOrbitGestures';
+import { createTouchGestures } from '../../hooks/scene/touchGestures';
 import type { HeadScene } from '../../rendering/headScene';
 import type { AnimationStore } from '../../stores/animationStore';
 import type { CameraStore } from '../../stores/cameraStore';
@@ -21,12 +22,17 @@ export function HeadViewport({
   animationStore,
   cameraStore,
 }: HeadViewportProps): ReactElement {
-  const gesture = useOrbitGestures(cameraStore);
+  const orbitGestures = useOrbitGestures(cameraStore);
+  const source = head && createSceneSource({ head, animationStore, cameraStore });
+  const gesture = Gesture.Simultaneous(
+    orbitGestures,
+    createTouchGestures(animationStore, source?.mapToFace),
+  );
   return (
     <GestureDetector gesture={gesture}>
       <View style={styles.viewport}>
         <GlCanvas
-          source={head && createSceneSource({ head, animationStore, cameraStore })}
+          source={source}
           label="Your face in 3D"
           loadingLabel="Preparing your 3D face"
           testID="scene-head"

@@ -5,6 +5,7 @@ import { colors } from '../../constants/theme';
 import { useProjectStore } from '../../contexts/ProjectStoreContext';
 import { useHeadScene } from '../../hooks/scene/useHeadScene';
 import { useIsCompactHeight } from '../../hooks/common/useIsCompactHeight';
+import { useNewHeadGreeting } from '../../hooks/scene/useNewHeadGreeting';
 import { useSceneActivity } from '../../hooks/scene/useSceneActivity';
 import { useSceneSpeech } from '../../hooks/speech/useSceneSpeech';
 import { useSceneStores } from '../../hooks/scene/useSceneStores';
@@ -35,6 +36,7 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
   const { isVisible, isActive } = useSceneActivity();
   const { head, failure, retryLoad } = useHeadScene(record, isVisible);
   const speechStore = useSceneSpeech(projectId, animationStore, isVisible);
+  useNewHeadGreeting(animationStore, head, record.faceModel?.generatedAt);
   useThumbnailRefresh(record, isActive && head !== null);
 
   const [openTray, setOpenTray] = useState<SceneTrayName | null>(null);

@@ -40,9 +40,8 @@ export function SceneTray({
     ({ view }) => view !== cameraStore.getInitialState().view,
   );
   const { stopTrack, playWink } = animationStore.getState();
-  const hasStop = isLooping && sheetHeight === 0;
 
-  if (name === null && !hasStop) {
+  if (name === null && !isLooping) {
     if (hasViewChanged || sheetHeight > 0) return null;
     return (
       <View style={[styles.tray, styles.hintRow]}>
@@ -61,7 +60,7 @@ export function SceneTray({
       style={[styles.tray, { bottom: sheetHeight }]}
       contentContainerStyle={styles.chips}
     >
-      {hasStop && <Chip role="button" icon="stop" label="Stop" onPress={() => stopTrack()} />}
+      {isLooping && <Chip role="button" icon="stop" label="Stop" onPress={() => stopTrack()} />}
       {name === 'glasses' && <AccessoryChips project={project} />}
       {name === 'eyes' && (
         <Chip

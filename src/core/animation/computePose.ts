@@ -82,7 +82,7 @@ export function computePose(timeline: Timeline, timeMs: number): Pose {
   for (let index = 0; index < morphWeights.length; index++) {
     morphWeights[index] = clamp(morphWeights[index], 0, 1);
   }
-  resolveEyelids(pose);
+  resolveEyelids(morphWeights);
   pose.genericWeight = clamp(pose.genericWeight, 0, 1);
   return pose;
 }

@@ -59,7 +59,7 @@ const LID_TARGETS = (['Left', 'Right'] as const).map((side) => ({
 }));
 
 /** Fades each eye's other lid targets out as it closes, so that its lids meet exactly. */
-export function resolveEyelids({ morphWeights }: Pose): void {
+export function resolveEyelids(morphWeights: Float32Array): void {
   for (const { blinkIndex, otherIndices } of LID_TARGETS) {
     for (const index of otherIndices) morphWeights[index] *= 1 - morphWeights[blinkIndex];
   }

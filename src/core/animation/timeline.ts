@@ -38,6 +38,11 @@ function listActiveLayers({ layers = [] }: Timeline, timeMs: number): PoseLayer[
   return layers.filter((layer) => timeMs < layer.startMs + getKeyframesDuration(layer.keyframes));
 }
 
+/** Returns `timeline` with `layer`, less the layers that have ended by its start. */
+export function appendLayer(timeline: Timeline, layer: PoseLayer): Timeline {
+  return { ...timeline, layers: [...listActiveLayers(timeline, layer.startMs), layer] };
+}
+
 /** Returns `timeline` with its last track, if that is speech, at `positionMs` at `timeMs`. */
 export function alignSpeechTrack(timeline: Timeline, timeMs: number, positionMs: number): Timeline {
   const track = timeline.tracks.at(-1);

@@ -3,10 +3,11 @@ import type { HeadAsset } from '../../core/mesh/headAsset';
 import type { Pose } from '../../types/animation';
 import type { MorphTable } from '../morphTable';
 
-/** What the shading of the eyes, the mouth and the creases needs to know of one head. */
+/** The shape and the morph targets of one head. */
 export interface HeadRig {
   asset: HeadAsset;
   positions: Float32Array;
+  morphDeltas: Float32Array;
   morphTable: MorphTable;
   /** See `FaceMesh`. */
   photoSmileWeight: number;

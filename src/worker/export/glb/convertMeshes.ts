@@ -1,0 +1,45 @@
+import {
+  LinearMipmapLinearFilter,
+  Mesh,
+  MeshBasicMaterial,
+  MeshStandardMaterial,
+  type Material,
+  type RawShaderMaterial,
+  type Texture,
+} from 'three';
+import type { ShadedMesh } from '../../../rendering/shaderMaterial';
+import { flattenEyes } from './flattenEyes';
+
+/** Returns the nearest material that glTF can express. */
+function convertMaterial({
+  uniforms,
+  side,
+  transparent,
+  depthWrite,
+  alphaTest,
+  userData,
+}: RawShaderMaterial): Material {
+  if (userData.finish) {
+    return new MeshStandardMaterial({ ...userData.finish, side, transparent: !depthWrite });
+  }
+  const texture = (uniforms.map?.value ?? null) as Texture | null;
+  const map = texture && uniforms.morphEntries ? flattenEyes(texture) : texture;
+  if (map) map.minFilter = LinearMipmapLinearFilter;
+  return new MeshBasicMaterial({
+    map,
+    side,
+    alphaTest,
+    transparent: transparent && alphaTest === 0,
+  });
+}
+
+/** Returns `meshes` with built-in materials. Meshes that share a material still do. */
+export function convertMeshes(meshes: ShadedMesh[]): Mesh[] {
+  const shaderMaterials = new Set(meshes.map(({ material }) => material));
+  const materials = new Map(
+    [...shaderMaterials].map((material) => [material, convertMaterial(material)]),
+  );
+  return meshes.map(({ geometry, material, name }) =>
+    Object.assign(new Mesh(geometry, materials.get(material)), { name }),
+  );
+}
