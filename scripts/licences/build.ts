@@ -23,6 +23,7 @@ const COPYRIGHT_HOLDERS: Partial<Record<string, string>> = {
   '@litertjs': 'Google LLC',
   '@mediapipe': 'Google LLC',
   '@react-native': 'Meta Platforms, Inc. and affiliates',
+  '@react-native-community': 'react-native-community',
   '@react-three': 'Poimandres',
   'fft.js': 'Fedor Indutny',
   'metro-runtime': 'Meta Platforms, Inc. and affiliates',

@@ -1,9 +1,11 @@
-export const HAIR_COLORS = [
-  { id: 'black', name: 'Black', color: '#1C191A' },
-  { id: 'brown', name: 'Brown', color: '#4A3325' },
-  { id: 'auburn', name: 'Auburn', color: '#6E3723' },
-  { id: 'blonde', name: 'Blonde', color: '#A98A68' },
-  { id: 'silver', name: 'Silver', color: '#9C9CA1' },
-  { id: 'pink', name: 'Pink', color: '#AE6287' },
-  { id: 'blue', name: 'Blue', color: '#33549A' },
-] as const;
+import type { Rgb } from '../types/model';
+
+export const HAIR_COLORS: readonly { id: string; name: string; color: Rgb }[] = [
+  { id: 'black', name: 'Black', color: [28, 25, 26] },
+  { id: 'brown', name: 'Brown', color: [74, 51, 37] },
+  { id: 'auburn', name: 'Auburn', color: [110, 55, 35] },
+  { id: 'blonde', name: 'Blonde', color: [169, 138, 104] },
+  { id: 'silver', name: 'Silver', color: [156, 156, 161] },
+  { id: 'pink', name: 'Pink', color: [174, 98, 135] },
+  { id: 'blue', name: 'Blue', color: [51, 84, 154] },
+];

@@ -3,7 +3,10 @@ import type { FaceMesh } from '../core/mesh/faceMesh';
 import type { HeadAsset, HeadSection } from '../core/mesh/headAsset';
 import type { MorphTable } from './morphTable';
 
-type HeadShape = Pick<FaceMesh, 'positions' | 'normals' | 'rimShades'>;
+type HeadShape = Pick<FaceMesh, 'positions' | 'normals' | 'rimShades'> & {
+  /** Per vertex, the darkness under the hairstyle of this head and of the one that Switch shows. */
+  hairShadows: Uint8Array;
+};
 
 /** Values of the W of the `feature` attribute; skin has 0. */
 export const FEATURE_IDS = { leftEye: 1, rightEye: 2, mouth: 3 } as const;
@@ -45,10 +48,14 @@ export function createSectionGeometry(
     .setAttribute('position', sliceAttribute(shape.positions, 3))
     .setAttribute('normal', sliceAttribute(shape.normals, 3))
     .setAttribute('uv', sliceAttribute(asset.uvs, 2))
-    .setAttribute('genericPosition', sliceAttribute(asset.positions, 3))
+    .setAttribute('switchPosition', sliceAttribute(asset.positions, 3))
     .setAttribute('torsoWeight', sliceWeights(asset.torsoWeights))
     .setAttribute('lashWeight', sliceWeights(asset.lashWeights))
     .setAttribute('rimShade', sliceWeights(shape.rimShades))
+    .setAttribute(
+      'hairShadows',
+      new BufferAttribute(shape.hairShadows.subarray(2 * vertexStart, 2 * vertexEnd), 2, true),
+    )
     .setAttribute('feature', createFeatureAttribute(asset, section))
     .setAttribute('morphRange', sliceAttribute(morphTable.ranges, 2))
     .setIndex(new BufferAttribute(indices, 1));

@@ -1,5 +1,6 @@
-import { LinearFilter, type RawShaderMaterial, type Texture } from 'three';
+import { LinearFilter, type IUniform, type RawShaderMaterial, type Texture } from 'three';
 import { createNeutralPose } from '../core/animation/pose';
+import { lerp } from '../core/math';
 import { ASSET_TARGET_NAMES, resolveCorrectives } from '../core/mesh/morphEntries';
 import type { Pose } from '../types/animation';
 import {
@@ -17,9 +18,11 @@ import { SKINNING_SHADER_CHUNK } from './skinning';
 
 interface HeadTextures {
   atlas: Texture;
-  genericAtlas: Texture;
+  /** The atlas of the head that Switch shows. */
+  switchAtlas: Texture;
   creaseMap: Texture;
-  morphTexture: Texture;
+  /** One per rig. */
+  morphTextures: Texture[];
 }
 
 interface HeadMaterial {
@@ -29,80 +32,111 @@ interface HeadMaterial {
 
 const VERTEX_SHADER = /* glsl */ `${MORPH_SHADER_CHUNK}${SKINNING_SHADER_CHUNK}
 ${CREASE_VERTEX_CHUNK}${EYE_VERTEX_CHUNK}
-uniform float genericWeight;
+uniform float switchWeight;
 in vec2 uv;
-in vec3 genericPosition;
+in vec3 switchPosition;
 in vec4 feature;
+in vec2 hairShadows;
+out float vHairShadow;
 in float rimShade;
 out vec2 vUv;
 out vec4 vShadeWeights;
 out vec4 vFeature;
 
 void main() {
-  vec3 point = mix(position, genericPosition, genericWeight) + blendMorphTargets();
+  vec3 point = mix(position, switchPosition, switchWeight) + blendMorphTargets(switchWeight);
   vec3 featurePoint = feature.xyz;
   if (feature.w == ${FEATURE_IDS.mouth}.0) featurePoint = point;
   else if (feature.w > 0.0) point += rotateEyeball(featurePoint, feature.w == ${FEATURE_IDS.leftEye}.0);
   vFeature = vec4(featurePoint, feature.w);
   gl_Position = projectionMatrix * (modelViewMatrix * applySkinning(point));
   vUv = uv;
+  vHairShadow = mix(hairShadows.x, hairShadows.y, switchWeight);
 
   bool hasMorphTargets = morphRange.x < morphRange.y;
   // The shading at the face's edge belongs to the frontal view, and fades out over a turn of 30 degrees.
-  float frontalWeight = smoothstep(0.87, 1.0, modelViewMatrix[2].z) * (1.0 - genericWeight);
-  float shade = mix(1.0, rimShade, frontalWeight) * computeLashShade(genericPosition);
-  vShadeWeights = vec4(float(hasMorphTargets) * selectCreaseWeights(genericPosition), shade);
+  float frontalWeight = smoothstep(0.87, 1.0, modelViewMatrix[2].z) * (1.0 - switchWeight);
+  float shade = mix(1.0, rimShade, frontalWeight) * computeLashShade(switchPosition);
+  vShadeWeights = vec4(float(hasMorphTargets) * selectCreaseWeights(switchPosition), shade);
 }`;
 
 const FRAGMENT_SHADER = /* glsl */ `
 uniform sampler2D map;
-uniform sampler2D genericMap;
-uniform float genericWeight;
+uniform sampler2D switchMap;
+uniform float switchWeight;
 in vec2 vUv;
 in vec4 vShadeWeights;
 in vec4 vFeature;
+in float vHairShadow;
+uniform bool isShadowOnly;
 
-vec3 mixGenericAtlas(vec3 color, vec2 uv) {
-  if (genericWeight > 0.0) color = mix(color, textureLod(genericMap, uv, 0.0).rgb, genericWeight);
+vec3 mixSwitchAtlas(vec3 color, vec2 uv) {
+  if (switchWeight > 0.0) color = mix(color, textureLod(switchMap, uv, 0.0).rgb, switchWeight);
   return color;
 }
 
-vec3 sampleAtlases(vec2 uv) { return mixGenericAtlas(textureLod(map, uv, 0.0).rgb, uv); }
+vec3 sampleAtlases(vec2 uv) { return mixSwitchAtlas(textureLod(map, uv, 0.0).rgb, uv); }
 ${CREASE_FRAGMENT_CHUNK}${EYE_FRAGMENT_CHUNK}${MOUTH_FRAGMENT_CHUNK}
 void main() {
-  vec3 color = mixGenericAtlas(sampleMipmaps(map, vUv).rgb, vUv);
+  vec3 color = mixSwitchAtlas(sampleMipmaps(map, vUv).rgb, vUv);
   int featureId = int(vFeature.w + 0.5);
   if (featureId == ${FEATURE_IDS.mouth}) color = shadeMouth(color, vFeature.xyz);
   else if (featureId > 0) color = shadeEyeball(color, vFeature.xy, featureId == ${FEATURE_IDS.leftEye});
   else if (vShadeWeights.rgb != vec3(0.0)) color = shadeCreases(color, vUv, vShadeWeights.rgb);
+  color *= 1.0 - vHairShadow * vec3(0.93, 1.0, 1.03);
   fragmentColor = vec4(color * vShadeWeights.a, 1.0);
+  if (isShadowOnly) fragmentColor = vec4(0.0, 0.0, 0.0, vHairShadow);
 }`;
 
-/** Returns an unlit material, since `atlas` has its lighting baked in. */
-export function createHeadMaterial(
-  { atlas, genericAtlas, creaseMap, morphTexture }: HeadTextures,
-  rig: HeadRig,
-): HeadMaterial {
-  // These two have no detail that could alias.
-  for (const texture of [genericAtlas, creaseMap]) {
-    texture.generateMipmaps = false;
-    texture.minFilter = LinearFilter;
+/** Blends the uniforms of type `Float32Array`, which a feature rewrites for every pose. */
+function blendUniforms(
+  uniforms: Record<string, IUniform>,
+  targets: Record<string, IUniform>,
+  weight: number,
+): void {
+  for (const [name, { value }] of Object.entries(uniforms)) {
+    if (!(value instanceof Float32Array)) continue;
+    value.forEach(
+      (start, index) => (value[index] = lerp(start, targets[name].value[index], weight)),
+    );
   }
+}
+
+/** Returns an unlit material, since `atlas` has its lighting baked in. A second rig is that of the friend that Switch shows. */
+export function createHeadMaterial(
+  { atlas, switchAtlas, creaseMap, morphTextures }: HeadTextures,
+  rigs: HeadRig[],
+): HeadMaterial {
+  // The crease map has no detail that could alias.
+  creaseMap.generateMipmaps = false;
+  creaseMap.minFilter = LinearFilter;
   const uniforms = {
     map: { value: atlas },
-    genericMap: { value: atlas },
+    switchMap: { value: atlas },
     creaseMap: { value: creaseMap },
-    morphEntries: { value: morphTexture },
+    morphEntries: { value: morphTextures[0] },
+    switchMorphEntries: { value: morphTextures[rigs.length - 1] },
+    isShadowOnly: { value: false },
     morphWeights: { value: new Float32Array(ASSET_TARGET_NAMES.length) },
-    genericWeight: { value: 0 },
+    switchWeight: { value: 0 },
   };
-  const features = [createCreaseShading(rig), createEyeShading(rig), createMouthShading(rig)];
+  const [features, friendFeatures = []] = rigs.map((rig) => [
+    createCreaseShading(rig),
+    createEyeShading(rig),
+    createMouthShading(rig),
+  ]);
   function updateUniforms(pose: Pose): void {
     const weights = resolveCorrectives(pose.morphWeights, uniforms.morphWeights.value);
     for (const feature of features) feature.applyPose(pose, weights);
-    uniforms.genericWeight.value = pose.genericWeight;
+    if (pose.switchWeight > 0) {
+      friendFeatures.forEach((feature, index) => {
+        feature.applyPose(pose, weights);
+        blendUniforms(features[index].uniforms, feature.uniforms, pose.switchWeight);
+      });
+    }
+    uniforms.switchWeight.value = pose.switchWeight;
     // A texture is uploaded when it is first bound, so the first frame does not wait for this one.
-    uniforms.genericMap.value = pose.genericWeight > 0 ? genericAtlas : atlas;
+    uniforms.switchMap.value = pose.switchWeight > 0 ? switchAtlas : atlas;
   }
   updateUniforms(createNeutralPose());
   return {

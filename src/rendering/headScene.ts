@@ -1,7 +1,6 @@
 import { Group, Mesh, type PerspectiveCamera } from 'three';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { smoothstep } from '../core/math';
-import { parseFaceMesh } from '../core/mesh/faceMesh';
+import { lerp } from '../core/math';
 import {
   CREASE_MAP_NAME,
   GENERIC_ATLAS_NAME,
@@ -13,15 +12,14 @@ import type { HeadAppearance } from '../types/appearance';
 import type { Framing, HeadLayer, OrbitView } from '../types/head';
 import { createAccessorySet } from './accessorySet';
 import type { HeadRig } from './features/headRig';
-import { loadHairStyle } from './hair/hairStyle';
+import { createFunnyFace } from './funnyFace';
 import { fitCameraFrame, FIXED_CAMERA_FRAME, placeOrbitCamera } from './headCamera';
 import { createSectionGeometry } from './headGeometry';
 import type { HeadLoader } from './headLoader';
 import { createHeadMaterial } from './headMaterial';
 import { createMorphTable, createMorphTexture } from './morphTable';
-import { loadOwnHair } from './ownHair/ownHair';
+import { loadPerson, type PersonSource } from './person';
 import { createSkinning } from './skinning';
-import { fitHeadUnderCover } from '../core/mesh/coveredHead';
 
 export interface HeadScene {
   root: Group;
@@ -29,85 +27,89 @@ export interface HeadScene {
   applyPose(pose: Pose): void;
   /** A change applies at once, except to the fields of `getReloadKey`. */
   appearanceStore: StoreApi<HeadAppearance>;
+  /** Returns XYZ `positions` in head space as the funny face moves them. */
+  warpPositions(positions: Float32Array): Float32Array;
   setLayer(layer: HeadLayer): void;
   placeCamera(camera: PerspectiveCamera, view: OrbitView, aspect: number, framing?: Framing): void;
   dispose(): void;
 }
 
-/** Loads the head that the 3D Scene and the media worker both draw, in its neutral pose. */
+/**
+ * Loads the head that the 3D Scene and the media worker both draw, in its neutral pose. Switch
+ * morphs it into `friend`, or else into the plain head.
+ */
 export async function loadHeadScene(
   loader: HeadLoader,
   appearance: HeadAppearance,
+  friend?: PersonSource,
 ): Promise<HeadScene> {
-  const hasHairStyle = appearance.hairStyleId !== null;
-  const [asset, faceMesh, atlas, genericAtlas, creaseMap] = await Promise.all([
-    loader.loadAssetBytes(HEAD_ASSET_NAME).then(parseHeadAsset),
-    loader.loadFaceMesh().then(parseFaceMesh),
-    loader.loadAtlas(),
-    loader.loadAssetTexture(GENERIC_ATLAS_NAME),
+  const pendingAsset = loader.loadAssetBytes(HEAD_ASSET_NAME).then(parseHeadAsset);
+  const sources = [{ loader, appearance }, ...(friend ? [friend] : [])];
+  const [asset, creaseMap, plainAtlas, people] = await Promise.all([
+    pendingAsset,
     loader.loadAssetTexture(CREASE_MAP_NAME),
+    friend ? null : loader.loadAssetTexture(GENERIC_ATLAS_NAME),
+    Promise.all(sources.map((source) => loadPerson(source, pendingAsset))),
   ]);
-  for (const field of ['positions', 'morphDeltas'] as const) {
-    if (faceMesh[field].length === asset[field].length) continue;
-    throw new RangeError(
-      `Face mesh has ${field}.length=${faceMesh[field].length}, expected ${asset[field].length}`,
-    );
-  }
-  const hair = hasHairStyle
-    ? await loadHairStyle(loader, asset, faceMesh, appearance)
-    : await loadOwnHair(loader, faceMesh);
+  const [{ atlas, drawn }, other] = people;
 
-  const drawn = hasHairStyle ? { asset, faceMesh } : fitHeadUnderCover(asset, faceMesh);
-  const morphTable = createMorphTable(asset, faceMesh.morphDeltas);
-  const textures = { atlas, genericAtlas, creaseMap, morphTexture: createMorphTexture(morphTable) };
-  const rig = {
+  const rigs = people.map(({ faceMesh }) => ({
     ...faceMesh,
     asset,
-    morphTable,
-  };
-  const { material, updateUniforms } = createHeadMaterial(textures, rig);
-  const meshes = asset.sections.map((section) =>
-    Object.assign(
-      new Mesh(createSectionGeometry(drawn.asset, drawn.faceMesh, morphTable, section), material),
-      {
-        name: section.name,
-      },
-    ),
+    morphTable: createMorphTable(asset, faceMesh.morphDeltas),
+  }));
+  const morphTextures = rigs.map(({ morphTable }) => createMorphTexture(morphTable));
+  const textures = { atlas, switchAtlas: plainAtlas ?? other.atlas, creaseMap, morphTextures };
+  const { material, updateUniforms } = createHeadMaterial(textures, rigs);
+  const switchAsset = friend
+    ? { ...asset, positions: other.drawn.faceMesh.positions }
+    : drawn.asset;
+  const shape = { ...drawn.faceMesh, hairShadows: new Uint8Array(2 * asset.parts.length) };
+  people.forEach(({ hairShadows }, index) =>
+    hairShadows?.forEach((darkness, vertex) => (shape.hairShadows[2 * vertex + index] = darkness)),
   );
-  const head = Object.assign(new Group().add(...meshes), { name: 'head' });
-  const accessories = createAccessorySet({
-    parent: head,
-    asset,
-    positions: faceMesh.positions,
-    hair,
+  const meshes = asset.sections.map((section) => {
+    const geometry = createSectionGeometry(switchAsset, shape, rigs[0].morphTable, section);
+    return Object.assign(new Mesh(geometry, material), { name: section.name });
   });
-  accessories.applyAppearance(appearance);
+  const head = Object.assign(new Group().add(...meshes), { name: 'head' });
+  const accessories = createAccessorySet(head, asset, people);
+  const funnyFace = createFunnyFace(asset, drawn.faceMesh.positions);
   const skinning = createSkinning(head);
   skinning.bindMaterials(head);
-  let fittedFrame = fitCameraFrame(head);
 
+  let unwarpedFrame = FIXED_CAMERA_FRAME;
+  let fittedFrame = FIXED_CAMERA_FRAME;
+  function applyAppearance(nextAppearance: HeadAppearance): void {
+    if (accessories.applyAppearance(nextAppearance)) {
+      funnyFace.bindMaterials(head);
+      unwarpedFrame = fitCameraFrame(head);
+    }
+    funnyFace.applyAppearance(nextAppearance);
+    fittedFrame = funnyFace.extendFrame(unwarpedFrame);
+  }
+  applyAppearance(appearance);
   const appearanceStore = createStore(() => appearance);
-  appearanceStore.subscribe((nextAppearance) => {
-    if (accessories.applyAppearance(nextAppearance)) fittedFrame = fitCameraFrame(head);
-  });
+  appearanceStore.subscribe(applyAppearance);
 
   return {
     root: new Group().add(head),
-    rig,
+    rig: rigs[0],
 
     applyPose(pose) {
-      // Accessories fit only the user's head, so they fade before the shapes diverge.
-      accessories.setOpacity(1 - smoothstep(0, 0.6, pose.genericWeight));
-
+      // From a held blend, Switch runs to whichever face is further away.
+      const blend = friend ? appearanceStore.getState().switchBlend : 0;
+      const switchWeight = lerp(blend, Number(blend <= 0.5), pose.switchWeight);
+      accessories.setSwitchWeight(switchWeight);
       skinning.applyPose(pose);
-      updateUniforms(pose);
+      updateUniforms({ ...pose, switchWeight });
     },
 
     appearanceStore,
+    warpPositions: funnyFace.warpPositions,
 
     setLayer(layer) {
-      material.colorWrite = layer !== 'hair';
-      if (hair) hair.object.visible = layer !== (hasHairStyle ? 'head' : 'hair');
+      material.uniforms.isShadowOnly.value = layer === 'hair';
     },
 
     placeCamera(camera, view, aspect, framing = 'fit') {
@@ -116,8 +118,8 @@ export async function loadHeadScene(
 
     dispose() {
       for (const { geometry } of meshes) geometry.dispose();
-      for (const resource of [material, ...Object.values(textures), accessories])
-        resource?.dispose();
+      for (const resource of [material, ...Object.values(textures).flat(), accessories])
+        resource.dispose();
     },
   };
 }

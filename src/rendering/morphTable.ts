@@ -18,14 +18,16 @@ export interface MorphTable {
 
 export const MORPH_SHADER_CHUNK = /* glsl */ `
 uniform highp sampler2D morphEntries;
+uniform highp sampler2D switchMorphEntries;
 uniform float morphWeights[${ASSET_TARGET_NAMES.length}];
 in vec2 morphRange;
 
-vec3 blendMorphTargets() {
+vec3 blendMorphTargets(float switchWeight) {
   vec3 delta = vec3(0.0);
   for (int index = int(morphRange.x); index < int(morphRange.y); index++) {
     ivec2 texel = ivec2(index & ${TEXTURE_WIDTH - 1}, index >> ${Math.log2(TEXTURE_WIDTH)});
     vec4 entry = texelFetch(morphEntries, texel, 0);
+    if (switchWeight > 0.0) entry.xyz = mix(entry.xyz, texelFetch(switchMorphEntries, texel, 0).xyz, switchWeight);
     delta += morphWeights[int(entry.w)] * entry.xyz;
   }
   return delta;

@@ -2,6 +2,7 @@ import { BufferAttribute, Euler, Matrix4, Vector3, type IUniform, type Object3D 
 import { RADIANS_PER_DEGREE } from '../core/math';
 import { computeTorsoWeights, JOINT_PIVOTS } from '../core/mesh/skinning';
 import type { Pose } from '../types/animation';
+import { WARP_SHADER_CHUNK } from './funnyFace';
 import type { ShadedMesh } from './shaderMaterial';
 
 /** The share of each of the head's angles that the torso takes. */
@@ -15,12 +16,12 @@ const NECK_PIVOT = new Vector3(...JOINT_PIVOTS.neck);
 const TORSO_PIVOT = new Vector3(...JOINT_PIVOTS.torso);
 
 /** For the vertex shader of a descendant of the head that has a `torsoWeight` attribute. */
-export const SKINNING_SHADER_CHUNK = /* glsl */ `
+export const SKINNING_SHADER_CHUNK = /* glsl */ `${WARP_SHADER_CHUNK}
 uniform mat4 torsoMatrix;
 in float torsoWeight;
 
 vec4 applySkinning(vec3 restPosition) {
-  vec4 point = vec4(restPosition, 1.0);
+  vec4 point = vec4(applyWarpFields(restPosition), 1.0);
   return mix(point, torsoMatrix * point, torsoWeight);
 }
 `;

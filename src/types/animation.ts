@@ -36,7 +36,7 @@ export interface Pose extends HeadRotation {
   /** Weights in [0, 1], indexed like `MORPH_TARGET_NAMES`. */
   morphWeights: Float32Array;
   /** 0 is the user's head and 1 is the generic head. */
-  genericWeight: number;
+  switchWeight: number;
   /** Rotation of the eyeballs relative to the head, in the axes of `HeadRotation`. See `setGaze`. */
   gazeYaw: number;
   gazePitch: number;

@@ -9,6 +9,8 @@ export interface HeadDescription {
   /** Null if `appearance` has a hairstyle in place of the person's own hair. */
   hairTexture: Base64 | null;
   appearance: HeadAppearance;
+  /** The head into which Switch morphs. The default is the plain head. */
+  friend?: HeadDescription;
 }
 
 /** Camera orbit: angles in degrees, `zoom` as a factor. */
@@ -18,8 +20,8 @@ export interface OrbitView {
   zoom: number;
 }
 
-/** `head` omits the bundled hairstyle; `hair` draws it alone, with the head as an occluder. */
-export type HeadLayer = 'all' | 'head' | 'hair';
+/** `hair` draws only the hair and its shadow, with the head as an occluder. */
+export type HeadLayer = 'all' | 'hair';
 
 /** `fit` fills the frame with this head and its hair; `fixed` shows `FIXED_FRAME`. */
 export type Framing = 'fit' | 'fixed';

@@ -24,9 +24,9 @@ async function buildHairStyles(requestedIds: string[]): Promise<void> {
     const strands = sections.flatMap((createStrands) => createStrands(getBetween));
     const mesh = createHairMesh(scalp, strands, gloss, getBetween);
     writeFileSync(`assets/hair/${getHairAssetName(styleId, 'mesh')}.bin`, encodeContainer(mesh));
-    const indexCount =
-      mesh.scalpIndices.length + mesh.innerIndices.length + mesh.outerIndices.length;
-    console.log(`${styleId}: triangleCount=${indexCount / 3} vertexCount=${mesh.shades.length}`);
+    console.log(
+      `${styleId}: triangleCount=${mesh.indices.length / 3} vertexCount=${mesh.shades.length}`,
+    );
   }
 }
 

@@ -164,19 +164,17 @@ export function createHairMesh(
       )
       .filter((corners) => corners.some(({ alpha }) => alpha > 0))
       .flatMap((corners) => corners.map(getIndex));
-  const triangulateStrands = (isInner: boolean): Uint16Array =>
-    Uint16Array.from(
-      strands
-        .filter(
-          ({ tile, layer, sideCount }) =>
-            isInner ===
-            (Boolean(sideCount) || (tile !== 'medium' && tile !== 'short' && layer < 0.45)),
-        )
-        .sort((first, second) => first.layer - second.layer)
-        .flatMap((strand) => triangulateGrid(createStrandGrid(strand, getBetween))),
-    );
+  const triangulateStrands = (isInner: boolean): number[] =>
+    strands
+      .filter(
+        ({ tile, layer, sideCount }) =>
+          isInner ===
+          (Boolean(sideCount) || (tile !== 'medium' && tile !== 'short' && layer < 0.45)),
+      )
+      .sort((first, second) => first.layer - second.layer)
+      .flatMap((strand) => triangulateGrid(createStrandGrid(strand, getBetween)));
 
-  const scalpIndices = Uint16Array.from(triangulateGrid(createScalpGrid(scalp)));
+  const scalpIndices = triangulateGrid(createScalpGrid(scalp));
   const [innerIndices, outerIndices] = [true, false].map(triangulateStrands);
   const quantize = (scale: number, getValues: (vertex: Vertex) => number | number[]): number[] =>
     [...vertexIndices.keys()].flatMap(getValues).map((value) => Math.round(scale * value));
@@ -192,8 +190,8 @@ export function createHairMesh(
     looseLayers: Uint8Array.from(
       quantize(1, ({ isLoose, layer }) => (isLoose ? 1 + 254 * layer : 0)),
     ),
-    scalpIndices,
-    innerIndices,
-    outerIndices,
+    indices: Uint16Array.from([...scalpIndices, ...innerIndices, ...outerIndices]),
+    innerStart: scalpIndices.length,
+    outerStart: scalpIndices.length + innerIndices.length,
   };
 }

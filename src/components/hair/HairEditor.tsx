@@ -4,6 +4,7 @@ import type { CarouselRef } from 'react-native-reanimated-carousel';
 import { DEFAULT_HAIR_PLACEMENT } from '../../constants/hair';
 import { colors, spacing } from '../../constants/theme';
 import { useProjectStore } from '../../contexts/ProjectStoreContext';
+import { formatCssColor } from '../../core/hair/hairColor';
 import { HAIR_COLORS } from '../../data/hairColors';
 import { useActiveRef } from '../../hooks/common/useActiveRef';
 import { useExclusiveAction } from '../../hooks/common/useExclusiveAction';
@@ -26,7 +27,7 @@ import { StyleStepper } from './StyleStepper';
 const BUNDLED_COLOR_OPTIONS = HAIR_COLORS.map(({ id, name, color }) => ({
   value: id,
   label: name,
-  color,
+  color: formatCssColor(color),
 }));
 
 interface HairEditorProps {

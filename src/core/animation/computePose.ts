@@ -83,6 +83,6 @@ export function computePose(timeline: Timeline, timeMs: number): Pose {
     morphWeights[index] = clamp(morphWeights[index], 0, 1);
   }
   resolveEyelids(morphWeights);
-  pose.genericWeight = clamp(pose.genericWeight, 0, 1);
+  pose.switchWeight = clamp(pose.switchWeight, 0, 1);
   return pose;
 }

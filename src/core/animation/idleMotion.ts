@@ -34,7 +34,7 @@ const CHANNELS = {
 };
 const CHANNEL_COUNT = Object.keys(CHANNELS).length;
 
-interface IdleMotion extends Omit<Pose, 'morphWeights' | 'genericWeight'> {
+interface IdleMotion extends Omit<Pose, 'morphWeights' | 'switchWeight'> {
   blinkClosure: number;
 }
 

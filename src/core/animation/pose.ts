@@ -14,7 +14,7 @@ export interface TrackPose extends Pose {
 export function createNeutralPose(): Pose {
   return {
     morphWeights: new Float32Array(MORPH_TARGET_NAMES.length),
-    genericWeight: 0,
+    switchWeight: 0,
     yaw: 0,
     pitch: 0,
     roll: 0,
@@ -41,7 +41,7 @@ export function addMorphWeights(pose: Pose, weights: Float32Array, factor: numbe
 /** Adds every channel of `source`, scaled by `factor`, to `pose`. */
 export function addTrackPose(pose: TrackPose, source: TrackPose, factor: number): void {
   addMorphWeights(pose, source.morphWeights, factor);
-  pose.genericWeight += source.genericWeight * factor;
+  pose.switchWeight += source.switchWeight * factor;
   pose.expressionWeight += source.expressionWeight * factor;
   pose.yaw += source.yaw * factor;
   pose.pitch += source.pitch * factor;

@@ -3,10 +3,10 @@ import { FIXED_FRAME } from '../../constants/headSpace';
 import type { HairPlacement } from '../../types/appearance';
 import { clamp, lerp, smoothstep } from '../math';
 import {
+  convertFromCapsule,
   convertToCapsule,
   EQUATOR_ROW,
   sampleRadius,
-  scaleRadius,
   type RadiusMap,
 } from '../mesh/radiusMap';
 import { HAIR_FIXED_POINT, type HairMesh } from './hairMesh';
@@ -71,7 +71,7 @@ export function fitHair(
     if (looseLayer > 0) y += lengthGrowth * Math.min(0, y - FIT.lengthOriginY);
     y -= hairOffsetY * (looseLayer > 0 ? UNITS_PER_PIXEL : slide);
 
-    const { column, row, radius } = convertToCapsule(x, y, z);
+    const { column, row } = convertToCapsule(x, y, z);
     let fittedRadius = sampleRadius(skullMap, column, Math.min(row, maxRow)) + height;
     if (looseLayer > 0) {
       const obstacleRadius = lerp(
@@ -86,10 +86,7 @@ export function fitHair(
       );
       fittedRadius += clamp(obstacleRadius + clearance - fittedRadius, 0, FIT.maxLift);
     }
-    fitted[offset] = x;
-    fitted[offset + 1] = y;
-    fitted[offset + 2] = z;
-    scaleRadius(fitted, offset, fittedRadius / radius);
+    fitted.set(convertFromCapsule(column, row, fittedRadius), offset);
   }
   return fitted;
 }

@@ -1,16 +1,19 @@
 import { HAIR_COLORS } from '../../data/hairColors';
+import type { Rgb } from '../../types/model';
 import { lerp } from '../math';
 import type { FaceMesh } from '../mesh/faceMesh';
 import { HAIR_TEXTURE_MEAN, type HairMesh } from './hairMesh';
 
-/** Returns the CSS colour of `hairColorId`; the person's own colour if it is null or unknown. */
+/** Returns the colour of `hairColorId`; the person's own colour if it is null or unknown. */
 export function selectHairColor(
   hairColorId: string | null,
   { hairColor }: Pick<FaceMesh, 'hairColor'>,
-): string {
-  return (
-    HAIR_COLORS.find(({ id }) => id === hairColorId)?.color ?? `rgb(${hairColor.map(Math.round)})`
-  );
+): Rgb {
+  return HAIR_COLORS.find(({ id }) => id === hairColorId)?.color ?? hairColor;
+}
+
+export function formatCssColor(color: Rgb): string {
+  return `rgb(${color.map(Math.round)})`;
 }
 
 /** Returns linear RGBA factors in [0, 1] that give the grey texture the linear RGB colour `tint`. */

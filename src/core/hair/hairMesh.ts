@@ -25,11 +25,13 @@ export interface HairMesh {
   alphas: Uint8Array;
   /** 0 for hair that follows the skull. Hair that hangs has 1 (innermost) to 255 (outermost). */
   looseLayers: Uint8Array;
-  /** The layer of stubble that hides the skin. */
-  scalpIndices: Uint16Array;
-  /** Dense strands, which write depth, and the thin ones over them. Both lists run outwards. */
-  innerIndices: Uint16Array;
-  outerIndices: Uint16Array;
+  /**
+   * From the inside out, as are the vertices: the layer of stubble that hides the skin, dense strands
+   * from `innerStart`, which write depth, and thin ones from `outerStart`.
+   */
+  indices: Uint16Array;
+  innerStart: number;
+  outerStart: number;
 }
 
 export function getHairAssetName(styleId: string, part: 'mesh' | 'overlay' | 'shading'): string {

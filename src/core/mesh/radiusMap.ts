@@ -34,11 +34,12 @@ export function convertToCapsule(x: number, y: number, z: number): CapsulePoint 
   };
 }
 
-/** Multiplies the capsule radius of the XYZ point at `offset` by `factor`. */
-export function scaleRadius(positions: Float32Array, offset: number, factor: number): void {
-  positions[offset] *= factor;
-  if (positions[offset + 1] > 0) positions[offset + 1] *= factor;
-  positions[offset + 2] *= factor;
+export function convertFromCapsule(column: number, row: number, radius: number): number[] {
+  const azimuth = (column - COLUMN_COUNT / 2) * CELL_SIZE;
+  const isUpper = row < EQUATOR_ROW;
+  const axisDistance = isUpper ? radius * Math.sin(row * CELL_SIZE) : radius;
+  const y = isUpper ? radius * Math.cos(row * CELL_SIZE) : (EQUATOR_ROW - row) * CELL_SIZE;
+  return [axisDistance * Math.sin(azimuth), y, axisDistance * Math.cos(azimuth)];
 }
 
 /** Interpolates `map` bilinearly. `column` must not be negative, and wraps around. */
@@ -55,7 +56,7 @@ export function sampleRadius(map: RadiusMap, column: number, row: number): numbe
 }
 
 /** Returns `difference`, a number of columns, wrapped to at most half a turn. */
-function wrapColumns(difference: number): number {
+export function wrapColumns(difference: number): number {
   return difference - COLUMN_COUNT * Math.round(difference / COLUMN_COUNT);
 }
 

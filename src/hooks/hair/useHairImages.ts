@@ -1,6 +1,6 @@
-import { DEFAULT_HAIR_PLACEMENT } from '../../constants/hair';
+import { BALD_STYLE_ID, DEFAULT_HAIR_PLACEMENT } from '../../constants/hair';
 import { colors } from '../../constants/theme';
-import { HAIR_STYLES } from '../../data/hairStyles';
+import { DEFAULT_APPEARANCE } from '../../core/projects/appearance';
 import type { HeadImageRequest } from '../../services/model/headImages';
 import type { HairPlacement, HeadAppearance } from '../../types/appearance';
 import type { HeadLayer } from '../../types/head';
@@ -34,13 +34,7 @@ function createRequest(layer: HeadLayer, appearance: Partial<HeadAppearance>): H
   const background = layer === 'hair' ? null : colors.sceneBackground;
   // Glasses would be drawn in both layers and would move with the overlay.
   return {
-    appearance: {
-      ...DEFAULT_HAIR_PLACEMENT,
-      hairColorId: null,
-      ...appearance,
-      glassesOn: false,
-      hatId: null,
-    },
+    appearance: { ...DEFAULT_APPEARANCE, ...appearance },
     shot: { layer, framing: 'fixed' },
     size: IMAGE_SIZE,
     background,
@@ -52,8 +46,7 @@ export function useHairImages(
   { style, colorId, placement }: HairDraft,
 ): HairImages {
   const ownHair = useHeadImage(projectId, createRequest('all', { hairStyleId: null }));
-  // Any style selects the bare scalp.
-  const bare = useHeadImage(projectId, createRequest('head', { hairStyleId: HAIR_STYLES[0].id }));
+  const bare = useHeadImage(projectId, createRequest('all', { hairStyleId: BALD_STYLE_ID }));
   const fitted = useHeadImage(
     projectId,
     style && createRequest('hair', { hairStyleId: style.id, hairColorId: colorId, ...placement }),

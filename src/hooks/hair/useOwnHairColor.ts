@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
-import { selectHairColor } from '../../core/hair/hairColor';
+import { formatCssColor } from '../../core/hair/hairColor';
 import { parseFaceMesh } from '../../core/mesh/faceMesh';
 
 /** Returns the CSS colour of the person's own hair; null until the mesh file has been parsed. */
@@ -10,7 +10,7 @@ export function useOwnHairColor(meshPath: string): string | null {
   useEffect(() => {
     void storage
       .readFileBytes(meshPath)
-      .then((bytes) => selectHairColor(null, parseFaceMesh(bytes)))
+      .then((bytes) => formatCssColor(parseFaceMesh(bytes).hairColor))
       // The front render reads the same file and reports the failure.
       .catch(() => null)
       .then(setColor);

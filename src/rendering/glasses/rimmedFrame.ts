@@ -26,8 +26,12 @@ export function createTemplePath(
   return [
     ...TEMPLE_DEPTHS.map((depth, index) => {
       const ratio = (hinge.z - depth) / (hinge.z - EAR_DEPTH);
-      return new Vector3(templeHalfWidths[index], lerp(hinge.y, earTopY, ratio), depth);
-    }).filter(({ z }) => z < hinge.z - 0.06),
+      return new Vector3(
+        templeHalfWidths[index],
+        lerp(hinge.y, earTopY, ratio),
+        Math.min(depth, hinge.z - 0.1),
+      );
+    }),
     new Vector3(earHalfWidth - 0.015, earTopY - 0.05, -0.18),
     new Vector3(earHalfWidth - 0.06, earTopY - 0.17, -0.29),
     new Vector3(earHalfWidth - 0.07, earTopY - 0.2, -0.31),

@@ -1,39 +1,63 @@
-import type { BufferAttribute, Texture } from 'three';
+import { Vector4, type Texture } from 'three';
+import { lerp } from '../../core/math';
 import type { TriangleMesh } from '../../core/mesh/radiusMap';
+import type { Rgb } from '../../types/model';
 import { createAccessory, type HeadAccessory } from '../accessory';
-import type { GlassesFit } from '../glasses/glassesFit';
-import { displaceHair } from '../glasses/hairClearance';
-import { pressHairUnderHat, type HatFit } from '../hats/hatFit';
 import type { ShadedMesh } from '../shaderMaterial';
 import { createTorsoWeightAttribute } from '../skinning';
 
 export interface HairAccessory extends HeadAccessory {
   /** The hair's own shape. */
   surface: TriangleMesh;
-  /** Moves the hair clear of the given glasses and hat. Without either, it has its own shape. */
-  avoidAccessories(glassesFit?: GlassesFit, hatFit?: HatFit): void;
+  /** Vertices of hair that hangs freely, and can therefore lie over the glasses. */
+  looseIndices: Uint16Array;
+  /** The mean colour, with any dye. */
+  color: Rgb;
+  /** Moves the hair by `weight` to its attribute `mergedPosition`, and its colour to `targetColor`. */
+  setMergeWeight(weight: number, targetColor?: Rgb): void;
 }
 
-/** `meshes` share one position attribute. `looseIndices` is that of `HairSurface`. */
+interface HairOptions {
+  /** The triangles that enclose the hair's volume. */
+  surfaceIndices: ArrayLike<number>;
+  looseIndices?: Uint16Array;
+  textures: Texture[];
+  /** The mean colour that the materials draw without dye. */
+  hairColor: Rgb;
+  dyeColor?: Rgb;
+}
+
+/** `meshes` share one position attribute, and their materials use both hair shader chunks. */
 export function createHairAccessory(
   meshes: ShadedMesh[],
-  looseIndices: Uint16Array = new Uint16Array(),
-  textures: Texture[] = [],
+  { surfaceIndices, looseIndices = new Uint16Array(), textures, hairColor, dyeColor }: HairOptions,
 ): HairAccessory {
-  const position = meshes[0].geometry.attributes.position as BufferAttribute;
+  const { position } = meshes[0].geometry.attributes;
   const positions = position.array as Float32Array;
   const torsoWeight = createTorsoWeightAttribute(positions);
-  for (const { geometry } of meshes) geometry.setAttribute('torsoWeight', torsoWeight);
-  const indices = meshes.flatMap(({ geometry }) => Array.from(geometry.index?.array ?? []));
+  const uniforms = {
+    mergeWeight: { value: 0 },
+    hairColor: { value: hairColor.map((value) => value / 255) },
+    dye: { value: new Vector4() },
+  };
+  for (const { geometry, material } of meshes) {
+    geometry.setAttribute('torsoWeight', torsoWeight).setAttribute('mergedPosition', position);
+    Object.assign(material.uniforms, uniforms);
+  }
+  const color = dyeColor ?? hairColor;
+  function setMergeWeight(weight: number, targetColor = color): void {
+    const channels = color.map(
+      (value, channel) => lerp(value, targetColor[channel], dyeColor ? weight : 1) / 255,
+    );
+    uniforms.dye.value.fromArray([...channels, dyeColor ? 1 : weight]);
+    uniforms.mergeWeight.value = weight;
+  }
+  setMergeWeight(0);
   return {
     ...createAccessory('hair', meshes, textures),
-    surface: { positions, indices },
-    avoidAccessories(glassesFit, hatFit) {
-      const displaced = glassesFit
-        ? displaceHair({ positions, looseIndices }, glassesFit)
-        : positions;
-      position.array = hatFit ? pressHairUnderHat(displaced, hatFit) : displaced;
-      position.needsUpdate = true;
-    },
+    surface: { positions, indices: surfaceIndices },
+    looseIndices,
+    color,
+    setMergeWeight,
   };
 }

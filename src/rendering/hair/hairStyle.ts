@@ -8,7 +8,11 @@ import {
 } from 'three';
 import { BALD_STYLE_ID } from '../../constants/hair';
 import { fitHair } from '../../core/hair/fitHair';
-import { computeHairVertexColors, selectHairColor } from '../../core/hair/hairColor';
+import {
+  computeHairVertexColors,
+  formatCssColor,
+  selectHairColor,
+} from '../../core/hair/hairColor';
 import {
   getHairAssetName,
   HAIR_FIXED_POINT,
@@ -16,6 +20,7 @@ import {
   STUBBLE_TEXTURE_NAME,
   type HairMesh,
 } from '../../core/hair/hairMesh';
+import { computeHairShadows } from '../../core/hair/hairShadow';
 import { decodeContainer } from '../../core/mesh/arrayContainer';
 import type { FaceMesh } from '../../core/mesh/faceMesh';
 import type { HeadAsset } from '../../core/mesh/headAsset';
@@ -32,7 +37,7 @@ export async function loadHairStyle(
   asset: HeadAsset,
   faceMesh: FaceMesh,
   appearance: HeadAppearance,
-): Promise<HairAccessory | null> {
+): Promise<(HairAccessory & { shadows: Uint8Array }) | null> {
   const { hairStyleId, hairColorId } = appearance;
   if (hairStyleId === null || hairStyleId === BALD_STYLE_ID) return null;
   const [bytes, strandMap, stubbleMap] = await Promise.all([
@@ -45,9 +50,11 @@ export async function loadHairStyle(
   const hair = decodeContainer<HairMesh>(bytes);
   const skullMap = createSkullMap(asset, faceMesh.positions);
   const bodyMap = createBodyMap(asset, faceMesh.positions, skullMap);
-  const tint = new Color(selectHairColor(hairColorId, faceMesh)).toArray();
+  const hairColor = selectHairColor(hairColorId, faceMesh);
+  const tint = new Color(formatCssColor(hairColor)).toArray();
+  const positions = fitHair(hair, { skullMap, bodyMap }, appearance);
   const attributes = {
-    position: new BufferAttribute(fitHair(hair, { skullMap, bodyMap }, appearance), 3),
+    position: new BufferAttribute(positions, 3),
     uv: new BufferAttribute(
       new Float32Array(hair.uvs).map((value) => value / HAIR_FIXED_POINT),
       2,
@@ -59,9 +66,13 @@ export async function loadHairStyle(
 
   // Blended triangles cannot be sorted for every view, so dense hair hides what lies behind it by depth.
   const meshes = [
-    { indices: hair.scalpIndices, map: stubbleMap, alphaTest: 0.01 },
-    { indices: hair.innerIndices, map: strandMap, alphaTest: 0.35 },
-    { indices: hair.outerIndices, map: strandMap, alphaTest: 0 },
+    { indices: hair.indices.subarray(0, hair.innerStart), map: stubbleMap, alphaTest: 0.01 },
+    {
+      indices: hair.indices.subarray(hair.innerStart, hair.outerStart),
+      map: strandMap,
+      alphaTest: 0.35,
+    },
+    { indices: hair.indices.subarray(hair.outerStart), map: strandMap, alphaTest: 0 },
   ]
     .filter(({ indices }) => indices.length > 0)
     .map(({ indices, ...options }, index) => {
@@ -70,6 +81,16 @@ export async function loadHairStyle(
       const mesh = new Mesh(geometry, createStyleMaterial({ ...options, gloss: hair.gloss }));
       return Object.assign(mesh, { renderOrder: RENDER_ORDER.hairStyle + index });
     });
-  const looseIndices = hair.innerIndices.filter((vertex) => hair.looseLayers[vertex] > 0);
-  return createHairAccessory(meshes, looseIndices, [strandMap, stubbleMap]);
+  const accessory = createHairAccessory(meshes, {
+    hairColor,
+    textures: [strandMap, stubbleMap],
+    surfaceIndices: hair.indices,
+    looseIndices: hair.indices
+      .subarray(hair.innerStart, hair.outerStart)
+      .filter((vertex) => hair.looseLayers[vertex] > 0),
+  });
+  const strandPositions = positions.subarray(
+    3 * (hair.indices[hair.innerStart] ?? positions.length),
+  );
+  return { ...accessory, shadows: computeHairShadows(faceMesh.positions, strandPositions) };
 }

@@ -1,9 +1,9 @@
 import { DoubleSide, type RawShaderMaterial, type Texture } from 'three';
 import { HAIR_TEXTURE_MEAN } from '../../core/hair/hairMesh';
 import { createShaderMaterial } from '../shaderMaterial';
-import { SKINNING_SHADER_CHUNK } from '../skinning';
+import { HAIR_FRAGMENT_CHUNK, HAIR_VERTEX_CHUNK } from './hairShaderChunks';
 
-const VERTEX_SHADER = /* glsl */ `${SKINNING_SHADER_CHUNK}
+const VERTEX_SHADER = /* glsl */ `${HAIR_VERTEX_CHUNK}
 uniform mat3 normalMatrix;
 in vec2 uv;
 in vec4 color;
@@ -25,11 +25,11 @@ void main() {
   vUv = uv;
   vColor = vec4(color.rgb * exposure * (0.42 + 0.6 * keyLight), color.a);
   vSheen = vec2(dot(normalize(normalMatrix * hairTangent), HALF_VECTOR), exposure * keyLight);
-  gl_Position = projectionMatrix * (modelViewMatrix * applySkinning(position));
+  gl_Position = projectionMatrix * (modelViewMatrix * getHairPosition());
 }`;
 
 // Two Kajiya-Kay lobes: a narrow white reflection, and a wide one that has passed through the hair.
-const FRAGMENT_SHADER = /* glsl */ `
+const FRAGMENT_SHADER = /* glsl */ `${HAIR_FRAGMENT_CHUNK}
 uniform sampler2D map;
 uniform float alphaTest;
 uniform float opacity;
@@ -54,7 +54,7 @@ void main() {
   float sheen = gloss * max(vSheen.y, 0.0) * strand;
   vec3 light = max(vColor.rgb, 0.0) * ${HAIR_TEXTURE_MEAN} * (strand + 0.95 * sheen * computeLobe(offset - 0.1, 0.6))
     + sheen * (0.005 + 0.05 * strand * computeLobe(offset + 0.04, 0.27));
-  fragmentColor = vec4(scaleSrgb(vec3(1.0), encodeFactor(light)), alpha);
+  fragmentColor = vec4(dyeHair(scaleSrgb(vec3(1.0), encodeFactor(light)), 1.0), alpha);
 }`;
 
 interface StyleMaterialOptions {
@@ -81,7 +81,6 @@ export function createStyleMaterial({
       map: { value: map },
       gloss: { value: gloss },
       alphaTest: { value: alphaTest },
-      opacity: { value: 1 },
     },
   });
 }

@@ -12,11 +12,12 @@ const FIT = {
   hairCompression: 0.9,
   /** Room for pressed hair between the skull and the hat. */
   skullClearance: 0.035,
+  minHairHeight: 0.022,
   /** The opening is at most this much longer than it is wide, or the reverse. */
   maxAspect: 1.35,
-  /** Pressed hair stays within this fraction of the opening, and widens by `hairFlare` per unit below it. */
+  /** Pressed hair stays within this fraction of the opening, and widens below it, faster under a small hat. */
   pressedRadius: 0.975,
-  hairFlare: 1.1,
+  hairFlare: 0.5,
 };
 
 /** In hat space the opening is an ellipse around the origin in the XZ plane, and +Y is the hat's axis. */
@@ -126,7 +127,11 @@ export function fitHat(design: HatDesign, skullMap: RadiusMap, outerMap: RadiusM
 }
 
 /** Returns the XYZ `positions` of hair with every vertex that would cross the hat moved inside it. */
-export function pressHairUnderHat(positions: Float32Array, fit: HatFit): Float32Array {
+export function pressHairUnderHat(
+  positions: Float32Array,
+  fit: HatFit,
+  skullMap: RadiusMap,
+): Float32Array {
   const { matrix, radiusX, radiusZ, innerHeight, taper } = fit;
   const inverse = matrix.clone().invert();
   const pressed = positions.slice();
@@ -140,12 +145,14 @@ export function pressHairUnderHat(positions: Float32Array, fit: HatFit): Float32
     const maxRadius =
       FIT.pressedRadius -
       taper * clamp(y / innerHeight, 0, 1) +
-      FIT.hairFlare * depth * (1 + 4 * depth);
+      (FIT.hairFlare * depth * (1 + 4 * depth)) / radiusX ** 3;
     const maxY = innerHeight * (1 - 0.5 * Math.min(1, radius) ** 2);
     if (radius <= maxRadius && y <= maxY) continue;
     const scale = Math.min(1, maxRadius / radius);
     point.set(x * scale, Math.min(y, maxY), z * scale);
-    point.applyMatrix4(matrix).toArray(pressed, offset);
+    point.applyMatrix4(matrix);
+    const minLength = sampleDirection(skullMap, point) + FIT.minHairHeight;
+    point.clampLength(minLength, Infinity).toArray(pressed, offset);
   }
   return pressed;
 }

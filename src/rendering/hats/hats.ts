@@ -1,5 +1,5 @@
 import type { HatId } from '../../constants/accessories';
-import type { RadiusMap } from '../../core/mesh/radiusMap';
+import type { HairExtent } from '../../core/hair/hairMorph';
 import { createAccessory, RENDER_ORDER, type HeadAccessory } from '../accessory';
 import { createSolidMesh } from '../solids/solidMesh';
 import { CROWN } from './crown';
@@ -17,9 +17,10 @@ export interface Hat extends HeadAccessory {
   fit: HatFit;
 }
 
-/** Returns the hat `hatId` on `outerMap`, the surface of the skull and its hair or headwear. */
-export function createHat(hatId: HatId, skullMap: RadiusMap, outerMap: RadiusMap): Hat {
+/** Returns the hat `hatId` on the skull and its hair or headwear. */
+export function createHat(hatId: HatId, { skullMap, hairMap }: HairExtent): Hat {
   const design = HAT_DESIGNS[hatId];
+  const outerMap = skullMap.map((radius, node) => Math.max(radius, hairMap[node]));
   const fit = fitHat(design, skullMap, outerMap);
   const mesh = createSolidMesh(hatId, design.createSurfaces(fit), RENDER_ORDER.solid);
   mesh.geometry.applyMatrix4(fit.matrix);

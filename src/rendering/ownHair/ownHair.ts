@@ -1,5 +1,6 @@
 import { BufferAttribute, BufferGeometry, Mesh } from 'three';
-import type { OwnHairMesh } from '../../core/mesh/ownHairMesh';
+import { selectHairColor } from '../../core/hair/hairColor';
+import type { FaceMesh } from '../../core/mesh/faceMesh';
 import { createHairAccessory, type HairAccessory } from '../hair/hairAccessory';
 import type { HeadLoader } from '../headLoader';
 import { createOwnHairMaterial } from './ownHairMaterial';
@@ -7,7 +8,8 @@ import { createOwnHairMaterial } from './ownHairMaterial';
 /** Returns the person's own hair and headwear, or null for a bare head. */
 export async function loadOwnHair(
   loader: HeadLoader,
-  mesh: OwnHairMesh,
+  mesh: FaceMesh,
+  hairDyeId: string | null,
 ): Promise<HairAccessory | null> {
   if (mesh.hairIndices.length === 0) return null;
   const texture = await loader.loadHairTexture();
@@ -28,7 +30,10 @@ export async function loadOwnHair(
     const material = createOwnHairMaterial(texture, renderOrder > 0);
     return Object.assign(new Mesh(geometry, material), { renderOrder });
   });
-  const accessory = createHairAccessory(meshes, undefined, [texture]);
-  // Headwear does not fade in Switch, which would bare the head.
-  return mesh.hasHeadwear ? { ...accessory, setOpacity: () => undefined } : accessory;
+  return createHairAccessory(meshes, {
+    surfaceIndices: mesh.hairIndices.subarray(mesh.hairCardIndexCount),
+    textures: [texture],
+    hairColor: mesh.hairColor,
+    dyeColor: hairDyeId === null ? undefined : selectHairColor(hairDyeId, mesh),
+  });
 }

@@ -1,9 +1,9 @@
 import { CustomBlending, OneFactor, type RawShaderMaterial, type Texture } from 'three';
 import { HAIR_TILE_COUNT, HAIR_TILES, MAX_HAIR_SHADE } from '../../core/mesh/ownHairMesh';
+import { HAIR_FRAGMENT_CHUNK, HAIR_VERTEX_CHUNK } from '../hair/hairShaderChunks';
 import { createShaderMaterial } from '../shaderMaterial';
-import { SKINNING_SHADER_CHUNK } from '../skinning';
 
-const VERTEX_SHADER = /* glsl */ `${SKINNING_SHADER_CHUNK}
+const VERTEX_SHADER = /* glsl */ `${HAIR_VERTEX_CHUNK}
 in vec3 normal;
 in vec4 tileUvs;
 in vec4 blendWeights;
@@ -14,7 +14,7 @@ out vec2 vMaterialWeights;
 out float vViewFacing;
 
 void main() {
-  vec4 viewPosition = modelViewMatrix * applySkinning(position);
+  vec4 viewPosition = modelViewMatrix * getHairPosition();
   gl_Position = projectionMatrix * viewPosition;
   vec3 skinnedNormal = mix(normal, mat3(torsoMatrix) * normal, torsoWeight);
   vViewFacing = dot(normalize(mat3(modelViewMatrix) * skinnedNormal), normalize(-viewPosition.xyz));
@@ -26,7 +26,7 @@ void main() {
 
 // The photo shows wherever this view does not stretch it, and the quilt elsewhere. The relief, a
 // texel's brightness over that of its surroundings, makes hairline and outline follow the strands.
-const FRAGMENT_SHADER = /* glsl */ `
+const FRAGMENT_SHADER = /* glsl */ `${HAIR_FRAGMENT_CHUNK}
 uniform sampler2D map;
 uniform float opacity;
 in vec4 vTileUvs;
@@ -52,7 +52,7 @@ void main() {
   float edge = vViewFacing / max(vBlendWeights.w, 0.01) + 0.3 * relief * vBlendWeights.y;
   alpha = min(alpha, 1.0) * mix(1.0, smoothstep(0.35, 1.0, edge), smoothstep(0.06, 0.2, vBlendWeights.w));
   if (alpha < 0.02) discard;
-  fragmentColor = vec4(mix(quilt * vMaterialWeights.x, photo, photoWeight), alpha * opacity);
+  fragmentColor = vec4(dyeHair(mix(quilt * vMaterialWeights.x, photo, photoWeight), vMaterialWeights.y), alpha * opacity);
 }`;
 
 /** Returns the unlit material of `OwnHairMesh`, whose texture is `map`. */
@@ -64,6 +64,6 @@ export function createOwnHairMaterial(map: Texture, depthWrite: boolean): RawSha
     blendSrcAlpha: OneFactor,
     vertexShader: VERTEX_SHADER,
     fragmentShader: FRAGMENT_SHADER,
-    uniforms: { map: { value: map }, opacity: { value: 1 } },
+    uniforms: { map: { value: map } },
   });
 }

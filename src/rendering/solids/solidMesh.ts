@@ -1,8 +1,10 @@
 import { DoubleSide, Mesh } from 'three';
+import { ACCESSORY_SHADER_CHUNK } from '../accessory';
+import { WARP_SHADER_CHUNK } from '../funnyFace';
 import { createShaderMaterial, type ShadedMesh } from '../shaderMaterial';
 import { mergeSurfaces, type Surface } from './surface';
 
-const VERTEX_SHADER = /* glsl */ `
+const VERTEX_SHADER = /* glsl */ `${ACCESSORY_SHADER_CHUNK}${WARP_SHADER_CHUNK}
 uniform mat3 normalMatrix;
 in vec3 normal;
 in vec4 color;
@@ -18,7 +20,7 @@ void main() {
   vView = vec3(0.0, 0.0, 7.0) - normalMatrix * position;
   vColor = color;
   vFinish = finish;
-  gl_Position = projectionMatrix * (modelViewMatrix * vec4(position, 1.0));
+  gl_Position = projectionMatrix * (modelViewMatrix * vec4(applyWarpFields(getAccessoryPosition()), 1.0));
 }`;
 
 const FRAGMENT_SHADER = /* glsl */ `
@@ -83,7 +85,6 @@ export function createSolidMesh(
     depthWrite: !getAlpha,
     vertexShader: VERTEX_SHADER,
     fragmentShader: FRAGMENT_SHADER,
-    uniforms: { opacity: { value: 1 } },
     userData: { finish: { metalness, roughness } },
   });
   return Object.assign(new Mesh(mergeSurfaces(surfaces), material), { name, renderOrder });

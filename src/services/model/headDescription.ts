@@ -9,12 +9,14 @@ export async function readHeadDescription(
   storage: AppStorage,
   { project, faceModel }: ProjectRecord,
   appearance: HeadAppearance = project,
+  friendRecord?: ProjectRecord,
 ): Promise<HeadDescription> {
   if (!faceModel) throw new Error(`projectId=${project.id} has faceModel=null`);
-  const [mesh, texture, hairTexture] = await Promise.all([
+  const [mesh, texture, hairTexture, friend] = await Promise.all([
     storage.readFile(faceModel.meshPath),
     storage.readFile(faceModel.texturePath),
     appearance.hairStyleId === null ? storage.readFile(faceModel.hairTexturePath) : null,
+    friendRecord && readHeadDescription(storage, friendRecord),
   ]);
-  return { mesh, texture, hairTexture, appearance: selectAppearance(appearance) };
+  return { mesh, texture, hairTexture, friend, appearance: selectAppearance(appearance) };
 }

@@ -4,6 +4,7 @@ import { memoizeAsync } from '../../core/memoizeAsync';
 import { CREASE_MAP_NAME, GENERIC_ATLAS_NAME, HEAD_ASSET_NAME } from '../../core/mesh/headAsset';
 import { configureTexture } from '../../rendering/headLoader';
 import { loadHeadScene, type HeadScene } from '../../rendering/headScene';
+import type { PersonSource } from '../../rendering/person';
 import type { Base64 } from '../../types/binary';
 import type { HeadDescription } from '../../types/head';
 import { loadAsset } from '../support/assets';
@@ -23,8 +24,8 @@ function loadAssetBytes(name: string): Promise<Uint8Array<ArrayBuffer>> {
   return SHARED_ASSET_LOADERS.get(name)?.() ?? loadAsset(name);
 }
 
-/** Holds the two shared images, a project's two textures and the two of the hairstyles. */
-const loadCachedSource = createAsyncCache<TextureSource<ImageBitmap>>(6);
+/** Holds the two shared images, the textures of two heads and the two of the hairstyles. */
+const loadCachedSource = createAsyncCache<TextureSource<ImageBitmap>>(8);
 registerPersonalCache(loadCachedSource.clear);
 
 /** Textures with one source share its decoded image and, while any is alive, its GPU copy. */
@@ -40,15 +41,15 @@ async function loadTexture(
   return Object.assign(configureTexture(new Texture()), { source });
 }
 
-/** The caller disposes the returned scene. */
-export function loadWorkerHead({
+function createPersonSource({
   mesh,
   texture,
   hairTexture,
   appearance,
-}: HeadDescription): Promise<HeadScene> {
-  return loadHeadScene(
-    {
+}: HeadDescription): PersonSource {
+  return {
+    appearance,
+    loader: {
       loadAssetBytes,
       loadAssetTexture: (name) => loadTexture(name, () => loadAssetBytes(name)),
       loadFaceMesh: async () => decodeBase64(mesh),
@@ -58,6 +59,11 @@ export function loadWorkerHead({
         return loadTexture(hairTexture, async () => hairTexture);
       },
     },
-    appearance,
-  );
+  };
+}
+
+/** The caller disposes the returned scene. */
+export function loadWorkerHead(head: HeadDescription): Promise<HeadScene> {
+  const { loader, appearance } = createPersonSource(head);
+  return loadHeadScene(loader, appearance, head.friend && createPersonSource(head.friend));
 }

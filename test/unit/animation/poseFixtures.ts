@@ -52,9 +52,9 @@ export function listTimes(startMs: number, endMs: number, stepMs: number) {
 
 /** Returns the largest difference in any channel; 10° count as a weight of 1. */
 export function measurePoseDistance(first: Pose, second: Pose) {
-  const listChannels = ({ morphWeights, genericWeight, yaw, pitch, roll }: Pose) => [
+  const listChannels = ({ morphWeights, switchWeight, yaw, pitch, roll }: Pose) => [
     ...morphWeights,
-    genericWeight,
+    switchWeight,
     ...[yaw, pitch, roll].map((angle) => angle / 10),
   ];
   const secondChannels = listChannels(second);

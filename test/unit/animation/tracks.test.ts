@@ -29,8 +29,8 @@ describe('Switch', () => {
     [2250, 1],
     [2500, 0],
     [9000, 0],
-  ])('has at %d ms genericWeight=%d', (timeMs, expectedWeight) => {
-    expect(sampleTracks([SWITCH_TRACK], timeMs).genericWeight).toBeCloseTo(expectedWeight);
+  ])('has at %d ms switchWeight=%d', (timeMs, expectedWeight) => {
+    expect(sampleTracks([SWITCH_TRACK], timeMs).switchWeight).toBeCloseTo(expectedWeight);
   });
 
   it('lasts 2 s plus two blends of 0.25 s', () => {
@@ -39,7 +39,7 @@ describe('Switch', () => {
 
   it("returns to the user's head in 0.25 s when stopped", () => {
     const tracks = [SWITCH_TRACK, { kind: 'rest', startMs: 750 }];
-    const weights = [750, 875, 1000, 2250].map((time) => sampleTracks(tracks, time).genericWeight);
+    const weights = [750, 875, 1000, 2250].map((time) => sampleTracks(tracks, time).switchWeight);
     expect(weights).toEqual([0.5, 0.25, 0, 0]);
   });
 });
@@ -88,11 +88,11 @@ describe('one track at a time', () => {
 
   it('replaces Switch with an expression, and an expression with Switch', () => {
     const expressionPose = sampleTracks([SWITCH_TRACK, { ...loopTrack, startMs: 1800 }], 2250);
-    expect(expressionPose.genericWeight).toBe(0);
+    expect(expressionPose.switchWeight).toBe(0);
     expectWeights(expressionPose, SURPRISE_WEIGHTS);
 
     const switchPose = sampleTracks([loopTrack, { ...SWITCH_TRACK, startMs: 500 }], 750);
-    expect(switchPose.genericWeight).toBe(1);
+    expect(switchPose.switchWeight).toBe(1);
     expectWeights(switchPose, {});
   });
 });
@@ -127,7 +127,7 @@ describe('any sequence of requests', () => {
 
         timeMs += intervalMs;
         const pose = computePose(timeline, timeMs);
-        const weights = [...pose.morphWeights, pose.genericWeight];
+        const weights = [...pose.morphWeights, pose.switchWeight];
         expect(weights.filter((weight) => !(weight >= 0 && weight <= 1))).toEqual([]);
         expect(pose).toEqual(computePose({ ...timeline, tracks: allTracks }, timeMs));
       }

@@ -43,7 +43,7 @@ test('the generic head wears neither hair nor glasses', async () => {
   const { root, applyPose, appearanceStore } = await loadTestScene(faceMesh, {
     hairStyleId: 'bob',
   });
-  applyPose(createPose({}, { genericWeight: 1 }));
+  applyPose(createPose({}, { switchWeight: 1 }));
   appearanceStore.setState({ glassesOn: true });
   expect(listDrawnNames(root)).toEqual(HEAD_MESH_NAMES);
   applyPose(createPose());

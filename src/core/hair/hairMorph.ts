@@ -1,0 +1,99 @@
+import { clamp } from '../math';
+import {
+  COLUMN_COUNT,
+  convertFromCapsule,
+  convertToCapsule,
+  EQUATOR_ROW,
+  filterMap,
+  sampleRadius,
+  wrapColumns,
+  type RadiusMap,
+} from '../mesh/radiusMap';
+
+/** Lengths are in head space units. */
+const MORPH = {
+  /** Hair ends at this fraction of the other hair's height, and so hidden under it. */
+  finalHeightRatio: 0.72,
+  minHeight: 0.015,
+  /** Hair retracts no further than to these rows, which lie on the crown of a bald head too. */
+  crownRowCount: EQUATOR_ROW / 2 - 1,
+};
+
+export interface HairExtent {
+  /** The surface under the hair: the skull and the neck. */
+  skullMap: RadiusMap;
+  /** The outer surface of the hair alone. */
+  hairMap: RadiusMap;
+}
+
+/** Returns, per node, the smoothed offsets in columns and in rows to the nearest node of `hairMap`. */
+function computeRetraction(hairMap: RadiusMap): Float32Array[] {
+  const isCovered = (node: number): boolean =>
+    hairMap[node] > 0 || node < MORPH.crownRowCount * COLUMN_COUNT;
+  const edgeNodes = [...hairMap.keys()].filter(
+    (node) => isCovered(node) && ![node - 1, node + 1, node + COLUMN_COUNT].every(isCovered),
+  );
+  const offsets = [new Float32Array(hairMap.length), new Float32Array(hairMap.length)];
+  for (let node = 0; node < hairMap.length; node++) {
+    if (isCovered(node)) continue;
+    let minDistance = Infinity;
+    for (const edgeNode of edgeNodes) {
+      const rowOffset = Math.floor(edgeNode / COLUMN_COUNT) - Math.floor(node / COLUMN_COUNT);
+      if (rowOffset > 0 || rowOffset * rowOffset >= minDistance) continue;
+      const columnOffset = wrapColumns((edgeNode - node) % COLUMN_COUNT);
+      const distance = rowOffset * rowOffset + columnOffset * columnOffset;
+      if (distance >= minDistance) continue;
+      minDistance = distance;
+      offsets[0][node] = columnOffset;
+      offsets[1][node] = rowOffset;
+    }
+  }
+  return offsets.map((map) => filterMap(filterMap(map)));
+}
+
+function computeHeights({ skullMap, hairMap }: HairExtent): Float32Array {
+  return hairMap.map((radius, node) => Math.max(MORPH.minHeight, radius - skullMap[node]));
+}
+
+/**
+ * Returns two shapes of the hair `positions` on the head of `target`. `carried` only follows that
+ * head. `merged` is also retracted to the outline of its hair, and lies just under that hair.
+ */
+export function computeHairMorph(
+  positions: Float32Array,
+  source: HairExtent,
+  target: HairExtent,
+): Record<'carried' | 'merged', Float32Array> {
+  const [columnOffsets, rowOffsets] = computeRetraction(target.hairMap);
+  const sourceHeights = filterMap(filterMap(computeHeights(source), Math.max));
+  const targetHeights = filterMap(computeHeights(target));
+  const baseOffsets = filterMap(
+    target.skullMap.map((radius, node) => radius - source.skullMap[node]),
+  );
+  const [carried, merged] = [positions.slice(), positions.slice()];
+  for (let offset = 0; offset < positions.length; offset += 3) {
+    const { column, row, radius } = convertToCapsule(
+      positions[offset],
+      positions[offset + 1],
+      positions[offset + 2],
+    );
+    carried.set(
+      convertFromCapsule(column, row, radius + sampleRadius(baseOffsets, column, row)),
+      offset,
+    );
+
+    const height = radius - sampleRadius(source.skullMap, column, row);
+    const level = clamp(height / sampleRadius(sourceHeights, column, row), 0, 1.2);
+    const nextColumn = column + sampleRadius(columnOffsets, column, row) + COLUMN_COUNT;
+    const nextRow = Math.max(0, row + sampleRadius(rowOffsets, column, row));
+    const nextHeight = Math.max(
+      Math.min(height, MORPH.minHeight),
+      height > 0
+        ? MORPH.finalHeightRatio * level * sampleRadius(targetHeights, nextColumn, nextRow)
+        : height,
+    );
+    const nextRadius = Math.max(0, sampleRadius(target.skullMap, nextColumn, nextRow) + nextHeight);
+    merged.set(convertFromCapsule(nextColumn, nextRow, nextRadius), offset);
+  }
+  return { carried, merged };
+}
