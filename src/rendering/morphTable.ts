@@ -1,7 +1,6 @@
 import { DataTexture, FloatType, RGBAFormat, type Vector3 } from 'three';
 import type { HeadAsset } from '../core/mesh/headAsset';
 import { ASSET_TARGET_NAMES } from '../core/mesh/morphEntries';
-import type { ShadedMesh } from './shaderMaterial';
 
 const TEXTURE_WIDTH = 256;
 
@@ -85,25 +84,4 @@ export function blendVertex(
     output.z += weight * entries[offset + 2];
   }
   return output;
-}
-
-/** Returns the XYZ delta of each vertex of a mesh, as `MORPH_SHADER_CHUNK` computes it. */
-export function blendMorphTargets(
-  { geometry, material }: ShadedMesh,
-  morphWeights: Float32Array,
-): Float32Array {
-  const { position, morphRange } = geometry.attributes;
-  const deltas = new Float32Array(3 * position.count);
-  if (!morphRange) return deltas;
-  const ranges = morphRange.array;
-  const entries = (material.uniforms.morphEntries.value as DataTexture).image.data as Float32Array;
-  for (let vertex = 0; vertex < position.count; vertex++) {
-    for (let entry = ranges[2 * vertex]; entry < ranges[2 * vertex + 1]; entry++) {
-      const weight = morphWeights[entries[4 * entry + 3]] ?? 0;
-      for (let axis = 0; axis < 3; axis++) {
-        deltas[3 * vertex + axis] += weight * entries[4 * entry + axis];
-      }
-    }
-  }
-  return deltas;
 }

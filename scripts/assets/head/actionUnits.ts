@@ -29,7 +29,10 @@ const PAIRED_UNITS: Partial<Record<TargetPairName, ActionUnit>> = {
   },
   noseSneer: {
     units: { 'nose-left-elevation': 1.1, 'nose-right-elevation': 1.1 },
-    fields: [[muscles.raiseCheek, 0.4]],
+    fields: [
+      [muscles.raiseCheek, 0.4],
+      [muscles.raiseNasolabialFold, 1],
+    ],
   },
   mouthSmile: {
     fields: [

@@ -30,7 +30,7 @@ function createCrease(width: number, depth: number, knots: [number, number][]): 
     return (
       depth *
       taper *
-      (0.16 * computeFalloff((Math.abs(offset) - 2.2) / 1.3) - computeFalloff(offset))
+      (0.24 * computeFalloff((Math.abs(offset) - 2.2) / 1.3) - computeFalloff(offset))
     );
   };
 }
@@ -71,10 +71,11 @@ const SMILE_FOLD: [number, number][] = [
   [0.27, -0.92],
 ];
 const SNEER_FOLD: [number, number][] = [
-  [0.11, -0.24],
-  [0.2, -0.36],
-  [0.28, -0.52],
-  [0.32, -0.72],
+  [0.06, -0.2],
+  [0.17, -0.33],
+  [0.255, -0.45],
+  [0.3, -0.58],
+  [0.31, -0.76],
 ];
 
 /** Each channel holds patterns at different heights; `creaseShading.ts` weights them. */
@@ -143,8 +144,8 @@ const CHANNEL_SHADES: Shade[][] = [
     createInnerForeheadLine(0.4, 0.22),
     createInnerForeheadLine(0.49, 0.16),
     // noseSneer
-    createCrease(0.02, 0.22, SNEER_FOLD),
-    createCrease(0.055, 0.26, SNEER_FOLD),
+    createCrease(0.022, 0.3, SNEER_FOLD),
+    createCrease(0.055, 0.3, SNEER_FOLD),
     createCrease(0.015, 0.24, [
       [-0.11, -0.01],
       [0, 0.015],

@@ -76,7 +76,7 @@ export const raiseInnerBrow: MuscleField = (position) => {
   const offsetX = -0.022 * smoothstep(0, 0.14, x) * smoothstep(0.6, 0.2, x);
   return scaleVector(
     offsetX,
-    0.105 * smoothstep(0.52, 0.06, x) - 0.022,
+    0.122 * smoothstep(0.5, 0.06, x) - 0.03,
     0,
     computeBrowWeight(position),
   );
@@ -87,7 +87,7 @@ export const lowerBrow: MuscleField = (position) => {
   const innerWeight = smoothstep(0.62, 0.12, x);
   return scaleVector(
     -0.04 * smoothstep(0, 0.16, x),
-    -0.068,
+    -0.08,
     0.016,
     innerWeight * computeBrowWeight(position),
   );
@@ -103,7 +103,7 @@ export const raiseCheek: MuscleField = (position) => {
     0.022,
     0.045,
     0.035,
-    weight * computeEyelidMask(position) * smoothstep(0, 0.15, x),
+    weight * computeEyelidMask(position) * smoothstep(0.08, 0.26, x),
   );
 };
 
@@ -118,6 +118,15 @@ export const tightenOrbit: MuscleField = (position) => {
     weight * computeEyelidMask(position) * smoothstep(0.05, 0.2, x),
   );
 };
+
+/** Lifts the upper end of the nasolabial fold, and both lips under it. */
+export const raiseNasolabialFold: MuscleField = ({ x, y, z }) =>
+  scaleVector(
+    0.006 * smoothstep(0, 0.15, x),
+    0.024,
+    0.006,
+    computeFalloff((x - 0.15) / 0.16, (y + 0.5) / 0.24) * smoothstep(0.6, 0.88, z),
+  );
 
 /** Draws the wing of the nose up and out, as a smile does. */
 export const flareAla: MuscleField = ({ x, y, z }) =>

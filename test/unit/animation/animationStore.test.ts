@@ -1,6 +1,12 @@
 import { EXPRESSIONS, VISEME_WEIGHTS } from '../../../src/data/expressions';
 import { createAnimationStore } from '../../../src/stores/animationStore';
-import { createExpressionTrack, createSpeechTrack, expectWeights, listTimes } from './poseFixtures';
+import {
+  createExpressionTrack,
+  createSpeechTrack,
+  expectWeights,
+  getWeight,
+  listTimes,
+} from './poseFixtures';
 
 const MOUTH = { regions: ['mouth'] };
 const SPEECH_TRACK = createSpeechTrack([
@@ -47,6 +53,42 @@ describe('animation store', () => {
 
   it('never settles with idle motion', () => {
     expect(createTestStore(1).sampleAt(60_000).motion).toBe('idle');
+  });
+
+  it.each([
+    [1, 1],
+    [null, 0],
+  ])('with idleSeed=%s, greets and flinches with weight %d', (idleSeed, expectedWeight) => {
+    const { actions, sampleAt } = createTestStore(idleSeed);
+    actions.playGreeting();
+    expect(getWeight(sampleAt(1200).pose, 'mouthSmileLeft')).toBeCloseTo(expectedWeight);
+    actions.playFlinch();
+    const { pose } = sampleAt(1350);
+    expect(getWeight(pose, 'eyeBlinkLeft')).toBeCloseTo(expectedWeight);
+    expect(getWeight(pose, 'mouthSmileLeft')).toBeCloseTo(expectedWeight);
+  });
+
+  it('does not replace a playing track with the greeting', () => {
+    const { store, actions } = createTestStore(1);
+    actions.playTrack(SPEECH_TRACK);
+    actions.playGreeting();
+    expect(store.getState().playingTrack).toBe(SPEECH_TRACK);
+  });
+
+  it('turns the eyes, then the head, to a held finger, and back to the camera on release', () => {
+    const { actions, sampleAt } = createTestStore();
+    actions.followTouch({ x: 1.5, y: 0.5 });
+    const [early, late] = [120, 1000].map(sampleAt);
+    expect([early.motion, late.motion]).toEqual(['active', 'settled']);
+    expect(early.pose.gazeYaw + early.pose.yaw).toBeCloseTo(late.pose.gazeYaw + late.pose.yaw);
+    expect(late.pose.yaw).toBeGreaterThan(1.5 * early.pose.yaw);
+    expect(late.pose.gazeYaw).toBeGreaterThan(10);
+    expect(late.pose.gazePitch).toBeLessThan(0);
+
+    actions.followTouch(null);
+    expect(sampleAt(1000).pose.gazeYaw).toBeCloseTo(late.pose.gazeYaw);
+    sampleAt(2000);
+    expect(actions.samplePose({ yaw: 12, pitch: 0 }).pose).toMatchObject({ yaw: 0, gazeYaw: 12 });
   });
 
   it('follows the audio position through a late start, a stalled frame and stalled audio', () => {

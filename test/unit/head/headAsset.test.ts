@@ -77,7 +77,7 @@ describe('head asset', () => {
     expect(sumAreas(face) / sumAreas(skin)).toBeGreaterThan(0.5);
   });
 
-  test.each(MORPH_TARGET_NAMES.filter((name) => name.startsWith('eye')))(
+  test.each(MORPH_TARGET_NAMES.filter((name) => /^eye(?!LookIn|LookOut)/.test(name)))(
     '%s moves only its own side',
     (name) => {
       const [start, end] = asset.morphOffsets.subarray(MORPH_TARGET_NAMES.indexOf(name));

@@ -8,7 +8,7 @@ import { createSolidImage } from '../../../src/core/raster/image';
 import { rasterizeMesh } from '../../../src/core/raster/rasterize';
 import { createWeightArray } from '../../../src/data/morphTargets';
 import { loadHeadScene } from '../../../src/rendering/headScene';
-import { blendMorphTargets } from '../../../src/rendering/morphTable';
+import { blendVertex } from '../../../src/rendering/morphTable';
 import { generateHead } from '../../support/generateHead';
 import { createGenericFit, genericHead } from '../generation/headFixtures';
 import { createParsedPhoto } from '../../support/parsedPhoto';
@@ -65,12 +65,13 @@ export function listDrawnMeshes(root: Object3D) {
 }
 
 export function listWorldVertices(mesh) {
-  const { position } = mesh.geometry.attributes;
-  const deltas = blendMorphTargets(mesh, mesh.material.uniforms.morphWeights?.value);
+  const { position, morphRange } = mesh.geometry.attributes;
+  const { morphEntries, morphWeights } = mesh.material.uniforms;
+  const table = morphRange && { entries: morphEntries.value.image.data, ranges: morphRange.array };
   return Array.from({ length: position.count }, (_, index) =>
     new Vector3()
       .fromBufferAttribute(position, index)
-      .add(new Vector3().fromArray(deltas, 3 * index))
+      .add(table ? blendVertex(table, index, morphWeights.value, new Vector3()) : new Vector3())
       .applyMatrix4(mesh.matrixWorld),
   );
 }

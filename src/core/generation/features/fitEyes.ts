@@ -69,13 +69,13 @@ function clampDepth(point: Point3, sphere: Sphere, genericPoint: Point3, generic
   return squaredDepth > 0 ? Math.max(point.z, surfaceZ) : point.z;
 }
 
-/** The lids' targets are proportional to the eye's opening, but lids that follow the iris travel with the radius. */
+/** The lids' targets are proportional to the eye's opening, but lids that follow or uncover the iris travel with the radius. */
 function scaleLidFollow({ asset, head }: FittedPortrait, side: EyeSide, gain: number): void {
-  for (const direction of ['Up', 'Down'] as const) {
+  for (const action of ['LookUp', 'LookDown', 'Wide'] as const) {
     const { deltas } = getTargetEntries(
       asset,
       head.morphDeltas,
-      `eyeLook${direction}${SIDE_SUFFIXES[side]}`,
+      `eye${action}${SIDE_SUFFIXES[side]}`,
     );
     for (let offset = 1; offset < deltas.length; offset += 3) deltas[offset] *= gain;
   }

@@ -1,10 +1,11 @@
-import { Bone, BufferAttribute, Skeleton, Vector3, type BufferGeometry } from 'three';
+import { Bone, BufferAttribute, Skeleton, type BufferGeometry } from 'three';
 import { EYE_SIDES, measureEyeball } from '../../../core/mesh/eyeballs';
 import { JOINT_PIVOTS } from '../../../core/mesh/skinning';
 import type { HeadRig } from '../../../rendering/features/headRig';
 import { FEATURE_IDS } from '../../../rendering/headGeometry';
 
-export const METRES_PER_HEAD_UNIT = 0.1;
+/** Returns XYZ `positions` of head space in the coordinates of the file. */
+export type PositionMap = (positions: Float32Array) => Float32Array;
 
 /** The index of each joint. The names are Mixamo's, which most avatar tools recognise. */
 const JOINTS = { Spine: 0, Neck: 1, Head: 2, LeftEye: 3, RightEye: 4 } as const;
@@ -14,17 +15,25 @@ const EYE_JOINTS: Partial<Record<number, number>> = {
   [FEATURE_IDS.rightEye]: JOINTS.RightEye,
 };
 
-/** Returns the joints in metres, with the axes of head space. The first one is the root. */
-export function createAvatarSkeleton({ asset, positions }: HeadRig): Skeleton {
-  const pivots = [
-    ...[JOINT_PIVOTS.torso, JOINT_PIVOTS.neck, JOINT_PIVOTS.head].map(
-      (pivot) => new Vector3(...pivot),
+/** Returns the joints, with the axes of head space. The first one is the root. */
+export function createAvatarSkeleton(
+  { asset, positions }: HeadRig,
+  mapToFile: PositionMap,
+): Skeleton {
+  const eyeCenters = EYE_SIDES.map((side) => measureEyeball(asset, positions, side)).flatMap(
+    ({ x, y, z }) => [x, y, z],
+  );
+  const pivots = mapToFile(
+    Float32Array.of(
+      ...JOINT_PIVOTS.torso,
+      ...JOINT_PIVOTS.neck,
+      ...JOINT_PIVOTS.head,
+      ...eyeCenters,
     ),
-    ...EYE_SIDES.map((side) => new Vector3().copy(measureEyeball(asset, positions, side))),
-  ];
+  );
   const bones = Object.keys(JOINTS).map((name) => Object.assign(new Bone(), { name }));
   bones.forEach((bone, index) => {
-    bone.position.copy(pivots[index]).multiplyScalar(METRES_PER_HEAD_UNIT);
+    bone.position.fromArray(pivots, 3 * index);
     if (index > 0) bones[Math.min(index - 1, JOINTS.Head)].attach(bone);
   });
   bones[0].updateMatrixWorld(true);

@@ -10,6 +10,9 @@ import {
 import type { ShadedMesh } from '../../../rendering/shaderMaterial';
 import { flattenEyes } from './flattenEyes';
 
+/** glTF cannot both test and blend alpha. A material whose threshold is lower than this blends. */
+const MIN_MASK_ALPHA = 0.1;
+
 /** Returns the nearest material that glTF can express. */
 function convertMaterial({
   uniforms,
@@ -25,12 +28,8 @@ function convertMaterial({
   const texture = (uniforms.map?.value ?? null) as Texture | null;
   const map = texture && uniforms.morphEntries ? flattenEyes(texture) : texture;
   if (map) map.minFilter = LinearMipmapLinearFilter;
-  return new MeshBasicMaterial({
-    map,
-    side,
-    alphaTest,
-    transparent: transparent && alphaTest === 0,
-  });
+  const isMasked = alphaTest > MIN_MASK_ALPHA;
+  return new MeshBasicMaterial({ map, side, ...(isMasked ? { alphaTest } : { transparent }) });
 }
 
 /** Returns `meshes` with built-in materials. Meshes that share a material still do. */
