@@ -14,6 +14,8 @@ import type { Person } from './person';
 /** Glasses and a hat on one head. */
 export interface FittedAccessories {
   accessories: HeadAccessory[];
+  /** The person's own, unless glasses replace them. */
+  spectacles: HeadAccessory | null;
   /** Returns the XYZ `positions` of hair on that head, moved clear of `accessories`. */
   clearHair(positions: Float32Array, looseIndices: Uint16Array): Float32Array;
 }
@@ -27,9 +29,9 @@ interface AccessoryFitter {
 /** Builds each accessory for `person` when it is first needed, and owns it. */
 export function createAccessoryFitter(
   asset: HeadAsset,
-  { faceMesh: { positions }, hair }: Person,
+  { faceMesh: { positions, spectacles }, hair }: Person,
 ): AccessoryFitter {
-  const glassesById: Partial<Record<GlassesId, HeadAccessory>> = {};
+  const glassesById: Partial<Record<GlassesId | 'own', HeadAccessory>> = {};
   const hatsById: Partial<Record<HatId, Hat>> = {};
   let glassesFit: GlassesFit | undefined;
   let hairExtent: HairExtent | undefined;
@@ -46,13 +48,18 @@ export function createAccessoryFitter(
     fitAccessories(glassesId, hatId) {
       const glasses =
         glassesId && (glassesById[glassesId] ??= createGlasses(glassesId, getGlassesFit()));
+      const ownGlasses = glasses
+        ? null
+        : spectacles && (glassesById.own ??= createGlasses(spectacles, getGlassesFit()));
       const hat = hatId && (hatsById[hatId] ??= createHat(hatId, measureHair()));
       return {
         accessories: [glasses, hat].filter((accessory) => accessory !== null),
+        spectacles: ownGlasses,
         clearHair(hairPositions, looseIndices) {
-          const displaced = glasses
-            ? displaceHair({ positions: hairPositions, looseIndices }, getGlassesFit())
-            : hairPositions;
+          const displaced =
+            glasses || ownGlasses
+              ? displaceHair({ positions: hairPositions, looseIndices }, getGlassesFit())
+              : hairPositions;
           return hat ? pressHairUnderHat(displaced, hat.fit, measureHair().skullMap) : displaced;
         },
       };

@@ -51,6 +51,8 @@ export function createAccessorySet(
   for (const { hair } of people) if (hair) parent.add(hair.object);
   people[1]?.hair?.setOpacity(0);
   let worn: HeadAccessory[] = [];
+  /** One entry per person. */
+  let spectacles: (HeadAccessory | null)[] = [];
   let wornKey: string | null = null;
 
   return {
@@ -59,9 +61,11 @@ export function createAccessorySet(
       if (ids.join() === wornKey) return false;
       wornKey = ids.join();
       const fits = fitters.map((fitter) => fitter.fitAccessories(...ids));
-      for (const { object } of worn) object.removeFromParent();
+      for (const accessory of [...worn, ...spectacles]) accessory?.object.removeFromParent();
       worn = fits[0].accessories;
-      for (const { object } of worn) parent.add(object);
+      spectacles = fits.map((fit) => fit.spectacles);
+      spectacles[1]?.setOpacity(0);
+      for (const accessory of [...worn, ...spectacles]) if (accessory) parent.add(accessory.object);
 
       // An accessory has the same vertices on every head.
       const wornMeshes = worn.flatMap(({ meshes }) => meshes);
@@ -89,6 +93,9 @@ export function createAccessorySet(
     },
 
     setSwitchWeight(weight) {
+      spectacles.forEach((accessory, index) =>
+        accessory?.setOpacity(smoothstep(SWITCH.plainHeadFadeEnd, 0, Math.abs(index - weight))),
+      );
       if (people.length === 1) {
         const opacity = smoothstep(SWITCH.plainHeadFadeEnd, 0, weight);
         for (const accessory of worn) accessory.setOpacity(opacity);

@@ -5,6 +5,8 @@ import type { FaceMesh } from '../mesh/faceMesh';
 import type { HeadAsset } from '../mesh/headAsset';
 import type { RgbaImage } from '../raster/image';
 import { fitCamera } from './camera/fitCamera';
+import { liftSpectacles } from './eyewear/liftSpectacles';
+import { pinFrame } from './eyewear/pinFrame';
 import { paintFeatures, rigHead } from './features/rigHead';
 import { buildOwnHair } from './hair/buildOwnHair';
 import { correctLight } from './light/correctLight';
@@ -43,11 +45,13 @@ export function* generateHeadInSteps(
   const shape = estimateFaceShape(asset, fit, camera);
   const head = fitShape(asset, shape, source.parsed);
   yield;
-  const parsed = correctLight(asset, source.parsed, shape, head);
+  const corrected = correctLight(asset, source.parsed, shape, head);
+  const { spectacles, parsed } = liftSpectacles(asset, corrected, shape, head.positions);
   const colors = measureFaceColors(parsed, shape);
   const portrait = { asset, photo: parsed.photo, parsed, colors, landmarks, camera, shape, head };
   yield;
   const features = rigHead(portrait);
+  if (!spectacles) pinFrame(portrait);
   const hair = buildOwnHair(portrait);
   yield;
   const { atlas, rimShades } = yield* bakeAtlas(genericAtlas, portrait);
@@ -64,6 +68,7 @@ export function* generateHeadInSteps(
       ...hair.mesh,
       hairColor: hair.hairColor ?? colors.brow,
       skinColor: colors.skin,
+      spectacles,
     },
     atlas: viewAtlasImage(atlas.pixels),
     hairTexture: hair.texture,

@@ -2,6 +2,7 @@ import type { Rgb } from '../../types/model';
 import { decodeContainer, encodeContainer } from './arrayContainer';
 import type { DeformationGrid } from './deformationGrid';
 import type { OwnHairMesh } from './ownHairMesh';
+import type { Spectacles } from './spectacles';
 
 const FORMAT_VERSION = 2;
 
@@ -21,6 +22,7 @@ export interface FaceMesh extends DeformationGrid, OwnHairMesh {
   /** The colour of the person's hair, or of the eyebrows if the photo shows no hair. */
   hairColor: Rgb;
   skinColor: Rgb;
+  spectacles: Spectacles | null;
 }
 
 export function encodeFaceMesh(mesh: FaceMesh): Uint8Array {

@@ -120,9 +120,12 @@ export function getNeckCenterZ(y: number): number {
   return NECK.centerZ + NECK.slope * (y - NECK.centerY);
 }
 
-/** Returns the neck's radius along Z for its radius along X. */
-export function getNeckDepth(neckRadius: number): number {
-  return NECK.baseDepth + NECK.depthPerRadius * neckRadius;
+/** Returns the neck's radius along Z on the side of `directionZ`. A thick neck grows forwards only. */
+function getNeckDepth(neckRadius: number, directionZ: number): number {
+  return (
+    NECK.baseDepth +
+    NECK.depthPerRadius * (directionZ > 0 ? neckRadius : GENERIC_TORSO_SHAPE.neckRadius)
+  );
 }
 
 /** Returns the angle of `column` in radians: 0 on the chest and ±π/2 on the shoulders. */
@@ -174,7 +177,8 @@ export function computeNeckPoint(
   return [
     (neckRadius + distance) * Math.sin(azimuth),
     y,
-    getNeckCenterZ(y) + (getNeckDepth(neckRadius) + distance) * Math.cos(azimuth),
+    getNeckCenterZ(y) +
+      (getNeckDepth(neckRadius, Math.cos(azimuth)) + distance) * Math.cos(azimuth),
   ];
 }
 
@@ -192,14 +196,14 @@ function computeBodyPoint(shape: TorsoShape, ring: Ring, azimuth: number): numbe
   const [sine, cosine] = [Math.sin(angle), Math.cos(angle)];
   const radius = (Math.abs(sine) ** exponent + Math.abs(cosine) ** exponent) ** (-1 / exponent);
   const upperWeight = smoothstep(TORSO_MIN_FRAME_Y, BODY.shoulderY, sideY);
+  const neckWeight = (1 - shoulderRatio) * upperWeight;
+  const collarThickness = getCollarThickness(shape, azimuth);
   const neckGrowth =
-    (shape.neckRadius - GENERIC_TORSO_SHAPE.neckRadius + getCollarThickness(shape, azimuth)) *
-    (1 - shoulderRatio) *
-    upperWeight;
+    (shape.neckRadius - GENERIC_TORSO_SHAPE.neckRadius + collarThickness) * neckWeight;
   const width = halfWidth + neckGrowth + neckDistance * (shape.widthScale - 1);
   const depth =
     (frontZ - backZ) / 2 +
-    neckGrowth -
+    (cosine > 0 ? neckGrowth : collarThickness * neckWeight) -
     ARM_CREASE.depth * computeArmCreaseWeight(halfWidth * radius * sine, sideY);
   const lift = computeLift(shape.lift, cosine) + shape.armLift * shoulderRatio * sine ** 2;
   return [
@@ -255,7 +259,7 @@ export function moveOntoNeck(
 ): void {
   const centerZ = getNeckCenterZ(positions[offset + 1]);
   const [x, z] = [positions[offset], positions[offset + 2] - centerZ];
-  const scale = lerp(1, 1 / Math.hypot(x / neckRadius, z / getNeckDepth(neckRadius)), weight);
+  const scale = lerp(1, 1 / Math.hypot(x / neckRadius, z / getNeckDepth(neckRadius, z)), weight);
   positions[offset] = x * scale;
   positions[offset + 2] = centerZ + z * scale;
 }

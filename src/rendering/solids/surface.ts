@@ -7,6 +7,8 @@ export interface Finish {
   /** Both in [0, 1], as in glTF. */
   metalness: number;
   roughness: number;
+  /** Replaces `color` at `point`. */
+  getColor?(point: Vector3): Color;
   /** Returns the alpha at `point`. The default is 1. */
   getAlpha?(point: Vector3): number;
 }
@@ -116,8 +118,9 @@ export function mergeSurfaces(surfaces: Surface[]): BufferGeometry {
   const finishes: number[] = [];
   const indices: number[] = [];
   for (const { rows, finish, isOpen, isFaceted } of surfaces) {
-    const { r, g, b } = new Color(finish.color);
+    const color = new Color(finish.color);
     const addVertex = (point: Vector3): number => {
+      const { r, g, b } = finish.getColor?.(point) ?? color;
       colors.push(r, g, b, finish.getAlpha?.(point) ?? 1);
       finishes.push(finish.metalness, finish.roughness);
       return positions.push(point.x, point.y, point.z) / 3 - 1;

@@ -99,10 +99,10 @@ function setTorsoAttributes(
           attributes[above * BODY_ATTRIBUTE_COUNT + fabricY] +
           measureEdge(positions, vertex, above) * FABRIC.pixelsPerUnit;
       }
-      // The back is always clothed, and so is a raised collar.
+      // The back is always clothed, and so is everything from a collar down.
       values[skinWeight] = -Math.max(
         backWeight * applyRamp(CLOTHES.back.clothedRows, row - NECK_BASE_ROW),
-        isCollar ? collarWeight : 0,
+        collarWeight,
       );
       values[shade] = row === NECK_BASE_ROW + 1 ? 1 - collarFoot * collarWeight : 1;
       if (row === 0) values[shade] = 1 - lining * collarWeight;

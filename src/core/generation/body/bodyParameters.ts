@@ -33,9 +33,9 @@ export const BODY_FIT = {
   photoLiftRange: [-0.25, 0.45],
   searchSteps: [0.7, 0.4, 0.15],
   /** The portrait stands upright, so it takes only this much of a photographed posture. */
-  postureLimits: { widthScale: [0.82, 1], lift: [-0.1, 0.2], armLift: [-0.08, 0.08] },
+  postureLimits: { widthScale: [0.82, 1], lift: [-0.1, 0.15], armLift: [-0.08, 0.08] },
   /** The lowest skin of a neckline lies this far in front of `outlineZ`. */
-  necklineDepth: 0.62,
+  necklineDepth: 0.75,
   necklineHeight: 0.15,
   maxNecklineDrop: 1.5,
   maxYawSine: 0.55,
@@ -102,7 +102,7 @@ export const CLOTHES = {
   /** The neck takes the torso's colours between these heights above its base. */
   neckBlendRange: [0.34, 0.05],
   /** Heights over which a neckline becomes a raised collar. */
-  raisedCollarRange: [0.03, 0.12],
+  raisedCollarRange: [0, 0.05],
   /** Brightness of unseen neck skin relative to the face. */
   neckShade: 0.84,
   /** Relative darkening of continued fabric. */
@@ -112,6 +112,7 @@ export const CLOTHES = {
 export const OPENING = {
   /** Radius in cells within which known cells vote on the neckline, against the crew neck. */
   voteRadius: 3,
+  nearVoteWeight: 6,
   crewNeckWeight: 0.04,
   /** Limits of the line along which the picture cuts an opening; `maxGap` is in cells. */
   minWidth: 0.12,

@@ -52,17 +52,16 @@ function findCut(region: Float32Array, lastRows: Int32Array): Cut | null {
 /** Returns 1 on skin. Unknown cells follow the known ones beside them, and a crew neck elsewhere. */
 function extendNeckline({ skin, cloth, crewNeck }: BodyMap, lastRows: Int32Array): Float32Array {
   const { voteRadius, crewNeckWeight, roundingRatio } = OPENING;
-  const votes = blurField(
-    skin.map((value, cell) => value - cloth[cell]),
-    voteRadius,
-    2,
-  );
+  const cellVotes = createField(size, (cell) => skin[cell] - cloth[cell]);
+  const votes = blurField(cellVotes, voteRadius, 2);
+  const nearVotes = blurField(cellVotes, 1, 2);
   const cut = findCut(skin, lastRows);
   const clothAbove = new Float32Array(size);
   return createField(size, (cell, column, row) => {
     clothAbove[column] = Math.max(clothAbove[column], cloth[cell]);
     const vote = clamp(
-      crewNeck[cell] * (1 - clothAbove[column]) + votes[cell] / crewNeckWeight,
+      crewNeck[cell] * (1 - clothAbove[column]) +
+        (votes[cell] + OPENING.nearVoteWeight * nearVotes[cell]) / crewNeckWeight,
       0,
       1,
     );

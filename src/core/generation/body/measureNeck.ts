@@ -129,9 +129,11 @@ export function measureCollar(
       COLLAR.thickness.max,
     ),
   );
-  const collarHeights = smoothProfile(heights, 1).map((height) =>
-    Math.min(height, heights[1] + COLLAR.maxRise),
+  // No collar is lower at the side of the neck than nearer the throat.
+  const risingHeights = heights.map((_, index) =>
+    Math.min(Math.max(...heights.slice(0, index + 1)), heights[1] + COLLAR.maxRise),
   );
+  const collarHeights = smoothProfile(risingHeights, 1);
   const { min, max } = COLLAR.thickness;
   const maxThickness = Math.min(max, COLLAR.thicknessRatio * Math.max(...collarHeights));
   return { collarHeights, collarThickness: Math.min(min + computeMean(thicknesses), maxThickness) };
