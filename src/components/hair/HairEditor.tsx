@@ -1,65 +1,62 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CarouselRef } from 'react-native-reanimated-carousel';
 import { DEFAULT_HAIR_PLACEMENT } from '../../constants/hair';
-import { colors, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useProjectStore } from '../../contexts/ProjectStoreContext';
-import { formatCssColor } from '../../core/hair/hairColor';
-import { HAIR_COLORS } from '../../data/hairColors';
-import { useActiveRef } from '../../hooks/common/useActiveRef';
-import { useExclusiveAction } from '../../hooks/common/useExclusiveAction';
-import { useHairDraft } from '../../hooks/hair/useHairDraft';
-import { useHairImages } from '../../hooks/hair/useHairImages';
+import { formatCssColor, selectHairColor } from '../../core/hair/hairColor';
 import { useIsCompactHeight } from '../../hooks/common/useIsCompactHeight';
-import { useOwnHairColor } from '../../hooks/hair/useOwnHairColor';
-import type { FaceModel, Project } from '../../types/project';
+import { useHairDraft, type HairDraft } from '../../hooks/hair/useHairDraft';
+import { useHairImages } from '../../hooks/hair/useHairImages';
+import { useOwnHair } from '../../hooks/hair/useOwnHair';
+import type { FaceModel, ProjectRecord } from '../../types/project';
 import { AppText } from '../common/AppText';
-import { ColorSwatches } from '../common/ColorSwatches';
+import { Chip } from '../common/Chip';
 import { IconButton } from '../common/IconButton';
 import { PillButton } from '../common/PillButton';
 import { Screen } from '../common/Screen';
 import { StatusMessage } from '../common/StatusMessage';
 import { HairCanvas } from './HairCanvas';
 import { PlacementButtons } from './PlacementButtons';
+import { HairSwatches } from './HairSwatches';
 import { STYLE_OPTIONS, StyleCarousel } from './StyleCarousel';
 import { StyleStepper } from './StyleStepper';
 
-const BUNDLED_COLOR_OPTIONS = HAIR_COLORS.map(({ id, name, color }) => ({
-  value: id,
-  label: name,
-  color: formatCssColor(color),
-}));
-
 interface HairEditorProps {
-  project: Project;
+  record: ProjectRecord;
   faceModel: FaceModel;
+  /** Does nothing once the screen has been left. */
   onClose: () => void;
 }
 
-export function HairEditor({ project, faceModel, onClose }: HairEditorProps): ReactElement {
+function getHint({ isOriginal, isAdjustable }: HairDraft): string {
+  if (isOriginal) return 'Try a style or a colour.';
+  return isAdjustable
+    ? 'Drag or pinch to adjust. Hold to compare.'
+    : 'Hold the picture to compare.';
+}
+
+export function HairEditor({ record, faceModel, onClose }: HairEditorProps): ReactElement {
+  const { project } = record;
   const updateProject = useProjectStore((state) => state.updateProject);
   const isCompact = useIsCompactHeight();
-  const isMountedRef = useActiveRef(true);
   const carouselRef = useRef<CarouselRef>(null);
   const draft = useHairDraft(project);
   const images = useHairImages(project.id, draft);
-  const ownColor = useOwnHairColor(faceModel.meshPath) ?? colors.raisedCard;
-  const { style, colorId, placement } = draft;
-  const selectedIndex = STYLE_OPTIONS.indexOf(style);
+  const ownHair = useOwnHair(faceModel.meshPath);
+  const [isFineTuneOpen, setIsFineTuneOpen] = useState(false);
+  const isFineTuning = isFineTuneOpen && draft.isAdjustable;
+  const selectedIndex = STYLE_OPTIONS.indexOf(draft.style);
+  const styleColor = ownHair ? formatCssColor(selectHairColor(draft.colorId, ownHair)) : undefined;
 
   const handleSelect = (index: number): void => {
     draft.selectStyle(STYLE_OPTIONS[index]);
     carouselRef.current?.scrollTo({ index });
   };
 
-  const [handleSave, isSaving] = useExclusiveAction(async () => {
-    const isSaved = await updateProject(project.id, {
-      hairStyleId: style?.id ?? null,
-      hairColorId: colorId,
-      ...placement,
-    });
-    if (isSaved && isMountedRef.current) onClose();
-  });
+  const handleSave = async (): Promise<void> => {
+    if (await updateProject(project.id, draft.appearance)) onClose();
+  };
 
   if (images.hasFailed) {
     return (
@@ -76,47 +73,49 @@ export function HairEditor({ project, faceModel, onClose }: HairEditorProps): Re
       title="Hair"
       onBack={onClose}
       headerAccessory={
-        <IconButton
-          icon="restore"
-          label="Reset position and size"
-          disabled={style === null}
-          onPress={() => draft.setPlacement(DEFAULT_HAIR_PLACEMENT)}
-        />
+        isFineTuning ? (
+          <IconButton
+            icon="restore"
+            label="Reset position and size"
+            onPress={() => draft.setPlacement(DEFAULT_HAIR_PLACEMENT)}
+          />
+        ) : null
       }
-      footer={
-        <PillButton label="Save" isCompact={isCompact} isBusy={isSaving} onPress={handleSave} />
-      }
+      footer={<PillButton label="Save" isCompact={isCompact} onPress={handleSave} />}
       contentStyle={[styles.content, { gap: isCompact ? spacing.sm : 12 }]}
     >
       <View style={[styles.stage, styles.inset]}>
-        <HairCanvas draft={draft} images={images} />
-        <StyleStepper selectedIndex={selectedIndex} onSelect={handleSelect} />
+        <HairCanvas draft={draft} images={images} styleColor={styleColor} />
+        <StyleStepper selectedIndex={selectedIndex} onSelect={handleSelect}>
+          {draft.isAdjustable && (
+            <Chip
+              role="button"
+              icon={isFineTuning ? 'check' : 'cursor-move'}
+              label={isFineTuning ? 'Done' : 'Fine-tune'}
+              onPress={() => setIsFineTuneOpen(!isFineTuning)}
+            />
+          )}
+        </StyleStepper>
       </View>
       {!isCompact && (
         <AppText variant="small" color="secondaryText" align="center" style={styles.inset}>
-          {style
-            ? 'Drag to move the hair. Pinch to resize it.'
-            : 'Keep your own hair, or try a style.'}
+          {getHint(draft)}
         </AppText>
       )}
-      <PlacementButtons draft={draft} />
       <StyleCarousel
         carouselRef={carouselRef}
         images={images}
+        styleColor={styleColor}
         selectedIndex={selectedIndex}
         onSelect={handleSelect}
       />
-      <ColorSwatches<string | null>
-        label="Hair colour"
-        options={[
-          { value: null, label: 'Your own colour', color: ownColor, icon: 'account' },
-          ...BUNDLED_COLOR_OPTIONS,
-        ]}
-        value={style && colorId}
-        onChange={draft.selectColor}
-        disabled={style === null}
-        contentStyle={styles.swatches}
-      />
+      <View style={styles.tools}>
+        {isFineTuning ? (
+          <PlacementButtons draft={draft} />
+        ) : (
+          <HairSwatches draft={draft} ownHair={ownHair} />
+        )}
+      </View>
     </Screen>
   );
 }
@@ -125,6 +124,6 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: 0 },
   stage: { flex: 1 },
   inset: { marginHorizontal: spacing.gutter },
-  // A swatch is inset by its selection ring.
-  swatches: { paddingHorizontal: spacing.gutter - 5 },
+  // Both sets of tools have one height, so that a change does not resize the picture.
+  tools: { height: 46, justifyContent: 'center' },
 });

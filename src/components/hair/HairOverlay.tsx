@@ -5,9 +5,12 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { computeOverlayTransform } from '../../core/hair/placement';
 import type { OverlayImage } from '../../hooks/hair/useHairImages';
 import type { HairPlacement } from '../../types/appearance';
+import { StyleImage } from './StyleImage';
 
 interface HairOverlayProps {
   image: OverlayImage;
+  /** The colour of a bundled picture. */
+  color: string | undefined;
   livePlacement: SharedValue<HairPlacement>;
   /** Side length in points. */
   size: number;
@@ -17,7 +20,13 @@ interface OverlayLayerProps extends HairOverlayProps {
   onLoad: () => void;
 }
 
-function OverlayLayer({ image, livePlacement, size, onLoad }: OverlayLayerProps): ReactElement {
+function OverlayLayer({
+  image,
+  color,
+  livePlacement,
+  size,
+  onLoad,
+}: OverlayLayerProps): ReactElement {
   // Worklets copy what they capture, which must not include the image's data.
   const { placement, anchorY } = image;
   const animatedStyle = useAnimatedStyle(() => {
@@ -32,13 +41,17 @@ function OverlayLayer({ image, livePlacement, size, onLoad }: OverlayLayerProps)
   });
   return (
     <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
-      <Image
-        source={image.source}
-        accessibilityLabel=""
-        cachePolicy="none"
-        onLoad={onLoad}
-        style={StyleSheet.absoluteFill}
-      />
+      {typeof image.source === 'string' ? (
+        <Image
+          source={image.source}
+          accessibilityLabel=""
+          cachePolicy="none"
+          onLoad={onLoad}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <StyleImage hairStyle={image.source} color={color} onLoad={onLoad} />
+      )}
     </Animated.View>
   );
 }

@@ -20,7 +20,7 @@ interface PlacementButtonsProps {
 
 /** The alternative to dragging and pinching, for a mouse or a screen reader. */
 export function PlacementButtons({
-  draft: { style, placement, setPlacement },
+  draft: { placement, setPlacement },
 }: PlacementButtonsProps): ReactElement {
   const renderButton = (icon: IconName, label: string, result: HairPlacement): ReactElement => (
     <IconButton
@@ -28,7 +28,6 @@ export function PlacementButtons({
       haptic="selection"
       icon={icon}
       label={label}
-      disabled={style === null}
       onPress={() => setPlacement(result)}
     />
   );
@@ -41,7 +40,6 @@ export function PlacementButtons({
       </ButtonCluster>
       <MoveButtons
         step={OFFSET_STEP}
-        disabled={style === null}
         onMove={(deltaX, deltaY) => setPlacement(translatePlacement(placement, deltaX, deltaY))}
         style={styles.wideCluster}
       />

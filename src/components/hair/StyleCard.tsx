@@ -5,12 +5,14 @@ import { colors, radii, spacing } from '../../constants/theme';
 import type { HairStyle } from '../../data/hairStyles';
 import { AppText } from '../common/AppText';
 import { SpringPressable } from '../common/SpringPressable';
+import { StyleImage } from './StyleImage';
 
 interface StyleCardProps {
   /** Null is the person's own hair. */
   hairStyle: HairStyle | null;
   /** The front render under the style's image. */
   headUri: string | undefined;
+  color: string | undefined;
   isSelected: boolean;
   onPress: () => void;
 }
@@ -18,6 +20,7 @@ interface StyleCardProps {
 export function StyleCard({
   hairStyle,
   headUri,
+  color,
   isSelected,
   onPress,
 }: StyleCardProps): ReactElement {
@@ -34,11 +37,15 @@ export function StyleCard({
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         <View style={styles.preview}>
-          <Image source={headUri} accessibilityLabel="" cachePolicy="memory" style={styles.image} />
-          {hairStyle &&
-            [hairStyle.imageFile, hairStyle.shadingFile].map((source, index) => (
-              <Image key={index} source={source} accessibilityLabel="" style={styles.image} />
-            ))}
+          <View style={styles.image}>
+            <Image
+              source={headUri}
+              accessibilityLabel=""
+              cachePolicy="memory"
+              style={StyleSheet.absoluteFill}
+            />
+            {hairStyle && <StyleImage hairStyle={hairStyle} color={color} />}
+          </View>
         </View>
       </View>
       <AppText

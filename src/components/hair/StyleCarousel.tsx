@@ -24,6 +24,7 @@ const EDGE_INSET = spacing.gutter - spacing.xs;
 interface StyleCarouselProps {
   carouselRef: RefObject<CarouselRef | null>;
   images: HairImages;
+  styleColor: string | undefined;
   selectedIndex: number;
   onSelect: (index: number) => void;
 }
@@ -32,6 +33,7 @@ interface StyleCarouselProps {
 export function StyleCarousel({
   carouselRef,
   images,
+  styleColor,
   selectedIndex,
   onSelect,
 }: StyleCarouselProps): ReactElement {
@@ -77,6 +79,7 @@ export function StyleCarousel({
           renderItem={({ item, index }) => (
             <StyleCard
               hairStyle={item}
+              color={styleColor}
               headUri={item ? images.bareUri : images.ownHairUri}
               isSelected={index === selectedIndex}
               onPress={() => onSelect(index)}

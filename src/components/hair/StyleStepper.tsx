@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { IconButton } from '../common/IconButton';
@@ -12,28 +12,37 @@ const STEPS = [
 interface StyleStepperProps {
   selectedIndex: number;
   onSelect: (index: number) => void;
+  /** Shown between the two buttons. */
+  children: ReactNode;
 }
 
 /** The alternative to swiping the carousel, which exposes only its current item to screen readers. */
-export function StyleStepper({ selectedIndex, onSelect }: StyleStepperProps): ReactElement {
+export function StyleStepper({
+  selectedIndex,
+  onSelect,
+  children,
+}: StyleStepperProps): ReactElement {
   const handleStep = (index: number): void => {
     onSelect(index);
     AccessibilityInfo.announceForAccessibility(STYLE_OPTIONS[index]?.name ?? 'None');
   };
 
+  const [previous, next] = STEPS.map(({ icon, label, offset }) => (
+    <IconButton
+      key={label}
+      variant="overlay"
+      haptic="selection"
+      icon={icon}
+      label={label}
+      disabled={!(selectedIndex + offset in STYLE_OPTIONS)}
+      onPress={() => handleStep(selectedIndex + offset)}
+    />
+  ));
   return (
     <View style={styles.row}>
-      {STEPS.map(({ icon, label, offset }) => (
-        <IconButton
-          key={label}
-          variant="overlay"
-          haptic="selection"
-          icon={icon}
-          label={label}
-          disabled={!(selectedIndex + offset in STYLE_OPTIONS)}
-          onPress={() => handleStep(selectedIndex + offset)}
-        />
-      ))}
+      {previous}
+      {children}
+      {next}
     </View>
   );
 }

@@ -15,6 +15,8 @@ import type { ProjectRecord } from '../../types/project';
 import { ErrorBoundary } from '../common/ErrorBoundary';
 import { SpeechSheet } from '../speech/SpeechSheet';
 import { AnimationSheet } from './AnimationSheet';
+import { FriendSheet } from './FriendSheet';
+import { FunnyFaceSheet } from './FunnyFaceSheet';
 import { HeadViewport } from './HeadViewport';
 import { SceneBar, type SceneRouteName } from './SceneBar';
 import { SceneFailure } from './SceneFailure';
@@ -102,15 +104,26 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
           onBack={onBack}
           onToggleViewSheet={() => handleToggleSheet('view')}
         />
-        {head && (
+        {!failure && (
           <SceneTray
+            head={head}
             name={openTray}
             project={record.project}
             sheetHeight={sheetHeight}
             animationStore={animationStore}
             cameraStore={cameraStore}
+            onSelectSheet={(sheetName) =>
+              sheetName === 'funnyFace' ? handleToggleSheet(sheetName) : setOpenSheet(sheetName)
+            }
           />
         )}
+        <FunnyFaceSheet project={record.project} head={head} {...createSheetProps('funnyFace')} />
+        <FriendSheet
+          project={record.project}
+          head={head}
+          animationStore={animationStore}
+          {...createSheetProps('friend')}
+        />
         <ViewSheet cameraStore={cameraStore} {...createSheetProps('view')} />
         <AnimationSheet animationStore={animationStore} {...createSheetProps('animation')} />
         <SpeechSheet store={speechStore} {...createSheetProps('speech')} />
@@ -120,6 +133,7 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
         hasHead={head !== null}
         glassesOn={glassesOn}
         openSheet={openSheet}
+        onSwitch={() => setOpenTray('switch')}
         onToggleGlasses={handleToggleGlasses}
         onToggleSheet={handleToggleSheet}
         onWink={handleWink}

@@ -18,6 +18,7 @@ interface SceneBarProps {
   hasHead: boolean;
   glassesOn: boolean;
   openSheet: SceneSheetName | null;
+  onSwitch: () => void;
   onToggleGlasses: () => void;
   onToggleSheet: (sheet: SceneSheetName) => void;
   onWink: (eye: EyeSide) => void;
@@ -34,6 +35,7 @@ export function SceneBar({
   hasHead,
   glassesOn,
   openSheet,
+  onSwitch,
   onToggleGlasses,
   onToggleSheet,
   onWink,
@@ -46,6 +48,7 @@ export function SceneBar({
     const { playingTrack, playTrack, stopTrack } = animationStore.getState();
     if (playingTrack?.kind === 'switch') stopTrack();
     else playTrack({ kind: 'switch' });
+    onSwitch();
   };
 
   return (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { MIN_TOUCH_TARGET, radii, spacing, colors } from '../../constants/theme';
+import type { HeadScene } from '../../rendering/headScene';
 import type { AnimationStore } from '../../stores/animationStore';
 import type { CameraStore } from '../../stores/cameraStore';
 import type { Project } from '../../types/project';
@@ -9,7 +10,8 @@ import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
 import { AccessoryChips } from './AccessoryChips';
 import { RIGHT_WINK_LABEL } from './SceneBar';
-import type { SceneTrayName } from './sceneSheet';
+import type { SceneSheetName, SceneTrayName } from './sceneSheet';
+import { SwitchChips } from './SwitchChips';
 
 export const SCENE_TRAY_HEIGHT = MIN_TOUCH_TARGET + spacing.xs;
 
@@ -17,19 +19,24 @@ interface SceneTrayProps {
   /** The control that was tapped last, if it has a tray. */
   name: SceneTrayName | null;
   project: Project;
+  /** Null while it loads. */
+  head: HeadScene | null;
   /** The height of the open sheet, above which the tray lies; 0 without one. */
   sheetHeight: number;
   animationStore: AnimationStore;
   cameraStore: CameraStore;
+  onSelectSheet: (sheetName: SceneSheetName | null) => void;
 }
 
 /** Overlays the bottom of the canvas with one scrolling row of chips, or else a gesture hint. */
 export function SceneTray({
   name,
   project,
+  head,
   sheetHeight,
   animationStore,
   cameraStore,
+  onSelectSheet,
 }: SceneTrayProps): ReactElement | null {
   const isLooping = useStore(
     animationStore,
@@ -42,7 +49,7 @@ export function SceneTray({
   const { stopTrack, playWink } = animationStore.getState();
 
   if (name === null && !isLooping) {
-    if (hasViewChanged || sheetHeight > 0) return null;
+    if (!head || hasViewChanged || sheetHeight > 0) return null;
     return (
       <View style={[styles.tray, styles.hintRow]}>
         <AppText variant="small" align="center" style={styles.hint}>
@@ -61,6 +68,14 @@ export function SceneTray({
       contentContainerStyle={styles.chips}
     >
       {isLooping && <Chip role="button" icon="stop" label="Stop" onPress={() => stopTrack()} />}
+      {name === 'switch' && (
+        <SwitchChips
+          project={project}
+          head={head}
+          animationStore={animationStore}
+          onSelectSheet={onSelectSheet}
+        />
+      )}
       {name === 'glasses' && <AccessoryChips project={project} />}
       {name === 'eyes' && (
         <Chip

@@ -1,8 +1,8 @@
 import type { LayoutChangeEvent } from 'react-native';
 
-export type SceneSheetName = 'animation' | 'speech' | 'view';
+export type SceneSheetName = 'animation' | 'speech' | 'view' | 'funnyFace' | 'friend';
 
-export type SceneTrayName = 'glasses' | 'eyes';
+export type SceneTrayName = 'switch' | 'glasses' | 'eyes';
 
 export interface SceneSheetProps {
   isVisible: boolean;

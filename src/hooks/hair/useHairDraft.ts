@@ -1,15 +1,23 @@
 import { useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-import { DEFAULT_HAIR_PLACEMENT } from '../../constants/hair';
+import { BALD_STYLE_ID, DEFAULT_HAIR_PLACEMENT } from '../../constants/hair';
 import { HAIR_STYLES, type HairStyle } from '../../data/hairStyles';
-import type { HairPlacement } from '../../types/appearance';
+import type { HairPlacement, HeadAppearance } from '../../types/appearance';
 import type { Project } from '../../types/project';
 
 /** The unsaved choices of the Hair view. */
 export interface HairDraft {
   /** Null is the person's own hair. */
   style: HairStyle | null;
+  /** The colour of any style, and that of the person's own hair. */
   colorId: string | null;
+  dyeId: string | null;
+  /** Whether the draft is the hair in the photo. */
+  isOriginal: boolean;
+  /** Whether `style` has hair to move, resize and colour. */
+  isAdjustable: boolean;
+  /** The fields that Save stores. */
+  appearance: Partial<HeadAppearance>;
   /** The placement at the end of the last gesture. */
   placement: HairPlacement;
   /** Follows a gesture on the UI thread. */
@@ -25,12 +33,14 @@ export interface HairDraft {
 export function useHairDraft({
   hairStyleId,
   hairColorId,
+  hairDyeId,
   hairOffsetX,
   hairOffsetY,
   hairScale,
 }: Project): HairDraft {
   const [style, setStyle] = useState(HAIR_STYLES.find(({ id }) => id === hairStyleId) ?? null);
-  const [colorId, selectColor] = useState(hairColorId);
+  const [colorId, setColorId] = useState(style ? hairColorId : hairDyeId);
+  const [dyeId, setDyeId] = useState(hairDyeId);
   const [placements, setPlacements] = useState(
     () => new Map([[style, { hairOffsetX, hairOffsetY, hairScale }]]),
   );
@@ -44,9 +54,21 @@ export function useHairDraft({
   return {
     style,
     colorId,
+    dyeId,
+    isOriginal: style === null && dyeId === null,
+    isAdjustable: style !== null && style.id !== BALD_STYLE_ID,
+    appearance: {
+      hairStyleId: style?.id ?? null,
+      hairColorId: colorId,
+      hairDyeId: dyeId,
+      ...getPlacement(style),
+    },
     placement: getPlacement(style),
     livePlacement,
-    selectColor,
+    selectColor(nextColorId) {
+      setColorId(nextColorId);
+      if (style === null) setDyeId(nextColorId);
+    },
     selectStyle(nextStyle) {
       if (nextStyle === style) return;
       livePlacement.set(getPlacement(nextStyle));

@@ -1,6 +1,7 @@
 import { BALD_STYLE_ID, DEFAULT_HAIR_PLACEMENT } from '../../constants/hair';
 import { colors } from '../../constants/theme';
 import { DEFAULT_APPEARANCE } from '../../core/projects/appearance';
+import type { HairStyle } from '../../data/hairStyles';
 import type { HeadImageRequest } from '../../services/model/headImages';
 import type { HairPlacement, HeadAppearance } from '../../types/appearance';
 import type { HeadLayer } from '../../types/head';
@@ -12,15 +13,16 @@ const IMAGE_SIZE = 832;
 export interface OverlayImage {
   /** Distinct for each distinct image. */
   key: string;
-  /** A data URI or an asset module. */
-  source: string | number;
+  /** A data URI, or the style whose bundled picture to show. */
+  source: string | HairStyle;
   anchorY: number;
   /** The placement at which the image was rendered. */
   placement: HairPlacement;
 }
 
 export interface HairImages {
-  /** Front renders with the person's own hair and with a bare scalp. */
+  /** Front renders with the hair in the photo, with that hair in the selected dye, and bald. */
+  originalUri: string | undefined;
   ownHairUri: string | undefined;
   bareUri: string | undefined;
   /** The style's bundled image until a render fitted to this head replaces it. */
@@ -32,7 +34,7 @@ export interface HairImages {
 
 function createRequest(layer: HeadLayer, appearance: Partial<HeadAppearance>): HeadImageRequest {
   const background = layer === 'hair' ? null : colors.sceneBackground;
-  // Glasses would be drawn in both layers and would move with the overlay.
+  // The Hair view shows the head without its accessories and its funny face.
   return {
     appearance: { ...DEFAULT_APPEARANCE, ...appearance },
     shot: { layer, framing: 'fixed' },
@@ -43,26 +45,30 @@ function createRequest(layer: HeadLayer, appearance: Partial<HeadAppearance>): H
 
 export function useHairImages(
   projectId: string,
-  { style, colorId, placement }: HairDraft,
+  { style, isAdjustable, colorId, dyeId, placement }: HairDraft,
 ): HairImages {
-  const ownHair = useHeadImage(projectId, createRequest('all', { hairStyleId: null }));
+  const original = useHeadImage(projectId, createRequest('all', {}));
+  const ownHair = useHeadImage(projectId, createRequest('all', { hairDyeId: dyeId }));
   const bare = useHeadImage(projectId, createRequest('all', { hairStyleId: BALD_STYLE_ID }));
   const fitted = useHeadImage(
     projectId,
-    style && createRequest('hair', { hairStyleId: style.id, hairColorId: colorId, ...placement }),
+    style && isAdjustable
+      ? createRequest('hair', { hairStyleId: style.id, hairColorId: colorId, ...placement })
+      : null,
   );
-  const renders = [ownHair, bare, fitted];
+  const renders = [original, ownHair, bare, fitted];
 
   function selectOverlay(): OverlayImage | null {
-    if (!style) return null;
-    const { id, imageFile, anchorY } = style;
+    if (!style || !isAdjustable) return null;
+    const { id, anchorY } = style;
     if (fitted.image?.appearance.hairStyleId !== id)
-      return { key: id, source: imageFile, anchorY, placement: DEFAULT_HAIR_PLACEMENT };
+      return { key: id, source: style, anchorY, placement: DEFAULT_HAIR_PLACEMENT };
     const { uri, appearance } = fitted.image;
     return { key: JSON.stringify(appearance), source: uri, anchorY, placement: appearance };
   }
 
   return {
+    originalUri: original.image?.uri,
     ownHairUri: ownHair.image?.uri,
     bareUri: bare.image?.uri,
     overlay: selectOverlay(),
