@@ -69,4 +69,11 @@ export const PHRASE_TEXTS = [
     label: 'A bad joke',
     text: "I'd come to the party, but I have no body to go with.",
   },
+  {
+    id: 'dramatic',
+    mood: 'anger',
+    label: 'I know what you did',
+    text: 'I know what you did. You ate the last cookie.',
+  },
+  { id: 'deal', mood: null, label: 'Deal with it', text: 'I was right all along. Deal with it.' },
 ] as const;
