@@ -3,7 +3,7 @@ import type { FaceMesh } from '../core/mesh/faceMesh';
 import type { HeadAsset, HeadSection } from '../core/mesh/headAsset';
 import type { MorphTable } from './morphTable';
 
-type HeadShape = Pick<FaceMesh, 'positions' | 'normals' | 'rimShades'> & {
+type HeadShape = Pick<FaceMesh, 'positions' | 'normals' | 'skinShades'> & {
   /** Per vertex, the darkness under the hairstyle of this head and of the one that Switch shows. */
   hairShadows: Uint8Array;
 };
@@ -38,8 +38,12 @@ export function createSectionGeometry(
   const { vertexStart, vertexEnd, indexStart, indexEnd } = section;
   const sliceAttribute = (values: Float32Array, itemSize: number): BufferAttribute =>
     new BufferAttribute(values.subarray(vertexStart * itemSize, vertexEnd * itemSize), itemSize);
-  const sliceWeights = (weights: Uint8Array): BufferAttribute =>
-    new BufferAttribute(weights.subarray(vertexStart, vertexEnd), 1, true);
+  const sliceWeights = (weights: Uint8Array, itemSize = 1): BufferAttribute =>
+    new BufferAttribute(
+      weights.subarray(vertexStart * itemSize, vertexEnd * itemSize),
+      itemSize,
+      true,
+    );
 
   const indices = asset.indices.slice(indexStart, indexEnd);
   for (let index = 0; index < indices.length; index++) indices[index] -= vertexStart;
@@ -51,7 +55,7 @@ export function createSectionGeometry(
     .setAttribute('switchPosition', sliceAttribute(asset.positions, 3))
     .setAttribute('torsoWeight', sliceWeights(asset.torsoWeights))
     .setAttribute('lashWeight', sliceWeights(asset.lashWeights))
-    .setAttribute('rimShade', sliceWeights(shape.rimShades))
+    .setAttribute('skinShade', sliceWeights(shape.skinShades, 4))
     .setAttribute(
       'hairShadows',
       new BufferAttribute(shape.hairShadows.subarray(2 * vertexStart, 2 * vertexEnd), 2, true),

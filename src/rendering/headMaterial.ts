@@ -1,5 +1,6 @@
 import { LinearFilter, type IUniform, type RawShaderMaterial, type Texture } from 'three';
 import { createNeutralPose } from '../core/animation/pose';
+import { NEUTRAL_SKIN_SHADE } from '../core/mesh/skinShades';
 import { lerp } from '../core/math';
 import { ASSET_TARGET_NAMES, resolveCorrectives } from '../core/mesh/morphEntries';
 import type { Pose } from '../types/animation';
@@ -38,7 +39,8 @@ in vec3 switchPosition;
 in vec4 feature;
 in vec2 hairShadows;
 out float vHairShadow;
-in float rimShade;
+in vec4 skinShade;
+out vec3 vSkinShade;
 out vec2 vUv;
 out vec4 vShadeWeights;
 out vec4 vFeature;
@@ -55,8 +57,10 @@ void main() {
 
   bool hasMorphTargets = morphRange.x < morphRange.y;
   // The shading at the face's edge belongs to the frontal view, and fades out over a turn of 30 degrees.
-  float frontalWeight = smoothstep(0.87, 1.0, modelViewMatrix[2].z) * (1.0 - switchWeight);
-  float shade = mix(1.0, rimShade, frontalWeight) * computeLashShade(switchPosition);
+  float frontalWeight = smoothstep(0.87, 1.0, modelViewMatrix[2].z);
+  float skinShadeWeight = mix(frontalWeight, 1.0, skinShade.a) * (1.0 - switchWeight);
+  vSkinShade = mix(vec3(1.0), skinShade.rgb * ${255 / NEUTRAL_SKIN_SHADE}, skinShadeWeight);
+  float shade = computeLashShade(switchPosition);
   vShadeWeights = vec4(float(hasMorphTargets) * selectCreaseWeights(switchPosition), shade);
 }`;
 
@@ -67,6 +71,7 @@ uniform float switchWeight;
 in vec2 vUv;
 in vec4 vShadeWeights;
 in vec4 vFeature;
+in vec3 vSkinShade;
 in float vHairShadow;
 uniform bool isShadowOnly;
 
@@ -84,7 +89,7 @@ void main() {
   else if (featureId > 0) color = shadeEyeball(color, vFeature.xy, featureId == ${FEATURE_IDS.leftEye});
   else if (vShadeWeights.rgb != vec3(0.0)) color = shadeCreases(color, vUv, vShadeWeights.rgb);
   color *= 1.0 - vHairShadow * vec3(0.93, 1.0, 1.03);
-  fragmentColor = vec4(color * vShadeWeights.a, 1.0);
+  fragmentColor = vec4(color * vSkinShade * vShadeWeights.a, 1.0);
   if (isShadowOnly) fragmentColor = vec4(0.0, 0.0, 0.0, vHairShadow);
 }`;
 

@@ -2,6 +2,7 @@ import type { Texture } from 'three';
 import { fitHeadUnderCover } from '../core/mesh/coveredHead';
 import { parseFaceMesh, type FaceMesh } from '../core/mesh/faceMesh';
 import type { HeadAsset } from '../core/mesh/headAsset';
+import { removeOwnHairShadow } from '../core/mesh/skinShades';
 import type { HeadAppearance } from '../types/appearance';
 import type { HairAccessory } from './hair/hairAccessory';
 import { loadHairStyle } from './hair/hairStyle';
@@ -44,7 +45,7 @@ export async function loadPerson(
     const hair = await loadHairStyle(loader, asset, faceMesh, appearance);
     return {
       faceMesh,
-      drawn: { asset, faceMesh },
+      drawn: { asset, faceMesh: removeOwnHairShadow(asset, faceMesh) },
       atlas,
       hair,
       hairShadows: hair?.shadows,

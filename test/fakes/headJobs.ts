@@ -13,6 +13,7 @@ async function generateModel() {
     positions,
     normals,
     morphDeltas,
+    skinShades: new Uint8Array((positions.length / 3) * 4),
     gridOffsetsX: new Float32Array(GRID_SIZE ** 2),
     gridOffsetsY: new Float32Array(GRID_SIZE ** 2),
     ...NO_OWN_HAIR,

@@ -54,14 +54,14 @@ export function* generateHeadInSteps(
   if (!spectacles) pinFrame(portrait);
   const hair = buildOwnHair(portrait);
   yield;
-  const { atlas, rimShades } = yield* bakeAtlas(genericAtlas, portrait);
+  const { atlas, skinShades } = yield* bakeAtlas(genericAtlas, portrait);
   paintFeatures(atlas, portrait, features);
 
   return {
     mesh: {
       positions: head.positions,
       normals: head.normals,
-      rimShades,
+      skinShades,
       morphDeltas: head.morphDeltas,
       ...features.shading,
       ...head.grid,

@@ -11,8 +11,11 @@ export interface FaceMesh extends DeformationGrid, OwnHairMesh {
   /** The bare head. */
   positions: Float32Array;
   normals: Float32Array;
-  /** Per vertex, the factor for sRGB values in the frontal view; 255 stands for 1. */
-  rimShades: Uint8Array;
+  /**
+   * Per vertex, red, green and blue factors for the atlas in the frontal view, and the share of them
+   * that holds in every view: the own hair's shadow and the folds of the ears.
+   */
+  skinShades: Uint8Array;
   /** One XYZ position delta per morph entry of `HeadAsset`. */
   morphDeltas: Float32Array;
   /** 0 for a neutral photo and 1 for a full smile, whose folds are in the atlas. */

@@ -5,7 +5,7 @@ import { applyRamp, clamp, RADIANS_PER_DEGREE } from '../../math';
 import type { HeadAsset } from '../../mesh/headAsset';
 import { computeMean } from '../../raster/profile';
 import type { PortraitMasks } from '../parsing/parsedPhoto';
-import { MIRROR_CONTROL_INDICES, readAnchors, type Point3 } from '../shape/controls';
+import { MIRROR_CONTROL_INDICES, type Point3 } from '../shape/controls';
 import { sampleMaskInView, traceMask } from '../shape/silhouetteRays';
 import { CAMERA } from './cameraParameters';
 import { locateVisibleAnchors } from './visibleAnchors';
@@ -24,12 +24,14 @@ function fitPlacement(anchors: Point3[], photoPoints: Point[], pose: CameraPose)
 }
 
 /** The yaw is the slope of the mirror pairs' midpoints against their depth, at any face width. */
-function estimateYaw(anchors: Point3[], photoPoints: Point[], pitch: number): number {
-  const meanDepth = computeMean(anchors.map(({ z }) => z));
-  const maxYaw = (CAMERA.maxYaw * RADIANS_PER_DEGREE) / CAMERA.yawGain;
+function estimateYaw(asset: HeadAsset, photoPoints: Point[], pitch: number): number {
+  const maxYaw = CAMERA.maxYaw * RADIANS_PER_DEGREE;
   let yaw = 0;
   for (let iteration = 0; iteration < CAMERA.iterationCount; iteration++) {
-    const camera = fitPlacement(anchors, photoPoints, { yaw, pitch, perspective: 0 });
+    const pose = { yaw, pitch, perspective: 0 };
+    const anchors = locateVisibleAnchors(asset, pose);
+    const meanDepth = computeMean(anchors.map(({ z }) => z));
+    const camera = fitPlacement(anchors, photoPoints, pose);
     const residuals = photoPoints.map(
       (point, index) => mapPhotoToView(camera, point).x - projectToView(camera, anchors[index]).x,
     );
@@ -48,13 +50,8 @@ function estimateYaw(anchors: Point3[], photoPoints: Point[], pitch: number): nu
 /** The outlines cannot tell a lowered head from a long nose, so the pitch is the landmark model's. */
 function estimatePitch(landmarks: Landmarks): number {
   const degrees = CAMERA.levelPitch - estimateHeadRotation(landmarks).pitch;
-  return (
-    clamp(
-      degrees * applyRamp(CAMERA.pitchRamp, Math.abs(degrees)),
-      -CAMERA.maxPitch,
-      CAMERA.maxPitch,
-    ) * RADIANS_PER_DEGREE
-  );
+  const confidence = Math.max(0, 1 - (CAMERA.pitchTolerance / degrees) ** 2);
+  return clamp(degrees * confidence, -CAMERA.maxPitch, CAMERA.maxPitch) * RADIANS_PER_DEGREE;
 }
 
 /** A near camera enlarges the features relative to the head's silhouette, which is further away. */
@@ -90,7 +87,7 @@ export function fitCamera(
 ): PhotoCamera {
   const photoPoints = fit.featureGroups.flatMap((group) => group.points);
   const pitch = landmarks ? estimatePitch(landmarks) : 0;
-  const yaw = estimateYaw(readAnchors(asset), photoPoints, pitch);
+  const yaw = estimateYaw(asset, photoPoints, pitch);
   const fitAtPerspective = (perspective: number): PhotoCamera => {
     const pose = { yaw, pitch, perspective };
     return fitPlacement(locateVisibleAnchors(asset, pose), photoPoints, pose);

@@ -63,6 +63,9 @@ export const CONTROL = {
   templeR: getControlIndex('contour', 15),
 };
 
+/** The contour's points from the left temple over the chin to the right one. */
+export const JAWLINE_INDICES = Array.from({ length: 13 }, (_, offset) => 3 + offset);
+
 /** For each control, the index of its mirror image; a control on the midline is its own. */
 export const MIRROR_CONTROL_INDICES = FEATURE_GROUP_IDS.flatMap((groupId) => {
   const [mirrorGroupId, pointIndices] = MIRROR_POINTS[groupId];

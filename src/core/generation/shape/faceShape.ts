@@ -4,7 +4,7 @@ import type { HeadAsset } from '../../mesh/headAsset';
 import { mapPhotoToView, unprojectToPlane, type PhotoCamera } from '../camera/photoCamera';
 import { locateVisibleAnchors } from '../camera/visibleAnchors';
 import { closeMouth, MAX_MOUTH_GAP } from '../features/closeMouth';
-import { INNER_LIP_PAIRS, MIRROR_CONTROL_INDICES } from './controls';
+import { INNER_LIP_PAIRS, MIRROR_CONTROL_INDICES, readAnchors } from './controls';
 import { encloseFeatures } from './encloseFeatures';
 import { SHAPE } from './shapeParameters';
 
@@ -31,14 +31,17 @@ function mergeInnerLips(points: Point[]): void {
 
 /** Removes `camera` and the mouth opening from `fit`. */
 export function estimateFaceShape(asset: HeadAsset, fit: FaceFit, camera: PhotoCamera): FaceShape {
-  const anchors = locateVisibleAnchors(asset, camera);
+  const anchors = readAnchors(asset);
+  const visibleAnchors = locateVisibleAnchors(asset, camera);
   const viewPoints = fit.featureGroups.flatMap(({ points }) =>
     points.map((point) => mapPhotoToView(camera, point)),
   );
   if (!fit.hasOpenMouth) mergeInnerLips(viewPoints);
-  const frontalPoints = viewPoints.map((point, index): Point =>
-    unprojectToPlane(camera, point, anchors[index].z),
-  );
+  const frontalPoints = viewPoints.map((point, index) => {
+    const visible = visibleAnchors[index];
+    const { x, y } = unprojectToPlane(camera, point, visible.z);
+    return { x: anchors[index].x + x - visible.x, y: anchors[index].y + y - visible.y };
+  });
   const { upper, lower } = INNER_LIP_PAIRS[1];
   const mouthGap = clamp(viewPoints[upper].y - viewPoints[lower].y, 0, MAX_MOUTH_GAP);
   if (mouthGap > 0) closeMouth(frontalPoints, mouthGap);

@@ -1,100 +1,132 @@
 import type { Point } from '../../../types/layout';
-import { computeCentroid } from '../../layout/geometry';
+import { computeBounds, type Bounds } from '../../layout/geometry';
 import { applyRamp, clamp, lerp, smoothstep } from '../../math';
 import { listVertices, type HeadAsset } from '../../mesh/headAsset';
 import { projectToView } from '../camera/photoCamera';
 import type { PortraitMasks } from '../parsing/parsedPhoto';
-import { CONTROL, readControls } from './controls';
+import { CONTROL, readControls, type Point3 } from './controls';
 import type { FaceShape } from './faceShape';
 import { SHAPE } from './shapeParameters';
 import { traceMask } from './silhouetteRays';
 
-const { searchRangeY, widthRange, typicalWidth, maxShift, growthPerWidth, rootSlope, influence } =
-  SHAPE.ears;
+const { ears: EARS } = SHAPE;
 
-/** An ear's distance from the face's contour to its rim, and the height of its centre. */
+/** In head space. `width` is the distance from the face's contour to the ear's rim. */
 interface Ear {
   width: number;
-  y: number;
+  height: number;
+  centerY: number;
 }
 
-/** Measures the skin beside the contour at `root`. The width is 0 if the ear is hidden. */
-function measureEar({ camera }: FaceShape, masks: PortraitMasks, root: Point): Ear {
+/** Returns the points of the ear on the side of `sideX`. */
+function readEarPoints(asset: HeadAsset, positions: Float32Array, sideX: number): Point3[] {
+  return readControls(
+    positions,
+    listVertices(
+      asset,
+      (vertex) => asset.earWeights[vertex] > 127 && positions[vertex * 3] * sideX > 0,
+    ),
+  );
+}
+
+/** Measures the skin beside the contour at `root`. Returns null unless it has the shape of an ear. */
+function measureEar({ camera }: FaceShape, masks: PortraitMasks, root: Point): Ear | null {
   const direction = { x: Math.sign(root.x), y: 0 };
-  let [width, weightSum, heightSum] = [0, Number.EPSILON, 0];
-  for (let y: number = searchRangeY[0]; y < searchRangeY[1]; y += SHAPE.rays.step) {
-    const origin = projectToView(camera, { x: root.x, y, z: 0 });
-    const rowWidth = traceMask(masks.faceSkin, camera, origin, direction);
-    width = Math.max(width, rowWidth);
-    weightSum += rowWidth;
-    heightSum += rowWidth * y;
+  const [lowestY, highestY] = EARS.searchRangeY;
+  const minWidth =
+    EARS.minRowWidth + EARS.cheekDepth * Math.max(0, -direction.x * Math.sin(camera.yaw));
+  const rim: Point[] = [];
+  for (let y: number = lowestY; y < highestY; y += SHAPE.rays.step) {
+    const inset = EARS.rootSlope * Math.max(0, root.y - y);
+    const origin = projectToView(camera, { x: root.x - direction.x * inset, y, z: EARS.rootZ });
+    const width = traceMask(masks.faceSkin, camera, origin, direction);
+    if (width > minWidth) rim.push({ x: width - inset, y });
   }
-  return { width, y: heightSum / weightSum };
+  const { maxX, minY, maxY } = computeBounds(rim);
+  if (maxY - minY < EARS.minVisibleHeight || maxX < 2 * minWidth - EARS.minRowWidth) return null;
+  // A beard or a jowl can continue the ear downwards, and hair can hide its top.
+  const height = clamp(maxY - minY + EARS.minRowWidth, ...EARS.heightRange);
+  const centerY = maxY - minY > height ? maxY - height / 2 : minY + (height - EARS.minRowWidth) / 2;
+  return { width: maxX, height, centerY };
 }
 
-/** Moves the ear beside `rootX` from `centerY` to the height of `ear`, and gives it that width. */
+/** Gives the ear beside `root`, whose bounds are `current`, the measures of `ear`. */
 function moveEar(
   asset: HeadAsset,
   positions: Float32Array,
-  rootX: number,
-  centerY: number,
+  root: Point,
+  current: Bounds,
   ear: Ear,
 ): void {
-  const sign = Math.sign(rootX);
-  const getProtrusion = (vertex: number): number =>
-    Math.max(
-      0,
-      (positions[vertex * 3] - rootX) * sign -
-        rootSlope * Math.min(0, positions[vertex * 3 + 1] - centerY),
-    );
-  const currentWidth = asset.earWeights.reduce<number>(
-    (width, weight, vertex) => (weight > 127 ? Math.max(width, getProtrusion(vertex)) : width),
+  const { widthRange, rootSlope, maxShift, influence } = EARS;
+  const sign = Math.sign(root.x);
+  const centerY = (current.minY + current.maxY) / 2;
+  const currentWidth = Math.max(
     widthRange[0],
+    Math.max(current.maxX, -current.minX) - root.x * sign,
   );
-  const enlargement = (ear.width - widthRange[0]) * growthPerWidth;
-  const shift = clamp(ear.y - centerY, -maxShift, maxShift);
+  const widthGrowth = clamp(ear.width, ...widthRange) / currentWidth - 1;
+  const heightGrowth = clamp(ear.height / (current.maxY - current.minY) - 1, ...EARS.growthRange);
+  const shift = clamp(ear.centerY - centerY, -maxShift, maxShift);
   asset.earWeights.forEach((weight, vertex) => {
-    const sideWeight = applyRamp(influence.sideRamp, positions[vertex * 3] * sign);
-    if (sideWeight === 0) return;
-    const growth = (ear.width / currentWidth - 1) * smoothstep(0, 128, weight);
-    positions[vertex * 3] += sign * getProtrusion(vertex) * growth;
-    const [y, z] = [positions[vertex * 3 + 1] - centerY, positions[vertex * 3 + 2]];
-    const distance = Math.hypot(y / influence.radiusY, z / influence.radiusZ);
-    const falloff = sideWeight * applyRamp(influence.distanceRamp, distance);
-    positions[vertex * 3 + 1] += (shift + y * enlargement) * falloff;
-    positions[vertex * 3 + 2] += z * enlargement * falloff;
+    const [x, y, z] = [
+      positions[vertex * 3],
+      positions[vertex * 3 + 1] - centerY,
+      positions[vertex * 3 + 2],
+    ];
+    const falloff =
+      applyRamp(influence.sideRamp, x * sign) *
+      applyRamp(
+        influence.distanceRamp,
+        Math.sqrt((y / influence.radiusY) ** 2 + (z / influence.radiusZ) ** 2),
+      );
+    const protrusion = Math.max(0, (x - root.x) * sign - rootSlope * y);
+    positions[vertex * 3] += sign * protrusion * widthGrowth * smoothstep(0, 128, weight);
+    positions[vertex * 3 + 1] += (shift + y * heightGrowth) * falloff;
+    positions[vertex * 3 + 2] += z * heightGrowth * falloff;
   });
 }
 
-/** Returns the centroid of both ears. */
-export function measureEarCenter(asset: HeadAsset, positions: Float32Array): Point {
-  const vertices = listVertices(asset, (vertex) => asset.earWeights[vertex] > 127);
-  return computeCentroid(readControls(positions, vertices));
-}
-
-/** Fits the ears in `positions` to the photographed ones. A covered ear lies flat. */
+/**
+ * Fits the ears in `positions` to the photographed ones, and changes `viewOffsets` so that each
+ * projects onto its image. An ear that is covered on both sides lies flat.
+ */
 export function fitEars(
   asset: HeadAsset,
   positions: Float32Array,
+  viewOffsets: Float32Array,
   shape: FaceShape,
   masks: PortraitMasks,
 ): void {
-  const centerY = measureEarCenter(asset, positions).y;
-  const roots = [shape.targets[CONTROL.earRootR], shape.targets[CONTROL.earRootL]];
+  const { camera, targets, symmetry } = shape;
+  const roots = [targets[CONTROL.earRootR], targets[CONTROL.earRootL]];
   const ears = roots.map((root) => measureEar(shape, masks, root));
-  const widerEar = ears[Number(ears[1].width > ears[0].width)];
-  const visibility = smoothstep(0, widthRange[0], widerEar.width);
-  const meanWidth = (ears[0].width + ears[1].width) / 2;
+  const widths = ears.map((ear) => ear?.width ?? 0);
+  const clearerEar = ears[Number(widths[1] > widths[0])];
   roots.forEach((root, index) => {
-    // In a turned head, the face hides the far ear and the near one seems wider than it is.
-    const width = lerp(
-      Math.max(ears[index].width, meanWidth),
-      typicalWidth * visibility,
-      shape.symmetry,
+    const current = computeBounds(readEarPoints(asset, positions, root.x));
+    const flatEar = {
+      width: 0,
+      height: current.maxY - current.minY,
+      centerY: (current.minY + current.maxY) / 2,
+    };
+    // A turn widens the near ear by as much as it narrows the far one, until the face hides that.
+    const width = clearerEar ? lerp((widths[0] + widths[1]) / 2, EARS.typicalWidth, symmetry) : 0;
+    moveEar(asset, positions, root, current, { ...(clearerEar ?? flatEar), width });
+
+    const ear = ears[index];
+    if (!ear) return;
+    const sign = Math.sign(root.x);
+    const projected = computeBounds(
+      readEarPoints(asset, positions, sign).map((point) => projectToView(camera, point)),
     );
-    moveEar(asset, positions, root.x, centerY, {
-      width: clamp(width, ...widthRange),
-      y: lerp(centerY, widerEar.y, visibility),
+    const rimX =
+      projectToView(camera, { x: root.x, y: ear.centerY, z: EARS.rootZ }).x + sign * ear.width;
+    asset.earWeights.forEach((weight, vertex) => {
+      if (weight === 0 || positions[vertex * 3] * sign < 0) return;
+      viewOffsets[vertex * 3] =
+        rimX - sign * EARS.rimInset - (sign > 0 ? projected.maxX : projected.minX);
+      viewOffsets[vertex * 3 + 1] = ear.centerY - clearerEar!.centerY;
     });
   });
 }

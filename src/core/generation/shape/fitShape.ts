@@ -28,7 +28,7 @@ export function fitShape(asset: HeadAsset, shape: FaceShape, parsed: ParsedPhoto
   if (isFaceSegmented(parsed.masks, shape)) {
     const { viewPoints } = projectMesh(shape.camera, positions, asset.normals, viewOffsets);
     fitSkull(asset, positions, viewPoints, shape, parsed.masks);
-    fitEars(asset, positions, shape, parsed.masks);
+    fitEars(asset, positions, viewOffsets, shape, parsed.masks);
     fitBeard(asset, positions, viewPoints, shape, parsed.masks, beardWeight);
   }
   const body = fitBody(shape, parsed.masks);

@@ -4,7 +4,7 @@
  */
 export const SHAPE = {
   /** Over the camera's yaw: asymmetry counts as the person's own at 0, and as error at 1. */
-  symmetryRamp: [7, 16],
+  symmetryRamp: [9, 20],
 
   /** The least skin that the contour leaves around the features, whatever the layout. */
   margins: { besideEyes: 0.1, besideMouth: 0.1, belowLips: 0.15, belowLipLine: 0.28 },
@@ -59,17 +59,25 @@ export const SHAPE = {
     offsetRange: [-0.2, 0.12],
     minHairThickness: 0.03,
     /** Over a ray's Y direction: the contour decides the width beside the eyes. */
-    heightRamp: [0.15, 0.5],
+    heightRamp: [0.1, 0.75],
   },
 
   ears: {
-    searchRangeY: [-0.62, 0.3],
+    searchRangeY: [-0.7, 0.25],
     /** How far an ear stands out from the face's silhouette. */
     widthRange: [0.05, 0.2],
     typicalWidth: 0.12,
     maxShift: 0.12,
-    /** Relative growth of an ear per unit by which it stands out beyond the minimum. */
-    growthPerWidth: 0.8,
+    heightRange: [0.52, 0.7],
+    growthRange: [-0.1, 0.3],
+    /** Skin beside the contour is an ear where it is this wide, over at least this height. */
+    minRowWidth: 0.03,
+    minVisibleHeight: 0.2,
+    /** A turn shows this much more of the cheek before the near ear, per sine of the yaw. */
+    cheekDepth: 0.12,
+    /** The mesh's rim takes its texels from this far inside the photographed one. */
+    rimInset: 0.012,
+    rootZ: 0.08,
     /** The ear's root slopes inwards towards the lobe by this much per unit of height. */
     rootSlope: 0.15,
     /** The ellipse of skin that moves with an ear. */

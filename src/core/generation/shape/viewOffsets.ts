@@ -2,7 +2,7 @@ import type { HeadAsset } from '../../mesh/headAsset';
 import { projectToView } from '../camera/photoCamera';
 import { locateVisibleAnchors } from '../camera/visibleAnchors';
 import { computePhotoOpening } from '../features/photoMouth';
-import { INNER_LIP_PAIRS } from './controls';
+import { INNER_LIP_PAIRS, readAnchors } from './controls';
 import type { FaceShape } from './faceShape';
 import { fitThinPlateSpline } from './thinPlateSpline';
 
@@ -17,11 +17,17 @@ export function computeViewOffsets(
 ): Float32Array {
   const offsets = computePhotoOpening(asset, shape, positions);
   const opened = positions.map((value, index) => value + offsets[index]);
-  const anchors = locateVisibleAnchors(asset, shape.camera);
+  const anchors = readAnchors(asset);
+  const visibleAnchors = locateVisibleAnchors(asset, shape.camera);
   const controls = shape.targets.map(({ x, y }, index) => {
     const offset = asset.controlIndices[index] * 3;
     const depthChange = positions[offset + 2] - asset.positions[offset + 2];
-    return { x, y: y + offsets[offset + 1], z: anchors[index].z + depthChange };
+    const [anchor, visible] = [anchors[index], visibleAnchors[index]];
+    return {
+      x: x + visible.x - anchor.x,
+      y: y + visible.y - anchor.y + offsets[offset + 1],
+      z: visible.z + depthChange,
+    };
   });
   const residuals = controls.map((control, index) => {
     const projected = projectToView(shape.camera, control);

@@ -9,11 +9,11 @@ import { paintSkin } from './paintSkin';
 export function* bakeAtlas(
   genericAtlas: RgbaImage,
   portrait: FittedPortrait,
-): Steps<{ atlas: Atlas; rimShades: Uint8Array }> {
+): Steps<{ atlas: Atlas; skinShades: Uint8Array }> {
   const atlas = createAtlas(genericAtlas);
-  const rimShades = yield* paintSkin(atlas, portrait);
+  const skinShades = yield* paintSkin(atlas, portrait);
   yield;
   paintBody(atlas, portrait);
   padIslands(atlas);
-  return { atlas, rimShades };
+  return { atlas, skinShades };
 }

@@ -3,7 +3,7 @@ import { createRandom } from '../../random';
 import { blurField } from '../../raster/blur';
 import { createField } from '../../raster/field';
 import { NOISE_LUMA, type RgbaImage } from '../../raster/image';
-import type { SkinSamples } from './skinFill';
+import type { SkinSamples } from './skinSamples';
 import { SKIN_GRID_SIZE, type SkinGrid } from './skinGrid';
 import { SKIN } from './skinParameters';
 
@@ -78,13 +78,13 @@ function createTile(
 export function createDetailTiles(
   photo: RgbaImage,
   grid: SkinGrid,
-  { weights, beardWeights }: SkinSamples,
+  { plainWeights, beardWeights }: SkinSamples,
 ): DetailTiles {
   const listCells = (isBeard: boolean): number[] => {
     const purities = blurField(
       createField(
         SKIN_GRID_SIZE,
-        (cell) => weights[cell] * (isBeard ? beardWeights[cell] : 1 - grid.beardZone[cell]),
+        (cell) => plainWeights[cell] * (isBeard ? beardWeights[cell] : 1 - grid.beardZone[cell]),
       ),
       SKIN.fill.blurRadius,
     );

@@ -5,15 +5,17 @@ import { removeFeatures } from '../features/removeFeatures';
 import type { FittedPortrait } from '../fittedPortrait';
 import { paintLayers, selectPartIndices, type Atlas } from './atlas';
 import { createDetailTiles } from './detailTiles';
+import { computeSkinShades, measureEdgeLight } from './edgeLight';
 import { paintHiddenBrows } from './paintBrows';
 import { computePhotoWeights } from './photoWeights';
-import { computeRimShades } from './rimShades';
-import { computeSkinFill, sampleSkin } from './skinFill';
-import { createSkinGrid } from './skinGrid';
+import { computeSkinFill } from './skinFill';
+import { sampleSkin } from './skinSamples';
+import { computeShade, createSkinGrid } from './skinGrid';
 import { composeSkin, createProjectionLayer, SKIN_ATTRIBUTE } from './skinLayers';
 import { SKIN } from './skinParameters';
 
-function createAttributes({ asset, head, shape }: FittedPortrait): Float32Array {
+function createAttributes(portrait: FittedPortrait): Float32Array {
+  const { asset, head } = portrait;
   const { columnsPerRadian, rowsPerTexel } = SKIN.detail;
   const attributes = new Float32Array(asset.parts.length * SKIN_ATTRIBUTE.count);
   for (
@@ -26,7 +28,9 @@ function createAttributes({ asset, head, shape }: FittedPortrait): Float32Array 
       head.positions[vertex * 3 + 2],
     );
     attributes[start + SKIN_ATTRIBUTE.photoX] = head.photoPoints[vertex * 2];
+    attributes[start + SKIN_ATTRIBUTE.exposure] = 1 - asset.eyelidWeights[vertex] / 255;
     attributes[start + SKIN_ATTRIBUTE.photoY] = head.photoPoints[vertex * 2 + 1];
+    attributes[start + SKIN_ATTRIBUTE.shade] = computeShade(portrait, vertex);
     attributes[start + SKIN_ATTRIBUTE.tileColumn] =
       (Math.PI + Math.sign(asset.uvs[vertex * 2] - 0.5) * azimuth) * columnsPerRadian;
     attributes[start + SKIN_ATTRIBUTE.tileRow] =
@@ -35,24 +39,26 @@ function createAttributes({ asset, head, shape }: FittedPortrait): Float32Array 
   return attributes;
 }
 
-/** Paints the skin of the bare head, and returns the `rimShades` of `FaceMesh`. */
+/** Paints the skin of the bare head, and returns the `skinShades` of `FaceMesh`. */
 export function* paintSkin(atlas: Atlas, portrait: FittedPortrait): Steps<Uint8Array> {
   const { asset, photo, shape } = portrait;
   const indices = selectPartIndices(asset, HEAD_PART.skin);
   const grid = createSkinGrid(portrait, indices);
-  const weights = computePhotoWeights(portrait, grid);
-  yield;
-  const samples = sampleSkin(portrait, grid, weights);
-  const fill = computeSkinFill(portrait, grid, weights, samples);
+  const samples = sampleSkin(portrait, grid);
+  const weights = computePhotoWeights(grid, samples);
   const tiles = createDetailTiles(photo, grid, samples);
+  yield;
+  const fill = computeSkinFill(portrait, grid, samples);
+  const edgeLight = measureEdgeLight(grid, samples, fill);
   yield;
   const texels = {
     photoPixels: new Int32Array(ATLAS_SIZE ** 2),
+    shades: new Uint8Array(ATLAS_SIZE ** 2),
     tileCells: new Uint16Array(ATLAS_SIZE ** 2),
   };
   const mesh = { uvs: asset.uvs, indices, attributes: createAttributes(portrait) };
   paintLayers(atlas, mesh, [createProjectionLayer(removeFeatures(photo, shape), texels)]);
-  composeSkin(atlas.pixels, texels, weights, fill, tiles);
+  composeSkin(atlas.pixels, texels, { weights, fill, edgeLight }, tiles);
   paintHiddenBrows(atlas.pixels, portrait, weights);
-  return computeRimShades(portrait, grid, weights, fill);
+  return computeSkinShades(portrait, grid, samples, fill);
 }

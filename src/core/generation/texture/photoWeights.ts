@@ -1,9 +1,8 @@
 import { applyRamp, lerp } from '../../math';
 import { blurField } from '../../raster/blur';
 import { createField } from '../../raster/field';
-import type { FittedPortrait } from '../fittedPortrait';
 import { getMirrorCell, SKIN_GRID_SIZE, type SkinGrid } from './skinGrid';
-import { createSkinMask } from './skinMask';
+import type { SkinSamples } from './skinSamples';
 import { SKIN } from './skinParameters';
 
 /** Fields of the skin grid. The fill has the weight that these two leave. */
@@ -14,38 +13,35 @@ export interface PhotoWeights {
   mirror: Float32Array;
 }
 
-export function computePhotoWeights(portrait: FittedPortrait, grid: SkinGrid): PhotoWeights {
-  const { coverage, photoX, photoY, facing, relief, eye, eyelid, earSurround, beardZone } = grid;
-  const { skinRamp, beardRamp, mirrorRamp, blurRadius } = SKIN.facing;
-  const { beardWeight } = portrait.head;
-  const sampleSkinMask = createSkinMask(portrait);
-  const skinProximity = blurField(
-    createField(SKIN_GRID_SIZE, (cell) =>
-      coverage[cell] > 0 ? sampleSkinMask(photoX[cell], photoY[cell]) : 1,
-    ),
-    SKIN.mask.featherRadius,
-  );
-  const smoothFacing = blurField(facing, 1);
+export function computePhotoWeights(
+  grid: SkinGrid,
+  { clearWeights, beardWeights }: SkinSamples,
+): PhotoWeights {
+  const { relief, feature, eye, ear, earSurround } = grid;
+  const { skinRamp, beardRamp, mirrorRamp, poorRamp, blurRadius } = SKIN.facing;
+  const facing = createField(SKIN_GRID_SIZE, (cell) => grid.facing[cell] * grid.visibility[cell]);
   const qualities = createField(SKIN_GRID_SIZE, (cell) => {
-    const cosine = Math.min(facing[cell], smoothFacing[cell]);
+    const cosine = facing[cell];
     const facingWeight = lerp(
       applyRamp(skinRamp, cosine),
       applyRamp(beardRamp, cosine),
-      beardZone[cell] * beardWeight,
+      beardWeights[cell],
     );
     return (
-      Math.max(relief[cell], facingWeight) *
-      applyRamp(SKIN.mask.featherRamp, skinProximity[cell]) *
-      (1 - earSurround[cell])
+      Math.max(relief[cell], feature[cell], facingWeight) *
+      clearWeights[cell] *
+      lerp(1 - earSurround[cell], SKIN.earPhotoWeight, ear[cell] ** 2)
     );
   });
   const meanFacing = blurField(facing, blurRadius, 2);
   const own = createField(SKIN_GRID_SIZE, (cell) => {
     const mirrorCell = getMirrorCell(cell);
-    const advantage = applyRamp(mirrorRamp, meanFacing[mirrorCell] - meanFacing[cell]);
+    const advantage =
+      applyRamp(mirrorRamp, meanFacing[mirrorCell] - meanFacing[cell]) *
+      applyRamp(poorRamp, meanFacing[cell]);
     const weight = qualities[cell] * (1 - advantage * qualities[mirrorCell]);
     // An eye cannot be filled in, so it keeps whatever covers it unless the other one is bare.
-    return Math.max(weight, eye[cell] * (1 - qualities[mirrorCell])) * (1 - eyelid[cell]);
+    return Math.max(weight, eye[cell] * (1 - qualities[mirrorCell]));
   });
   const mirror = createField(SKIN_GRID_SIZE, (cell) =>
     Math.max(0, own[getMirrorCell(cell)] - own[cell]),

@@ -8,7 +8,7 @@ import { SKIN } from './skinParameters';
 
 // The skin grid covers the top square of the atlas, in which the skin is symmetric about the middle.
 
-export const TEXELS_PER_CELL = 4;
+export const TEXELS_PER_CELL = 8;
 export const SKIN_GRID_SIZE = ATLAS_SIZE / TEXELS_PER_CELL;
 
 const FIELD_NAMES = [
@@ -16,20 +16,19 @@ const FIELD_NAMES = [
   'photoX',
   'photoY',
   'facing',
+  'visibility',
   'relief',
   'eye',
   'lips',
   'feature',
-  'eyelid',
   'ear',
   'earSurround',
-  'neck',
   'beardZone',
   'shade',
 ] as const;
 
 /**
- * Fields of the skin grid. `coverage` is 1 on the skin's triangles, `facing` is 0 where the skin is
+ * Fields of the skin grid. `coverage` is 1 on the skin's triangles, `visibility` is 0 where the skin is
  * hidden from the camera, `relief` marks the steep surfaces that have no better source than the
  * photo, and `feature` marks all that is not plain skin.
  */
@@ -52,7 +51,8 @@ export function sampleAtVertex(field: Float32Array, uvs: Float32Array, vertex: n
   );
 }
 
-function computeShade({ asset, head }: FittedPortrait, vertex: number): number {
+/** Returns the brightness with which `vertex` is drawn where the photo does not show it. */
+export function computeShade({ asset, head }: FittedPortrait, vertex: number): number {
   const { shading } = SKIN;
   const earWeight = asset.earWeights[vertex] / 255;
   const normalY = head.normals[vertex * 3 + 1];
@@ -64,9 +64,10 @@ function computeShade({ asset, head }: FittedPortrait, vertex: number): number {
     (asset.neckWeights[vertex] / 255) *
     applyRamp(shading.neckDepthRamp, asset.positions[vertex * 3 + 2]);
   return (
-    (asset.occlusion[vertex] / 255) ** lerp(shading.occlusion, shading.earOcclusion, earWeight) *
+    lerp(asset.occlusion[vertex] / 255, shading.closedEyelid, asset.eyelidWeights[vertex] / 255) **
+      lerp(shading.occlusion, shading.earOcclusion, earWeight) *
     lerp(1, shading.earGain, earWeight) *
-    (1 + shading.topLight * normalY * (1 + earWeight)) *
+    (1 + lerp(shading.topLight, shading.earTopLight, earWeight) * normalY) *
     (1 - shading.jawShadow * shadowWeight)
   );
 }
@@ -88,28 +89,27 @@ function describeVertex(
     applyRamp(SKIN.regionDepthRamp, z);
   const eye = getWeight(regions.eye);
   const outlined = Math.max(eye, getWeight(regions.brow), getWeight(regions.mouth));
-  const relief = Math.max(outlined, getWeight(regions.nose));
+  const relief = Math.max(eye, getWeight(regions.mouth), getWeight(regions.nose));
   return {
     coverage: 1,
     photoX: head.photoPoints[vertex * 2],
     photoY: head.photoPoints[vertex * 2 + 1],
-    facing: isHidden ? 0 : Math.max(0, head.facings[vertex]),
+    facing: Math.max(0, head.facings[vertex]),
+    visibility: Number(!isHidden),
     relief,
     eye,
     lips: getWeight(regions.lips),
     feature: Math.max(outlined, getWeight(regions.nostrils)),
-    eyelid: asset.eyelidWeights[vertex] / 255,
     ear: asset.earWeights[vertex] / 255,
     earSurround:
       getEllipseWeight((y - earSurround.y) / earSurround.radiusY, z / earSurround.radiusZ) *
       applyRamp(earSurround.sideRamp, x),
-    neck: asset.neckWeights[vertex] / 255,
     beardZone:
       applyRamp(beardZone.topRamp, y) *
       applyRamp(beardZone.backRamp, z + beardZone.backSlope * Math.max(0, beardZone.lobeY - y)) *
       applyRamp(beardZone.throatRamp, asset.torsoWeights[vertex] / 255) *
       (1 - asset.earWeights[vertex] / 255),
-    shade: lerp(computeShade(portrait, vertex), 1, outlined),
+    shade: computeShade(portrait, vertex),
   };
 }
 

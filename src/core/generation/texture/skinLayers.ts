@@ -1,29 +1,42 @@
 import { ATLAS_SIZE } from '../../../constants/headSpace';
-import { sampleField } from '../../raster/field';
+import { clamp } from '../../math';
+import { createField } from '../../raster/field';
 import type { RgbaImage } from '../../raster/image';
 import { packPixel, samplePixels, viewPackedPixels } from '../../raster/packedPixels';
 import type { SpanShader } from '../../raster/rasterize';
 import { TILE_MASK, TILE_SIZE, type DetailTiles } from './detailTiles';
 import type { PhotoWeights } from './photoWeights';
 import type { SkinFill } from './skinFill';
-import { SKIN_GRID_SIZE, TEXELS_PER_CELL } from './skinGrid';
+import { getMirrorCell, SKIN_GRID_SIZE, TEXELS_PER_CELL } from './skinGrid';
 
-/** Offsets within the attributes of one vertex. */
-export const SKIN_ATTRIBUTE = { photoX: 0, photoY: 1, tileColumn: 2, tileRow: 3, count: 4 };
+/** Offsets within the attributes of one vertex. `exposure` is 0 in the fold of an open eyelid. */
+export const SKIN_ATTRIBUTE = {
+  photoX: 0,
+  photoY: 1,
+  tileColumn: 2,
+  tileRow: 3,
+  exposure: 4,
+  shade: 5,
+  count: 6,
+};
+
+const SHADE_SCALE = 170;
 
 /** What each texel of the atlas's top square shows. */
 export interface SkinTexels {
-  /** Packed pixels of the photo. */
+  /** Packed pixels of the photo, with the exposure from 1 to 255 as their alpha; 0 off the skin. */
   photoPixels: Int32Array;
   tileCells: Uint16Array;
+  /** The fill's brightness, in units of 1 / `SHADE_SCALE`. */
+  shades: Uint8Array;
 }
 
 /** Returns the shader that writes `texels` from the attributes of `SKIN_ATTRIBUTE`. */
 export function createProjectionLayer(
   photo: RgbaImage,
-  { photoPixels, tileCells }: SkinTexels,
+  { photoPixels, tileCells, shades }: SkinTexels,
 ): SpanShader {
-  const { photoX, photoY, tileColumn, tileRow } = SKIN_ATTRIBUTE;
+  const { photoX, photoY, tileColumn, tileRow, exposure, shade } = SKIN_ATTRIBUTE;
   const source = viewPackedPixels(photo.data);
   const size = photo.width;
   // Fixed point, in 1/256 of a pixel.
@@ -32,7 +45,9 @@ export function createProjectionLayer(
     for (let texel = start, step = 0; texel < end; texel++, step++) {
       const x = (values[photoX] + steps[photoX] * step) * scale - 128;
       const y = (values[photoY] + steps[photoY] * step) * scale - 128;
-      photoPixels[texel] = samplePixels(source, size, x | 0, y | 0);
+      const alpha = 1.5 + 254 * (values[exposure] + steps[exposure] * step);
+      photoPixels[texel] = (samplePixels(source, size, x | 0, y | 0) & 0xffffff) | (alpha << 24);
+      shades[texel] = SHADE_SCALE * (values[shade] + steps[shade] * step);
       tileCells[texel] =
         ((values[tileRow] + steps[tileRow] * step) & TILE_MASK) * TILE_SIZE +
         ((values[tileColumn] + steps[tileColumn] * step) & TILE_MASK);
@@ -40,60 +55,103 @@ export function createProjectionLayer(
   };
 }
 
+/** Fields of the skin grid. */
+export interface SkinLayers {
+  weights: PhotoWeights;
+  fill: SkinFill;
+  edgeLight: Float32Array[];
+}
+
+/** Offsets within the coefficients of one cell. Colours and gains take three values. */
+const COEFFICIENT = {
+  ownGain: 0,
+  mirrorGain: 3,
+  fill: 6,
+  photoShare: 9,
+  contrast: 10,
+  beard: 11,
+  count: 12,
+};
+
+function listCoefficients({
+  weights: { own, mirror },
+  fill,
+  edgeLight,
+}: SkinLayers): Float32Array[] {
+  const photoShares = createField(SKIN_GRID_SIZE, (cell) => Math.min(1, own[cell] + mirror[cell]));
+  return [
+    ...edgeLight.map((light) => createField(SKIN_GRID_SIZE, (cell) => own[cell] / light[cell])),
+    ...edgeLight.map((light, channel) =>
+      createField(SKIN_GRID_SIZE, (cell) => {
+        const mirrorCell = getMirrorCell(cell);
+        const colors = fill.colors[channel];
+        return (mirror[cell] * (colors[cell] + 1)) / ((colors[mirrorCell] + 1) * light[mirrorCell]);
+      }),
+    ),
+    ...fill.colors,
+    photoShares,
+    // The fill's detail makes up the variance that the faded photo lacks.
+    createField(
+      SKIN_GRID_SIZE,
+      (cell) => fill.contrasts[cell] * Math.sqrt(1 - photoShares[cell] ** 2),
+    ),
+    fill.beardWeights,
+  ];
+}
+
 /** Writes to `pixels` the weighted sum of the photo, its mirror image and the detailed fill. */
 export function composeSkin(
   pixels: Int32Array,
-  { photoPixels, tileCells }: SkinTexels,
-  weights: PhotoWeights,
-  { colors, contrasts, beardWeights, mirrorGains }: SkinFill,
+  { photoPixels, tileCells, shades }: SkinTexels,
+  layers: SkinLayers,
   tiles: DetailTiles,
 ): void {
-  const fields = [weights.own, weights.mirror, ...colors];
-  const rows = fields.map(() => new Float32Array(SKIN_GRID_SIZE + 1));
-  const [ownRow, mirrorRow, redRow, greenRow, blueRow] = rows;
-  const [redGains, greenGains, blueGains] = mirrorGains;
+  const { ownGain, mirrorGain, fill, photoShare, contrast, beard, count } = COEFFICIENT;
+  const fields = listCoefficients(layers);
+  const values = new Float64Array(count);
+  const steps = new Float64Array(count);
+  const lastCell = SKIN_GRID_SIZE - 1;
   for (let row = 0; row < ATLAS_SIZE; row++) {
-    const gridY = (row + 0.5) / TEXELS_PER_CELL - 0.5;
-    fields.forEach((field, index) => {
-      for (let column = 0; column <= SKIN_GRID_SIZE; column++)
-        rows[index][column] = sampleField(field, SKIN_GRID_SIZE, column, gridY);
-    });
-    for (let column = 0, texel = row * ATLAS_SIZE; column < ATLAS_SIZE; column++, texel++) {
-      const ownPixel = photoPixels[texel];
-      if (ownPixel === 0) continue;
-      const gridX = (column + 0.5) / TEXELS_PER_CELL - 0.5;
-      const left = gridX | 0;
-      const ratio = gridX - left;
-      const own = interpolateRow(ownRow, left, ratio);
-      if (own >= 1) {
-        pixels[texel] = ownPixel;
-        continue;
+    const rowStart = row * ATLAS_SIZE;
+    const gridY = clamp((row + 0.5) / TEXELS_PER_CELL - 0.5, 0, lastCell - 1);
+    const ratioY = gridY % 1;
+    // Each run of texels lies between the centres of two cells.
+    for (let column = -1; column <= lastCell; column++) {
+      const start = rowStart + Math.max(0, (column + 0.5) * TEXELS_PER_CELL);
+      const end = rowStart + Math.min(ATLAS_SIZE, (column + 1.5) * TEXELS_PER_CELL);
+      if (photoPixels[start] === 0 && photoPixels[end - 1] === 0) continue;
+      const left = (gridY | 0) * SKIN_GRID_SIZE + Math.max(0, column);
+      const right = (gridY | 0) * SKIN_GRID_SIZE + Math.min(lastCell, column + 1);
+      for (let index = 0; index < count; index++) {
+        const field = fields[index];
+        values[index] = field[left] + (field[left + SKIN_GRID_SIZE] - field[left]) * ratioY;
+        steps[index] =
+          field[right] + (field[right + SKIN_GRID_SIZE] - field[right]) * ratioY - values[index];
       }
-      const cell =
-        ((row / TEXELS_PER_CELL) | 0) * SKIN_GRID_SIZE + ((column / TEXELS_PER_CELL) | 0);
-      const mirror = interpolateRow(mirrorRow, left, ratio);
-      const mirrorPixel = photoPixels[texel ^ (ATLAS_SIZE - 1)] || ownPixel;
-      const skinDetail = tiles.skin[tileCells[texel]];
-      const detail = skinDetail + (tiles.beard[tileCells[texel]] - skinDetail) * beardWeights[cell];
-      // The fill's detail makes up the variance that the faded photo lacks.
-      const photoShare = Math.min(1, own + mirror);
-      const fill =
-        1 - photoShare + detail * contrasts[cell] * Math.sqrt(1 - photoShare * photoShare);
-      pixels[texel] = packPixel(
-        (ownPixel & 255) * own +
-          (mirrorPixel & 255) * mirror * redGains[cell] +
-          interpolateRow(redRow, left, ratio) * fill,
-        ((ownPixel >> 8) & 255) * own +
-          ((mirrorPixel >> 8) & 255) * mirror * greenGains[cell] +
-          interpolateRow(greenRow, left, ratio) * fill,
-        ((ownPixel >> 16) & 255) * own +
-          ((mirrorPixel >> 16) & 255) * mirror * blueGains[cell] +
-          interpolateRow(blueRow, left, ratio) * fill,
-      );
+      for (let texel = start | 0; texel < end; texel++) {
+        const ownPixel = photoPixels[texel];
+        if (ownPixel === 0) continue;
+        const mirrorPixel = photoPixels[texel ^ (ATLAS_SIZE - 1)] || ownPixel;
+        const ratio = (texel - start + 0.5) / TEXELS_PER_CELL;
+        const exposure = (ownPixel >>> 24) / 255;
+        const skinDetail = tiles.skin[tileCells[texel]];
+        const detail =
+          skinDetail +
+          (tiles.beard[tileCells[texel]] - skinDetail) * (values[beard] + steps[beard] * ratio);
+        const fillWeight =
+          (shades[texel] / SHADE_SCALE) *
+          (1 -
+            exposure * (values[photoShare] + steps[photoShare] * ratio) +
+            detail * (values[contrast] + steps[contrast] * ratio));
+        const computeChannel = (channel: number): number =>
+          exposure *
+            (((ownPixel >> (8 * channel)) & 255) *
+              (values[ownGain + channel] + steps[ownGain + channel] * ratio) +
+              ((mirrorPixel >> (8 * channel)) & 255) *
+                (values[mirrorGain + channel] + steps[mirrorGain + channel] * ratio)) +
+          fillWeight * (values[fill + channel] + steps[fill + channel] * ratio);
+        pixels[texel] = packPixel(computeChannel(0), computeChannel(1), computeChannel(2));
+      }
     }
   }
-}
-
-function interpolateRow(values: Float32Array, index: number, ratio: number): number {
-  return values[index] + (values[index + 1] - values[index]) * ratio;
 }

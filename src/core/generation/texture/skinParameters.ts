@@ -20,23 +20,35 @@ export const SKIN = {
   /** The skin around an ear, onto which a misaligned photo would put a second ear. */
   earSurround: { y: -0.18, radiusY: 0.42, radiusZ: 0.28, sideRamp: [0.4, 0.5] },
 
+  earPhotoWeight: 0.7,
+
   /** Where a beard can grow: under the cheekbone, before the ear and above the throat. */
   beardZone: {
-    topRamp: [-0.05, -0.3],
+    topRamp: [0.05, -0.2],
     /** Over Z plus `backSlope` times the depth below the earlobe at `lobeY`. */
     backRamp: [0.02, 0.24],
     backSlope: -0.25,
     lobeY: -0.55,
     /** Over the share of a vertex that follows the torso. */
-    throatRamp: [0.45, 0.08],
+    throatRamp: [0.55, 0.15],
   },
 
   mask: {
     /** Keeps the photo this far from anything that is not skin. */
     erosionRadius: 1,
     erosionRamp: [0.7, 0.97],
-    featherRadius: 2,
-    featherRamp: [0.45, 0.98],
+    /** Over the share of skin, and of hair and accessories, within `nearRadius`. */
+    nearRadius: 5,
+    edgeRamp: [0.95, 0.75],
+    occluderRamp: [0.03, 0.42],
+    /** Over the luma relative to that of the skin nearby: darker pixels belong to the occluder. */
+    darknessRamp: [0.62, 0.4],
+    darkDilation: 3,
+    shadowRadius: 11,
+    shadowRamp: [0, 0.22],
+    proximityRamp: [0, 0.03],
+    accessoryRamp: [0.01, 0.025],
+    featherRamp: [0.2, 1],
     /** The rectangle before the eyes in which accessories stay on the face. */
     spectacles: { halfWidth: 0.62, minY: -0.36, maxY: 0.26, z: 0.9 },
     /** Over the share of the lower face under an accessory or cloth: a face mask stays on. */
@@ -48,30 +60,35 @@ export const SKIN = {
   /** Over the cosine between the normal and the camera's direction. */
   facing: {
     skinRamp: [0.22, 0.55],
-    beardRamp: [0.12, 0.42],
+    beardRamp: [0.18, 0.5],
+    visibleRamp: [0, 0.2],
+    rimRamp: [0.75, 0.4],
     /** Over the amount by which the mirror image faces the camera more. */
-    mirrorRamp: [0.22, 0.42],
-    blurRadius: 4,
+    mirrorRamp: [0.25, 0.45],
+    poorRamp: [0.7, 0.5],
+    blurRadius: 2,
     /** A vertex further than this behind the nearest surface is hidden. */
     depthTolerance: 0.1,
   },
 
   fill: {
-    blurRadius: 4,
+    blurRadius: 2,
+    smoothingRadius: 4,
     /** The photo's colours fade to the skin tone over this radius. */
-    reachRadius: 13,
-    reachRamp: [0, 0.45],
+    reachRadius: 12,
+    reachRamp: [0, 0.3],
     toneQuantiles: [0.3, 0.8],
-    /** Limit of the log ratio by which mirrored texels are matched to their new surroundings. */
-    maxMirrorCorrection: 0.5,
+    /** Weight of a sample from the other side of the head. */
+    mirrorWeight: 0.12,
     /** Standard deviations of the luma, relative to its mean. */
-    skinContrastRange: [0.012, 0.05],
+    skinContrastRange: [0.01, 0.035],
+    /** A beard's locks are coarser than the patches in which contrast is measured. */
+    beardContrastGain: 1.4,
     maxBeardContrast: 0.32,
     /** A cell is beard by its luma relative to the skin's, or by its contrast. */
     beardDarknessRamp: [0.75, 0.5],
     beardContrastRamp: [0.04, 0.09],
-    /** Brightness of a closed eyelid relative to the skin around it. */
-    eyelidShade: 0.92,
+    beardEdgeRamp: [0.1, 0.8],
     /** Exponents for the skin's channel ratios, which leave a monochrome photo monochrome. */
     saturation: { perShade: 0.7, ear: 0.12, lips: 0.5 },
     lipShade: 0.8,
@@ -81,9 +98,11 @@ export const SKIN = {
   shading: {
     /** Exponents of the ambient occlusion; an ear's folds need stronger shading. */
     occlusion: 0.85,
-    earOcclusion: 1.7,
+    earOcclusion: 1.5,
     earGain: 1.16,
-    topLight: 0.08,
+    topLight: 0.06,
+    earTopLight: 0.2,
+    closedEyelid: 0.8,
     /** Darkening of the jaw's underside and of the neck below it, which outlines the jaw. */
     jawShadow: 0.22,
     undersideRamp: [-0.25, -0.75],
@@ -111,10 +130,18 @@ export const SKIN = {
     maxLumaRatio: 0.55,
   },
 
-  rim: {
-    minShade: 0.5,
+  edgeLight: {
+    gainRange: [0.35, 1.8],
+    maxRestoredGain: 1.5,
+    /** Over the share of a vertex that follows the torso, which has no shades. */
+    torsoRamp: [0.95, 0.5],
+    /** Over the share of visible skin within `reachRadius`. */
+    reachRadius: 5,
+    reachRamp: [0, 0.1],
     /** The shade of edge-on skin where the photo gives no measurement, over the normal's Z. */
     typicalShade: 0.8,
     normalRamp: [0.6, 0.05],
+    /** An ear's shade in its folds, and over the product of its occlusion and its sideways normal. */
+    earFolds: { shades: [0.72, 1.04], ramp: [0.1, 0.75] },
   },
 } as const;

@@ -1,0 +1,78 @@
+import { applyRamp, clamp, lerp } from '../../math';
+import { NEUTRAL_SKIN_SHADE } from '../../mesh/skinShades';
+import { HEAD_PART } from '../../mesh/headAsset';
+import { blurField } from '../../raster/blur';
+import { createField, extendFields } from '../../raster/field';
+import { NOISE_LUMA } from '../../raster/image';
+import type { FittedPortrait } from '../fittedPortrait';
+import type { SkinFill } from './skinFill';
+import { sampleAtVertex, SKIN_GRID_SIZE, type SkinGrid } from './skinGrid';
+import { SKIN } from './skinParameters';
+import type { SkinSamples } from './skinSamples';
+
+// The light at the edge of the face would stretch into stains on a turned head, and the hair's shadow
+// would outline the hair under another style. The atlas is divided by both, and the material
+// multiplies by them where they hold.
+
+/** Returns the red, green and blue ratios of the photo to `fill` at the edges; 1 elsewhere. */
+export function measureEdgeLight(
+  grid: SkinGrid,
+  { colors, plainWeights, edgeWeights }: SkinSamples,
+  fill: SkinFill,
+): Float32Array[] {
+  const { gainRange, reachRadius, reachRamp } = SKIN.edgeLight;
+  const proximity = blurField(plainWeights, reachRadius, 2);
+  const strengths = blurField(edgeWeights, 1);
+  return extendFields(colors, plainWeights, 1).map((means, channel) =>
+    createField(SKIN_GRID_SIZE, (cell) => {
+      const ratio = (means[cell] + NOISE_LUMA / 4) / (fill.colors[channel][cell] + NOISE_LUMA / 4);
+      const strength =
+        strengths[cell] * applyRamp(reachRamp, proximity[cell]) * (1 - grid.ear[cell]);
+      return lerp(1, clamp(ratio, gainRange[0], gainRange[1]), strength);
+    }),
+  );
+}
+
+/** Returns the `skinShades` of `FaceMesh`. */
+export function computeSkinShades(
+  { asset, head, shape }: FittedPortrait,
+  grid: SkinGrid,
+  samples: SkinSamples,
+  fill: SkinFill,
+): Uint8Array {
+  const { typicalShade, normalRamp, maxRestoredGain, torsoRamp, earFolds } = SKIN.edgeLight;
+  const { shadowWeights, hairlineWeights } = samples;
+  // The hair's own pixels darken the skin under its thin edge.
+  const plainWeights = createField(SKIN_GRID_SIZE, (cell) =>
+    Math.max(samples.plainWeights[cell], hairlineWeights[cell]),
+  );
+  const edgeLight = measureEdgeLight(grid, { ...samples, plainWeights }, fill);
+  const shades = new Uint8Array(asset.parts.length * 4).fill(NEUTRAL_SKIN_SHADE);
+  asset.parts.forEach((part, vertex) => {
+    if (part !== HEAD_PART.skin) return;
+    const sampleValue = (field: Float32Array): number => sampleAtVertex(field, asset.uvs, vertex);
+    // The photo of a turned head does not show the rim of the frontal view.
+    const rimWeight =
+      shape.symmetry *
+      applyRamp(normalRamp, head.normals[vertex * 3 + 2]) *
+      (1 - sampleValue(grid.relief));
+    // An ear has more vertices than texels across it.
+    const earWeight = asset.earWeights[vertex] / 255;
+    const ridgeWeight = applyRamp(
+      earFolds.ramp,
+      Math.abs(head.normals[vertex * 3]) * (asset.occlusion[vertex] / 255),
+    );
+    const earShade = lerp(1, lerp(...earFolds.shades, ridgeWeight), earWeight);
+    for (let channel = 0; channel < 3; channel++) {
+      const shade =
+        earShade *
+        Math.min(maxRestoredGain, sampleValue(edgeLight[channel])) *
+        lerp(1, typicalShade, rimWeight);
+      shades[vertex * 4 + channel] = Math.round(
+        NEUTRAL_SKIN_SHADE * lerp(1, shade, applyRamp(torsoRamp, asset.torsoWeights[vertex] / 255)),
+      );
+    }
+    shades[vertex * 4 + 3] = 255 * Math.max(earWeight, sampleValue(shadowWeights));
+  });
+  return shades;
+}

@@ -1,0 +1,118 @@
+import { applyRamp } from '../../math';
+import { blurField } from '../../raster/blur';
+import { createField, extendFields } from '../../raster/field';
+import { computeLuma, measurePatch, NOISE_LUMA, sampleImage } from '../../raster/image';
+import type { FittedPortrait } from '../fittedPortrait';
+import { SKIN_GRID_SIZE, type SkinGrid } from './skinGrid';
+import { createSkinMask } from './skinMask';
+import { SKIN } from './skinParameters';
+
+/** What the photo shows of the skin, as fields of the skin grid. */
+export interface SkinSamples {
+  /** Red, green and blue, divided by the grid's `shade`. */
+  colors: Float32Array[];
+  contrasts: Float32Array;
+  /** 1 where the sample is facial hair. */
+  beardWeights: Float32Array;
+  /** 1 where nothing lies before the skin. */
+  clearWeights: Float32Array;
+  /** 1 where the sample is plain skin or beard, and no feature. */
+  plainWeights: Float32Array;
+  /** 1 where hair or headwear shades the skin. */
+  shadowWeights: Float32Array;
+  /** 1 where the sample is skin that the hair darkens or covers. */
+  hairlineWeights: Float32Array;
+  /** 1 where the light holds for this view alone: sheen, rim light, shadows and the background's bleed. */
+  edgeWeights: Float32Array;
+}
+
+export function sampleSkin(portrait: FittedPortrait, grid: SkinGrid): SkinSamples {
+  const { photo, head } = portrait;
+  const { coverage, photoX, photoY, facing, feature, relief, shade, beardZone, ear, earSurround } =
+    grid;
+  const { beardDarknessRamp, beardContrastRamp, blurRadius, smoothingRadius } = SKIN.fill;
+  const { skin, edge, occluder, shadow, hairline, nearAccessory } = createSkinMask(portrait, grid);
+  const [lumas, contrasts, hairWeights, ...colors] = Array.from(
+    { length: 6 },
+    () => new Float32Array(skin.length),
+  );
+  const cheekLuma = computeLuma(...portrait.colors.skin) + 1;
+  const color = new Float64Array(3);
+  const getPlainWeight = (cell: number): number =>
+    coverage[cell] *
+    grid.visibility[cell] *
+    applyRamp(SKIN.facing.visibleRamp, facing[cell]) *
+    (1 - Math.max(feature[cell], earSurround[cell], ear[cell]));
+  const unshadedWeights = createField(SKIN_GRID_SIZE, (cell) => {
+    if (facing[cell] <= 0) return 0;
+    sampleImage(photo, photoX[cell], photoY[cell], color);
+    const { luma, contrast } = measurePatch(photo, photoX[cell], photoY[cell]);
+    for (let channel = 0; channel < 3; channel++)
+      colors[channel][cell] = color[channel] / shade[cell];
+    lumas[cell] = luma + NOISE_LUMA;
+    contrasts[cell] = contrast;
+    hairWeights[cell] =
+      head.beardWeight *
+      beardZone[cell] *
+      Math.max(
+        applyRamp(beardDarknessRamp, luma / cheekLuma),
+        applyRamp(beardContrastRamp, contrast),
+      );
+    return getPlainWeight(cell) * skin[cell] * (1 - shadow[cell]) ** 4;
+  });
+  const [beardWeights] = extendFields([hairWeights], unshadedWeights, blurRadius);
+  const [expectedLumas] = extendFields([lumas], unshadedWeights, smoothingRadius);
+  const darkProximity = blurField(
+    createField(SKIN_GRID_SIZE, (cell) =>
+      lumas[cell] > 0 && feature[cell] < 1
+        ? nearAccessory[cell] * applyRamp(SKIN.mask.darknessRamp, lumas[cell] / expectedLumas[cell])
+        : 0,
+    ),
+    1,
+  );
+  const rawClearWeights = createField(SKIN_GRID_SIZE, (cell) => {
+    const occlusion = Math.min(
+      1,
+      Math.max(SKIN.mask.darkDilation * darkProximity[cell], occluder[cell]),
+    );
+    return (
+      skin[cell] *
+      (1 - occlusion * (1 - Math.max(feature[cell] ** 4, beardWeights[cell], ear[cell])))
+    );
+  });
+  const clearProximity = blurField(rawClearWeights, 1);
+  const clearWeights = createField(SKIN_GRID_SIZE, (cell) =>
+    Math.min(
+      rawClearWeights[cell],
+      Math.max(ear[cell], applyRamp(SKIN.mask.featherRamp, clearProximity[cell])),
+    ),
+  );
+  const meanFacing = blurField(facing, 1, 2);
+  const shadowWeights = createField(
+    SKIN_GRID_SIZE,
+    (cell) => shadow[cell] * (1 - Math.max(relief[cell], ear[cell])),
+  );
+  return {
+    colors,
+    contrasts,
+    beardWeights,
+    clearWeights,
+    plainWeights: createField(SKIN_GRID_SIZE, (cell) => getPlainWeight(cell) * clearWeights[cell]),
+    shadowWeights,
+    hairlineWeights: createField(
+      SKIN_GRID_SIZE,
+      (cell) =>
+        getPlainWeight(cell) *
+        hairline[cell] *
+        (1 - nearAccessory[cell]) *
+        Number(lumas[cell] < expectedLumas[cell]),
+    ),
+    edgeWeights: createField(SKIN_GRID_SIZE, (cell) => {
+      const rimWeight = Math.max(
+        applyRamp(SKIN.facing.rimRamp, meanFacing[cell]),
+        edge[cell] * beardWeights[cell],
+      );
+      return Math.max(shadowWeights[cell], rimWeight * (1 - Math.max(relief[cell], ear[cell])));
+    }),
+  };
+}
