@@ -96,17 +96,23 @@ export function extractSurface(
   return { positions, indices };
 }
 
-/** Moves each vertex by `weight` of the way to the mean of its neighbours. */
-export function relaxSurface({ positions, indices }: IndexedSurface, weight: number): void {
-  const sums = new Float32Array(positions.length);
-  const counts = new Uint8Array(positions.length / 3);
+/** Moves the `stride` values of each vertex of a closed surface by `weight` towards its neighbours'. */
+export function relaxValues(
+  values: number[],
+  stride: number,
+  indices: ArrayLike<number>,
+  weight: number,
+): void {
+  const sums = new Float32Array(values.length);
+  const counts = new Uint8Array(values.length / stride);
   for (let corner = 0; corner < indices.length; corner++) {
     const vertex = indices[corner];
     const next = indices[corner % 3 === 2 ? corner - 2 : corner + 1];
-    for (let axis = 0; axis < 3; axis++) sums[3 * vertex + axis] += positions[3 * next + axis];
+    for (let axis = 0; axis < stride; axis++)
+      sums[stride * vertex + axis] += values[stride * next + axis];
     counts[vertex]++;
   }
-  for (let offset = 0; offset < positions.length; offset++) {
-    positions[offset] += weight * (sums[offset] / counts[(offset / 3) | 0] - positions[offset]);
+  for (let offset = 0; offset < values.length; offset++) {
+    values[offset] += weight * (sums[offset] / counts[(offset / stride) | 0] - values[offset]);
   }
 }

@@ -5,6 +5,9 @@ import { createHairAccessory, type HairAccessory } from '../hair/hairAccessory';
 import type { HeadLoader } from '../headLoader';
 import { createOwnHairMaterial } from './ownHairMaterial';
 
+/** The name of both meshes: the card, then the volume. */
+export const OWN_HAIR_NAME = 'ownHair';
+
 /** Returns the person's own hair and headwear, or null for a bare head. */
 export async function loadOwnHair(
   loader: HeadLoader,
@@ -28,7 +31,7 @@ export async function loadOwnHair(
     const geometry = new BufferGeometry().setIndex(new BufferAttribute(indices, 1));
     geometry.attributes = { ...attributes };
     const material = createOwnHairMaterial(texture, renderOrder > 0);
-    return Object.assign(new Mesh(geometry, material), { renderOrder });
+    return Object.assign(new Mesh(geometry, material), { name: OWN_HAIR_NAME, renderOrder });
   });
   return createHairAccessory(meshes, {
     surfaceIndices: mesh.hairIndices.subarray(mesh.hairCardIndexCount),

@@ -1,4 +1,11 @@
-import { CustomBlending, OneFactor, type RawShaderMaterial, type Texture } from 'three';
+import {
+  CustomBlending,
+  DoubleSide,
+  FrontSide,
+  OneFactor,
+  type RawShaderMaterial,
+  type Texture,
+} from 'three';
 import { HAIR_TILE_COUNT, HAIR_TILES, MAX_HAIR_SHADE } from '../../core/mesh/ownHairMesh';
 import { HAIR_FRAGMENT_CHUNK, HAIR_VERTEX_CHUNK } from '../hair/hairShaderChunks';
 import { createShaderMaterial } from '../shaderMaterial';
@@ -12,12 +19,16 @@ out vec4 vTileUvs;
 out vec4 vBlendWeights;
 out vec2 vMaterialWeights;
 out float vViewFacing;
+out float vInnerFacing;
 
 void main() {
   vec4 viewPosition = modelViewMatrix * getHairPosition();
   gl_Position = projectionMatrix * viewPosition;
   vec3 skinnedNormal = mix(normal, mat3(torsoMatrix) * normal, torsoWeight);
   vViewFacing = dot(normalize(mat3(modelViewMatrix) * skinnedNormal), normalize(-viewPosition.xyz));
+  // Only the outline of the whole fades. A ridge inside it would reveal the scalp.
+  vec3 ray = normalize(vec3(position.x, max(position.y, 0.0), position.z));
+  vInnerFacing = (abs((mat3(modelViewMatrix) * ray).z) - 0.15) * blendWeights.y * smoothstep(-0.8, -0.4, normal.y);
   vTileUvs = tileUvs;
   vBlendWeights = blendWeights;
   vMaterialWeights = materialWeights;
@@ -33,6 +44,7 @@ in vec4 vTileUvs;
 in vec4 vBlendWeights;
 in vec2 vMaterialWeights;
 in float vViewFacing;
+in float vInnerFacing;
 
 vec2 getTileUv(vec2 uv, int tile) {
   return vec2((uv.x + float(tile)) / ${HAIR_TILE_COUNT}.0, uv.y);
@@ -47,9 +59,10 @@ void main() {
   float relief = clamp(3.0 * (quilt.g - meanGreen) / (meanGreen + 0.04), -1.0, 1.0) * vMaterialWeights.y;
 
   float photoWeight = smoothstep(0.35, 0.7, vBlendWeights.x / max(vViewFacing, 0.1));
-  float coverage = smoothstep(0.2, 0.8, vBlendWeights.y + 0.19 * relief);
+  float hairlineWidth = mix(0.08, 0.3, vMaterialWeights.y);
+  float coverage = smoothstep(-hairlineWidth, hairlineWidth, vBlendWeights.y - 0.5 + 0.19 * relief);
   float alpha = mix(coverage, 1.06 * matte - 0.03, photoWeight * vBlendWeights.z);
-  float edge = vViewFacing / max(vBlendWeights.w, 0.01) + 0.3 * relief * vBlendWeights.y;
+  float edge = max(abs(vViewFacing), vInnerFacing) / max(vBlendWeights.w, 0.01) + 0.3 * relief * vBlendWeights.y;
   alpha = min(alpha, 1.0) * mix(1.0, smoothstep(0.35, 1.0, edge), smoothstep(0.06, 0.2, vBlendWeights.w));
   if (alpha < 0.02) discard;
   fragmentColor = vec4(dyeHair(mix(quilt * vMaterialWeights.x, photo, photoWeight), vMaterialWeights.y), alpha * opacity);
@@ -60,6 +73,9 @@ export function createOwnHairMaterial(map: Texture, depthWrite: boolean): RawSha
   return createShaderMaterial({
     transparent: true,
     depthWrite,
+    // The volume's inside shows through the gap between its edge and the skin.
+    side: depthWrite ? DoubleSide : FrontSide,
+    forceSinglePass: true,
     blending: CustomBlending,
     blendSrcAlpha: OneFactor,
     vertexShader: VERTEX_SHADER,

@@ -37,7 +37,9 @@ function fitSpoke({ project, regions }: HairContext, brim: Brim, spoke: number):
     const point = project(...getBrimPoint(brim, spoke, ratio));
     const hidesFace =
       point.depth > HAIR.faceMinZ && sampleGrid(regions.exposedDistances, point) > BRIM.faceOverlap;
-    if (!hidesFace && sampleGrid(regions.backgroundDistances, point) < 0) break;
+    const isNearCloth = sampleGrid(regions.coverDistances, point) > -BRIM.maxCroppedDistance;
+    const isPlausible = isNearCloth || sampleGrid(regions.valid, point) > 0.5;
+    if (isPlausible && !hidesFace && sampleGrid(regions.backgroundDistances, point) < 0) break;
   }
   return ratio;
 }

@@ -3,19 +3,19 @@ import { NO_OWN_HAIR, type OwnHairMesh } from '../../mesh/ownHairMesh';
 import { createSolidImage, type RgbaImage } from '../../raster/image';
 import type { FittedPortrait } from '../fittedPortrait';
 import { measureBodySurface } from './bodySurface';
-import { findCoverRegions } from './coverRegions';
+import { findCoverRegions, type CoverRegions } from './coverRegions';
 import { buildHairChart } from './hairChart';
-import type { HairContext } from './hairContext';
 import { countChartRows, packHairGeometry } from './hairGeometry';
 import { HAIR } from './hairParameters';
 import { buildHairSurface } from './hairSurface';
 import { paintHairTexture } from './hairTexture';
-import { computeOutlineDepths, createHairVolume } from './hairVolume';
+import { createHairVolume } from './hairVolume';
 import { fitHeadwear } from './headwearShape';
 import { buildOutlineCard } from './outlineCard';
 import { findCoverBounds } from './photoTile';
 import { CELLS_PER_UNIT, sampleGrid } from './viewGrid';
-import { createGridCamera } from './gridCamera';
+import { createGridCamera, type GridCamera } from './gridCamera';
+import { computeOutlineDepths } from './frontDepths';
 
 interface OwnHair {
   mesh: OwnHairMesh;
@@ -26,8 +26,9 @@ interface OwnHair {
 
 /** An ear that a turn hides counts as the visible one does. */
 function findCoveredEars(
-  { camera, project, regions }: HairContext,
-  { asset, head: { positions } }: FittedPortrait,
+  { project }: GridCamera,
+  regions: CoverRegions,
+  { asset, camera, head: { positions } }: FittedPortrait,
 ): [boolean, boolean] {
   const balances = [0, 0];
   asset.earWeights.forEach((weight, vertex) => {
@@ -50,7 +51,8 @@ export function buildOwnHair(portrait: FittedPortrait): OwnHair {
   if (!regions) {
     return { mesh: NO_OWN_HAIR, texture: createSolidImage([0, 0, 0]), hairColor: null };
   }
-  const context = { ...gridCamera, camera, body, regions };
+  const coveredEars = findCoveredEars(gridCamera, regions, portrait);
+  const context = { ...gridCamera, camera, body, regions, coveredEars };
   const bounds = findCoverBounds(context);
   const headwear = fitHeadwear(context, parsed);
   const chart = buildHairChart(context, headwear);
@@ -71,8 +73,14 @@ export function buildOwnHair(portrait: FittedPortrait): OwnHair {
     mesh: {
       ...packHairGeometry(card, surface, context.project, bounds),
       hasHeadwear: regions.hasHeadwear,
-      coveredEars: findCoveredEars(context, portrait),
+      coveredEars,
     },
-    ...paintHairTexture(context, { ...shape, bounds, parsed, rowCount: countChartRows(surface) }),
+    ...paintHairTexture(context, {
+      ...shape,
+      bounds,
+      parsed,
+      browColor: portrait.colors.brow,
+      rowCount: countChartRows(surface),
+    }),
   };
 }

@@ -20,7 +20,7 @@ export interface CoverRegions extends HeadwearRegion {
   valid: Float32Array;
   /** Signed distances in head space units, positive inside. */
   coverDistances: Float32Array;
-  /** As `coverDistances`, with the cover continued past the picture's edges. */
+  /** As `coverDistances`, with hair continued past the picture's edges. */
   completedDistances: Float32Array;
   exposedDistances: Float32Array;
   backgroundDistances: Float32Array;
@@ -67,7 +67,13 @@ function selectOwnHair({ hair }: GridMasks, { lowerFace }: BodySurface): Float32
 
 /** Returns `cover` with a rounded continuation wherever the picture cuts it off. */
 function completeCover(cover: Float32Array, valid: Float32Array): Float32Array {
-  const [coverShares, validShares] = [cover, valid].map((field) =>
+  const edge = blurField(valid, 2);
+  const coveredEdge = createGridField();
+  for (let cell = 0; cell < cover.length; cell++) {
+    coveredEdge[cell] = cover[cell] * Number(edge[cell] < 0.95);
+    edge[cell] = valid[cell] * Number(edge[cell] < 0.95);
+  }
+  const [coverShares, validShares] = [coveredEdge, edge].map((field) =>
     blurField(field, REGIONS.completionRadius, 2),
   );
   for (let cell = 0; cell < cover.length; cell++) {
@@ -111,14 +117,17 @@ export function findCoverRegions(
     exposed[cell] = Math.max(0, person[cell] - value);
     background[cell] = valid[cell] - person[cell];
   }
+  const coverDistances = measureDistances(cover);
   return {
     hair,
     headwear,
     cover,
     exposed,
     valid,
-    coverDistances: measureDistances(cover),
-    completedDistances: measureDistances(completeCover(cover, valid)),
+    coverDistances,
+    completedDistances: hasHeadwear
+      ? coverDistances
+      : measureDistances(completeCover(cover, valid)),
     exposedDistances: measureDistances(exposed),
     backgroundDistances: measureDistances(background),
     hasHair,

@@ -29,6 +29,10 @@ function computeShade(
   const shade =
     (1 + VERTEX.topLight * normal.y) *
     (1 - VERTEX.creaseShade * applyRamp(VERTEX.creaseRamp, openness));
+  if (headwear?.kind === 'close') {
+    const height = Math.max(0, measureClothHeight(headwear, y, z));
+    return shade * (1 - folds.wrapDepth * Math.cos(folds.wrapFrequency * height));
+  }
   if (headwear?.kind !== 'draped') return shade;
   const phase = folds.frequency * Math.atan2(y - folds.originY, folds.originZ - z) + x;
   const depth = folds.depth * applyRamp(folds.yRamp, y);
@@ -69,21 +73,38 @@ export function createVertexDescriber(
     return estimate + (cover - estimate * person) * applyRamp(VERTEX.seenFacingRamp, facing);
   }
 
+  /** A thin layer at the outline can lie anywhere along the ray, so its position is uncertain. */
+  function measureThinWeight({ x, y, z }: Point3): number {
+    const point = project(x, y, z);
+    const width =
+      -sampleGrid(regions.backgroundDistances, point) - sampleGrid(regions.exposedDistances, point);
+    return applyRamp(VERTEX.thinLayerRamp, width);
+  }
+
   return (position, normal) => {
     const { x, y, z } = position;
     const height = measureSkinHeight(body, x, y, z);
     const facing = measureFacing(position, normal, 1);
-    const mirrorFacing = measureFacing(position, normal, -1) - VERTEX.mirrorFacingPenalty;
+    const mirrorFacing = measureFacing(position, normal, -1);
+    const thinWeight = y < HAIR.browY ? 1 : measureThinWeight(position);
+    const ownFacing =
+      facing - VERTEX.mirrorDominance * thinWeight * Math.max(0, mirrorFacing - facing);
+    const prior = sampleHairChart(shape.chart.coverages, x, y, z);
     const expected = observeCoverage(
-      sampleHairChart(shape.chart.coverages, x, y, z),
+      prior,
       position,
       -1,
-      mirrorFacing,
+      mirrorFacing - VERTEX.mirrorFacingPenalty,
     );
-    const coverage = observeCoverage(expected, position, 1, facing);
+    const coverage = observeCoverage(expected, position, 1, ownFacing);
 
     const point = project(x, y, z);
     const cover = sampleGrid(regions.cover, point);
+    const skinGap = point.depth - sampleGrid(body.depths, point);
+    const jawWeight =
+      y < HAIR.regions.hairAnchor.neckY && z > HAIR.faceMinZ
+        ? sampleGrid(regions.exposed, point) * applyRamp(VERTEX.jawGapRamp, skinGap)
+        : 0;
     // The chart cannot describe the underside of the nose and the chin, whose height is spurious.
     const isOnFace =
       z > HAIR.faceMinZ &&
@@ -95,7 +116,8 @@ export function createVertexDescriber(
     const seenCloth = sampleGrid(regions.headwear, point) - clothWeight * cover;
     const hairWeight = 1 - clothWeight - seenCloth * applyRamp(VERTEX.seenFacingRamp, facing);
     const matteWeight =
-      applyRamp(VERTEX.matteGapRamp, point.depth - sampleGrid(body.depths, point)) *
+      applyRamp(VERTEX.matteGapRamp, skinGap) *
+      Math.min(1, Math.max(0, ownFacing / VERTEX.seenFacingRamp[0])) *
       applyRamp(VERTEX.matteInsetRamp, -sampleGrid(regions.backgroundDistances, point));
     // Away from the cover, the photo tile has only a blur of its colours.
     const detailWeight = applyRamp(VERTEX.detailRamp, sampleGrid(regions.coverDistances, point));
@@ -105,7 +127,7 @@ export function createVertexDescriber(
       position,
       normal,
       photoFacing: facing * Math.max(detailWeight, matteWeight),
-      coverage: lerp(coverage, 1, thickWeight),
+      coverage: lerp(coverage * (1 - jawWeight), 1, thickWeight),
       matteWeight,
       edgeSoftness: softness * hairWeight,
       shade: computeShade(shape, position, normal),

@@ -1,5 +1,5 @@
 import type { Rgb } from '../../../types/model';
-import { clamp } from '../../math';
+import { applyRamp, clamp, lerp } from '../../math';
 import { HAIR_TILE_SIZE } from '../../mesh/ownHairMesh';
 import { sampleField } from '../../raster/field';
 import { computeLuma } from '../../raster/image';
@@ -9,6 +9,7 @@ import { computeQuantile } from '../../statistics';
 import { HAIR } from './hairParameters';
 import type { CoverBounds } from './photoTile';
 import { CELLS_PER_UNIT, getCellX, getCellY, GRID_SIZE } from './viewGrid';
+import { blurField } from '../../raster/blur';
 
 const { quilt: QUILT } = HAIR;
 const TAP_RADIUS = 5;
@@ -39,7 +40,11 @@ export interface Material {
   swatches: Exemplar[];
   /** Of every exemplar, in head space units. */
   radius: number;
+  /** Of a patch in the quilt. */
+  halfLength: number;
   color: Rgb;
+  /** The typical `contrast` over the green channel's mean. */
+  relativeContrast: number;
 }
 
 interface TileView {
@@ -106,6 +111,14 @@ function measureStrandLength(
   return length;
 }
 
+/** Fills the gaps between locks, which the photo tile has filled with their colour. */
+function closeGaps(mask: Float32Array): Float32Array {
+  const closed = blurField(mask, QUILT.gapRadius);
+  for (let cell = 0; cell < mask.length; cell++)
+    closed[cell] = Math.max(mask[cell], closed[cell] ** 2);
+  return closed;
+}
+
 function selectEvenly(cells: number[], maxCount: number): number[] {
   const count = Math.min(cells.length, maxCount);
   return Array.from(
@@ -115,11 +128,11 @@ function selectEvenly(cells: number[], maxCount: number): number[] {
 }
 
 /** A parting, a logo, a highlight or a gap differs from the rest in luma or in contrast. */
-function selectTypical(candidates: Exemplar[]): Exemplar[] {
+function selectTypical(candidates: Exemplar[], kind: Material['kind']): Exemplar[] {
   const [luma, contrast] = (['luma', 'contrast'] as const).map((name) =>
     computeQuantile(
       candidates.map((candidate) => candidate[name]),
-      QUILT.typicalQuantile,
+      QUILT[kind].typicalQuantiles[name],
     ),
   );
   const measureDeviation = (candidate: Exemplar): number =>
@@ -137,14 +150,14 @@ export function findMaterial(
   mask: Float32Array,
   tile: TileView,
 ): Material | null {
-  const distances = computeSignedDistances(mask);
+  const distances = computeSignedDistances(closeGaps(mask));
   const cells: number[] = [];
   for (let cell = 0; cell < distances.length; cell++) if (distances[cell] > 0) cells.push(cell);
   if (cells.length === 0) return null;
   const cellDistances = cells.map((cell) => distances[cell]);
   const minDistance = Math.min(
     QUILT.maxRadius * CELLS_PER_UNIT,
-    computeQuantile(cellDistances, QUILT.radiusQuantile),
+    computeQuantile(cellDistances, QUILT[kind].radiusQuantile),
   );
   const radius = Math.max(QUILT.minRadius, (minDistance - 1) / CELLS_PER_UNIT);
   const selectCells = (distance: number): number[] =>
@@ -153,24 +166,64 @@ export function findMaterial(
       QUILT.exemplarCount,
     );
 
-  const candidates = selectCells(minDistance).map((cell) => {
-    const disc = measureDisc(tile, cell, radius);
-    // Ribs, folds and patterns of cloth keep the direction that they have in the photo.
-    return kind === 'cloth'
-      ? { ...disc, angle: Math.PI / 2, coherence: 0 }
-      : { ...disc, halfLength: measureStrandLength(distances, cell, disc) };
-  });
-  const discs = selectCells(Math.min(minDistance, QUILT.minRadius * CELLS_PER_UNIT)).map((cell) =>
-    measureDisc(tile, cell, QUILT.minRadius),
+  const discs = selectCells(minDistance).map((cell) => ({
+    cell,
+    disc: measureDisc(tile, cell, radius),
+  }));
+  const coherence = kind === 'hair' ? computeMean(discs.map(({ disc }) => disc.coherence)) : 0;
+  // Curls, ribs and patterns keep the direction that they have in the photo.
+  const candidates = discs.map(({ cell, disc }) =>
+    coherence < QUILT.minStrandCoherence
+      ? { ...disc, angle: Math.PI / 2 }
+      : { ...disc, halfLength: measureStrandLength(distances, cell, disc) },
   );
-  // Rim light, and scalp that shows through, make the visible hair brighter than the rest.
-  const maxLuma = computeQuantile(
-    discs.map(({ luma }) => luma),
-    QUILT.maxLumaQuantiles[kind],
+  const exemplars = selectTypical(candidates, kind);
+  // Long, parallel strands can be stretched along their length unnoticed.
+  const stretchWeight =
+    applyRamp(QUILT.stretchCoherenceRamp, coherence) *
+    applyRamp(QUILT.stretchYRamp, getCellY(cells[cells.length - 1]));
+  const halfLength =
+    lerp(1, QUILT.maxStretch, stretchWeight) *
+    computeMean(exemplars.map((exemplar) => exemplar.halfLength));
+
+  const swatchCells = selectCells(Math.min(minDistance, 1));
+  const [start, end] = QUILT[kind].lumaQuantiles.map((ratio) => ratio * swatchCells.length);
+  const swatches = swatchCells
+    .map((cell) => measureDisc(tile, cell, QUILT.swatchRadius))
+    .sort((first, second) => first.luma - second.luma)
+    .slice(Math.floor(start), Math.ceil(end));
+  const patternWeight = applyRamp(
+    QUILT.patternRamp,
+    computeQuantile(
+      swatches.map(({ contrast }) => contrast),
+      QUILT[kind].typicalQuantiles.contrast,
+    ),
   );
-  const swatches = discs.filter(({ luma }) => luma <= maxLuma);
-  const color = [0, 1, 2].map((channel) =>
-    computeMean(swatches.map((swatch) => swatch.color[channel])),
-  ) as Rgb;
-  return { kind, exemplars: selectTypical(candidates), swatches, radius, color };
+  const contrasts = swatches.map(({ contrast, color }) => contrast / (color[1] + 1));
+  return {
+    kind,
+    exemplars,
+    swatches,
+    radius,
+    halfLength: Math.min(QUILT.maxHalfLength, halfLength),
+    color: [0, 1, 2].map((channel) =>
+      computeMean(swatches.map(({ color }) => color[channel])),
+    ) as Rgb,
+    relativeContrast: Math.min(
+      QUILT.maxRelativeContrast,
+      lerp(...QUILT[kind].contrastGains, patternWeight) *
+        computeQuantile(contrasts, QUILT[kind].typicalQuantiles.contrast),
+    ),
+  };
+}
+
+/** Returns `hair`, darkened towards `browColor` if it is too thin to show a colour of its own. */
+export function darkenStubble(hair: Material, browColor: Rgb): Material {
+  if (hair.radius > QUILT.minRadius) return hair;
+  const darkenColor = (color: Rgb): Rgb =>
+    color.map((value, channel) =>
+      Math.min(value, lerp(value, browColor[channel], QUILT.stubbleBrowWeight)),
+    ) as Rgb;
+  const swatches = hair.swatches.map((swatch) => ({ ...swatch, color: darkenColor(swatch.color) }));
+  return { ...hair, swatches, color: darkenColor(hair.color) };
 }

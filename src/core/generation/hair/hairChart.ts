@@ -113,12 +113,18 @@ export function buildHairChart(context: HairContext, headwear: HeadwearShape | n
       if (row > CHART.aboveEarRow && napeWeight > 0) {
         radii[cell] = Math.max(radii[cell], skinRadius + sideThickness * napeWeight);
       }
+      if (clothHeight > 0)
+        radii[cell] = Math.max(
+          radii[cell],
+          skinRadius +
+            HAIR.headwear.minThickness * (1 + backWeight) * Math.min(1, row / EQUATOR_ROW),
+        );
       coverages[cell] = Math.max(
         scalpWeight * applyRamp(CHART.densityRamp, density),
         scalpWeight *
           crownWeight *
           lerp(...CHART.fade.opacities, applyRamp(CHART.fade.yRamp, y + backWeight / 2)),
-        smoothstep(-0.05, 0.05, clothHeight),
+        applyRamp(HAIR.clothEdgeRamp, clothHeight),
       );
       // The blur reads past the last column.
       if (column === CHART_SIZE - 1) radii.fill(radii[cell], cell, cell + 4);

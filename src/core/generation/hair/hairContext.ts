@@ -8,4 +8,6 @@ export interface HairContext extends GridCamera {
   camera: PhotoCamera;
   body: BodySurface;
   regions: CoverRegions;
+  /** The ear at -X, and the ear at +X. */
+  coveredEars: [boolean, boolean];
 }

@@ -5,6 +5,7 @@ import type { CoverBounds } from './photoTile';
 import { getQuiltUv } from './quiltTile';
 import type { GridCamera } from './gridCamera';
 import type { Point3 } from '../shape/controls';
+import { HAIR } from './hairParameters';
 
 const AXES = ['x', 'y', 'z'] as const;
 
@@ -18,6 +19,7 @@ export interface HairVertex {
   edgeSoftness: number;
   shade: number;
   hairWeight: number;
+  isOnBrim?: boolean;
 }
 
 export interface HairGeometry {
@@ -72,7 +74,9 @@ export function packHairGeometry(
       mesh.hairNormals[3 * index + offset] = Math.round(127 * vertex.normal[axis]);
     });
     writeRatios(mesh.hairUvs, [
-      ...getQuiltUv(rowCount, x, y, z),
+      ...(vertex.isOnBrim
+        ? getQuiltUv(rowCount, x, HAIR.brim.quiltCenter.y, z + HAIR.brim.quiltCenter.z)
+        : getQuiltUv(rowCount, x, y, z)),
       (column - left) / size,
       (row - top) / size,
     ]);

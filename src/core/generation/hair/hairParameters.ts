@@ -19,7 +19,7 @@ export const HAIR = {
   /** Heights over which hair changes from following the head to following the body in the photo. */
   bodyYRamp: createPair(-1, -2),
   /** Heights above the lower edge of headwear over which hair changes to cloth. */
-  clothEdgeRamp: createPair(-0.05, 0.05),
+  clothEdgeRamp: createPair(-0.03, 0.03),
 
   regions: {
     crown: { halfWidth: 0.7, minY: 0.5 },
@@ -43,9 +43,9 @@ export const HAIR = {
     ornamentRadius: 14,
     upperOrnamentRamp: createPair(0.01, 0.04),
     lowerOrnamentRamp: createPair(0.25, 0.4),
-    /** Together these continue a wide cover by about 0.3 past the picture's edge. */
+    /** Together these continue a wide cover by about 0.2 past the picture's edge. */
     completionRadius: 8,
-    completionDamping: 0.03,
+    completionDamping: 0.05,
   },
 
   drape: {
@@ -106,28 +106,56 @@ export const HAIR = {
     bareInset: 0.04,
   },
 
-  volume: {
-    /** Depths are Z in view space. */
-    outlineDepth: -0.1,
-    /** Hair that exposed skin hides ends at this depth, behind the ears. */
-    hiddenDepth: -0.25,
+  /** Depths are Z in view space. */
+  depth: {
+    outline: -0.1,
+    /** A head is longer than wide, so a turn moves its outline forwards on the far side. */
+    outlineSkew: 0.2,
+    outlineBlurRadius: 3,
+    /** Hair that exposed skin hides ends here, behind the ears. */
+    hidden: -0.25,
     /** Heights over which hair comes to lie on the torso. */
     hangingYRamp: createPair(-1, -1.4),
     torsoClearance: 0.06,
+    edgeWidth: 0.04,
     /** The cover rises from the skin towards `maxRise`, and has half of it at `halfRiseDistance`. */
     maxRise: 0.5,
     halfRiseDistance: 0.35,
     recessSlope: 5,
+    /** A point behind the ear, and the gain in depth per squared unit above and below it. */
+    ear: { x: 0.7, y: -0.35, z: -0.2, upperAdvance: 4, lowerAdvance: 0.35 },
+  },
+
+  volume: {
     /** Radius of curvature of buns, puffs and locks at their outline. */
     inflationRadius: 0.33,
     outlineInset: 0.015,
     blendRadius: 0.08,
     /** Beyond this distance from the surface, a bound replaces the exact value. */
-    exactDistance: 0.25,
-    /** The crown of a hat with a brim or a peak. */
+    exactDistance: 0.2,
+    maxSkullRadius: 1.4,
+    /** Distances inside exposed skin over which the far side comes to mirror the near one. */
+    hiddenRamp: createPair(-0.03, 0.1),
+    /** The lower face as the front view shows it. */
+    face: { centerY: -0.3, halfWidth: 0.7, halfHeight: 0.88, minZ: 0.1 },
+    /** The crown of a hat with a brim or a peak, and the hair that can hang below it. */
     hatMinY: -0.1,
     crownThickness: 0.1,
     crownHeight: 0.2,
+    crownYRamp: createPair(0.6, 1.4),
+    hangingY: -0.6,
+    minHangingArea: 0.08,
+  },
+
+  clumps: {
+    smoothingRadius: 5,
+    /** Standard deviation of a smooth outline from its blur. Any excess times `gain` is the height. */
+    smoothDeviation: 0.008,
+    gain: 4,
+    maxHeight: 0.05,
+    /** Radians per unit. */
+    frequency: 13,
+    hangingAspect: 3,
   },
 
   headwear: {
@@ -139,6 +167,7 @@ export const HAIR = {
     maxEdgeY: 0.45,
     maxEdgeSlope: 0.6,
     napeY: -0.65,
+    minThickness: 0.07,
   },
 
   brim: {
@@ -151,6 +180,9 @@ export const HAIR = {
     halfThickness: 0.018,
     faceOverlap: 0.03,
     minSpokeRatio: 0.5,
+    maxCroppedDistance: 0.12,
+    /** A brim takes the quilt of the crown's back, as a level plate about this point would. */
+    quiltCenter: { y: 2.2, z: -1.3 },
     spokeCount: 48,
     ringCount: 9,
   },
@@ -180,10 +212,11 @@ export const HAIR = {
     margin: 0.3,
     /** Taubin's alternating steps smooth without shrinking. */
     relaxationWeights: [0.55, -0.5, 0.55, -0.5],
+    coverageRelaxation: 0.85,
     maxLift: 0.1,
     minCoverage: 0.08,
     /** Triangles are drawn by their distance from a vertical line at the back of the head. */
-    sortOriginZ: -1,
+    sortOriginZ: -0.4,
   },
 
   vertex: {
@@ -191,7 +224,13 @@ export const HAIR = {
     occlusionDepthRamp: createPair(0.3, 0.12),
     /** Cosines over which the photo replaces the average hairline. */
     seenFacingRamp: createPair(0.1, 0.4),
-    mirrorFacingPenalty: 0.15,
+    /** The weight with which a better view of a point's mirror image discounts its own view. */
+    mirrorDominance: 2,
+    /** Widths of the cover between skin and background, over which it stops being a thin layer. */
+    thinLayerRamp: createPair(0.32, 0.2),
+    mirrorFacingPenalty: 0.1,
+    /** Depths behind exposed skin over which a point lies on the same cheek or jaw. */
+    jawGapRamp: createPair(-0.5, -0.25),
     /** Heights above the skin over which the cover becomes opaque. */
     opaqueHeightRamp: createPair(0.05, 0.1),
     faceHalfWidth: 0.6,
@@ -201,18 +240,20 @@ export const HAIR = {
     matteInsetRamp: createPair(0.03, 0.1),
     detailRamp: createPair(-0.08, -0.02),
     /** The cosine to the viewer under which hair fades out. */
-    hairSoftness: 0.42,
+    hairSoftness: 0.36,
     /** Changes of brightness. A crease has little free distance, as a ratio of `probeDistance`. */
     topLight: 0.16,
     creaseShade: 0.25,
     creaseRamp: createPair(0.6, -0.2),
     probeDistance: 0.15,
-    /** A drape's folds fan out from the throat. */
+    /** A drape's folds fan out from the throat. Those of a wrap run along its edge. */
     folds: {
       originY: -1.7,
       originZ: 1.1,
-      frequency: 34,
-      depth: 0.16,
+      frequency: 30,
+      depth: 0.18,
+      wrapFrequency: 20,
+      wrapDepth: 0.1,
       yRamp: createPair(0.9, -0.8),
     },
   },
@@ -243,32 +284,56 @@ export const HAIR = {
   quilt: {
     minRadius: 0.05,
     maxRadius: 0.24,
-    /** The share of a material's area that is too near its edge for an exemplar's centre. */
-    radiusQuantile: 0.62,
-    exemplarCount: 120,
-    /** The share of the exemplars that is kept: those nearest to a quantile of luma and contrast. */
+    swatchRadius: 0.04,
+    /** The outline of stubble is mostly sheen, so it takes this share of the brows' colour. */
+    stubbleBrowWeight: 0.6,
+    gapRadius: 3,
+    exemplarCount: 100,
+    /** The share of the exemplars that is kept, and the weight of their length in that choice. */
     typicalRatio: 0.5,
-    typicalQuantile: 0.45,
     lengthPreference: 0.4,
     /** In 8-bit levels. */
     noiseLevel: 4,
-    maxLumaQuantiles: { hair: 0.75, cloth: 1 },
+    minStrandCoherence: 0.27,
     /** Strands with less coherence than this tend to be taken as vertical. */
     verticalBias: 0.15,
-    maxAspect: 3,
-    /** Coherence over which patches come to be stretched by `maxStretch`. */
-    coherenceRamp: createPair(0.25, 0.6),
-    maxStretch: 2.4,
+    maxAspect: 2.5,
+    /** The coherence and the height of the hair's ends over which patches reach `maxStretch`. */
+    stretchCoherenceRamp: createPair(0.42, 0.62),
+    stretchYRamp: createPair(0.4, -1.3),
+    maxStretch: 2.6,
     maxHalfLength: 0.8,
     /** Between the centres of patches, in their half extents. */
-    spacing: 1.05,
-    /** The share of a patch's area that is translucent. */
-    feathers: { hair: 0.55, cloth: 0.8 },
+    spacing: 1.1,
     reliefWeight: 0.35,
-    /** Exemplars within this distance of a patch's height decide its colour. */
-    localityDistance: 0.55,
-    sideWeight: 0.4,
-    /** 1 gives every patch the local mean colour; 0 keeps its own. */
-    colorMatch: 0.85,
+    /** The weight of horizontal against vertical distance in the choice of exemplars and colours. */
+    sideWeight: 0.25,
+    /** Contrast of a swatch in 8-bit levels, over which a material counts as patterned. */
+    patternRamp: createPair(5, 11),
+    maxDetailGain: 1.3,
+    maxRelativeContrast: 0.7,
+    hair: {
+      /** The share of the area that is too near its edge for an exemplar's centre. */
+      radiusQuantile: 0.72,
+      typicalQuantiles: { luma: 0.45, contrast: 0.5 },
+      /** Rim light, and scalp that shows through, make the visible hair brighter than the rest. */
+      lumaQuantiles: [0, 0.72],
+      /** A patch has more contrast than a small swatch, by these factors if plain and if patterned. */
+      contrastGains: createPair(1.6, 1.6),
+      brightnessJitter: 0.08,
+      feather: 0.45,
+      /** Swatches within this distance of a patch's height decide its colour. */
+      localityDistance: 0.6,
+    },
+    cloth: {
+      radiusQuantile: 0.85,
+      typicalQuantiles: { luma: 0.55, contrast: 0.2 },
+      /** The lining of a hood and the underside of a brim are darker than the outside. */
+      lumaQuantiles: [0.3, 0.95],
+      contrastGains: createPair(1.1, 2),
+      brightnessJitter: 0,
+      feather: 0.7,
+      localityDistance: 2,
+    },
   },
 };

@@ -2,7 +2,7 @@ import { clamp } from '../../math';
 import { computeVertexNormals } from '../../mesh/normals';
 import {
   extractSurface,
-  relaxSurface,
+  relaxValues,
   type Bounds,
   type IndexedSurface,
 } from '../../mesh/surfaceNets';
@@ -75,7 +75,8 @@ export function buildHairSurface(
   cellSize: number,
 ): HairGeometry {
   const surface = extractSurface(shape.volume, computeBox(bounds), cellSize);
-  for (const weight of SURFACE.relaxationWeights) relaxSurface(surface, weight);
+  for (const weight of SURFACE.relaxationWeights)
+    relaxValues(surface.positions, 3, surface.indices, weight);
   liftAboveSkin(context, surface);
   const volumeVertexCount = surface.positions.length / 3;
   if (shape.headwear?.brim) appendBrim(context, shape.headwear.brim, surface);
@@ -96,7 +97,11 @@ export function buildHairSurface(
     const vertex = describeVertex(readPoint(positions, index), readPoint(normals, index));
     return index < volumeVertexCount
       ? vertex
-      : { ...vertex, coverage: 1, matteWeight: 0, edgeSoftness: 0, hairWeight: 0 };
+      : { ...vertex, coverage: 1, matteWeight: 0, edgeSoftness: 0, hairWeight: 0, isOnBrim: true };
   });
+  // At grazing angles the mask's noise is magnified into a ragged hairline.
+  const coverages = vertices.map(({ coverage }) => coverage);
+  relaxValues(coverages, 1, indices, SURFACE.coverageRelaxation);
+  vertices.forEach((vertex, index) => (vertex.coverage = coverages[index]));
   return { vertices, indices: sortVisibleTriangles(vertices, indices) };
 }

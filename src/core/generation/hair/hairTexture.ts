@@ -1,18 +1,21 @@
+import { applyRamp } from '../../math';
 import type { Rgb } from '../../../types/model';
 import { HAIR_TILE_COUNT, HAIR_TILE_SIZE, HAIR_TILES } from '../../mesh/ownHairMesh';
 import type { RgbaImage } from '../../raster/image';
 import { packPixel, viewPackedPixels } from '../../raster/packedPixels';
 import type { ParsedPhoto } from '../parsing/parsedPhoto';
-import { findMaterial } from './exemplars';
+import { darkenStubble, findMaterial, type Material } from './exemplars';
 import type { HairChart } from './hairChart';
 import type { HairContext } from './hairContext';
 import { measureClothHeight, type HeadwearShape } from './headwearShape';
 import { cutOutCover, type CoverBounds, type PhotoTile } from './photoTile';
-import { quiltMaterial } from './quiltTile';
+import { overlayQuilt, quiltMaterial } from './quiltTile';
 import { CELLS_PER_UNIT } from './viewGrid';
+import { HAIR } from './hairParameters';
 
 interface TextureInput {
   parsed: ParsedPhoto;
+  browColor: Rgb;
   chart: HairChart;
   headwear: HeadwearShape | null;
   bounds: CoverBounds;
@@ -39,11 +42,14 @@ function joinTiles({ colors, matte }: PhotoTile, quilt: Int32Array): RgbaImage {
 /** Returns the texture of `OwnHairMesh`, and the hair's mean colour if the photo shows hair. */
 export function paintHairTexture(
   context: HairContext,
-  { parsed, chart, headwear, bounds, rowCount }: TextureInput,
+  { parsed, browColor, chart, headwear, bounds, rowCount }: TextureInput,
 ): { texture: RgbaImage; hairColor: Rgb | null } {
   const { regions } = context;
   const tile = cutOutCover(context, parsed, bounds);
-  const hair = regions.hasHair ? findMaterial('hair', regions.hair, { ...tile, bounds }) : null;
+  const visibleHair = regions.hasHair
+    ? findMaterial('hair', regions.hair, { ...tile, bounds })
+    : null;
+  const hair = visibleHair && darkenStubble(visibleHair, browColor);
   const cloth = headwear && findMaterial('cloth', regions.headwear, { ...tile, bounds });
   const layout = {
     radii: chart.radii,
@@ -51,24 +57,20 @@ export function paintHairTexture(
     sourceColors: tile.colors,
     sourceScale: (CELLS_PER_UNIT * HAIR_TILE_SIZE) / bounds.size,
   };
-  const hiddenHair = headwear?.kind === 'draped' ? null : hair;
-  const baseColor = (hiddenHair ?? cloth)?.color ?? [0, 0, 0];
-  const quilt = new Int32Array(HAIR_TILE_SIZE ** 2).fill(packPixel(...baseColor));
-  if (hiddenHair) {
+  const createQuilt = (material: Material | null, side: number): Int32Array | null =>
+    material &&
     quiltMaterial(
-      quilt,
       layout,
-      hiddenHair,
-      ({ y, z }) => measureClothHeight(headwear, y, z) < hiddenHair.radius,
+      material,
+      ({ y, z }) => side * measureClothHeight(headwear, y, z) > -2 * material.halfLength,
+    );
+  const hairQuilt = createQuilt(headwear?.kind === 'draped' ? null : hair, -1);
+  const clothQuilt = createQuilt(cloth, 1);
+  if (hairQuilt && clothQuilt) {
+    overlayQuilt(hairQuilt, clothQuilt, layout, (y, z) =>
+      applyRamp(HAIR.clothEdgeRamp, measureClothHeight(headwear, y, z)),
     );
   }
-  if (cloth) {
-    quiltMaterial(
-      quilt,
-      layout,
-      cloth,
-      ({ y, z }) => !hiddenHair || measureClothHeight(headwear, y, z) > cloth.radius / 2,
-    );
-  }
+  const quilt = hairQuilt ?? clothQuilt ?? tile.colors;
   return { texture: joinTiles(tile, quilt), hairColor: hair?.color ?? null };
 }

@@ -1,14 +1,13 @@
-import { applyRamp, clamp, lerp } from '../../math';
 import { CHART_CELL_SIZE, getChartColumn, getChartPoint, getChartRow } from '../../mesh/headChart';
 import { HAIR_TILE_SIZE } from '../../mesh/ownHairMesh';
 import { createRandom } from '../../random';
 import { sampleField } from '../../raster/field';
-import { blendPixels, packPixel, samplePixels } from '../../raster/packedPixels';
 import type { Point3 } from '../shape/controls';
 import { HAIR_ROW_COUNT } from './bodySurface';
 import type { Exemplar, Material } from './exemplars';
 import { HAIR } from './hairParameters';
-import { computeMean } from '../../raster/profile';
+import { drawPatch, type Patch } from './drawPatch';
+import { blendPixels, packPixel } from '../../raster/packedPixels';
 
 // The quilt is an azimuthal map of the head chart about the crown. It has no seam, and hair that
 // grows away from the crown runs along its radii.
@@ -26,21 +25,6 @@ export interface QuiltLayout {
   sourceScale: number;
 }
 
-interface Patch {
-  exemplar: Exemplar;
-  azimuth: number;
-  /** From the tile's centre, in texels. */
-  distance: number;
-  /** Half extents in texels, along and across the radius. */
-  halfLength: number;
-  halfWidth: number;
-  /** The corresponding half extents in texels of the photo tile. */
-  sourceHalfLength: number;
-  sourceHalfWidth: number;
-  feather: number;
-  gains: number[];
-}
-
 /** Returns the position of a head space point in the quilt, in [0, 1]. */
 export function getQuiltUv(rowCount: number, x: number, y: number, z: number): [number, number] {
   const axisDistance = Math.sqrt(x * x + z * z);
@@ -49,98 +33,48 @@ export function getQuiltUv(rowCount: number, x: number, y: number, z: number): [
   return [0.5 + x * scale, 0.5 + z * scale];
 }
 
-/** Blends an ellipse over `quilt`. Its bright strands reach further than its dark ones. */
-function drawPatch(quilt: Int32Array, sourceColors: Int32Array, patch: Patch): void {
-  const { exemplar, distance, halfLength, halfWidth, sourceHalfLength, sourceHalfWidth, feather } =
-    patch;
-  const [redGain, greenGain, blueGain] = patch.gains;
-  const [sine, cosine] = [Math.sin(patch.azimuth), Math.cos(patch.azimuth)];
-  const [centerX, centerY] = [CENTER + sine * distance, CENTER + cosine * distance];
-  const extentX = Math.hypot(sine * halfLength, cosine * halfWidth);
-  const extentY = Math.hypot(cosine * halfLength, sine * halfWidth);
-  const [axisX, axisY] = [256 * Math.cos(exemplar.angle), 256 * Math.sin(exemplar.angle)];
-  const [sourceX, sourceY] = [256 * exemplar.texelX, 256 * exemplar.texelY];
-  const meanGreen = exemplar.color[1];
-  const reliefScale = QUILT.reliefWeight / (exemplar.contrast + 2);
-  const [left, right] = [
-    Math.max(0, Math.ceil(centerX - extentX)),
-    Math.min(HAIR_TILE_SIZE, centerX + extentX),
-  ];
-  const bottom = Math.min(HAIR_TILE_SIZE, centerY + extentY);
-  for (let y = Math.max(0, Math.ceil(centerY - extentY)); y < bottom; y++) {
-    for (let x = left; x < right; x++) {
-      const along = ((x - centerX) * sine + (y - centerY) * cosine) / halfLength;
-      const across = ((x - centerX) * cosine - (y - centerY) * sine) / halfWidth;
-      const margin = 1 - along * along - across * across;
-      if (margin <= 0) continue;
-      const pixel = samplePixels(
-        sourceColors,
-        HAIR_TILE_SIZE,
-        (sourceX + along * sourceHalfLength * axisX + across * sourceHalfWidth * axisY) | 0,
-        (sourceY + along * sourceHalfLength * axisY - across * sourceHalfWidth * axisX) | 0,
-      );
-      const green = (pixel >> 8) & 255;
-      const opacity = clamp(
-        (margin / feather) * (1 + (green - meanGreen) * reliefScale),
-        margin,
-        1,
-      );
-      const color = packPixel(
-        (pixel & 255) * redGain,
-        green * greenGain,
-        ((pixel >> 16) & 255) * blueGain,
-      );
-      const texel = y * HAIR_TILE_SIZE + x;
-      quilt[texel] = blendPixels(quilt[texel], color, (256 * opacity) | 0);
-    }
-  }
-}
-
 /** Favours what the photo shows at the height and on the side of `point`. */
-function computeProximity({ x, y }: Exemplar, point: Point3): number {
+function computeProximity({ x, y }: Exemplar, point: Point3, kind: Material['kind']): number {
+  const { localityDistance } = QUILT[kind];
   const [offsetX, offsetY] = [QUILT.sideWeight * (x - point.x), y - point.y];
-  const divisor =
-    offsetX * offsetX + offsetY * offsetY + QUILT.localityDistance * QUILT.localityDistance;
+  const divisor = offsetX * offsetX + offsetY * offsetY + localityDistance * localityDistance;
   return 1 / (divisor * divisor);
 }
 
-function chooseExemplar({ exemplars }: Material, point: Point3, random: () => number): Exemplar {
+function chooseExemplar(
+  { exemplars, kind }: Material,
+  point: Point3,
+  random: () => number,
+): Exemplar {
   let [chosen] = exemplars;
   let weightSum = 0;
   for (const exemplar of exemplars) {
-    const weight = computeProximity(exemplar, point);
+    const weight = computeProximity(exemplar, point, kind);
     if (random() * (weightSum += weight) < weight) chosen = exemplar;
   }
   return chosen;
 }
 
-function interpolateColor({ swatches }: Material, point: Point3): number[] {
+function interpolateColor({ swatches, kind }: Material, point: Point3): number[] {
   const color = [0, 0, 0];
   let weightSum = 0;
   for (const swatch of swatches) {
-    const weight = computeProximity(swatch, point);
+    const weight = computeProximity(swatch, point, kind);
     weightSum += weight;
     for (let channel = 0; channel < 3; channel++) color[channel] += swatch.color[channel] * weight;
   }
   return color.map((sum) => sum / weightSum);
 }
 
-/** Covers the part of `quilt` that `isCovered` selects with overlapping patches of `material`. */
+/** Returns a tile of overlapping patches of `material`, at least where `isCovered` is true. */
 export function quiltMaterial(
-  quilt: Int32Array,
   { radii, rowCount, sourceColors, sourceScale }: QuiltLayout,
   material: Material,
   isCovered: (point: Point3) => boolean,
-): void {
+): Int32Array {
   const random = createRandom(1);
-  const { radius } = material;
+  const { radius, halfLength, relativeContrast } = material;
   const texelsPerRow = CENTER / rowCount;
-  const [coherence, sourceLength] = (['coherence', 'halfLength'] as const).map((name) =>
-    computeMean(material.exemplars.map((exemplar) => exemplar[name])),
-  );
-  // Parallel strands can be stretched along their length unnoticed.
-  const stretch = lerp(1, QUILT.maxStretch, applyRamp(QUILT.coherenceRamp, coherence));
-  const halfLength = Math.min(QUILT.maxHalfLength, stretch * sourceLength);
   const halfRowCount = halfLength / CHART_CELL_SIZE;
   const patches: { order: number; patch: Patch }[] = [];
   for (
@@ -156,7 +90,8 @@ export function quiltMaterial(
       const halfAngle = radius / Math.hypot(point.x, point.z);
       if (isCovered(point)) {
         const exemplar = chooseExemplar(material, point, random);
-        const color = interpolateColor(material, point);
+        const brightness = 1 + QUILT[material.kind].brightnessJitter * (2 * random() - 1);
+        const color = interpolateColor(material, point).map((value) => value * brightness);
         const patch = {
           exemplar,
           azimuth,
@@ -165,9 +100,11 @@ export function quiltMaterial(
           halfWidth: halfAngle * row * texelsPerRow,
           sourceHalfLength: Math.min(halfLength, exemplar.halfLength) * sourceScale,
           sourceHalfWidth: Math.sign(random() - 0.5) * radius * sourceScale,
-          feather: QUILT.feathers[material.kind],
-          gains: color.map(
-            (value, channel) => ((value + 2) / (exemplar.color[channel] + 2)) ** QUILT.colorMatch,
+          feather: QUILT[material.kind].feather,
+          color,
+          detailGain: Math.min(
+            QUILT.maxDetailGain,
+            (relativeContrast * color[1]) / (exemplar.contrast + 0.1),
           ),
         };
         patches.push({ order: random(), patch });
@@ -176,5 +113,27 @@ export function quiltMaterial(
     }
   }
   patches.sort((first, second) => first.order - second.order);
+  const quilt = new Int32Array(HAIR_TILE_SIZE ** 2).fill(packPixel(...material.color));
   for (const { patch } of patches) drawPatch(quilt, sourceColors, patch);
+  return quilt;
+}
+
+/** Blends the quilt `source` over `target` by the weight of each texel's height and depth. */
+export function overlayQuilt(
+  target: Int32Array,
+  source: Int32Array,
+  { rowCount }: QuiltLayout,
+  getWeight: (y: number, z: number) => number,
+): void {
+  const meridian = Array.from({ length: HAIR_TILE_SIZE }, (_, distance) =>
+    getChartPoint(getChartColumn(0), (distance * rowCount) / CENTER, 1),
+  );
+  for (let offsetY = 0.5 - CENTER, texel = 0; offsetY < CENTER; offsetY++) {
+    for (let offsetX = 0.5 - CENTER; offsetX < CENTER; offsetX++, texel++) {
+      const distance = Math.sqrt(offsetX * offsetX + offsetY * offsetY);
+      const { y, z } = meridian[distance | 0];
+      const weight = getWeight(y, (z * offsetY) / distance);
+      target[texel] = blendPixels(target[texel], source[texel], (256 * weight) | 0);
+    }
+  }
 }

@@ -9,6 +9,8 @@ import {
 } from 'three';
 import type { ShadedMesh } from '../../../rendering/shaderMaterial';
 import { flattenEyes } from './flattenEyes';
+import { OWN_HAIR_NAME } from '../../../rendering/ownHair/ownHair';
+import { convertOwnHair } from './convertOwnHair';
 
 /** glTF cannot both test and blend alpha. A material whose threshold is lower than this blends. */
 const MIN_MASK_ALPHA = 0.1;
@@ -33,12 +35,15 @@ function convertMaterial({
 }
 
 /** Returns `meshes` with built-in materials. Meshes that share a material still do. */
-export function convertMeshes(meshes: ShadedMesh[]): Mesh[] {
+export function convertMeshes(allMeshes: ShadedMesh[]): Mesh[] {
+  const [hairCard, hairVolume] = allMeshes.filter(({ name }) => name === OWN_HAIR_NAME);
+  const meshes = allMeshes.filter(({ name }) => name !== OWN_HAIR_NAME);
   const shaderMaterials = new Set(meshes.map(({ material }) => material));
   const materials = new Map(
     [...shaderMaterials].map((material) => [material, convertMaterial(material)]),
   );
-  return meshes.map(({ geometry, material, name }) =>
+  const converted = meshes.map(({ geometry, material, name }) =>
     Object.assign(new Mesh(geometry, materials.get(material)), { name }),
   );
+  return hairVolume ? [...converted, ...convertOwnHair(hairCard, hairVolume)] : converted;
 }

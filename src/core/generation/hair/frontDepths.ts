@@ -1,0 +1,88 @@
+import { applyRamp, lerp } from '../../math';
+import { blurField } from '../../raster/blur';
+import { inpaintFields, sampleField } from '../../raster/field';
+import type { HairContext } from './hairContext';
+import { HAIR } from './hairParameters';
+import { CELLS_PER_UNIT, getViewX, getViewY, GRID_SIZE } from './viewGrid';
+
+const { depth: DEPTH } = HAIR;
+const ANCHOR_GRID_SIZE = 64;
+const CELLS_PER_ANCHOR = GRID_SIZE / ANCHOR_GRID_SIZE;
+
+/** Returns the depth of the cover's outline: beside the head, and lower down on the torso. */
+export function computeOutlineDepths({ camera, body }: HairContext): Float32Array {
+  const slope = DEPTH.outlineSkew * Math.sin(2 * camera.yaw);
+  const depths = new Float32Array(GRID_SIZE ** 2);
+  for (let row = 0, cell = 0; row < GRID_SIZE; row++) {
+    const weight = applyRamp(DEPTH.hangingYRamp, getViewY(row));
+    const maxSkew = getViewY(row) > 0 ? Infinity : 0;
+    for (let column = 0; column < GRID_SIZE; column++, cell++) {
+      const headDepth = DEPTH.outline + Math.min(maxSkew, slope * getViewX(column));
+      depths[cell] = lerp(
+        headDepth,
+        Math.max(DEPTH.outline, body.depths[cell] + DEPTH.torsoClearance),
+        weight,
+      );
+    }
+  }
+  return blurField(depths, DEPTH.outlineBlurRadius, 2);
+}
+
+/** Returns the depth of the skin along the cover's edge, interpolated over a coarse grid. */
+function interpolateEdgeDepths({ body, regions }: HairContext): Float32Array {
+  const sums = new Float32Array(ANCHOR_GRID_SIZE ** 2);
+  const counts = new Float32Array(sums.length);
+  for (let cell = 0; cell < body.depths.length; cell++) {
+    if (Math.min(regions.coverDistances[cell], regions.exposedDistances[cell]) < -DEPTH.edgeWidth)
+      continue;
+    const row = Math.floor(cell / GRID_SIZE / CELLS_PER_ANCHOR);
+    const anchor = row * ANCHOR_GRID_SIZE + Math.floor((cell % GRID_SIZE) / CELLS_PER_ANCHOR);
+    sums[anchor] += Math.max(body.depths[cell], DEPTH.outline);
+    counts[anchor]++;
+  }
+  const means = sums.map((sum, anchor) => sum / Math.max(1, counts[anchor]));
+  return blurField(inpaintFields([means], counts.map(Math.sign))[0], 1);
+}
+
+/** Returns the greatest depth of the cover. It rises from exposed skin, and recedes behind it. */
+export function computeFrontDepths(context: HairContext): Float32Array {
+  const { body, regions, coveredEars, project } = context;
+  const edgeDepths = interpolateEdgeDepths(context);
+  const { ear } = DEPTH;
+  const earDepths = [-1, 1].map((side, index) =>
+    coveredEars[index] ? Infinity : project(side * ear.x, ear.y, ear.z).depth,
+  );
+  const depths = new Float32Array(GRID_SIZE ** 2);
+  for (let row = 0, cell = 0; row < GRID_SIZE; row++) {
+    // Hair passes behind an exposed ear, and comes forwards above and below it.
+    const earOffset = getViewY(row) - ear.y;
+    const advance = (earOffset > 0 ? ear.upperAdvance : ear.lowerAdvance) * earOffset ** 2;
+    const anchorRow = (row + 0.5) / CELLS_PER_ANCHOR - 0.5;
+    for (let column = 0; column < GRID_SIZE; column++, cell++) {
+      const distance = -regions.exposedDistances[cell];
+      const skinDepth = Math.max(body.depths[cell], DEPTH.outline);
+      if (distance < 0) {
+        depths[cell] = Math.max(DEPTH.hidden, skinDepth + DEPTH.recessSlope * distance);
+        continue;
+      }
+      const anchorColumn = (column + 0.5) / CELLS_PER_ANCHOR - 0.5;
+      const edgeDepth = sampleField(edgeDepths, ANCHOR_GRID_SIZE, anchorColumn, anchorRow);
+      const earLimit = earDepths[Number(column >= GRID_SIZE / 2)] + advance;
+      const rise = (DEPTH.maxRise * distance) / (distance + DEPTH.halfRiseDistance);
+      depths[cell] = Math.max(Math.min(edgeDepth, earLimit), skinDepth) + rise;
+    }
+  }
+  return blurField(depths, 1);
+}
+
+/** Returns the factors that turn a difference from the height field `depths` into a distance. */
+export function computeSlopeFactors(depths: Float32Array): Float32Array {
+  const factors = new Float32Array(depths.length).fill(1);
+  const scale = CELLS_PER_UNIT / 2;
+  for (let cell = GRID_SIZE; cell < depths.length - GRID_SIZE; cell++) {
+    const slopeX = (depths[cell + 1] - depths[cell - 1]) * scale;
+    const slopeY = (depths[cell + GRID_SIZE] - depths[cell - GRID_SIZE]) * scale;
+    factors[cell] = 1 / Math.sqrt(1 + slopeX * slopeX + slopeY * slopeY);
+  }
+  return blurField(factors, 2);
+}
