@@ -46,9 +46,9 @@ const ARM_CREASE = { x: 1.68, halfWidth: 0.2, depth: 0.16, startY: -2.4, fullY: 
 /** The rows of a collar, from its lining over its edge to its foot, as shares of its measures. */
 const COLLAR_ROWS = [
   { height: 0.5, thickness: 0, offset: -0.04 },
-  { height: 1, thickness: 0.55, offset: -0.008 },
-  { height: 0.88, thickness: 0.9, offset: 0.002 },
-  { height: 0.45, thickness: 1.05, offset: 0.004 },
+  { height: 1, thickness: 0.65, offset: -0.008 },
+  { height: 0.88, thickness: 1, offset: 0.002 },
+  { height: 0.45, thickness: 1.15, offset: 0.004 },
   { height: 0, thickness: 1.1, offset: 0.008 },
 ];
 
@@ -101,7 +101,7 @@ export interface TorsoShape {
   lift: number;
   /** Added to the height of the arms alone, which squares the shoulders. */
   armLift: number;
-  /** Heights above the neck's base, at equal steps from the throat to the side of the neck. */
+  /** Heights above the neck's base, at equal steps from its right side over the throat to its left. */
   collarHeights: number[];
   /** Distance of a raised collar from the neck. */
   collarThickness: number;
@@ -154,10 +154,7 @@ export function computeNeckBaseY(lift: number, cosine: number): number {
 }
 
 export function getCollarHeight({ collarHeights }: TorsoShape, azimuth: number): number {
-  return sampleProfile(
-    collarHeights,
-    (Math.abs(azimuth) / (Math.PI / 2)) * (collarHeights.length - 1),
-  );
+  return sampleProfile(collarHeights, (0.5 + azimuth / Math.PI) * (collarHeights.length - 1));
 }
 
 function getCollarThickness(shape: TorsoShape, azimuth: number): number {

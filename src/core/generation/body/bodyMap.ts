@@ -25,6 +25,7 @@ export interface BodyMap {
   crewNeck: Float32Array;
   /** The height at which the shoulders meet the neck. */
   shoulderY: number;
+  hasCollar: boolean;
 }
 
 export const getMapX = (column: number): number => left + column * cellSize;
@@ -121,6 +122,7 @@ export function createBodyMap(parsed: ParsedPhoto, body: FittedBody): BodyMap {
     cloth: selectKnown(cloth),
     skin: selectKnown(skin),
     crewNeck,
+    hasCollar: Math.max(...body.shape.collarHeights) > CLOTHES.raisedCollarRange[1],
     shoulderY: computeNeckBaseY(body.photoShape.lift, 0),
   };
 }

@@ -48,7 +48,7 @@ export const BODY_FIT = {
     hemHeight: 0.05,
     /** An open collar is at most this much higher at the sides, and this thick per unit of height. */
     maxRise: 0.2,
-    thicknessRatio: 0.55,
+    thicknessRatio: 0.75,
     /** No collar rises above the earlobes. */
     maxY: -0.66,
     /** The side of a collar is searched this far outside the neck. */
@@ -90,8 +90,8 @@ export const CLOTHES = {
   innerHalfWidth: 0.75,
   /** Weight of other cloth against the main fabric in the colour that is continued. */
   secondFabricWeight: 0.3,
-  /** Cloth down to this far below the shoulders is collar, not shirt front. */
-  collarDrop: 0.4,
+  /** Cloth within `radius` cells of the crew neck is a collar, whose colour goes round the neck. */
+  collarZone: { radius: 2, shareRamp: [0.05, 0.35], minArea: 0.015 },
   skinLikeShade: 0.78,
   /** The photo fades out over `radius` cells, at these distances from the neck. */
   edgeFade: { radius: 5, shareRamp: [0.5, 0.95], sideRamp: [0.8, 1.3], heightRamp: [-1.9, -2.6] },
@@ -102,7 +102,7 @@ export const CLOTHES = {
   /** The neck takes the torso's colours between these heights above its base. */
   neckBlendRange: [0.34, 0.05],
   /** Heights over which a neckline becomes a raised collar. */
-  raisedCollarRange: [0, 0.05],
+  raisedCollarRange: [0.01, 0.07],
   /** Brightness of unseen neck skin relative to the face. */
   neckShade: 0.84,
   /** Relative darkening of continued fabric. */

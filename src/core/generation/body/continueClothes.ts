@@ -1,5 +1,5 @@
 import type { Rgb } from '../../../types/model';
-import { lerp, smoothstep } from '../../math';
+import { applyRamp, lerp, smoothstep } from '../../math';
 import { blurField } from '../../raster/blur';
 import { createField, extendFields } from '../../raster/field';
 import { computeTrimmedMean } from '../../raster/image';
@@ -37,14 +37,8 @@ function measureColorDistance(first: Rgb, second: Rgb): number {
   );
 }
 
-/** Returns the most common colour of the cloth, preferring the shoulders to a shirt between them. */
-function findMainColor(colors: Float32Array[], cloth: Float32Array): Rgb {
-  const cells = [...cloth.keys()].filter((cell) => cloth[cell] > 0.5);
-  if (cells.length === 0) return CLOTHES.tShirtColor;
-  const outerCells = cells.filter(
-    (cell) => Math.abs(getMapX(cell % size)) > CLOTHES.innerHalfWidth,
-  );
-  const candidates = outerCells.length * cellSize ** 2 > CLOTHES.minClothArea ? outerCells : cells;
+/** Returns the most common colour among the non-empty `candidates`, which are cells. */
+function findCommonColor(colors: Float32Array[], candidates: number[]): Rgb {
   const stride = Math.ceil(candidates.length / CLOTHES.colorSampleCount);
   const samples = candidates
     .filter((_, index) => index % stride === 0)
@@ -55,6 +49,36 @@ function findMainColor(colors: Float32Array[], cloth: Float32Array): Rgb {
     )
     .reduce((largest, members) => (members.length > largest.length ? members : largest));
   return computeTrimmedMean(cluster, 0.3, 0.9);
+}
+
+/** Returns the colour of the main fabric, preferring the shoulders to a shirt between them. */
+function findMainColor(colors: Float32Array[], clothCells: number[]): Rgb {
+  if (clothCells.length === 0) return CLOTHES.tShirtColor;
+  const outerCells = clothCells.filter(
+    (cell) => Math.abs(getMapX(cell % size)) > CLOTHES.innerHalfWidth,
+  );
+  return findCommonColor(
+    colors,
+    outerCells.length * cellSize ** 2 > CLOTHES.minClothArea ? outerCells : clothCells,
+  );
+}
+
+/** Gives `fabricColors` around the neck the colour of the collar, if the photo shows one. */
+function continueCollar(
+  { crewNeck }: BodyMap,
+  colors: Float32Array[],
+  clothCells: number[],
+  fabricColors: Float32Array[],
+): void {
+  const { radius, shareRamp, minArea } = CLOTHES.collarZone;
+  const zone = blurField(crewNeck, radius, 2).map((share) => applyRamp(shareRamp, share));
+  const cells = clothCells.filter((cell) => zone[cell] > 0.9);
+  if (cells.length * cellSize ** 2 < minArea) return;
+  findCommonColor(colors, cells).forEach((value, index) => {
+    const channel = fabricColors[index];
+    for (let cell = 0; cell < zone.length; cell++)
+      channel[cell] = lerp(channel[cell], value, zone[cell]);
+  });
 }
 
 /** Returns `colors`, blurred by `radius`, where `weights` is 1, blending into `farColor` away from there. */
@@ -77,7 +101,8 @@ export function continueClothes(map: BodyMap, skinColor: Rgb): ContinuedClothes 
   const { colors, cloth, skin } = map;
   const { fabricTolerance, patternRadius } = CLOTHES;
   const localColors = extendFields(colors, cloth, patternRadius / 2);
-  const mainColor = findMainColor(localColors, cloth);
+  const clothCells = [...cloth.keys()].filter((cell) => cloth[cell] > 0.5);
+  const mainColor = findMainColor(localColors, clothCells);
   const matchMainColor = (source: Float32Array[], cell: number): number =>
     smoothstep(
       fabricTolerance,
@@ -97,8 +122,7 @@ export function continueClothes(map: BodyMap, skinColor: Rgb): ContinuedClothes 
   // Sleeves and collars of another colour continue in it; a shirt front does not spread.
   const colorWeights = createField(size, (cell, column, row) => {
     const isShirtFront =
-      Math.abs(getMapX(column)) < CLOTHES.innerHalfWidth &&
-      getMapY(row) < map.shoulderY - CLOTHES.collarDrop;
+      Math.abs(getMapX(column)) < CLOTHES.innerHalfWidth && getMapY(row) < map.shoulderY;
     return Math.max(fabric[cell], isShirtFront ? 0 : CLOTHES.secondFabricWeight * cloth[cell]);
   });
   // A garment in the colour of the skin would look like bare skin where it has no detail.
@@ -110,6 +134,7 @@ export function continueClothes(map: BodyMap, skinColor: Rgb): ContinuedClothes 
     patternRadius,
     scaleColor(mainColor, gain),
   );
+  continueCollar(map, localColors, clothCells, fabricColors);
   return {
     fabric,
     fabricColors,

@@ -50,13 +50,16 @@ function findCut(region: Float32Array, lastRows: Int32Array): Cut | null {
 }
 
 /** Returns 1 on skin. Unknown cells follow the known ones beside them, and a crew neck elsewhere. */
-function extendNeckline({ skin, cloth, crewNeck }: BodyMap, lastRows: Int32Array): Float32Array {
+function extendNeckline(
+  { skin, cloth, crewNeck, hasCollar }: BodyMap,
+  lastRows: Int32Array,
+): Float32Array {
   const { voteRadius, crewNeckWeight, roundingRatio } = OPENING;
   const cellVotes = createField(size, (cell) => skin[cell] - cloth[cell]);
   const votes = blurField(cellVotes, voteRadius, 2);
   const nearVotes = blurField(cellVotes, 1, 2);
   const cut = findCut(skin, lastRows);
-  const clothAbove = new Float32Array(size);
+  const clothAbove = new Float32Array(size).fill(Number(hasCollar));
   return createField(size, (cell, column, row) => {
     clothAbove[column] = Math.max(clothAbove[column], cloth[cell]);
     const vote = clamp(

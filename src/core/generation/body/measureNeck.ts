@@ -85,56 +85,65 @@ export function measureBodyYaw(
   return Math.asin(clamp(moment / totalWeight / necklineDepth, -maxYawSine, maxYawSine));
 }
 
-/** Measures how far cloth rises around the neck, and how far it stands off at the sides. */
-export function measureCollar(
-  camera: PhotoCamera,
-  shape: TorsoShape,
-  { clothes, faceSkin }: PortraitMasks,
-): Pick<TorsoShape, 'collarHeights' | 'collarThickness'> {
-  const sampleCloth = (azimuth: number, height: number, distance: number): number => {
-    const { x, y } = projectToBodyView(camera, computeNeckPoint(shape, azimuth, height, distance));
-    return sampleViewMask(camera, clothes, x, y);
-  };
+type Collar = Pick<TorsoShape, 'collarHeights' | 'collarThickness'>;
+
+/** Returns true if the chin or a beard reaches the clothes, and so hides the collar. */
+function isThroatHidden(camera: PhotoCamera, { clothes, faceSkin }: PortraitMasks): boolean {
   const chinY =
     COLLAR.maxY -
     measureRun(
       (drop) => sampleViewMask(camera, faceSkin, 0, COLLAR.maxY - drop),
       BODY_FIT.maxNecklineDrop,
     );
-  const isNeckHidden = sampleViewMask(camera, clothes, 0, chinY - 2 * scanStep) > 0.5;
-  const uprightLift = Math.min(shape.lift, BODY_FIT.postureLimits.lift[1]);
-  const heights = Array.from({ length: COLLAR.sampleCount }, (_, index) => {
-    const azimuth = (index / (COLLAR.sampleCount - 1)) * (Math.PI / 2);
-    const limit = Math.min(
-      COLLAR.maxHeight,
-      COLLAR.maxY - computeNeckBaseY(uprightLift, Math.cos(azimuth)),
+  return sampleViewMask(camera, clothes, 0, chinY - 2 * scanStep) > 0.5;
+}
+
+/** Measures how far cloth rises around the neck, and how far it stands off at the sides. */
+export function measureCollar(
+  camera: PhotoCamera,
+  shape: TorsoShape,
+  masks: PortraitMasks,
+): Collar {
+  const sampleAt = (mask: Float32Array, azimuth: number, height: number, distance = 0): number => {
+    const offset = distance + COLLAR.sideOffset * Math.sin(azimuth) ** 2;
+    const { x, y } = projectToBodyView(
+      camera,
+      computeNeckPoint(shape, azimuth, height - COLLAR.hemHeight, offset),
     );
-    const distance = COLLAR.sideOffset * Math.sin(azimuth) ** 2;
-    // The face or hair can hide one side, and nothing makes a collar look higher than it is.
-    return Math.max(
-      isNeckHidden ? COLLAR.hiddenHeight : 0,
-      ...[-azimuth, azimuth].map((angle) =>
-        measureRun((height) => sampleCloth(angle, height - COLLAR.hemHeight, distance), limit),
-      ),
+    return sampleViewMask(camera, mask, x, y);
+  };
+  const uprightLift = Math.min(shape.lift, BODY_FIT.postureLimits.lift[1]);
+  const measureHeight = (azimuth: number): number =>
+    measureRun(
+      (height) => sampleAt(masks.clothes, azimuth, height),
+      Math.min(COLLAR.maxHeight, COLLAR.maxY - computeNeckBaseY(uprightLift, Math.cos(azimuth))),
+    );
+  const hiddenHeight = isThroatHidden(camera, masks) ? COLLAR.hiddenHeight : 0;
+  // Each half runs from the throat to one side.
+  const [right, left] = [-1, 1].map((side) => {
+    const heights = Array.from({ length: COLLAR.sampleCount }, (_, index) => {
+      const azimuth = (side * index * Math.PI) / (2 * (COLLAR.sampleCount - 1));
+      if (sampleAt(masks.bodySkin, azimuth, 0) > 0.5) return 0;
+      // Where the face or hair hides the collar, it is like the other half.
+      return measureHeight(azimuth) || Math.max(hiddenHeight, measureHeight(-azimuth));
+    });
+    // No collar is lower at the side of the neck than nearer the throat.
+    return heights.map((_, index) =>
+      Math.min(Math.max(...heights.slice(0, index + 1)), heights[1] + COLLAR.maxRise),
     );
   });
+  const collarHeights = smoothProfile([...right.slice(1).reverse(), ...left], 1);
+  const height = Math.max(...collarHeights);
+  const { min, max } = COLLAR.thickness;
   const thicknesses = [-Math.PI / 2, Math.PI / 2].map((azimuth) =>
     measureRun(
       (distance) =>
-        sampleCloth(
-          azimuth,
-          COLLAR.thicknessHeightShare * heights.at(-1)!,
-          COLLAR.sideOffset + distance,
-        ),
-      COLLAR.thickness.max,
+        sampleAt(masks.clothes, azimuth, COLLAR.thicknessHeightShare * height, distance),
+      max,
     ),
   );
-  // No collar is lower at the side of the neck than nearer the throat.
-  const risingHeights = heights.map((_, index) =>
-    Math.min(Math.max(...heights.slice(0, index + 1)), heights[1] + COLLAR.maxRise),
-  );
-  const collarHeights = smoothProfile(risingHeights, 1);
-  const { min, max } = COLLAR.thickness;
-  const maxThickness = Math.min(max, COLLAR.thicknessRatio * Math.max(...collarHeights));
-  return { collarHeights, collarThickness: Math.min(min + computeMean(thicknesses), maxThickness) };
+  return {
+    collarHeights,
+    collarThickness: Math.min(min + computeMean(thicknesses), max, COLLAR.thicknessRatio * height),
+  };
 }

@@ -1,9 +1,10 @@
 import type { Point } from '../../../types/layout';
-import { computeCentroid } from '../../layout/geometry';
+import { computeBounds, computeCentroid } from '../../layout/geometry';
 import { applyRamp } from '../../math';
 import { blurField } from '../../raster/blur';
 import { createField, fillPolygons, inpaintFields, sampleField } from '../../raster/field';
 import { sampleImage, type RgbaImage } from '../../raster/image';
+import { mapPhotoToView, mapViewToPhoto, type PhotoCamera } from '../camera/photoCamera';
 import { samplePhotoOutline } from '../light/faceColors';
 import { sampleMask, type ParsedPhoto } from '../parsing/parsedPhoto';
 import type { FaceShape } from '../shape/faceShape';
@@ -15,6 +16,18 @@ const { size, maskRamp } = EYEWEAR.removal;
 export interface RimOutlines {
   outer: Point[][];
   inner: Point[][];
+}
+
+/** Returns the strip across the head at the height of `rimPoints`. A hat or a mask lies outside it. */
+function outlineBand(camera: PhotoCamera, rimPoints: Point[]): Point[] {
+  const { minY, maxY } = computeBounds(rimPoints.map((point) => mapPhotoToView(camera, point)));
+  const { side } = EYEWEAR.removal;
+  return [
+    { x: -side, y: minY },
+    { x: side, y: minY },
+    { x: side, y: maxY },
+    { x: -side, y: maxY },
+  ].map((point) => mapViewToPhoto(camera, point));
 }
 
 /** Returns a copy of the photo in which the skin beside the frame replaces it. */
@@ -29,14 +42,19 @@ export function removeFrame(
   const [left, top] = [center.x - (cellSize * size) / 2, center.y - (cellSize * size) / 2];
   const eyeOutlines = [samplePhotoOutline(shape, 'eyeL'), samplePhotoOutline(shape, 'eyeR')];
   const browOutlines = [samplePhotoOutline(shape, 'browL'), samplePhotoOutline(shape, 'browR')];
-  const [outer, inner, eyes, brows] = [rims.outer, rims.inner, eyeOutlines, browOutlines].map(
-    (polygons) =>
-      fillPolygons(
-        size,
-        polygons.map((points) =>
-          points.map(({ x, y }) => ({ x: (x - left) / cellSize, y: (y - top) / cellSize })),
-        ),
+  const [outer, inner, eyes, brows, band] = [
+    rims.outer,
+    rims.inner,
+    eyeOutlines,
+    browOutlines,
+    [outlineBand(shape.camera, rims.outer.flat())],
+  ].map((polygons) =>
+    fillPolygons(
+      size,
+      polygons.map((points) =>
+        points.map(({ x, y }) => ({ x: (x - left) / cellSize, y: (y - top) / cellSize })),
       ),
+    ),
   );
   const [accessory, faceSkin] = [masks.accessory, masks.faceSkin].map((mask) =>
     createField(size, (_, column, row) =>
@@ -47,7 +65,7 @@ export function removeFrame(
     size,
     (cell) =>
       (1 - inner[cell]) *
-      Math.max(outer[cell], (1 - brows[cell]) * applyRamp(maskRamp, accessory[cell])),
+      Math.max(outer[cell], band[cell] * (1 - brows[cell]) * applyRamp(maskRamp, accessory[cell])),
   );
   const blurredFrame = blurField(frame, 1);
   const opacities = createField(
