@@ -49,3 +49,10 @@ export function projectMesh(
   }
   return { viewPoints, photoPoints, depths, facings };
 }
+
+/** Returns XYZ `vectors` reflected in the plane X = 0. */
+export function mirrorVectors(vectors: Float32Array): Float32Array {
+  const mirrored = vectors.slice();
+  for (let offset = 0; offset < mirrored.length; offset += 3) mirrored[offset] *= -1;
+  return mirrored;
+}

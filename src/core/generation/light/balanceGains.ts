@@ -3,7 +3,7 @@ import { HEAD_PART, type HeadAsset } from '../../mesh/headAsset';
 import { blurField } from '../../raster/blur';
 import { extendFields } from '../../raster/field';
 import { computeLuma, NOISE_LUMA } from '../../raster/image';
-import { projectMesh } from '../camera/projectMesh';
+import { mirrorVectors, projectMesh } from '../camera/projectMesh';
 import { mapCropToFrame, sampleMask, type ParsedPhoto } from '../parsing/parsedPhoto';
 import type { FaceShape } from '../shape/faceShape';
 import type { FittedHead } from '../shape/fitShape';
@@ -30,9 +30,7 @@ export function estimateBalanceGains(
     maxStrength,
     gainRange,
   } = LIGHT.balance;
-  const [positions, normals] = [head.positions, head.normals].map((values) =>
-    values.map((value, offset) => (offset % 3 === 0 ? -value : value)),
-  );
+  const [positions, normals] = [head.positions, head.normals].map(mirrorVectors);
   const sides = [head, projectMesh(camera, positions, normals)];
   // The colours of each cell, then those of its mirror image.
   const [weights, ...colors] = Array.from({ length: 7 }, () => new Float32Array(gridSize ** 2));

@@ -1,6 +1,7 @@
 import { applyRamp, clamp } from '../../math';
 import { HEAD_PART, listVertices, type HeadAsset } from '../../mesh/headAsset';
 import { smoothProfile } from '../../raster/profile';
+import { mirrorVectors, projectMesh } from '../camera/projectMesh';
 import type { PortraitMasks } from '../parsing/parsedPhoto';
 import type { FaceShape } from './faceShape';
 import { SHAPE } from './shapeParameters';
@@ -10,7 +11,6 @@ import {
   measureHullRadii,
   sampleFan,
   sampleMaskInView,
-  symmetrizeFan,
   traceMask,
 } from './silhouetteRays';
 
@@ -27,10 +27,14 @@ export function fitSkull(
   { camera, symmetry }: FaceShape,
   masks: PortraitMasks,
 ): void {
-  const { fixedRadius, offsetRange, minHairThickness, heightRamp } = SHAPE.skull;
+  const { fixedRadius, offsetRange, minHairThickness, heightRamp, earRayCount, smoothingRadius } =
+    SHAPE.skull;
   const vertices = listVertices(
     asset,
-    (vertex) => asset.parts[vertex] === HEAD_PART.skin && asset.earWeights[vertex] === 0,
+    (vertex) =>
+      asset.parts[vertex] === HEAD_PART.skin &&
+      asset.earWeights[vertex] === 0 &&
+      asset.neckWeights[vertex] === 0,
   );
   const radii = measureHullRadii(viewPoints, vertices, ORIGIN, 1);
   const rawOffsets = listRayDirections(1).map((direction, index) => {
@@ -41,18 +45,31 @@ export function fitSkull(
     const isCropped = sampleMaskInView(masks.valid, camera, outside) < 0.5;
     const maxRadius = isCropped ? Infinity : Math.max(skinEdge, outline - minHairThickness);
     const offset = clamp(radii[index], skinEdge, maxRadius) - radii[index];
-    return clamp(offset, ...offsetRange) * applyRamp(heightRamp, direction.y);
+    return clamp(offset, ...offsetRange);
   });
-  const offsets = smoothProfile(smoothProfile(symmetrizeFan(rawOffsets, symmetry), 4), 3);
+  const upperOffsets = rawOffsets.map(
+    (_, index) => rawOffsets[clamp(index, earRayCount, SHAPE.rays.count - earRayCount)],
+  );
+  const offsets = smoothProfile(smoothProfile(upperOffsets, smoothingRadius), smoothingRadius);
+  // A turned head shows its silhouette on one side of the forehead and on the other of the occiput.
+  const sides = [positions, mirrorVectors(positions)].map(
+    (side) => projectMesh(camera, side, asset.normals).viewPoints,
+  );
   for (const vertex of vertices) {
-    const [x, y] = [positions[vertex * 3], positions[vertex * 3 + 1]];
-    const radius = Math.sqrt(x * x + y * y);
-    if (y <= 0 || radius <= fixedRadius) continue;
-    const ratio = (radius - fixedRadius) / (Math.max(radius, sampleFan(radii, x, y)) - fixedRadius);
-    const scale = 1 + (sampleFan(offsets, x, y) * ratio * ratio) / radius;
-    positions[vertex * 3] *= scale;
-    positions[vertex * 3 + 1] *= scale;
-    // The back of the crown follows, so that the skull stays round in profile.
-    if (positions[vertex * 3 + 2] < 0) positions[vertex * 3 + 2] *= scale;
+    if (positions[vertex * 3 + 1] <= 0) continue;
+    let [offsetSum, weightSum, maxWeight] = [0, Number.EPSILON, 0];
+    for (let side = 0; side < 2; side++) {
+      const [x, y] = [sides[side][vertex * 2], Math.max(0, sides[side][vertex * 2 + 1])];
+      const ratio =
+        (Math.sqrt(x * x + y * y) - fixedRadius) / (sampleFan(radii, x, y) - fixedRadius);
+      const weight = clamp(ratio, 0, 1) ** 2 * (side === 0 ? 1 : symmetry);
+      offsetSum += weight * sampleFan(offsets, x, y);
+      weightSum += weight;
+      maxWeight = Math.max(maxWeight, weight);
+    }
+    const [x, y, z] = [positions[vertex * 3], positions[vertex * 3 + 1], positions[vertex * 3 + 2]];
+    const offset = (offsetSum / weightSum) * maxWeight * applyRamp(heightRamp, y);
+    const scale = 1 + offset / Math.sqrt(x * x + y * y + z * z);
+    for (let axis = 0; axis < 3; axis++) positions[vertex * 3 + axis] *= scale;
   }
 }

@@ -58,8 +58,11 @@ export const SHAPE = {
     fixedRadius: 0.45,
     offsetRange: [-0.2, 0.12],
     minHairThickness: 0.03,
-    /** Over a ray's Y direction: the contour decides the width beside the eyes. */
-    heightRamp: [0.1, 0.75],
+    /** In rays. The lowest ones on each side meet the ear. */
+    earRayCount: 5,
+    smoothingRadius: 6,
+    /** Over Y: the outlines decide the shape up to the brows. */
+    heightRamp: [0, 0.85],
   },
 
   ears: {

@@ -6,7 +6,7 @@ import { createField, extendFields } from '../../raster/field';
 import { NOISE_LUMA } from '../../raster/image';
 import type { FittedPortrait } from '../fittedPortrait';
 import type { SkinFill } from './skinFill';
-import { sampleAtVertex, SKIN_GRID_SIZE, type SkinGrid } from './skinGrid';
+import { getMirrorCell, sampleAtVertex, SKIN_GRID_SIZE, type SkinGrid } from './skinGrid';
 import { SKIN } from './skinParameters';
 import type { SkinSamples } from './skinSamples';
 
@@ -42,9 +42,12 @@ export function computeSkinShades(
 ): Uint8Array {
   const { typicalShade, normalRamp, maxRestoredGain, torsoRamp, earFolds } = SKIN.edgeLight;
   const { shadowWeights, hairlineWeights } = samples;
-  // The hair's own pixels darken the skin under its thin edge.
-  const plainWeights = createField(SKIN_GRID_SIZE, (cell) =>
-    Math.max(samples.plainWeights[cell], hairlineWeights[cell]),
+  // The hair's own pixels darken the skin under its thin edge. A turned head's far side gives no light.
+  const plainWeights = createField(
+    SKIN_GRID_SIZE,
+    (cell) =>
+      Math.max(samples.plainWeights[cell], hairlineWeights[cell]) *
+      (1 - applyRamp(SKIN.facing.mirrorRamp, grid.facing[getMirrorCell(cell)] - grid.facing[cell])),
   );
   const edgeLight = measureEdgeLight(grid, { ...samples, plainWeights }, fill);
   const shades = new Uint8Array(asset.parts.length * 4).fill(NEUTRAL_SKIN_SHADE);

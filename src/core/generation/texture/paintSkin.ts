@@ -23,12 +23,18 @@ function createAttributes(portrait: FittedPortrait): Float32Array {
     start < attributes.length;
     vertex++, start += SKIN_ATTRIBUTE.count
   ) {
+    const isBehind =
+      head.facings[vertex] < 0 &&
+      head.positions[vertex * 3 + 2] < 0 &&
+      asset.earWeights[vertex] === 0;
     const azimuth = Math.atan2(
       Math.abs(head.positions[vertex * 3]),
       head.positions[vertex * 3 + 2],
     );
     attributes[start + SKIN_ATTRIBUTE.photoX] = head.photoPoints[vertex * 2];
-    attributes[start + SKIN_ATTRIBUTE.exposure] = 1 - asset.eyelidWeights[vertex] / 255;
+    attributes[start + SKIN_ATTRIBUTE.exposure] = isBehind
+      ? 0
+      : 1 - asset.eyelidWeights[vertex] / 255;
     attributes[start + SKIN_ATTRIBUTE.photoY] = head.photoPoints[vertex * 2 + 1];
     attributes[start + SKIN_ATTRIBUTE.shade] = computeShade(portrait, vertex);
     attributes[start + SKIN_ATTRIBUTE.tileColumn] =

@@ -85,7 +85,7 @@ function continueBeard(
 
 /** Continues the photographed skin and beard over the whole head. */
 export function computeSkinFill(
-  { colors: { skin: cheekColor }, head }: FittedPortrait,
+  { colors: { skin: cheekColor } }: FittedPortrait,
   grid: SkinGrid,
   samples: SkinSamples,
 ): SkinFill {
@@ -102,9 +102,10 @@ export function computeSkinFill(
       cheekColor,
     );
   const skin = continueKind((beardWeight) => Math.max(0, 1 - 2 * beardWeight));
-  const hasBeard = head.beardWeight > 0;
+  const maxBeardWeight = samples.beardWeights.reduce((max, weight) => Math.max(max, weight));
+  const hasBeard = maxBeardWeight > FILL.beardEdgeRamp[0];
   const beard = hasBeard
-    ? continueKind((beardWeight) => (beardWeight / head.beardWeight) ** 2)
+    ? continueKind((beardWeight) => (beardWeight / maxBeardWeight) ** 2)
     : skin;
   const beardWeights = hasBeard ? continueBeard(samples, grid) : samples.beardWeights;
   const hue = cheekColor.map((value) => Math.log((value + 1) / (computeLuma(...cheekColor) + 1)));
@@ -126,12 +127,18 @@ export function computeSkinFill(
       );
     }),
   );
-  const contrasts = createField(SKIN_GRID_SIZE, (cell) =>
-    lerp(
-      clamp(skin[3][cell], FILL.skinContrastRange[0], FILL.skinContrastRange[1]),
-      Math.min(beard[3][cell] * FILL.beardContrastGain, FILL.maxBeardContrast),
-      beardWeights[cell],
-    ),
-  );
+  const contrasts = createField(SKIN_GRID_SIZE, (cell) => {
+    const weight = beardWeights[cell];
+    const difference =
+      Math.abs(skin[1][cell] - beard[1][cell]) / (skin[1][cell] + beard[1][cell] + 1);
+    return (
+      lerp(
+        clamp(skin[3][cell], FILL.skinContrastRange[0], FILL.skinContrastRange[1]),
+        Math.min(beard[3][cell] * FILL.beardContrastGain, FILL.maxBeardContrast),
+        weight,
+      ) +
+      4 * weight * (1 - weight) * difference * FILL.beardEdgeContrast
+    );
+  });
   return { colors, contrasts, beardWeights };
 }

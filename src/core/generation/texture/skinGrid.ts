@@ -24,6 +24,7 @@ const FIELD_NAMES = [
   'ear',
   'earSurround',
   'beardZone',
+  'forehead',
   'shade',
 ] as const;
 
@@ -105,10 +106,14 @@ function describeVertex(
       getEllipseWeight((y - earSurround.y) / earSurround.radiusY, z / earSurround.radiusZ) *
       applyRamp(earSurround.sideRamp, x),
     beardZone:
-      applyRamp(beardZone.topRamp, y) *
+      applyRamp(
+        beardZone.topRamp,
+        y - beardZone.sideburnRise * applyRamp(beardZone.sideburnRamp, z),
+      ) *
       applyRamp(beardZone.backRamp, z + beardZone.backSlope * Math.max(0, beardZone.lobeY - y)) *
       applyRamp(beardZone.throatRamp, asset.torsoWeights[vertex] / 255) *
       (1 - asset.earWeights[vertex] / 255),
+    forehead: applyRamp(SKIN.foreheadRamp, y),
     shade: computeShade(portrait, vertex),
   };
 }

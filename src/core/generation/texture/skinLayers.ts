@@ -9,7 +9,7 @@ import type { PhotoWeights } from './photoWeights';
 import type { SkinFill } from './skinFill';
 import { getMirrorCell, SKIN_GRID_SIZE, TEXELS_PER_CELL } from './skinGrid';
 
-/** Offsets within the attributes of one vertex. `exposure` is 0 in the fold of an open eyelid. */
+/** Offsets within the attributes of one vertex. `exposure` is 0 in an eyelid's fold and behind the head. */
 export const SKIN_ATTRIBUTE = {
   photoX: 0,
   photoY: 1,
@@ -42,11 +42,18 @@ export function createProjectionLayer(
   // Fixed point, in 1/256 of a pixel.
   const scale = size * 256;
   return (start, end, values, steps) => {
+    const x = values[photoX] * scale - 128;
+    const stepX = steps[photoX] * scale;
+    const y = values[photoY] * scale - 128;
+    const stepY = steps[photoY] * scale;
+    const alpha = 1.5 + 254 * values[exposure];
+    const alphaStep = 254 * steps[exposure];
+    const isExposed = values[exposure] > 0 || alphaStep !== 0;
     for (let texel = start, step = 0; texel < end; texel++, step++) {
-      const x = (values[photoX] + steps[photoX] * step) * scale - 128;
-      const y = (values[photoY] + steps[photoY] * step) * scale - 128;
-      const alpha = 1.5 + 254 * (values[exposure] + steps[exposure] * step);
-      photoPixels[texel] = (samplePixels(source, size, x | 0, y | 0) & 0xffffff) | (alpha << 24);
+      const pixel = isExposed
+        ? samplePixels(source, size, (x + stepX * step) | 0, (y + stepY * step) | 0)
+        : 0;
+      photoPixels[texel] = (pixel & 0xffffff) | ((alpha + alphaStep * step) << 24);
       shades[texel] = SHADE_SCALE * (values[shade] + steps[shade] * step);
       tileCells[texel] =
         ((values[tileRow] + steps[tileRow] * step) & TILE_MASK) * TILE_SIZE +
@@ -117,8 +124,9 @@ export function composeSkin(
     const ratioY = gridY % 1;
     // Each run of texels lies between the centres of two cells.
     for (let column = -1; column <= lastCell; column++) {
-      const start = rowStart + Math.max(0, (column + 0.5) * TEXELS_PER_CELL);
-      const end = rowStart + Math.min(ATLAS_SIZE, (column + 1.5) * TEXELS_PER_CELL);
+      const start = rowStart + Math.max(0, column * TEXELS_PER_CELL + TEXELS_PER_CELL / 2);
+      const end =
+        rowStart + Math.min(ATLAS_SIZE, (column + 1) * TEXELS_PER_CELL + TEXELS_PER_CELL / 2);
       if (photoPixels[start] === 0 && photoPixels[end - 1] === 0) continue;
       const left = (gridY | 0) * SKIN_GRID_SIZE + Math.max(0, column);
       const right = (gridY | 0) * SKIN_GRID_SIZE + Math.min(lastCell, column + 1);
@@ -128,10 +136,11 @@ export function composeSkin(
         steps[index] =
           field[right] + (field[right + SKIN_GRID_SIZE] - field[right]) * ratioY - values[index];
       }
-      for (let texel = start | 0; texel < end; texel++) {
+      const hasMirror = values[mirrorGain] > 0 || steps[mirrorGain] > 0;
+      const sideCount = hasMirror ? 2 : Number(values[ownGain] > 0 || steps[ownGain] > 0);
+      for (let texel = start; texel < end; texel++) {
         const ownPixel = photoPixels[texel];
         if (ownPixel === 0) continue;
-        const mirrorPixel = photoPixels[texel ^ (ATLAS_SIZE - 1)] || ownPixel;
         const ratio = (texel - start + 0.5) / TEXELS_PER_CELL;
         const exposure = (ownPixel >>> 24) / 255;
         const skinDetail = tiles.skin[tileCells[texel]];
@@ -143,14 +152,17 @@ export function composeSkin(
           (1 -
             exposure * (values[photoShare] + steps[photoShare] * ratio) +
             detail * (values[contrast] + steps[contrast] * ratio));
-        const computeChannel = (channel: number): number =>
-          exposure *
-            (((ownPixel >> (8 * channel)) & 255) *
-              (values[ownGain + channel] + steps[ownGain + channel] * ratio) +
-              ((mirrorPixel >> (8 * channel)) & 255) *
-                (values[mirrorGain + channel] + steps[mirrorGain + channel] * ratio)) +
-          fillWeight * (values[fill + channel] + steps[fill + channel] * ratio);
-        pixels[texel] = packPixel(computeChannel(0), computeChannel(1), computeChannel(2));
+        let red = fillWeight * (values[fill] + steps[fill] * ratio);
+        let green = fillWeight * (values[fill + 1] + steps[fill + 1] * ratio);
+        let blue = fillWeight * (values[fill + 2] + steps[fill + 2] * ratio);
+        for (let side = 0; side < sideCount; side++) {
+          const pixel = side === 0 ? ownPixel : photoPixels[texel ^ (ATLAS_SIZE - 1)] || ownPixel;
+          const gain = side === 0 ? ownGain : mirrorGain;
+          red += exposure * (pixel & 255) * (values[gain] + steps[gain] * ratio);
+          green += exposure * ((pixel >> 8) & 255) * (values[gain + 1] + steps[gain + 1] * ratio);
+          blue += exposure * ((pixel >> 16) & 255) * (values[gain + 2] + steps[gain + 2] * ratio);
+        }
+        pixels[texel] = packPixel(red, green, blue);
       }
     }
   }

@@ -11,9 +11,36 @@ import { isFaceSegmented } from '../shape/silhouetteRays';
 import { SKIN_GRID_SIZE, type SkinGrid } from './skinGrid';
 import { SKIN } from './skinParameters';
 
-/** Cells per side of the skin mask: those of the portrait's masks that lie in the crop. */
-const SIZE = MASK_SIZE / FRAME_SCALE;
-const MARGIN = (MASK_SIZE - SIZE) / 2;
+const { mask: MASK } = SKIN;
+
+/** Cells per side of the fields over the crop. Each is the mean of 2×2 cells of a portrait's mask. */
+const SIZE = MASK_SIZE / FRAME_SCALE / 2;
+const CROP_START = (MASK_SIZE / 2 - SIZE) * (MASK_SIZE + 1);
+
+/** Fields of the skin grid. */
+export interface SkinMask {
+  /** 1 where the photo shows the head's own surface. */
+  skin: Float32Array;
+  /** 1 where that surface is a face mask or a veil. */
+  covering: Float32Array;
+  /** 1 near anything else, whose colour can bleed in. */
+  edge: Float32Array;
+  /** Rises towards hair and accessories, whose strands and edges the segmentation misses. */
+  occluder: Float32Array;
+  /** 1 where hair or headwear can shade the skin. */
+  shadow: Float32Array;
+  /** 1 on the hair and on the skin beside it. */
+  hairline: Float32Array;
+  /** 1 where dark pixels can belong to an object before the mouth, such as a microphone. */
+  nearAccessory: Float32Array;
+}
+
+function cropMask(mask: Float32Array): Float32Array {
+  return createField(SIZE, (_, column, row) => {
+    const cell = CROP_START + 2 * (row * MASK_SIZE + column);
+    return (mask[cell] + mask[cell + 1] + mask[cell + MASK_SIZE] + mask[cell + MASK_SIZE + 1]) / 4;
+  });
+}
 
 function fillPhotoPolygon(polygon: Point[]): Float32Array {
   return fillPolygons(SIZE, [
@@ -21,132 +48,123 @@ function fillPhotoPolygon(polygon: Point[]): Float32Array {
   ]);
 }
 
-function getMaskCell(column: number, row: number): number {
-  return (row + MARGIN) * MASK_SIZE + column + MARGIN;
+/** Returns the part of `face` below the control `control`. */
+function selectBelow(
+  { camera, shape }: FittedPortrait,
+  face: Float32Array,
+  control: number,
+): Float32Array {
+  const row = mapViewToPhoto(camera, shape.viewPoints[control]).y * SIZE;
+  return face.slice().fill(0, 0, Math.max(0, Math.round(row)) * SIZE);
 }
 
 /** Returns 1 if a hand is at the face. Its pixels have the class of the neck's. */
-function detectHand({ parsed: { masks }, camera }: FittedPortrait, face: Float32Array): number {
-  const { minX, minY, areaRamp } = SKIN.mask.hand;
-  const innerFace = blurField(face, SKIN.mask.nearRadius);
+function detectHand(
+  { camera }: FittedPortrait,
+  bodySkin: Float32Array,
+  face: Float32Array,
+): number {
+  const { minX, minY, areaRamp } = MASK.hand;
+  const innerFace = blurField(face, MASK.nearRadius);
   let cellCount = 0;
   for (let cell = 0; cell < face.length; cell++) {
-    const [column, row] = [cell % SIZE, Math.floor(cell / SIZE)];
-    if (masks.bodySkin[getMaskCell(column, row)] < 0.5) continue;
-    const { x, y } = mapPhotoToView(camera, { x: column / SIZE, y: row / SIZE });
+    if (bodySkin[cell] < 0.5) continue;
+    const { x, y } = mapPhotoToView(camera, { x: (cell % SIZE) / SIZE, y: cell / SIZE ** 2 });
     if (innerFace[cell] > 0.99 || (y > minY && y < 0 && Math.abs(x) > minX)) cellCount++;
   }
   return applyRamp(areaRamp, cellCount / (SIZE * Math.hypot(camera.axisX.x, camera.axisX.y)) ** 2);
 }
 
-function selectSkin(
+/** Divides the crop into the head's surface and what lies before it. */
+function classifyCrop(
   portrait: FittedPortrait,
   face: Float32Array,
-  spectacles: Float32Array,
-): Float32Array {
-  const { camera, shape, head } = portrait;
-  const { faceSkin, bodySkin, hair, accessory, clothes } = portrait.parsed.masks;
-  const noseRow = mapViewToPhoto(camera, shape.viewPoints[CONTROL.noseBase]).y * SIZE;
+): Record<'skin' | 'covering' | 'hair' | 'occluders', Float32Array> {
+  const {
+    camera,
+    shape,
+    head,
+    parsed: { masks },
+  } = portrait;
+  if (!isFaceSegmented(masks, shape)) {
+    const empty = new Float32Array(face.length);
+    return { skin: face, covering: empty, hair: empty, occluders: empty };
+  }
+  const [faceSkin, bodySkin, hair, accessory, clothes] = [
+    masks.faceSkin,
+    masks.bodySkin,
+    masks.hair,
+    masks.accessory,
+    masks.clothes,
+  ].map(cropMask);
+  const spectacles = fillPhotoPolygon(
+    MASK.spectacleCorners.map(([x, y, z]) => projectToPhoto(camera, { x, y, z })),
+  );
+  const lowerFace = selectBelow(portrait, face, CONTROL.noseBase);
   let [lowerFaceArea, coveredArea] = [1, 0];
-  const lowerFace = createField(SIZE, (cell, column, row) => {
-    if (row < noseRow || face[cell] === 0) return 0;
-    lowerFaceArea++;
-    coveredArea += accessory[getMaskCell(column, row)] + clothes[getMaskCell(column, row)];
-    return 1;
-  });
-  const coveringWeight = applyRamp(SKIN.mask.faceCoveringRamp, coveredArea / lowerFaceArea);
-  const neckWeight = 1 - detectHand(portrait, face);
-  return createField(SIZE, (cell, column, row) => {
+  for (let cell = 0; cell < face.length; cell++) {
+    lowerFaceArea += lowerFace[cell];
+    coveredArea += lowerFace[cell] * (accessory[cell] + clothes[cell]);
+  }
+  const isCovered = coveredArea / lowerFaceArea > MASK.minCoveredRatio;
+  const covering = createField(SIZE, (cell) =>
+    isCovered ? face[cell] * (accessory[cell] + clothes[cell]) : 0,
+  );
+  const neckWeight = 1 - detectHand(portrait, bodySkin, face);
+  const skin = createField(SIZE, (cell, column, row) => {
     if (Math.min(column, row) === 0 || Math.max(column, row) === SIZE - 1) return 0;
-    const maskCell = getMaskCell(column, row);
+    const beard = hair[cell] * lowerFace[cell] * head.beardWeight;
     return (
-      faceSkin[maskCell] +
-      bodySkin[maskCell] * neckWeight +
-      hair[maskCell] * lowerFace[cell] * head.beardWeight +
-      clothes[maskCell] * face[cell] * coveringWeight +
-      accessory[maskCell] * Math.max(spectacles[cell], face[cell] * coveringWeight)
+      faceSkin[cell] +
+      bodySkin[cell] * neckWeight +
+      beard +
+      Math.max(covering[cell], accessory[cell] * spectacles[cell])
     );
   });
-}
-
-/** Fields of the skin grid. */
-export interface SkinMask {
-  /** 1 where the photo shows the head's own surface. */
-  skin: Float32Array;
-  /** 1 near anything else, whose colour can bleed in. */
-  edge: Float32Array;
-  /** The share of hair and accessories nearby, whose strands and edges the segmentation misses. */
-  occluder: Float32Array;
-  /** 1 where hair or headwear can shade the skin. */
-  shadow: Float32Array;
-  /** 1 on the hairline and on the hair and skin beside it. */
-  hairline: Float32Array;
-  /** 1 where dark pixels can belong to an accessory, such as a microphone. */
-  nearAccessory: Float32Array;
+  const noseCell = lowerFace.indexOf(1);
+  return {
+    skin,
+    covering,
+    hair: createField(SIZE, (cell) => Math.min(1 - skin[cell], hair[cell])),
+    occluders: createField(SIZE, (cell) =>
+      Math.min(
+        1 - skin[cell],
+        hair[cell] + accessory[cell] + face[cell] + (cell < noseCell ? clothes[cell] : 0),
+      ),
+    ),
+  };
 }
 
 export function createSkinMask(
   portrait: FittedPortrait,
   { coverage, photoX, photoY }: SkinGrid,
 ): SkinMask {
-  const { parsed, camera, shape } = portrait;
-  const {
-    erosionRadius,
-    erosionRamp,
-    nearRadius,
-    edgeRamp,
-    occluderRamp,
-    shadowRadius,
-    shadowRamp,
-    proximityRamp,
-    accessoryRamp,
-  } = SKIN.mask;
-  const face = fillPhotoPolygon(samplePhotoOutline(shape, 'contour'));
-  const { halfWidth, minY, maxY, z } = SKIN.mask.spectacles;
-  const spectacles = fillPhotoPolygon(
-    [
-      [-halfWidth, minY],
-      [halfWidth, minY],
-      [halfWidth, maxY],
-      [-halfWidth, maxY],
-    ].map(([x, y]) => projectToPhoto(camera, { x, y, z })),
-  );
-  const skin = isFaceSegmented(parsed.masks, shape) ? selectSkin(portrait, face, spectacles) : face;
-  const hair = createField(SIZE, (cell, column, row) =>
-    Math.min(1 - skin[cell], parsed.masks.hair[getMaskCell(column, row)]),
-  );
-  const occluders = createField(SIZE, (cell, column, row) =>
-    Math.min(
-      1 - skin[cell],
-      hair[cell] + parsed.masks.accessory[getMaskCell(column, row)] + face[cell],
-    ),
-  );
-  const mouthRow = mapViewToPhoto(camera, shape.viewPoints[CONTROL.upperLip]).y * SIZE;
-  const accessories = createField(SIZE, (cell, _, row) =>
-    row > mouthRow ? face[cell] * occluders[cell] : 0,
-  );
+  const face = fillPhotoPolygon(samplePhotoOutline(portrait.shape, 'contour'));
+  const { skin, covering, hair, occluders } = classifyCrop(portrait, face);
+  const chin = selectBelow(portrait, face, CONTROL.upperLip);
+  const chinOccluders = createField(SIZE, (cell) => chin[cell] * occluders[cell]);
   const mapToGrid = (
     field: Float32Array,
-    radius: number,
     ramp: readonly [number, number],
-    outsideValue: number,
-  ): Float32Array => {
-    const proximity = blurField(field, radius, 2);
-    return createField(SKIN_GRID_SIZE, (cell) =>
+    outsideValue = 0,
+  ): Float32Array =>
+    createField(SKIN_GRID_SIZE, (cell) =>
       coverage[cell] > 0
         ? applyRamp(
             ramp,
-            sampleField(proximity, SIZE, photoX[cell] * SIZE - 0.5, photoY[cell] * SIZE - 0.5),
+            sampleField(field, SIZE, photoX[cell] * SIZE - 0.5, photoY[cell] * SIZE - 0.5),
           )
         : outsideValue,
     );
-  };
+  const { nearRadius, shadowRadius } = MASK;
   return {
-    skin: mapToGrid(skin, erosionRadius, erosionRamp, 1),
-    edge: mapToGrid(skin, nearRadius, edgeRamp, 0),
-    occluder: mapToGrid(occluders, nearRadius, occluderRamp, 0),
-    shadow: mapToGrid(occluders, shadowRadius, shadowRamp, 0),
-    hairline: mapToGrid(hair, nearRadius, proximityRamp, 0),
-    nearAccessory: mapToGrid(accessories, shadowRadius, accessoryRamp, 0),
+    // The openings of the eyes and the mouth count as skin, so that feathering spares the lids and lips.
+    skin: mapToGrid(blurField(skin, 1), MASK.erosionRamp, 1),
+    covering: mapToGrid(covering, [0, 1]),
+    edge: mapToGrid(blurField(skin, nearRadius, 2), MASK.edgeRamp),
+    occluder: mapToGrid(blurField(occluders, nearRadius, 2), MASK.occluderRamp),
+    shadow: mapToGrid(blurField(occluders, shadowRadius, 2), MASK.shadowRamp),
+    hairline: mapToGrid(blurField(hair, nearRadius, 2), MASK.hairlineRamp),
+    nearAccessory: mapToGrid(blurField(chinOccluders, shadowRadius, 2), MASK.accessoryRamp),
   };
 }

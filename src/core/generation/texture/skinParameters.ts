@@ -16,6 +16,8 @@ export const SKIN = {
   /** Over the distance from a region's centre, in radii, and over Z. */
   regionEdgeRamp: [1.2, 0.9],
   regionDepthRamp: [0.5, 0.65],
+  /** Over Y: the skin above brows and spectacles. */
+  foreheadRamp: [0.28, 0.36],
 
   /** The skin around an ear, onto which a misaligned photo would put a second ear. */
   earSurround: { y: -0.18, radiusY: 0.42, radiusZ: 0.28, sideRamp: [0.4, 0.5] },
@@ -24,7 +26,10 @@ export const SKIN = {
 
   /** Where a beard can grow: under the cheekbone, before the ear and above the throat. */
   beardZone: {
-    topRamp: [0.05, -0.2],
+    /** Over Y less the sideburn's rise, which follows `sideburnRamp` over Z. */
+    topRamp: [-0.15, -0.4],
+    sideburnRise: 0.35,
+    sideburnRamp: [0.55, 0.25],
     /** Over Z plus `backSlope` times the depth below the earlobe at `lobeY`. */
     backRamp: [0.02, 0.24],
     backSlope: -0.25,
@@ -34,25 +39,28 @@ export const SKIN = {
   },
 
   mask: {
-    /** Keeps the photo this far from anything that is not skin. */
-    erosionRadius: 1,
-    erosionRamp: [0.7, 0.97],
-    /** Over the share of skin, and of hair and accessories, within `nearRadius`. */
-    nearRadius: 5,
-    edgeRamp: [0.95, 0.75],
-    occluderRamp: [0.03, 0.42],
-    /** Over the luma relative to that of the skin nearby: darker pixels belong to the occluder. */
-    darknessRamp: [0.62, 0.4],
-    darkDilation: 3,
-    shadowRadius: 11,
-    shadowRamp: [0, 0.22],
-    proximityRamp: [0, 0.03],
-    accessoryRamp: [0.01, 0.025],
+    /** Each of these ramps is over the share of its class within one of the radii. */
+    nearRadius: 2,
+    shadowRadius: 5,
+    erosionRamp: [0.62, 0.95],
+    edgeRamp: [0.98, 0.8],
+    occluderRamp: [0.02, 0.42],
+    shadowRamp: [0, 0.2],
+    hairlineRamp: [0, 0.03],
+    accessoryRamp: [0.008, 0.02],
     featherRamp: [0.2, 1],
-    /** The rectangle before the eyes in which accessories stay on the face. */
-    spectacles: { halfWidth: 0.62, minY: -0.36, maxY: 0.26, z: 0.9 },
-    /** Over the share of the lower face under an accessory or cloth: a face mask stays on. */
-    faceCoveringRamp: [0.5, 0.6],
+    /** Over the luma relative to that of the skin nearby: darker pixels belong to the accessory. */
+    darknessRamp: [0.7, 0.45],
+    darkDilation: 3,
+    /** The rectangle before the eyes in which a frame that was not lifted stays on the face. */
+    spectacleCorners: [
+      [-0.62, -0.36, 0.9],
+      [0.62, -0.36, 0.9],
+      [0.62, 0.26, 0.9],
+      [-0.62, 0.26, 0.9],
+    ],
+    /** With this share of the lower face under an accessory or cloth, the covering stays on. */
+    minCoveredRatio: 0.55,
     /** Body skin further than this from the neck's axis and above `minY` is a hand. */
     hand: { minX: 0.75, minY: -1.1, areaRamp: [0.02, 0.06] },
   },
@@ -88,6 +96,8 @@ export const SKIN = {
     /** A cell is beard by its luma relative to the skin's, or by its contrast. */
     beardDarknessRamp: [0.75, 0.5],
     beardContrastRamp: [0.04, 0.09],
+    /** Contrast that is added across the beard's edge, per unit of its difference from the skin. */
+    beardEdgeContrast: 0.22,
     beardEdgeRamp: [0.1, 0.8],
     /** Exponents for the skin's channel ratios, which leave a monochrome photo monochrome. */
     saturation: { perShade: 0.7, ear: 0.12, lips: 0.5 },
@@ -104,7 +114,7 @@ export const SKIN = {
     earTopLight: 0.2,
     closedEyelid: 0.8,
     /** Darkening of the jaw's underside and of the neck below it, which outlines the jaw. */
-    jawShadow: 0.22,
+    jawShadow: 0.28,
     undersideRamp: [-0.25, -0.75],
     neckShadowRamp: [0.7, 0.05],
     neckDepthRamp: [-0.3, 0.1],

@@ -12,7 +12,7 @@ export interface SkinSamples {
   /** Red, green and blue, divided by the grid's `shade`. */
   colors: Float32Array[];
   contrasts: Float32Array;
-  /** 1 where the sample is facial hair. */
+  /** 1 where the sample is facial hair, or a covering that is continued in the same way. */
   beardWeights: Float32Array;
   /** 1 where nothing lies before the skin. */
   clearWeights: Float32Array;
@@ -31,7 +31,10 @@ export function sampleSkin(portrait: FittedPortrait, grid: SkinGrid): SkinSample
   const { coverage, photoX, photoY, facing, feature, relief, shade, beardZone, ear, earSurround } =
     grid;
   const { beardDarknessRamp, beardContrastRamp, blurRadius, smoothingRadius } = SKIN.fill;
-  const { skin, edge, occluder, shadow, hairline, nearAccessory } = createSkinMask(portrait, grid);
+  const { skin, covering, edge, occluder, shadow, hairline, nearAccessory } = createSkinMask(
+    portrait,
+    grid,
+  );
   const [lumas, contrasts, hairWeights, ...colors] = Array.from(
     { length: 6 },
     () => new Float32Array(skin.length),
@@ -52,12 +55,14 @@ export function sampleSkin(portrait: FittedPortrait, grid: SkinGrid): SkinSample
     lumas[cell] = luma + NOISE_LUMA;
     contrasts[cell] = contrast;
     hairWeights[cell] =
-      head.beardWeight *
-      beardZone[cell] *
-      Math.max(
-        applyRamp(beardDarknessRamp, luma / cheekLuma),
-        applyRamp(beardContrastRamp, contrast),
-      );
+      covering[cell] +
+      (1 - covering[cell]) *
+        head.beardWeight *
+        beardZone[cell] *
+        Math.max(
+          applyRamp(beardDarknessRamp, luma / cheekLuma),
+          applyRamp(beardContrastRamp, contrast),
+        );
     return getPlainWeight(cell) * skin[cell] * (1 - shadow[cell]) ** 4;
   });
   const [beardWeights] = extendFields([hairWeights], unshadedWeights, blurRadius);
@@ -65,7 +70,8 @@ export function sampleSkin(portrait: FittedPortrait, grid: SkinGrid): SkinSample
   const darkProximity = blurField(
     createField(SKIN_GRID_SIZE, (cell) =>
       lumas[cell] > 0 && feature[cell] < 1
-        ? nearAccessory[cell] * applyRamp(SKIN.mask.darknessRamp, lumas[cell] / expectedLumas[cell])
+        ? Math.max(nearAccessory[cell], shadow[cell] * grid.forehead[cell]) *
+          applyRamp(SKIN.mask.darknessRamp, lumas[cell] / expectedLumas[cell])
         : 0,
     ),
     1,
