@@ -13,6 +13,7 @@ export const HELP_SECTIONS = [
     paragraphs: [
       'Tap an outline or its name to select it. Drag to move it, pinch to resize it and twist to turn it, or use the buttons under the photo.',
       'The eyes and the line between the lips matter most. If a wink or a smile looks wrong, tap Edit Points and check those first.',
+      'The button at the top of Edit Points changes the crop. Undo takes back a reset, even after you have left.',
     ],
   },
   {

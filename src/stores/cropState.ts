@@ -1,9 +1,13 @@
 import type { StoreApi } from 'zustand';
+import { createCenteredCrop } from '../core/crop/cropEditing';
 import type { CropSelection } from '../core/crop/cropSelection';
+import { createOutlinedFace } from '../core/detection/faceFit';
+import { validateLayout } from '../core/layout/validation';
 import type { FaceSearchOutcome } from '../services/photo/faceSearch';
 import type { OpenedPhoto } from '../services/photo/openPhoto';
 import type { FitNotice } from '../types/detection';
 import type { Crop } from '../types/photo';
+import type { ProjectRecord } from '../types/project';
 
 export interface ReadyCropSession extends CropSelection {
   status: 'ready';
@@ -45,3 +49,38 @@ export interface CropActions {
 
 export type CropState = CropActions & { session: CropSession };
 export type CropStore = StoreApi<CropState>;
+
+/** The picture of a stored project is not searched: its one face has the project's outlines. */
+export function createSession(
+  opened: OpenedPhoto,
+  saved: ReadyCropSession['saved'],
+): ReadyCropSession {
+  return {
+    status: 'ready',
+    opened,
+    saved,
+    crop: saved?.crop ?? createCenteredCrop(opened.photo),
+    search: { status: saved ? 'skipped' : 'running' },
+    faces: [],
+    faceIndex: 0,
+    hasUserEdit: false,
+    isSaving: false,
+  };
+}
+
+/** Gives the saved face the outlines of `record`, unless they are still those of this session's search. */
+export function applyRecordOutlines(
+  session: ReadyCropSession,
+  record: ProjectRecord,
+): ReadyCropSession {
+  const { saved, search } = session;
+  if (!saved || (search.status !== 'skipped' && record.previousFit === null)) return session;
+  const fit = validateLayout(record.featureGroups).length === 0 ? record : record.initialFit;
+  const faces = [...session.faces];
+  const faceIndex = saved.faceIndex ?? faces.length;
+  faces[faceIndex] = {
+    ...createOutlinedFace(fit, saved.crop),
+    advice: faces.at(faceIndex)?.advice ?? null,
+  };
+  return { ...session, faces, faceIndex, saved: { ...saved, faceIndex } };
+}

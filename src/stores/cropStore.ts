@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import { areCropsEqual, createCenteredCrop } from '../core/crop/cropEditing';
+import { areCropsEqual } from '../core/crop/cropEditing';
 import {
   addFaces,
   applyCrop,
@@ -7,43 +7,32 @@ import {
   selectFace,
   snapToNearestFace,
 } from '../core/crop/cropSelection';
-import { createOutlinedFace } from '../core/detection/faceFit';
-import { validateLayout } from '../core/layout/validation';
 import { remapFits, replaceFits } from '../core/projects/recrop';
 import { createTaskQueue } from '../core/taskQueue';
 import { PREPARATION_FAILED_MESSAGE } from '../data/cropText';
 import { logError, logRejection } from '../services/common/logger';
-import { describeJobFailure, retryAfterRestart } from '../services/mediaWorker/jobFailures';
-import { cropPhoto, type CroppedPhoto } from '../services/photo/cropPhoto';
+import { describeJobFailure } from '../services/mediaWorker/jobFailures';
 import { findFaces, type FaceSearchOutcome } from '../services/photo/faceSearch';
 import { openPhoto, openStoredPhoto } from '../services/photo/openPhoto';
 import { parseCroppedPhoto } from '../services/photo/parseCroppedPhoto';
-import { createPhotoFileName, createPhotoFiles } from '../services/projects/photoFiles';
+import { createPhotoFiles } from '../services/projects/photoFiles';
 import type { SelectableFace } from '../types/detection';
 import type { Crop, CropInput } from '../types/photo';
 import type { ProjectRecord } from '../types/project';
 import type { ProjectStore } from '../types/projectStore';
 import type { Services } from '../types/services';
-import type { ConfirmOutcome, CropState, CropStore, ReadyCropSession } from './cropState';
+import { createPreparationCache } from './cropPreparation';
+import {
+  applyRecordOutlines,
+  createSession,
+  type ConfirmOutcome,
+  type CropState,
+  type CropStore,
+  type ReadyCropSession,
+} from './cropState';
 
 /** Longer than the interval between repeated edits, because parsing occupies the worker. */
 const PARSE_DEBOUNCE_MS = 900;
-
-const INITIAL_SESSION = {
-  status: 'ready',
-  faces: [],
-  faceIndex: 0,
-  hasUserEdit: false,
-  isSaving: false,
-  saved: null,
-} as const;
-
-interface Preparation {
-  crop: Crop;
-  outlines: SelectableFace['outlines'] | undefined;
-  photoFileName: string;
-  cropped: Promise<CroppedPhoto>;
-}
 
 /** Owns one picture from its decoding to the project that stores its crop. */
 export function createCropStore(
@@ -57,7 +46,7 @@ export function createCropStore(
   const { signal } = controller;
   /** Serialises opening, searches, saving and cancelling. */
   const enqueueTask = createTaskQueue();
-  let preparation: Preparation | null = null;
+  const { prepareCrop, clearPreparation } = createPreparationCache(services);
   let parseTimer: ReturnType<typeof setTimeout> | undefined;
 
   function getSession(): ReadyCropSession {
@@ -76,24 +65,9 @@ export function createCropStore(
     return projectId === undefined ? undefined : projectStore.getState().records[projectId];
   }
 
-  /** Crops the picture once for each crop and face. */
-  function prepareCrop(): Preparation {
-    const { opened, crop, faces, faceIndex } = getSession();
-    const face = faces.at(faceIndex);
-    if (preparation?.crop === crop && preparation.outlines === face?.outlines) return preparation;
-    const cropped = retryAfterRestart(() => cropPhoto(services, opened, crop, face)).catch(
-      (error: unknown) => {
-        preparation = null;
-        throw error;
-      },
-    );
-    preparation = { crop, outlines: face?.outlines, photoFileName: createPhotoFileName(), cropped };
-    return preparation;
-  }
-
   async function parseCrop(): Promise<void> {
     const { faceIndex } = getSession();
-    const { cropped, photoFileName } = prepareCrop();
+    const { cropped, photoFileName } = prepareCrop(getSession());
     if (!(await parseCroppedPhoto(services, await cropped, photoFileName))) return;
     const faces = getSession().faces.map((face, index): SelectableFace =>
       index === faceIndex ? { ...face, advice: 'occluded' } : face,
@@ -147,45 +121,19 @@ export function createCropStore(
 
   function syncOutlines(): void {
     const record = getSavedRecord();
-    if (!record) return;
-    const { saved, faces, search } = getSession();
-    if (!saved || (search.status !== 'skipped' && record.previousFit === null)) return;
-    const fit = validateLayout(record.featureGroups).length === 0 ? record : record.initialFit;
-    const faceIndex = saved.faceIndex ?? faces.length;
-    const face = {
-      advice: faces.at(faceIndex)?.advice ?? null,
-      ...createOutlinedFace(fit, saved.crop),
-    };
-    updateSession({
-      faces: Object.assign([...faces], { [faceIndex]: face }),
-      faceIndex,
-      saved: { ...saved, faceIndex },
-    });
+    if (record) updateSession(applyRecordOutlines(getSession(), record));
   }
 
   async function loadPicture(): Promise<void> {
     if ('photo' in input) {
       const { faceSearch, ...opened } = await openPhoto(services, input.photo, signal);
-      const crop = createCenteredCrop(opened.photo);
-      store.setState({
-        session: { ...INITIAL_SESSION, opened, crop, search: { status: 'running' } },
-      });
+      store.setState({ session: createSession(opened, null) });
       return applySearch(faceSearch);
     }
-    const { picture, crop } = await openStoredPhoto(
-      services,
-      projectStore.getState().records[input.projectId],
-    );
-    const saved = { projectId: input.projectId, crop, faceIndex: 0 };
-    store.setState({
-      session: {
-        ...INITIAL_SESSION,
-        opened: { photo: picture },
-        crop,
-        saved,
-        search: { status: 'skipped' },
-      },
-    });
+    const { projectId } = input;
+    const record = projectStore.getState().records[projectId];
+    const { picture: photo, crop } = await openStoredPhoto(services, record);
+    store.setState({ session: createSession({ photo }, { projectId, crop, faceIndex: 0 }) });
     return syncOutlines();
   }
 
@@ -200,7 +148,7 @@ export function createCropStore(
       return { status: 'saved', projectId: saved.projectId, notice: face.advice };
     }
 
-    const { cropped, photoFileName } = prepareCrop();
+    const { cropped, photoFileName } = prepareCrop(session);
     const { crop, pictures, fit, notice } = await cropped;
     if (signal.aborted) return { status: 'notSaved' };
     let projectId: string | null = null;
@@ -225,7 +173,7 @@ export function createCropStore(
     }
     if (projectId === null) return { status: 'notSaved' };
     // A stored file is never written again, so the next save needs another file name.
-    preparation = null;
+    clearPreparation();
     updateSession({ crop, saved: { projectId, crop, faceIndex } });
     return {
       status: 'saved',

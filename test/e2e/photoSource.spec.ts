@@ -4,12 +4,19 @@ import { validateLayout } from '../../src/core/layout/validation';
 import { composePhoto, openDefaultPhoto } from '../support/photoVariants';
 import {
   getEditorPhoto,
+  getOutline,
   pickPhoto,
   readStoredGroup,
   SEARCHED_CROP_SELECTOR,
 } from './support/editor';
 import { expect, test } from './support/fixtures';
-import { getButton, openDefaultFaceEditor, openPhotoSource, tapButton } from './support/flows';
+import {
+  getButton,
+  openDefaultFaceEditor,
+  openPhotoSource,
+  tapButton,
+  tapControl,
+} from './support/flows';
 import { getChangedPixelRatio } from './support/pixels';
 import { waitForAnimationFrames } from './support/scene';
 import { listStoredFiles, readStoredFile, readStoredRecords } from './support/storedState';
@@ -132,4 +139,30 @@ test('a 255 px photo is rejected, and a photo without a face reaches the editor'
   await tapButton(page, 'Use photo');
   await getEditorPhoto(page).waitFor();
   await expect(page.getByText('did not find a face')).toBeVisible();
+});
+
+test('a dimmed outline is visible on a white picture', async ({ page }) => {
+  const create = { width: 300, height: 300, channels: 3, background: 'white' } as const;
+  await openPhotoSource(page);
+  await pickPhoto(page, await sharp({ create }).jpeg().toBuffer());
+  await tapButton(page, 'Use photo');
+  await tapControl(page.getByRole('radio', { name: 'Mouth' }));
+  const clip = await getOutline(page, 'browL').boundingBox();
+  const { channels } = await sharp(await page.screenshot({ clip })).stats();
+  expect(channels[0].min).toBeLessThan(180);
+});
+
+test('Change crop in Edit Points keeps the project and moves its outlines with the face', async ({
+  page,
+}) => {
+  await openPhotoSource(page);
+  await pickPhoto(page, await composePhoto(1200, 900, [{ left: 300, top: 100, size: 640 }]));
+  await tapButton(page, 'Use photo');
+  await getEditorPhoto(page).waitFor();
+  const { scale } = await readStoredGroup(page, 'mouth');
+  await page.reload();
+  for (const name of ['Face 1', 'Change crop', 'Zoom in', 'Use photo']) await tapButton(page, name);
+  await getEditorPhoto(page).waitFor();
+  expect(await readStoredRecords(page)).toHaveLength(1);
+  expect((await readStoredGroup(page, 'mouth')).scale).toBeCloseTo(1.2 * scale, 3);
 });

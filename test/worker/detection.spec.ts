@@ -85,7 +85,7 @@ for (const { name, width, height, placements } of SCENES) {
   });
 }
 
-test('a very dark photo is fitted, with advice', async ({ mediaWorker }) => {
+test('an underexposed photo is fitted and gets advice', async ({ mediaWorker }) => {
   const photo = await createEncodedImage(
     await (await openDefaultPhoto()).linear(0.25, 0).toBuffer(),
   );

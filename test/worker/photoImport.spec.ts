@@ -86,6 +86,10 @@ test('every encoding of a photo gives the same picture and outlines, without met
       expect
         .soft({ format, width, height, exif, xmp })
         .toEqual({ format: 'jpeg', width: 1024, height: 1024 });
+      const source = await sharp(
+        Buffer.from(imported.project.sourcePicture.picture.data, 'base64'),
+      ).metadata();
+      expect.soft([source.format, source.exif, source.xmp]).toEqual(['jpeg', undefined, undefined]);
       expect.soft(imported.hasDetectedFit).toBe(true);
       expect.soft(await measureLumaDifference(imported, reference)).toBeLessThan(6);
       expect.soft(measureOutlineDifference(imported, reference)).toBeLessThan(0.03);

@@ -8,7 +8,7 @@ import { OverlayPath } from './OverlayPath';
 
 const STROKES = {
   normal: { color: 'text', width: 1.25, opacity: 0.9 },
-  dimmed: { color: 'text', width: 1, opacity: 0.5 },
+  dimmed: { color: 'text', width: 1, opacity: 0.6 },
   selected: { color: 'lightAccent', width: 1.75, opacity: 1 },
   invalid: { color: 'error', width: 2, opacity: 1 },
 } as const;

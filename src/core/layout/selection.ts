@@ -4,7 +4,7 @@ import { getFeatureGroup } from './featureGroups';
 import { getHandlePoints } from './fineTuning';
 import { findGroupAtPoint, findNearestPointIndex } from './hitTest';
 
-/** The distance within which a touch grabs a handle, as a fraction of `targetSize`. */
+/** The distance within which a touch selects a handle, as a fraction of `targetSize`. */
 const HANDLE_RADIUS = 0.75;
 
 /** A touch on the photo. `point` and `targetSize` are in normalised image coordinates. */

@@ -7,13 +7,14 @@ import { migrateFormat1Clips } from './migrateFormat1Clips';
 /** The fields that the migration reads. The current schema validates all others afterwards. */
 const format1Schema = z.looseObject({
   project: z.looseObject({ id: z.string() }),
-  faceModel: z.looseObject({ bareTexturePath: z.string().optional() }).nullable(),
+  faceModel: z.looseObject({}).nullable(),
 });
 
 /** Converts a record from format 1 to format 2. The same input always yields the same paths. */
 export function migrateFormat1(value: unknown): { record: unknown; files: FileWrite[] } {
   const record = format1Schema.parse(value);
   const { speechClips, timingFiles } = migrateFormat1Clips(record.speechClips);
+  const missingPath = `local/${record.project.id}/missing`;
   return {
     record: {
       ...record,
@@ -22,10 +23,12 @@ export function migrateFormat1(value: unknown): { record: unknown; files: FileWr
       speechClips,
       previousFit: null,
       sourcePicture: null,
-      // The model is stale. Its second image stays referenced until regeneration replaces it.
+      // The model is stale. Without a reference, start-up removes its files from the backup.
       faceModel: record.faceModel && {
-        hairTexturePath: record.faceModel.bareTexturePath,
         ...record.faceModel,
+        meshPath: missingPath,
+        texturePath: missingPath,
+        hairTexturePath: missingPath,
       },
     },
     files: timingFiles,

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import {
   ReduceMotion,
@@ -25,7 +25,7 @@ import type { AnimatedLayout } from './useAnimatedLayout';
 
 /** A touch that travels this many points is a drag, not a tap. */
 const DRAG_THRESHOLD = 6;
-/** A fade is not motion, and without it the shortest tap would get no feedback. */
+/** Ignores Reduce Motion: without the fade, a tap shorter than a frame would have no feedback. */
 const RELEASE_TIMING = { duration: 150, reduceMotion: ReduceMotion.Never };
 
 interface EditorGestureOptions extends Omit<AnimatedLayout, 'displayedLayout'> {
@@ -66,110 +66,92 @@ export function useEditorGestures({
   const pressedGroupId = useSharedValue<FeatureGroupId>('contour');
   const pressOpacity = useSharedValue(0);
 
-  const gesture = useMemo(() => {
-    const createTouch = (viewPoint: Point): EditorTouch => {
-      'worklet';
-      return {
-        fit: { featureGroups: targetLayout.get(), hasOpenMouth },
-        selection: currentSelection.get(),
-        point: unprojectPoint(viewport.get(), viewPoint),
-        targetSize: MIN_TOUCH_TARGET / viewport.get().scale,
-      };
+  const createTouch = (viewPoint: Point): EditorTouch => {
+    'worklet';
+    return {
+      fit: { featureGroups: targetLayout.get(), hasOpenMouth },
+      selection: currentSelection.get(),
+      point: unprojectPoint(viewport.get(), viewPoint),
+      targetSize: MIN_TOUCH_TARGET / viewport.get().scale,
     };
+  };
 
-    const updateSelection = (next: EditorSelection | null): void => {
-      'worklet';
-      const previous = currentSelection.get();
-      if (next?.groupId === previous?.groupId && next?.handleIndex === previous?.handleIndex)
-        return;
-      currentSelection.set(next);
-      scheduleOnRN(onSelect, next);
-    };
+  const updateSelection = (next: EditorSelection | null): void => {
+    'worklet';
+    const previous = currentSelection.get();
+    if (next?.groupId === previous?.groupId && next?.handleIndex === previous?.handleIndex) return;
+    currentSelection.set(next);
+    scheduleOnRN(onSelect, next);
+  };
 
-    const startEdit = ({ numberOfPointers }: { numberOfPointers: number }): void => {
-      'worklet';
-      activeGestureCount.set(activeGestureCount.get() + 1);
-      if (activeGestureCount.get() > 1) return;
-      const drag = resolveDrag(createTouch(touchStart.get()), numberOfPointers);
-      dragTarget.set(drag.target);
-      updateSelection(drag.selection);
-    };
+  const startEdit = ({ numberOfPointers }: { numberOfPointers: number }): void => {
+    'worklet';
+    activeGestureCount.set(activeGestureCount.get() + 1);
+    if (activeGestureCount.get() > 1) return;
+    const drag = resolveDrag(createTouch(touchStart.get()), numberOfPointers);
+    dragTarget.set(drag.target);
+    updateSelection(drag.selection);
+  };
 
-    const updateGroup = (
-      update: (group: FeatureGroup, target: DragTarget) => FeatureGroup,
-    ): void => {
-      'worklet';
-      const target = dragTarget.get();
-      if (target === null) return;
-      const layout = targetLayout.get();
-      targetLayout.set(
-        replaceFeatureGroup(layout, update(getFeatureGroup(layout, target.groupId), target)),
+  const updateGroup = (update: (group: FeatureGroup, target: DragTarget) => FeatureGroup): void => {
+    'worklet';
+    const target = dragTarget.get();
+    if (target === null) return;
+    const layout = targetLayout.get();
+    targetLayout.set(
+      replaceFeatureGroup(layout, update(getFeatureGroup(layout, target.groupId), target)),
+    );
+  };
+
+  const endEdit = (): void => {
+    'worklet';
+    activeGestureCount.set(Math.max(0, activeGestureCount.get() - 1));
+    const target = dragTarget.get();
+    if (activeGestureCount.get() > 0 || target === null) return;
+    dragTarget.set(null);
+    scheduleOnRN(onEditGroup, getFeatureGroup(targetLayout.get(), target.groupId));
+  };
+
+  const tap = Gesture.Tap()
+    .onBegin(({ x, y }) => {
+      const groupId = (resolveTap(createTouch({ x, y })) ?? currentSelection.get())?.groupId;
+      if (groupId === undefined) return;
+      pressedGroupId.set(groupId);
+      pressOpacity.set(1);
+    })
+    .onEnd(({ x, y }, isSuccessful) => {
+      if (isSuccessful) updateSelection(resolveTap(createTouch({ x, y })));
+    })
+    .onFinalize(() => pressOpacity.set(withTiming(0, RELEASE_TIMING)));
+
+  const pan = Gesture.Pan()
+    .minDistance(DRAG_THRESHOLD)
+    .averageTouches(true)
+    .onBegin(({ x, y }) => touchStart.set({ x, y }))
+    .onStart(startEdit)
+    .onChange(({ changeX, changeY }) => {
+      const deltaX = changeX / viewport.get().scale;
+      const deltaY = changeY / viewport.get().scale;
+      updateGroup((group, { handleIndex }) =>
+        handleIndex === null
+          ? translateFeatureGroup(group, deltaX, deltaY)
+          : translateHandle(group, hasOpenMouth, handleIndex, deltaX, deltaY),
       );
-    };
+    })
+    .onEnd(endEdit);
 
-    const endEdit = (): void => {
-      'worklet';
-      activeGestureCount.set(Math.max(0, activeGestureCount.get() - 1));
-      const target = dragTarget.get();
-      if (activeGestureCount.get() > 0 || target === null) return;
-      dragTarget.set(null);
-      scheduleOnRN(onEditGroup, getFeatureGroup(targetLayout.get(), target.groupId));
-    };
+  const pinch = Gesture.Pinch()
+    .onStart(startEdit)
+    .onChange(({ scaleChange }) => updateGroup((group) => scaleFeatureGroup(group, scaleChange)))
+    .onEnd(endEdit);
 
-    const tap = Gesture.Tap()
-      .onBegin(({ x, y }) => {
-        const groupId = (resolveTap(createTouch({ x, y })) ?? currentSelection.get())?.groupId;
-        if (groupId === undefined) return;
-        pressedGroupId.set(groupId);
-        pressOpacity.set(1);
-      })
-      .onEnd(({ x, y }, isSuccessful) => {
-        if (isSuccessful) updateSelection(resolveTap(createTouch({ x, y })));
-      })
-      .onFinalize(() => pressOpacity.set(withTiming(0, RELEASE_TIMING)));
+  const rotation = Gesture.Rotation()
+    .onStart(startEdit)
+    .onChange(({ rotationChange }) =>
+      updateGroup((group) => rotateFeatureGroup(group, rotationChange / RADIANS_PER_DEGREE)),
+    )
+    .onEnd(endEdit);
 
-    const pan = Gesture.Pan()
-      .minDistance(DRAG_THRESHOLD)
-      .averageTouches(true)
-      .onBegin(({ x, y }) => touchStart.set({ x, y }))
-      .onStart(startEdit)
-      .onChange(({ changeX, changeY }) => {
-        const deltaX = changeX / viewport.get().scale;
-        const deltaY = changeY / viewport.get().scale;
-        updateGroup((group, { handleIndex }) =>
-          handleIndex === null
-            ? translateFeatureGroup(group, deltaX, deltaY)
-            : translateHandle(group, hasOpenMouth, handleIndex, deltaX, deltaY),
-        );
-      })
-      .onEnd(endEdit);
-
-    const pinch = Gesture.Pinch()
-      .onStart(startEdit)
-      .onChange(({ scaleChange }) => updateGroup((group) => scaleFeatureGroup(group, scaleChange)))
-      .onEnd(endEdit);
-
-    const rotation = Gesture.Rotation()
-      .onStart(startEdit)
-      .onChange(({ rotationChange }) =>
-        updateGroup((group) => rotateFeatureGroup(group, rotationChange / RADIANS_PER_DEGREE)),
-      )
-      .onEnd(endEdit);
-
-    return Gesture.Race(Gesture.Simultaneous(pan, pinch, rotation), tap);
-  }, [
-    activeGestureCount,
-    currentSelection,
-    dragTarget,
-    hasOpenMouth,
-    onEditGroup,
-    onSelect,
-    pressedGroupId,
-    pressOpacity,
-    targetLayout,
-    touchStart,
-    viewport,
-  ]);
-
+  const gesture = Gesture.Race(Gesture.Simultaneous(pan, pinch, rotation), tap);
   return { gesture, dragTarget, pressedGroupId, pressOpacity };
 }

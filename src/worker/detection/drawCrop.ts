@@ -2,12 +2,16 @@ import { colors } from '../../constants/theme';
 import { getPhotoToCropMatrix } from '../../core/crop/cropTransform';
 import type { Crop } from '../../types/photo';
 import { createCanvasContext } from '../support/images';
+import { registerPersonalCache } from '../support/pageJobs';
+
+function fillCanvas(context: CanvasRenderingContext2D): void {
+  context.resetTransform();
+  context.fillRect(0, 0, context.canvas.width, context.canvas.height);
+}
 
 function paintCrop(context: CanvasRenderingContext2D, image: CanvasImageSource, crop: Crop): void {
-  const size = context.canvas.width;
-  context.resetTransform();
-  context.fillRect(0, 0, size, size);
-  context.setTransform(...getPhotoToCropMatrix(crop, size));
+  fillCanvas(context);
+  context.setTransform(...getPhotoToCropMatrix(crop, context.canvas.width));
   context.drawImage(image, 0, 0);
 }
 
@@ -33,6 +37,7 @@ export function createCropReader(
   const context = createCanvasContext(size, size);
   context.fillStyle = colors.photoFill;
   context.imageSmoothingQuality = 'medium';
+  registerPersonalCache(() => fillCanvas(context));
   return (image, crop) => {
     paintCrop(context, image, crop);
     return context.getImageData(0, 0, size, size);

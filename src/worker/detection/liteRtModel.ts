@@ -2,6 +2,7 @@ import { loadAndCompile, loadLiteRt, Tensor } from '@litertjs/core';
 import { memoizeAsync } from '../../core/memoizeAsync';
 import type { Crop } from '../../types/photo';
 import { createScriptUrl, loadAsset } from '../support/assets';
+import { registerPersonalCache } from '../support/pageJobs';
 import { createCropReader } from './drawCrop';
 
 /** Copies `inputs` before it returns, so the caller can reuse them immediately. */
@@ -67,6 +68,7 @@ export function createInputReader({
 }: ImageInputFormat): (image: CanvasImageSource, crop: Crop) => Float32Array<ArrayBuffer> {
   const readCrop = createCropReader(inputSize);
   const values = new Float32Array(3 * inputSize ** 2);
+  registerPersonalCache(() => values.fill(0));
   const scale = (1 - minValue) / 255;
   return (image, crop) => {
     const rgba = readCrop(image, crop).data;

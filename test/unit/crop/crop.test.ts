@@ -54,7 +54,7 @@ describe('at any rotation and mirroring', () => {
     );
   });
 
-  test('panCrop moves the photo with the finger', () => {
+  test('panCrop translates the displayed photo by delta', () => {
     assertForAllCrops((crop) => {
       const { x, y } = getFramePosition(crop);
       expectPoint(getFramePosition(panCrop(crop, PHOTO, { x: 0.1, y: -0.2 })), {
@@ -81,7 +81,7 @@ describe('at any rotation and mirroring', () => {
     });
   });
 
-  test('the view transform shows what is stored', () => {
+  test('the view transform equals the crop matrix', () => {
     assertForAllCrops((crop) => {
       const [{ translateX }, { translateY }, { scaleX }, { scaleY }, { rotate }] =
         getPhotoViewTransform(crop, PHOTO, 300, PHOTO.width / 2);
@@ -96,7 +96,7 @@ describe('at any rotation and mirroring', () => {
   });
 });
 
-test('zoom stops at 128 px, sharpness ends under 256 px, and the centre stays on the photo', () => {
+test('size is clamped to 128 px and the centre to the photo, and isCropSharp needs 256 px', () => {
   const crop = createCenteredCrop(PHOTO);
   expect(zoomCrop(crop, PHOTO, 100, { x: 0.5, y: 0.5 }).size).toBe(128);
   expect([255, 256].map((size) => isCropSharp({ ...crop, size }))).toEqual([false, true]);

@@ -25,6 +25,12 @@ test('format 1 wears the sunglasses and no hat', () => {
   });
 });
 
+test('format 1 loses the references to its stale model files', () => {
+  const { meshPath, texturePath, bareTexturePath } = format1Record.faceModel;
+  const json = JSON.stringify(migrateValue(format1Record).record);
+  for (const path of [meshPath, texturePath, bareTexturePath]) expect(json).not.toContain(path);
+});
+
 test('a migration is deterministic and its result is current', () => {
   const outcome = migrateValue(format1Record);
   expect(migrateValue(format1Record)).toEqual(outcome);
