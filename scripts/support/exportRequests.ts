@@ -1,13 +1,19 @@
-import { exportBackgrounds } from '../../src/constants/theme';
-import { createExportTimeline } from '../../src/core/export/timeline';
+import { createClip } from '../../src/core/export/createClip';
+import {
+  applyOptionChanges,
+  createInitialOptions,
+  getOutputFormat,
+} from '../../src/core/export/exportOptions';
 import { DEFAULT_APPEARANCE } from '../../src/core/projects/appearance';
-import { createSpeechTrack } from '../../src/core/speech/speechTrack';
 import { DEFAULT_FACE_FIT } from '../../src/data/defaultFace';
-import { SPEECH_PHRASES } from '../../src/data/speechPhrases';
+import { getBundledClip } from '../../src/data/speechPhrases';
 import type { HeadAppearance } from '../../src/types/appearance';
-import type { VideoRequest } from '../../src/types/exportJobs';
+import type { Backdrop } from '../../src/types/clip';
+import type { ExportOptions } from '../../src/types/export';
+import type { ExportRequest } from '../../src/types/exportJobs';
 import type { HeadDescription } from '../../src/types/head';
 import type { MediaWorker } from '../../src/types/mediaWorker';
+import type { Speech } from '../../src/types/speech';
 import { nodeAssets } from './nodeAssets';
 import { generateModel } from './generateModel';
 
@@ -28,30 +34,33 @@ export async function generateDefaultHead(
   return { mesh, texture, hairTexture, appearance };
 }
 
-/** Returns a clip in which `head` says the first bundled phrase, then smiles and winks. */
-export async function createVideoRequest(
+/** Returns the request of the Export screen's initial selection after `changes`. */
+export async function createExportRequest(
   head: HeadDescription,
-  durationS: number,
-): Promise<VideoRequest> {
-  const [phrase] = SPEECH_PHRASES;
-  const timeline = createExportTimeline(
-    {
-      hasMorph: false,
-      speechTrack: createSpeechTrack(phrase),
-      expressionIds: ['happiness'],
-      hasWink: true,
-    },
-    1000 * durationS,
-  );
+  changes: Partial<ExportOptions> = {},
+  ownSpeech?: Speech,
+): Promise<ExportRequest> {
+  const phrase = getBundledClip(changes.greetingId ?? 'hello', 'female');
   const data = await nodeAssets.readAsset(phrase.audioFile);
-  return {
-    head,
-    timeline,
-    durationS,
-    background: exportBackgrounds[0].color,
-    speech: {
-      audio: { data, format: 'mp3', effect: 'normal' },
-      startMs: timeline.tracks[0].startMs,
-    },
+  const speech: Speech = ownSpeech ?? {
+    ...phrase,
+    audio: { data, format: 'mp3', effect: 'normal' },
   };
+  const scene = { glassesOn: head.appearance.glassesOn, view: { yaw: 0, pitch: 0 } };
+  const options = {
+    ...applyOptionChanges(createInitialOptions(phrase, scene), changes),
+    ...changes,
+  };
+  const sources = { speech, backdrop: options.backdrop as Backdrop, accessories: head.appearance };
+  return {
+    format: options.format,
+    head,
+    output: getOutputFormat(options),
+    ...createClip(options, sources),
+  };
+}
+
+export function truncateRequest(request: ExportRequest, durationMs: number): ExportRequest {
+  const { clip, soundtrack } = request;
+  return { ...request, clip: { ...clip, durationMs }, soundtrack: { ...soundtrack, durationMs } };
 }

@@ -11,7 +11,11 @@ interface Reaction {
 
 type KeyframeMotion = Omit<Keyframe, 'tMs' | 'weights'>;
 
-function createKeyframe(tMs: number, weights: SymmetricWeights, motion?: KeyframeMotion): Keyframe {
+export function createKeyframe(
+  tMs: number,
+  weights: SymmetricWeights,
+  motion?: KeyframeMotion,
+): Keyframe {
   return { tMs, weights: mirrorWeights(weights), ...motion };
 }
 

@@ -4,7 +4,7 @@ import type { Services } from '../types/services';
 import { configureTexture, type HeadLoader } from './headLoader';
 
 /** On a phone, fiber's native entry adapts `TextureLoader` to expo-gl's `file://` textures. */
-async function loadTexture(uri: Promise<string>): Promise<Texture> {
+export async function loadTexture(uri: string | Promise<string>): Promise<Texture> {
   return configureTexture(await new TextureLoader().loadAsync(await uri));
 }
 

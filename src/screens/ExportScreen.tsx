@@ -5,5 +5,7 @@ import type { ScreenProps } from '../types/navigation';
 
 export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): ReactElement | null {
   const record = useProjectRecord(route.params.projectId);
-  return record ? <ExportFlow project={record.project} onBack={navigation.goBack} /> : null;
+  return record ? (
+    <ExportFlow record={record} view={route.params.view} onBack={navigation.goBack} />
+  ) : null;
 }

@@ -20,7 +20,11 @@ export function SceneScreen({ navigation, route }: ScreenProps<'Scene'>): ReactE
     <ProjectScene
       record={record}
       onBack={navigation.goBack}
-      onNavigate={(routeName) => navigation.navigate(routeName, { projectId })}
+      onNavigate={(routeName, { yaw, pitch }) =>
+        routeName === 'Export'
+          ? navigation.navigate(routeName, { projectId, view: { yaw, pitch } })
+          : navigation.navigate(routeName, { projectId })
+      }
     />
   );
 }

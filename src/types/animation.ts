@@ -144,8 +144,6 @@ export interface Timeline {
   idleSeed: number | null;
   /** What the eyes fixate while the head moves, usually the camera. Defaults to the front. */
   gazeTarget?: GazeTarget;
-  /** A sinusoidal yaw of ±`amplitude` degrees that is 0 at time 0. */
-  headTurn?: { amplitude: number; periodMs: number };
   /** Idle motion fades in from time 0; if set, it fades out by this time, so that a clip loops. */
   loopDurationMs?: number;
 }

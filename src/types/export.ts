@@ -1,12 +1,14 @@
 import { z } from 'zod';
-import { EXPORT_DURATIONS } from '../constants/export';
-import type { ExpressionId, Timeline } from './animation';
-import type { SpeechAudio } from './speech';
+import type { EXPORT_DURATIONS, EXPORT_MIME_TYPES } from '../constants/export';
+import type { ExpressionId, ReactionId } from './animation';
+import type { Base64 } from './binary';
+import type { Backdrop, ClipShape, GreetingId, OutputFormat } from './clip';
 
 export const exportRecordSchema = z.object({
   id: z.string(),
   projectId: z.string(),
-  durationS: z.literal(EXPORT_DURATIONS),
+  /** 5, 10 or 15, except for a greeting and for the length "Fit". */
+  durationS: z.number().positive(),
   options: z.json(),
   state: z.enum(['rendering', 'done', 'failed', 'cancelled']),
   filePath: z.string().nullable(),
@@ -15,41 +17,45 @@ export const exportRecordSchema = z.object({
 
 export type ExportRecord = z.infer<typeof exportRecordSchema>;
 
-export type ExportDuration = ExportRecord['durationS'];
+/** Seconds, or as long as the content. */
+export type ExportLength = (typeof EXPORT_DURATIONS)[number] | 'fit';
 
-export type ExportFormat = 'mp4' | 'gif' | 'png' | 'glb';
+export type ExportFormat = keyof typeof EXPORT_MIME_TYPES;
+
+export type StillPoseId = ExpressionId | ReactionId | 'neutral' | 'wink';
+
+/** A `Backdrop` without the data of a picture. */
+export type BackdropChoice = Exclude<Backdrop, { kind: 'picture' }> | { kind: 'picture' };
 
 /** The user's selection. Each format ignores the options that do not apply to it. */
 export type ExportOptions = {
+  /** Null selects Custom. */
+  greetingId: GreetingId | null;
   format: ExportFormat;
-  durationS: ExportDuration;
+  shape: ClipShape;
+  backdrop: BackdropChoice;
+  /** As typed. If it is empty, a greeting has its own headline and Custom has none. */
+  headline: string;
+  hasCaptions: boolean;
+  glassesOn: boolean;
+
+  /** The person whom a greeting addresses, as typed. */
+  name: string;
+  /** Typed words, or a phrase or clip, that replace a greeting's own line. The clip takes priority. */
+  greetingText: string;
+  greetingClipId: string | null;
+
+  length: ExportLength;
   /** The expression sequence of a clip, in playback order. */
   expressionIds: ExpressionId[];
   /** A bundled phrase or one of the project's clips. */
   speechClipId: string | null;
   hasWink: boolean;
   hasMorph: boolean;
-  glassesOn: boolean;
-  /** `#RRGGBB`. */
-  background: string;
-  /** The pose of a PNG. */
-  picturePose: ExpressionId | 'neutral' | 'wink';
-  /** Replaces the background of a PNG. */
-  isTransparent: boolean;
+  /** The pose of a picture, and the camera's orbit in degrees. */
+  picturePose: StillPoseId;
+  view: { yaw: number; pitch: number };
 };
-
-/** Speech whose first sample plays at `startMs` of a clip. */
-export interface ScheduledSpeech {
-  audio: SpeechAudio;
-  startMs: number;
-}
-
-export interface ClipDescription {
-  timeline: Timeline;
-  durationS: number;
-  /** `#RRGGBB`. */
-  background: string;
-}
 
 export interface ExportedFile {
   uri: string;
@@ -60,6 +66,8 @@ export interface ExportedFile {
 export interface ExportResult {
   file: ExportedFile;
   format: ExportFormat;
+  output: OutputFormat;
+  hasSound: boolean;
   isInLibrary: boolean;
 }
 
@@ -69,7 +77,20 @@ export type ExportFailure =
   | 'permissionDenied'
   | 'storageFull'
   | 'libraryFailed'
-  | 'renderFailed';
+  | 'renderFailed'
+  | 'shareFailed';
+
+export interface FailedExport {
+  status: 'failed';
+  failure: ExportFailure;
+  cause: unknown;
+}
+
+export interface Sticker {
+  label: string;
+  /** A PNG file. */
+  data: Base64;
+}
 
 export interface ExportServices {
   photoLibrary: {

@@ -1,21 +1,30 @@
-import type { ClipDescription, ScheduledSpeech } from './export';
-import type { HeadDescription, ImageShot } from './head';
+import type { EncodedImage } from './binary';
+import type { Clip, OutputFormat, Soundtrack } from './clip';
+import type { ExportFormat, Sticker } from './export';
+import type { HeadDescription } from './head';
+import type { EncodedAudio } from './speech';
+import type { ClipArtwork } from './sprite';
 
-export interface ClipRequest extends ClipDescription {
+/** The `name` of the error with which `exportMedia` rejects when its page is hidden. */
+export const PAGE_HIDDEN_ERROR_NAME = 'PageHiddenError';
+
+export interface ArtworkRequest {
+  clip: Clip;
+  output: OutputFormat;
+}
+
+export interface ExportRequest extends ArtworkRequest {
+  format: ExportFormat;
   head: HeadDescription;
+  soundtrack: Soundtrack;
 }
-
-export interface VideoRequest extends ClipRequest {
-  speech: ScheduledSpeech | null;
-}
-
-export type ExportRequest =
-  | ({ format: 'mp4' } & VideoRequest)
-  | ({ format: 'gif' } & ClipRequest)
-  | { format: 'png'; head: HeadDescription; shot: ImageShot; background: string | null }
-  | { format: 'glb'; head: HeadDescription };
 
 export interface ExportJobs {
   /** Reports progress and sends the file as consecutive chunks. */
   exportMedia(request: ExportRequest): Promise<void>;
+  /** Returns the textures with which the app draws a preview. */
+  drawClipArtwork(request: ArtworkRequest): Promise<ClipArtwork<EncodedImage>>;
+  /** Returns the sound of a preview. */
+  mixClipSound(request: Soundtrack): Promise<EncodedAudio>;
+  renderStickers(request: HeadDescription): Promise<Sticker[]>;
 }

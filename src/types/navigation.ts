@@ -10,7 +10,8 @@ export type RouteParams = {
   FeatureEditor: { projectId: string; isNewFace?: boolean; notice?: FitNotice | null };
   Scene: { projectId: string };
   Hair: { projectId: string };
-  Export: { projectId: string };
+  /** `view` is the scene's orbit in degrees, which a picture keeps. */
+  Export: { projectId: string; view: { yaw: number; pitch: number } };
   About: undefined;
   Help: undefined;
   Privacy: undefined;

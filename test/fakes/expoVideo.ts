@@ -5,13 +5,20 @@ type StatusListener = (event: { status: string }) => void;
 /** Replaces expo-video. A test reaches the player through the `player` prop of `VideoView`. */
 export const fakeExpoVideo = {
   VideoView: 'VideoView',
-  useVideoPlayer: () => useState(createFakeVideoPlayer)[0],
+  useVideoPlayer: (_source, setUpPlayer) =>
+    useState(() => {
+      const player = createFakeVideoPlayer();
+      setUpPlayer(player);
+      return player;
+    })[0],
 };
 
 function createFakeVideoPlayer() {
   const listeners = new Set<StatusListener>();
   return {
     status: 'loading',
+    // The default of expo-video's VideoPlayer.swift.
+    audioMixingMode: 'doNotMix',
     play: jest.fn(),
     addListener(_eventName: 'statusChange', listener: StatusListener) {
       listeners.add(listener);

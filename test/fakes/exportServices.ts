@@ -1,4 +1,5 @@
 import { FIXED_MP4 } from '../../dev/services/fixedVideoEncoder';
+import { listEmitters } from '../../src/core/export/emitterSprites';
 import { JobCancelledError } from '../../src/services/mediaWorker/errors';
 
 export function createFakeExportServices() {
@@ -26,4 +27,17 @@ export function suspendNextExport(mediaWorker) {
       });
     });
   });
+}
+
+/** Replaces the `drawClipArtwork` job. Every image of the clip has the same region. */
+export async function drawFakeArtwork({ clip }) {
+  const region = { left: 0, top: 0, width: 8, height: 8 };
+  const line = { region, advance: 8, offsetY: 0 };
+  const layout = {
+    ...region,
+    shapes: Object.fromEntries(listEmitters(clip).map(({ shapeId }) => [shapeId, region])),
+    headlineLines: clip.headline ? [line] : [],
+    captionWords: clip.captionWords.map(() => [line]),
+  };
+  return { layout, atlas: { data: btoa('atlas') }, backdrop: null };
 }

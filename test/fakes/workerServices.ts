@@ -2,6 +2,7 @@ import { exportFixedVideo } from '../../dev/services/fixedVideoEncoder';
 import { nodeAssets } from '../../scripts/support/nodeAssets';
 import type { MediaWorker, WorkerServices } from '../../src/types/mediaWorker';
 import { fakeDetectionJobs } from './detectionJobs';
+import { drawFakeArtwork } from './exportServices';
 
 /** Reads the real assets from disk. `mediaWorker` is a plain object, so a test can spy on a job. */
 export function createFakeWorkerServices(jobs: Partial<MediaWorker> = {}): WorkerServices {
@@ -10,6 +11,7 @@ export function createFakeWorkerServices(jobs: Partial<MediaWorker> = {}): Worke
     mediaWorker: {
       ...fakeDetectionJobs,
       clearPersonalData: async () => {},
+      drawClipArtwork: drawFakeArtwork,
       exportMedia: exportFixedVideo,
       ...jobs,
     } as MediaWorker,

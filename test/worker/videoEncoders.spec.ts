@@ -1,6 +1,10 @@
 import { BufferSource, Input, MP4 } from 'mediabunny';
 import { collectChunks } from '../../scripts/support/collectChunks';
-import { createVideoRequest, generateDefaultHead } from '../../scripts/support/exportRequests';
+import {
+  createExportRequest,
+  generateDefaultHead,
+  truncateRequest,
+} from '../../scripts/support/exportRequests';
 import { openMediaWorker } from '../../scripts/support/mediaWorker';
 import { expect, test } from './support/fixtures';
 
@@ -25,12 +29,7 @@ let request;
 test.beforeAll(async ({ browser }) => {
   session = await openMediaWorker({ browser });
   const head = await generateDefaultHead(session.mediaWorker);
-  request = {
-    ...(await createVideoRequest(head, 5)),
-    format: 'mp4',
-    durationS: FRAME_COUNT / 30,
-    speech: null,
-  };
+  request = truncateRequest(await createExportRequest(head), (1000 * FRAME_COUNT) / 30);
   await session.page.evaluate('void (window.NativeEncoder = VideoEncoder)');
 });
 
@@ -60,13 +59,26 @@ test('a failed write and a cancellation leave no AAC worker, and the next export
     exportMedia(request, { onChunk: () => Promise.reject(new Error('ENOSPC')) }),
   ).rejects.toThrow('ENOSPC');
   await expect(
-    exportMedia(
-      { ...request, durationS: 15 },
-      { signal: controller.signal, onProgress: () => controller.abort() },
-    ),
+    exportMedia(truncateRequest(request, 5000), {
+      signal: controller.signal,
+      onProgress: () => controller.abort(),
+    }),
   ).rejects.toThrow('cancelled');
 
   await expect.poll(() => session.page.workers().length).toBe(0);
   await expectCompleteVideo(await collectChunks(exportMedia, request));
   expect(await session.page.pageErrors()).toEqual([]);
+});
+
+test('the page stops an export when it is hidden, without a message from the app', async () => {
+  const hidePage = () =>
+    session.page.evaluate(() => {
+      Object.defineProperty(document, 'hidden', { value: true, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+      delete document.hidden;
+    });
+
+  await expect(
+    session.mediaWorker.exportMedia(truncateRequest(request, 5000), { onProgress: hidePage }),
+  ).rejects.toMatchObject({ name: 'PageHiddenError' });
 });

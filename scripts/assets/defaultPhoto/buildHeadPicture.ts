@@ -1,17 +1,26 @@
 // Writes the picture of the default head that the empty Projects screen shows.
 import sharp from 'sharp';
-import { createPictureShot } from '../../../src/core/export/pictureShot';
+import { computePose } from '../../../src/core/animation/computePose';
+import { createStillClip } from '../../../src/core/export/stillClip';
 import { generateDefaultHead } from '../../support/exportRequests';
 import { openMediaWorker } from '../../support/mediaWorker';
 
 async function buildHeadPicture(): Promise<void> {
   const { mediaWorker, close } = await openMediaWorker();
+  const head = await generateDefaultHead(mediaWorker);
+  const { timeline, posterMs } = createStillClip('happiness', head.appearance);
+  const pose = computePose(timeline, posterMs);
   const [image] = await mediaWorker.renderImages({
-    head: await generateDefaultHead(mediaWorker),
+    head,
     size: 960,
     background: null,
     mimeType: 'image/png',
-    shots: [{ ...createPictureShot('happiness'), view: { yaw: 16, pitch: 2, zoom: 1 } }],
+    shots: [
+      {
+        pose: { ...pose, morphWeights: [...pose.morphWeights] },
+        view: { yaw: 16, pitch: 2, zoom: 1 },
+      },
+    ],
   });
   await close();
   await sharp(Buffer.from(image.data, 'base64'))

@@ -4,6 +4,8 @@ import { spawnSync } from 'node:child_process';
 const SAMPLE_RATE = 48_000;
 /** A sound starts at the first sample above this fraction of its peak. */
 const ONSET_RATIO = 0.2;
+/** The least silence between two sounds, in samples. */
+const MIN_GAP_LENGTH = SAMPLE_RATE / 20;
 
 type StreamInfo = Record<string, string | number>;
 
@@ -24,26 +26,56 @@ export function probeStreams(file: Buffer): StreamInfo[] {
     .streams;
 }
 
-/** Returns a WAV file with half a second of a sine wave. */
-export function createTone(): Buffer {
-  return runTool('ffmpeg', '-f lavfi -i sine=440:duration=0.5 -f wav -');
+export function probeTags(file: Buffer): Record<string, string> {
+  return JSON.parse(
+    String(runTool('ffprobe', '-count_packets -show_streams -show_format -of json -', file)),
+  ).format.tags;
 }
 
-export function findSoundOnsetMs(file: Buffer): number {
+/** Returns a WAV file of a sine wave that sounds for `pulseMs` of every `intervalMs`. */
+export function createTone(
+  durationMs: number,
+  intervalMs = durationMs,
+  pulseMs = durationMs,
+): Buffer {
+  const expression = `0.3*sin(880*PI*t)*lt(mod(1000*t,${intervalMs}),${pulseMs})`;
+  return runTool('ffmpeg', `-f lavfi -i aevalsrc='${expression}':d=${durationMs / 1000} -f wav -`);
+}
+
+/** Returns the absolute value of each sample. */
+function decodeMagnitudes(file: Buffer): Float32Array {
   const bytes = runTool('ffmpeg', `-i - -ac 1 -ar ${SAMPLE_RATE} -f f32le -`, file);
-  const magnitudes = new Float32Array(new Uint8Array(bytes).buffer).map(Math.abs);
-  const peak = magnitudes.reduce((max, value) => Math.max(max, value));
-  return (1000 * magnitudes.findIndex((value) => value > ONSET_RATIO * peak)) / SAMPLE_RATE;
+  return new Float32Array(new Uint8Array(bytes).buffer).map(Math.abs);
 }
 
-/** Returns, for each frame, the RGB at the centres of its four quadrants in reading order. */
-export function sampleQuadrants(file: Buffer): number[][] {
-  const bytes = runTool(
-    'ffmpeg',
-    '-i - -vf format=rgb24,scale=2:2:flags=neighbor -f rawvideo -',
-    file,
+export function measurePeak(file: Buffer): number {
+  return decodeMagnitudes(file).reduce((max, value) => Math.max(max, value));
+}
+
+/** Returns the time in ms at which each sound starts. */
+export function listSoundOnsets(file: Buffer): number[] {
+  const threshold = ONSET_RATIO * measurePeak(file);
+  const onsets: number[] = [];
+  let lastLoudIndex = -Infinity;
+  decodeMagnitudes(file).forEach((magnitude, index) => {
+    if (magnitude <= threshold) return;
+    if (index - lastLoudIndex > MIN_GAP_LENGTH) onsets.push((1000 * index) / SAMPLE_RATE);
+    lastLoudIndex = index;
+  });
+  return onsets;
+}
+
+/** Returns -1 for silence. */
+export function findSoundOnsetMs(file: Buffer): number {
+  return listSoundOnsets(file)[0] ?? -1;
+}
+
+/** Returns each frame as RGB, sampled on a grid of `size` by `size` points in reading order. */
+export function decodeFrames(file: Buffer, size: number): Buffer[] {
+  const filter = `format=rgb24,scale=${size}:${size}:flags=neighbor`;
+  const bytes = runTool('ffmpeg', `-i - -vf ${filter} -f rawvideo -`, file);
+  const frameByteCount = 3 * size * size;
+  return Array.from({ length: bytes.length / frameByteCount }, (_, index) =>
+    bytes.subarray(index * frameByteCount, (index + 1) * frameByteCount),
   );
-  return Array.from({ length: bytes.length / 12 }, (_, index) => [
-    ...bytes.subarray(index * 12, index * 12 + 12),
-  ]);
 }

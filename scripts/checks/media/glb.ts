@@ -8,7 +8,7 @@ import { MORPH_TARGET_NAMES } from '../../../src/data/morphTargets';
 import { EXPRESSION_IDS } from '../../../src/types/animation';
 import type { HeadAppearance } from '../../../src/types/appearance';
 import { collectChunks } from '../../support/collectChunks';
-import { generateDefaultHead } from '../../support/exportRequests';
+import { createExportRequest, generateDefaultHead } from '../../support/exportRequests';
 import { openMediaWorker } from '../../support/mediaWorker';
 
 const WARNING_SEVERITY = 1;
@@ -61,10 +61,12 @@ test('GLB', async (context) => {
   const { mediaWorker, close } = await openMediaWorker();
   context.after(close);
   const exportGlb = async (appearance: Partial<HeadAppearance>): Promise<Buffer> =>
-    collectChunks(mediaWorker.exportMedia, {
-      format: 'glb',
-      head: await generateDefaultHead(mediaWorker, appearance),
-    });
+    collectChunks(
+      mediaWorker.exportMedia,
+      await createExportRequest(await generateDefaultHead(mediaWorker, appearance), {
+        format: 'glb',
+      }),
+    );
   const file = await exportGlb({});
   const measureBounds = async (
     key: 'rest' | 'delta',

@@ -1,4 +1,4 @@
-import type { ScheduledSpeech } from '../../../src/types/export';
+import type { OutputFormat, Soundtrack } from '../../../src/types/clip';
 
 /** RGB of the top left, top right and bottom left quadrants. They expose a wrong colour matrix. */
 export const QUADRANT_COLORS = [
@@ -8,10 +8,10 @@ export const QUADRANT_COLORS = [
 ];
 
 export interface SyntheticClipJobs {
-  /** The bottom right quadrant changes from black to white at `speech.startMs`. */
+  /** The bottom right quadrant changes from black to white when the speech starts. */
   encodeSyntheticClip(request: {
     encoderName: 'WebCodecs' | 'WebAssembly';
-    durationS: number;
-    speech: ScheduledSpeech;
+    format: OutputFormat;
+    soundtrack: Soundtrack;
   }): Promise<void>;
 }

@@ -15,8 +15,13 @@ import {
   openDefaultPhoto,
 } from '../../../test/support/photoVariants';
 import { collectChunks } from '../../support/collectChunks';
-import { createVideoRequest, generateDefaultHead } from '../../support/exportRequests';
+import {
+  createExportRequest,
+  generateDefaultHead,
+  truncateRequest,
+} from '../../support/exportRequests';
 import { nodeAssets } from '../../support/nodeAssets';
+import { checkCaptions } from '../media/captions';
 import { findSoundOnsetMs, probeStreams } from '../media/ffmpeg';
 
 const MAX_ROLL_DEGREES = 8;
@@ -41,8 +46,11 @@ function assertSpeech(result: SpeechResult): void {
 
 /** Exports the first `durationS` of a 5 s clip, in which speech starts within a second. */
 export async function checkVideo(mediaWorker: MediaWorker, durationS: number): Promise<void> {
-  const clip = await createVideoRequest(await generateDefaultHead(mediaWorker), 5);
-  const video = await collectChunks(mediaWorker.exportMedia, { ...clip, durationS, format: 'mp4' });
+  const request = await createExportRequest(await generateDefaultHead(mediaWorker));
+  const video = await collectChunks(
+    mediaWorker.exportMedia,
+    truncateRequest(request, 1000 * durationS),
+  );
   const [videoStream, audioStream] = probeStreams(video);
   assert.deepEqual(
     [
@@ -65,27 +73,25 @@ export async function checkVideo(mediaWorker: MediaWorker, durationS: number): P
 async function checkExports(mediaWorker: MediaWorker): Promise<void> {
   await checkVideo(mediaWorker, 5);
   const head = await generateDefaultHead(mediaWorker);
-  const clip = await createVideoRequest(head, 5);
+  await checkCaptions(mediaWorker, head, 'story');
 
-  const gif = await collectChunks(mediaWorker.exportMedia, {
-    ...clip,
-    durationS: 2,
-    format: 'gif',
-  });
+  const gifRequest = await createExportRequest(head, { format: 'gif', greetingId: 'thanks' });
+  const gif = await collectChunks(mediaWorker.exportMedia, truncateRequest(gifRequest, 2000));
   const { pages = 0 } = await sharp(gif).metadata();
   assert.ok(pages > 10, `pages=${pages}`);
   await detectUprightFace(mediaWorker, gif);
 
-  const png = await collectChunks(mediaWorker.exportMedia, {
-    format: 'png',
-    head,
-    shot: {},
-    background: null,
-  });
+  const png = await collectChunks(
+    mediaWorker.exportMedia,
+    await createExportRequest(head, { format: 'png', backdrop: { kind: 'transparent' } }),
+  );
   assert.equal((await sharp(png).stats()).isOpaque, false);
   await detectUprightFace(mediaWorker, png);
 
-  const glb = await collectChunks(mediaWorker.exportMedia, { format: 'glb', head });
+  const glb = await collectChunks(
+    mediaWorker.exportMedia,
+    await createExportRequest(head, { format: 'glb' }),
+  );
   assert.deepEqual([glb.toString('latin1', 0, 4), glb.readUInt32LE(8)], ['glTF', glb.length]);
 }
 
@@ -188,4 +194,31 @@ export const JOB_CHECKS: Record<keyof WorkerJobs, (mediaWorker: MediaWorker) => 
   },
 
   exportMedia: checkExports,
+
+  async drawClipArtwork(mediaWorker) {
+    const request = await createExportRequest(await generateDefaultHead(mediaWorker), {
+      greetingId: 'deal',
+      headline: 'iii',
+      name: 'WWW',
+    });
+    const [title, name] = (await mediaWorker.drawClipArtwork(request)).layout.headlineLines;
+    // The bundled font is monospaced, and the system's is not.
+    assert.ok(
+      Math.abs(title.advance - name.advance) < 1,
+      `advances=${title.advance},${name.advance}`,
+    );
+  },
+
+  async mixClipSound(mediaWorker) {
+    const music = { greetingId: 'birthday', outroStartMs: 3150 } as const;
+    const { data } = await mediaWorker.mixClipSound({ durationMs: 6000, speech: null, music });
+    assert.ok(findSoundOnsetMs(Buffer.from(data, 'base64')) >= 0, 'audio is silent');
+  },
+
+  async renderStickers(mediaWorker) {
+    const [{ data }] = await mediaWorker.renderStickers(await generateDefaultHead(mediaWorker));
+    const file = Buffer.from(data, 'base64');
+    assert.equal((await sharp(file).stats()).isOpaque, false);
+    await detectUprightFace(mediaWorker, file);
+  },
 };

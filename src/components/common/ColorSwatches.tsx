@@ -1,15 +1,24 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, MIN_TOUCH_TARGET } from '../../constants/theme';
 import { Icon, type IconName } from './Icon';
 import { SpringPressable } from './SpringPressable';
 
+export interface Swatch<Value> {
+  value: Value;
+  label: string;
+  /** A colour, or a vertical gradient. */
+  color: string | readonly [string, string, ...string[]];
+  icon?: IconName;
+}
+
 interface ColorSwatchesProps<Value> {
   /** The accessible name of the group. */
   label: string;
-  options: readonly { value: Value; label: string; color: string; icon?: IconName }[];
+  options: readonly Swatch<Value>[];
   value: Value;
-  onChange: (value: Value) => void;
+  onChange: (value: Value) => unknown;
   disabled?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
 }
@@ -44,9 +53,12 @@ export function ColorSwatches<Value>({
           onPress={() => onChange(option.value)}
           style={[styles.ring, option.value === value && styles.selectedRing]}
         >
-          <View style={[styles.swatch, { backgroundColor: option.color }]}>
+          <LinearGradient
+            colors={typeof option.color === 'string' ? [option.color, option.color] : option.color}
+            style={styles.swatch}
+          >
             {option.icon && <Icon name={option.icon} size={18} />}
-          </View>
+          </LinearGradient>
         </SpringPressable>
       ))}
     </ScrollView>

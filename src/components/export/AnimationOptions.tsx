@@ -1,28 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { ExportSelection } from '../../core/export/exportOptions';
 import { EXPRESSION_LABELS } from '../../data/expressionLabels';
+import { describeClip } from '../../data/speechOptions';
 import { EXPRESSION_IDS, type ExpressionId } from '../../types/animation';
-import type { ExportOptions } from '../../types/export';
-import type { SpeechClip } from '../../types/speech';
 import { Chip } from '../common/Chip';
 import { OptionRow } from '../common/OptionRow';
 import { ChipGroup } from './ChipGroup';
+import type { OptionsProps } from './optionsProps';
 import { PhraseSheet } from './PhraseSheet';
-
-interface AnimationOptionsProps {
-  selection: ExportSelection;
-  clips: readonly SpeechClip[];
-  onChange: (changes: Partial<ExportOptions>) => void;
-}
 
 /** The content of a video or a GIF. */
 export function AnimationOptions({
-  selection,
+  options,
+  speechClip,
   clips,
   onChange,
-}: AnimationOptionsProps): ReactElement {
-  const { options, speechClip } = selection;
+}: OptionsProps): ReactElement {
   const { expressionIds } = options;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [lastClipId, setLastClipId] = useState(options.speechClipId ?? clips[0].id);
@@ -47,7 +40,7 @@ export function AnimationOptions({
           role="checkbox"
           icon="account-voice"
           label="Speech phrase"
-          description={speechClip?.label}
+          description={speechClip ? `${describeClip(speechClip)}\n${speechClip.label}` : undefined}
           isSelected={speechClip !== null}
           onPress={() => onChange({ speechClipId: speechClip ? null : lastClipId })}
         />

@@ -1,158 +1,151 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { colors, spacing } from '../../constants/theme';
-import { createInitialOptions, resolveSelection } from '../../core/export/exportOptions';
-import { SPEECH_PHRASES } from '../../data/speechPhrases';
-import { useExportActions } from '../../hooks/export/useExportActions';
-import { useExportPreview } from '../../hooks/export/useExportPreview';
-import { useExportStore } from '../../hooks/export/useExportStore';
-import { useIsCompactHeight } from '../../hooks/common/useIsCompactHeight';
+import { spacing } from '../../constants/theme';
+import { useServices } from '../../contexts/ServicesContext';
+import {
+  createInitialOptions,
+  findOptionsError,
+  findSpeechClip,
+} from '../../core/export/exportOptions';
+import { getBundledClip, SPEECH_PHRASES } from '../../data/speechPhrases';
+import { useAsyncResource } from '../../hooks/common/useAsyncResource';
+import { useKeyboardOverlap } from '../../hooks/common/useKeyboardOverlap';
+import { useExportStores } from '../../hooks/export/useExportStores';
+import { usePreviewScene } from '../../hooks/export/usePreviewScene';
 import { useSpeechClips } from '../../hooks/speech/useSpeechClips';
+import { ContentError } from '../../services/export/exportErrors';
+import { createStickers } from '../../services/export/stickerFiles';
 import type { ExportOptions } from '../../types/export';
-import type { Project } from '../../types/project';
-import { PillButton } from '../common/PillButton';
+import type { ProjectRecord } from '../../types/project';
 import { Screen } from '../common/Screen';
-import { DoubleTapGuard } from './DoubleTapGuard';
+import { ClipPreview } from './ClipPreview';
+import { ExportFooter } from './ExportFooter';
 import { ExportForm } from './ExportForm';
-import { ExportPreview } from './ExportPreview';
 import { ExportProgress } from './ExportProgress';
-import { ExportStage } from './ExportStage';
-import { FormActions } from './FormActions';
+import type { FormatChoice } from './FormatControl';
+import { FormScroller } from './FormScroller';
+import { ResultMedia } from './ResultMedia';
 import { ResultStatus } from './ResultStatus';
-import { ResultVideo } from './ResultVideo';
+import { StickerSet } from './StickerSet';
 
 interface ExportFlowProps {
-  project: Project;
+  record: ProjectRecord;
+  /** The angle to which the user has turned the head in the 3D Scene. */
+  view: ExportOptions['view'];
   onBack: () => void;
 }
 
 /** Shows the options, then the progress, then the result. */
-export function ExportFlow({ project, onBack }: ExportFlowProps): ReactElement {
-  const isCompact = useIsCompactHeight();
+export function ExportFlow({ record, view, onBack }: ExportFlowProps): ReactElement {
+  const { project } = record;
+  const services = useServices();
   const { clips, lastPlayedClipId } = useSpeechClips(project.id);
-  const [options, setOptions] = useState(() =>
-    createInitialOptions(
-      clips.find(({ id }) => id === lastPlayedClipId) ?? SPEECH_PHRASES[0],
-      project.glassesOn,
-    ),
+  const initialClip =
+    clips.find(({ id }) => id === lastPlayedClipId) ??
+    getBundledClip(SPEECH_PHRASES[0].id, project.voiceId);
+  const { draftStore, exportStore } = useExportStores(
+    project.id,
+    createInitialOptions(initialClip, { glassesOn: project.glassesOn, view }),
   );
-  const selection = resolveSelection(options, clips);
-  const previewImage = useExportPreview(project.id, options);
 
-  const store = useExportStore(project.id);
-  const { discardExport } = store.getState();
-  const actions = useExportActions(store, selection);
-  const isRendering = useStore(store, (state) => state.isRendering);
-  const result = useStore(store, (state) => state.result);
-  const isPermissionDenied = useStore(store, (state) => state.isPermissionDenied);
+  const { changeOptions, pickPicture, createDraft } = draftStore.getState();
+  const options = useStore(draftStore, (state) => state.options);
+  const picture = useStore(draftStore, (state) => state.picture);
+  const speechClip = findSpeechClip(options, clips);
+  const draft = createDraft({ options, picture, project, clips });
+  const preview = usePreviewScene(project.id, draft);
+  const contentError =
+    preview.status === 'failed' && preview.error instanceof ContentError ? preview.error : null;
 
+  const [isStickerSetOpen, setIsStickerSetOpen] = useState(false);
+  const stickers = useAsyncResource({
+    operation: 'createStickers',
+    key: project.id,
+    isEnabled: isStickerSetOpen,
+    loadValue: (signal) => createStickers(services, record, signal),
+  });
+
+  const isRendering = useStore(
+    exportStore,
+    ({ phase }) => phase.status === 'rendering' || phase.status === 'saving',
+  );
+  const result = useStore(exportStore, ({ phase }) =>
+    phase.status === 'finished' ? phase.result : null,
+  );
   // Back cancels rendering and returns to the options.
-  usePreventRemove(isRendering, discardExport);
+  usePreventRemove(isRendering, exportStore.getState().discardExport);
 
-  const handleChange = (changes: Partial<ExportOptions>): void =>
-    setOptions((previous) => ({ ...previous, ...changes }));
+  const contentRef = useRef<View>(null);
+  const keyboardOverlap = useKeyboardOverlap(contentRef);
 
-  if (isRendering) {
+  const handleFormatChange = (format: FormatChoice): void => {
+    setIsStickerSetOpen(format === 'stickers');
+    if (format !== 'stickers') changeOptions({ format });
+  };
+
+  if (isStickerSetOpen) {
     return (
-      <Screen
-        title="Export"
+      <StickerSet
+        project={project}
+        stickers={stickers}
+        onFormatChange={handleFormatChange}
         onBack={onBack}
-        footer={
-          <DoubleTapGuard key="progress">
-            <PillButton
-              label="Cancel"
-              variant="secondary"
-              isCompact={isCompact}
-              onPress={discardExport}
-            />
-          </DoubleTapGuard>
-        }
-      >
-        <ExportStage
-          renderMedia={(style) => (
-            <ExportPreview image={previewImage} options={options} style={style} />
-          )}
-        >
-          <ExportProgress store={store} />
-        </ExportStage>
-      </Screen>
+      />
     );
   }
-
-  if (result) {
-    const { format, file } = result;
-    const image = format === 'glb' ? previewImage : { uri: file.uri, isLoading: false };
-    return (
-      <Screen
-        title="Export"
-        onBack={onBack}
-        footer={
-          <DoubleTapGuard key="result">
-            <PillButton
-              label="Share"
-              icon="share-variant"
-              isCompact={isCompact}
-              isBusy={actions.isSharing}
-              onPress={actions.shareResult}
-            />
-            <PillButton
-              label="Make another"
-              variant="secondary"
-              isCompact={isCompact}
-              onPress={discardExport}
-            />
-          </DoubleTapGuard>
-        }
-      >
-        <ExportStage
-          renderMedia={(style) =>
-            format === 'mp4' ? (
-              <ResultVideo uri={file.uri} style={style} />
-            ) : (
-              <ExportPreview image={image} options={options} style={style} />
-            )
-          }
-        >
-          <ResultStatus result={result} />
-        </ExportStage>
-      </Screen>
-    );
-  }
-
   return (
     <Screen
       title="Export"
       onBack={onBack}
-      contentStyle={styles.content}
+      contentStyle={styles.screenContent}
       footer={
-        <DoubleTapGuard key="form">
-          <FormActions
-            selection={selection}
-            isPermissionDenied={isPermissionDenied}
-            isBusy={actions.isExporting}
-            onRender={actions.startExport}
-          />
-        </DoubleTapGuard>
+        <ExportFooter
+          store={exportStore}
+          draft={draft}
+          errorMessage={findOptionsError(options, speechClip) ?? contentError?.userMessage ?? null}
+        />
       }
     >
-      {!isCompact && (
-        <ExportPreview image={previewImage} options={options} style={styles.pinnedPreview} />
-      )}
-      <ScrollView contentContainerStyle={styles.form}>
-        {isCompact && (
-          <ExportPreview image={previewImage} options={options} style={styles.scrollingPreview} />
+      <View
+        ref={contentRef}
+        collapsable={false}
+        style={[styles.content, { paddingBottom: keyboardOverlap }]}
+      >
+        <View style={styles.media}>
+          {result && result.format !== 'glb' ? (
+            <ResultMedia result={result} />
+          ) : (
+            <ClipPreview record={record} preview={preview} isPaused={isRendering} />
+          )}
+        </View>
+        {isRendering || result ? (
+          <View style={styles.status}>
+            {result ? <ResultStatus result={result} /> : <ExportProgress store={exportStore} />}
+          </View>
+        ) : (
+          <FormScroller isKeyboardOpen={keyboardOverlap > 0}>
+            <ExportForm
+              project={project}
+              options={options}
+              speechClip={speechClip}
+              clips={clips}
+              isNameSilent={preview.latestValue?.isNameSilent ?? false}
+              onChange={changeOptions}
+              onFormatChange={handleFormatChange}
+              onPickPicture={pickPicture}
+            />
+          </FormScroller>
         )}
-        <ExportForm selection={selection} clips={clips} onChange={handleChange} />
-      </ScrollView>
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: 0, borderBottomWidth: 1, borderBottomColor: colors.border },
-  pinnedPreview: { height: '30%', marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
-  scrollingPreview: { height: 140 },
-  form: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  screenContent: { paddingHorizontal: 0 },
+  content: { flex: 1, gap: spacing.sm },
+  media: { flex: 1, marginHorizontal: spacing.gutter },
+  status: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
 });

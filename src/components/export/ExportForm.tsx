@@ -1,98 +1,115 @@
 import type { ReactElement } from 'react';
-import { exportBackgrounds } from '../../constants/theme';
-import { isAnimatedFormat, type ExportSelection } from '../../core/export/exportOptions';
-import { EXPORT_FORMAT_TEXT } from '../../data/exportText';
-import { EXPRESSION_LABELS } from '../../data/expressionLabels';
-import type { ExportFormat, ExportOptions } from '../../types/export';
-import type { SpeechClip } from '../../types/speech';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { findTextError, getOutputFormat, isAnimatedFormat } from '../../core/export/exportOptions';
+import { describeFile } from '../../data/export/exportText';
+import { GREETINGS } from '../../data/export/greetings';
+import type { Project } from '../../types/project';
 import { AppText } from '../common/AppText';
-import { Chip } from '../common/Chip';
-import { ColorSwatches } from '../common/ColorSwatches';
 import { OptionRow } from '../common/OptionRow';
 import { SegmentedControl } from '../common/SegmentedControl';
-import { AnimationOptions } from './AnimationOptions';
-import { ChipGroup } from './ChipGroup';
-import { FormSection } from './FormSection';
-import { LengthSection } from './LengthSection';
+import { TextField } from '../common/TextField';
+import { BackdropPicker } from './BackdropPicker';
+import { CustomOptions } from './CustomOptions';
+import { FormatControl, type FormatChoice } from './FormatControl';
+import { GreetingCards } from './GreetingCards';
+import { GreetingOptions } from './GreetingOptions';
+import type { OptionsProps } from './optionsProps';
 
-const FORMAT_OPTIONS = Object.entries(EXPORT_FORMAT_TEXT).map(([format, { label }]) => ({
-  value: format as ExportFormat,
-  label,
-}));
-const POSE_LABELS = { neutral: 'Neutral', ...EXPRESSION_LABELS, wink: 'Wink' };
-const BACKGROUND_OPTIONS = exportBackgrounds.map(({ name, color }) => ({
-  value: color,
-  label: name,
-  color,
-}));
+const SHAPE_OPTIONS = [
+  { value: 'square', label: 'Square' },
+  { value: 'story', label: 'Story' },
+] as const;
 
-interface ExportFormProps {
-  selection: ExportSelection;
-  clips: readonly SpeechClip[];
-  onChange: (changes: Partial<ExportOptions>) => void;
+interface ExportFormProps extends OptionsProps {
+  project: Project;
+  isNameSilent: boolean;
+  onFormatChange: (format: FormatChoice) => void;
+  onPickPicture: () => Promise<void>;
 }
 
-/** Shows only the options that apply to the selected format. */
-export function ExportForm({ selection, clips, onChange }: ExportFormProps): ReactElement {
-  const { format, picturePose, glassesOn, background, isTransparent } = selection.options;
-  const isAnimated = isAnimatedFormat(format);
+/** Shows only the options that apply to the selected card and format. */
+export function ExportForm({
+  project,
+  isNameSilent,
+  onFormatChange,
+  onPickPicture,
+  ...props
+}: ExportFormProps): ReactElement {
+  const { options, speechClip, onChange } = props;
+  const { greetingId, format, hasCaptions } = options;
+  // Only a current voice gives the times of its words.
+  const hasWords = speechClip
+    ? speechClip.voiceId !== null
+    : greetingId !== null && isAnimatedFormat(format);
   return (
     <>
-      <FormSection title="Format">
-        <SegmentedControl
-          label="Format"
-          options={FORMAT_OPTIONS}
-          value={format}
-          onChange={(value) => onChange({ format: value })}
-        />
-        <AppText variant="small" color="secondaryText">
-          {EXPORT_FORMAT_TEXT[format].summary}
-        </AppText>
-      </FormSection>
-      {isAnimated && (
-        <LengthSection selection={selection} onChange={(durationS) => onChange({ durationS })} />
-      )}
-      <FormSection title="Content">
-        {isAnimated && <AnimationOptions selection={selection} clips={clips} onChange={onChange} />}
-        {format === 'png' && (
-          <ChipGroup role="radiogroup" aria-label="Expression">
-            {Object.entries(POSE_LABELS).map(([pose, label]) => (
-              <Chip
-                key={pose}
-                label={label}
-                isSelected={pose === picturePose}
-                onPress={() => onChange({ picturePose: pose as ExportOptions['picturePose'] })}
-              />
-            ))}
-          </ChipGroup>
-        )}
-        <OptionRow
-          role="checkbox"
-          icon="sunglasses"
-          label="Glasses"
-          isSelected={glassesOn}
-          onPress={() => onChange({ glassesOn: !glassesOn })}
-        />
-      </FormSection>
-      {format !== 'glb' && (
-        <FormSection title="Background">
-          <ColorSwatches<string>
-            label="Background"
-            options={BACKGROUND_OPTIONS}
-            value={format === 'png' && isTransparent ? '' : background}
-            onChange={(value) => onChange({ background: value, isTransparent: false })}
-          />
-          {format === 'png' && (
-            <OptionRow
-              role="checkbox"
-              icon="checkerboard"
-              label="Transparent background"
-              isSelected={isTransparent}
-              onPress={() => onChange({ isTransparent: !isTransparent })}
+      <GreetingCards selectedId={greetingId} onSelect={(id) => onChange({ greetingId: id })} />
+      <View style={styles.format}>
+        <FormatControl value={format} onChange={onFormatChange} />
+        <View style={styles.row}>
+          {(format === 'mp4' || format === 'png') && (
+            <SegmentedControl
+              label="Shape"
+              options={SHAPE_OPTIONS}
+              value={options.shape}
+              onChange={(shape) => onChange({ shape })}
+              style={styles.shape}
             />
           )}
-        </FormSection>
+          <AppText variant="small" color="secondaryText" style={styles.summary}>
+            {describeFile(
+              format,
+              getOutputFormat(options),
+              greetingId !== null || speechClip !== null,
+            )}
+          </AppText>
+        </View>
+      </View>
+      {format !== 'glb' && (
+        <BackdropPicker
+          value={options.backdrop}
+          allowsTransparency={format === 'png'}
+          onChange={(backdrop) => onChange({ backdrop })}
+          onPickPicture={onPickPicture}
+        />
+      )}
+      {greetingId ? (
+        <GreetingOptions
+          {...props}
+          greetingId={greetingId}
+          project={project}
+          isNameSilent={isNameSilent}
+        />
+      ) : (
+        <CustomOptions {...props} />
+      )}
+      {hasWords && (
+        <OptionRow
+          role="checkbox"
+          icon="closed-caption-outline"
+          label="Captions"
+          isSelected={hasCaptions}
+          onPress={() => onChange({ hasCaptions: !hasCaptions })}
+        />
+      )}
+      {format !== 'glb' && (
+        <TextField
+          label="Headline"
+          placeholder={greetingId ? GREETINGS[greetingId].headline : 'Optional'}
+          returnKeyType="done"
+          value={options.headline}
+          error={findTextError(options, 'headline')}
+          onChangeText={(headline) => onChange({ headline })}
+        />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  format: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  shape: { width: '54%' },
+  summary: { flex: 1 },
+});

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Bar } from 'react-native-progress';
 import { useStore } from 'zustand';
 import { colors, spacing } from '../../constants/theme';
-import type { ExportStore } from '../../stores/exportStore';
+import type { ExportStore } from '../../stores/export/exportStore';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 
@@ -14,7 +14,9 @@ interface ExportProgressProps {
 
 /** Keeps the screen awake while it is mounted. */
 export function ExportProgress({ store }: ExportProgressProps): ReactElement {
-  const percent = useStore(store, (state) => state.progressPercent);
+  const percent = useStore(store, ({ phase }) =>
+    phase.status === 'rendering' ? phase.progressPercent : 100,
+  );
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <Card style={styles.progress}>

@@ -1,62 +1,58 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
-import { isSelectionValid, type ExportSelection } from '../../core/export/exportOptions';
 import { useIsCompactHeight } from '../../hooks/common/useIsCompactHeight';
+import type { ExportFormat } from '../../types/export';
 import { AlertText } from '../common/AlertText';
-import { OptionRow } from '../common/OptionRow';
+import { Chip } from '../common/Chip';
 import { PillButton } from '../common/PillButton';
 
 interface FormActionsProps {
-  selection: ExportSelection;
+  format: ExportFormat;
+  /** Why the selection cannot be rendered. */
+  errorMessage: string | null;
   isPermissionDenied: boolean;
-  isBusy: boolean;
   onRender: (savesToLibrary: boolean) => void;
 }
 
 export function FormActions({
-  selection,
+  format,
+  errorMessage,
   isPermissionDenied,
-  isBusy,
   onRender,
 }: FormActionsProps): ReactElement {
   const { openSettings } = useServices();
   const isCompact = useIsCompactHeight();
-  const isValid = isSelectionValid(selection);
   // A photo library cannot hold a 3D file.
-  const savesToLibrary = selection.options.format !== 'glb';
+  const savesToLibrary = format !== 'glb';
   return (
     <>
-      {!isValid && (
-        <AlertText
-          color="errorText"
-          align="center"
-          message="This does not fit in 15 s. Choose less content."
-        />
+      {errorMessage !== null && (
+        <AlertText color="errorText" align="center" message={errorMessage} />
       )}
-      {isValid && savesToLibrary && isPermissionDenied && (
-        <>
-          <OptionRow
-            icon="cog-outline"
-            label="Open Settings"
-            description="Allow saving to your photos."
-            trailingIcon="chevron-right"
-            onPress={openSettings}
-          />
-          <PillButton
+      {errorMessage === null && savesToLibrary && isPermissionDenied && (
+        <View style={styles.row}>
+          <Chip role="button" label="Open Settings" onPress={openSettings} style={styles.chip} />
+          <Chip
+            role="button"
             label="Render to share only"
-            variant="secondary"
-            isCompact
             onPress={() => onRender(false)}
+            style={styles.chip}
           />
-        </>
+        </View>
       )}
       <PillButton
         label="Render"
         isCompact={isCompact}
-        disabled={!isValid}
-        isBusy={isBusy}
+        disabled={errorMessage !== null}
         onPress={() => onRender(savesToLibrary)}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  chip: { flexGrow: 1 },
+});

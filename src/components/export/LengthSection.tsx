@@ -1,39 +1,44 @@
 import type { ReactElement } from 'react';
 import { EXPORT_DURATIONS } from '../../constants/export';
 import {
-  getClipContent,
-  listAvailableDurations,
-  type ExportSelection,
+  getClipDuration,
+  listAvailableLengths,
+  resolveLength,
 } from '../../core/export/exportOptions';
 import { getMinimumDuration } from '../../core/export/timeline';
-import type { ExportDuration } from '../../types/export';
 import { AppText } from '../common/AppText';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { FormSection } from './FormSection';
+import type { OptionsProps } from './optionsProps';
 
-interface LengthSectionProps {
-  selection: ExportSelection;
-  onChange: (durationS: ExportDuration) => void;
+const LENGTHS = [...EXPORT_DURATIONS, 'fit'] as const;
+
+function formatDuration(durationMs: number): string {
+  return `${Math.ceil(durationMs / 100) / 10} s`;
 }
 
-export function LengthSection({ selection, onChange }: LengthSectionProps): ReactElement {
-  const availableDurations = listAvailableDurations(selection);
-  const minimumS = Math.ceil(getMinimumDuration(getClipContent(selection)) / 100) / 10;
+export function LengthSection({ options, speechClip, onChange }: OptionsProps): ReactElement {
+  const content = { ...options, speech: speechClip };
+  const availableLengths = listAvailableLengths(content);
+  const length = resolveLength(options.length, content);
+  const isFitted = length === 'fit' && availableLengths.length > 0;
   return (
     <FormSection title="Length">
       <SegmentedControl
         label="Length"
-        options={EXPORT_DURATIONS.map((value) => ({
+        options={LENGTHS.map((value) => ({
           value,
-          label: `${value} s`,
-          disabled: !availableDurations.includes(value),
+          label: value === 'fit' ? 'Fit' : `${value} s`,
+          disabled: !availableLengths.includes(value),
         }))}
-        value={selection.options.durationS}
-        onChange={onChange}
+        value={length}
+        onChange={(value) => onChange({ length: value })}
       />
-      {availableDurations.length < EXPORT_DURATIONS.length && (
+      {(isFitted || availableLengths.length < LENGTHS.length) && (
         <AppText aria-live="polite" variant="small" color="secondaryText">
-          {`This content needs at least ${minimumS} s.`}
+          {isFitted
+            ? `This clip lasts ${formatDuration(getClipDuration(length, content))}.`
+            : `This content needs at least ${formatDuration(getMinimumDuration(content))}.`}
         </AppText>
       )}
     </FormSection>

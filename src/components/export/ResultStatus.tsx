@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EXPORT_FORMAT_TEXT } from '../../data/exportText';
+import { describeFile } from '../../data/export/exportText';
 import type { ExportResult } from '../../types/export';
 import { AlertText } from '../common/AlertText';
 import { AppText } from '../common/AppText';
@@ -24,7 +24,7 @@ export function ResultStatus({ result }: ResultStatusProps): ReactElement {
           />
           <AppText variant="small" color="secondaryText">
             {result.isInLibrary
-              ? EXPORT_FORMAT_TEXT[result.format].summary
+              ? describeFile(result.format, result.output, result.hasSound)
               : 'It is not kept when you leave.'}
           </AppText>
         </View>

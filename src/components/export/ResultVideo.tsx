@@ -1,18 +1,18 @@
 import { useVideoPlayer, VideoView, type VideoPlayerStatus } from 'expo-video';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { radii } from '../../constants/theme';
 
 interface ResultVideoProps {
   uri: string;
-  style: ViewStyle;
 }
 
-export function ResultVideo({ uri, style }: ResultVideoProps): ReactElement {
+export function ResultVideo({ uri }: ResultVideoProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   const player = useVideoPlayer(uri, (createdPlayer) => {
     createdPlayer.loop = !isMotionReduced;
+    // The default on iOS is `doNotMix`, which stops other apps' music even for a silent video.
+    createdPlayer.audioMixingMode = 'mixWithOthers';
   });
   // In a browser, expo-video drops the promise of `play`, which rejects if the view is removed
   // before the video is ready.
@@ -28,20 +28,18 @@ export function ResultVideo({ uri, style }: ResultVideoProps): ReactElement {
   }, [player]);
 
   return (
-    <View style={styles.frame}>
-      <VideoView
-        player={player}
-        aria-label="Your video"
-        playsInline
-        allowsVideoFrameAnalysis={false}
-        // Android does not clip a SurfaceView to rounded corners.
-        surfaceType="textureView"
-        style={style}
-      />
-    </View>
+    <VideoView
+      player={player}
+      aria-label="Your video"
+      playsInline
+      allowsVideoFrameAnalysis={false}
+      // Android does not clip a SurfaceView to rounded corners.
+      surfaceType="textureView"
+      style={styles.video}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: radii.card, overflow: 'hidden' },
+  video: { width: '100%', height: '100%' },
 });

@@ -11,6 +11,7 @@ import { useSceneSpeech } from '../../hooks/speech/useSceneSpeech';
 import { useSceneStores } from '../../hooks/scene/useSceneStores';
 import { useThumbnailRefresh } from '../../hooks/model/useThumbnailRefresh';
 import type { EyeSide } from '../../types/animation';
+import type { OrbitView } from '../../types/head';
 import type { ProjectRecord } from '../../types/project';
 import { ErrorBoundary } from '../common/ErrorBoundary';
 import { SpeechSheet } from '../speech/SpeechSheet';
@@ -28,7 +29,7 @@ import { ViewSheet } from './ViewSheet';
 interface ProjectSceneProps {
   record: ProjectRecord;
   onBack: () => void;
-  onNavigate: (routeName: SceneRouteName) => void;
+  onNavigate: (routeName: SceneRouteName, view: OrbitView) => void;
 }
 
 export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps): ReactElement {
@@ -77,7 +78,7 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
     // An open sheet would consume Android's back button on the next screen.
     setOpenSheet(null);
     setOpenTray(null);
-    onNavigate(routeName);
+    onNavigate(routeName, cameraStore.getState().sampleCamera().view);
   };
 
   const createSheetProps = (sheetName: SceneSheetName): SceneSheetProps => ({

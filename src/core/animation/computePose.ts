@@ -51,7 +51,7 @@ function computeIdleWeight({ idleSeed, loopDurationMs }: Timeline, timeMs: numbe
 
 /** Returns the pose of `timeline` at `timeMs`. The result depends on nothing else. */
 export function computePose(timeline: Timeline, timeMs: number): Pose {
-  const { tracks, layers = [], winks, idleSeed, headTurn, gazeTarget } = timeline;
+  const { tracks, layers = [], winks, idleSeed, gazeTarget } = timeline;
   const trackIndex = findTrackIndex(tracks, timeMs);
   const { expressionWeight, ...pose } = computeTrackPose(tracks, trackIndex, timeMs);
   for (const layer of layers) applyLayer(pose, layer, timeMs);
@@ -64,9 +64,6 @@ export function computePose(timeline: Timeline, timeMs: number): Pose {
   pose.gazeYaw += idleWeight * idleMotion.gazeYaw;
   pose.gazePitch += idleWeight * idleMotion.gazePitch;
   pose.breath = clamp(lerp(pose.breath, 1, idleWeight * idleMotion.breath), 0, 1);
-  if (headTurn) {
-    pose.yaw += headTurn.amplitude * Math.sin((2 * Math.PI * timeMs) / headTurn.periodMs);
-  }
   directGaze(pose, gazeTarget);
 
   const leftClosure = computeWinkClosure(winks, 'left', timeMs);

@@ -30,7 +30,7 @@ const SCALAR_CHANNELS = [
   { name: 'breath', group: 'breath' },
 ] as const;
 
-const EASINGS: Record<Easing, (ratio: number) => number> = {
+export const EASINGS: Record<Easing, (ratio: number) => number> = {
   smooth: (ratio) => smoothstep(0, 1, ratio),
   linear: (ratio) => ratio,
   easeIn: (ratio) => ratio ** 2,

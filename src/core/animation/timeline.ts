@@ -56,7 +56,6 @@ export function isTimelineSettled(timeline: Timeline, timeMs: number): boolean {
   const track = timeline.tracks.at(-1);
   return (
     timeline.idleSeed === null &&
-    !timeline.headTurn &&
     listActiveLayers(timeline, timeMs).length === 0 &&
     timeline.winks.every((wink) => timeMs >= wink.startMs + WINK_DURATION_MS) &&
     (!track || timeMs >= track.startMs + getTrackDuration(track) + MAX_BLEND_MS)

@@ -1,3 +1,5 @@
+import type { ImageSize } from '../../types/photo';
+
 const RED_BLUE_MASK = 0x00ff00ff;
 const GREEN_MASK = 0x0000ff00;
 
@@ -14,24 +16,28 @@ function computeLumaByte(pixel: number): number {
   return (redBlue + Math.imul(pixel & GREEN_MASK, GREEN_FACTOR) + LUMA_BIAS) >>> 24;
 }
 
-export function getI420ByteCount(size: number): number {
-  return 1.5 * size * size;
+export function getI420ByteCount({ width, height }: ImageSize): number {
+  return 1.5 * width * height;
 }
 
 /**
  * Converts `rgba`, whose rows run bottom-up as WebGL reads them, to top-down I420 (BT.709, limited
- * range) in `output`. `size` is the even side length of the frame.
+ * range) in `output`. `width` and `height` are even.
  */
-export function convertToI420(rgba: Uint8Array, size: number, output: Uint8Array): void {
-  const pixels = new Int32Array(rgba.buffer, rgba.byteOffset, size * size);
+export function convertToI420(
+  rgba: Uint8Array,
+  { width, height }: ImageSize,
+  output: Uint8Array,
+): void {
+  const pixels = new Int32Array(rgba.buffer, rgba.byteOffset, width * height);
   const lumaPairs = new Uint16Array(output.buffer, output.byteOffset, pixels.length >> 1);
-  const blocksPerRow = size >> 1;
-  const chromaPlaneLength = blocksPerRow * blocksPerRow;
+  const blocksPerRow = width >> 1;
+  const chromaPlaneLength = pixels.length >> 2;
   let chromaIndex = pixels.length;
 
-  for (let blockRow = 0; blockRow < blocksPerRow; blockRow++) {
-    let pixelIndex = (size - 1 - 2 * blockRow) * size;
-    let pairIndex = blockRow * size;
+  for (let blockRow = 0; blockRow < height >> 1; blockRow++) {
+    let pixelIndex = (height - 1 - 2 * blockRow) * width;
+    let pairIndex = blockRow * width;
     // A 2×2 block that equals its predecessor, as on the plain background, reuses these values.
     let topLeft = ~pixels[pixelIndex];
     let topRight = 0;
@@ -46,13 +52,13 @@ export function convertToI420(rgba: Uint8Array, size: number, output: Uint8Array
       if (
         pixels[pixelIndex] !== topLeft ||
         pixels[pixelIndex + 1] !== topRight ||
-        pixels[pixelIndex - size] !== bottomLeft ||
-        pixels[pixelIndex - size + 1] !== bottomRight
+        pixels[pixelIndex - width] !== bottomLeft ||
+        pixels[pixelIndex - width + 1] !== bottomRight
       ) {
         topLeft = pixels[pixelIndex];
         topRight = pixels[pixelIndex + 1];
-        bottomLeft = pixels[pixelIndex - size];
-        bottomRight = pixels[pixelIndex - size + 1];
+        bottomLeft = pixels[pixelIndex - width];
+        bottomRight = pixels[pixelIndex - width + 1];
         topPair = computeLumaByte(topLeft) | (computeLumaByte(topRight) << 8);
         bottomPair = computeLumaByte(bottomLeft) | (computeLumaByte(bottomRight) << 8);
         const redBlue =

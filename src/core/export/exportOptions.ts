@@ -1,81 +1,146 @@
-import { EXPORT_DURATIONS } from '../../constants/export';
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { EXPORT_DURATIONS, MAX_TEXT_LENGTHS, OUTPUT_FORMATS } from '../../constants/export';
 import { exportBackgrounds } from '../../constants/theme';
+import { GREETINGS } from '../../data/export/greetings';
 import type { ExpressionId } from '../../types/animation';
-import type { ExportDuration, ExportFormat, ExportOptions } from '../../types/export';
+import type { GreetingId, OutputFormat } from '../../types/clip';
+import type { BackdropChoice, ExportFormat, ExportLength, ExportOptions } from '../../types/export';
 import type { SpeechClip } from '../../types/speech';
-import { createSpeechTrack } from '../speech/speechTrack';
-import { getMinimumDuration, type ClipContent } from './timeline';
+import { collapseWhitespace } from '../speech/whitespace';
+import { getMinimumDuration, getNaturalDuration, type ClipContent } from './timeline';
 
 /** Candidates for the initial expression sequence, in order of preference. */
 const INITIAL_SEQUENCES: ExpressionId[][] = [['surprise', 'happiness'], ['happiness']];
+const MAX_DURATION_MS = 1000 * EXPORT_DURATIONS[EXPORT_DURATIONS.length - 1];
 
-/** `options` with the clip that `options.speechClipId` names. */
-export interface ExportSelection {
-  options: ExportOptions;
-  speechClip: SpeechClip | null;
-}
+/** The code units of the longest emoji. It bounds text that is mostly combining marks. */
+const MAX_GRAPHEME_LENGTH = 15;
+
+export const PLAIN_BACKDROP = { kind: 'color', color: exportBackgrounds[0].color } as const;
 
 export function isAnimatedFormat(format: ExportFormat): boolean {
   return format === 'mp4' || format === 'gif';
 }
 
-export function getClipContent({ options, speechClip }: ExportSelection): ClipContent {
-  const { hasMorph, expressionIds, hasWink } = options;
-  return {
-    hasMorph,
-    expressionIds,
-    hasWink,
-    speechTrack: speechClip && createSpeechTrack({ ...speechClip, visemes: [] }),
-  };
+/** A 3D file is previewed as a square picture. */
+export function getOutputFormat({
+  format,
+  shape,
+}: Pick<ExportOptions, 'format' | 'shape'>): OutputFormat {
+  return format === 'glb' ? OUTPUT_FORMATS.png.square : OUTPUT_FORMATS[format][shape];
 }
 
-/** Returns the lengths that can hold the selected content, ascending. */
-export function listAvailableDurations(selection: ExportSelection): ExportDuration[] {
-  const minimumMs = getMinimumDuration(getClipContent(selection));
-  return EXPORT_DURATIONS.filter((durationS) => 1000 * durationS >= minimumMs);
+/** Returns the message for the user if the text in `field` is too long. */
+export function findTextError(
+  options: ExportOptions,
+  field: keyof typeof MAX_TEXT_LENGTHS,
+): string | null {
+  const maxLength = MAX_TEXT_LENGTHS[field];
+  const isTooLong =
+    options[field].length > MAX_GRAPHEME_LENGTH * maxLength ||
+    countGraphemes(collapseWhitespace(options[field])) > maxLength;
+  return isTooLong ? `Use ${maxLength} characters or fewer for the ${field}.` : null;
 }
 
-export function isSelectionValid(selection: ExportSelection): boolean {
-  return (
-    !isAnimatedFormat(selection.options.format) || listAvailableDurations(selection).length > 0
+/** Returns the lengths that can hold `content`. */
+export function listAvailableLengths(content: ClipContent): ExportLength[] {
+  const lengths = EXPORT_DURATIONS.filter((value) => 1000 * value >= getMinimumDuration(content));
+  return lengths.length > 0 ? [...lengths, 'fit'] : [];
+}
+
+/** Raises `length` to the shortest one that holds `content`. */
+export function resolveLength(length: ExportLength, content: ClipContent): ExportLength {
+  const availableLengths = listAvailableLengths(content);
+  return availableLengths.includes(length) ? length : (availableLengths[0] ?? 'fit');
+}
+
+/** Returns the duration in ms. It exceeds every length only if `content` does. */
+export function getClipDuration(length: ExportLength, content: ClipContent): number {
+  const resolvedLength = resolveLength(length, content);
+  if (resolvedLength !== 'fit') return 1000 * resolvedLength;
+  return Math.max(
+    getMinimumDuration(content),
+    Math.min(MAX_DURATION_MS, getNaturalDuration(content)),
   );
 }
 
-/**
- * Looks up the speech clip, which only a video has, and raises `options.durationS` to the shortest
- * length that holds the content.
- */
-export function resolveSelection(
+/** Returns the entry of `clips` that `options` select, if their format uses one. */
+export function findSpeechClip(
   options: ExportOptions,
   clips: readonly SpeechClip[],
-): ExportSelection {
-  const speechClip =
-    clips.find(({ id }) => options.format === 'mp4' && id === options.speechClipId) ?? null;
-  const durationS =
-    listAvailableDurations({ options, speechClip }).find((value) => value >= options.durationS) ??
-    EXPORT_DURATIONS[EXPORT_DURATIONS.length - 1];
-  return { options: { ...options, durationS }, speechClip };
+): SpeechClip | null {
+  const { greetingId, format } = options;
+  const isUsed = greetingId ? isAnimatedFormat(format) : format === 'mp4';
+  const clipId = greetingId ? options.greetingClipId : options.speechClipId;
+  return clips.find(({ id }) => isUsed && id === clipId) ?? null;
 }
 
-/** Selects `speechClip`, a wink, and the expressions that fit without a longer video. */
-export function createInitialOptions(speechClip: SpeechClip, glassesOn: boolean): ExportOptions {
-  const speechOnly: ExportOptions = {
+/** Returns the message for the user if `options` cannot be rendered. */
+export function findOptionsError(
+  options: ExportOptions,
+  speech: ClipContent['speech'],
+): string | null {
+  const { greetingId, format } = options;
+  if (format === 'glb') return null;
+  if (
+    !greetingId &&
+    isAnimatedFormat(format) &&
+    listAvailableLengths({ ...options, speech }).length === 0
+  ) {
+    return 'This does not fit in 15 s. Choose less content.';
+  }
+  return (greetingId && findTextError(options, 'name')) ?? findTextError(options, 'headline');
+}
+
+function getDefaultBackdrop(greetingId: GreetingId | null): BackdropChoice {
+  return greetingId
+    ? { kind: 'scenery', sceneryId: GREETINGS[greetingId].sceneryId }
+    : PLAIN_BACKDROP;
+}
+
+/** Returns `options` after `changes`, with the options that depend on them adjusted. */
+export function applyOptionChanges(
+  options: ExportOptions,
+  changes: Partial<ExportOptions>,
+): ExportOptions {
+  const next = { ...options, ...changes };
+  // A 3D file cannot hold a greeting, so the later of the two choices wins.
+  if (changes.format === 'glb') next.greetingId = null;
+  if (next.format === 'glb' && next.greetingId) next.format = 'mp4';
+  if (
+    next.greetingId !== options.greetingId ||
+    (next.backdrop.kind === 'transparent' && next.format !== 'png')
+  ) {
+    next.backdrop = getDefaultBackdrop(next.greetingId);
+  }
+  return next;
+}
+
+/** Selects `speech`, a wink, and the expressions that fit without a longer video. */
+export function createInitialOptions(
+  speech: { id: string; durationMs: number },
+  scene: Pick<ExportOptions, 'glassesOn' | 'view'>,
+): ExportOptions {
+  const content = { speech, hasWink: true, hasMorph: false };
+  const getShortestLength = (expressionIds: ExpressionId[]): ExportLength =>
+    listAvailableLengths({ ...content, expressionIds })[0];
+  return {
+    ...scene,
+    greetingId: null,
     format: 'mp4',
-    durationS: EXPORT_DURATIONS[0],
-    expressionIds: [],
-    speechClipId: speechClip.id,
-    hasWink: true,
-    hasMorph: false,
-    glassesOn,
-    background: exportBackgrounds[0].color,
+    shape: 'square',
+    backdrop: PLAIN_BACKDROP,
+    headline: '',
+    hasCaptions: true,
+    name: '',
+    greetingText: '',
+    greetingClipId: null,
+    length: EXPORT_DURATIONS[0],
+    expressionIds:
+      INITIAL_SEQUENCES.find((ids) => getShortestLength(ids) === getShortestLength([])) ?? [],
+    speechClipId: speech.id,
+    hasWink: content.hasWink,
+    hasMorph: content.hasMorph,
     picturePose: 'neutral',
-    isTransparent: false,
   };
-  const [shortestS] = listAvailableDurations({ options: speechOnly, speechClip });
-  const candidates = INITIAL_SEQUENCES.map((expressionIds) => ({ ...speechOnly, expressionIds }));
-  return (
-    candidates.find(
-      (options) => listAvailableDurations({ options, speechClip })[0] === shortestS,
-    ) ?? speechOnly
-  );
 }

@@ -1,3 +1,4 @@
+import type { ImageSize } from '../../types/photo';
 import { clamp } from '../math';
 
 /** A 4×4 Bayer matrix scaled to ±3 levels. Unlike error diffusion, it is stable across frames. */
@@ -23,21 +24,21 @@ function findNearestIndex(palette: Palette, red: number, green: number, blue: nu
 }
 
 /**
- * Returns a function that maps a bottom-up RGBA frame of `size` pixels to top-down indices into
+ * Returns a function that maps a bottom-up RGBA frame to top-down indices into
  * `palette`. `palette[0]` is the background, which is not dithered.
  */
 export function createPaletteMapper(
   palette: Palette,
-  size: number,
+  { width, height }: ImageSize,
 ): (rgba: Uint8Array) => Uint8Array {
   const [backgroundRed, backgroundGreen, backgroundBlue] = palette[0];
   /** Palette index by colour at 6 bits per channel; -1 until it is first needed. */
   const indexCache = new Int16Array(1 << 18).fill(-1);
 
   return (rgba) => {
-    const indices = new Uint8Array(size * size);
-    for (let y = 0; y < size; y++) {
-      for (let x = 0, offset = 4 * size * (size - 1 - y); x < size; x++, offset += 4) {
+    const indices = new Uint8Array(width * height);
+    for (let y = 0; y < height; y++) {
+      for (let x = 0, offset = 4 * width * (height - 1 - y); x < width; x++, offset += 4) {
         if (
           rgba[offset] === backgroundRed &&
           rgba[offset + 1] === backgroundGreen &&
@@ -58,7 +59,7 @@ export function createPaletteMapper(
             4 * blue + 1.5,
           );
         }
-        indices[y * size + x] = indexCache[key];
+        indices[y * width + x] = indexCache[key];
       }
     }
     return indices;

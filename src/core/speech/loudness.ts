@@ -18,10 +18,13 @@ function measureActiveLevel(pcm: Pcm): number {
   return 10 * Math.log10(power / activeLevels.length);
 }
 
-/** Scales `pcm` to `TARGET_LEVEL_DB`; a look-ahead limiter keeps peaks within `PEAK_LIMIT`. */
+/** Scales `pcm` to `TARGET_LEVEL_DB`, and limits its peaks. */
 export function normalizeLoudness(pcm: Pcm): Pcm {
-  const { samples, sampleRate } = pcm;
-  const gain = 10 ** ((TARGET_LEVEL_DB - measureActiveLevel(pcm)) / 20);
+  return limitPeaks(pcm, 10 ** ((TARGET_LEVEL_DB - measureActiveLevel(pcm)) / 20));
+}
+
+/** Applies `gain` through a look-ahead limiter that keeps peaks within `PEAK_LIMIT`. */
+export function limitPeaks({ samples, sampleRate }: Pcm, gain = 1): Pcm {
   const gains = samples.map((sample) => Math.min(gain, PEAK_LIMIT / Math.abs(sample)));
   const attackStep = gain / getSampleCount(LIMITER_ATTACK_MS, sampleRate);
   const releaseStep = gain / getSampleCount(LIMITER_RELEASE_MS, sampleRate);

@@ -1,13 +1,11 @@
 import { GIFEncoder, quantize } from 'gifenc';
-import { GIF_FORMAT } from '../../constants/export';
 import { createPaletteMapper, type Palette } from '../../core/export/paletteMapper';
-import type { HeadScene } from '../../rendering/headScene';
-import type { ClipDescription } from '../../types/export';
+import type { ArtworkRequest } from '../../types/exportJobs';
 import type { JobContext } from '../../types/mediaWorker';
+import { createGifProvenance } from './provenance';
 import { CHUNK_BYTE_COUNT, sendBytes } from './sendBytes';
-import { renderFrames } from './video/renderFrames';
+import { renderFrames, type RenderClipFrame } from './video/renderFrames';
 
-const { size, frameRate } = GIF_FORMAT;
 const PALETTE_FRAME_COUNT = 8;
 /** Marks a pixel that equals the previous frame's. The palette uses the indices below it. */
 const UNCHANGED_INDEX = 255;
@@ -16,20 +14,14 @@ const DISPOSAL_KEEP = 1;
 
 /** Returns one palette for the whole clip, which avoids flicker, with the background at index 0. */
 async function createPalette(
-  headScene: HeadScene,
-  clip: ClipDescription,
+  renderClipFrame: RenderClipFrame,
+  { clip, output }: ArtworkRequest,
   signal: AbortSignal,
 ): Promise<Palette> {
-  const samples = new Uint8Array(PALETTE_FRAME_COUNT * 4 * size * size);
-  const sampleRate = PALETTE_FRAME_COUNT / clip.durationS;
+  const samples = new Uint8Array(PALETTE_FRAME_COUNT * 4 * output.width * output.height);
+  const frameRate = (1000 * PALETTE_FRAME_COUNT) / clip.durationMs;
   let byteOffset = 0;
-  for await (const frame of renderFrames({
-    ...clip,
-    headScene,
-    size,
-    frameRate: sampleRate,
-    signal,
-  })) {
+  for await (const frame of renderFrames({ renderClipFrame, clip, frameRate, signal })) {
     samples.set(frame, byteOffset);
     byteOffset += frame.length;
   }
@@ -38,34 +30,35 @@ async function createPalette(
 }
 
 /** Returns the start time in ms of a frame, rounded to the 10 ms resolution of the format. */
-function getFrameTime(frameIndex: number): number {
+function getFrameTime(frameIndex: number, frameRate: number): number {
   return 10 * Math.round((100 * frameIndex) / frameRate);
 }
 
 /** Sends the clip as a looping GIF, while it is being rendered. */
 export async function exportGif(
-  headScene: HeadScene,
-  clip: ClipDescription,
+  renderClipFrame: RenderClipFrame,
+  { clip, output }: ArtworkRequest,
   context: JobContext,
 ): Promise<void> {
-  const palette = await createPalette(headScene, clip, context.signal);
-  const mapToIndices = createPaletteMapper(palette, size);
-  const displayedIndices = new Uint8Array(size * size).fill(UNCHANGED_INDEX);
+  const { width, height, frameRate } = output;
+  const palette = await createPalette(renderClipFrame, { clip, output }, context.signal);
+  const mapToIndices = createPaletteMapper(palette, output);
+  const displayedIndices = new Uint8Array(width * height).fill(UNCHANGED_INDEX);
   const encoder = GIFEncoder({ auto: false });
   encoder.writeHeader();
 
   let frameIndex = 0;
-  for await (const frame of renderFrames({ ...clip, ...GIF_FORMAT, ...context, headScene })) {
+  for await (const frame of renderFrames({ ...context, renderClipFrame, clip, frameRate })) {
     const indices = mapToIndices(frame);
     for (let offset = 0; offset < indices.length; offset++) {
       if (indices[offset] === displayedIndices[offset]) indices[offset] = UNCHANGED_INDEX;
       else displayedIndices[offset] = indices[offset];
     }
     const isFirst = frameIndex === 0;
-    encoder.writeFrame(indices, size, size, {
+    encoder.writeFrame(indices, width, height, {
       first: isFirst,
       palette: isFirst ? palette : undefined,
-      delay: getFrameTime(frameIndex + 1) - getFrameTime(frameIndex),
+      delay: getFrameTime(frameIndex + 1, frameRate) - getFrameTime(frameIndex, frameRate),
       repeat: 0,
       transparent: !isFirst,
       transparentIndex: UNCHANGED_INDEX,
@@ -77,6 +70,7 @@ export async function exportGif(
       encoder.reset();
     }
   }
+  encoder.stream.writeBytes(createGifProvenance());
   encoder.finish();
   await sendBytes(encoder.bytesView(), context);
 }

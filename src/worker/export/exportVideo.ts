@@ -1,26 +1,25 @@
-import { VIDEO_FORMAT } from '../../constants/export';
-import type { HeadScene } from '../../rendering/headScene';
-import type { VideoRequest } from '../../types/exportJobs';
+import type { ExportRequest } from '../../types/exportJobs';
 import type { JobContext } from '../../types/mediaWorker';
 import { sendBytes } from './sendBytes';
 import { encode } from './video/encode';
-import type { H264Encoder } from './video/h264Encoder';
-import { renderFrames } from './video/renderFrames';
+import type { CreateEncoder } from './video/h264Encoder';
+import { renderFrames, type RenderClipFrame } from './video/renderFrames';
 import { createSoundtrack } from './video/soundtrack';
 import { createWasmEncoder } from './video/wasmEncoder';
 import { createWebCodecsEncoder, WebCodecsError } from './video/webCodecsEncoder';
 
 /** Sends the clip as an MP4 file. If WebCodecs fails, it restarts with the WebAssembly encoder. */
 export async function exportVideo(
-  headScene: HeadScene,
-  request: VideoRequest,
+  renderClipFrame: RenderClipFrame,
+  { clip, output: format, ...request }: ExportRequest,
   context: JobContext,
 ): Promise<void> {
-  const soundtrack = await createSoundtrack(request.speech, request.durationS);
+  const soundtrack = await createSoundtrack(request.soundtrack);
 
-  function encodeClip(createEncoder: () => Promise<H264Encoder>): Promise<void> {
-    const frames = renderFrames({ ...request, ...VIDEO_FORMAT, ...context, headScene });
+  function encodeClip(createEncoder: CreateEncoder): Promise<void> {
+    const frames = renderFrames({ ...context, renderClipFrame, clip, frameRate: format.frameRate });
     return encode(frames, {
+      format,
       soundtrack,
       createEncoder,
       writeBytes: (bytes) => sendBytes(bytes, context),

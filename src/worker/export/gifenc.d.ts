@@ -13,6 +13,7 @@ declare module 'gifenc' {
   }
 
   export function GIFEncoder(options: { auto: boolean }): {
+    stream: { writeBytes(bytes: Uint8Array): void };
     writeHeader(): void;
     writeFrame(indices: Uint8Array, width: number, height: number, options: FrameOptions): void;
     finish(): void;

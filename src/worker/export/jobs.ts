@@ -1,33 +1,104 @@
-import { PNG_SIZE } from '../../constants/export';
-import type { ExportJobs } from '../../types/exportJobs';
-import type { JobHandlers } from '../../types/mediaWorker';
-import { renderJobs } from '../render/jobs';
+import { encodeWav } from '../../core/speech/wav';
+import type { HeadScene } from '../../rendering/headScene';
+import {
+  PAGE_HIDDEN_ERROR_NAME,
+  type ExportJobs,
+  type ExportRequest,
+} from '../../types/exportJobs';
+import type { HeadDescription } from '../../types/head';
+import type { JobContext, JobHandlers } from '../../types/mediaWorker';
+import { captureFrame, convertFrame } from '../render/frameRenderer';
 import { loadWorkerHead } from '../render/loadWorkerHead';
-import { decodeBase64 } from '../support/base64';
+import { decodeBase64, encodeBase64 } from '../support/base64';
+import { encodeCanvas, encodePixels } from '../support/images';
+import { drawArtwork } from './artwork/drawArtwork';
 import { exportGif } from './exportGif';
 import { exportGlb } from './exportGlb';
 import { exportVideo } from './exportVideo';
+import { loadClipScene } from './loadClipScene';
+import { addPngProvenance } from './provenance';
+import { renderStickers } from './renderStickers';
 import { sendBytes } from './sendBytes';
+import type { RenderClipFrame } from './video/renderFrames';
+import { createSoundtrack } from './video/soundtrack';
+
+const PREVIEW_SAMPLE_RATE = 32_000;
+
+function exportPicture(
+  renderClipFrame: RenderClipFrame,
+  { clip, output }: ExportRequest,
+  context: JobContext,
+): Promise<void> {
+  const data = convertFrame(renderClipFrame(clip.posterMs), output.width);
+  const image = encodePixels({ ...output, data }, 'image/png');
+  context.reportProgress(1);
+  return sendBytes(addPngProvenance(decodeBase64(image.data)), context);
+}
+
+const CLIP_EXPORTERS = { mp4: exportVideo, gif: exportGif, png: exportPicture };
+
+async function exportHead(
+  head: HeadScene,
+  request: ExportRequest,
+  context: JobContext,
+): Promise<void> {
+  if (request.format === 'glb') return exportGlb(head, context);
+  const scene = await loadClipScene(request);
+  const renderClipFrame: RenderClipFrame = (timeMs) =>
+    captureFrame(request.output, (renderer) => scene.drawFrame(renderer, head, timeMs));
+  try {
+    await CLIP_EXPORTERS[request.format](renderClipFrame, request, context);
+  } finally {
+    scene.dispose();
+  }
+}
+
+async function runWithHead<Result>(
+  description: HeadDescription,
+  run: (head: HeadScene) => Promise<Result>,
+): Promise<Result> {
+  const head = await loadWorkerHead(description);
+  return run(head).finally(() => head.dispose());
+}
+
+/** Android delivers no cancellation to a paused app's page, so the page aborts `run` when it is hidden. */
+async function runWhileVisible(
+  hostSignal: AbortSignal,
+  run: (signal: AbortSignal) => Promise<void>,
+): Promise<void> {
+  const controller = new AbortController();
+  const abortIfHidden = (): void => {
+    if (!document.hidden) return;
+    const error = new Error('the export stopped at document.hidden=true');
+    controller.abort(Object.assign(error, { name: PAGE_HIDDEN_ERROR_NAME }));
+  };
+  hostSignal.addEventListener('abort', () => controller.abort());
+  document.addEventListener('visibilitychange', abortIfHidden);
+  await run(controller.signal).finally(() =>
+    document.removeEventListener('visibilitychange', abortIfHidden),
+  );
+}
 
 export const exportJobs: JobHandlers<ExportJobs> = {
-  async exportMedia(request, context) {
-    if (request.format === 'png') {
-      const { head, background, shot } = request;
-      const [image] = await renderJobs.renderImages(
-        { head, background, shots: [shot], size: PNG_SIZE, mimeType: 'image/png' },
-        context,
-      );
-      context.reportProgress(1);
-      return sendBytes(decodeBase64(image.data), context);
-    }
+  exportMedia: (request, context) =>
+    runWhileVisible(context.signal, (signal) =>
+      runWithHead(request.head, (head) => exportHead(head, request, { ...context, signal })),
+    ),
 
-    const headScene = await loadWorkerHead(request.head);
-    try {
-      if (request.format === 'mp4') await exportVideo(headScene, request, context);
-      else if (request.format === 'gif') await exportGif(headScene, request, context);
-      else await exportGlb(headScene, context);
-    } finally {
-      headScene.dispose();
-    }
+  async drawClipArtwork(request) {
+    const { layout, atlas, backdrop } = await drawArtwork(request);
+    return {
+      layout,
+      atlas: encodeCanvas(atlas, 'image/png'),
+      backdrop: backdrop && encodeCanvas(backdrop, 'image/jpeg'),
+    };
   },
+
+  async mixClipSound(soundtrack) {
+    const pcm = await createSoundtrack(soundtrack, PREVIEW_SAMPLE_RATE);
+    return { data: encodeBase64(encodeWav(pcm)), format: 'wav' };
+  },
+
+  renderStickers: (description, { signal }) =>
+    runWithHead(description, (head) => renderStickers(head, signal)),
 };

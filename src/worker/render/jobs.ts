@@ -5,26 +5,11 @@ import type { RenderJobs } from '../../types/head';
 import type { JobHandlers } from '../../types/mediaWorker';
 import { encodePixels } from '../support/images';
 import { yieldToEventLoop } from '../support/yieldToEventLoop';
-import { renderFrame } from './frameRenderer';
+import { convertFrame, renderFrame } from './frameRenderer';
 import { loadWorkerHead } from './loadWorkerHead';
 
 /** three.js deletes a program with its last material, so a head is kept until the next is drawn. */
 let previousHeadScene: HeadScene | null = null;
-
-/** Converts the output of `renderFrame` to straight alpha with the top row first. */
-function convertFrame(frame: Uint8Array, size: number): Uint8ClampedArray {
-  const pixels = new Uint8ClampedArray(frame.length);
-  const rowByteCount = 4 * size;
-  for (let offset = 0; offset < frame.length; offset += rowByteCount) {
-    pixels.set(frame.subarray(offset, offset + rowByteCount), frame.length - rowByteCount - offset);
-  }
-  for (let offset = 0; offset < pixels.length; offset += 4) {
-    const alpha = pixels[offset + 3];
-    if (alpha === 0 || alpha === 255) continue;
-    for (let channel = 0; channel < 3; channel++) pixels[offset + channel] *= 255 / alpha;
-  }
-  return pixels;
-}
 
 export const renderJobs: JobHandlers<RenderJobs> = {
   async renderImages({ head, size, background, mimeType, shots }, { signal }) {

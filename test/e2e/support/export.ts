@@ -1,16 +1,18 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { collectChunks } from '../../../scripts/support/collectChunks';
 import { openMediaWorker } from '../../../scripts/support/mediaWorker';
-import { VIDEO_FORMAT } from '../../../src/constants/export';
-import { getClipContent, resolveSelection } from '../../../src/core/export/exportOptions';
-import { createExportTimeline } from '../../../src/core/export/timeline';
+import { nodeAssets } from '../../../scripts/support/nodeAssets';
+import { createClip } from '../../../src/core/export/createClip';
+import { findSpeechClip, getOutputFormat } from '../../../src/core/export/exportOptions';
 import { SPEECH_PHRASES } from '../../../src/data/speechPhrases';
 import { readHeadDescription } from '../../../src/services/model/headDescription';
-import type { Pose } from '../../../src/types/animation';
+import { loadSpeech } from '../../../src/services/speech/loadSpeech';
 import { tapButton } from './flows';
 import { readStoredFile, readStoredRecords } from './storedState';
 
 const AUDIO_SAMPLE_RATE = 8000;
+const FRAME_RATE = 30;
 
 /** Taps `buttonName` and returns the download that stands in for the library or the share sheet. */
 export async function downloadExport(page: Page, buttonName = 'Render') {
@@ -48,7 +50,7 @@ export async function decodeVideo(page: Page, file: Buffer, frameIndices: number
     },
     {
       data: file.toString('base64'),
-      times: frameIndices.map((frameIndex) => (frameIndex + 0.5) / VIDEO_FORMAT.frameRate),
+      times: frameIndices.map((frameIndex) => (frameIndex + 0.5) / FRAME_RATE),
       sampleRate: AUDIO_SAMPLE_RATE,
     },
   );
@@ -59,38 +61,32 @@ export async function decodeVideo(page: Page, file: Buffer, frameIndices: number
   };
 }
 
-export const getFrameTimeMs = (frameIndex: number) => (1000 * frameIndex) / VIDEO_FORMAT.frameRate;
+export const getFrameTimeMs = (frameIndex: number) => (1000 * frameIndex) / FRAME_RATE;
 
-/** Returns the timeline of the only finished export of the only project. */
-export async function readExportTimeline(page: Page) {
-  const [{ exports, speechClips }] = await readStoredRecords(page);
-  const { options, durationS } = exports.find(({ state }) => state === 'done')!;
-  const selection = resolveSelection(options, [...speechClips, ...SPEECH_PHRASES]);
-  const content = getClipContent(selection);
-  const clip = selection.speechClip;
-  if (clip)
-    content.speechTrack.visemes =
-      clip.visemes ?? JSON.parse(String(await readStoredFile(page, clip.timingFile))).visemes;
-  return createExportTimeline(content, 1000 * durationS);
-}
-
-/** Renders the only project's stored head in `poses`, as video frames without an encoder. */
-export async function renderReferenceFrames(page: Page, poses: Pose[]) {
+/** Rebuilds the request of the only finished export of the only project from its record. */
+export async function readExportRequest(page: Page) {
   const [record] = await readStoredRecords(page);
+  const { options } = record.exports.find(({ state }) => state === 'done')!;
   const storage = {
     readFile: async (path) => (await readStoredFile(page, path)).toString('base64'),
   };
+  const speechClip = findSpeechClip(options, [...record.speechClips, ...SPEECH_PHRASES]);
+  const speech = await loadSpeech({ storage, assetReader: nodeAssets }, speechClip);
+  return {
+    ...createClip(options, { speech, backdrop: options.backdrop, accessories: record.project }),
+    output: getOutputFormat(options),
+    head: await readHeadDescription(storage, record),
+  };
+}
+
+/** Renders the poster of the requested clip after each of `clipChanges`, without a video encoder. */
+export async function renderReferenceFrames(page: Page, request, clipChanges) {
   const { mediaWorker, close } = await openMediaWorker({ browser: page.context().browser()! });
-  try {
-    const images = await mediaWorker.renderImages({
-      head: await readHeadDescription(storage, record),
-      size: VIDEO_FORMAT.size,
-      background: record.exports[0].options.background,
-      mimeType: 'image/png',
-      shots: poses.map((pose) => ({ pose: { ...pose, morphWeights: [...pose.morphWeights] } })),
+  const renderPoster = (changes) =>
+    collectChunks(mediaWorker.exportMedia, {
+      ...request,
+      format: 'png',
+      clip: { ...request.clip, ...changes },
     });
-    return images.map(({ data }) => Buffer.from(data, 'base64'));
-  } finally {
-    await close();
-  }
+  return Promise.all(clipChanges.map(renderPoster)).finally(close);
 }

@@ -85,17 +85,17 @@ describe('idle motion', () => {
 });
 
 describe('head turn', () => {
-  const headTurn = { amplitude: 20, periodMs: 4000 };
+  const layers = [{ startMs: 0, keyframes: [{ tMs: 1000, yaw: 20 }] }];
 
   it('turns the head while the eyes turn back towards the viewer', () => {
-    const pose = computePose(createTimeline({ headTurn }), 1000);
+    const pose = computePose(createTimeline({ layers }), 1000);
     expect(pose.yaw).toBeCloseTo(20);
     expect(getWeight(pose, 'eyeLookOutRight')).toBeGreaterThan(0.5);
     expect(getWeight(pose, 'eyeLookOutLeft')).toBe(0);
   });
 
   it('ends a looping clip in its first pose', () => {
-    const timeline = createTimeline({ headTurn, idleSeed: 7, loopDurationMs: 8000 });
+    const timeline = createTimeline({ layers, idleSeed: 7, loopDurationMs: 8000 });
     const distance = measurePoseDistance(computePose(timeline, 8000), computePose(timeline, 0));
     expect(distance).toBeLessThan(1e-6);
   });

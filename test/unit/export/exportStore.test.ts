@@ -1,13 +1,11 @@
 import { exportFixedVideo, FIXED_MP4 } from '../../../dev/services/fixedVideoEncoder';
-import { createInitialOptions, resolveSelection } from '../../../src/core/export/exportOptions';
-import { SPEECH_PHRASES } from '../../../src/data/speechPhrases';
+import { loadStoredProjects } from '../../../src/services/projects/projectLoader';
 import { WorkerUnavailableError } from '../../../src/services/mediaWorker/errors';
-import { createExportStore } from '../../../src/stores/exportStore';
+import { createExportStore } from '../../../src/stores/export/exportStore';
 import { createFakeExportServices, suspendNextExport } from '../../fakes/exportServices';
 import { createFakeWorkerServices } from '../../fakes/workerServices';
 import { commitModel, createNewProject, openProjectStore } from '../../support/projectFixtures';
-
-const SELECTION = resolveSelection(createInitialOptions(SPEECH_PHRASES[0], false), SPEECH_PHRASES);
+import { createTestDraft } from './exportFixtures';
 
 async function openExportStore() {
   const { storage, store: projectStore, actions, getRecords } = await openProjectStore();
@@ -19,14 +17,16 @@ async function openExportStore() {
     ...createFakeExportServices(),
   };
   const reportFailure = jest.fn();
-  const store = createExportStore(services, projectStore, projectId, reportFailure);
+  const store = createExportStore(services, projectStore, projectId, ({ failure }) =>
+    reportFailure(failure),
+  );
   return {
     ...services,
     ...store.getState(),
     store,
     reportFailure,
-    runExport: (savesToLibrary = true) =>
-      store.getState().startExport(SELECTION, { savesToLibrary }),
+    runExport: (savesToLibrary = true, changes = {}) =>
+      store.getState().startExport(createTestDraft(services, changes), { savesToLibrary }),
     deleteProject: () => actions.deleteProject(projectId),
     getRecord: () => getRecords()[projectId],
     listVideoPaths: () =>
@@ -51,11 +51,17 @@ test('saves the file, records it, and removes it when the result is discarded', 
   const [filePath] = context.listVideoPaths();
   expect(await context.storage.readFile(filePath)).toBe(FIXED_MP4);
   expect(context.photoLibrary.saveFile.mock.calls).toEqual([
-    [{ uri: `file:///app/${filePath}`, fileName: 'Facelet-Face-1.mp4', mimeType: 'video/mp4' }],
+    [
+      {
+        uri: `file:///app/${filePath}`,
+        fileName: expect.stringMatching(/^Facelet-Face-1-Hello-\w{8}\.mp4$/),
+        mimeType: 'video/mp4',
+      },
+    ],
   ]);
   expect(context.getRecord()).toMatchObject({
     project: { updatedAt },
-    exports: [{ state: 'done', filePath, error: null, durationS: 5, options: SELECTION.options }],
+    exports: [{ state: 'done', filePath, error: null, durationS: 5, options: { length: 5 } }],
   });
 
   await context.discardExport();
@@ -75,6 +81,13 @@ test.each([
       expect(context.reportFailure).not.toHaveBeenCalled();
       context.setIsInBackground(false);
     },
+  ],
+  [
+    'backgrounded',
+    'cancelled',
+    interruptExport((_context, { failJob }) =>
+      failJob(Object.assign(new Error(), { name: 'PageHiddenError' })),
+    ),
   ],
   [
     'renderFailed',
@@ -118,13 +131,13 @@ test.each([
       { state, filePath: null, error: state === 'failed' ? expect.any(String) : null },
     ]);
     expect(context.listVideoPaths()).toEqual([]);
-    expect(context.store.getState()).toMatchObject({ isRendering: false, result: null });
+    expect(context.store.getState().phase).toMatchObject({ status: 'failed', failure });
 
     await context.runExport();
 
-    expect(context.store.getState()).toMatchObject({
+    expect(context.store.getState().phase).toMatchObject({
+      status: 'finished',
       result: { isInLibrary: true },
-      isPermissionDenied: false,
     });
     expect(context.reportFailure.mock.calls).toEqual([[failure]]);
   },
@@ -145,7 +158,7 @@ test('an export for sharing only does not touch the photo library', async () => 
 
   await runExport(false);
 
-  expect(store.getState().result.isInLibrary).toBe(false);
+  expect(store.getState().phase.result.isInLibrary).toBe(false);
   expect(photoLibrary.requestPermission).not.toHaveBeenCalled();
   expect(photoLibrary.saveFile).not.toHaveBeenCalled();
 });
@@ -159,7 +172,7 @@ test('the permission dialog, which Android reports as the background, does not c
 
   await runExport();
 
-  expect(store.getState().result).not.toBeNull();
+  expect(store.getState().phase.status).toBe('finished');
 });
 
 test('leaving during the save to the library still removes the temporary file', async () => {
@@ -181,7 +194,7 @@ test('deleting the project cancels its export and leaves no file', async () => {
   expect(context.getRecord()).toBeUndefined();
 });
 
-test('a second start is ignored, and only three records are kept', async () => {
+test('a second start is ignored, file names differ, and only three records are kept', async () => {
   const context = await openExportStore();
 
   for (let index = 0; index < 5; index++) {
@@ -189,6 +202,47 @@ test('a second start is ignored, and only three records are kept', async () => {
     await context.discardExport();
   }
 
-  expect(context.photoLibrary.saveFile).toHaveBeenCalledTimes(5);
+  const fileNames = context.photoLibrary.saveFile.mock.calls.map(([{ fileName }]) => fileName);
+  expect([fileNames.length, new Set(fileNames).size]).toEqual([5, 5]);
   expect(context.getRecord().exports).toHaveLength(3);
+});
+
+test('a failure keeps its cause in the phase and in the record', async () => {
+  const context = await openExportStore();
+  const cause = new Error('PHPhotosErrorDomain 3305');
+  context.photoLibrary.saveFile.mockRejectedValueOnce(cause);
+
+  await context.runExport();
+
+  expect(context.store.getState().phase.cause.cause).toBe(cause);
+  expect(context.getRecord().exports[0].error).toContain('PHPhotosErrorDomain 3305');
+});
+
+test('a shared file outlives its result and later exports, until the next start-up', async () => {
+  const context = await openExportStore();
+  await context.runExport();
+  const sharedPaths = context.listVideoPaths();
+  await context.shareResult();
+  await context.discardExport();
+
+  for (let index = 0; index < 4; index++) {
+    await context.runExport();
+    await context.discardExport();
+  }
+  expect(context.listVideoPaths()).toEqual(sharedPaths);
+
+  await loadStoredProjects(context.storage, () => {});
+  expect(context.listVideoPaths()).toEqual([]);
+});
+
+test('Cancel takes effect while a greeting is being synthesised', async () => {
+  const context = await openExportStore();
+  context.mediaWorker.synthesizeSpeech = () => new Promise(() => {});
+  void context.runExport(false, { greetingId: 'birthday', name: 'Ada' });
+  expect(context.store.getState().phase.status).toBe('rendering');
+
+  await context.discardExport();
+
+  expect(context.reportFailure.mock.calls).toEqual([['cancelled']]);
+  expect(await context.runExport()).toBe(true);
 });

@@ -3,6 +3,7 @@ import { convertToI420, getI420ByteCount } from '../../../src/core/export/conver
 import { createPaletteMapper } from '../../../src/core/export/paletteMapper';
 
 const SIZE = 4;
+const FORMAT = { width: SIZE, height: SIZE };
 
 /** Returns bottom-up RGBA for top-down RGB `colors`. */
 function createFrame(colors) {
@@ -41,9 +42,9 @@ test('convertToI420 is within one level of BT.709 limited range, with the rows f
       { length: pixelCount },
       (_, index) => colorsByIndex[index] ?? background,
     );
-    const output = new Uint8Array(getI420ByteCount(SIZE));
+    const output = new Uint8Array(getI420ByteCount(FORMAT));
 
-    convertToI420(createFrame(colors), SIZE, output);
+    convertToI420(createFrame(colors), FORMAT, output);
 
     const errors = computeExpectedI420(colors).map((value, index) =>
       Math.abs(value - output[index]),
@@ -62,7 +63,7 @@ test('createPaletteMapper flips the rows and never dithers the background', () =
   ];
   const colors = [...Array(SIZE).fill([240, 10, 10]), ...Array(3 * SIZE).fill(palette[0])];
 
-  const indices = createPaletteMapper(palette, SIZE)(createFrame(colors));
+  const indices = createPaletteMapper(palette, FORMAT)(createFrame(colors));
 
   expect([...indices]).toEqual([...Array(SIZE).fill(2), ...Array(3 * SIZE).fill(0)]);
 });

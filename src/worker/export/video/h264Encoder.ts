@@ -1,9 +1,12 @@
-import { VIDEO_FORMAT } from '../../../constants/export';
+import type { OutputFormat } from '../../../types/clip';
 
-/** Bits per second. */
-export const VIDEO_BITRATE = 3_000_000;
+/** Bits per second: 3 Mbit/s at 720×720. It grows more slowly than the area, most of which is backdrop. */
+export function getVideoBitrate({ width, height }: OutputFormat): number {
+  return Math.round((3e6 * Math.sqrt(width * height)) / 720);
+}
+
 /** Frames from one key frame to the next. */
-export const KEY_FRAME_INTERVAL = 2 * VIDEO_FORMAT.frameRate;
+export const KEY_FRAME_INTERVAL = 60;
 
 export const BT709_COLOR_SPACE: VideoColorSpaceInit = {
   primaries: 'bt709',
@@ -18,7 +21,7 @@ export interface H264Stream {
   decoderConfig: VideoDecoderConfig;
 }
 
-/** Encodes frames of `VIDEO_FORMAT` as H.264 Constrained Baseline. */
+/** Encodes frames as H.264 Constrained Baseline. */
 export interface H264Encoder {
   /** Copies `i420` and resolves when the encoder can accept another frame. */
   addFrame(i420: Uint8Array): Promise<void>;
@@ -26,3 +29,5 @@ export interface H264Encoder {
   /** Releases the encoder in any state. */
   close(): void;
 }
+
+export type CreateEncoder = (format: OutputFormat) => Promise<H264Encoder>;

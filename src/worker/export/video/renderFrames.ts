@@ -1,32 +1,29 @@
-import { computePose } from '../../../core/animation/computePose';
-import type { HeadScene } from '../../../rendering/headScene';
-import type { ClipDescription } from '../../../types/export';
+import type { Clip } from '../../../types/clip';
 import type { JobContext } from '../../../types/mediaWorker';
-import { renderFrame } from '../../render/frameRenderer';
 import { yieldToEventLoop } from '../../support/yieldToEventLoop';
 
-interface RenderFramesOptions extends ClipDescription {
-  headScene: HeadScene;
-  /** Side length in pixels. */
-  size: number;
+/** Returns a clip's frame at `timeMs` as bottom-up RGBA, which the next call overwrites. */
+export type RenderClipFrame = (timeMs: number) => Uint8Array;
+
+interface RenderFramesOptions {
+  renderClipFrame: RenderClipFrame;
+  clip: Pick<Clip, 'durationMs' | 'posterMs'>;
   frameRate: number;
   signal: AbortSignal;
   reportProgress?: JobContext['reportProgress'];
 }
 
 /**
- * Yields each frame of the clip as bottom-up RGBA. A frame is rendered only when the consumer
- * requests it, and must be used before the consumer awaits anything else.
+ * Yields each frame of the clip, of which the first is its poster. A frame is rendered only when the
+ * consumer requests it, and must be used before the consumer awaits anything else.
  */
 export async function* renderFrames(options: RenderFramesOptions): AsyncGenerator<Uint8Array> {
-  const { headScene, timeline, durationS, background, size, frameRate, signal } = options;
-  const frameCount = Math.round(durationS * frameRate);
+  const { renderClipFrame, clip, frameRate, signal } = options;
+  const frameCount = Math.round((clip.durationMs * frameRate) / 1000);
   for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
     await yieldToEventLoop();
     signal.throwIfAborted();
-    const pose = computePose(timeline, (1000 * frameIndex) / frameRate);
-    headScene.applyPose(pose);
-    yield renderFrame(headScene, { size, background });
+    yield renderClipFrame(frameIndex === 0 ? clip.posterMs : (1000 * frameIndex) / frameRate);
     options.reportProgress?.((frameIndex + 1) / frameCount);
   }
 }

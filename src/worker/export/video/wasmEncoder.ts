@@ -1,11 +1,11 @@
 import type * as H264Library from 'h264-mp4-encoder';
 import { BufferSource, EncodedPacketSink, Input, MP4 } from 'mediabunny';
-import { VIDEO_FORMAT } from '../../../constants/export';
 import { memoizeAsync } from '../../../core/memoizeAsync';
+import type { OutputFormat } from '../../../types/clip';
 import { loadScriptAsset } from '../../support/assets';
 import {
+  getVideoBitrate,
   KEY_FRAME_INTERVAL,
-  VIDEO_BITRATE,
   type H264Encoder,
   type H264Stream,
 } from './h264Encoder';
@@ -43,13 +43,13 @@ async function demuxVideo(file: Uint8Array): Promise<H264Stream> {
 }
 
 /** h264-mp4-encoder writes a silent MP4 with the index at the end, so its packets are remuxed. */
-export async function createWasmEncoder(): Promise<H264Encoder> {
+export async function createWasmEncoder(format: OutputFormat): Promise<H264Encoder> {
   await loadLibrary();
   const encoder = await HME.createH264MP4Encoder();
-  encoder.width = VIDEO_FORMAT.size;
-  encoder.height = VIDEO_FORMAT.size;
-  encoder.frameRate = VIDEO_FORMAT.frameRate;
-  encoder.kbps = VIDEO_BITRATE / 1000;
+  encoder.width = format.width;
+  encoder.height = format.height;
+  encoder.frameRate = format.frameRate;
+  encoder.kbps = getVideoBitrate(format) / 1000;
   encoder.groupOfPictures = KEY_FRAME_INTERVAL;
   encoder.speed = ENCODER_SPEED;
   encoder.initialize();

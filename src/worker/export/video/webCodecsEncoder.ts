@@ -1,26 +1,16 @@
-import { VIDEO_FORMAT } from '../../../constants/export';
+import type { OutputFormat } from '../../../types/clip';
 import {
   BT709_COLOR_SPACE,
+  getVideoBitrate,
   KEY_FRAME_INTERVAL,
-  VIDEO_BITRATE,
   type H264Encoder,
   type H264Stream,
 } from './h264Encoder';
 
-const { size, frameRate } = VIDEO_FORMAT;
-const FRAME_DURATION_US = 1e6 / frameRate;
+/** Constrained Baseline, level 3.1, whose limit is 720×1280 at 30 frames per second. */
+const CODEC = 'avc1.42e01f';
 const MAX_QUEUE_SIZE = 4;
 const STALL_TIMEOUT_MS = 10_000;
-
-const ENCODER_CONFIG: VideoEncoderConfig = {
-  // Constrained Baseline, level 3.1.
-  codec: 'avc1.42e01f',
-  width: size,
-  height: size,
-  framerate: frameRate,
-  bitrate: VIDEO_BITRATE,
-  avc: { format: 'avc' },
-};
 
 /** WebCodecs is missing, cannot encode H.264, failed, stalled or dropped a frame. */
 export class WebCodecsError extends Error {
@@ -42,7 +32,17 @@ async function runEncoderOperation<Result>(operation: () => Promise<Result>): Pr
   }
 }
 
-export async function createWebCodecsEncoder(): Promise<H264Encoder> {
+export async function createWebCodecsEncoder(format: OutputFormat): Promise<H264Encoder> {
+  const { width, height, frameRate } = format;
+  const frameDurationUs = 1e6 / frameRate;
+  const config: VideoEncoderConfig = {
+    codec: CODEC,
+    width,
+    height,
+    framerate: frameRate,
+    bitrate: getVideoBitrate(format),
+    avc: { format: 'avc' },
+  };
   const packets: H264Stream['packets'] = [];
   let decoderConfig: VideoDecoderConfig | undefined;
   let submittedCount = 0;
@@ -51,8 +51,8 @@ export async function createWebCodecsEncoder(): Promise<H264Encoder> {
   const encoder = await runEncoderOperation(async () => {
     // WebKitGTK crashes in the probe below unless this call has initialised its media back end.
     document.createElement('video').canPlayType('video/mp4');
-    const { supported } = await VideoEncoder.isConfigSupported(ENCODER_CONFIG);
-    if (!supported) throw new Error(`codec=${ENCODER_CONFIG.codec} is not supported`);
+    const { supported } = await VideoEncoder.isConfigSupported(config);
+    if (!supported) throw new Error(`codec=${CODEC} is not supported`);
     const videoEncoder = new VideoEncoder({
       output: (chunk, metadata): void => {
         const data = new Uint8Array(chunk.byteLength);
@@ -65,18 +65,18 @@ export async function createWebCodecsEncoder(): Promise<H264Encoder> {
       error: (): void => notifyQueueChange?.(),
     });
     videoEncoder.ondequeue = (): void => notifyQueueChange?.();
-    videoEncoder.configure(ENCODER_CONFIG);
+    videoEncoder.configure(config);
     return videoEncoder;
   });
 
   function submitFrame(i420: Uint8Array, keyFrame: boolean): void {
     const frame = new VideoFrame(i420, {
       format: 'I420',
-      codedWidth: size,
-      codedHeight: size,
+      codedWidth: width,
+      codedHeight: height,
       colorSpace: BT709_COLOR_SPACE,
-      timestamp: Math.round(submittedCount++ * FRAME_DURATION_US),
-      duration: Math.round(FRAME_DURATION_US),
+      timestamp: Math.round(submittedCount++ * frameDurationUs),
+      duration: Math.round(frameDurationUs),
     });
     try {
       encoder.encode(frame, { keyFrame });
