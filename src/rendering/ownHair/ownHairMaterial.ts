@@ -32,7 +32,7 @@ void main() {
   vTileUvs = tileUvs;
   vBlendWeights = blendWeights;
   vMaterialWeights = materialWeights;
-  vMaterialWeights.x *= ${MAX_HAIR_SHADE} * (0.8 + 0.25 * vViewFacing);
+  vMaterialWeights.x *= ${MAX_HAIR_SHADE} * (0.86 + 0.2 * abs(vViewFacing));
 }`;
 
 // The photo shows wherever this view does not stretch it, and the quilt elsewhere. The relief, a

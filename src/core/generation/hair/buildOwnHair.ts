@@ -3,7 +3,7 @@ import { NO_OWN_HAIR, type OwnHairMesh } from '../../mesh/ownHairMesh';
 import { createSolidImage, type RgbaImage } from '../../raster/image';
 import type { FittedPortrait } from '../fittedPortrait';
 import { measureBodySurface } from './bodySurface';
-import { findCoverRegions, type CoverRegions } from './coverRegions';
+import { findCoverRegions } from './coverRegions';
 import { buildHairChart } from './hairChart';
 import { countChartRows, packHairGeometry } from './hairGeometry';
 import { HAIR } from './hairParameters';
@@ -12,10 +12,11 @@ import { paintHairTexture } from './hairTexture';
 import { createHairVolume } from './hairVolume';
 import { fitHeadwear } from './headwearShape';
 import { buildOutlineCard } from './outlineCard';
-import { findCoverBounds } from './photoTile';
+import { findCoverBounds } from './coverBounds';
 import { CELLS_PER_UNIT, sampleGrid } from './viewGrid';
-import { createGridCamera, type GridCamera } from './gridCamera';
+import { createGridCamera } from './gridCamera';
 import { computeOutlineDepths } from './frontDepths';
+import type { HairContext } from './hairContext';
 
 interface OwnHair {
   mesh: OwnHairMesh;
@@ -26,15 +27,15 @@ interface OwnHair {
 
 /** An ear that a turn hides counts as the visible one does. */
 function findCoveredEars(
-  { project }: GridCamera,
-  regions: CoverRegions,
-  { asset, camera, head: { positions } }: FittedPortrait,
+  { camera, project, body, regions }: Omit<HairContext, 'coveredEars'>,
+  { asset, head: { positions } }: FittedPortrait,
 ): [boolean, boolean] {
   const balances = [0, 0];
   asset.earWeights.forEach((weight, vertex) => {
     if (weight < 255) return;
     const x = positions[3 * vertex];
     const point = project(x, positions[3 * vertex + 1], positions[3 * vertex + 2]);
+    if (sampleGrid(body.lowerFace, point) > 0.5) return;
     balances[Number(x > 0)] +=
       sampleGrid(regions.cover, point) - HAIR.coveredEarRatio * sampleGrid(regions.exposed, point);
   });
@@ -51,8 +52,9 @@ export function buildOwnHair(portrait: FittedPortrait): OwnHair {
   if (!regions) {
     return { mesh: NO_OWN_HAIR, texture: createSolidImage([0, 0, 0]), hairColor: null };
   }
-  const coveredEars = findCoveredEars(gridCamera, regions, portrait);
-  const context = { ...gridCamera, camera, body, regions, coveredEars };
+  const measurements = { ...gridCamera, camera, body, regions };
+  const coveredEars = findCoveredEars(measurements, portrait);
+  const context = { ...measurements, coveredEars };
   const bounds = findCoverBounds(context);
   const headwear = fitHeadwear(context, parsed);
   const chart = buildHairChart(context, headwear);

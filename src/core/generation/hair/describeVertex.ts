@@ -1,6 +1,5 @@
 import { applyRamp, lerp } from '../../math';
 import type { ImplicitVolume } from '../../mesh/surfaceNets';
-import { computeCameraRotation } from '../camera/photoCamera';
 import type { Point3 } from '../shape/controls';
 import { measureSkinHeight, sampleHairChart } from './bodySurface';
 import type { HairChart } from './hairChart';
@@ -8,7 +7,12 @@ import type { HairContext } from './hairContext';
 import type { HairVertex } from './hairGeometry';
 import { HAIR } from './hairParameters';
 import { measureClothHeight, type HeadwearShape } from './headwearShape';
-import { sampleGrid } from './viewGrid';
+import {
+  applyObservation,
+  computeTrust,
+  type Observation,
+  type PhotoObserver,
+} from './photoObserver';
 
 const { vertex: VERTEX } = HAIR;
 
@@ -39,99 +43,63 @@ function computeShade(
   return shade * (1 + depth * Math.sin(phase + Math.sin(phase / Math.E)));
 }
 
-/** Returns a function that decides what a vertex shows. `depths` includes the cover itself. */
-export function createVertexDescriber(
-  { camera, project, body, regions }: HairContext,
-  shape: CoverShape,
-  depths: Float32Array,
-): (position: Point3, normal: Point3) => HairVertex {
-  const [axisX, axisY, axisZ] = computeCameraRotation(camera).slice(6);
-
-  /** Returns the cosine at which the photo sees a point, mirrored if `side` is -1; 0 if it is hidden. */
-  function measureFacing({ x, y, z }: Point3, normal: Point3, side: number): number {
-    const rayX = side * axisX - camera.perspective * x;
-    const rayY = axisY - camera.perspective * y;
-    const rayZ = axisZ - camera.perspective * z;
-    const cosine =
-      (normal.x * rayX + normal.y * rayY + normal.z * rayZ) /
-      Math.sqrt(rayX * rayX + rayY * rayY + rayZ * rayZ);
-    const point = project(side * x, y, z);
-    if (cosine <= 0 || sampleGrid(regions.valid, point) < 0.99) return 0;
-    return cosine * applyRamp(VERTEX.occlusionDepthRamp, sampleGrid(depths, point) - point.depth);
-  }
-
-  /** Replaces `estimate` by what the photo shows, as far as it sees the point. */
-  function observeCoverage(
-    estimate: number,
-    { x, y, z }: Point3,
-    side: number,
-    facing: number,
-  ): number {
-    const point = project(side * x, y, z);
-    const cover = sampleGrid(regions.cover, point);
-    const person = cover + sampleGrid(regions.exposed, point);
-    return estimate + (cover - estimate * person) * applyRamp(VERTEX.seenFacingRamp, facing);
-  }
-
-  /** A thin layer at the outline can lie anywhere along the ray, so its position is uncertain. */
-  function measureThinWeight({ x, y, z }: Point3): number {
-    const point = project(x, y, z);
-    const width =
-      -sampleGrid(regions.backgroundDistances, point) - sampleGrid(regions.exposedDistances, point);
-    return applyRamp(VERTEX.thinLayerRamp, width);
-  }
-
-  return (position, normal) => {
-    const { x, y, z } = position;
-    const height = measureSkinHeight(body, x, y, z);
-    const facing = measureFacing(position, normal, 1);
-    const mirrorFacing = measureFacing(position, normal, -1);
-    const thinWeight = y < HAIR.browY ? 1 : measureThinWeight(position);
-    const ownFacing =
-      facing - VERTEX.mirrorDominance * thinWeight * Math.max(0, mirrorFacing - facing);
-    const prior = sampleHairChart(shape.chart.coverages, x, y, z);
-    const expected = observeCoverage(
-      prior,
-      position,
-      -1,
-      mirrorFacing - VERTEX.mirrorFacingPenalty,
-    );
-    const coverage = observeCoverage(expected, position, 1, ownFacing);
-
-    const point = project(x, y, z);
-    const cover = sampleGrid(regions.cover, point);
-    const skinGap = point.depth - sampleGrid(body.depths, point);
-    const jawWeight =
-      y < HAIR.regions.hairAnchor.neckY && z > HAIR.faceMinZ
-        ? sampleGrid(regions.exposed, point) * applyRamp(VERTEX.jawGapRamp, skinGap)
-        : 0;
+/** Returns the opacity of the quilt at a point that is `height` above the skin. */
+function computeCoverage(
+  { chart }: CoverShape,
+  { x, y, z }: Point3,
+  height: number,
+  [own, mirror]: Observation[],
+): number {
+  const prior = sampleHairChart(chart.coverages, x, y, z);
+  const expected = applyObservation(prior, mirror, HAIR.observation.mirrorTrust);
+  let coverage = applyObservation(expected, own, computeTrust(own, mirror, y));
+  if (z > HAIR.faceMinZ && y < HAIR.browY) {
+    const { exposure, skinGap, coverDistance } =
+      mirror.bodyDistance > own.bodyDistance + VERTEX.faceMargin ? mirror : own;
+    if (y < VERTEX.jawY) coverage *= 1 - exposure * applyRamp(VERTEX.jawGapRamp, skinGap);
     // The chart cannot describe the underside of the nose and the chin, whose height is spurious.
-    const isOnFace =
-      z > HAIR.faceMinZ &&
-      Math.abs(x) < VERTEX.faceHalfWidth &&
-      y < HAIR.browY &&
-      sampleGrid(regions.coverDistances, point) < -VERTEX.faceMargin;
-    const thickWeight = isOnFace ? 0 : applyRamp(VERTEX.opaqueHeightRamp, height);
-    const clothWeight = applyRamp(HAIR.clothEdgeRamp, measureClothHeight(shape.headwear, y, z));
-    const seenCloth = sampleGrid(regions.headwear, point) - clothWeight * cover;
-    const hairWeight = 1 - clothWeight - seenCloth * applyRamp(VERTEX.seenFacingRamp, facing);
-    const matteWeight =
-      applyRamp(VERTEX.matteGapRamp, skinGap) *
-      Math.min(1, Math.max(0, ownFacing / VERTEX.seenFacingRamp[0])) *
-      applyRamp(VERTEX.matteInsetRamp, -sampleGrid(regions.backgroundDistances, point));
-    // Away from the cover, the photo tile has only a blur of its colours.
-    const detailWeight = applyRamp(VERTEX.detailRamp, sampleGrid(regions.coverDistances, point));
+    if (Math.abs(x) < VERTEX.faceHalfWidth && coverDistance < -VERTEX.faceMargin) return coverage;
+  }
+  return lerp(coverage, 1, applyRamp(VERTEX.opaqueHeightRamp, height));
+}
+
+/** Decides what a vertex of the volume shows. */
+export function describeVertex(
+  { camera, body }: HairContext,
+  shape: CoverShape,
+  observePoint: PhotoObserver,
+  position: Point3,
+  normal: Point3,
+): HairVertex {
+  const { x, y, z } = position;
+  const height = measureSkinHeight(body, x, y, z);
+  const own = observePoint(position, normal, 1);
+  const mirror = observePoint(position, normal, -1);
+  const clothWeight = applyRamp(HAIR.clothEdgeRamp, measureClothHeight(shape.headwear, y, z));
+  const seenWeight = applyRamp(HAIR.observation.facingRamp, own.facing);
+  const hairWeight = 1 - clothWeight - seenWeight * (own.cloth - clothWeight * own.cover);
+  const matteWeight =
+    applyRamp(VERTEX.matteGapRamp, own.skinGap) *
+    applyRamp(VERTEX.matteInsetRamp, own.personDistance) *
+    applyRamp(VERTEX.matteTrustRamp, computeTrust(own, mirror, y));
+  // Away from the cover, the photo tile has only a blur of its colours.
+  const detailWeight = applyRamp(VERTEX.detailRamp, own.coverDistance);
+  const mirrorWeight =
+    applyRamp(VERTEX.mirrorAdvantageRamp, mirror.facing - own.facing) *
+    applyRamp(HAIR.hairline.hiddenFacingRamp, own.facing) *
+    applyRamp(HAIR.mirrorYawRamp, Math.sign(x) * camera.yaw) *
+    (1 - applyRamp(HAIR.bodyYRamp, y));
+  return {
+    layer: 'volume',
+    position,
+    normal,
+    photoFacing: own.facing * Math.max(detailWeight, matteWeight),
+    mirrorFacing: mirror.facing * mirrorWeight,
+    coverage: computeCoverage(shape, position, height, [own, mirror]),
+    matteWeight,
     // The fade removes a layer of about half its squared cosine, which must not bare the scalp.
-    const softness = Math.min(VERTEX.hairSoftness, Math.sqrt(Math.max(0, height)));
-    return {
-      position,
-      normal,
-      photoFacing: facing * Math.max(detailWeight, matteWeight),
-      coverage: lerp(coverage * (1 - jawWeight), 1, thickWeight),
-      matteWeight,
-      edgeSoftness: softness * hairWeight,
-      shade: computeShade(shape, position, normal),
-      hairWeight,
-    };
+    edgeSoftness: hairWeight * Math.min(VERTEX.hairSoftness, Math.sqrt(Math.max(0, height))),
+    shade: computeShade(shape, position, normal),
+    hairWeight,
   };
 }

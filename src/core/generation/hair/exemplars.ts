@@ -7,7 +7,7 @@ import { computeMean } from '../../raster/profile';
 import { computeSignedDistances } from '../../raster/signedDistance';
 import { computeQuantile } from '../../statistics';
 import { HAIR } from './hairParameters';
-import type { CoverBounds } from './photoTile';
+import type { CoverBounds } from './coverBounds';
 import { CELLS_PER_UNIT, getCellX, getCellY, GRID_SIZE } from './viewGrid';
 import { blurField } from '../../raster/blur';
 

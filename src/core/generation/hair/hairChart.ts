@@ -60,6 +60,10 @@ function inferBack(
 function listMeridians(context: HairContext): OutlineProfile[] {
   const nearSide = context.camera.yaw > 0 ? -1 : 1;
   const [near, far] = [nearSide, -nearSide].map((side) => measureOutline(context, side));
+  // Even a slight turn hides a thin layer of hair on one side.
+  near.densities = far.densities = near.densities.map((density, row) =>
+    Math.max(density, far.densities[row]),
+  );
   const turnWeight = applyRamp(HAIR.mirrorYawRamp, Math.abs(context.camera.yaw));
   const back = inferBack(context, [near, far], blendProfiles(far, near, 0.5 + turnWeight / 2, 0));
   return [
@@ -90,7 +94,11 @@ export function buildHairChart(context: HairContext, headwear: HeadwearShape | n
     const ratio = smoothstep(start.azimuth, end.azimuth, azimuth);
     const { thicknesses, presences, densities } = blendProfiles(start, end, ratio, azimuth);
     const turnRatio = Math.abs(azimuth) / Math.PI;
-    const hairlineY = sampleProfile(CHART.hairlineYs, turnRatio * (CHART.hairlineYs.length - 1));
+    const isOverEar =
+      context.coveredEars[Number(azimuth > 0)] && turnRatio > CHART.coveredEar.turnRatio;
+    const hairlineY = isOverEar
+      ? CHART.coveredEar.y
+      : sampleProfile(CHART.hairlineYs, turnRatio * (CHART.hairlineYs.length - 1));
     const backWeight = smoothstep(0.5, 0.75, turnRatio);
     const sideThickness = Math.min(thicknesses[CHART.aboveEarRow], CHART.maxNapeThickness);
     const sideDensity = computeMean(densities.slice(CHART.aboveEarRow - 4, CHART.aboveEarRow + 1));

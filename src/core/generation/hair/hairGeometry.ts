@@ -1,7 +1,7 @@
 import { clamp } from '../../math';
 import { getChartRow } from '../../mesh/headChart';
 import { MAX_HAIR_SHADE, type OwnHairMesh } from '../../mesh/ownHairMesh';
-import type { CoverBounds } from './photoTile';
+import type { CoverBounds } from './coverBounds';
 import { getQuiltUv } from './quiltTile';
 import type { GridCamera } from './gridCamera';
 import type { Point3 } from '../shape/controls';
@@ -19,7 +19,9 @@ export interface HairVertex {
   edgeSoftness: number;
   shade: number;
   hairWeight: number;
-  isOnBrim?: boolean;
+  /** The cosine at which the photo sees the mirror image; 0 unless that is the better view. */
+  mirrorFacing: number;
+  layer: 'volume' | 'brim' | 'mirror' | 'card';
 }
 
 export interface HairGeometry {
@@ -68,13 +70,13 @@ export function packHairGeometry(
       });
     };
     const { x, y, z } = vertex.position;
-    const { column, row } = project(x, y, z);
+    const { column, row } = project(vertex.layer === 'mirror' ? -x : x, y, z);
     AXES.forEach((axis, offset) => {
       mesh.hairPositions[3 * index + offset] = vertex.position[axis];
       mesh.hairNormals[3 * index + offset] = Math.round(127 * vertex.normal[axis]);
     });
     writeRatios(mesh.hairUvs, [
-      ...(vertex.isOnBrim
+      ...(vertex.layer === 'brim'
         ? getQuiltUv(rowCount, x, HAIR.brim.quiltCenter.y, z + HAIR.brim.quiltCenter.z)
         : getQuiltUv(rowCount, x, y, z)),
       (column - left) / size,

@@ -14,7 +14,7 @@ export const HAIR = {
   /** Yaw over which the far side changes from its own outline to the near side's mirror image. */
   mirrorYawRamp: createPair(0.12, 0.35),
   /** An ear is covered if this many times more of it lies under the cover than is exposed. */
-  coveredEarRatio: 2.5,
+  coveredEarRatio: 2,
 
   /** Heights over which hair changes from following the head to following the body in the photo. */
   bodyYRamp: createPair(-1, -2),
@@ -92,6 +92,8 @@ export const HAIR = {
       0.74, 0.74, 0.74, 0.72, 0.62, 0.44, 0.2, -0.1, 0.02, 0.08, 0.04, -0.16, -0.36, -0.5, -0.57,
       -0.6, -0.62, -0.62, -0.62,
     ],
+    /** The hairline over a covered ear, from this share of the way to the nape. */
+    coveredEar: { y: -0.6, turnRatio: 0.4 },
     hairlineFade: 0.16,
     /** Under a full crown, sides that look bare are a fade with this opacity, from its top down. */
     fade: { crownRowCount: 12, yRamp: createPair(-0.6, 0.75), opacities: createPair(0.36, 0.8) },
@@ -212,23 +214,36 @@ export const HAIR = {
     margin: 0.3,
     /** Taubin's alternating steps smooth without shrinking. */
     relaxationWeights: [0.55, -0.5, 0.55, -0.5],
-    coverageRelaxation: 0.85,
     maxLift: 0.1,
     minCoverage: 0.08,
     /** Triangles are drawn by their distance from a vertical line at the back of the head. */
     sortOriginZ: -0.4,
   },
 
-  vertex: {
-    /** Distance behind the nearest surface over which a vertex becomes visible. */
+  hairline: {
+    temple: { minX: 0.25, minY: 0.2, minZ: -0.1 },
+    /** An edge of the mesh counts as level above this ratio. */
+    minRunPerFall: 2,
+    hiddenFacingRamp: createPair(0.55, 0.3),
+    relaxation: 0.85,
+  },
+
+  observation: {
+    /** Distances behind the nearest surface over which a point becomes visible. */
     occlusionDepthRamp: createPair(0.3, 0.12),
     /** Cosines over which the photo replaces the average hairline. */
-    seenFacingRamp: createPair(0.1, 0.4),
+    facingRamp: createPair(0.1, 0.4),
+    outlineDistanceRamp: createPair(0.03, 0.11),
+    mirrorTrust: 0.8,
     /** The weight with which a better view of a point's mirror image discounts its own view. */
     mirrorDominance: 2,
-    /** Widths of the cover between skin and background, over which it stops being a thin layer. */
     thinLayerRamp: createPair(0.32, 0.2),
-    mirrorFacingPenalty: 0.1,
+  },
+
+  vertex: {
+    jawY: -0.3,
+    /** The mirror image's advantage in cosine over which its photo is used. */
+    mirrorAdvantageRamp: createPair(0.25, 0.5),
     /** Depths behind exposed skin over which a point lies on the same cheek or jaw. */
     jawGapRamp: createPair(-0.5, -0.25),
     /** Heights above the skin over which the cover becomes opaque. */
@@ -238,6 +253,7 @@ export const HAIR = {
     /** The matte cuts what is this near to the skin behind it, and this far inside the outline. */
     matteGapRamp: createPair(0.6, 0.35),
     matteInsetRamp: createPair(0.03, 0.1),
+    matteTrustRamp: createPair(0.1, 0.6),
     detailRamp: createPair(-0.08, -0.02),
     /** The cosine to the viewer under which hair fades out. */
     hairSoftness: 0.36,
@@ -268,17 +284,25 @@ export const HAIR = {
   },
 
   matte: {
-    /** Signed distances from the outline: the furthest wisp and the nearest pure background. */
+    /** Distances outside the outline: of the furthest wisp and of the nearest pure background. */
     wispDistance: 0.16,
     clearDistance: 0.06,
-    /** The nearest pure cover, and the start of the part that is copied unchanged. */
-    solidDistance: 0.08,
-    opaqueDistance: 0.14,
-    /** Euclidean distances between the cover and its surroundings, in 8-bit levels. */
-    minContrast: 20,
-    fullContrast: 60,
-    /** Squared distance from the line between the two colours, over their squared contrast. */
-    maxResidual: 0.25,
+    /** Distances inside the outline over which the cover's colour becomes pure. */
+    solidRamp: createPair(0, 0.08),
+    /** Distances outside and inside the outline, and exposures, over which colour comes to decide. */
+    outerTrustRamp: createPair(0.16, 0.05),
+    innerTrustRamp: createPair(0.14, 0.05),
+    exposureRamp: createPair(1, 0.8),
+    /** Squared errors of a pixel's colour, over the squared contrast, at which it is trusted. */
+    errorRamp: createPair(0.28, 0.02),
+    /** The error that is expected: in squared 8-bit levels, and per variance of the background. */
+    noiseVariance: 110,
+    varianceGain: 2.5,
+    /** These map the mask, and the position between the two colours, to opacity. */
+    maskRamp: createPair(0.35, 0.75),
+    colorRamp: createPair(0.08, 0.92),
+    /** The share of background that is removed even from an opaque pixel. */
+    opaqueSpill: 0.15,
   },
 
   quilt: {

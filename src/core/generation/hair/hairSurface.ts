@@ -9,12 +9,15 @@ import {
 import type { Point3 } from '../shape/controls';
 import { drawDepths, measureSkinHeight } from './bodySurface';
 import { appendBrim } from './brimSurface';
-import { createVertexDescriber, type CoverShape } from './describeVertex';
+import { describeVertex, type CoverShape } from './describeVertex';
 import type { HairContext } from './hairContext';
 import type { HairGeometry, HairVertex } from './hairGeometry';
 import { HAIR } from './hairParameters';
-import type { CoverBounds } from './photoTile';
+import type { CoverBounds } from './coverBounds';
 import { getViewX, getViewY } from './viewGrid';
+import { refineHairline } from './hairline';
+import { addMirrorLayer } from './mirrorLayer';
+import { createPhotoObserver } from './photoObserver';
 
 const { surface: SURFACE } = HAIR;
 
@@ -87,21 +90,34 @@ export function buildHairSurface(
   const normals = computeVertexNormals(positions, indices, vertexIndices);
   const depths = context.body.depths.slice();
   drawDepths(context.project, { positions, indices }, depths);
-  const describeVertex = createVertexDescriber(context, shape, depths);
+  const observePoint = createPhotoObserver(context, depths);
   const readPoint = (array: Float32Array, index: number): Point3 => ({
     x: array[3 * index],
     y: array[3 * index + 1],
     z: array[3 * index + 2],
   });
-  const vertices = Array.from(vertexIndices, (index) => {
-    const vertex = describeVertex(readPoint(positions, index), readPoint(normals, index));
+  const vertices = Array.from(vertexIndices, (index): HairVertex => {
+    const vertex = describeVertex(
+      context,
+      shape,
+      observePoint,
+      readPoint(positions, index),
+      readPoint(normals, index),
+    );
     return index < volumeVertexCount
       ? vertex
-      : { ...vertex, coverage: 1, matteWeight: 0, edgeSoftness: 0, hairWeight: 0, isOnBrim: true };
+      : {
+          ...vertex,
+          coverage: 1,
+          matteWeight: 0,
+          edgeSoftness: 0,
+          hairWeight: 0,
+          mirrorFacing: 0,
+          layer: 'brim',
+        };
   });
-  // At grazing angles the mask's noise is magnified into a ragged hairline.
-  const coverages = vertices.map(({ coverage }) => coverage);
-  relaxValues(coverages, 1, indices, SURFACE.coverageRelaxation);
-  vertices.forEach((vertex, index) => (vertex.coverage = coverages[index]));
-  return { vertices, indices: sortVisibleTriangles(vertices, indices) };
+  refineHairline(vertices, indices);
+  const geometry = { vertices, indices: sortVisibleTriangles(vertices, indices) };
+  addMirrorLayer(geometry);
+  return geometry;
 }

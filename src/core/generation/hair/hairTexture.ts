@@ -8,10 +8,11 @@ import { darkenStubble, findMaterial, type Material } from './exemplars';
 import type { HairChart } from './hairChart';
 import type { HairContext } from './hairContext';
 import { measureClothHeight, type HeadwearShape } from './headwearShape';
-import { cutOutCover, type CoverBounds, type PhotoTile } from './photoTile';
+import { cutOutCover, type PhotoTile } from './photoTile';
 import { overlayQuilt, quiltMaterial } from './quiltTile';
 import { CELLS_PER_UNIT } from './viewGrid';
 import { HAIR } from './hairParameters';
+import type { CoverBounds } from './coverBounds';
 
 interface TextureInput {
   parsed: ParsedPhoto;

@@ -2,7 +2,7 @@ import { computeCameraRotation } from '../camera/photoCamera';
 import type { HairContext } from './hairContext';
 import type { HairGeometry } from './hairGeometry';
 import { HAIR } from './hairParameters';
-import type { CoverBounds } from './photoTile';
+import type { CoverBounds } from './coverBounds';
 import { CELLS_PER_UNIT, sampleGrid } from './viewGrid';
 import type { HeadwearShape } from './headwearShape';
 import { blurField } from '../../raster/blur';
@@ -36,6 +36,8 @@ export function buildOutlineCard(
       edgeSoftness: CARD.edgeSoftness,
       shade: 1,
       hairWeight: regions.hasHeadwear ? sampleGrid(regions.hair, point) : 1,
+      mirrorFacing: 0,
+      layer: 'card',
     });
     if (nodeX === 0 || nodeY === 0) continue;
     const center = { column: point.column - step / 2, row: point.row - step / 2, depth: 0 };

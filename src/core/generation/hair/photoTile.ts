@@ -1,23 +1,20 @@
-import { clamp, lerp, smoothstep } from '../../math';
+import { applyRamp, clamp, lerp } from '../../math';
 import { HAIR_TILE_SIZE } from '../../mesh/ownHairMesh';
-import { inpaintFields, sampleField } from '../../raster/field';
-import { packPixel, samplePixels, viewPackedPixels } from '../../raster/packedPixels';
+import { blurField } from '../../raster/blur';
+import { sampleField } from '../../raster/field';
+import { blendPixels, packPixel, samplePixels, viewPackedPixels } from '../../raster/packedPixels';
 import { mapCropToFrame, type ParsedPhoto } from '../parsing/parsedPhoto';
+import type { CoverBounds } from './coverBounds';
+import type { CoverRegions } from './coverRegions';
 import type { HairContext } from './hairContext';
 import { HAIR } from './hairParameters';
-import { CELLS_PER_UNIT, GRID_SIZE } from './viewGrid';
+import { COLOR_GRID_SIZE, estimateLocalColors, type PixelReader } from './localColors';
+import { GRID_SIZE } from './viewGrid';
 
 const { matte: MATTE } = HAIR;
-const COLOR_GRID_SIZE = 64;
 
-/** A rectangle of the view grid, in cells. The photo tile shows the square of `size` at its corner. */
-export interface CoverBounds {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
-  size: number;
-}
+/** Texels per side of a block, within which the local colours are constant. */
+const BLOCK_SIZE = 3;
 
 export interface PhotoTile {
   /** Packed pixels of the cover, extended past its outline without the background's colour. */
@@ -25,21 +22,17 @@ export interface PhotoTile {
   matte: Uint8Array;
 }
 
-/** Returns the packed pixel of the photo at a position in the view grid. */
-type PixelReader = (column: number, row: number) => number;
-
-export function findCoverBounds({ regions: { cover } }: HairContext): CoverBounds {
-  let [left, top, right, bottom] = [GRID_SIZE, GRID_SIZE, 0, 0];
-  const margin = MATTE.wispDistance * CELLS_PER_UNIT;
-  for (let cell = 0; cell < cover.length; cell++) {
-    if (cover[cell] < 0.3) continue;
-    const [column, row] = [cell % GRID_SIZE, Math.floor(cell / GRID_SIZE)];
-    left = Math.min(left, column - margin);
-    top = Math.min(top, row - margin);
-    right = Math.max(right, column + margin);
-    bottom = Math.max(bottom, row + margin);
-  }
-  return { left, top, right, bottom, size: Math.max(right - left, bottom - top) };
+/** What is known about a block near the cover's outline. */
+interface EdgeEstimate {
+  /** Packed pixels. */
+  foreground: number;
+  background: number;
+  /** How far a pixel's colour is trusted over the mask, in [0, 1]. */
+  trust: number;
+  /** The variance of the background's colour. */
+  variance: number;
+  /** How fully the background's colour is removed, in [0, 1]. */
+  spillWeight: number;
 }
 
 /** Reads the crop where it has pixels, since it is sharper than the frame. */
@@ -49,9 +42,10 @@ function createPixelReader(
 ): PixelReader {
   const [cropPixels, framePixels] = [photo, frameImage].map(({ data }) => viewPackedPixels(data));
   const [cropSize, frameSize] = [photo.width, frameImage.width];
+  const maxOffset = 0.5 - 1 / cropSize;
   return (column, row) => {
     const { x, y } = locateInPhoto(column, row);
-    const isInCrop = x > 0.002 && x < 0.998 && y > 0.002 && y < 0.998;
+    const isInCrop = Math.abs(x - 0.5) < maxOffset && Math.abs(y - 0.5) < maxOffset;
     const size = isInCrop ? cropSize : frameSize;
     return samplePixels(
       isInCrop ? cropPixels : framePixels,
@@ -62,132 +56,129 @@ function createPixelReader(
   };
 }
 
-/** Returns a coarse image of the colours that `getWeight` selects, interpolated between them. */
-function estimateColors(
-  readPixel: PixelReader,
-  { left, top, size }: CoverBounds,
-  getWeight: (column: number, row: number) => number,
-): Int32Array {
-  const [red, green, blue, weights] = [0, 1, 2, 3].map(
-    () => new Float32Array(COLOR_GRID_SIZE ** 2),
+/** Writes the opacity of `pixel`, which is its position between the two local colours, and its pure colour. */
+function unmixPixel(
+  tile: PhotoTile,
+  texel: number,
+  pixel: number,
+  probability: number,
+  estimate: EdgeEstimate,
+): void {
+  const { foreground, background } = estimate;
+  const redContrast = (foreground & 255) - (background & 255);
+  const greenContrast = ((foreground >> 8) & 255) - ((background >> 8) & 255);
+  const blueContrast = ((foreground >> 16) & 255) - ((background >> 16) & 255);
+  const red = (pixel & 255) - (background & 255);
+  const green = ((pixel >> 8) & 255) - ((background >> 8) & 255);
+  const blue = ((pixel >> 16) & 255) - ((background >> 16) & 255);
+  const squaredContrast =
+    1 + redContrast * redContrast + greenContrast * greenContrast + blueContrast * blueContrast;
+  const ratio = (redContrast * red + greenContrast * green + blueContrast * blue) / squaredContrast;
+  const residual = (red * red + green * green + blue * blue) / squaredContrast - ratio * ratio;
+  const confidence =
+    estimate.trust * applyRamp(MATTE.errorRamp, residual + estimate.variance / squaredContrast);
+  const alpha = lerp(
+    applyRamp(MATTE.maskRamp, probability),
+    applyRamp(MATTE.colorRamp, ratio),
+    confidence,
   );
-  const tapCount = 3 * COLOR_GRID_SIZE;
-  for (let tapY = 0; tapY < tapCount; tapY++) {
-    for (let tapX = 0; tapX < tapCount; tapX++) {
-      const column = left + ((tapX + 0.5) * size) / tapCount;
-      const row = top + ((tapY + 0.5) * size) / tapCount;
-      const weight = getWeight(column, row);
-      if (weight <= 0) continue;
-      const pixel = readPixel(column, row);
-      const cell = ((tapY / 3) | 0) * COLOR_GRID_SIZE + ((tapX / 3) | 0);
-      const ratio = weight / (weights[cell] += weight);
-      red[cell] += ((pixel & 255) - red[cell]) * ratio;
-      green[cell] += (((pixel >> 8) & 255) - green[cell]) * ratio;
-      blue[cell] += (((pixel >> 16) & 255) - blue[cell]) * ratio;
-    }
-  }
-  const filled = inpaintFields(
-    [red, green, blue],
-    weights.map((sum) => Math.min(1, sum / 5)),
+  const spill = clamp(1 - ratio, 0, 1 + MATTE.opaqueSpill - alpha) * estimate.spillWeight;
+  const color = packPixel(
+    (pixel & 255) + spill * redContrast,
+    ((pixel >> 8) & 255) + spill * greenContrast,
+    ((pixel >> 16) & 255) + spill * blueContrast,
   );
-  return new Int32Array(weights.length).map((_, cell) =>
-    packPixel(filled[0][cell], filled[1][cell], filled[2][cell]),
+  tile.matte[texel] = 255 * alpha;
+  tile.colors[texel] = blendPixels(foreground, color, (256 * alpha * alpha) | 0);
+}
+
+function computeTrust(
+  { exposed }: CoverRegions,
+  column: number,
+  row: number,
+  distance: number,
+): number {
+  // Brows and shadows resemble hair, so colour alone adds none over the person.
+  return (
+    applyRamp(MATTE.exposureRamp, sampleField(exposed, GRID_SIZE, column, row)) *
+    applyRamp(MATTE.outerTrustRamp, -distance) *
+    applyRamp(MATTE.innerTrustRamp, distance)
   );
 }
 
-/**
- * Cuts the cover out of the photo. Near its outline, a pixel's opacity is its position between the
- * local colours of the cover and of its surroundings, whose share is then removed from it.
- */
+/** Cuts the cover out of the photo, at a finer resolution than the masks have. */
 export function cutOutCover(
   context: HairContext,
   parsed: ParsedPhoto,
   bounds: CoverBounds,
 ): PhotoTile {
-  const { cover, coverDistances, exposed, valid } = context.regions;
+  const { cover, coverDistances, valid } = context.regions;
   const readPixel = createPixelReader(context, parsed);
-  const foregrounds = estimateColors(readPixel, bounds, (column, row) =>
-    smoothstep(0, MATTE.solidDistance, sampleField(coverDistances, GRID_SIZE, column, row)),
+  const getDistance = (column: number, row: number): number =>
+    sampleField(coverDistances, GRID_SIZE, column, row);
+  const isValid = (column: number, row: number): boolean =>
+    sampleField(valid, GRID_SIZE, column, row) > 0.99;
+  const foregrounds = estimateLocalColors(readPixel, bounds, (column, row) =>
+    applyRamp(MATTE.solidRamp, getDistance(column, row)),
   );
-  const backgrounds = estimateColors(readPixel, bounds, (column, row) =>
-    sampleField(coverDistances, GRID_SIZE, column, row) < -MATTE.clearDistance
-      ? Math.floor(sampleField(valid, GRID_SIZE, column, row) + 0.01)
-      : 0,
+  const backgrounds = estimateLocalColors(readPixel, bounds, (column, row) =>
+    Number(getDistance(column, row) < -MATTE.clearDistance && isValid(column, row)),
   );
+  const variances = blurField(backgrounds.variances, 2);
 
-  const colors = new Int32Array(HAIR_TILE_SIZE ** 2);
-  const matte = new Uint8Array(colors.length);
+  const tile = {
+    colors: new Int32Array(HAIR_TILE_SIZE ** 2),
+    matte: new Uint8Array(HAIR_TILE_SIZE ** 2),
+  };
+  const estimate = { foreground: 0, background: 0, trust: 0.5, variance: 0.5, spillWeight: 0.5 };
   const step = bounds.size / HAIR_TILE_SIZE;
   const getColorPosition = (index: number): number =>
-    clamp(
-      ((index + 0.5) * COLOR_GRID_SIZE * 256) / HAIR_TILE_SIZE - 128,
-      0,
-      (COLOR_GRID_SIZE - 1) * 256 - 1,
-    ) | 0;
-  for (let texelY = 0, texel = 0; texelY < HAIR_TILE_SIZE; texelY++) {
-    const row = bounds.top + (texelY + 0.5) * step;
-    const colorY = getColorPosition(texelY);
-    for (let texelX = 0; texelX < HAIR_TILE_SIZE; texelX++, texel++) {
-      const column = bounds.left + (texelX + 0.5) * step;
-      const distance = sampleField(coverDistances, GRID_SIZE, column, row);
-      if (distance > MATTE.opaqueDistance) {
-        colors[texel] = readPixel(column, row);
-        matte[texel] = 255;
-        continue;
-      }
-      const colorX = getColorPosition(texelX);
-      const foreground = (colors[texel] = samplePixels(
-        foregrounds,
+    clamp((index * COLOR_GRID_SIZE) / HAIR_TILE_SIZE - 0.5, 0, COLOR_GRID_SIZE - 1.01);
+
+  function cutOutBlock(left: number, top: number): void {
+    const centerColumn = bounds.left + (left + BLOCK_SIZE / 2) * step;
+    const centerRow = bounds.top + (top + BLOCK_SIZE / 2) * step;
+    const distance = getDistance(centerColumn, centerRow);
+    const colorX = getColorPosition(left + BLOCK_SIZE / 2);
+    const colorY = getColorPosition(top + BLOCK_SIZE / 2);
+    const isOpaque = distance > MATTE.innerTrustRamp[0];
+    const isEdge = !isOpaque && distance > -MATTE.wispDistance && isValid(centerColumn, centerRow);
+    estimate.foreground = samplePixels(
+      foregrounds.means,
+      COLOR_GRID_SIZE,
+      (256 * colorX) | 0,
+      (256 * colorY) | 0,
+    );
+    if (isEdge) {
+      estimate.background = samplePixels(
+        backgrounds.means,
         COLOR_GRID_SIZE,
-        colorX,
-        colorY,
-      ));
-      if (distance < -MATTE.wispDistance) continue;
-      const probability = sampleField(cover, GRID_SIZE, column, row);
-      const coarseAlpha = smoothstep(0.2, 0.8, probability);
-      if (sampleField(valid, GRID_SIZE, column, row) < 0.99) {
-        matte[texel] = 255 * coarseAlpha;
-        continue;
+        (256 * colorX) | 0,
+        (256 * colorY) | 0,
+      );
+      estimate.trust = computeTrust(context.regions, centerColumn, centerRow, distance);
+      estimate.variance =
+        MATTE.noiseVariance +
+        MATTE.varianceGain * sampleField(variances, COLOR_GRID_SIZE, colorX, colorY);
+      estimate.spillWeight = applyRamp(MATTE.innerTrustRamp, distance);
+    }
+    for (let y = top; y < top + BLOCK_SIZE; y++) {
+      const row = bounds.top + (y + 0.5) * step;
+      for (let x = left, texel = y * HAIR_TILE_SIZE + x; x < left + BLOCK_SIZE; x++, texel++) {
+        const column = bounds.left + (x + 0.5) * step;
+        const pixel = isOpaque || isEdge ? readPixel(column, row) : estimate.foreground;
+        if (isEdge) {
+          unmixPixel(tile, texel, pixel, sampleField(cover, GRID_SIZE, column, row), estimate);
+        } else {
+          tile.colors[texel] = pixel;
+          tile.matte[texel] = isOpaque ? 255 : 0;
+        }
       }
-
-      const pixel = readPixel(column, row);
-      const background = samplePixels(backgrounds, COLOR_GRID_SIZE, colorX, colorY);
-      let [squaredContrast, projection, squaredOffset] = [1, 0, 0];
-      for (let shift = 0; shift < 24; shift += 8) {
-        const base = (background >> shift) & 255;
-        const contrast = ((foreground >> shift) & 255) - base;
-        const offset = ((pixel >> shift) & 255) - base;
-        squaredContrast += contrast * contrast;
-        projection += contrast * offset;
-        squaredOffset += offset * offset;
-      }
-      const ratio = projection / squaredContrast;
-      const residual = (squaredOffset - ratio * projection) / squaredContrast;
-      // Brows and shadows resemble hair, so colour alone adds none over the person.
-      const exposure = sampleField(exposed, GRID_SIZE, column, row);
-      const confidence =
-        smoothstep(MATTE.minContrast ** 2, MATTE.fullContrast ** 2, squaredContrast) *
-        smoothstep(MATTE.maxResidual, 0, residual) *
-        smoothstep(1, 0.8, exposure) *
-        smoothstep(-MATTE.wispDistance, -MATTE.wispDistance / 3, distance) *
-        smoothstep(MATTE.opaqueDistance, MATTE.opaqueDistance / 3, distance);
-      const alpha = lerp(coarseAlpha, smoothstep(0.1, 0.9, ratio), confidence);
-      matte[texel] = 255 * alpha;
-
-      const spill =
-        clamp(1 - ratio, 0, 1) *
-        smoothstep(MATTE.opaqueDistance, MATTE.solidDistance / 2, distance);
-      const detailWeight = smoothstep(0.2, 0.9, alpha);
-      let color = 0xff << 24;
-      for (let shift = 0; shift < 24; shift += 8) {
-        const mean = (foreground >> shift) & 255;
-        const unmixed =
-          ((pixel >> shift) & 255) +
-          Math.min(spill, 1.15 - alpha) * (mean - ((background >> shift) & 255));
-        color |= clamp(lerp(mean, unmixed, detailWeight), 0, 255) << shift;
-      }
-      colors[texel] = color;
     }
   }
-  return { colors, matte };
+
+  for (let top = 0; top < HAIR_TILE_SIZE; top += BLOCK_SIZE) {
+    for (let left = 0; left < HAIR_TILE_SIZE; left += BLOCK_SIZE) cutOutBlock(left, top);
+  }
+  return tile;
 }

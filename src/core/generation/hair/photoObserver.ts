@@ -1,0 +1,91 @@
+import { applyRamp, clamp, lerp } from '../../math';
+import { computeSignedDistances } from '../../raster/signedDistance';
+import { computeCameraRotation } from '../camera/photoCamera';
+import type { Point3 } from '../shape/controls';
+import { NO_DEPTH } from './bodySurface';
+import type { HairContext } from './hairContext';
+import { HAIR } from './hairParameters';
+import { CELLS_PER_UNIT, sampleGrid } from './viewGrid';
+
+const { observation: OBSERVATION } = HAIR;
+
+/** What the photo shows at the projection of a point of the cover. */
+export interface Observation {
+  /** The cosine at which the photo sees the point; 0 if it is hidden or outside the picture. */
+  facing: number;
+  cover: number;
+  cloth: number;
+  exposure: number;
+  /** Signed distances inside the cover, inside the person and inside the bare body's outline. */
+  coverDistance: number;
+  personDistance: number;
+  bodyDistance: number;
+  /** The width of the cover between exposed skin and the background. */
+  coverWidth: number;
+  /** The depth in front of the bare body. */
+  skinGap: number;
+}
+
+/** `side` -1 observes the point's mirror image. */
+export type PhotoObserver = (position: Point3, normal: Point3, side: 1 | -1) => Observation;
+
+/** `depths` is the depth buffer of the body and the cover together. */
+export function createPhotoObserver(
+  { camera, project, body, regions }: HairContext,
+  depths: Float32Array,
+): PhotoObserver {
+  const [axisX, axisY, axisZ] = computeCameraRotation(camera).slice(6);
+  const isBody = new Float32Array(depths.length);
+  for (let cell = 0; cell < isBody.length; cell++)
+    isBody[cell] = Number(body.depths[cell] > NO_DEPTH);
+  const bodyDistances = computeSignedDistances(isBody);
+  return ({ x, y, z }, normal, side) => {
+    const rayX = side * axisX - camera.perspective * x;
+    const rayY = axisY - camera.perspective * y;
+    const rayZ = axisZ - camera.perspective * z;
+    const cosine =
+      (normal.x * rayX + normal.y * rayY + normal.z * rayZ) /
+      Math.sqrt(rayX * rayX + rayY * rayY + rayZ * rayZ);
+    const point = project(side * x, y, z);
+    const isSeen = cosine > 0 && sampleGrid(regions.valid, point) > 0.99;
+    const personDistance = -sampleGrid(regions.backgroundDistances, point);
+    return {
+      facing: isSeen
+        ? cosine *
+          applyRamp(OBSERVATION.occlusionDepthRamp, sampleGrid(depths, point) - point.depth)
+        : 0,
+      cover: sampleGrid(regions.cover, point),
+      cloth: sampleGrid(regions.headwear, point),
+      exposure: sampleGrid(regions.exposed, point),
+      coverDistance: sampleGrid(regions.coverDistances, point),
+      personDistance,
+      bodyDistance: sampleGrid(bodyDistances, point) / CELLS_PER_UNIT,
+      coverWidth: personDistance - sampleGrid(regions.exposedDistances, point),
+      skinGap: point.depth - sampleGrid(body.depths, point),
+    };
+  };
+}
+
+/**
+ * Returns how far `own` is trusted, in [0, 1]. A thin layer that is seen at a grazing angle can lie
+ * anywhere along the ray, so a better view of its mirror image overrules it.
+ */
+export function computeTrust(own: Observation, mirror: Observation, y: number): number {
+  const thinWeight = y < HAIR.browY ? 1 : applyRamp(OBSERVATION.thinLayerRamp, own.coverWidth);
+  const discount =
+    OBSERVATION.mirrorDominance * thinWeight * Math.max(0, mirror.facing - own.facing);
+  return clamp(1 - discount / (own.facing + 0.001), 0, 1);
+}
+
+/** Moves the expected `coverage` of skin to what `observation` shows. */
+export function applyObservation(
+  coverage: number,
+  observation: Observation,
+  trust: number,
+): number {
+  const { facing, cover, exposure, bodyDistance } = observation;
+  // Hair at the very outline of the head is more often behind it than on it.
+  const gain = cover * (1 - coverage) * applyRamp(OBSERVATION.outlineDistanceRamp, bodyDistance);
+  const observed = coverage + gain - exposure * coverage;
+  return lerp(coverage, observed, applyRamp(OBSERVATION.facingRamp, facing * trust));
+}
