@@ -10,6 +10,7 @@ import { FeatureEditorScreen } from '../screens/FeatureEditorScreen';
 import { HairScreen } from '../screens/HairScreen';
 import { HelpScreen } from '../screens/HelpScreen';
 import { LicencesScreen } from '../screens/LicencesScreen';
+import { PhoneCheckScreen } from '../screens/PhoneCheckScreen';
 import { PhotoSourceScreen } from '../screens/PhotoSourceScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { ProjectsScreen } from '../screens/ProjectsScreen';
@@ -51,6 +52,7 @@ export function ScreenStack({ onReady }: ScreenStackProps): ReactElement {
         <Stack.Screen name="Help" component={HelpScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Licences" component={LicencesScreen} />
+        <Stack.Screen name="PhoneCheck" component={PhoneCheckScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

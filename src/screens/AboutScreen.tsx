@@ -14,6 +14,12 @@ const PAGES = [
   { route: 'Help', icon: 'help-circle-outline', description: 'Tips for a good likeness' },
   { route: 'Privacy', icon: 'shield-check-outline', description: 'Facelet collects nothing' },
   { route: 'Licences', icon: 'text-box-outline', description: 'What Facelet builds on' },
+  {
+    route: 'PhoneCheck',
+    label: 'Check this phone',
+    icon: 'cellphone-check',
+    description: 'See whether everything works',
+  },
 ] as const;
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
@@ -32,8 +38,8 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
       {PAGES.map(({ route, ...rowProps }, index) => (
         <Entrance key={route} index={index + 1}>
           <OptionRow
-            {...rowProps}
             label={route}
+            {...rowProps}
             trailingIcon="chevron-right"
             onPress={() => navigation.navigate(route)}
             style={styles.row}

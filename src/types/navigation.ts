@@ -16,6 +16,7 @@ export type RouteParams = {
   Help: undefined;
   Privacy: undefined;
   Licences: undefined;
+  PhoneCheck: undefined;
 };
 
 export type ScreenProps<Route extends keyof RouteParams> = NativeStackScreenProps<

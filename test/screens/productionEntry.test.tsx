@@ -25,6 +25,7 @@ async function visitAboutPages() {
   for (const [page, expectedText] of [
     ['Help', 'Choosing a photo'],
     ['Privacy', 'Facelet collects nothing'],
+    ['Check this phone', 'Finding a face'],
     ['Licences', 'Head and hairstyles'],
   ]) {
     await pressButton(page, 2);
