@@ -3,7 +3,8 @@ import { EYEBALL } from '../../../src/constants/headSpace';
 import { lerp, smoothstep } from '../../../src/core/math';
 import { CONTROL_VERTICES } from '../makehuman/controlVertices';
 import type { BaseSurface } from './baseSurface';
-import { createCurve, evaluateCurve } from './curves';
+import { evaluateCurve } from '../../../src/core/curve';
+import { createCurve } from './curves';
 import { findNeighbors, traceEdgeLoop } from './edgeLoops';
 import { interpolateVertices, listEdges, type Face, type Vertex } from './surface';
 

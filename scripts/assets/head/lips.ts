@@ -1,6 +1,7 @@
 import { CONTROL_VERTICES } from '../makehuman/controlVertices';
 import type { BaseSurface } from './baseSurface';
-import { computeFalloff, createCurve, evaluateCurve, type Curve } from './curves';
+import { evaluateCurve, type Curve } from '../../../src/core/curve';
+import { computeFalloff, createCurve } from './curves';
 import { findNeighbors, traceEdgeLoop } from './edgeLoops';
 import { listVertices, type Vertex } from './surface';
 

@@ -1,6 +1,6 @@
 import type { Vector3 } from 'three';
 import { smoothstep } from '../../../src/core/math';
-import { evaluateCurve, type Curve } from './curves';
+import { evaluateCurve, type Curve } from '../../../src/core/curve';
 
 /** Y of the border between the head and the neck as a function of Z. */
 const JAWLINE: Curve = {

@@ -4,7 +4,7 @@ import { RADIANS_PER_DEGREE } from '../../../src/core/math';
 import type { MorphWeights } from '../../../src/data/morphTargets';
 import { ATLAS_TILES, mapToAtlas } from './atlasLayout';
 import { findRim } from './bust';
-import { evaluateCurve, type Curve } from './curves';
+import { evaluateCurve, type Curve } from '../../../src/core/curve';
 import { computeNeckWeight } from './regions';
 import {
   computeMeanPosition,

@@ -1,3 +1,4 @@
+import { evaluateCurve } from '../../curve';
 import { applyRamp, lerp, smoothstep } from '../../math';
 import { HEAD_PART, type HeadAsset } from '../../mesh/headAsset';
 import {
@@ -9,8 +10,10 @@ import {
   TORSO_CENTER_COLUMN,
   TORSO_COLUMN_COUNT,
   TORSO_ROW_COUNT,
+  type TorsoShape,
 } from '../../mesh/torsoSurface';
-import { sampleProfile } from '../../raster/profile';
+import { sampleField } from '../../raster/field';
+import { sampleProfile, smoothProfile } from '../../raster/profile';
 import type { FittedHead } from '../shape/fitShape';
 import { getMapColumn, getMapRow } from './bodyMap';
 import { CLOTHES, FABRIC } from './bodyParameters';
@@ -66,6 +69,63 @@ function wrapNeckline(attributes: Float32Array, firstVertex: number, column: num
   }
 }
 
+/**
+ * Slides the map positions of each collar column down to where the photo's cloth begins. The jaw
+ * often hides the top of a collar, and a neck can be wider than the model's.
+ */
+function slideOntoCloth(
+  attributes: Float32Array,
+  firstVertex: number,
+  shape: TorsoShape,
+  cloth: Float32Array,
+): void {
+  const { maxDistance, margin, reach } = CLOTHES.collarSlide;
+  const paths = Array.from({ length: 2 * SHOULDER_COLUMN_OFFSET + 1 }, (_, index) => {
+    const column = TORSO_CENTER_COLUMN - SHOULDER_COLUMN_OFFSET + index;
+    const offsets = Array.from(
+      { length: TORSO_ROW_COUNT - 1 },
+      (_, row) => (firstVertex + (row + 1) * TORSO_COLUMN_COUNT + column) * BODY_ATTRIBUTE_COUNT,
+    );
+    const [columns, rows] = [BODY_ATTRIBUTE.mapColumn, BODY_ATTRIBUTE.mapRow].map((attribute) =>
+      offsets.map((offset) => attributes[offset + attribute]),
+    );
+    const distances = [0];
+    for (let row = 1; row < offsets.length; row++)
+      distances.push(
+        distances[row - 1] + Math.hypot(columns[row] - columns[row - 1], rows[row] - rows[row - 1]),
+      );
+    const locateDistance = (distance: number): number[] =>
+      [columns, rows].map((outputs) => evaluateCurve({ inputs: distances, outputs }, distance));
+    let distance = 0;
+    for (; distance < maxDistance; distance += 0.5) {
+      const [mapColumn, mapRow] = locateDistance(distance);
+      if (sampleField(cloth, CLOTHES.map.size, mapColumn, mapRow) > 0.3) break;
+    }
+    const weight = applyRamp(
+      CLOTHES.raisedCollarRange,
+      getCollarHeight(shape, getTorsoAzimuth(column)),
+    );
+    return {
+      offsets,
+      distances,
+      locateDistance,
+      shift: distance < maxDistance ? weight * Math.max(0, distance - margin) : 0,
+    };
+  });
+  smoothProfile(
+    paths.map(({ shift }) => shift),
+    2,
+  ).forEach((shift, index) => {
+    const { offsets, distances, locateDistance } = paths[index];
+    offsets.forEach((offset, row) =>
+      attributes.set(
+        locateDistance(distances[row] + shift * Math.max(0, 1 - distances[row] / reach)),
+        offset,
+      ),
+    );
+  });
+}
+
 function setTorsoAttributes(
   attributes: Float32Array,
   asset: HeadAsset,
@@ -99,10 +159,10 @@ function setTorsoAttributes(
           attributes[above * BODY_ATTRIBUTE_COUNT + fabricY] +
           measureEdge(positions, vertex, above) * FABRIC.pixelsPerUnit;
       }
-      // The back is always clothed, and so is everything from a collar down.
+      // The back is always clothed, and so are a collar and the shoulders beside it.
       values[skinWeight] = -Math.max(
         backWeight * applyRamp(CLOTHES.back.clothedRows, row - NECK_BASE_ROW),
-        collarWeight,
+        collarWeight * (isCollar ? 1 : Math.sin(azimuth) ** 2),
       );
       values[shade] = row === NECK_BASE_ROW + 1 ? 1 - collarFoot * collarWeight : 1;
       if (row === 0) values[shade] = 1 - lining * collarWeight;
@@ -114,7 +174,11 @@ function setTorsoAttributes(
 }
 
 /** Returns `BODY_ATTRIBUTE_COUNT` values per vertex, set for the neck and the torso. */
-export function computeBodyAttributes(asset: HeadAsset, head: FittedHead): Float32Array {
+export function computeBodyAttributes(
+  asset: HeadAsset,
+  head: FittedHead,
+  cloth: Float32Array,
+): Float32Array {
   const { positions, normals, body } = head;
   const posed = positions.slice();
   shapeBody(asset, posed, body.photoShape);
@@ -138,6 +202,7 @@ export function computeBodyAttributes(asset: HeadAsset, head: FittedHead): Float
       vertex * BODY_ATTRIBUTE_COUNT,
     );
   });
+  slideOntoCloth(attributes, asset.parts.indexOf(HEAD_PART.torso), body.shape, cloth);
   setTorsoAttributes(attributes, asset, head);
   return attributes;
 }

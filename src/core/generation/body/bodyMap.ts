@@ -54,7 +54,7 @@ function createCrewNeck({ camera, photoShape: { neckRadius, lift } }: FittedBody
 
 /** Returns 1 on hands and arms: skin in front of the clothes, or raised beside the face. */
 function findLimbs(skin: Float32Array, cloth: Float32Array, shape: TorsoShape): Float32Array {
-  const { minArea, coverHeight, minNeckDistance } = CLOTHES.limb;
+  const { minArea, coverHeight, minNeckDistance, maxIslandArea } = CLOTHES.limb;
   const clothAbove = new Float32Array(size);
   const shoulderY = computeNeckBaseY(0, 0);
   const evidence = createField(size, (cell, column, row) => {
@@ -64,23 +64,13 @@ function findLimbs(skin: Float32Array, cloth: Float32Array, shape: TorsoShape): 
     return Number(isRaised || clothAbove[column] > coverHeight);
   });
   const limbs = new Float32Array(skin.length);
-  for (const { cells } of findComponents(skin, 0.5)) {
+  for (const { cells, row } of findComponents(skin, 0.4)) {
     const area = cells.reduce((sum, cell) => sum + evidence[cell], 0) * cellSize ** 2;
-    if (area > minArea) for (const cell of cells) limbs[cell] = 1;
+    const isFingertip =
+      cells.length * cellSize ** 2 < maxIslandArea && getMapY(row) < CLOTHES.maxAccessoryY;
+    if (area > minArea || isFingertip) for (const cell of cells) limbs[cell] = 1;
   }
   return limbs;
-}
-
-/** Moves specks of `skin` on the chest to `cloth`: they are ties and prints in a skin-like colour. */
-function reclassifyIslands(skin: Float32Array, cloth: Float32Array): void {
-  for (const { cells, row } of findComponents(skin, 0.2)) {
-    if (
-      cells.length * cellSize ** 2 > CLOTHES.limb.maxIslandArea ||
-      getMapY(row) > CLOTHES.maxAccessoryY
-    )
-      continue;
-    for (const cell of cells) [cloth[cell], skin[cell]] = [cloth[cell] + skin[cell], 0];
-  }
 }
 
 function erodeField(field: Float32Array): Float32Array {
@@ -96,7 +86,6 @@ export function createBodyMap(parsed: ParsedPhoto, body: FittedBody): BodyMap {
     ),
   );
   const crewNeck = createCrewNeck(body);
-  reclassifyIslands(skin, cloth);
   const limbs = blurField(findLimbs(skin, cloth, body.photoShape), 1);
   const clothArea = measureMapArea(erodeField(cloth));
   const colors = [0, 1, 2].map(() => new Float32Array(size * size));

@@ -47,7 +47,7 @@ export const BODY_FIT = {
     /** Cloth that just reaches the neck still has a hem of this height. */
     hemHeight: 0.05,
     /** An open collar is at most this much higher at the sides, and this thick per unit of height. */
-    maxRise: 0.2,
+    maxRise: 0.16,
     thicknessRatio: 0.75,
     /** No collar rises above the earlobes. */
     maxY: -0.66,
@@ -92,6 +92,8 @@ export const CLOTHES = {
   secondFabricWeight: 0.3,
   /** Cloth within `radius` cells of the crew neck is a collar, whose colour goes round the neck. */
   collarZone: { radius: 2, shareRamp: [0.05, 0.35], minArea: 0.015 },
+  /** In cells: the furthest that a collar's texture slides, the erosion of the cloth, and the length that gives way. */
+  collarSlide: { maxDistance: 9, margin: 0.5, reach: 20 },
   skinLikeShade: 0.78,
   /** The photo fades out over `radius` cells, at these distances from the neck. */
   edgeFade: { radius: 5, shareRamp: [0.5, 0.95], sideRamp: [0.8, 1.3], heightRamp: [-1.9, -2.6] },
@@ -131,7 +133,7 @@ export const OPENING = {
 
 export const FABRIC = {
   /** Pixels per side of the repeating tile; a power of two. */
-  tileSize: 256,
+  tileSize: { plain: 128, patterned: 256 },
   pixelsPerUnit: 150,
   /** Pixels between patches, tried in order until the photo has `minPatchCount` clean ones. */
   patchSteps: [64, 32, 16],

@@ -62,9 +62,10 @@ function extendNeckline(
   const clothAbove = new Float32Array(size).fill(Number(hasCollar));
   return createField(size, (cell, column, row) => {
     clothAbove[column] = Math.max(clothAbove[column], cloth[cell]);
+    const farVote = row > lastRows[column] ? Math.min(0, votes[cell]) : votes[cell];
     const vote = clamp(
       crewNeck[cell] * (1 - clothAbove[column]) +
-        (votes[cell] + OPENING.nearVoteWeight * nearVotes[cell]) / crewNeckWeight,
+        (farVote + OPENING.nearVoteWeight * nearVotes[cell]) / crewNeckWeight,
       0,
       1,
     );
@@ -103,7 +104,7 @@ function drawWedge(
     const scale = 1 - (Math.max(0, depth) * OPENING.lapelSlope) / halfWidth;
     const offset = column - lerp(getMapColumn(0), cut.center, scale);
     const inset = halfWidth * scale - Math.abs(offset);
-    if (depth < -2 || inset < -2) return;
+    if (row < Math.min(cut.getRow(column), lastRows[column] || size) - 2 || inset < -2) return;
     opening[cell] = Math.max(value, clamp(inset, 0, 1));
     const source = cut.center + clamp(offset, 2.5 - halfWidth, halfWidth - 2.5);
     const sourceRow = Math.min(row, lastRows[Math.round(source)] - 0.5);

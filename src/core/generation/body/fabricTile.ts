@@ -7,7 +7,6 @@ import { computeQuantile } from '../../statistics';
 import { measureMapArea } from './bodyMap';
 import { CLOTHES, FABRIC } from './bodyParameters';
 
-const { tileSize } = FABRIC;
 const CELLS_PER_PIXEL = 1 / (FABRIC.pixelsPerUnit * CLOTHES.map.cellSize);
 
 /** Samples per side of the grid on which patches are compared. */
@@ -57,7 +56,7 @@ function readPreview(side: number, readPixel: Patch['readPixel']): Float32Array 
 }
 
 /** Covers the tile with patches, each chosen to match those that it overlaps (image quilting). */
-function quiltPatches(patches: Patch[], step: number, side: number): Int32Array {
+function quiltPatches(patches: Patch[], step: number, side: number, tileSize: number): Int32Array {
   const tile = new Int32Array(tileSize * tileSize);
   const random = createRandom(1);
   for (let top = 0; top < tileSize; top += step) {
@@ -104,6 +103,7 @@ function measureMedianContrast(levels: Float32Array): number {
 /** Returns the finest detail of `tile`. Repeated seams and folds would read as a pattern. */
 function extractWeave(tile: Int32Array): Int32Array {
   const { radius, limit, maxContrast } = FABRIC.weave;
+  const tileSize = FABRIC.tileSize.plain;
   const levels = createField(tileSize, (index) => readGreen(tile[index]));
   const detail = blurField(levels, radius).map((mean, index) => levels[index] - mean);
   const maxLevel = Math.min(
@@ -119,7 +119,7 @@ export function createFabricTile(
   cloth: Float32Array,
   sampleDetail: DetailSampler,
 ): Int32Array {
-  const { pattern, contrastQuantile } = FABRIC;
+  const { pattern, contrastQuantile, tileSize } = FABRIC;
   const isLarge =
     measureMapArea(fabric) >
     Math.max(pattern.minArea, pattern.minClothShare * measureMapArea(cloth));
@@ -135,11 +135,16 @@ export function createFabricTile(
       0.5,
     );
     if (isLarge && contrast > pattern.minContrast)
-      return quiltPatches(selectPatches(contrastQuantile.patterned), step, side);
+      return quiltPatches(
+        selectPatches(contrastQuantile.patterned),
+        step,
+        side,
+        tileSize.patterned,
+      );
     // The smallest patches lie along seams and hems, and only a pattern dominates those.
     if (step !== FABRIC.patchSteps.at(-1))
-      return extractWeave(quiltPatches(calmPatches, step, side));
+      return extractWeave(quiltPatches(calmPatches, step, side, tileSize.plain));
   }
   const random = createRandom(1);
-  return packGrey(createField(tileSize, () => FABRIC.grain * (random() - 0.5)));
+  return packGrey(createField(tileSize.plain, () => FABRIC.grain * (random() - 0.5)));
 }

@@ -10,7 +10,7 @@ import { mapCropToFrame, type ParsedPhoto } from '../parsing/parsedPhoto';
 import { paintLayers, selectPartIndices, type Atlas } from '../texture/atlas';
 import { BODY_ATTRIBUTE, BODY_ATTRIBUTE_COUNT, computeBodyAttributes } from './bodyAttributes';
 import { createBodyMap, getMapX, getMapY } from './bodyMap';
-import { CLOTHES, FABRIC } from './bodyParameters';
+import { CLOTHES } from './bodyParameters';
 import { continueClothes } from './continueClothes';
 import { createFabricTile } from './fabricTile';
 
@@ -71,54 +71,58 @@ function createTorsoShader(
   { weights, fabric, opening, tile }: BodyTextures,
   samplePhoto: Sampler,
 ): SpanShader {
-  const { tileSize } = FABRIC;
+  const tileSize = Math.sqrt(tile.length) | 0;
   const { hem } = CLOTHES.shading;
   const { necklineSharpness } = CLOTHES;
   const plainDetail = packPixel(128, 128, 128);
   return (start, end, values, steps) => {
-    // A span is a few cells long, so the blurred fabric is linear along it and most weights are constant.
     const length = end - start;
-    const sampleAt = (map: Int32Array, step: number): number =>
-      sampleMap(
-        map,
-        values[mapColumn] + step * steps[mapColumn],
-        values[mapRow] + step * steps[mapRow],
-      );
-    const startColor = sampleAt(fabric, 0);
-    const endColor = sampleAt(fabric, length);
-    let weight = sampleAt(weights, 0);
-    const isUniform =
-      weight === sampleAt(weights, length) && weight === sampleAt(weights, length / 2);
-    for (let texel = start, step = 0; texel < end; texel++, step++) {
-      const column = values[mapColumn] + step * steps[mapColumn];
-      const row = values[mapRow] + step * steps[mapRow];
+    const columnStep = steps[mapColumn];
+    const rowStep = steps[mapRow];
+    let column = values[mapColumn];
+    let row = values[mapRow];
+    const endColumn = column + length * columnStep;
+    const endRow = row + length * rowStep;
+    // A span is a few cells long, so the blurred fabric is linear along it and most weights are constant.
+    const startColor = sampleMap(fabric, column, row);
+    const endColor = sampleMap(fabric, endColumn, endRow);
+    let weight = sampleMap(weights, column, row);
+    const isUniform = weight === sampleMap(weights, endColumn, endRow);
+    // The generic atlas holds the light and the folds of a plain garment.
+    const gainPerLevel = (values[shade] + (length / 2) * steps[shade]) / DRAPERY_LEVEL;
+    for (
+      let texel = start, step = 0;
+      texel < end;
+      texel++, step++, column += columnStep, row += rowStep
+    ) {
       if (!isUniform) weight = sampleMap(weights, column, row);
+      const opacity = weight & 255;
       const photoWeight =
-        (((weight & 255) + 1.5) * (values[visibility] + step * steps[visibility])) & ~1;
-      let pixel = 0;
+        opacity && ((opacity + 1.5) * (values[visibility] + step * steps[visibility])) & ~1;
+      let pixel = startColor;
       if (photoWeight < 256) {
         const coverage =
-          ((weight >> 8) & 255) / 255 + values[skinWeight] + step * steps[skinWeight];
-        const tileX = Math.floor(values[fabricX] + step * steps[fabricX]) & (tileSize - 1);
+          weight & 0xff00
+            ? Math.max(
+                0,
+                ((weight >> 8) & 255) / 255 + values[skinWeight] + step * steps[skinWeight],
+              )
+            : 0;
+        const tileX = (values[fabricX] + step * steps[fabricX]) & (tileSize - 1);
         const tileY = (values[fabricY] + step * steps[fabricY]) & (tileSize - 1);
-        const detail = blendPixels(
-          plainDetail,
-          tile[tileY * tileSize + tileX],
-          (weight >> 16) & 255,
-        );
-        // The generic atlas holds the light and the folds of a plain garment.
-        const drapery = ((pixels[texel] >> 8) & 255) / DRAPERY_LEVEL;
-        const gain =
-          drapery *
-          (values[shade] + step * steps[shade]) *
-          (coverage > 0 ? 1 - 2 * hem * coverage : 1);
+        const patternWeight = (weight >> 16) & 255;
+        let detail = tile[tileY * tileSize + tileX];
+        if (patternWeight < 255) detail = blendPixels(plainDetail, detail, patternWeight);
+        if (startColor !== endColor)
+          pixel = blendPixels(startColor, endColor, ((step << 8) / length) | 0);
         pixel = addPixels(
-          blendPixels(startColor, endColor, ((step << 8) / length) | 0),
+          pixel,
           detail,
           1,
-          gain,
+          ((pixels[texel] >> 8) & 255) * gainPerLevel * (1 - 2 * hem * coverage),
         );
-        const openingWeight = clamp(128 + (coverage - 0.5) * 256 * necklineSharpness, 0, 256) | 0;
+        const openingWeight =
+          coverage && clamp(128 + (coverage - 0.5) * 256 * necklineSharpness, 0, 256) | 0;
         if (openingWeight > 0)
           pixel = blendPixels(pixel, sampleMap(opening, column, row), openingWeight);
       }
@@ -172,7 +176,7 @@ export function paintBody(atlas: Atlas, { asset, parsed, head, colors }: FittedP
       addPixels(samplePhoto(column, row), sampleMap(fabric, column, row), -1, 1),
     ),
   };
-  const attributes = computeBodyAttributes(asset, head);
+  const attributes = computeBodyAttributes(asset, head, map.cloth);
   const neckIndices = selectPartIndices(asset, HEAD_PART.skin).filter((_, index, indices) => {
     const start = index - (index % 3);
     const getOpacity = (corner: number): number =>
