@@ -3,39 +3,35 @@ import type { HairExtent } from '../core/hair/hairMorph';
 import type { HeadAsset } from '../core/mesh/headAsset';
 import { createSkullMap } from '../core/mesh/headRadii';
 import { createRadiusMap } from '../core/mesh/radiusMap';
+import type { Spectacles } from '../core/mesh/spectacles';
 import type { HeadAccessory } from './accessory';
 import { createGlasses } from './glasses/glasses';
 import { fitGlasses, type GlassesFit } from './glasses/glassesFit';
-import { displaceHair } from './glasses/hairClearance';
+import { pressHairUnderGlasses } from './glasses/hairClearance';
 import { pressHairUnderHat } from './hats/hatFit';
 import { createHat, type Hat } from './hats/hats';
 import type { Person } from './person';
 
-/** Glasses and a hat on one head. */
-export interface FittedAccessories {
-  accessories: HeadAccessory[];
-  /** The person's own, unless glasses replace them. */
-  spectacles: HeadAccessory | null;
-  /** Returns the XYZ `positions` of hair on that head, moved clear of `accessories`. */
-  clearHair(positions: Float32Array, looseIndices: Uint16Array): Float32Array;
-}
-
-interface AccessoryFitter {
+export interface AccessoryFitter {
   measureHair(): HairExtent;
-  fitAccessories(glassesId: GlassesId | null, hatId: HatId | null): FittedAccessories;
+  getGlasses(model: GlassesId | Spectacles): HeadAccessory;
+  getHat(hatId: HatId): Hat;
+  /** Returns the XYZ `hairPositions` on this head, moved clear of its glasses and its hat. */
+  clearHair(hairPositions: Float32Array, hasGlasses: boolean, hatId: HatId | null): Float32Array;
   dispose(): void;
 }
 
-/** Builds each accessory for `person` when it is first needed, and owns it. */
+/** Builds each accessory for one person when it is first needed, and owns it. */
 export function createAccessoryFitter(
   asset: HeadAsset,
-  { faceMesh: { positions, spectacles }, hair }: Person,
+  { faceMesh: { positions }, hair }: Person,
 ): AccessoryFitter {
-  const glassesById: Partial<Record<GlassesId | 'own', HeadAccessory>> = {};
+  const glassesByModel = new Map<GlassesId | Spectacles, HeadAccessory>();
   const hatsById: Partial<Record<HatId, Hat>> = {};
   let glassesFit: GlassesFit | undefined;
   let hairExtent: HairExtent | undefined;
   const getGlassesFit = (): GlassesFit => (glassesFit ??= fitGlasses(asset, positions));
+  const getHat = (hatId: HatId): Hat => (hatsById[hatId] ??= createHat(hatId, measureHair()));
   const measureHair = (): HairExtent =>
     (hairExtent ??= {
       skullMap: createSkullMap(asset, positions),
@@ -44,29 +40,26 @@ export function createAccessoryFitter(
 
   return {
     measureHair,
+    getHat,
 
-    fitAccessories(glassesId, hatId) {
-      const glasses =
-        glassesId && (glassesById[glassesId] ??= createGlasses(glassesId, getGlassesFit()));
-      const ownGlasses = glasses
-        ? null
-        : spectacles && (glassesById.own ??= createGlasses(spectacles, getGlassesFit()));
-      const hat = hatId && (hatsById[hatId] ??= createHat(hatId, measureHair()));
-      return {
-        accessories: [glasses, hat].filter((accessory) => accessory !== null),
-        spectacles: ownGlasses,
-        clearHair(hairPositions, looseIndices) {
-          const displaced =
-            glasses || ownGlasses
-              ? displaceHair({ positions: hairPositions, looseIndices }, getGlassesFit())
-              : hairPositions;
-          return hat ? pressHairUnderHat(displaced, hat.fit, measureHair().skullMap) : displaced;
-        },
-      };
+    getGlasses(model) {
+      const glasses = glassesByModel.get(model) ?? createGlasses(model, getGlassesFit());
+      glassesByModel.set(model, glasses);
+      return glasses;
+    },
+
+    clearHair(hairPositions, hasGlasses, hatId) {
+      const displaced = hasGlasses
+        ? pressHairUnderGlasses(hairPositions, getGlassesFit())
+        : hairPositions;
+      return hatId
+        ? pressHairUnderHat(displaced, getHat(hatId).fit, measureHair().skullMap)
+        : displaced;
     },
 
     dispose() {
-      for (const accessory of Object.values({ ...glassesById, ...hatsById })) accessory.dispose();
+      for (const accessory of [...glassesByModel.values(), ...Object.values(hatsById)])
+        accessory.dispose();
     },
   };
 }

@@ -1,21 +1,28 @@
 import type { Group } from 'three';
 import { computeHairMorph } from '../core/hair/hairMorph';
-import { smoothstep } from '../core/math';
+import { applyRamp } from '../core/math';
 import type { HeadAsset } from '../core/mesh/headAsset';
 import type { HeadAppearance } from '../types/appearance';
 import { replacePositions, type HeadAccessory } from './accessory';
-import { createAccessoryFitter } from './accessoryFitter';
+import { createAccessoryFitter, type AccessoryFitter } from './accessoryFitter';
 import type { Person } from './person';
 
-/** Fractions of the way from one head to the other. */
-const SWITCH = {
+/** Ramps from 0 to 1, over fractions of the way from one head to the other. */
+const RAMPS = {
   /** Accessories do not fit the plain head, so they have faded before the shapes diverge. */
-  plainHeadFadeEnd: 0.6,
+  plainHeadOpacity: [0.6, 0],
+  /** Per person. The two do not overlap, and an even blend shows the first pair whole. */
+  spectaclesOpacities: [
+    [0.62, 0.52],
+    [0.62, 0.72],
+  ],
   /** Hair fades only once it has almost merged with the other hair, which leaves no double image. */
-  hairFadeStart: 0.8,
+  hairOpacity: [0.94, 0.76],
+  /** Thinning ends before the other hair appears, so that both fit the triangle budget. */
+  hairThinning: [0, 0.06],
   /** Headwear stays whole until the face is almost wholly the other person's. */
-  headwearMergeStart: 0.8,
-};
+  headwearMerge: [0.8, 1],
+} as const;
 
 /** The hair, glasses and hat of one head, fitted to each other. */
 interface AccessorySet extends Pick<HeadAccessory, 'setSwitchWeight' | 'dispose'> {
@@ -27,7 +34,7 @@ interface AccessorySet extends Pick<HeadAccessory, 'setSwitchWeight' | 'dispose'
 function computeMergeWeight(person: Person, other: Person, weight: number): number {
   if (person.hasHeadwear === other.hasHeadwear) return weight;
   return person.hasHeadwear
-    ? smoothstep(SWITCH.headwearMergeStart, 1, weight)
+    ? applyRamp(RAMPS.headwearMerge, weight)
     : 1 - computeMergeWeight(other, person, 1 - weight);
 }
 
@@ -49,68 +56,82 @@ export function createAccessorySet(
       ),
   );
   for (const { hair } of people) if (hair) parent.add(hair.object);
-  people[1]?.hair?.setOpacity(0);
   let worn: HeadAccessory[] = [];
   /** One entry per person. */
   let spectacles: (HeadAccessory | null)[] = [];
   let wornKey: string | null = null;
+  let switchWeight = 0;
+
+  /** Adds an accessory to the head. It has the same vertices on every head, so it morphs with it. */
+  function attachAccessory(
+    getAccessory: (fitter: AccessoryFitter) => HeadAccessory,
+  ): HeadAccessory {
+    const [accessory, target = accessory] = fitters.map(getAccessory);
+    accessory.meshes.forEach(({ geometry }, index) =>
+      geometry.setAttribute('switchPosition', target.meshes[index].geometry.attributes.position),
+    );
+    parent.add(accessory.object);
+    return accessory;
+  }
+
+  function reshapeHair(personIndex: number, { glassesOn, hatId }: HeadAppearance): void {
+    const { hair } = people[personIndex];
+    if (!hair) return;
+    const setShape = (attributeName: string, positions: Float32Array, headIndex: number): void => {
+      const hasGlasses = glassesOn || spectacles[headIndex] !== null;
+      replacePositions(
+        hair.meshes,
+        attributeName,
+        fitters[headIndex].clearHair(positions, hasGlasses, hatId),
+      );
+    };
+    setShape('position', hair.surface.positions, personIndex);
+    const morph = hairMorphs[personIndex];
+    if (!morph) return;
+    setShape('switchPosition', morph.carried, 1 - personIndex);
+    setShape('mergedPosition', morph.merged, 1 - personIndex);
+  }
+
+  function setSwitchWeight(weight: number): void {
+    switchWeight = weight;
+    if (people.length === 1) {
+      const hair = people[0].hasHeadwear ? null : people[0].hair;
+      const opacity = applyRamp(RAMPS.plainHeadOpacity, weight);
+      for (const accessory of [hair, ...worn, ...spectacles]) accessory?.setOpacity(opacity);
+      return;
+    }
+    for (const accessory of [...worn, ...spectacles]) accessory?.setSwitchWeight(weight);
+    people.forEach((person, index) => {
+      spectacles[index]?.setOpacity(applyRamp(RAMPS.spectaclesOpacities[index], weight));
+      if (!person.hair) return;
+      const other = people[1 - index];
+      const otherWeight = Math.abs(index - weight);
+      const mergeWeight = computeMergeWeight(person, other, otherWeight);
+      person.hair.setSwitchWeight(otherWeight);
+      person.hair.setMergeWeight(mergeWeight, other.hasHeadwear ? undefined : other.hair?.color);
+      person.hair.setThinning?.(applyRamp(RAMPS.hairThinning, mergeWeight));
+      person.hair.setOpacity(applyRamp(RAMPS.hairOpacity, mergeWeight));
+    });
+  }
 
   return {
-    applyAppearance({ glassesOn, glassesId, hatId }) {
-      const ids = [glassesOn ? glassesId : null, hatId] as const;
-      if (ids.join() === wornKey) return false;
-      wornKey = ids.join();
-      const fits = fitters.map((fitter) => fitter.fitAccessories(...ids));
+    setSwitchWeight,
+
+    applyAppearance(appearance) {
+      const { glassesOn, glassesId, hatId } = appearance;
+      const key = [glassesOn && glassesId, hatId].join();
+      if (key === wornKey) return false;
+      wornKey = key;
       for (const accessory of [...worn, ...spectacles]) accessory?.object.removeFromParent();
-      worn = fits[0].accessories;
-      spectacles = fits.map((fit) => fit.spectacles);
-      spectacles[1]?.setOpacity(0);
-      for (const accessory of [...worn, ...spectacles]) if (accessory) parent.add(accessory.object);
-
-      // An accessory has the same vertices on every head.
-      const wornMeshes = worn.flatMap(({ meshes }) => meshes);
-      fits[1]?.accessories
-        .flatMap(({ meshes }) => meshes)
-        .forEach(({ geometry }, index) =>
-          wornMeshes[index].geometry.setAttribute('switchPosition', geometry.attributes.position),
-        );
-
-      people.forEach(({ hair }, index) => {
-        if (!hair) return;
-        const setShape = (name: string, positions: Float32Array, headIndex: number): void =>
-          replacePositions(
-            hair.meshes,
-            name,
-            fits[headIndex].clearHair(positions, hair.looseIndices),
-          );
-        setShape('position', hair.surface.positions, index);
-        const morph = hairMorphs[index];
-        if (!morph) return;
-        setShape('switchPosition', morph.carried, 1 - index);
-        setShape('mergedPosition', morph.merged, 1 - index);
-      });
-      return true;
-    },
-
-    setSwitchWeight(weight) {
-      spectacles.forEach((accessory, index) =>
-        accessory?.setOpacity(smoothstep(SWITCH.plainHeadFadeEnd, 0, Math.abs(index - weight))),
+      worn = [];
+      if (glassesOn) worn.push(attachAccessory((fitter) => fitter.getGlasses(glassesId)));
+      if (hatId) worn.push(attachAccessory((fitter) => fitter.getHat(hatId)));
+      spectacles = people.map(({ faceMesh: { spectacles: model } }) =>
+        glassesOn || !model ? null : attachAccessory((fitter) => fitter.getGlasses(model)),
       );
-      if (people.length === 1) {
-        const opacity = smoothstep(SWITCH.plainHeadFadeEnd, 0, weight);
-        for (const accessory of worn) accessory.setOpacity(opacity);
-        if (!people[0].hasHeadwear) people[0].hair?.setOpacity(opacity);
-        return;
-      }
-      for (const accessory of worn) accessory.setSwitchWeight(weight);
-      people.forEach((person, index) => {
-        const other = people[1 - index];
-        const otherWeight = Math.abs(index - weight);
-        const mergeWeight = computeMergeWeight(person, other, otherWeight);
-        person.hair?.setSwitchWeight(otherWeight);
-        person.hair?.setMergeWeight(mergeWeight, other.hair?.color);
-        person.hair?.setOpacity(smoothstep(1, SWITCH.hairFadeStart, mergeWeight));
-      });
+      people.forEach((_, index) => reshapeHair(index, appearance));
+      setSwitchWeight(switchWeight);
+      return true;
     },
 
     dispose() {

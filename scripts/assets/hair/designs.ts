@@ -182,7 +182,7 @@ export const STYLE_DESIGNS: Record<MeshStyleId, StyleDesign> = {
     scalp: {
       columnCount: 72,
       brightness: 0.45,
-      fadeRange: [-0.02, 0.09],
+      fadeRange: [-0.05, 0.04],
       getHeight: getAfroHeight,
     },
     sections: [(getBetween) => createCoilTufts(3600, getAfroHeight, getBetween)],

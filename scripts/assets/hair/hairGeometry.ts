@@ -134,7 +134,7 @@ function createStrandGrid(strand: Strand, getBetween: RandomRange): Vertex[][] {
       }
       const normal = outward.clone().applyAxisAngle(tangent, Math.PI * (2 * ratio - 1));
       const radius =
-        (width / 2) * (index === points.length - 1 ? 0.35 : lerp(1.08, 0.85, distance / length));
+        (width / 2) * (index === points.length - 1 ? 0.6 : lerp(1.08, 0.85, distance / length));
       const position = point.clone().addScaledVector(normal, radius);
       return { ...vertex, normal, position, shade: shade * (0.72 + 0.4 * normal.dot(outward)) };
     });

@@ -2,16 +2,16 @@ import type { FaceLandmarks, ProportionName } from './faceLandmarks';
 import type { WarpField } from './warpField';
 
 /** The mean and the standard deviation of each proportion among adults, in head space units. */
-export const PROPORTION_NORMS: Record<ProportionName, [mean: number, deviation: number]> = {
-  eyeHeight: [0.1, 0.012],
+const PROPORTION_NORMS: Record<ProportionName, [mean: number, deviation: number]> = {
+  eyeHeight: [0.095, 0.017],
   browHeight: [0.18, 0.03],
-  noseWidth: [0.38, 0.035],
-  noseLength: [0.46, 0.035],
-  mouthWidth: [0.5, 0.04],
-  lipHeight: [0.19, 0.04],
-  chinLength: [0.44, 0.045],
-  jawWidth: [1.1, 0.07],
-  templeWidth: [1.4, 0.06],
+  noseWidth: [0.37, 0.02],
+  noseLength: [0.45, 0.022],
+  mouthWidth: [0.535, 0.033],
+  lipHeight: [0.195, 0.04],
+  chinLength: [0.48, 0.06],
+  jawWidth: [1.09, 0.075],
+  templeWidth: [1.35, 0.04],
 };
 
 /** Standard scores are scaled to this root mean square, so a face near the average changes visibly too. */

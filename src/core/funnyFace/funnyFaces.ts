@@ -26,10 +26,10 @@ export const FUNNY_FACES: Record<FunnyFaceId, (face: FaceLandmarks) => WarpField
   bigNose: ({ nose: [x, y, z] }) =>
     repeatFields([
       {
-        center: [x, y + 0.03, z + 0.12],
-        radii: [0.55, 0.42, 0.6],
-        growth: [0.6, 0.45, 0.45],
-        shift: [0, 0, 0.11],
+        center: [x, y + 0.08, z + 0.14],
+        radii: [0.58, 0.48, 0.5],
+        growth: [0.72, 0.5, 0.4],
+        shift: [0, 0.01, 0.13],
       },
     ]),
 
@@ -49,18 +49,21 @@ export const FUNNY_FACES: Record<FunnyFaceId, (face: FaceLandmarks) => WarpField
     { center: [x, y, 0.1], radii: [1.9, 1.3, 1.4], growth: [0.2, 0, 0.05] },
   ],
 
-  tinyFace: ({ nose: [x, y] }) =>
-    repeatFields([
-      { center: [x, y, 0.98], radii: [0.85, 1.02, 0.75], growth: [-0.29, -0.29, -0.15] },
+  // One field would shrink the centre most and slant the eyes. The second evens that out.
+  tinyFace: ({ nose: [x, y] }) => [
+    ...repeatFields([
+      { center: [x, y + 0.04, 0.98], radii: [1.1, 1.15, 0.72], growth: [-0.33, -0.31, -0.15] },
     ]),
+    { center: [x, y + 0.04, 0.98], radii: [0.5, 0.52, 0.6], growth: [0.42, 0.36, 0] },
+  ],
 
   alien: (face) => [
     ...repeatFields(createEyeFields(face, [0.33, 0.42, 0.1])),
-    { center: face.nose, radii: [0.45, 0.36, 0.55], growth: [-0.45, -0.3, -0.55] },
+    { center: face.nose, radii: [0.45, 0.36, 0.55], growth: [-0.3, -0.3, -0.55] },
     {
       center: [face.chin[0], face.chin[1] + 0.1, 0.4],
       radii: [1.7, 1.15, 2],
-      growth: [-0.52, 0, -0.15],
+      growth: [-0.42, 0, -0.15],
     },
     {
       center: [0, 0.95, 0],

@@ -14,7 +14,7 @@ import {
 const MORPH = {
   /** Hair ends at this fraction of the other hair's height, and so hidden under it. */
   finalHeightRatio: 0.72,
-  minHeight: 0.015,
+  minHeight: 0.02,
   /** Hair retracts no further than to these rows, which lie on the crown of a bald head too. */
   crownRowCount: EQUATOR_ROW / 2 - 1,
 };
@@ -86,13 +86,14 @@ export function computeHairMorph(
     const level = clamp(height / sampleRadius(sourceHeights, column, row), 0, 1.2);
     const nextColumn = column + sampleRadius(columnOffsets, column, row) + COLUMN_COUNT;
     const nextRow = Math.max(0, row + sampleRadius(rowOffsets, column, row));
-    const nextHeight = Math.max(
-      Math.min(height, MORPH.minHeight),
-      height > 0
-        ? MORPH.finalHeightRatio * level * sampleRadius(targetHeights, nextColumn, nextRow)
-        : height,
-    );
-    const nextRadius = Math.max(0, sampleRadius(target.skullMap, nextColumn, nextRow) + nextHeight);
+    const skullRadius = sampleRadius(target.skullMap, nextColumn, nextRow);
+    const nextHeight =
+      MORPH.finalHeightRatio * level * sampleRadius(targetHeights, nextColumn, nextRow);
+    // Vertices inside the neck stay as near to its axis while they pass the jaw.
+    const nextRadius =
+      height < 0
+        ? clamp(skullRadius + height, 0, radius)
+        : skullRadius + Math.max(MORPH.minHeight, nextHeight);
     merged.set(convertFromCapsule(nextColumn, nextRow, nextRadius), offset);
   }
   return { carried, merged };

@@ -34,13 +34,14 @@ export function createPixelFrame(fit: GlassesFit): Surface[] {
     new Vector3(left, top - cellSize, z),
   ];
 
+  // Cells are not merged, so that they stay joined when a funny face bends them.
   const front = BITMAP.flatMap((line, row) =>
-    [...line.matchAll(/#+|o+/g)].map(({ 0: run, index }) => {
+    [...line.matchAll(/\S/g)].map(({ 0: cell, index }) => {
       const top = (UPPER_ROW_COUNT - row) * cellSize;
       return createPrism(
-        createRectangle(index * cellSize - halfWidth, top, backZ, run.length * cellSize),
+        createRectangle(index * cellSize - halfWidth, top, backZ, cellSize),
         new Vector3(0, 0, THICKNESS),
-        FINISHES[run[0]],
+        FINISHES[cell],
       );
     }),
   );

@@ -6,8 +6,8 @@ import { computeSetback, EAR_DEPTH, HINGE_Y, TEMPLE_DEPTHS, type GlassesFit } fr
 
 /** A multiple of the number of knots of the hearts, so that both of their corners are sampled. */
 const RIM_SEGMENT_COUNT = 42;
-const BAR_SIDE_COUNT = 8;
-const LENS_RING_RADII = [1, 0.85, 0.55, 0.25, 0.001];
+const BAR_SIDE_COUNT = 6;
+const LENS_RING_RADII = [1, 0.75, 0.4, 0.001];
 /** A lens and its rim recede by this factor times the squared distance from the lens's centre. */
 const LENS_CURVATURE = 0.14;
 const LENS_BULGE = 0.026;

@@ -9,18 +9,17 @@ import { createTorsoWeightAttribute } from '../skinning';
 export interface HairAccessory extends HeadAccessory {
   /** The hair's own shape. */
   surface: TriangleMesh;
-  /** Vertices of hair that hangs freely, and can therefore lie over the glasses. */
-  looseIndices: Uint16Array;
   /** The mean colour, with any dye. */
   color: Rgb;
   /** Moves the hair by `weight` to its attribute `mergedPosition`, and its colour to `targetColor`. */
   setMergeWeight(weight: number, targetColor?: Rgb): void;
+  /** Omits `ratio` of the outermost strands that a style can do without. */
+  setThinning?(ratio: number): void;
 }
 
 interface HairOptions {
   /** The triangles that enclose the hair's volume. */
   surfaceIndices: ArrayLike<number>;
-  looseIndices?: Uint16Array;
   textures: Texture[];
   /** The mean colour that the materials draw without dye. */
   hairColor: Rgb;
@@ -30,7 +29,7 @@ interface HairOptions {
 /** `meshes` share one position attribute, and their materials use both hair shader chunks. */
 export function createHairAccessory(
   meshes: ShadedMesh[],
-  { surfaceIndices, looseIndices = new Uint16Array(), textures, hairColor, dyeColor }: HairOptions,
+  { surfaceIndices, textures, hairColor, dyeColor }: HairOptions,
 ): HairAccessory {
   const { position } = meshes[0].geometry.attributes;
   const positions = position.array as Float32Array;
@@ -49,14 +48,13 @@ export function createHairAccessory(
     const channels = color.map(
       (value, channel) => lerp(value, targetColor[channel], dyeColor ? weight : 1) / 255,
     );
-    uniforms.dye.value.fromArray([...channels, dyeColor ? 1 : weight]);
+    uniforms.dye.value.fromArray([...channels, dyeColor ? 1 : targetColor === color ? 0 : weight]);
     uniforms.mergeWeight.value = weight;
   }
   setMergeWeight(0);
   return {
     ...createAccessory('hair', meshes, textures),
     surface: { positions, indices: surfaceIndices },
-    looseIndices,
     color,
     setMergeWeight,
   };

@@ -31,6 +31,9 @@ import type { HeadLoader } from '../headLoader';
 import { createHairAccessory, type HairAccessory } from './hairAccessory';
 import { createStyleMaterial } from './styleMaterial';
 
+/** The size of a wholly thinned style. */
+const THINNED_TRIANGLE_COUNT = 9_600;
+
 /** Returns the hairstyle of `appearance` fitted to `faceMesh`, or null if it has no hair. */
 export async function loadHairStyle(
   loader: HeadLoader,
@@ -85,12 +88,17 @@ export async function loadHairStyle(
     hairColor,
     textures: [strandMap, stubbleMap],
     surfaceIndices: hair.indices,
-    looseIndices: hair.indices
-      .subarray(hair.innerStart, hair.outerStart)
-      .filter((vertex) => hair.looseLayers[vertex] > 0),
   });
   const strandPositions = positions.subarray(
     3 * (hair.indices[hair.innerStart] ?? positions.length),
   );
-  return { ...accessory, shadows: computeHairShadows(faceMesh.positions, strandPositions) };
+  const { geometry: outerGeometry } = meshes[meshes.length - 1];
+  const outerIndexCount = outerGeometry.index?.count ?? 0;
+  const spareTriangleCount = Math.max(0, hair.indices.length / 3 - THINNED_TRIANGLE_COUNT);
+  return {
+    ...accessory,
+    setThinning: (ratio) =>
+      outerGeometry.setDrawRange(0, outerIndexCount - 3 * Math.round(ratio * spareTriangleCount)),
+    shadows: computeHairShadows(faceMesh.positions, strandPositions, skullMap),
+  };
 }

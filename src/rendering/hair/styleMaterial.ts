@@ -49,7 +49,7 @@ void main() {
   // Where coverage is partial, single hairs remain instead of an even veil.
   float coverage = clamp(vColor.a, 0.0, 1.0) * opacity;
   float alpha = texel.a * clamp(coverage + 1.1 * coverage * (1.0 - coverage) * (1.0 - strand), 0.0, 1.0);
-  if (alpha <= alphaTest * opacity) discard;
+  if (alpha <= (alphaTest > 0.0 ? max(alphaTest, getMinAlpha()) : 0.0) * opacity) discard;
   float offset = vSheen.x + 0.12 * (strand - 1.0);
   float sheen = gloss * max(vSheen.y, 0.0) * strand;
   vec3 light = max(vColor.rgb, 0.0) * ${HAIR_TEXTURE_MEAN} * (strand + 0.95 * sheen * computeLobe(offset - 0.1, 0.6))

@@ -1,7 +1,6 @@
 import { Vector3 } from 'three';
 import { RADIANS_PER_DEGREE } from '../../core/math';
 import {
-  createPrism,
   createSphere,
   createTube,
   sampleCircle,
@@ -18,6 +17,7 @@ const BACKWARD_TILT = 5;
 const TAPER = 0.12;
 /** `slope` lowers the front of the board in hat space, so that the front view shows its top. */
 const BOARD = { halfDiagonal: 1.36, thickness: 0.035, slope: 0.25, clearance: 0.01 };
+const BOARD_SEGMENT_COUNT = 8;
 const TASSEL = { cordLength: 0.22, length: 0.46, threadCount: 18 };
 
 /** Returns the point of the board's underside above (`x`, `z`), raised by `height`. */
@@ -59,6 +59,27 @@ function createTassel(fit: HatFit): Surface[] {
   ];
 }
 
+/** Returns both faces and the edge as grids, which a funny face bends together with the cap. */
+function createBoard(fit: HatFit): Surface[] {
+  const faces = [0, BOARD.thickness].map((height) =>
+    sampleRange(BOARD_SEGMENT_COUNT, (first) =>
+      sampleRange(BOARD_SEGMENT_COUNT, (second) =>
+        getBoardPoint(
+          fit,
+          BOARD.halfDiagonal * (first - second),
+          BOARD.halfDiagonal * (first + second - 1),
+          height,
+        ),
+      ),
+    ),
+  );
+  const edges = [0, BOARD_SEGMENT_COUNT].flatMap((index) => [
+    faces.map((rows) => rows[index]),
+    faces.map((rows) => rows.map((row) => row[index])),
+  ]);
+  return [...faces, ...edges].map((rows) => ({ rows, finish: BOARD_CLOTH, isOpen: true }));
+}
+
 function createSurfaces(fit: HatFit): Surface[] {
   const capRows = sampleRange(3, (level) =>
     sampleCircle(40, (angle) => {
@@ -67,14 +88,11 @@ function createSurfaces(fit: HatFit): Surface[] {
       return top.setY(level * top.y);
     }),
   );
-  const corners = sampleCircle(4, (angle) =>
-    getBoardPoint(fit, BOARD.halfDiagonal * Math.sin(angle), BOARD.halfDiagonal * Math.cos(angle)),
-  );
   const hem = sampleRange(40, (ratio) => getOpeningPoint(fit, Math.PI * (1 + 2 * ratio), 0, 0.99));
   return [
     { rows: capRows, finish: CLOTH },
     createTube(hem, 0.022, CLOTH),
-    createPrism(corners, new Vector3(0, BOARD.thickness, 0), BOARD_CLOTH),
+    ...createBoard(fit),
     ...createTassel(fit),
   ];
 }

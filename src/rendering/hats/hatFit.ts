@@ -6,7 +6,7 @@ import { sampleCircle, sampleRange, type Surface } from '../solids/surface';
 /** Lengths are in head space units. */
 const FIT = {
   /** The lowest level of an opening along the hat's axis, which keeps it above the eyebrows. */
-  minLevel: 0.36,
+  minLevel: 0.5,
   levelStep: 0.02,
   /** The opening's size relative to the hair's section, so that no gap remains around it. */
   hairCompression: 0.9,
@@ -15,9 +15,9 @@ const FIT = {
   minHairHeight: 0.022,
   /** The opening is at most this much longer than it is wide, or the reverse. */
   maxAspect: 1.35,
-  /** Pressed hair stays within this fraction of the opening, and widens below it, faster under a small hat. */
+  /** Pressed hair stays within this fraction of the opening, and widens by `hairFlare` per unit below it. */
   pressedRadius: 0.975,
-  hairFlare: 0.5,
+  hairFlare: 1.3,
 };
 
 /** In hat space the opening is an ellipse around the origin in the XZ plane, and +Y is the hat's axis. */
@@ -28,8 +28,8 @@ export interface HatFit {
   radiusZ: number;
   /** Y in hat space of the top of the dome that contains the skull and pressed hair. */
   innerHeight: number;
-  /** The fraction by which the inside narrows from the opening to `innerHeight`. */
-  taper: number;
+  /** The fraction by which the inside narrows from the opening to `innerHeight`. Null leaves the hair as it is. */
+  taper: number | null;
 }
 
 export interface HatDesign extends Pick<HatFit, 'taper'> {
@@ -133,6 +133,7 @@ export function pressHairUnderHat(
   skullMap: RadiusMap,
 ): Float32Array {
   const { matrix, radiusX, radiusZ, innerHeight, taper } = fit;
+  if (taper === null) return positions;
   const inverse = matrix.clone().invert();
   const pressed = positions.slice();
   const point = new Vector3();
@@ -145,7 +146,7 @@ export function pressHairUnderHat(
     const maxRadius =
       FIT.pressedRadius -
       taper * clamp(y / innerHeight, 0, 1) +
-      (FIT.hairFlare * depth * (1 + 4 * depth)) / radiusX ** 3;
+      FIT.hairFlare * depth * (1 + 4 * depth);
     const maxY = innerHeight * (1 - 0.5 * Math.min(1, radius) ** 2);
     if (radius <= maxRadius && y <= maxY) continue;
     const scale = Math.min(1, maxRadius / radius);

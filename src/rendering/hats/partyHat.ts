@@ -12,7 +12,6 @@ import {
 import { getOpeningPoint, type HatDesign, type HatFit } from './hatFit';
 
 const HEIGHT = 1.05;
-const INNER_HEIGHT = 0.3;
 const PAPER = { metalness: 0, roughness: 0.6 };
 const STRIPES: Finish[] = [
   { ...PAPER, color: 0xff3d8b },
@@ -77,7 +76,7 @@ export const PARTY_HAT: HatDesign = {
   backwardTilt: -4,
   sidewaysTilt: 15,
   relativeRadius: 0.54,
-  minInnerHeight: INNER_HEIGHT,
-  taper: INNER_HEIGHT / HEIGHT,
+  minInnerHeight: 0,
+  taper: null,
   createSurfaces,
 };

@@ -52,8 +52,8 @@ vec2 getTileUv(vec2 uv, int tile) {
 
 void main() {
   vec2 quiltUv = getTileUv(vTileUvs.xy, ${HAIR_TILES.quilt});
-  vec3 quilt = sampleMipmaps(map, quiltUv).rgb;
-  vec3 photo = sampleMipmaps(map, getTileUv(vTileUvs.zw, ${HAIR_TILES.photo})).rgb;
+  vec3 quilt = sampleStrands(map, quiltUv, vMaterialWeights.y);
+  vec3 photo = sampleStrands(map, getTileUv(vTileUvs.zw, ${HAIR_TILES.photo}), vMaterialWeights.y);
   float matte = sampleMipmaps(map, getTileUv(vTileUvs.zw, ${HAIR_TILES.matte})).g;
   float meanGreen = textureLod(map, quiltUv, 4.0).g;
   float relief = clamp(3.0 * (quilt.g - meanGreen) / (meanGreen + 0.04), -1.0, 1.0) * vMaterialWeights.y;
@@ -64,7 +64,7 @@ void main() {
   float alpha = mix(coverage, 1.06 * matte - 0.03, photoWeight * vBlendWeights.z);
   float edge = max(abs(vViewFacing), vInnerFacing) / max(vBlendWeights.w, 0.01) + 0.3 * relief * vBlendWeights.y;
   alpha = min(alpha, 1.0) * mix(1.0, smoothstep(0.35, 1.0, edge), smoothstep(0.06, 0.2, vBlendWeights.w));
-  if (alpha < 0.02) discard;
+  if (alpha < 0.02 + getMinAlpha()) discard;
   fragmentColor = vec4(dyeHair(mix(quilt * vMaterialWeights.x, photo, photoWeight), vMaterialWeights.y), alpha * opacity);
 }`;
 

@@ -10,13 +10,11 @@ import { getHairAssetName, type HairMesh } from '../../../src/core/hair/hairMesh
 import { decodeContainer } from '../../../src/core/mesh/arrayContainer';
 import { createBodyMap, createSkullMap } from '../../../src/core/mesh/headRadii';
 import { convertToCapsule, sampleRadius } from '../../../src/core/mesh/radiusMap';
-import { genericHead } from '../generation/headFixtures';
+import { asset } from '../generation/headFixtures';
 
-const widePositions = genericHead.positions.map(
-  (value, index) => (index % 3 === 0 ? 1.15 : 1) * value,
-);
-const skullMap = createSkullMap(genericHead, widePositions);
-const wideHead = { skullMap, bodyMap: createBodyMap(genericHead, widePositions, skullMap) };
+const widePositions = asset.positions.map((value, index) => (index % 3 === 0 ? 1.15 : 1) * value);
+const skullMap = createSkullMap(asset, widePositions);
+const wideHead = { skullMap, bodyMap: createBodyMap(asset, widePositions, skullMap) };
 
 const EXTREME_PLACEMENTS = [0.5, 0.91, 2].flatMap((hairScale) =>
   [-MAX_HAIR_OFFSET, MAX_HAIR_OFFSET].map((offset) => ({
@@ -28,7 +26,6 @@ const EXTREME_PLACEMENTS = [0.5, 0.91, 2].flatMap((hairScale) =>
 
 const readStyle = async (styleId) =>
   decodeContainer<HairMesh>(await nodeAssets.readAssetBytes(getHairAssetName(styleId, 'mesh')));
-const listIndices = (hair) => [...hair.scalpIndices, ...hair.innerIndices, ...hair.outerIndices];
 
 function measureHeight(positions, vertex) {
   const { column, row, radius } = convertToCapsule(
@@ -46,19 +43,19 @@ function measureEdge(positions, first, second) {
 
 describe.each(HAIR_STYLE_IDS.filter((id) => id !== BALD_STYLE_ID))('%s', (styleId) => {
   test('has at most 12,000 triangles', async () => {
-    expect(listIndices(await readStyle(styleId)).length / 3).toBeLessThanOrEqual(12_000);
+    expect((await readStyle(styleId)).indices.length / 3).toBeLessThanOrEqual(12_000);
   });
 
   test('stays on a wide skull, with no edge stretched by over 4 cm, at every extreme placement', async () => {
     const hair = await readStyle(styleId);
-    const indices = listIndices(hair);
+    const indices = [...hair.indices];
     const rest = fitHair(hair, wideHead, DEFAULT_HAIR_PLACEMENT);
     for (const placement of EXTREME_PLACEMENTS) {
       const fitted = fitHair(hair, wideHead, placement);
       const minHeight = Math.min(
-        ...[...new Set([...hair.scalpIndices, ...hair.outerIndices])].map((vertex) =>
-          measureHeight(fitted, vertex),
-        ),
+        ...[
+          ...new Set([...indices.slice(0, hair.innerStart), ...indices.slice(hair.outerStart)]),
+        ].map((vertex) => measureHeight(fitted, vertex)),
       );
       expect(minHeight).toBeGreaterThan(0);
       expect(minHeight).toBeLessThan(0.02);

@@ -1,4 +1,5 @@
 import { computeHairVertexColors, selectHairColor } from '../../../src/core/hair/hairColor';
+import { dyeHairPixel } from '../../../src/core/hair/hairDye';
 import { HAIR_TEXTURE_MEAN } from '../../../src/core/hair/hairMesh';
 import { HAIR_COLORS } from '../../../src/data/hairColors';
 
@@ -9,11 +10,11 @@ function computeLitColor(tint: number[], shade: number) {
 }
 
 test.each([
-  [null, 'rgb(60,40,21)'],
-  ['unknown', 'rgb(60,40,21)'],
+  [null, [60, 40, 21]],
+  ['unknown', [60, 40, 21]],
   [HAIR_COLORS[0].id, HAIR_COLORS[0].color],
-])('hairColorId=%s selects %s', (hairColorId, expected) => {
-  expect(selectHairColor(hairColorId, { hairColor: [60, 40.2, 20.7] })).toBe(expected);
+])('hairColorId=%s selects %j', (hairColorId, expected) => {
+  expect(selectHairColor(hairColorId, { hairColor: [60, 40, 21] })).toEqual(expected);
 });
 
 test('a fully lit texel of the mean grey has the colour of the tint', () => {
@@ -32,4 +33,14 @@ test('a highlight on light hair keeps its hue and stays within [0, 1]', () => {
 
 test('a pure black tint stays black', () => {
   expect(computeLitColor([0, 0, 0], 128)).toEqual([0, 0, 0, 1]);
+});
+
+test('blonde dye lightens black hair, and keeps its strands in order of brightness', () => {
+  const [shadow, mean, highlight] = [8, 24, 60].map((level) =>
+    dyeHairPixel([level, level, level], [24, 24, 24], [169, 138, 104]),
+  );
+  expect(mean[0]).toBeGreaterThan(130);
+  expect(mean[0]).toBeGreaterThan(1.4 * mean[2]);
+  expect(mean[1] - shadow[1]).toBeGreaterThan(16);
+  expect(highlight[1] - mean[1]).toBeGreaterThan(16);
 });

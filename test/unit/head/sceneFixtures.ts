@@ -1,4 +1,4 @@
-import { Matrix4, Mesh, Texture, Vector3, type Object3D } from 'three';
+import { Matrix4, Mesh, SphereGeometry, Texture, Vector3, type Object3D } from 'three';
 import { nodeAssets } from '../../../scripts/support/nodeAssets';
 import { createNeutralPose } from '../../../src/core/animation/pose';
 import { scaleFeatureGroup } from '../../../src/core/layout/featureGroups';
@@ -29,22 +29,32 @@ export function createFaceMesh(scales = {}) {
   }).mesh;
 }
 
-export async function loadTestScene(faceMesh, appearance = {}) {
+/** Returns the fields of a face mesh for own hair that is a dome above the ears. */
+export function createOwnHairCap() {
+  const cap = new SphereGeometry(1, 64, 32, 0, 2 * Math.PI, 0, 1.59).scale(0.88, 1.3, 1);
+  return { hairPositions: cap.attributes.position.array, hairIndices: cap.index.array };
+}
+
+/** `friend` holds the first two arguments for the head into which Switch morphs. */
+export async function loadTestScene(faceMesh, appearance = {}, friend = undefined) {
   const textures: Texture[] = [];
   const loadTexture = async (name) =>
     textures[textures.push(Object.assign(new Texture(), { name })) - 1];
-  const scene = await loadHeadScene(
-    {
+  const createSource = (mesh, overrides) => ({
+    loader: {
       loadAssetBytes: nodeAssets.readAssetBytes,
       loadAssetTexture: loadTexture,
       loadHairTexture: loadTexture,
       loadAtlas: loadTexture,
-      loadFaceMesh: async () => encodeFaceMesh(faceMesh),
+      loadFaceMesh: async () => encodeFaceMesh(mesh),
     },
-    {
-      ...DEFAULT_APPEARANCE,
-      ...appearance,
-    },
+    appearance: { ...DEFAULT_APPEARANCE, ...overrides },
+  });
+  const source = createSource(faceMesh, appearance);
+  const scene = await loadHeadScene(
+    source.loader,
+    source.appearance,
+    friend && createSource(...friend),
   );
   return { ...scene, textures };
 }

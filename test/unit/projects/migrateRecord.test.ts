@@ -16,12 +16,14 @@ test('format 1 keeps its project fields, outlines and initial fit', () => {
   });
 });
 
-test('format 1 wears the sunglasses and no hat', () => {
+test('format 1 wears the sunglasses, and has no hat, dye or funny face', () => {
   const project = { ...format1Record.project, glassesOn: true };
   expect(migrateValue({ ...format1Record, project }).record.project).toMatchObject({
     glassesOn: true,
     glassesId: 'sunglasses',
     hatId: null,
+    hairDyeId: null,
+    funnyFaceId: null,
   });
 });
 
