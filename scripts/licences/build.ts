@@ -13,11 +13,6 @@ interface LicenceEntry {
 
 const LICENCE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
 
-/** Licence files that the pattern does not find. */
-const EXTRA_LICENCE_FILES: Record<string, string[]> = {
-  soundswallower: ['model/en-us/README.txt'],
-};
-
 /** For packages that include no licence file, by package name or scope. */
 const COPYRIGHT_HOLDERS: Partial<Record<string, string>> = {
   '@litertjs': 'Google LLC',
@@ -53,7 +48,6 @@ function readPackageLicence(name: string): LicenceEntry {
   const texts = readdirSync(directory, { withFileTypes: true })
     .filter((entry) => entry.isFile() && LICENCE_FILE_PATTERN.test(entry.name))
     .map((entry) => entry.name)
-    .concat(EXTRA_LICENCE_FILES[name] ?? [])
     .map((fileName) => unwrapParagraphs(readText(fileName)));
   const licence = manifest.license;
   if (texts.length > 0) return { name, licence, text: texts.join('\n\n') };

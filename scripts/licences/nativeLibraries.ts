@@ -10,10 +10,31 @@ interface NativeLibrary {
 
 const META = 'Meta Platforms, Inc. and affiliates';
 
-/** Compiled into the media worker's WebAssembly files. */
+/** Compiled into the media worker's WebAssembly files, or run by them. */
 const WEBASSEMBLY_LIBRARIES: NativeLibrary[] = [
   { name: 'FFmpeg', licence: 'LGPL-2.1-or-later', copyrightHolder: 'the FFmpeg developers' },
   { name: 'libmp4v2', licence: 'MPL-1.1', copyrightHolder: 'Cisco Systems Inc. and contributors' },
+  { name: 'Abseil', licence: 'Apache-2.0', copyrightHolder: 'The Abseil Authors' },
+  {
+    name: 'CMU Pronouncing Dictionary',
+    licence: 'BSD-2-Clause',
+    copyrightHolder: 'Carnegie Mellon University',
+  },
+  {
+    name: 'CMU Sphinx US English model',
+    licence: 'BSD-2-Clause',
+    copyrightHolder: 'Alpha Cephei Inc.',
+  },
+  { name: 'Eigen', licence: 'MPL-2.0', copyrightHolder: 'the Eigen authors' },
+  { name: 'ONNX', licence: 'Apache-2.0', copyrightHolder: 'ONNX Project Contributors' },
+  {
+    name: 'Piper voices',
+    licence: 'MIT',
+    copyrightHolder: 'the Rhasspy project and the voices’ authors',
+  },
+  { name: 'Protocol Buffers', licence: 'BSD-3-Clause', copyrightHolder: 'Google LLC' },
+  { name: 'RE2', licence: 'BSD-3-Clause', copyrightHolder: 'The RE2 Authors' },
+  { name: 'Silero VAD', licence: 'MIT', copyrightHolder: 'Silero Team' },
   { name: 'XNNPACK', licence: 'BSD-3-Clause', copyrightHolder: `Google LLC and ${META}` },
 ];
 

@@ -20,7 +20,7 @@ export const CREDIT_SECTIONS = [
       'Typed words are spoken by two Piper voices from the Rhasspy project, run with Microsoft’s ONNX Runtime under the MIT License. Female is “ljspeech”, trained on the LJ Speech recordings. Male is “john”. Both were trained on public-domain recordings.',
       'The phrases were made with Kokoro-82M by hexgrad and its voices “Heart” and “Michael”, under the Apache License 2.0.',
       'Pronunciations come from the CMU Pronouncing Dictionary, © Carnegie Mellon University, under a BSD licence.',
-      'Recordings are analysed with the CMU Sphinx US English model from SoundSwallower, © Alpha Cephei Inc., under a BSD licence.',
+      'Recordings are analysed with the CMU Sphinx US English model, © Alpha Cephei Inc., under a BSD licence, and with Silero VAD, © Silero Team, under the MIT License.',
     ],
   },
   {

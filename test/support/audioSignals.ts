@@ -57,3 +57,25 @@ export function findLongestVisemeTime(visemes: readonly Viseme[], shape: Viseme[
     .sort((first, second) => second.durationMs - first.durationMs);
   return startMs + durationMs / 2;
 }
+
+/** Returns a generator of a vowel with vibrato: harmonics of `pitchHz` shaped by `formantsHz`. */
+export function createVowelGenerator(pitchHz: number, formantsHz: number[]) {
+  const amplitudes = Array.from({ length: 6000 / pitchHz }, (_, index) =>
+    [...formantsHz, 3400, 4400].reduce(
+      (amplitude, formantHz) => {
+        const ratio = ((index + 1) * pitchHz) / formantHz;
+        return amplitude / Math.hypot(1 - ratio ** 2, (ratio * 110) / formantHz);
+      },
+      1 / (index + 1),
+    ),
+  );
+  const gain = 0.15 / Math.hypot(...amplitudes);
+  return (time: number) => {
+    const warpedTime = time + 0.0005 * sampleTone(5.5, time);
+    return amplitudes.reduce(
+      (sum, amplitude, index) =>
+        sum + gain * amplitude * sampleTone((index + 1) * pitchHz, warpedTime),
+      0,
+    );
+  };
+}

@@ -11,8 +11,8 @@ import type { VoiceId } from '../../../src/types/speech';
 const VOICE_NAMES: Record<VoiceId, string> = { female: 'af_heart', male: 'am_michael' };
 const SAMPLE_RATE = 24_000;
 const FRAME_MS = 25;
-/** Kokoro's audio precedes its predicted durations by this much. */
-const AUDIO_LEAD_MS = 65;
+/** A symbol starts to sound this long before the middle of its predecessor's duration. */
+const AUDIO_LEAD_MS = 35;
 
 /** Kokoro's American symbols, where they differ from `CONSONANT_SYMBOLS`. */
 const KOKORO_SYMBOLS = parseTable(`AA ɑ, AE æ, AH ʌ, AH0 ə, AO ɔ, AW W, AY I, EH ɛ, ER ɜɹ, ER0 əɹ,
@@ -49,7 +49,9 @@ export function startKokoro(voicesDirectory: string): {
       transcribeWord,
       async synthesizeSymbols(symbols) {
         stdin.write(`${JSON.stringify({ symbols, voiceName: VOICE_NAMES[voiceId] })}\n`);
-        const response = JSON.parse((await lines.next()).value) as {
+        const line = await lines.next();
+        if (line.done) throw new Error(`run_kokoro.py exited before symbols=${symbols}`);
+        const response = JSON.parse(line.value) as {
           samples: string;
           frameCounts: number[];
         };
@@ -59,7 +61,7 @@ export function startKokoro(voicesDirectory: string): {
             Uint8Array.from(Buffer.from(response.samples, 'base64')).buffer,
           ),
           boundariesMs: response.frameCounts.map(
-            (frameCount) => (frame += frameCount) * FRAME_MS - AUDIO_LEAD_MS,
+            (frameCount) => ((frame += frameCount) - frameCount / 2) * FRAME_MS - AUDIO_LEAD_MS,
           ),
         };
       },

@@ -1,10 +1,8 @@
 import { gzipSync } from 'node:zlib';
 import { buildSync } from 'esbuild';
-import { encodeContainer } from '../../../src/core/mesh/arrayContainer';
 import { readPackageFile, type BinaryDeclarations } from '../packageFiles';
 import { ROOT_DIRECTORY } from '../paths';
 import { readDictionary } from './pronouncingDictionary';
-import { extractAcousticModel } from './sphinxModel';
 
 /** The rules and their exceptions are as large as the rest of the page, so they load on demand. */
 function bundleSpellingRules(): Uint8Array {
@@ -23,5 +21,4 @@ export const speechBinaries: BinaryDeclarations = {
   onnx_runtime: () => readPackageFile('onnxruntime-web/dist/ort-wasm-simd-threaded.wasm'),
   pronouncing_dictionary: () => gzipSync(readDictionary(), { level: 3 }),
   spelling_rules: bundleSpellingRules,
-  acoustic_model: () => encodeContainer(extractAcousticModel()),
 };

@@ -1,10 +1,7 @@
 import { MAX_SPEECH_DURATION_MS } from '../../constants/speech';
-import { memoizeAsync } from '../../core/memoizeAsync';
-import { decodeContainer } from '../../core/mesh/arrayContainer';
 import { normalizeLoudness } from '../../core/speech/loudness';
 import { applyHighPass, getDurationMs } from '../../core/speech/pcm';
-import { MODEL_SAMPLE_RATE, type AcousticModel } from '../../core/speech/recognition/acousticModel';
-import { recognizeVisemes } from '../../core/speech/recognition/recognizeVisemes';
+import { MODEL_SAMPLE_RATE } from '../../core/speech/recognition/acousticModel';
 import { speakReading } from '../../core/speech/synthesis/speakReading';
 import { formatSpokenText, readText } from '../../core/speech/text/readText';
 import { trimSilence, type TrimmedSpeech } from '../../core/speech/trimSilence';
@@ -12,12 +9,12 @@ import { encodeWav } from '../../core/speech/wav';
 import type { JobHandlers } from '../../types/mediaWorker';
 import type { Speech, SpeechJobs, TimedWord } from '../../types/speech';
 import { registerAacEncoder } from '../support/aacEncoder';
-import { loadAsset } from '../support/assets';
 import { decodeBase64, encodeBase64 } from '../support/base64';
 import { yieldToEventLoop } from '../support/yieldToEventLoop';
 import { isDayFirstRegion } from './dateOrder';
 import { decodeAudioFile, decodeSpeechAudio } from './decodeAudio';
 import { encodeM4a } from './encodeM4a';
+import { loadRecognizer } from './recognizer';
 import { loadLexicon, VOICE_LOADERS } from './synthesisEngine';
 
 /** The rate of stored recordings and of played voice effects. */
@@ -26,10 +23,6 @@ const OUTPUT_SAMPLE_RATE = 32_000;
 const RECORDING_CUTOFF_HZ = 70;
 /** No voice averages less per word, so a text with more words is rejected without synthesis. */
 const MIN_WORD_DURATION_MS = 230;
-
-const loadAcousticModel = memoizeAsync(async () =>
-  decodeContainer<AcousticModel>(await loadAsset('acoustic_model')),
-);
 
 async function encodeSpeech({ pcm, visemes }: TrimmedSpeech, words: TimedWord[]): Promise<Speech> {
   const data = encodeBase64(await encodeM4a(normalizeLoudness(pcm)));
@@ -40,7 +33,7 @@ async function encodeSpeech({ pcm, visemes }: TrimmedSpeech, words: TimedWord[])
 export const speechJobs: JobHandlers<SpeechJobs> = {
   async prepareSpeechEngine({ engine }) {
     const loaders =
-      engine === 'recognizer' ? [loadAcousticModel] : [loadLexicon, VOICE_LOADERS[engine]];
+      engine === 'recognizer' ? [loadRecognizer] : [loadLexicon, VOICE_LOADERS[engine]];
     await Promise.all([...loaders, registerAacEncoder].map((loadPart) => loadPart()));
   },
 
@@ -73,12 +66,12 @@ export const speechJobs: JobHandlers<SpeechJobs> = {
 
   async analyzeSpeech({ audio, maxDurationMs }) {
     const file = decodeBase64(audio);
-    const [model, analysisPcm, outputPcm] = await Promise.all([
-      loadAcousticModel(),
+    const [recognizeVisemes, analysisPcm, outputPcm] = await Promise.all([
+      loadRecognizer(),
       decodeAudioFile(file, MODEL_SAMPLE_RATE),
       decodeAudioFile(file, OUTPUT_SAMPLE_RATE),
     ]);
-    const visemes = recognizeVisemes(model, analysisPcm);
+    const visemes = await recognizeVisemes(analysisPcm);
     const trimmed = trimSilence(
       applyHighPass(outputPcm, RECORDING_CUTOFF_HZ),
       visemes,

@@ -1,10 +1,10 @@
-import { env } from 'onnxruntime-web/wasm';
 import type EnglishG2P from 'phonemize/en-g2p';
 import { memoizeAsync } from '../../core/memoizeAsync';
 import { createLexicon } from '../../core/speech/synthesis/lexicon';
 import type { SpeechSynthesizer } from '../../core/speech/synthesis/speakReading';
 import type { VoiceId } from '../../types/speech';
 import { loadAsset, loadScriptAsset } from '../support/assets';
+import { loadOnnxRuntime } from './onnxRuntime';
 import { createPiperVoice } from './piperVoice';
 
 /** Defined by the `spelling_rules` script asset. */
@@ -25,17 +25,11 @@ export const loadLexicon = memoizeAsync(async () => {
   return createLexicon(await new Response(stream).text(), (word) => rules.predict(word));
 });
 
-const loadRuntime = memoizeAsync(async () => {
-  // Threads require a cross-origin isolated page.
-  env.wasm.numThreads = 1;
-  env.wasm.wasmBinary = await loadAsset('onnx_runtime');
-});
-
 async function loadVoice(voiceId: VoiceId): Promise<SpeechSynthesizer> {
   const [encoderModel, vocoderModel] = await Promise.all([
     loadAsset(`voice_${voiceId}_encoder`),
     loadAsset(`voice_${voiceId}_vocoder`),
-    loadRuntime(),
+    loadOnnxRuntime(),
   ]);
   const voice = await createPiperVoice(encoderModel, vocoderModel);
   await voice.synthesizeSymbols(WARM_UP_SYMBOLS, () => Promise.resolve());

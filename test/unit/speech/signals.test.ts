@@ -3,7 +3,7 @@ import { normalizeLoudness } from '../../../src/core/speech/loudness';
 import { applyHighPass, getDurationMs, measureLevel } from '../../../src/core/speech/pcm';
 import { convertPhonesToVisemes } from '../../../src/core/speech/phonemes';
 import { trimSilence } from '../../../src/core/speech/trimSilence';
-import { detectVoiceActivity } from '../../../src/core/speech/voiceActivity';
+import { detectVoiceActivity } from '../../../src/core/speech/recognition/voiceActivity';
 import { shiftPitch } from '../../../src/core/speech/voiceEffects';
 import { createNoiseGenerator, createPcm, sampleTone } from '../../support/audioSignals';
 
@@ -95,9 +95,21 @@ test('detectVoiceActivity ignores hiss, hum and a click, and bridges a short gap
       0.3 * sampleTone(50, time) +
       (isSounding(time) ? 0.2 * sampleTone(500, time) : 0),
   );
-  const intervals = detectVoiceActivity(pcm);
+  const { intervals } = detectVoiceActivity(pcm, new Float32Array(100).fill(1));
   expect(intervals).toEqual([{ startMs: 950, endMs: 2050 }]);
   expect(formatVisemes(gateVisemes(createVisemes('F AA IY M', 750), intervals))).toBe(
     '0:rest 950:A 1500:E 2050:rest',
   );
+});
+
+test.each([
+  ['in a quiet room is', 0.001, 1],
+  ['barely above the background is not', 0.06, 0],
+])('a wordless sound %s voice activity', (_, backgroundAmplitude, expectedCount) => {
+  const sampleNoise = createNoiseGenerator();
+  const pcm = createPcm(
+    2000,
+    (time) => (time > 1 && time < 1.5 ? 0.2 : backgroundAmplitude) * sampleNoise(),
+  );
+  expect(detectVoiceActivity(pcm, new Float32Array(100)).intervals).toHaveLength(expectedCount);
 });

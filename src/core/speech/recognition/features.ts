@@ -1,15 +1,15 @@
+import FFT from 'fft.js';
 import { clamp, lerp } from '../../math';
 import { FRAME_MS, getSampleCount } from '../pcm';
 import { CEPSTRUM_LENGTH, MODEL_SAMPLE_RATE } from './acousticModel';
-import { createFft } from './fft';
 
 // These values are fixed by the front end with which the acoustic model was trained.
 const HOP_LENGTH = getSampleCount(FRAME_MS, MODEL_SAMPLE_RATE);
 const WINDOW_LENGTH = 410;
 const FFT_SIZE = 512;
 const PRE_EMPHASIS = 0.97;
-const BAND_COUNT = 20;
-const FREQUENCY_RANGE_HZ = { min: 130, max: 3700 };
+const BAND_COUNT = 25;
+const FREQUENCY_RANGE_HZ = { min: 130, max: 6800 };
 const LIFTER_LENGTH = 22;
 
 /** About the band energy of 16-bit quantisation noise; it bounds the logarithm of silence. */
@@ -20,6 +20,10 @@ const NOISE_OVERESTIMATE = 2;
 const MIN_NOISE_GAIN = 0.05;
 const ENERGY_SMOOTHING = 0.3;
 const GAIN_SMOOTHING_RADIUS = 4;
+/** The mean of the bundled phrases. A held vowel's own mean would cancel its formants. */
+const TYPICAL_MEAN_CEPSTRUM = [
+  -48.6, 0.8, 0.9, 6.1, -1.9, -1.5, -0.3, 0.6, -1.2, -3.1, 2.9, 0.6, -1.6,
+];
 
 function createVector(length: number, getValue: (index: number) => number): Float64Array {
   return new Float64Array(length).map((_, index) => getValue(index));
@@ -53,7 +57,7 @@ function createMelFilters(): Float64Array[] {
 
 function computeMelSpectra(samples: Float32Array): Float64Array[] {
   const filters = createMelFilters();
-  const applyFft = createFft(FFT_SIZE);
+  const fft = new FFT(FFT_SIZE);
   const hammingWindow = createVector(
     WINDOW_LENGTH,
     (index) => 0.54 - 0.46 * Math.cos((2 * Math.PI * index) / (WINDOW_LENGTH - 1)),
@@ -61,30 +65,31 @@ function computeMelSpectra(samples: Float32Array): Float64Array[] {
   // The padding centres each window on its frame.
   const padded = new Float32Array(samples.length + WINDOW_LENGTH);
   padded.set(samples, (WINDOW_LENGTH - HOP_LENGTH) / 2 + 1);
-  const real = new Float64Array(FFT_SIZE);
-  const imaginary = new Float64Array(FFT_SIZE);
+  const windowed = new Float64Array(FFT_SIZE);
+  const powers = new Float64Array(FFT_SIZE / 2);
+  const spectrum = new Float64Array(2 * FFT_SIZE);
   return Array.from({ length: Math.floor(samples.length / HOP_LENGTH) }, (_, frame) => {
-    real.fill(0);
-    imaginary.fill(0);
     for (let offset = 0, index = frame * HOP_LENGTH; offset < WINDOW_LENGTH; offset++, index++) {
-      real[offset] = (padded[index + 1] - PRE_EMPHASIS * padded[index]) * hammingWindow[offset];
+      windowed[offset] = (padded[index + 1] - PRE_EMPHASIS * padded[index]) * hammingWindow[offset];
     }
-    applyFft(real, imaginary);
+    fft.realTransform(spectrum, windowed);
     for (let bin = 0; bin < FFT_SIZE / 2; bin++) {
-      real[bin] = real[bin] * real[bin] + imaginary[bin] * imaginary[bin];
+      powers[bin] = spectrum[2 * bin] ** 2 + spectrum[2 * bin + 1] ** 2;
     }
-    return multiplyMatrix(filters, real);
+    return multiplyMatrix(filters, powers);
   });
 }
 
 /** Attenuates each band by its share of steady noise, with gains smoothed in time and frequency. */
-function suppressNoise(spectra: readonly Float64Array[]): Float64Array[] {
+function suppressNoise(spectra: readonly Float64Array[], isHeld: Uint8Array): Float64Array[] {
+  const unheldSpectra = spectra.filter((_, frame) => !isHeld[frame]);
   const noise = createVector(BAND_COUNT, (band) => {
-    const energies = createVector(spectra.length, (frame) => spectra[frame][band]).sort();
+    const energies = Float64Array.from(unheldSpectra, (spectrum) => spectrum[band]).sort();
     return NOISE_OVERESTIMATE * energies[Math.floor(energies.length * NOISE_PERCENTILE)];
   });
   let smoothed = spectra[0];
-  return spectra.map((spectrum) => {
+  return spectra.map((spectrum, frame) => {
+    if (isHeld[frame]) return spectrum;
     smoothed = smoothed.map((energy, band) => lerp(energy, spectrum[band], ENERGY_SMOOTHING));
     const gains = smoothed.map((energy, band) =>
       Math.max(MIN_NOISE_GAIN, 1 - noise[band] / (energy + MIN_ENERGY)),
@@ -100,7 +105,7 @@ function suppressNoise(spectra: readonly Float64Array[]): Float64Array[] {
 }
 
 /** Subtracting the mean cepstrum cancels the microphone's frequency response and gain. */
-function computeCepstra(spectra: readonly Float64Array[]): Float64Array[] {
+function computeCepstra(spectra: readonly Float64Array[], isHeld: Uint8Array): Float64Array[] {
   const cosineTransform = Array.from({ length: CEPSTRUM_LENGTH }, (_, order) => {
     const lifter = 1 + (LIFTER_LENGTH / 2) * Math.sin((Math.PI * order) / LIFTER_LENGTH);
     const scale = lifter * Math.sqrt((order === 0 ? 1 : 2) / BAND_COUNT);
@@ -115,16 +120,23 @@ function computeCepstra(spectra: readonly Float64Array[]): Float64Array[] {
       spectrum.map((energy) => Math.log(energy + MIN_ENERGY)),
     ),
   );
+  const unheldCepstra = cepstra.filter((_, frame) => !isHeld[frame]);
   const mean = createVector(
     CEPSTRUM_LENGTH,
-    (order) => cepstra.reduce((sum, cepstrum) => sum + cepstrum[order], 0) / cepstra.length,
+    (order) =>
+      unheldCepstra.reduce((sum, cepstrum) => sum + cepstrum[order], 0) / unheldCepstra.length,
   );
-  return cepstra.map((cepstrum) => cepstrum.map((value, order) => value - mean[order]));
+  return cepstra.map((cepstrum, frame) =>
+    cepstrum.map((value, order) => value - (isHeld[frame] ? TYPICAL_MEAN_CEPSTRUM : mean)[order]),
+  );
 }
 
-/** Returns the features of `samples` at `MODEL_SAMPLE_RATE`, indexed [stream][frame][coefficient]. */
-export function computeFeatures(samples: Float32Array): Float64Array[][] {
-  const cepstra = computeCepstra(suppressNoise(computeMelSpectra(samples)));
+/**
+ * Returns the features of `samples` at `MODEL_SAMPLE_RATE`, indexed [stream][frame][coefficient].
+ * The frames of `isHeld` are steady but are not noise.
+ */
+export function computeFeatures(samples: Float32Array, isHeld: Uint8Array): Float64Array[][] {
+  const cepstra = computeCepstra(suppressNoise(computeMelSpectra(samples), isHeld), isHeld);
   const differentiateFrames = (frames: Float64Array[], radius: number): Float64Array[] =>
     frames.map((_, frame) => {
       const previous = frames[clamp(frame - radius, 0, frames.length - 1)];

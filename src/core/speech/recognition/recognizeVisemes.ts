@@ -7,7 +7,7 @@ import {
   getArticulation,
   type TimedArticulation,
 } from '../phonemes';
-import { detectVoiceActivity } from '../voiceActivity';
+import { detectVoiceActivity } from './voiceActivity';
 import type { AcousticModel } from './acousticModel';
 import { computeFeatures } from './features';
 import { computePhonePosteriors } from './phonePosteriors';
@@ -29,6 +29,11 @@ const ARTICULATIONS = Object.keys(GAIN_BY_ARTICULATION) as RecognizedArticulatio
 
 /** Subtracted per change of articulation, which suppresses shapes of one or two frames. */
 const CHANGE_PENALTY = 0.05;
+/** A closure whose probability never reaches this is more likely a tongue consonant. */
+const MIN_CLOSURE_PROBABILITY = 0.22;
+/** A held note takes the vowel that is likeliest within this many frames, so it does not flicker. */
+const NOTE_SMOOTHING_RADIUS = 25;
+const VOWELS: readonly RecognizedArticulation[] = ['A', 'E', 'O', 'U'];
 
 /** Returns the sequence of indices that maximises the sum of `gainsByFrame` less the penalties. */
 function findBestPath(gainsByFrame: readonly number[][]): number[] {
@@ -55,32 +60,63 @@ function getRecognizedArticulation(phone: string): RecognizedArticulation {
   return ARTICULATIONS.find((name) => name === articulation) ?? 'coronal';
 }
 
-/**
- * Segments `samples` by articulation. Phones that look alike pool their probabilities.
- * No dictionary is used, so any language works.
- */
-function recognizeArticulations(model: AcousticModel, samples: Float32Array): TimedArticulation[] {
+/** Returns probabilities indexed [frame][articulation]. Phones that look alike are pooled. */
+function computeArticulationProbabilities(
+  model: AcousticModel,
+  pcm: Pcm,
+  isHeld: Uint8Array,
+): number[][] {
   const classIndices = model.phones.map((phone) =>
     ARTICULATIONS.indexOf(getRecognizedArticulation(phone)),
   );
-  const gainsByFrame = computePhonePosteriors(model, computeFeatures(samples)).map((posteriors) => {
-    const gains = ARTICULATIONS.map(() => 0);
-    classIndices.forEach((classIndex, phoneIndex) => {
-      gains[classIndex] += posteriors[phoneIndex] * GAIN_BY_ARTICULATION[ARTICULATIONS[classIndex]];
-    });
-    return gains;
+  const features = computeFeatures(normalizeLoudness(pcm).samples, isHeld);
+  const vowelMask = classIndices.map((classIndex) => VOWELS.includes(ARTICULATIONS[classIndex]));
+  return computePhonePosteriors(
+    model,
+    features,
+    (frame, phone) => !isHeld[frame] || vowelMask[phone],
+  ).map((posteriors) => {
+    const probabilities = ARTICULATIONS.map(() => 0);
+    classIndices.forEach((classIndex, phone) => (probabilities[classIndex] += posteriors[phone]));
+    return probabilities;
   });
-  return findBestPath(gainsByFrame).flatMap((classIndex, frame, path) =>
-    classIndex === path[frame + 1]
-      ? []
-      : { articulation: ARTICULATIONS[classIndex], endMs: (frame + 1) * FRAME_MS },
-  );
 }
 
-/** Returns the mouth shapes of a recording at `MODEL_SAMPLE_RATE`; none if it has no voice. */
-export function recognizeVisemes(model: AcousticModel, pcm: Pcm): Viseme[] {
-  const intervals = detectVoiceActivity(pcm);
+function selectArticulations(probabilities: number[][], isHeld: Uint8Array): TimedArticulation[] {
+  const gainsByFrame = probabilities.map((_, frame) => {
+    const radius = isHeld[frame] * NOTE_SMOOTHING_RADIUS;
+    const frames = probabilities.slice(Math.max(0, frame - radius), frame + radius + 1);
+    return ARTICULATIONS.map(
+      (name, index) =>
+        (GAIN_BY_ARTICULATION[name] * frames.reduce((sum, row) => sum + row[index], 0)) /
+        frames.length,
+    );
+  });
+  let peakProbability = 0;
+  return findBestPath(gainsByFrame).flatMap((classIndex, frame, path) => {
+    if (classIndex !== path[frame - 1]) peakProbability = 0;
+    peakProbability = Math.max(peakProbability, probabilities[frame][classIndex]);
+    if (classIndex === path[frame + 1]) return [];
+    const articulation = ARTICULATIONS[classIndex];
+    const isUnlikely = articulation === 'MBP' && peakProbability < MIN_CLOSURE_PROBABILITY;
+    return { articulation: isUnlikely ? 'coronal' : articulation, endMs: (frame + 1) * FRAME_MS };
+  });
+}
+
+/**
+ * Returns the mouth shapes of a recording at `MODEL_SAMPLE_RATE`; none if it has no voice. No
+ * dictionary is used, so any language works.
+ */
+export function recognizeVisemes(
+  model: AcousticModel,
+  pcm: Pcm,
+  speechProbabilities: Float32Array,
+): Viseme[] {
+  const { intervals, isHeld } = detectVoiceActivity(pcm, speechProbabilities);
   if (intervals.length === 0) return [];
-  const articulations = recognizeArticulations(model, normalizeLoudness(pcm).samples);
+  const articulations = selectArticulations(
+    computeArticulationProbabilities(model, pcm, isHeld),
+    isHeld,
+  );
   return gateVisemes(convertArticulationsToVisemes(articulations), intervals);
 }

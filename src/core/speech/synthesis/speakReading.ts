@@ -30,8 +30,8 @@ const SENTENCE_GAP_MS = 200;
 /** A voice counts a pause as part of the phone before it, so pauses are found by their level. */
 const SPEECH_RANGE_DB = 36;
 const LEVEL_WINDOW_MS = 20;
-/** An unreleased stop is silent, but its lip closure must be seen. */
-const MIN_FINAL_PHONE_MS = 60;
+/** A stop next to a pause can be silent, but its lip closure must be seen. */
+const MIN_OUTER_PHONE_MS = 60;
 
 interface AlignedPhone {
   phone: string;
@@ -73,18 +73,25 @@ function transcribeSentence(
   return { symbols, phones };
 }
 
-/** Ends the last phone of each clause with its sound interval; its remainder becomes a pause. */
+/** Fits the first and last phone of each clause to its sound interval; the remainder is a pause. */
 function insertPauses(
   phones: readonly (AlignedPhone & TimedPhone)[],
   intervals: readonly TimeInterval[],
 ): (AlignedPhone & TimedPhone)[] {
   return phones.flatMap((phone, index) => {
     const startMs = phones[index - 1]?.endMs ?? 0;
+    if (phone.phone === SILENCE_PHONE) {
+      const latestEndMs = phones[index + 1].endMs - MIN_OUTER_PHONE_MS;
+      const onsetMs =
+        intervals.filter((interval) => interval.startMs <= phones[index + 1].endMs).at(-1)
+          ?.startMs ?? 0;
+      return { ...phone, endMs: Math.max(phone.endMs, Math.min(onsetMs, latestEndMs)) };
+    }
     const soundEndMs =
       intervals.filter((interval) => interval.startMs <= startMs).at(-1)?.endMs ?? 0;
-    const endMs = Math.max(soundEndMs, startMs + MIN_FINAL_PHONE_MS);
+    const endMs = Math.max(soundEndMs, startMs + MIN_OUTER_PHONE_MS);
     const isFinal = (phones[index + 1]?.phone ?? SILENCE_PHONE) === SILENCE_PHONE;
-    if (!isFinal || endMs >= phone.endMs) return phone;
+    if (endMs >= phone.endMs || (!isFinal && soundEndMs <= startMs)) return phone;
     return [
       { ...phone, endMs },
       { phone: SILENCE_PHONE, typedWordIndex: null, endMs: phone.endMs },
