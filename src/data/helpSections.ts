@@ -36,6 +36,7 @@ export const HELP_SECTIONS = [
     title: 'Making it talk',
     paragraphs: [
       'In Speech, pick a phrase, type up to 200 characters of English, or record up to 15 seconds in any language. Your own lines are saved with the face.',
+      'The face remembers its Voice. Effect and Mood change the selected clip only, or the next one you make. Tap a typed clip to read all of it, or its pencil to change the words.',
     ],
   },
   {

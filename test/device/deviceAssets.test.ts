@@ -19,10 +19,10 @@ beforeEach(() => {
 
 test('concurrent and later reads of an asset share one download', async () => {
   await Promise.all(
-    [0, 1, 2].map((offset) => deviceAssets.readAssetRange('flite_wasm', offset, 1)),
+    [0, 1, 2].map((offset) => deviceAssets.readAssetRange('onnx_runtime', offset, 1)),
   );
 
-  expect(await deviceAssets.getAssetByteCount('flite_wasm')).toBe(5);
+  expect(await deviceAssets.getAssetByteCount('onnx_runtime')).toBe(5);
   expect(mockDownloadAsync).toHaveBeenCalledTimes(1);
 });
 

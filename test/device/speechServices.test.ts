@@ -105,8 +105,13 @@ async function startRecorder() {
     release: jest.fn(),
   };
   AudioModule.AudioRecorder.mockReturnValue(recorder);
+  // As in expo-audio's AudioModule.kt, `play` takes the focus and deactivation abandons it.
+  const focus = { isHeld: false };
+  const player = { play: () => (focus.isHeld = true), remove: jest.fn(), release: jest.fn() };
+  createAudioPlayer.mockReturnValue(player);
+  setIsAudioActiveAsync.mockImplementation(async (isActive) => (focus.isHeld &&= isActive));
   const recording = await createDeviceSpeechServices().startRecording();
-  return { file, recorder, recording };
+  return { file, recorder, recording, focus, player };
 }
 
 test('a recording is mono AAC, and its file is removed after it is read', async () => {
@@ -136,4 +141,12 @@ test('the background ends a recording without a poll and keeps its audio', async
   expect(recording.getStatus().isRecording).toBe(false);
   expect(await recording.stop()).toBe(btoa('voice'));
   expect(recorder.release).toHaveBeenCalledTimes(1);
+});
+
+test('a recording holds audio focus on Android until it stops', async () => {
+  const { recording, focus, player } = await startRecorder();
+  expect(focus.isHeld).toBe(Platform.OS === 'android');
+  await recording.stop();
+  expect(focus.isHeld).toBe(false);
+  expect(player.release).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });

@@ -103,7 +103,7 @@ test('a quiet AAC recording is trimmed, normalised and lip-synced', async ({ med
     measureIntervalLevel(await decodeAudio(mediaWorker, speech.audio), 0, speech.durationMs),
   ).toBeGreaterThan(-20);
   expect(speech.visemes.map(({ shape }) => shape).join(' ')).toMatch(
-    /^rest A .*FV .*FV .*MBP .*MBP E/,
+    /^rest A FV .*U .*E FV .*MBP E A rest$/,
   );
 });
 
@@ -136,7 +136,7 @@ test('steady noise leaves a pause closed, and is silent on its own', async ({ me
 test('a held, sung vowel keeps its shape from start to end', async ({ mediaWorker }) => {
   for (const [shape, formantsHz] of Object.entries({
     A: [750, 1200, 2600],
-    E: [300, 2300, 3000],
+    O: [480, 820, 2600],
   })) {
     const { speech } = await analyzePcm(
       mediaWorker,

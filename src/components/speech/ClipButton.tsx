@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     backgroundColor: colors.raisedCard,
   },
-  texts: { flex: 1, paddingVertical: 2, paddingRight: spacing.xs },
+  texts: { flex: 1, paddingVertical: spacing.xs, paddingRight: spacing.xs },
 });

@@ -44,8 +44,13 @@ export function SpeechSheet({ store, ...sheetProps }: SpeechSheetProps): ReactEl
   const height = Math.floor(useWindowDimensions().height * HEIGHT_RATIO);
   const boundsRef = useRef<View>(null);
   const keyboardOverlap = useKeyboardOverlap(boundsRef);
-  // On a short phone, a pinned bar would hide the messages and clips of Type and Record.
-  const isStyleBarPinned = !useIsCompactHeight() || segment === 'phrases';
+  // On a short phone, a pinned bar would hide a message or the list of recordings.
+  const needsFullHeight = useStore(
+    store,
+    ({ synthesis }) =>
+      segment === 'record' || (segment === 'type' && synthesis.status === 'failed'),
+  );
+  const isStyleBarPinned = !useIsCompactHeight() || !needsFullHeight;
   const styleBar = keyboardOverlap === 0 && !isRecording && <SpeechStyleBar store={store} />;
 
   useEffect(() => {

@@ -1,4 +1,5 @@
 import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
+import { logRejection } from '../common/logger';
 
 let referenceCount = 0;
 let deactivation = Promise.resolve();
@@ -6,7 +7,8 @@ let deactivation = Promise.resolve();
 /** Deactivates the session after its last use, which lets another app's music resume. */
 export function releaseAudioSession(): void {
   referenceCount -= 1;
-  if (referenceCount === 0) deactivation = setIsAudioActiveAsync(false).catch(() => undefined);
+  if (referenceCount > 0) return;
+  deactivation = logRejection('releaseAudioSession', setIsAudioActiveAsync(false));
 }
 
 /** Activates the audio session. Each successful call requires one `releaseAudioSession`. */

@@ -17,6 +17,7 @@ import type {
   EncodedAudio,
   SpeechServices,
 } from '../../types/speech';
+import { logRejection } from '../common/logger';
 import { acquireAudioSession, releaseAudioSession } from './audioSession';
 import { removeEntry } from './removeEntry';
 
@@ -148,15 +149,15 @@ async function startRecording(): Promise<AudioRecording> {
   }
 
   let audio: Promise<Base64> | null = null;
-  const stop = (): Promise<Base64> => (audio ??= finishRecording());
+  const stopRecording = (): Promise<Base64> => (audio ??= finishRecording());
   // Android suspends timers in the background, so no poll sees the recorder pause there, and
   // expo-audio would turn the microphone on again on return. The caller's `stop` gets any failure.
   const subscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'background') stop().catch(() => undefined);
+    if (appState === 'background') void logRejection('stopRecording', stopRecording());
   });
 
   return {
-    stop,
+    stop: stopRecording,
     getStatus() {
       if (audio) return { durationMs: 0, levelDb: SILENCE_LEVEL_DB, isRecording: false };
       const { durationMillis, metering = SILENCE_LEVEL_DB, isRecording } = recorder.getStatus();

@@ -27,6 +27,7 @@ const ROWS_BY_KIND = {
     JOIN US, IT IS FUN | join us, it is fun
     From the US to LA ASAP | from the u s to l a a s a p
     Henry VIII and World War II | henry the eighth and world war two
+    Flight BA12 | flight b a twelve
     #BestDayEver | hashtag best day ever`,
   'stretched words': `
     Noooo way | no way
@@ -66,6 +67,7 @@ const ROWS_BY_KIND = {
     $0.50 | fifty cents
     99¢ | ninety-nine cents
     £5.50, 3,20 €, $1 or 50p | five pounds fifty, three euros twenty, one dollar or fifty pence
+    a $5 bill, 1.000 € | a five dollar bill, one thousand euros
     $5-10, 20 USD | five to ten dollars, twenty dollars
     ₹1,00,000 | one hundred thousand rupees`,
   'dates and times': `
@@ -75,11 +77,15 @@ const ROWS_BY_KIND = {
     2027-03-14 | the fourteenth of march twenty twenty-seven
     Dec 25th, 2030 or the 3rd of May | december twenty-fifth, twenty thirty or the third of may
     9:00, 10:05, at 8.15 | nine o'clock, ten oh five, at eight fifteen
+    Happy 4th of July | happy fourth of july
+    Mon-Fri, Sept 5-7 | monday to friday, september fifth to seventh
+    It's 1 a.m. Go to bed | it's one a m. go to bed
     9am-5pm | nine a m to five p m`,
   measures: `
     5′11″ | five foot eleven
     -3°C, 50%, 1kg, 2.5 km | minus three degrees celsius, fifty percent, one kilogram, two point five kilometers
     5–10 mins, 3 in a row | five to ten minutes, three in a row
+    a 10 min walk | a ten minute walk
     $15/hr | fifteen dollars per hour`,
   addresses: `
     bob@example.com | bob at example dot com

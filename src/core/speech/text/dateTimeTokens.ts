@@ -10,8 +10,12 @@ const DAY = String.raw`(3[01]|[12]\d|0?[1-9])(st|nd|rd|th)?`;
 /** "am", "PM" or "a.m." */
 const MERIDIEM = String.raw` ?([ap])(?:m${TOKEN_END}|\.m${TOKEN_END}\.?)`;
 
-const DATE_CUE_PATTERN =
-  /\b(on|by|until|till|from|since|due|born|before|after|date:?|birthday is|(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?[.,]?)( the)? $/i;
+export const WEEKDAY = '(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?';
+
+const DATE_CUE_PATTERN = new RegExp(
+  String.raw`\b(on|by|until|till?|from|since|due|born|before|after|date:?|birthday is|${WEEKDAY}[.,]?)( the)? $`,
+  'i',
+);
 const TIME_CUE_PATTERN = /(\b(at|by|until|till|from|around|before|after)|@) ?$/i;
 /** "May" and "March" are verbs too. */
 const AMBIGUOUS_MONTH_PATTERN = /^(may|march)$/;
@@ -29,7 +33,7 @@ function findMonthNumber(name: string): number {
 function readDate(day: number, month: number, year: string, context: TokenContext): string | null {
   if (day < 1 || day > 31 || month < 1 || month > 12) return null;
   const [dayWords, monthName] = [readOrdinal(day), MONTH_NAMES[month - 1]];
-  const article = /\bthe $/i.test(context.before) ? '' : 'the';
+  const article = /\b(the|an?|happy|this|next|last|my|our) $/i.test(context.before) ? '' : 'the';
   const date = context.isDayFirst
     ? `${article} ${dayWords} of ${monthName}`
     : `${monthName} ${dayWords}`;
@@ -56,6 +60,10 @@ function readTime(hours: string, minutes: string, meridiem: string): string {
 }
 
 export const DATE_TIME_TOKENS = [
+  // The second day in "May 5-7".
+  defineTokenClass(String.raw`(?<=\b${MONTH}\.? \d\d?[-–])${DAY}${TOKEN_END}`, ([, , day]) =>
+    readOrdinal(day),
+  ),
   defineTokenClass(
     String.raw`(\d{4})([-/.])(\d\d?)\2(\d\d?)(?!\d)`,
     ([, year, , month, day], context) => readDate(Number(day), Number(month), year, context),
@@ -84,7 +92,10 @@ export const DATE_TIME_TOKENS = [
   }),
   defineTokenClass(
     String.raw`(2[0-3]|[01]?\d)(?:[:.]?([0-5]\d))?${MERIDIEM}`,
-    ([, hours, minutes, meridiem]) => readTime(hours, minutes, meridiem),
+    ([text, hours, minutes, meridiem], { after }) => {
+      const endsSentence = text.endsWith('.') && /^ \p{Lu}\p{Ll}(?!\w*day)/u.test(after);
+      return `${readTime(hours, minutes, meridiem)} ${endsSentence ? '.' : ''}`;
+    },
   ),
   defineTokenClass(String.raw`(\d\d?):([0-5]\d):([0-5]\d)(?!\d)`, ([, ...values]) =>
     ['hour', 'minute', 'second']

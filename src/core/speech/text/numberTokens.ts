@@ -43,6 +43,7 @@ function readSlashedPair(first: number, second: number, context: TokenContext): 
 function readBareNumber(text: string, { before, after }: TokenContext): string {
   if (!/^[1-9]\d{2,}$/.test(text)) return readNumber(text);
   if (
+    text === '911' ||
     CODE_CUE_PATTERN.test(before) ||
     (text.length === 5 && STATE_PATTERN.test(before) && !text.endsWith('000'))
   ) {

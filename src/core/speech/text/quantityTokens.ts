@@ -29,11 +29,22 @@ const UNIT = [...UNITS.keys()]
   .join('|')
   .replace(/°(?=[cf])/g, '° ?');
 
-function readPrice(currency: string, amount: string, magnitude: string): string {
+/** A unit is singular after an article: "a 10 min walk". */
+const ARTICLE_PATTERN = /\ban? $/i;
+
+function readPrice(
+  currency: string,
+  typedAmount: string,
+  magnitude: string,
+  before: string,
+): string {
   const code = currency.toLowerCase();
-  const [unit, units, subunit, subunits] = (
+  const [unit, pluralUnit, subunit, subunits] = (
     CURRENCIES.get(SIGN_BY_CURRENCY_CODE.get(code) ?? code) ?? ''
   ).split('|');
+  const units = ARTICLE_PATTERN.test(before) ? unit : pluralUnit;
+  // No price has three decimals, so that full stop separates thousands.
+  const amount = magnitude ? typedAmount : typedAmount.replace(/^([1-9]\d{0,2})\.(\d{3})$/, '$1$2');
   const { integer, fraction } = splitNumber(amount);
   if (magnitude || fraction.length > (subunit ? 2 : 0)) {
     return `${readNumber(amount)} ${MAGNITUDES.get(magnitude.toLowerCase()) ?? ''} ${units}`;
@@ -64,12 +75,12 @@ function isMeasure(amount: string, space: string, symbol: string): boolean {
 export const QUANTITY_TOKENS = [
   defineTokenClass(
     String.raw`(?:(?:us|a|ca?|nz)(?=\$))?${CURRENCY}(?:(?<=rs)\.)? ?(?:(${NUMBER})[-–]\1?)?${AMOUNT}`,
-    ([, currency, minimum, amount, magnitude]) =>
-      `${minimum && `${readNumber(minimum)} to`} ${readPrice(currency, amount, magnitude)}`,
+    ([, currency, minimum, amount, magnitude], { before }) =>
+      `${minimum && `${readNumber(minimum)} to`} ${readPrice(currency, amount, magnitude, before)}`,
   ),
   defineTokenClass(
     String.raw`${AMOUNT} ?${CURRENCY}(?!\p{L}|\d)`,
-    ([, amount, magnitude, currency]) => readPrice(currency, amount, magnitude),
+    ([, amount, magnitude, currency], { before }) => readPrice(currency, amount, magnitude, before),
   ),
   defineTokenClass(
     String.raw`([1-8]) ?(?:'|ft) ?(1[01]|\d)(?!\d)(?:''|"| ?in${TOKEN_END})?`,
@@ -94,9 +105,9 @@ export const QUANTITY_TOKENS = [
   ),
   defineTokenClass(
     `(${NUMBER})( ?)(${UNIT})(?:${TOKEN_END}|(?<=%))`,
-    ([, amount, space, symbol]) =>
+    ([, amount, space, symbol], { before }) =>
       isMeasure(amount, space, symbol)
-        ? `${readNumber(amount)} ${readUnit(symbol, amount === '1')}`
+        ? `${readNumber(amount)} ${readUnit(symbol, amount === '1' || ARTICLE_PATTERN.test(before))}`
         : null,
   ),
   defineTokenClass(

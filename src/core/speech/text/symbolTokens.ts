@@ -1,3 +1,4 @@
+import { WEEKDAY } from './dateTimeTokens';
 import { defineTokenClass, parseTable, TOKEN_END, type TokenContext } from './tokenClass';
 
 const SYMBOL_NAMES = parseTable(`& and, @ at, + plus, = equals, × times, ÷ divided by, % percent,
@@ -46,6 +47,7 @@ export const PICTURE_TOKENS = [
 ];
 
 export const SYMBOL_TOKENS = [
+  defineTokenClass(String.raw`(?<=\b${WEEKDAY}) ?[-–] ?(?=${WEEKDAY}\b)`, () => 'to'),
   defineTokenClass(
     String.raw`(?<=\d(?: ?[ap]m|st|nd|rd|th|%)?)( ?)[-–]\1(?=\d)`,
     ([, space], context) => readNumericDash(space !== '', context),

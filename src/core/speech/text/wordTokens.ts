@@ -71,7 +71,8 @@ function findUnstretchedWord(word: string, { isKnownWord }: TokenContext): strin
   );
 }
 
-function isInitialism(word: string, { before, isKnownWord }: TokenContext): boolean {
+function isInitialism(word: string, { before, after, isKnownWord }: TokenContext): boolean {
+  if (/^[A-Z]{2}$/.test(word) && /^\d/.test(after)) return true;
   if (INITIALISM_PATTERN.test(word) || CAPITAL_INITIALISM_PATTERN.test(word)) return true;
   if (/^(US|IT|WHO)$/.test(word)) return /\b(the|an|our) $/i.test(before) || /\bin $/.test(before);
   if (isKnownWord(word.toLowerCase())) return false;
@@ -79,7 +80,7 @@ function isInitialism(word: string, { before, isKnownWord }: TokenContext): bool
 }
 
 function readSingleLetter(letter: string, { before, after }: TokenContext): string {
-  const isAttached = /[\d&]$/.test(before) || /^(\d|[&+]|-\p{L})/u.test(after);
+  const isAttached = /[\d&]$/.test(before) || /^(\d|[&+]|-\p{L}|,? B\b(?!['-]))/u.test(after);
   const isLabel = /\b(plan|vitamin|grade|row|gate|type|option|letter|size|an|team|block) $/i.test(
     before,
   );
