@@ -57,6 +57,10 @@ export function computeFrontDepths(context: HairContext): Float32Array {
     // Hair passes behind an exposed ear, and comes forwards above and below it.
     const earOffset = getViewY(row) - ear.y;
     const advance = (earOffset > 0 ? ear.upperAdvance : ear.lowerAdvance) * earOffset ** 2;
+    const flattening = regions.isDraped
+      ? DEPTH.drapeFlattening * applyRamp(HAIR.bodyYRamp, getViewY(row))
+      : 0;
+    const maxRise = DEPTH.maxRise * (1 - flattening);
     const anchorRow = (row + 0.5) / CELLS_PER_ANCHOR - 0.5;
     for (let column = 0; column < GRID_SIZE; column++, cell++) {
       const distance = -regions.exposedDistances[cell];
@@ -68,7 +72,7 @@ export function computeFrontDepths(context: HairContext): Float32Array {
       const anchorColumn = (column + 0.5) / CELLS_PER_ANCHOR - 0.5;
       const edgeDepth = sampleField(edgeDepths, ANCHOR_GRID_SIZE, anchorColumn, anchorRow);
       const earLimit = earDepths[Number(column >= GRID_SIZE / 2)] + advance;
-      const rise = (DEPTH.maxRise * distance) / (distance + DEPTH.halfRiseDistance);
+      const rise = (maxRise * distance) / (distance + DEPTH.halfRiseDistance);
       depths[cell] = Math.max(Math.min(edgeDepth, earLimit), skinDepth) + rise;
     }
   }

@@ -94,12 +94,22 @@ export const HAIR = {
     ],
     /** The hairline over a covered ear, from this share of the way to the nape. */
     coveredEar: { y: -0.6, turnRatio: 0.4 },
-    hairlineFade: 0.16,
+    hairlineRamp: createPair(-0.16, 0.16),
+    backAzimuthRamp: createPair(1.57, 2.36),
+    /** Lower rows take the density of this one. */
+    sideDensityRow: 24,
     /** Under a full crown, sides that look bare are a fade with this opacity, from its top down. */
-    fade: { crownRowCount: 12, yRamp: createPair(-0.6, 0.75), opacities: createPair(0.36, 0.8) },
+    fade: {
+      crownRowCount: 12,
+      backRise: 0.5,
+      yRamp: createPair(-0.6, 0.75),
+      opacities: createPair(0.36, 0.8),
+    },
     densityRamp: createPair(0.15, 0.6),
     maxNapeThickness: 0.45,
-    napeTaperHeight: 0.6,
+    /** Heights above the lower edge over which the nape gains its thickness. */
+    hairTaperRamp: createPair(0, 0.6),
+    clothTaperRamp: createPair(0, 0.15),
     /** Hair at the back bridges this many rows in which the ears hide it. */
     maxHiddenRowCount: 18,
     backTaperPerRow: 0.006,
@@ -123,6 +133,8 @@ export const HAIR = {
     /** The cover rises from the skin towards `maxRise`, and has half of it at `halfRiseDistance`. */
     maxRise: 0.5,
     halfRiseDistance: 0.35,
+    /** The share of that rise which cloth loses on the torso. */
+    drapeFlattening: 0.65,
     recessSlope: 5,
     /** A point behind the ear, and the gain in depth per squared unit above and below it. */
     ear: { x: 0.7, y: -0.35, z: -0.2, upperAdvance: 4, lowerAdvance: 0.35 },
@@ -143,7 +155,9 @@ export const HAIR = {
     /** The crown of a hat with a brim or a peak, and the hair that can hang below it. */
     hatMinY: -0.1,
     crownThickness: 0.1,
-    crownHeight: 0.2,
+    /** Limits under a raised brim, which hides the crown, and over a level one. */
+    crownHeights: createPair(0.2, 0.7),
+    levelSlopeRamp: createPair(0.6, 0.25),
     crownYRamp: createPair(0.6, 1.4),
     hangingY: -0.6,
     minHangingArea: 0.08,
@@ -179,6 +193,8 @@ export const HAIR = {
     lengthRatio: 1.1,
     /** Height above the edge on the forehead. */
     lift: 0.05,
+    /** The band that shows under the brim. */
+    bandHeight: 0.09,
     halfThickness: 0.018,
     faceOverlap: 0.03,
     minSpokeRatio: 0.5,

@@ -1,4 +1,4 @@
-import { applyRamp } from '../../math';
+import { applyRamp, lerp } from '../../math';
 import { CHART_SIZE, getChartColumn, getChartRow } from '../../mesh/headChart';
 import type { ImplicitVolume } from '../../mesh/surfaceNets';
 import { blurField } from '../../raster/blur';
@@ -49,8 +49,11 @@ function createFreeSpace(context: HairContext): ImplicitVolume {
 
 /** Returns the thickness of a hat whose outline is that of its brim and not of its crown. */
 function computeCrownThickness(headwear: HeadwearShape, y: number, z: number): number {
-  const top =
-    headwear.kind === 'brimmed' ? VOLUME.crownHeight * applyRamp(VOLUME.crownYRamp, y) : 0;
+  const height =
+    headwear.kind === 'brimmed'
+      ? lerp(...VOLUME.crownHeights, applyRamp(VOLUME.levelSlopeRamp, headwear.edgeSlope))
+      : 0;
+  const top = height * applyRamp(VOLUME.crownYRamp, y);
   const clothWeight = applyRamp(HAIR.clothEdgeRamp, measureClothHeight(headwear, y, z));
   return 2 * HAIR.skinClearance + clothWeight * (VOLUME.crownThickness + top);
 }

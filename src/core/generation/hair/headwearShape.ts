@@ -139,7 +139,7 @@ export function fitHeadwear(context: HairContext, parsed: ParsedPhoto): Headwear
   const extremes = findExtremes(points);
   const brim = fitBrim(context, front, extremes);
   if (brim)
-    return { kind: 'brimmed', edgeY: brim.center.y - 2.5 * BRIM.lift, edgeSlope: brim.slope, brim };
+    return { kind: 'brimmed', edgeY: brim.center.y - BRIM.bandHeight, edgeSlope: brim.slope, brim };
 
   const sideYs = points.filter(({ x }) => Math.abs(x) > HEADWEAR.sideMinX).map(({ y }) => y);
   const edgeY = Math.min(

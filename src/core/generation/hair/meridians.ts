@@ -1,0 +1,74 @@
+import { applyRamp, lerp, smoothstep } from '../../math';
+import { CHART_SIZE, EQUATOR_ROW } from '../../mesh/headChart';
+import { smoothProfile } from '../../raster/profile';
+import type { HairContext } from './hairContext';
+import { HAIR } from './hairParameters';
+import { measureOutline, type OutlineProfile } from './outlineProfile';
+
+const { chart: CHART } = HAIR;
+
+function blendProfiles(
+  first: OutlineProfile,
+  second: OutlineProfile,
+  ratio: number,
+  azimuth: number,
+): OutlineProfile {
+  const blendValues = (name: Exclude<keyof OutlineProfile, 'azimuth'>): number[] =>
+    first[name].map((value, row) => lerp(value, second[name][row], ratio));
+  return {
+    azimuth,
+    thicknesses: blendValues('thicknesses'),
+    presences: blendValues('presences'),
+    densities: blendValues('densities'),
+  };
+}
+
+/** Returns the back's profile: as long as the longer side, and clear of the torso. */
+function inferBack(
+  { body }: HairContext,
+  sides: OutlineProfile[],
+  mean: OutlineProfile,
+): OutlineProfile {
+  const presences = mean.presences.map((_, row) =>
+    Math.max(...sides.flatMap((side) => side.presences.slice(row, row + CHART.maxHiddenRowCount))),
+  );
+  const thicknesses = mean.thicknesses.map((thickness, row) => {
+    const skullThickness = mean.thicknesses[Math.min(row, CHART.aboveEarRow)];
+    if (row <= CHART.aboveEarRow) return thickness;
+    const taper = (row - CHART.aboveEarRow) * CHART.backTaperPerRow;
+    return Math.max(
+      skullThickness - taper,
+      Math.min(thickness, skullThickness),
+      body.backRadii[row] + CHART.backClearance - body.skullRadii[EQUATOR_ROW * CHART_SIZE],
+    );
+  });
+  return { ...mean, azimuth: Math.PI, presences, thicknesses: smoothProfile(thicknesses, 6) };
+}
+
+/** Returns profiles from azimuth -π to π. The side that a turn hides mirrors the visible one. */
+export function listMeridians(context: HairContext): OutlineProfile[] {
+  const nearSide = context.camera.yaw > 0 ? -1 : 1;
+  const [near, far] = [nearSide, -nearSide].map((side) => measureOutline(context, side));
+  // Even a slight turn hides a thin layer of hair on one side.
+  near.densities = far.densities = near.densities.map((density, row) =>
+    Math.max(density, far.densities[row]),
+  );
+  const turnWeight = applyRamp(HAIR.mirrorYawRamp, Math.abs(context.camera.yaw));
+  const back = inferBack(context, [near, far], blendProfiles(far, near, 0.5 + turnWeight / 2, 0));
+  return [
+    { ...back, azimuth: -Math.PI },
+    near,
+    blendProfiles(far, near, 0.5 - turnWeight / 2, 0),
+    far,
+    blendProfiles(far, near, turnWeight, -near.azimuth),
+    back,
+  ].sort((first, second) => first.azimuth - second.azimuth);
+}
+
+export function interpolateMeridians(meridians: OutlineProfile[], azimuth: number): OutlineProfile {
+  const endIndex = meridians.findIndex(
+    (meridian, index) => index > 0 && meridian.azimuth >= azimuth,
+  );
+  const [start, end] = meridians.slice(endIndex - 1);
+  return blendProfiles(start, end, smoothstep(start.azimuth, end.azimuth, azimuth), azimuth);
+}

@@ -1,0 +1,190 @@
+import { BufferAttribute, BufferGeometry, Mesh, Raycaster, Vector3 } from 'three';
+import { buildOwnHair } from '../../../src/core/generation/hair/buildOwnHair';
+import { fitShape } from '../../../src/core/generation/shape/fitShape';
+import { fitHeadUnderCover } from '../../../src/core/mesh/coveredHead';
+import { HAIR_TILE_COUNT, HAIR_TILES } from '../../../src/core/mesh/ownHairMesh';
+import { sampleImage } from '../../../src/core/raster/image';
+import { asset, createGenericFit, estimateShape } from '../generation/headFixtures';
+import { BACKGROUND, COLORS, COVERS, drawCoveredPortrait } from './coveredPortraits';
+
+const shape = estimateShape(createGenericFit());
+const results = new Map();
+
+async function buildCover(name, topY?) {
+  const key = `${name}/${topY}`;
+  if (!results.has(key)) {
+    const parsed = await drawCoveredPortrait(COVERS[name], topY);
+    const head = fitShape(asset, shape, parsed);
+    const portrait = { asset, parsed, camera: shape.camera, head, colors: { brow: COLORS.hair } };
+    results.set(key, { head, ...buildOwnHair(portrait) });
+  }
+  return results.get(key);
+}
+
+const VIEWS = {
+  front: [0, 0, 1],
+  left: [1, 0, 0],
+  right: [-1, 0, 0],
+  back: [0, 0, -1],
+  top: [0, 1, 0],
+};
+
+/** Returns the first opaque point of the volume on the ray from `view` to `target`, and its quilt's class. */
+function castRay({ mesh, texture }, view, target) {
+  const geometry = new BufferGeometry()
+    .setAttribute('position', new BufferAttribute(mesh.hairPositions, 3))
+    .setIndex(new BufferAttribute(mesh.hairIndices.subarray(mesh.hairCardIndexCount), 1));
+  const direction = new Vector3(...VIEWS[view]);
+  const origin = new Vector3(...target).addScaledVector(direction, 5);
+  const hit = new Raycaster(origin, direction.negate(), 0, 5)
+    .intersectObject(new Mesh(geometry))
+    .find(({ face }) => mesh.hairBlendWeights[4 * face.a + 1] > 127);
+  if (!hit) return null;
+  const [u, v] = [0, 1].map((axis) => mesh.hairUvs[4 * hit.face.a + axis] / 65535);
+  const color = new Float64Array(3);
+  sampleImage(texture, (u + HAIR_TILES.quilt) / HAIR_TILE_COUNT, v, color);
+  const material = Object.keys(COLORS).find((name) =>
+    COLORS[name].every((value, channel) => Math.abs(value - color[channel]) < 30),
+  );
+  return { ...hit.point, material };
+}
+
+describe('hair', () => {
+  it.each(['bald', 'headphones'])('is absent on a bald head: %s', async (name) => {
+    const { mesh, hairColor } = await buildCover(name);
+    expect([mesh.hairIndices.length, mesh.hasHeadwear, hairColor]).toEqual([0, false, null]);
+  });
+
+  it('covers the crown and the back when short, and leaves the face, the ears and the neck', async () => {
+    const cover = await buildCover('short');
+    expect(castRay(cover, 'top', [0, 0, 0]).y).toBeCloseTo(1.25, 1);
+    expect(castRay(cover, 'back', [0, -0.3, 0]).material).toBe('hair');
+    expect(castRay(cover, 'front', [0, 0.4, 0])).toBeNull();
+    expect(castRay(cover, 'left', [0, -0.3, 0.05])).toBeNull();
+    expect(castRay(cover, 'back', [0, -1, 0])).toBeNull();
+    expect(cover.mesh.coveredEars).toEqual([false, false]);
+    cover.hairColor.forEach((value, channel) =>
+      expect(value).toBeCloseTo(COLORS.hair[channel], -1),
+    );
+  });
+
+  it('leaves a bald crown bare above a fringe that runs round the back', async () => {
+    const cover = await buildCover('sidesOnly');
+    expect(castRay(cover, 'top', [0, 0, 0])).toBeNull();
+    expect(castRay(cover, 'back', [0, 0.1, 0]).material).toBe('hair');
+  });
+
+  it('is as deep as it is wide in an afro', async () => {
+    const cover = await buildCover('afro');
+    expect(castRay(cover, 'left', [0, 0.5, -0.1]).x).toBeCloseTo(1.35, 1);
+    expect(castRay(cover, 'back', [0, 0.5, 0]).z).toBeLessThan(-1.25);
+  });
+
+  it('makes a ball of a bun', async () => {
+    const cover = await buildCover('bun');
+    expect(castRay(cover, 'top', [0, 0, -0.1]).y).toBeCloseTo(1.55 + 0.38, 1);
+    const depth =
+      castRay(cover, 'front', [0, 1.55, -0.1]).z - castRay(cover, 'back', [0, 1.55, -0.1]).z;
+    expect(depth / (2 * 0.38)).toBeCloseTo(1, 0);
+  });
+
+  it('keeps two puffs apart', async () => {
+    const cover = await buildCover('puffs');
+    for (const x of [-1, 1]) expect(castRay(cover, 'top', [x, 0, -0.1]).y).toBeCloseTo(1.55, 1);
+    expect(castRay(cover, 'back', [0, 1.4, 1])).toBeNull();
+  });
+
+  it('lies on the chest and the back when long, over both ears', async () => {
+    const cover = await buildCover('long');
+    for (const x of [-0.8, 0.8])
+      expect(castRay(cover, 'front', [x, -2.3, 0]).z).toBeGreaterThan(0.6);
+    expect(castRay(cover, 'back', [0, -2.2, 0]).z).toBeLessThan(-1.1);
+    expect(castRay(cover, 'front', [0, -1.3, 0])).toBeNull();
+    expect(cover.mesh.coveredEars).toEqual([true, true]);
+  });
+
+  it('closes a crown that the picture cuts off', async () => {
+    const crown = castRay(await buildCover('short', 0.9), 'top', [0, 0, 0]);
+    expect(crown.material).toBe('hair');
+    expect(Math.abs(crown.y - 1.25)).toBeLessThan(0.15);
+  });
+
+  it("omits a neighbour's hair that touches the shoulder", async () => {
+    const { hairPositions } = (await buildCover('neighbour')).mesh;
+    expect(Math.max(...hairPositions.filter((_, offset) => offset % 3 === 0))).toBeLessThan(1.2);
+  });
+
+  it('takes no colour from the background', async () => {
+    const { data, width } = (await buildCover('puffs')).texture;
+    let maxBlue = 0;
+    for (let texel = 0; texel < data.length / 4; texel++) {
+      const tile = Math.floor(((texel % width) * HAIR_TILE_COUNT) / width);
+      if (tile !== HAIR_TILES.matte) maxBlue = Math.max(maxBlue, data[4 * texel + 2]);
+    }
+    expect(maxBlue).toBeLessThan(BACKGROUND[2] / 4);
+  });
+});
+
+describe('headwear', () => {
+  it.each(['beanie', 'cap', 'brimmedHat', 'turban'])('has cloth all round: %s', async (name) => {
+    const cover = await buildCover(name);
+    expect(cover.mesh.hasHeadwear).toBe(true);
+    for (const view of Object.keys(VIEWS))
+      expect(castRay(cover, view, [0, 0.85, 0]).material).toBe('accessory');
+  });
+
+  it('has a peak only if it shades the forehead', async () => {
+    const findPeak = async (name) => castRay(await buildCover(name), 'top', [0, 0, 1.55]);
+    expect((await findPeak('cap')).material).toBe('accessory');
+    expect([await findPeak('beanie'), await findPeak('turban')]).toEqual([null, null]);
+  });
+
+  it('has hair below it only if the photo shows some', async () => {
+    expect(castRay(await buildCover('cap'), 'back', [0, -0.35, 0]).material).toBe('hair');
+    expect(castRay(await buildCover('turban'), 'back', [0, -0.35, 0]).material).toBe('accessory');
+  });
+
+  it('has a brim in front and behind if it has one at the sides', async () => {
+    const cover = await buildCover('brimmedHat');
+    for (const target of [
+      [1.4, 0, 0],
+      [-1.4, 0, 0],
+      [0, 0, 1.4],
+      [0, 0, -1.4],
+    ]) {
+      expect(Math.abs(castRay(cover, 'top', target).y - 0.58)).toBeLessThan(0.2);
+    }
+  });
+
+  it('covers the ears and the neck from every side as a headscarf, without hair', async () => {
+    const cover = await buildCover('headscarf');
+    for (const view of ['left', 'right', 'back']) {
+      for (const y of [0.6, -0.2, -0.7, -1.1])
+        expect(castRay(cover, view, [0, y, 0]).material).toBe('clothes');
+    }
+    expect(castRay(cover, 'front', [0, -1.4, 0]).material).toBe('clothes');
+    expect(castRay(cover, 'front', [0.3, -0.3, 0])).toBeNull();
+    expect(cover.hairColor).toBeNull();
+  });
+
+  it('keeps the ears inside a headscarf on both heads of Switch', async () => {
+    const cover = await buildCover('headscarf');
+    const drawn = fitHeadUnderCover(asset, { ...cover.head, ...cover.mesh });
+    const clothX = castRay(cover, 'left', [0, -0.1, 0]).x;
+    for (const { positions } of [drawn.asset, drawn.faceMesh]) {
+      const earXs = positions.filter(
+        (_, offset) => offset % 3 === 0 && asset.earWeights[offset / 3] > 0,
+      );
+      expect(Math.max(...earXs)).toBeLessThan(clothX);
+    }
+  });
+});
+
+it.each(['afro', 'long', 'brimmedHat', 'headscarf'])(
+  'stays within 12,000 triangles: %s',
+  async (name) => {
+    const { mesh } = await buildCover(name);
+    expect(mesh.hairIndices.length / 3).toBeLessThanOrEqual(12_000);
+    expect(mesh.hairPositions.every(Number.isFinite)).toBe(true);
+  },
+);
