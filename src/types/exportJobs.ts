@@ -1,4 +1,5 @@
-import type { EncodedImage } from './binary';
+import type { HeadAppearance } from './appearance';
+import type { Base64, EncodedImage } from './binary';
 import type { Clip, OutputFormat, Soundtrack } from './clip';
 import type { ExportFormat, Sticker } from './export';
 import type { HeadDescription } from './head';
@@ -19,6 +20,12 @@ export interface ExportRequest extends ArtworkRequest {
   soundtrack: Soundtrack;
 }
 
+export interface ComparisonRequest {
+  head: HeadDescription;
+  /** From left to right. */
+  panels: { label: string; appearance: HeadAppearance }[];
+}
+
 export interface ExportJobs {
   /** Reports progress and sends the file as consecutive chunks. */
   exportMedia(request: ExportRequest): Promise<void>;
@@ -27,4 +34,6 @@ export interface ExportJobs {
   /** Returns the sound of a preview. */
   mixClipSound(request: Soundtrack): Promise<EncodedAudio>;
   renderStickers(request: HeadDescription): Promise<Sticker[]>;
+  /** Returns one PNG of a head in several appearances. */
+  renderComparison(request: ComparisonRequest): Promise<Base64>;
 }

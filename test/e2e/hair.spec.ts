@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
+import sharp from 'sharp';
 import { expect, test } from './support/fixtures';
-import { tapButton } from './support/flows';
+import { tapButton, tapControl } from './support/flows';
 import { RENDERED_HAIR_SELECTOR } from './support/hair';
 import { decodePixels, getChangedPixelRatio } from './support/pixels';
 import {
@@ -49,7 +50,7 @@ test('Acceptance check 10: a dragged hairstyle is stored and reopens in the same
 }) => {
   const canvas = getCanvas(page);
   await expect(getSelectedStyle(page)).toHaveText('None');
-  await page.getByText('Slick').tap();
+  await page.getByText('Crop').tap();
   await page.getByRole('radio', { name: 'Blue' }).tap();
   await expect.poll(async () => getBluePixelRatio(await canvas.screenshot())).toBeGreaterThan(0.02);
   const initialImage = await canvas.screenshot();
@@ -57,8 +58,8 @@ test('Acceptance check 10: a dragged hairstyle is stored and reopens in the same
   const start = await getPagePoint(canvas);
   await dragTouch(page, start, { x: start.x + 30, y: start.y - 30 });
   await pinchTouches(page, start, { radius: 60, scale: 1.5 });
-  // Two heads and one overlay: the overlay that the last render replaced is gone.
-  await expect(canvas.locator('img')).toHaveCount(3);
+  // Three heads and one overlay: the overlay that the last render replaced is gone.
+  await expect(canvas.locator('img')).toHaveCount(4);
   const adjustedImage = await canvas.screenshot();
   expect(await getChangedPixelRatio(initialImage, adjustedImage)).toBeGreaterThan(0.02);
 
@@ -67,7 +68,7 @@ test('Acceptance check 10: a dragged hairstyle is stored and reopens in the same
   expect(await getBluePixelRatio(await captureHead(page))).toBeGreaterThan(0.02);
   await waitForThumbnails(page);
   const project = await readProject(page);
-  expect(project).toMatchObject({ hairStyleId: 'slick', hairColorId: 'blue' });
+  expect(project).toMatchObject({ hairStyleId: 'crop', hairColorId: 'blue' });
   expect(project.hairOffsetX).toBeGreaterThan(40);
   expect(project.hairOffsetY).toBeLessThan(-40);
   expect(project.hairScale).toBeGreaterThan(1.05);
@@ -76,7 +77,7 @@ test('Acceptance check 10: a dragged hairstyle is stored and reopens in the same
   );
 
   await openHairView(page);
-  await expect(getSelectedStyle(page)).toHaveText('Slick');
+  await expect(getSelectedStyle(page)).toHaveText('Crop');
   await expect
     .poll(async () => getChangedPixelRatio(adjustedImage, await canvas.screenshot()))
     .toBeLessThan(0.001);
@@ -87,6 +88,8 @@ test('buttons replace every gesture, Back discards changes and None restores own
 }) => {
   for (const label of [
     'Next style',
+    'Next style',
+    'Fine-tune',
     'Move right',
     'Reset position and size',
     'Move up',
@@ -97,10 +100,10 @@ test('buttons replace every gesture, Back discards changes and None restores own
     await tapButton(page, label);
   }
   await openHairView(page);
-  const expected = { hairStyleId: 'crop', hairOffsetX: 0, hairOffsetY: -12, hairScale: 1.025 };
+  const expected = { hairStyleId: 'buzz', hairOffsetX: 0, hairOffsetY: -12, hairScale: 1.1 };
   expect(await readProject(page)).toMatchObject(expected);
 
-  const start = await getPagePoint(page.getByText('Slick'));
+  const start = await getPagePoint(page.getByText('Crop'));
   // A touch that rests before its release starts no fling, during which Chromium ignores a tap.
   await dragTouch(
     page,
@@ -108,15 +111,54 @@ test('buttons replace every gesture, Back discards changes and None restores own
     { x: start.x - 200, y: start.y },
     { beforeRelease: () => waitForAnimationFrames(page, 12) },
   );
-  await expect(getSelectedStyle(page)).toHaveText(/^(?!Crop|None)/);
+  await expect(getSelectedStyle(page)).toHaveText(/^(?!Buzz|None)/);
   await tapButton(page, 'Back');
   await openHairView(page);
   expect(await readProject(page)).toMatchObject(expected);
-  await expect(getSelectedStyle(page)).toHaveText('Crop');
+  await expect(getSelectedStyle(page)).toHaveText('Buzz');
 
+  await tapButton(page, 'Previous style');
   await tapButton(page, 'Previous style');
   await tapButton(page, 'Save');
   await expect
     .poll(() => readProject(page))
     .toMatchObject({ hairStyleId: null, hairOffsetY: 0, hairScale: 1 });
+});
+
+test('own hair is dyed, holding shows the original, and Before and after shares both', async ({
+  page,
+}) => {
+  const canvas = getCanvas(page);
+  const measureBlue = async () => getBluePixelRatio(await canvas.screenshot());
+  const originalRatio = await measureBlue();
+  await tapControl(page.getByRole('radio', { name: 'Blue' }));
+  await expect.poll(measureBlue).toBeGreaterThan(originalRatio + 0.01);
+
+  const center = await getPagePoint(canvas);
+  await dragTouch(page, center, center, {
+    beforeRelease: () => expect.poll(measureBlue).toBeCloseTo(originalRatio, 2),
+  });
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    tapButton(page, 'Before and after'),
+  ]);
+  const picture = sharp(await download.path());
+  const { width, height } = await picture.metadata();
+  const [before, after] = await Promise.all(
+    [0, width / 2].map(async (left) =>
+      getBluePixelRatio(
+        await picture
+          .clone()
+          .extract({ left, top: 0, width: width / 2, height })
+          .toBuffer(),
+      ),
+    ),
+  );
+  expect(after).toBeGreaterThan(before + 0.01);
+
+  await tapButton(page, 'Save');
+  await expect
+    .poll(() => readProject(page))
+    .toMatchObject({ hairStyleId: null, hairDyeId: 'blue' });
 });

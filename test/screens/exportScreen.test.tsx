@@ -96,7 +96,7 @@ function expectOptionsWithToast(expectedMessage) {
 test('the selected options reach the worker, and leaving removes every temporary file', async () => {
   const { getRequest, listTemporaryFiles } = await renderExportScreen();
   for (const name of ['Custom', '5 s']) expect(screen.getByRole('radio', { name })).toBeChecked();
-  for (const name of ['Morph', 'Glasses', 'Wink', 'Expression sequence', 'Captions'])
+  for (const name of ['Switch', 'Glasses', 'Wink', 'Expression sequence', 'Captions'])
     await toggleCheckbox(name);
   expect(screen.getByRole('radio', { name: '5 s' })).toBeDisabled();
   expect(screen.getByText(/needs at least \d(\.\d)? s/)).toBeOnTheScreen();

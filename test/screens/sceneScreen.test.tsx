@@ -9,7 +9,7 @@ import { createFakePhotoServices } from '../fakes/photoServices';
 import { createFakeWorkerServices } from '../fakes/workerServices';
 import { AppProviders } from '../support/AppProviders';
 import { pressControl } from '../support/nativeControls';
-import { createNewProject, openProjectStore } from '../support/projectFixtures';
+import { commitModel, createNewProject, openProjectStore } from '../support/projectFixtures';
 
 jest.mock('expo-gl', () => ({ GLView: 'GLView' }));
 
@@ -34,7 +34,12 @@ async function renderScene(jobs = {}) {
       </NavigationContainer>
     </AppProviders>,
   );
-  return { services, audioPlayback };
+  return {
+    services,
+    audioPlayback,
+    actions,
+    getProject: () => store.getState().records[projectId].project,
+  };
 }
 
 /** Lays the newest canvas out and gives it `gl`, as the native view does. */
@@ -136,4 +141,27 @@ test('speech stops a loop, and is stopped by Switch and the background but not b
   await playPhrase();
   await setAppState('background');
   expect(audioPlayback.stop).toHaveBeenCalledTimes(2);
+});
+
+test('Wink right eye is offered while a sheet is open', async () => {
+  await renderScene();
+  await pressControl('Animation');
+  await pressControl('Eyes');
+  expect(screen.getByRole('button', { name: 'Anger' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Wink right eye' })).toBeOnTheScreen();
+});
+
+test("a screen reader's blend is saved, and deleting the friend selects the plain head", async () => {
+  const { actions, getProject } = await renderScene();
+  const friendId = await act(() => actions.createProject(createNewProject()));
+  await act(() => commitModel(actions, friendId));
+  await pressControl('Switch');
+  await pressControl('Face 2', { role: 'radio' });
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Switch' })).toBeSelected());
+  await act(async () => fireEvent(screen.getByLabelText('Blend'), 'valueChange', 0.4));
+  expect(getProject()).toMatchObject({ friendId, switchBlend: 0.4 });
+
+  await act(() => actions.deleteProject(friendId));
+  expect(screen.getByRole('radio', { name: 'Plain head' })).toBeChecked();
+  await screen.findByRole('button', { name: 'Switch', disabled: false });
 });

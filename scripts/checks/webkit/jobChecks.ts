@@ -215,6 +215,16 @@ export const JOB_CHECKS: Record<keyof WorkerJobs, (mediaWorker: MediaWorker) => 
     assert.ok(findSoundOnsetMs(Buffer.from(data, 'base64')) >= 0, 'audio is silent');
   },
 
+  async renderComparison(mediaWorker) {
+    const head = await generateDefaultHead(mediaWorker);
+    const panels = [{ hairDyeId: 'blue' }, { hairStyleId: 'bob' }].map((changes) => ({
+      label: 'After',
+      appearance: { ...head.appearance, ...changes },
+    }));
+    const file = Buffer.from(await mediaWorker.renderComparison({ head, panels }), 'base64');
+    assert.ok(file.length > 100_000, `the comparison has byteLength=${file.length}`);
+  },
+
   async renderStickers(mediaWorker) {
     const [{ data }] = await mediaWorker.renderStickers(await generateDefaultHead(mediaWorker));
     const file = Buffer.from(data, 'base64');

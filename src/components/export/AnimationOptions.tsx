@@ -14,6 +14,7 @@ export function AnimationOptions({
   options,
   speechClip,
   clips,
+  friendName,
   onChange,
 }: OptionsProps): ReactElement {
   const { expressionIds } = options;
@@ -87,8 +88,8 @@ export function AnimationOptions({
       <OptionRow
         role="checkbox"
         icon="account-convert-outline"
-        label="Morph"
-        description="From a plain head to this face"
+        label="Switch"
+        description={`A morph between ${friendName ?? 'a plain head'} and this face`}
         isSelected={options.hasMorph}
         onPress={() => onChange({ hasMorph: !options.hasMorph })}
       />

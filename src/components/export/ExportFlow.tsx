@@ -3,12 +3,14 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { spacing } from '../../constants/theme';
+import { useProjectStore } from '../../contexts/ProjectStoreContext';
 import { useServices } from '../../contexts/ServicesContext';
 import {
   createInitialOptions,
   findOptionsError,
   findSpeechClip,
 } from '../../core/export/exportOptions';
+import { findFriend } from '../../core/projects/appearance';
 import { getBundledClip, SPEECH_PHRASES } from '../../data/speechPhrases';
 import { useAsyncResource } from '../../hooks/common/useAsyncResource';
 import { useKeyboardOverlap } from '../../hooks/common/useKeyboardOverlap';
@@ -41,6 +43,7 @@ interface ExportFlowProps {
 export function ExportFlow({ record, view, onBack }: ExportFlowProps): ReactElement {
   const { project } = record;
   const services = useServices();
+  const friend = useProjectStore(({ records }) => findFriend(records, project));
   const { clips, lastPlayedClipId } = useSpeechClips(project.id);
   const initialClip =
     clips.find(({ id }) => id === lastPlayedClipId) ??
@@ -56,6 +59,11 @@ export function ExportFlow({ record, view, onBack }: ExportFlowProps): ReactElem
   const speechClip = findSpeechClip(options, clips);
   const draft = createDraft({ options, picture, project, clips });
   const preview = usePreviewScene(project.id, draft);
+  // A 3D model holds this face alone.
+  const previewRecord =
+    options.format === 'glb' && friend
+      ? { ...record, project: { ...project, friendId: null } }
+      : record;
   const contentError =
     preview.status === 'failed' && preview.error instanceof ContentError ? preview.error : null;
 
@@ -64,7 +72,7 @@ export function ExportFlow({ record, view, onBack }: ExportFlowProps): ReactElem
     operation: 'createStickers',
     key: project.id,
     isEnabled: isStickerSetOpen,
-    loadValue: (signal) => createStickers(services, record, signal),
+    loadValue: (signal) => createStickers(services, record, friend, signal),
   });
 
   const isRendering = useStore(
@@ -117,7 +125,7 @@ export function ExportFlow({ record, view, onBack }: ExportFlowProps): ReactElem
           {result && result.format !== 'glb' ? (
             <ResultMedia result={result} />
           ) : (
-            <ClipPreview record={record} preview={preview} isPaused={isRendering} />
+            <ClipPreview record={previewRecord} preview={preview} isPaused={isRendering} />
           )}
         </View>
         {isRendering || result ? (
@@ -131,6 +139,7 @@ export function ExportFlow({ record, view, onBack }: ExportFlowProps): ReactElem
               options={options}
               speechClip={speechClip}
               clips={clips}
+              friendName={friend?.project.name}
               isNameSilent={preview.latestValue?.isNameSilent ?? false}
               onChange={changeOptions}
               onFormatChange={handleFormatChange}

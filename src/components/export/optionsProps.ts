@@ -7,5 +7,7 @@ export interface OptionsProps {
   /** The entry of `clips` that `options` select. */
   speechClip: SpeechClip | null;
   clips: readonly SpeechClip[];
+  /** The face into which Switch morphs, unless that is the plain head. */
+  friendName?: string;
   onChange: (changes: Partial<ExportOptions>) => void;
 }

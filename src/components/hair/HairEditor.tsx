@@ -16,6 +16,7 @@ import { IconButton } from '../common/IconButton';
 import { PillButton } from '../common/PillButton';
 import { Screen } from '../common/Screen';
 import { StatusMessage } from '../common/StatusMessage';
+import { ComparisonButton } from './ComparisonButton';
 import { HairCanvas } from './HairCanvas';
 import { PlacementButtons } from './PlacementButtons';
 import { HairSwatches } from './HairSwatches';
@@ -79,7 +80,9 @@ export function HairEditor({ record, faceModel, onClose }: HairEditorProps): Rea
             label="Reset position and size"
             onPress={() => draft.setPlacement(DEFAULT_HAIR_PLACEMENT)}
           />
-        ) : null
+        ) : (
+          <ComparisonButton record={record} draft={draft} />
+        )
       }
       footer={<PillButton label="Save" isCompact={isCompact} onPress={handleSave} />}
       contentStyle={[styles.content, { gap: isCompact ? spacing.sm : 12 }]}

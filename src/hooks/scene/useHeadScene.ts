@@ -60,7 +60,12 @@ export function useHeadScene(record: ProjectRecord, isEnabled: boolean): HeadSce
   });
   const head = resource.status === 'ready' ? resource.value : null;
 
-  useEffect(() => head?.appearanceStore.setState(selectAppearance(project)), [head, project]);
+  // Other changes of the project must not undo a slider's drag or a greeting's accessories.
+  const appearanceJson = JSON.stringify(selectAppearance(project));
+  useEffect(
+    () => head?.appearanceStore.setState(JSON.parse(appearanceJson)),
+    [head, appearanceJson],
+  );
 
   return {
     head,

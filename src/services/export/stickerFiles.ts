@@ -18,9 +18,10 @@ type StickerOutcome = { status: 'done' } | FailedExport;
 export async function createStickers(
   { storage, mediaWorker }: StickerServices,
   record: ProjectRecord,
+  friend: ProjectRecord | undefined,
   signal: AbortSignal,
 ): Promise<Sticker[]> {
-  const head = await readHeadDescription(storage, record);
+  const head = await readHeadDescription(storage, record, record.project, friend);
   return retryAfterRestart(() => mediaWorker.renderStickers(head, { signal }));
 }
 

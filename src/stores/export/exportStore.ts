@@ -4,6 +4,7 @@ import { EXPORT_DURATIONS } from '../../constants/export';
 import { describeError } from '../../core/describeError';
 import { hasSound } from '../../core/export/createClip';
 import { putExportRecord } from '../../core/export/exportRecords';
+import { findFriend } from '../../core/projects/appearance';
 import { logError } from '../../services/common/logger';
 import { awaitStep, classifyFailure, ExportStepError } from '../../services/export/exportErrors';
 import {
@@ -109,12 +110,16 @@ export function createExportStore(
     const { clip, soundtrack, output } = await draft.loadClip();
     task.record = { ...task.record, durationS: clip.durationMs / 1000 };
     await requireRecord(task, { state: 'rendering' });
-    const record = projectStore.getState().records[projectId];
-    const head = await readHeadDescription(services.storage, record, {
-      ...record.project,
-      ...clip.accessories,
-    });
+    const { records } = projectStore.getState();
     const { format } = draft.options;
+    const appearance = { ...records[projectId].project, ...clip.accessories };
+    const friend = format === 'glb' ? undefined : findFriend(records, appearance);
+    const head = await readHeadDescription(
+      services.storage,
+      records[projectId],
+      appearance,
+      friend,
+    );
     const request = { format, head, clip, soundtrack, output };
     const file = await renderToFile(services, request, task.file, { signal, onProgress });
     await requireRecord(task, { state: 'done', filePath: task.file.path });

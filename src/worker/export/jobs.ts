@@ -17,6 +17,7 @@ import { exportGlb } from './exportGlb';
 import { exportVideo } from './exportVideo';
 import { loadClipScene } from './loadClipScene';
 import { addPngProvenance } from './provenance';
+import { renderComparison } from './renderComparison';
 import { renderStickers } from './renderStickers';
 import { sendBytes } from './sendBytes';
 import type { RenderClipFrame } from './video/renderFrames';
@@ -98,6 +99,8 @@ export const exportJobs: JobHandlers<ExportJobs> = {
     const pcm = await createSoundtrack(soundtrack, PREVIEW_SAMPLE_RATE);
     return { data: encodeBase64(encodeWav(pcm)), format: 'wav' };
   },
+
+  renderComparison,
 
   renderStickers: (description, { signal }) =>
     runWithHead(description, (head) => renderStickers(head, signal)),

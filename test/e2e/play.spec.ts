@@ -1,0 +1,82 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from './support/fixtures';
+import { tapButton, tapControl } from './support/flows';
+import { getChangedPixelRatio } from './support/pixels';
+import { installReactCommitCounter } from './support/reactCommits';
+import { captureHead, openDefaultFaceScene, waitForHead, waitForThumbnails } from './support/scene';
+import { readStoredRecords, writeStoredRecords } from './support/storedState';
+import { dragTouch } from './support/touch';
+
+function tapChip(page: Page, role: 'checkbox' | 'radio', name: string) {
+  return tapControl(page.getByRole(role, { name, exact: true }));
+}
+
+/** Drags a slider from its left end to its middle. Returns the React commits before the release. */
+async function dragSliderToMiddle(page: Page, name: string) {
+  const slider = page.getByRole('slider', { name });
+  await slider.tap({ trial: true });
+  const { x, y, width, height } = (await slider.boundingBox())!;
+  const readCommitCount = () => page.evaluate<number>('reactCommitCount');
+  let commitCount = -(await readCommitCount());
+  await dragTouch(
+    page,
+    { x: x + 10, y: y + height / 2 },
+    { x: x + width / 2, y: y + height / 2 },
+    {
+      stepCount: 20,
+      beforeRelease: async () => void (commitCount += await readCommitCount()),
+    },
+  );
+  return commitCount;
+}
+
+test('accessories, a blend and a funny face apply without renders per move, and survive a restart', async ({
+  page,
+}) => {
+  await installReactCommitCounter(page);
+  await openDefaultFaceScene(page);
+  await waitForThumbnails(page);
+  const [friend] = await readStoredRecords(page);
+  await writeStoredRecords(page, [
+    { ...friend, project: { ...friend.project, hairStyleId: 'afro' } },
+  ]);
+  await openDefaultFaceScene(page);
+  const readRecord = async () =>
+    (await readStoredRecords(page)).find(({ project }) => project.name === 'Face 2');
+  const { faceModel } = await readRecord();
+  const plainImage = await captureHead(page);
+
+  await tapButton(page, 'Switch');
+  await tapChip(page, 'radio', 'Face 1');
+  await waitForHead(page);
+  await dragSliderToMiddle(page, 'Blend');
+  await tapButton(page, 'Close');
+  await expect(page.getByRole('slider')).toBeHidden();
+  expect(await getChangedPixelRatio(plainImage, await captureHead(page))).toBeGreaterThan(0.01);
+
+  await tapButton(page, 'Funny face');
+  await tapChip(page, 'radio', 'Alien');
+  await waitForThumbnails(page);
+  expect(await dragSliderToMiddle(page, 'Strength')).toBeLessThan(5);
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Glasses');
+  await tapChip(page, 'checkbox', 'Hearts');
+  await tapChip(page, 'checkbox', 'Crown');
+  await expect.poll(readRecord).toMatchObject({
+    faceModel,
+    project: {
+      glassesId: 'hearts',
+      hatId: 'crown',
+      funnyFaceId: 'alien',
+      funnyFaceStrength: expect.closeTo(0.5, 1),
+      friendId: friend.project.id,
+      switchBlend: expect.closeTo(0.5, 1),
+    },
+  });
+  const styledImage = await captureHead(page);
+
+  await page.reload();
+  await tapButton(page, 'Face 2');
+  await waitForHead(page);
+  expect(await getChangedPixelRatio(styledImage, await captureHead(page))).toBeLessThan(0.001);
+});
