@@ -7,13 +7,14 @@ export const FIT_NOTICES: Record<FitNotice, string> = {
   turned: 'This head is turned. A photo that faces the camera gives a closer likeness.',
   underexposed: 'This photo is quite dark. A brighter one gives a closer likeness.',
   noFace: 'Facelet did not find a face, so move the outlines into place yourself.',
-  searchFailed: 'The face finder stopped working, so move the outlines into place yourself.',
+  searchFailed: 'The face finder is not working, so move the outlines into place yourself.',
 };
 
 export const CROP_HINTS = {
   blurry: 'This close, your face may look blurry.',
   searching: 'Looking for a face.',
-  searchFailed: 'The face finder stopped working. Your phone may be low on memory.',
+  workerStopped: 'The face finder stopped working. Your phone may be low on memory.',
+  loadFailed: 'The face finder could not load. If this repeats, restart Facelet.',
   noFace: 'No face was found. Fit one inside the oval.',
   profile: 'This face is in profile or partly hidden. Choose a photo that faces the camera.',
   oneFace: 'Face found.\nDrag or pinch to adjust.',

@@ -8,6 +8,11 @@ export const encodeText = (text) => Buffer.from(text).toString('base64');
 /** Returns a file that ends like a complete JPEG. */
 export const encodeFakeJpeg = (text) => btoa(`${text}\xff\xd9`);
 
+export const SOURCE_PICTURE = {
+  picture: { data: encodeFakeJpeg('source'), mimeType: 'image/jpeg', width: 1536, height: 2048 },
+  crop: { centerX: 700, centerY: 900, size: 1000, rotation: 5, isMirrored: false },
+};
+
 export function createNewProject(overrides = {}) {
   return {
     source: 'library',

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { openMediaWorker } from '../../scripts/support/mediaWorker';
 import { FACE_GUIDE } from '../../src/constants/limits';
 import { getFaceCircle, proposeCrop } from '../../src/core/crop/faceCrop';
 import { getFaceAdvice } from '../../src/core/detection/advice';
@@ -144,4 +145,14 @@ test('compositeImage rotates, mirrors and pads', async ({ mediaWorker }) => {
   expect(readPixel(80, 48)).toEqual([0, 1, 0]);
   expect(readPixel(48, 48)).toEqual([0, 0, 1]);
   expect(readPixel(112, 80)).toEqual([0, 0, 1]);
+});
+
+test('loading LiteRT requests no WebGPU adapter', async ({ browser }) => {
+  const { mediaWorker, page, close } = await openMediaWorker({ browser });
+  await page.evaluate(
+    'GPU.prototype.requestAdapter = async () => void (window.isRequested = true); 0',
+  );
+  await mediaWorker.warmUpDetection();
+  expect(await page.evaluate('window.isRequested')).toBeUndefined();
+  await close();
 });

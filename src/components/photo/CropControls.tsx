@@ -4,6 +4,7 @@ import { MAX_FACE_COUNT } from '../../constants/limits';
 import { spacing } from '../../constants/theme';
 import { isCropSharp } from '../../core/crop/cropEditing';
 import { CROP_HINTS, FIT_NOTICES } from '../../data/cropText';
+import { WorkerUnavailableError } from '../../services/mediaWorker/errors';
 import { describeJobFailure } from '../../services/mediaWorker/jobFailures';
 import type { CropActions, ReadyCropSession } from '../../stores/cropState';
 import { PillButton } from '../common/PillButton';
@@ -20,7 +21,11 @@ interface CropControlsProps {
 function getSearchHint({ search }: ReadyCropSession): Hint {
   if (search.status === 'running') return { tone: 'hint', message: CROP_HINTS.searching };
   if (search.status === 'failed') {
-    return { tone: 'error', message: describeJobFailure(search.cause, CROP_HINTS.searchFailed) };
+    const message =
+      search.cause instanceof WorkerUnavailableError
+        ? CROP_HINTS.workerStopped
+        : CROP_HINTS.loadFailed;
+    return { tone: 'error', message: describeJobFailure(search.cause, message) };
   }
   return {
     tone: 'advice',

@@ -114,9 +114,9 @@ export function useEditorGestures({
 
   const tap = Gesture.Tap()
     .onBegin(({ x, y }) => {
-      const groupId = (resolveTap(createTouch({ x, y })) ?? currentSelection.get())?.groupId;
-      if (groupId === undefined) return;
-      pressedGroupId.set(groupId);
+      const pressed = resolveTap(createTouch({ x, y })) ?? currentSelection.get();
+      if (pressed === null) return;
+      pressedGroupId.set(pressed.groupId);
       pressOpacity.set(1);
     })
     .onEnd(({ x, y }, isSuccessful) => {

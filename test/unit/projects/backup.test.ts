@@ -1,11 +1,6 @@
 import { computePointsHash } from '../../../src/core/mesh/pointsHash';
-import { encodeFakeJpeg, openProjectStore } from '../../support/projectFixtures';
+import { encodeFakeJpeg, openProjectStore, SOURCE_PICTURE } from '../../support/projectFixtures';
 import { createModelFixture } from '../model/modelFixtures';
-
-const SOURCE_PICTURE = {
-  picture: { data: encodeFakeJpeg('source'), mimeType: 'image/jpeg', width: 1536, height: 2048 },
-  crop: { centerX: 700, centerY: 900, size: 1000, rotation: 5, isMirrored: false },
-};
 
 async function createGeneratedProject() {
   const fixture = await createModelFixture({ sourcePicture: SOURCE_PICTURE });

@@ -13,7 +13,12 @@ import { createFakeExportServices } from '../../fakes/exportServices';
 import { createMemoryStorage } from '../../fakes/memoryStorage';
 import { createFakeSpeechJobs } from '../../fakes/speechServices';
 import { createFakeWorkerServices } from '../../fakes/workerServices';
-import { createNewProject, encodeText, openProjectStore } from '../../support/projectFixtures';
+import {
+  createNewProject,
+  encodeText,
+  openProjectStore,
+  SOURCE_PICTURE,
+} from '../../support/projectFixtures';
 import { GENERATED_MODEL } from '../model/modelFixtures';
 
 const SELECTION = resolveSelection(createInitialOptions(SPEECH_PHRASES[0], false), SPEECH_PHRASES);
@@ -23,7 +28,7 @@ const PARTIAL_FILE = Buffer.from('partial');
 // The model maps each project id to the summary that its last acknowledged operation produced.
 const NEW_SUMMARY = {
   name: null,
-  layoutHash: computePointsHash(createNewProject().fit),
+  layoutHash: computePointsHash({ ...createNewProject().fit, sourcePicture: SOURCE_PICTURE }),
   modelHash: null,
   clipLabels: [],
 };
@@ -127,7 +132,9 @@ async function runSteps(steps, faultIndex, isKill) {
   for (const [stepIndex, { kind, targetIndex }] of steps.entries()) {
     const projectIds = Object.keys(model);
     if (kind === 'create' || projectIds.length === 0) {
-      const projectId = await context.actions.createProject(createNewProject());
+      const projectId = await context.actions.createProject(
+        createNewProject({ sourcePicture: SOURCE_PICTURE }),
+      );
       if (projectId) model[projectId] = NEW_SUMMARY;
       continue;
     }
