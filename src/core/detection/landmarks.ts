@@ -51,7 +51,7 @@ const OUTLINE_INDICES: Record<FeatureGroupId, (number | [number, number])[]> = {
   contour: [10, 297, 284, 389, 454, 361, 397, 379, 400, 152, 176, 150, 172, 132, 234, 162, 54, 67],
 };
 
-export function getLandmark(landmarks: Landmarks, index: number): Landmark {
+function getLandmark(landmarks: Landmarks, index: number): Landmark {
   return { x: landmarks[3 * index], y: landmarks[3 * index + 1], z: landmarks[3 * index + 2] };
 }
 

@@ -79,7 +79,9 @@ export function useEditorGestures({
   const updateSelection = (next: EditorSelection | null): void => {
     'worklet';
     const previous = currentSelection.get();
-    if (next?.groupId === previous?.groupId && next?.handleIndex === previous?.handleIndex) return;
+    const isSameGroup = next?.groupId === previous?.groupId;
+    const isSameHandle = next?.handleIndex === previous?.handleIndex;
+    if (isSameGroup && isSameHandle) return;
     currentSelection.set(next);
     scheduleOnRN(onSelect, next);
   };

@@ -9,7 +9,7 @@ import type { Project } from '../../types/project';
 import type { Services } from '../../types/services';
 import type { AppStorage } from '../../types/storage';
 import { logRejection } from '../common/logger';
-import { getProjectDirectory } from '../projects/projectPaths';
+import { getLocalDirectory } from '../projects/projectPaths';
 import { awaitStep, ExportStepError } from './exportErrors';
 
 /** A file in a project's directory that is removed at the next start-up, if not before. */
@@ -27,7 +27,7 @@ export function nameTemporaryFile(
     [project.name, contentLabel, randomUUID().slice(0, 8)],
     format,
   );
-  const path = `${getProjectDirectory(project.id)}/exports/${fileName}`;
+  const path = `${getLocalDirectory(project.id)}/exports/${fileName}`;
   return { path, fileName, mimeType: EXPORT_MIME_TYPES[format] };
 }
 
