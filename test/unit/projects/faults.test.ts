@@ -1,12 +1,10 @@
 import fc from 'fast-check';
-import { createInitialOptions, resolveSelection } from '../../../src/core/export/exportOptions';
 import { translateFeatureGroup } from '../../../src/core/layout/featureGroups';
 import { computePointsHash } from '../../../src/core/mesh/pointsHash';
-import { SPEECH_PHRASES } from '../../../src/data/speechPhrases';
 import { TEMPLATE_LAYOUT } from '../../../src/data/templateLayout';
 import { WorkerUnavailableError } from '../../../src/services/mediaWorker/errors';
 import { listReferencedPaths } from '../../../src/services/projects/projectPaths';
-import { createExportStore } from '../../../src/stores/exportStore';
+import { createExportStore } from '../../../src/stores/export/exportStore';
 import { createModelStore } from '../../../src/stores/modelStore';
 import { createSpeechStores } from '../../../src/stores/speech/speechStore';
 import { createFakeExportServices } from '../../fakes/exportServices';
@@ -19,9 +17,9 @@ import {
   openProjectStore,
   SOURCE_PICTURE,
 } from '../../support/projectFixtures';
+import { createTestDraft } from '../export/exportFixtures';
 import { GENERATED_MODEL } from '../model/modelFixtures';
 
-const SELECTION = resolveSelection(createInitialOptions(SPEECH_PHRASES[0], false), SPEECH_PHRASES);
 /** The content of a file whose write has failed. */
 const PARTIAL_FILE = Buffer.from('partial');
 
@@ -85,10 +83,10 @@ const OPERATIONS = {
   /** At an odd `stepIndex`, the result is still on screen when the process ends. */
   async export({ services, store }, projectId, stepIndex) {
     const exportStore = createExportStore(services, store, projectId, () => {});
-    await exportStore.getState().startExport(SELECTION, { savesToLibrary: true });
-    const { result, discardExport } = exportStore.getState();
+    const { startExport, discardExport } = exportStore.getState();
+    const hasResult = await startExport(createTestDraft(services, {}), { savesToLibrary: true });
     if (stepIndex % 2 === 0) await discardExport();
-    return result !== null && {};
+    return hasResult && {};
   },
   delete: async ({ actions }, projectId) => (await actions.deleteProject(projectId)) && null,
 };
