@@ -103,7 +103,7 @@ test('the preview of a greeting equals its file and suits expo-gl, and stickers 
   await installWebGlMonitor(page);
   await openDefaultFaceScene(page);
   await tapButton(page, 'Video');
-  for (const name of ['Birthday', 'Picture', 'Story']) await selectRadio(page, name);
+  for (const name of ['Birthday', 'Male voice', 'Picture', 'Story']) await selectRadio(page, name);
   await page.getByLabel('Their name').fill('Zoë 🎂');
   await expect(page.getByLabel('Updating the preview')).toBeHidden();
   await waitForAnimationFrames(page, 10);

@@ -17,6 +17,7 @@ import { createEmitterSprites, STATIC_SPRITE } from '../../core/export/emitterSp
 import { getFrameLayout, type FrameBand } from '../../core/export/frameLayout';
 import { createCaptionSprites, createHeadlineSprites } from '../../core/export/textSprites';
 import { RADIANS_PER_DEGREE } from '../../core/math';
+import type { HeadAppearance } from '../../types/appearance';
 import type { CameraState, Clip, OutputFormat } from '../../types/clip';
 import type { ClipArtwork } from '../../types/sprite';
 import type { HeadScene } from '../headScene';
@@ -101,12 +102,12 @@ export function createClipScene(
   const camera = new PerspectiveCamera();
   const focus = new Vector3();
   const imageTransform = new Matrix4();
-
-  let previousPortrait: Portrait | null = null;
+  let appliedAppearance: HeadAppearance | null = null;
 
   function updateAccessories(portrait: Portrait, timeMs: number): void {
-    if (portrait !== previousPortrait) portrait.appearanceStore.setState(clip.accessories);
-    previousPortrait = portrait;
+    const { getState, setState } = portrait.appearanceStore;
+    if (getState() !== appliedAppearance) setState(clip.accessories);
+    appliedAppearance = getState();
     const glasses = portrait.root.getObjectByName('glasses');
     if (!glasses) return;
     const heightRatio = Math.max(0, clip.glassesLandingMs - timeMs) / GLASSES_DESCENT.durationMs;

@@ -8,6 +8,8 @@ import { createVerticalGradient, fillSilhouette } from './paint';
 
 /** Lengths in em. */
 const LETTERING = { outlineWidth: 0.085, extrusionDepth: 0.06, padding: 0.2, baselineOffset: 0.31 };
+/** In em from the baseline. Only stacks of combining marks exceed it. */
+const MAX_GLYPH_EXTENT = 2;
 const MEASURED_FONT_SIZE = 100;
 /** Matches text whose first letter is in a right-to-left script. */
 const RIGHT_TO_LEFT_START = /^\P{L}*[\u0590-\u08ff\ufb1d-\ufdff]/u;
@@ -46,11 +48,12 @@ export async function drawTextBlock(block: TextBlock): Promise<DrawnLine[]> {
   const padding = Math.ceil(LETTERING.padding * fontSize);
 
   function drawLine(text: string, paragraph: Paragraph, baselineY: number): DrawnLine {
-    const {
-      width: advance,
-      actualBoundingBoxAscent: ascent,
-      actualBoundingBoxDescent: descent,
-    } = measuringContext.measureText(text);
+    const metrics = measuringContext.measureText(text);
+    const advance = metrics.width;
+    const [ascent, descent] = [
+      metrics.actualBoundingBoxAscent,
+      metrics.actualBoundingBoxDescent,
+    ].map((extent) => Math.min(extent, MAX_GLYPH_EXTENT * fontSize));
     const context = createCanvasContext(
       Math.ceil(advance) + 4 * padding,
       Math.ceil(ascent + descent) + 2 * padding,
