@@ -27,6 +27,7 @@ export const CREDIT_SECTIONS = [
     icon: 'movie-open-outline',
     title: 'Video and sound',
     paragraphs: [
+      'The greetings’ music is played with the Fluid (R3) sound font, © Frank Wen and Toby Smithe, under the MIT License. It includes “Happy Birthday to You” and Edvard Grieg’s “Morning Mood”, which are in the public domain.',
       'Sound is encoded with code from FFmpeg, under the GNU Lesser General Public License 2.1 or later, whose text is listed below. It is included unmodified, as a separate file. Its source is at ffmpeg.org and github.com/Vanilagy/mediabunny.',
       'Mediabunny, at the same address, writes the video files, under the Mozilla Public License 2.0.',
       'Older phones encode video with minih264, which is in the public domain, and libmp4v2, under the Mozilla Public License 1.1. Their source is at github.com/TrevorSundberg/h264-mp4-encoder.',
@@ -37,6 +38,7 @@ export const CREDIT_SECTIONS = [
     title: 'Lettering, icons and pictures',
     paragraphs: [
       'Inter is © The Inter Project Authors, under the SIL Open Font License 1.1. The icons are Material Design Icons by Pictogrammers, under the Apache License 2.0.',
+      'Clips and stickers use Baloo 2, Pacifico, Anton and Press Start 2P, © their project authors, under the SIL Open Font License 1.1.',
       'Showing photos relies in part on the work of the Independent JPEG Group.',
     ],
   },

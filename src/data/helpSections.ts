@@ -3,6 +3,7 @@ export const HELP_SECTIONS = [
     icon: 'camera-outline',
     title: 'Choosing a photo',
     paragraphs: [
+      'Please use only photos of people who agree to it.',
       'Look straight at the camera in even light, with all of your hair in the picture. Take off hats and spectacles if you can.',
       'In a group photo, tap the face that you want. Pets and drawings work too, if you position the outlines yourself.',
     ],
@@ -43,7 +44,8 @@ export const HELP_SECTIONS = [
     icon: 'movie-open-outline',
     title: 'Saving and sharing',
     paragraphs: [
-      'Video saves a clip of 5, 10 or 15 seconds to your photo library. It can also make a GIF, a picture or a 3D file.',
+      'Tap Video, pick a greeting such as Birthday, add their name if you like, and tap Render. Tap the preview to hear it first.',
+      'Custom makes a clip of your own. Choose Story for a tall video or picture, or make a GIF, a set of stickers or a 3D file.',
       'Keep Facelet open while it renders, because leaving the app cancels the export.',
     ],
   },
