@@ -26,6 +26,7 @@ const WEBASSEMBLY_LIBRARIES: NativeLibrary[] = [
     copyrightHolder: 'Alpha Cephei Inc.',
   },
   { name: 'Eigen', licence: 'MPL-2.0', copyrightHolder: 'the Eigen authors' },
+  { name: 'Fluid (R3) sound font', licence: 'MIT', copyrightHolder: 'Frank Wen and Toby Smithe' },
   { name: 'ONNX', licence: 'Apache-2.0', copyrightHolder: 'ONNX Project Contributors' },
   {
     name: 'Piper voices',
