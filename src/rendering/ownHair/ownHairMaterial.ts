@@ -32,7 +32,7 @@ void main() {
   vTileUvs = tileUvs;
   vBlendWeights = blendWeights;
   vMaterialWeights = materialWeights;
-  vMaterialWeights.x *= ${MAX_HAIR_SHADE} * (0.86 + 0.2 * abs(vViewFacing));
+  vMaterialWeights.x *= ${MAX_HAIR_SHADE} * (0.86 + (vViewFacing > 0.0 ? 0.2 : 0.35) * vViewFacing);
 }`;
 
 // The photo shows wherever this view does not stretch it, and the quilt elsewhere. The relief, a
@@ -65,7 +65,8 @@ void main() {
   float edge = max(abs(vViewFacing), vInnerFacing) / max(vBlendWeights.w, 0.01) + 0.3 * relief * vBlendWeights.y;
   alpha = min(alpha, 1.0) * mix(1.0, smoothstep(0.35, 1.0, edge), smoothstep(0.06, 0.2, vBlendWeights.w));
   if (alpha < 0.02 + getMinAlpha()) discard;
-  fragmentColor = vec4(dyeHair(mix(quilt * vMaterialWeights.x, photo, photoWeight), vMaterialWeights.y), alpha * opacity);
+  vec3 color = mix(quilt * vMaterialWeights.x, photo, photoWeight);
+  fragmentColor = vec4(dyeHair(color, vMaterialWeights.y), alpha * opacity);
 }`;
 
 /** Returns the unlit material of `OwnHairMesh`, whose texture is `map`. */

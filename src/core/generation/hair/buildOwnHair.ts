@@ -48,7 +48,7 @@ export function buildOwnHair(portrait: FittedPortrait): OwnHair {
   const { camera, parsed } = portrait;
   const gridCamera = createGridCamera(camera, portrait.head.body.camera);
   const body = measureBodySurface(portrait, gridCamera.project);
-  const regions = findCoverRegions(parsed.masks, gridCamera, body);
+  const regions = findCoverRegions(portrait, gridCamera, body);
   if (!regions) {
     return { mesh: NO_OWN_HAIR, texture: createSolidImage([0, 0, 0]), hairColor: null };
   }

@@ -8,6 +8,8 @@ import { HAIR } from './hairParameters';
 import { findHeadwearRegion, type GridMasks, type HeadwearRegion } from './headwearRegion';
 import { selectAnchoredParts } from './selectAnchoredParts';
 import { CELLS_PER_UNIT, getCellX, getCellY, GRID_SIZE, measureArea } from './viewGrid';
+import type { FittedPortrait } from '../fittedPortrait';
+import { trimFarSide } from './trimFarSide';
 
 const { regions: REGIONS } = HAIR;
 
@@ -78,18 +80,23 @@ function completeCover(cover: Float32Array, valid: Float32Array): Float32Array {
   );
   for (let cell = 0; cell < cover.length; cell++) {
     const estimate = coverShares[cell] / (validShares[cell] + REGIONS.completionDamping);
-    coverShares[cell] = cover[cell] + (1 - valid[cell]) * estimate;
+    const hanging =
+      getCellY(cell) < HAIR.volume.hangingY
+        ? REGIONS.hangingDecay * coverShares[cell - GRID_SIZE]
+        : 0;
+    coverShares[cell] = cover[cell] + (1 - valid[cell]) * Math.max(estimate, hanging);
   }
   return coverShares;
 }
 
 /** Returns null for a bare head. */
 export function findCoverRegions(
-  portraitMasks: PortraitMasks,
+  portrait: FittedPortrait,
   camera: GridCamera,
   body: BodySurface,
 ): CoverRegions | null {
-  const masks = resampleMasks(portraitMasks, camera);
+  const masks = resampleMasks(portrait.parsed.masks, camera);
+  trimFarSide(masks, body, portrait.camera.yaw);
   const { clothes, accessory, person, valid } = masks;
   const { headwear, isDraped } = findHeadwearRegion(masks, body);
   const hair = selectOwnHair(masks, body);

@@ -51,14 +51,18 @@ function computeCoverage(
   [own, mirror]: Observation[],
 ): number {
   const prior = sampleHairChart(chart.coverages, x, y, z);
-  const expected = applyObservation(prior, mirror, HAIR.observation.mirrorTrust);
-  let coverage = applyObservation(expected, own, computeTrust(own, mirror, y));
+  const expected = applyObservation(prior, mirror, HAIR.observation.mirrorTrust, z);
+  let coverage = applyObservation(expected, own, computeTrust(own, mirror, y), z);
   if (z > HAIR.faceMinZ && y < HAIR.browY) {
     const { exposure, skinGap, coverDistance } =
       mirror.bodyDistance > own.bodyDistance + VERTEX.faceMargin ? mirror : own;
     if (y < VERTEX.jawY) coverage *= 1 - exposure * applyRamp(VERTEX.jawGapRamp, skinGap);
     // The chart cannot describe the underside of the nose and the chin, whose height is spurious.
-    if (Math.abs(x) < VERTEX.faceHalfWidth && coverDistance < -VERTEX.faceMargin) return coverage;
+    const isOverSkin =
+      coverDistance < -VERTEX.faceMargin &&
+      own.coverDistance < 0 &&
+      skinGap < -VERTEX.jawGapRamp[1];
+    if (Math.abs(x) < VERTEX.faceHalfWidth && isOverSkin) return coverage;
   }
   return lerp(coverage, 1, applyRamp(VERTEX.opaqueHeightRamp, height));
 }

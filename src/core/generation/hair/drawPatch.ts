@@ -1,6 +1,6 @@
 import { clamp } from '../../math';
 import { HAIR_TILE_SIZE } from '../../mesh/ownHairMesh';
-import { blendPixels, packPixel, samplePixels } from '../../raster/packedPixels';
+import { blendPixels, packPixel } from '../../raster/packedPixels';
 import type { Exemplar } from './exemplars';
 import { HAIR } from './hairParameters';
 
@@ -29,13 +29,13 @@ export function drawPatch(quilt: Int32Array, sourceColors: Int32Array, patch: Pa
   const size = HAIR_TILE_SIZE;
   const [sine, cosine] = [Math.sin(patch.azimuth), Math.cos(patch.azimuth)];
   const [centerX, centerY] = [size / 2 + sine * patch.distance, size / 2 + cosine * patch.distance];
-  // These map an offset in the quilt to the unit disc, and that to 1/256 texels of the source.
+  // These map an offset in the quilt to the unit disc, and that to texels of the source.
   const [alongX, alongY] = [sine / halfLength, cosine / halfLength];
   const [acrossX, acrossY] = [cosine / halfWidth, -sine / halfWidth];
-  const [axisX, axisY] = [256 * Math.cos(exemplar.angle), 256 * Math.sin(exemplar.angle)];
+  const [axisX, axisY] = [Math.cos(exemplar.angle), Math.sin(exemplar.angle)];
   const [lengthX, lengthY] = [patch.sourceHalfLength * axisX, patch.sourceHalfLength * axisY];
   const [widthX, widthY] = [patch.sourceHalfWidth * axisY, -patch.sourceHalfWidth * axisX];
-  const [sourceX, sourceY] = [256 * exemplar.texelX, 256 * exemplar.texelY];
+  const [sourceX, sourceY] = [exemplar.texelX, exemplar.texelY];
   const [redOffset, greenOffset, blueOffset] = patch.color.map(
     (value, channel) => value - detailGain * exemplar.color[channel],
   );
@@ -47,21 +47,17 @@ export function drawPatch(quilt: Int32Array, sourceColors: Int32Array, patch: Pa
   const squaredStep = alongX * alongX + acrossX * acrossX;
   const shear = (alongX * alongY + acrossX * acrossY) / squaredStep;
   const bottom = Math.min(size, centerY + extentY);
-  for (let y = Math.max(0, Math.ceil(centerY - extentY)); y < bottom; y++) {
-    const offsetY = y - centerY;
+  for (let row = Math.max(0, Math.ceil(centerY - extentY)); row < bottom; row++) {
+    const offsetY = row - centerY;
     const halfSpan = Math.sqrt((1 - (offsetY / extentY) ** 2) / squaredStep);
     const left = Math.max(0, Math.ceil(centerX - shear * offsetY - halfSpan));
-    const end = y * size + Math.min(size, Math.ceil(centerX - shear * offsetY + halfSpan));
+    const end = row * size + Math.min(size, Math.ceil(centerX - shear * offsetY + halfSpan));
     let along = (left - centerX) * alongX + offsetY * alongY;
     let across = (left - centerX) * acrossX + offsetY * acrossY;
-    for (let texel = y * size + left; texel < end; texel++, along += alongX, across += acrossX) {
+    for (let texel = row * size + left; texel < end; texel++, along += alongX, across += acrossX) {
       const x = (sourceX + along * lengthX + across * widthX) | 0;
-      const pixel = samplePixels(
-        sourceColors,
-        size,
-        x,
-        (sourceY + along * lengthY + across * widthY) | 0,
-      );
+      const y = (sourceY + along * lengthY + across * widthY) | 0;
+      const pixel = sourceColors[clamp(y * size + x, 0, size * size - 1)];
       const green = (pixel >> 8) & 255;
       const margin = 1 - along * along - across * across;
       const opacity = clamp(margin * (reliefOffset + green * reliefScale), margin, 1);

@@ -46,6 +46,18 @@ export const HAIR = {
     /** Together these continue a wide cover by about 0.2 past the picture's edge. */
     completionRadius: 8,
     completionDamping: 0.05,
+    /** Per row under the picture, which continues hanging hair by about 0.6. */
+    hangingDecay: 0.972,
+  },
+
+  farSide: {
+    minYaw: 0.17,
+    /** Short hair ends above this height. */
+    minY: -0.8,
+    /** The far side's width over the near side's, and the cells that it gains over `yRamp`. */
+    widthRatio: 0.45,
+    upperCellCount: 30,
+    yRamp: createPair(0.3, 1.1),
   },
 
   drape: {
@@ -150,8 +162,16 @@ export const HAIR = {
     maxSkullRadius: 1.4,
     /** Distances inside exposed skin over which the far side comes to mirror the near one. */
     hiddenRamp: createPair(-0.03, 0.1),
-    /** The lower face as the front view shows it. */
-    face: { centerY: -0.3, halfWidth: 0.7, halfHeight: 0.88, minZ: 0.1 },
+    /** The lower face as the front view shows it. Hair beside it recedes per unit of X. */
+    face: {
+      centerY: -0.3,
+      halfWidth: 0.7,
+      halfHeight: 0.88,
+      minZ: 0.1,
+      maxZ: 1.25,
+      recession: 0.7,
+      recessionYRamp: createPair(1.6, 0.4),
+    },
     /** The crown of a hat with a brim or a peak, and the hair that can hang below it. */
     hatMinY: -0.1,
     crownThickness: 0.1,
@@ -237,10 +257,12 @@ export const HAIR = {
   },
 
   hairline: {
-    temple: { minX: 0.25, minY: 0.2, minZ: -0.1 },
+    temple: { minX: 0.25, minY: 0.3, minZ: -0.1 },
     /** An edge of the mesh counts as level above this ratio. */
     minRunPerFall: 2,
     hiddenFacingRamp: createPair(0.55, 0.3),
+    /** Coverages over which hair is dense enough to continue. */
+    denseRamp: createPair(0.6, 0.9),
     relaxation: 0.85,
   },
 
@@ -250,6 +272,8 @@ export const HAIR = {
     /** Cosines over which the photo replaces the average hairline. */
     facingRamp: createPair(0.1, 0.4),
     outlineDistanceRamp: createPair(0.03, 0.11),
+    /** Evidence, with a bias per unit of Z from the temple, over which a point changes its class. */
+    decision: { ramp: createPair(0.3, 0.7), templeZ: 0.5, bias: 1 },
     mirrorTrust: 0.8,
     /** The weight with which a better view of a point's mirror image discounts its own view. */
     mirrorDominance: 2,
@@ -275,7 +299,7 @@ export const HAIR = {
     hairSoftness: 0.36,
     /** Changes of brightness. A crease has little free distance, as a ratio of `probeDistance`. */
     topLight: 0.16,
-    creaseShade: 0.25,
+    creaseShade: 0.35,
     creaseRamp: createPair(0.6, -0.2),
     probeDistance: 0.15,
     /** A drape's folds fan out from the throat. Those of a wrap run along its edge. */
@@ -312,7 +336,7 @@ export const HAIR = {
     /** Squared errors of a pixel's colour, over the squared contrast, at which it is trusted. */
     errorRamp: createPair(0.28, 0.02),
     /** The error that is expected: in squared 8-bit levels, and per variance of the background. */
-    noiseVariance: 110,
+    noiseVariance: 220,
     varianceGain: 2.5,
     /** These map the mask, and the position between the two colours, to opacity. */
     maskRamp: createPair(0.35, 0.75),

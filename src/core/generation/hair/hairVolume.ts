@@ -39,11 +39,12 @@ function createFreeSpace(context: HairContext): ImplicitVolume {
     const excess = measureDistance(-x, y, z) - distance;
     distance += turnWeight * hiddenWeight * (isBehindFace ? excess : Math.max(0, excess));
     // Hair beside the far cheek in the photo must not lie over it in the front view.
-    const { centerY, halfWidth, halfHeight, minZ } = VOLUME.face;
+    const { centerY, halfWidth, halfHeight, minZ, maxZ, recession, recessionYRamp } = VOLUME.face;
     const ratio = Math.sqrt((x / halfWidth) ** 2 + ((y - centerY) / halfHeight) ** 2);
-    return (
-      distance + turnWeight * Math.max(0, Math.min((1 - ratio) * halfWidth, z - minZ) - distance)
-    );
+    const faceDistance = Math.min((1 - ratio) * halfWidth, z - minZ);
+    const overhang =
+      z - maxZ + recession * Math.abs(x) * applyRamp(recessionYRamp, Math.abs(y - centerY));
+    return lerp(distance, Math.max(distance, faceDistance, overhang), turnWeight);
   };
 }
 

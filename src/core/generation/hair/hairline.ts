@@ -20,7 +20,10 @@ function extendBackwards(vertices: HairVertex[], indices: Uint16Array): void {
   edges.sort(([first], [second]) => second.position.z - first.position.z);
   for (const [front, rear] of edges) {
     const hiddenWeight = applyRamp(HAIRLINE.hiddenFacingRamp, rear.photoFacing);
-    rear.coverage += hiddenWeight * Math.max(0, front.coverage - rear.coverage);
+    rear.coverage +=
+      hiddenWeight *
+      applyRamp(HAIRLINE.denseRamp, front.coverage) *
+      Math.max(0, front.coverage - rear.coverage);
   }
 }
 

@@ -82,10 +82,15 @@ export function applyObservation(
   coverage: number,
   observation: Observation,
   trust: number,
+  z: number,
 ): number {
   const { facing, cover, exposure, bodyDistance } = observation;
+  const { ramp, templeZ, bias } = OBSERVATION.decision;
+  const evidence = (cover - exposure) * applyRamp(OBSERVATION.facingRamp, facing * trust);
+  // One pixel spans a whole temple. The bias puts the hairline at one depth along it.
+  const skinBias = 1 + clamp(bias * (z - templeZ), -0.3, 0.3);
+  if (evidence < 0) return coverage * (1 - applyRamp(ramp, -evidence * skinBias));
   // Hair at the very outline of the head is more often behind it than on it.
-  const gain = cover * (1 - coverage) * applyRamp(OBSERVATION.outlineDistanceRamp, bodyDistance);
-  const observed = coverage + gain - exposure * coverage;
-  return lerp(coverage, observed, applyRamp(OBSERVATION.facingRamp, facing * trust));
+  const outlineWeight = applyRamp(OBSERVATION.outlineDistanceRamp, bodyDistance);
+  return lerp(coverage, 1, applyRamp(ramp, (evidence * outlineWeight) / skinBias));
 }
