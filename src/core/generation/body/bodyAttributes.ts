@@ -44,11 +44,13 @@ function measureEdge(positions: Float32Array, first: number, second: number): nu
 
 /**
  * Gives the upper back the map positions of the shoulder line, ever further from the neck towards
- * the spine. A collar then continues around the neck, and a wide neckline closes behind it.
+ * the spine. A collar then continues around the neck, and a wide neckline closes behind it. The
+ * lower back lies beyond the arms in the map, so that nothing on the chest shows on it.
  */
 function wrapNeckline(attributes: Float32Array, firstVertex: number, column: number): void {
   const azimuth = getTorsoAzimuth(column);
   const ridgeColumn = TORSO_CENTER_COLUMN + Math.sign(azimuth) * SHOULDER_COLUMN_OFFSET;
+  const outwardShift = -Math.sign(azimuth) * Math.cos(azimuth) * CLOTHES.back.halfWidth;
   const getOffset = (row: number, gridColumn: number): number =>
     (firstVertex + row * TORSO_COLUMN_COUNT + gridColumn) * BODY_ATTRIBUTE_COUNT;
   for (const attribute of [BODY_ATTRIBUTE.mapColumn, BODY_ATTRIBUTE.mapRow]) {
@@ -62,7 +64,7 @@ function wrapNeckline(attributes: Float32Array, firstVertex: number, column: num
       const wrapped = sampleProfile(ridge, row + bodyRow * Math.cos(azimuth) ** 2);
       attributes[offset] = lerp(
         wrapped,
-        attributes[offset],
+        ridge[row] + (attribute === BODY_ATTRIBUTE.mapColumn ? outwardShift : 0),
         applyRamp(CLOTHES.back.wrapRows, bodyRow),
       );
     }
@@ -198,6 +200,10 @@ export function computeBodyAttributes(
         getMapRow(y),
         applyRamp(CLOTHES.facingRamp, facing),
         applyRamp(CLOTHES.neckBlendRange, height) * smoothstep(0, 128, torsoWeight),
+        1 -
+          CLOTHES.shading.underChin *
+            Math.max(0, facing) *
+            smoothstep(0, CLOTHES.neckBlendRange[0], height),
       ],
       vertex * BODY_ATTRIBUTE_COUNT,
     );

@@ -44,6 +44,8 @@ export const BODY_FIT = {
     maxHeight: 0.5,
     /** The least height if cloth reaches the chin, which hides the collar. */
     hiddenHeight: 0.15,
+    /** Skin at these heights from the neck's base rules out a hidden collar. */
+    skinProbes: [0, -0.1, -0.2],
     /** Cloth that just reaches the neck still has a hem of this height. */
     hemHeight: 0.05,
     /** An open collar is at most this much higher at the sides, and this thick per unit of height. */
@@ -70,7 +72,7 @@ export const CLOTHES = {
   maxAccessoryY: -1.45,
   /** With less visible cloth than this area, the person wears the plain T-shirt. */
   minClothArea: 0.04,
-  tShirtColor: [62, 72, 96] as Rgb,
+  tShirtColor: [46, 47, 52] as Rgb,
   /** The T-shirt's neckline: its distance from the side of the neck and its drop at the throat. */
   crewNeck: { margin: 0.1, drop: 0.2 },
   /** Colours within this `measureColorDistance` are one fabric. */
@@ -99,16 +101,16 @@ export const CLOTHES = {
   edgeFade: { radius: 5, shareRamp: [0.5, 0.95], sideRamp: [0.8, 1.3], heightRamp: [-1.9, -2.6] },
   /** Cosines between the normal and the camera over which the photo fades in. */
   facingRamp: [0.12, 0.42],
-  /** Rows below the neck's base over which the back becomes clothed, and stops following the shoulders. */
-  back: { clothedRows: [2, 5], wrapRows: [4, 12] },
+  /** Rows below the neck's base over which the back becomes clothed, and stops following the shoulders; its half-width in cells. */
+  back: { clothedRows: [2, 5], wrapRows: [4, 12], halfWidth: 16 },
   /** The neck takes the torso's colours between these heights above its base. */
   neckBlendRange: [0.34, 0.05],
   /** Heights over which a neckline becomes a raised collar. */
   raisedCollarRange: [0.01, 0.07],
   /** Brightness of unseen neck skin relative to the face. */
-  neckShade: 0.84,
-  /** Relative darkening of continued fabric. */
-  shading: { hem: 0.14, lining: 0.55, collarFoot: 0.2 },
+  neckShade: 0.8,
+  /** Relative darkening of what the photo does not show. */
+  shading: { hem: 0.14, lining: 0.55, collarFoot: 0.2, underChin: 0.25 },
 } as const;
 
 export const OPENING = {
@@ -119,7 +121,7 @@ export const OPENING = {
   /** Limits of the line along which the picture cuts an opening; `maxGap` is in cells. */
   minWidth: 0.12,
   maxHalfWidth: 1,
-  maxGap: 4,
+  maxGap: 7,
   maxSlope: 0.4,
   /** Depth per half-width of the curve that closes a cut neckline. */
   roundingRatio: 0.5,

@@ -123,9 +123,14 @@ export function measureCollar(
   const [right, left] = [-1, 1].map((side) => {
     const heights = Array.from({ length: COLLAR.sampleCount }, (_, index) => {
       const azimuth = (side * index * Math.PI) / (2 * (COLLAR.sampleCount - 1));
-      if (sampleAt(masks.bodySkin, azimuth, 0) > 0.5) return 0;
+      const height = measureHeight(azimuth);
+      if (
+        height > 0 ||
+        COLLAR.skinProbes.some((probe) => sampleAt(masks.bodySkin, azimuth, probe) > 0.5)
+      )
+        return height;
       // Where the face or hair hides the collar, it is like the other half.
-      return measureHeight(azimuth) || Math.max(hiddenHeight, measureHeight(-azimuth));
+      return Math.max(hiddenHeight, measureHeight(-azimuth));
     });
     // No collar is lower at the side of the neck than nearer the throat.
     return heights.map((_, index) =>

@@ -2,7 +2,13 @@ import { clamp } from '../../math';
 import { HEAD_PART } from '../../mesh/headAsset';
 import { DRAPERY_LEVEL } from '../../mesh/torsoSurface';
 import { sampleField } from '../../raster/field';
-import { blendPixels, packPixel, samplePixels, viewPackedPixels } from '../../raster/packedPixels';
+import {
+  blendPixels,
+  packPixel,
+  samplePixels,
+  scalePixel,
+  viewPackedPixels,
+} from '../../raster/packedPixels';
 import type { SpanShader } from '../../raster/rasterize';
 import { mapViewToPhoto, type PhotoCamera } from '../camera/photoCamera';
 import type { FittedPortrait } from '../fittedPortrait';
@@ -96,18 +102,14 @@ function createTorsoShader(
       texel++, step++, column += columnStep, row += rowStep
     ) {
       if (!isUniform) weight = sampleMap(weights, column, row);
-      const opacity = weight & 255;
+      const bias = values[skinWeight] + step * steps[skinWeight];
+      // Where the model is clothed, the photo's skin does not show either.
+      const opacity = Math.max(0, (weight & 255) + ((bias * ((weight >> 8) & 255)) | 0));
       const photoWeight =
         opacity && ((opacity + 1.5) * (values[visibility] + step * steps[visibility])) & ~1;
       let pixel = startColor;
       if (photoWeight < 256) {
-        const coverage =
-          weight & 0xff00
-            ? Math.max(
-                0,
-                ((weight >> 8) & 255) / 255 + values[skinWeight] + step * steps[skinWeight],
-              )
-            : 0;
+        const coverage = weight & 0xff00 ? Math.max(0, ((weight >> 8) & 255) / 255 + bias) : 0;
         const tileX = (values[fabricX] + step * steps[fabricX]) & (tileSize - 1);
         const tileY = (values[fabricY] + step * steps[fabricY]) & (tileSize - 1);
         const patternWeight = (weight >> 16) & 255;
@@ -147,7 +149,7 @@ function createNeckShader(
         sampleField(knownSkin, CLOTHES.map.size, column, row) *
         (values[visibility] + step * steps[visibility]);
       const pixel = blendPixels(
-        sampleMap(skin, column, row),
+        scalePixel(sampleMap(skin, column, row), values[shade] + step * steps[shade]),
         samplePhoto(column, row),
         photoWeight | 0,
       );
