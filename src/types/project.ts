@@ -6,6 +6,12 @@ import { storedSpeechClipSchema, VOICE_IDS } from './speech';
 
 export const SCHEMA_VERSION = 2;
 
+/** Base names of the bundled photos. Outlines fit one photo, so a project keeps the one it began with. */
+export const DEFAULT_PHOTO_ASSETS = {
+  current: 'default_face',
+  format1: 'first_default_face',
+} as const;
+
 const projectSchema = z.object({
   id: z.string(),
   name: z.string().min(1),
@@ -13,6 +19,8 @@ const projectSchema = z.object({
   updatedAt: z.iso.datetime(),
   source: z.enum(['camera', 'library', 'default']),
   photoPath: z.string().nullable(),
+  /** The photo while `photoPath` is null. */
+  defaultPhotoAsset: z.enum(DEFAULT_PHOTO_ASSETS),
   thumbPath: z.string(),
   status: z.enum(['points', 'model']),
   /** The voice of phrases and of new typed clips. */

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { nodeAssets } from '../../scripts/support/nodeAssets';
-import { DEFAULT_PHOTO_ASSET } from '../../src/services/projects/projectPhoto';
+import { DEFAULT_PHOTO_ASSETS } from '../../src/types/project';
 import type { EncodedImage } from '../../src/types/binary';
 
 const BACKGROUND_COLOR = '#9aa0a8';
@@ -13,7 +13,7 @@ export interface FacePlacement {
 
 /** Returns a sharp pipeline on the 1024 px default photo. */
 export async function openDefaultPhoto() {
-  return sharp(await nodeAssets.readAssetBytes(DEFAULT_PHOTO_ASSET));
+  return sharp(await nodeAssets.readAssetBytes(DEFAULT_PHOTO_ASSETS.current));
 }
 
 /** Returns a JPEG with one copy of the default photo per entry of `placements`. */

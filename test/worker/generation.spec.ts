@@ -6,7 +6,7 @@ import { blurField } from '../../src/core/raster/blur';
 import { createField, selectConnectedCells } from '../../src/core/raster/field';
 import { computeLuma } from '../../src/core/raster/image';
 import { DEFAULT_FACE_FIT } from '../../src/data/defaultFace';
-import { DEFAULT_PHOTO_ASSET } from '../../src/services/projects/projectPhoto';
+import { DEFAULT_PHOTO_ASSETS } from '../../src/types/project';
 import { expect, test } from './support/fixtures';
 import { generateModel } from '../../scripts/support/generateModel';
 
@@ -35,7 +35,7 @@ test('the default face becomes a head with its own hair and no hole at any angle
   mediaWorker,
   assetReader,
 }) => {
-  const photo = await assetReader.readAsset(DEFAULT_PHOTO_ASSET);
+  const photo = await assetReader.readAsset(DEFAULT_PHOTO_ASSETS.current);
   const model = await generateModel(mediaWorker, { photo, fit: DEFAULT_FACE_FIT });
 
   const mesh = parseFaceMesh(Buffer.from(model.mesh, 'base64'));

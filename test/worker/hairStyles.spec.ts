@@ -9,7 +9,7 @@ import { EYEBALL, FIXED_FRAME } from '../../src/constants/headSpace';
 import { computeOverlayTransform } from '../../src/core/hair/placement';
 import { DEFAULT_APPEARANCE } from '../../src/core/projects/appearance';
 import { DEFAULT_FACE_FIT } from '../../src/data/defaultFace';
-import { DEFAULT_PHOTO_ASSET } from '../../src/services/projects/projectPhoto';
+import { DEFAULT_PHOTO_ASSETS } from '../../src/types/project';
 import type { HeadLayer } from '../../src/types/head';
 import { getChangedPixelRatio } from '../e2e/support/pixels';
 import { expect, test } from './support/fixtures';
@@ -21,7 +21,7 @@ let renderLayer: (appearance: object, layer?: HeadLayer) => Promise<Buffer>;
 let baldImage: Buffer;
 
 test.beforeAll(async ({ mediaWorker, assetReader }) => {
-  const photo = await assetReader.readAsset(DEFAULT_PHOTO_ASSET);
+  const photo = await assetReader.readAsset(DEFAULT_PHOTO_ASSETS.current);
   const { mesh, texture } = await generateModel(mediaWorker, {
     photo,
     fit: DEFAULT_FACE_FIT,

@@ -4,7 +4,7 @@ import { computePose } from '../../src/core/animation/computePose';
 import { getFeatureGroup } from '../../src/core/layout/featureGroups';
 import { DEFAULT_APPEARANCE } from '../../src/core/projects/appearance';
 import { DEFAULT_FACE_FIT } from '../../src/data/defaultFace';
-import { DEFAULT_PHOTO_ASSET } from '../../src/services/projects/projectPhoto';
+import { DEFAULT_PHOTO_ASSETS } from '../../src/types/project';
 import type { EyeSide } from '../../src/types/animation';
 import { decodePixels } from '../e2e/support/pixels';
 import { expect, test } from './support/fixtures';
@@ -40,7 +40,7 @@ function createWinkShot(eye: EyeSide) {
 }
 
 test("the left wink closes the subject's left eye", async ({ mediaWorker, assetReader }) => {
-  const photo = await markLeftIris(await assetReader.readAssetBytes(DEFAULT_PHOTO_ASSET));
+  const photo = await markLeftIris(await assetReader.readAssetBytes(DEFAULT_PHOTO_ASSETS.current));
   const model = await generateModel(mediaWorker, { photo, fit: DEFAULT_FACE_FIT });
   const appearance = {
     ...DEFAULT_APPEARANCE,

@@ -4,6 +4,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import sharp from 'sharp';
+import { HEAD_UNITS_PER_PHOTO } from '../../../src/constants/headSpace';
 import { FACE_GUIDE, PHOTO_SIZE } from '../../../src/constants/limits';
 import { createFeatureGroup } from '../../../src/core/layout/featureGroups';
 import { computeCentroid } from '../../../src/core/layout/geometry';
@@ -14,26 +15,19 @@ import { CONTROL_VERTICES } from '../makehuman/controlVertices';
 import { createPortrait, type Portrait } from './portrait';
 
 const OUTPUT_DIRECTORY = 'assets/default_face';
-const BACKGROUND_COLOR = '#B9B6C6';
+const BACKGROUND_COLOR = '#CFCBD6';
 
 /** The square that the orthographic camera shows, in head space. */
-interface Frame {
-  size: number;
-  centerY: number;
-  eyeY: number;
-}
+const FRAME = {
+  size: HEAD_UNITS_PER_PHOTO,
+  centerY: (FACE_GUIDE.eyeLineY - 0.5) * HEAD_UNITS_PER_PHOTO,
+};
+
+/** Debian's Blender has no denoiser. */
+const SAMPLE_COUNT = 96;
 
 function getVertex(positions: Float32Array, index: number): Point {
   return { x: positions[index * 3], y: positions[index * 3 + 1] };
-}
-
-function computeFrame({ eyes: { positions } }: Portrait): Frame {
-  const vertices = Array.from({ length: positions.length / 3 }, (_, index) =>
-    getVertex(positions, index),
-  );
-  const pupil = computeCentroid(vertices.filter(({ x }) => x > 0));
-  const size = (2 * pupil.x) / FACE_GUIDE.pupilDistance;
-  return { size, eyeY: pupil.y, centerY: pupil.y - (0.5 - FACE_GUIDE.eyeLineY) * size };
 }
 
 async function detectOutlines(photo: Buffer): Promise<FaceOutlines> {
@@ -51,7 +45,8 @@ async function detectOutlines(photo: Buffer): Promise<FaceOutlines> {
 }
 
 /** Projects the control vertices. No vertex marks the painted brows, so those are detected. */
-function createFit({ skin }: Portrait, { size, centerY }: Frame, detected: FaceOutlines): FaceFit {
+function createFit({ skin }: Portrait, detected: FaceOutlines): FaceFit {
+  const { size, centerY } = FRAME;
   const featureGroups = FEATURE_GROUP_IDS.map((groupId) => {
     const points = groupId.startsWith('brow')
       ? detected[groupId].map(({ x, y }) => ({ x: x / PHOTO_SIZE, y: y / PHOTO_SIZE }))
@@ -77,12 +72,14 @@ function serializeJson(content: unknown): string {
 
 async function buildDefaultPhoto(): Promise<void> {
   const meshes = createPortrait();
-  const frame = computeFrame(meshes);
   const workingDirectory = mkdtempSync(path.join(tmpdir(), 'facelet-portrait-'));
   const [scenePath, renderPath] = ['scene.json', 'render.png'].map((name) =>
     path.join(workingDirectory, name),
   );
-  writeFileSync(scenePath, serializeJson({ meshes, frame, resolution: PHOTO_SIZE }));
+  writeFileSync(
+    scenePath,
+    serializeJson({ meshes, frame: FRAME, resolution: PHOTO_SIZE, sampleCount: SAMPLE_COUNT }),
+  );
   const scriptPath = path.join(__dirname, 'render_portrait.py');
   execFileSync('blender', [
     '-b',
@@ -100,7 +97,7 @@ async function buildDefaultPhoto(): Promise<void> {
     .jpeg({ quality: 92 })
     .toBuffer();
   writeFileSync(path.join(OUTPUT_DIRECTORY, 'default_face.bin'), photo);
-  const fit = createFit(meshes, frame, await detectOutlines(photo));
+  const fit = createFit(meshes, await detectOutlines(photo));
   writeFileSync(path.join(OUTPUT_DIRECTORY, 'default_fit.json'), serializeJson(fit));
   rmSync(workingDirectory, { recursive: true });
 }

@@ -1,4 +1,12 @@
+import { Box3, Vector3 } from 'three';
+import { EYEBALL } from '../../../src/constants/headSpace';
 import { lerp } from '../../../src/core/math';
+import {
+  computeTorsoPositions,
+  TORSO_COLUMN_COUNT,
+  TORSO_ROW_COUNT,
+  type TorsoShape,
+} from '../../../src/core/mesh/torsoSurface';
 import { CONTROL_VERTICES } from '../makehuman/controlVertices';
 import {
   readBaseMesh,
@@ -9,26 +17,39 @@ import {
 } from '../makehuman/meshes';
 import { resolveDataPath } from '../makehuman/package';
 import { blendExpressionUnits, blendTargets } from '../makehuman/targets';
+import { sculptPortrait } from './sculpt';
 
 /** Far enough from the generic head for Switch to morph visibly. */
 const SHAPE_WEIGHTS = {
-  'macrodetails/african-female-young': 0.8,
+  'macrodetails/african-female-young': 0.62,
+  'macrodetails/caucasian-male-young': 0.12,
 };
 
-/** Lifts the corners of the mouth and the brows, which frown in the base mesh. */
+/** A slight smile with closed lips. The base mesh frowns. */
 const EXPRESSION_WEIGHTS = {
-  'mouth-corner-puller': 0.36,
-  'mouth-compression': 0.1,
+  'mouth-corner-puller': 0.58,
+  'mouth-compression': 0.14,
   'eyebrows-left-up': 0.3,
-  'eyebrows-right-up': 0.3,
-  'eyebrows-left-inner-up': 0.2,
-  'eyebrows-right-inner-up': 0.2,
+  'eyebrows-right-up': 0.25,
+  'eyebrows-left-inner-up': 0.25,
+  'eyebrows-right-inner-up': 0.25,
+};
+
+const SWEATER: TorsoShape = {
+  neckRadius: 0.45,
+  widthScale: 0.88,
+  lift: 0.02,
+  armLift: 0,
+  collarHeights: [0.02, 0.05, 0.02],
+  collarThickness: 0.2,
 };
 
 /** The corner of the eye texture that holds the transparent cornea starts at this U and V. */
 const CORNEA_UV = 0.85;
 
-export type Portrait = Record<'skin' | 'eyes' | 'corneas' | 'brows' | 'lashes' | 'hair', ProxyMesh>;
+export interface Portrait extends Record<'skin' | 'eyes' | 'corneas', ProxyMesh> {
+  sweater: PolygonMesh;
+}
 
 /** Raises the jaw until the lips touch. */
 function closeLips({ positions }: PolygonMesh): void {
@@ -41,24 +62,59 @@ function closeLips({ positions }: PolygonMesh): void {
   jawDeltas.forEach((delta, index) => (positions[index] += weight * delta));
 }
 
-/** Returns the textured meshes of the default face. */
+/** Moves and scales both meshes so that the eyes are those of the generic head. */
+function alignEyes(body: PolygonMesh, eyes: PolygonMesh): void {
+  const leftEye = eyes.positions.filter((_, index, values) => values[index - (index % 3)] > 0);
+  const center = new Box3().setFromArray(leftEye).getCenter(new Vector3());
+  const target = [EYEBALL.centerX, EYEBALL.centerY, EYEBALL.centerZ];
+  for (const { positions } of [body, eyes]) {
+    positions.forEach((value, index) => {
+      positions[index] =
+        target[index % 3] + ((value - center.getComponent(index % 3)) * target[0]) / center.x;
+    });
+  }
+}
+
+function createSweater(): PolygonMesh {
+  const positions = computeTorsoPositions(SWEATER);
+  const vertices = [...Array(TORSO_COLUMN_COUNT * TORSO_ROW_COUNT).keys()];
+  const uvs = vertices.flatMap((vertex) => [
+    vertex % TORSO_COLUMN_COUNT,
+    Math.floor(vertex / TORSO_COLUMN_COUNT),
+  ]);
+  const polygons = vertices
+    .filter((vertex) => vertex % TORSO_COLUMN_COUNT > 0 && vertex > TORSO_COLUMN_COUNT)
+    .map((vertex) => [
+      vertex,
+      vertex - TORSO_COLUMN_COUNT,
+      vertex - TORSO_COLUMN_COUNT - 1,
+      vertex - 1,
+    ])
+    .map((corners) => ({ vertexIndices: corners, uvIndices: corners }));
+  return { positions, uvs: Float32Array.from(uvs), polygons };
+}
+
+/** Returns the meshes of the default face in head space. */
 export function createPortrait(): Portrait {
   const body = readBaseMesh();
   for (const deltas of [blendTargets(SHAPE_WEIGHTS), blendExpressionUnits(EXPRESSION_WEIGHTS)]) {
     deltas.forEach((delta, index) => (body.positions[index] += delta));
   }
   closeLips(body);
-
   const eyes = readProxyMesh('eyes/HighPolyEyes', body.positions);
+  alignEyes(body, eyes);
+  sculptPortrait(body.positions, SWEATER.neckRadius);
+
   const isCornea = ({ uvIndices: [index] }: Polygon): boolean =>
     Math.min(eyes.uvs[index * 2], eyes.uvs[index * 2 + 1]) > CORNEA_UV;
-  const lashes = readProxyMesh('eyelashes/Eyelashes01', body.positions);
-  const eyeCornerY = body.positions[CONTROL_VERTICES.eyeL[4] * 3 + 1];
-  const isUpperLash = ({ vertexIndices }: Polygon): boolean =>
-    vertexIndices.some((index) => lashes.positions[index * 3 + 1] > eyeCornerY);
+  const isHeadOrNeck = ({ vertexIndices }: Polygon): boolean =>
+    vertexIndices.every(
+      (index) => body.positions[index * 3 + 1] > -1.9 && Math.abs(body.positions[index * 3]) < 1,
+    );
   return {
     skin: {
       ...body,
+      polygons: body.polygons.filter(isHeadOrNeck),
       texturePath: resolveDataPath(
         'skins/young_caucasian_female/textures/young_lightskinned_female_diffuse2.png',
       ),
@@ -69,9 +125,6 @@ export function createPortrait(): Portrait {
       texturePath: resolveDataPath('proxies/eyes/HighPolyEyes/textures/brownlight_eye.png'),
     },
     corneas: { ...eyes, polygons: eyes.polygons.filter(isCornea) },
-    brows: readProxyMesh('eyebrows/eyebrow001', body.positions),
-    lashes: { ...lashes, polygons: lashes.polygons.filter(isUpperLash) },
-    // Defines only the area from which the strands grow.
-    hair: readProxyMesh('hair/short04', body.positions),
+    sweater: createSweater(),
   };
 }

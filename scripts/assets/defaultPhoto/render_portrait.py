@@ -2,77 +2,24 @@
 
 import json
 import os
+import random
 import sys
 
 import bpy
-from mathutils import Vector
+from mathutils import Vector, noise
+from mathutils.bvhtree import BVHTree
 
 sys.dont_write_bytecode = True
 sys.path.append(os.path.dirname(__file__))
-from hair_strands import create_strands
+from hair_strands import Strand, grow_brow, grow_curls, grow_hairline, grow_lashes
+from materials import MESH_MATERIALS, create_hair_material
 
-# Linear RGB multiplier, roughness and specular level of each mesh.
-SURFACES = {
-    "skin": ((0.76, 0.74, 0.70), 0.46, 0.26),
-    "eyes": ((1.05, 1.0, 0.96), 0.5, 0.0),
-    "corneas": ((0, 0, 0), 0.04, 0.5),
-    "brows": ((0.55, 0.42, 0.34), 0.9, 0.0),
-    "lashes": ((0.4, 0.3, 0.25), 0.9, 0.0),
-    "hair": ((0.17, 0.08, 0.042), 0.3, 0.4),
-}
-
-# Offset from the eyes, side length and power of each area light.
-LIGHTS = [((-1.5, 5.6, 10), 5, 1300), ((7, 1, 8), 8, 200)]
-
-
-def add_node(material: bpy.types.Material, node_type: str, inputs: dict, **properties: object) -> bpy.types.Node:
-    """Adds a shader node. Each value of `inputs` is a constant or an output socket."""
-    node = material.node_tree.nodes.new(f"ShaderNode{node_type}")
-    for name, value in properties.items():
-        setattr(node, name, value)
-    for name, value in inputs.items():
-        if isinstance(value, bpy.types.NodeSocket):
-            material.node_tree.links.new(value, node.inputs[name])
-        else:
-            node.inputs[name].default_value = value
-    return node
-
-
-def create_material(name: str, texture_path: str) -> bpy.types.Material:
-    material = bpy.data.materials.new(name)
-    material.use_nodes = True
-    tint, roughness, specular = SURFACES[name]
-    position = add_node(material, "NewGeometry", {}).outputs["Position"]
-
-    def multiply_color(color: bpy.types.NodeSocket, multiplier: tuple, factor: object) -> bpy.types.NodeSocket:
-        return add_node(material, "MixRGB", {0: factor, 1: color, 2: (*multiplier, 1)}, blend_type="MULTIPLY").outputs[0]
-
-    def create_noise(scale: float, low: float, high: float) -> bpy.types.NodeSocket:
-        noise = add_node(material, "TexNoise", {"Vector": position, "Scale": scale})
-        return add_node(material, "MapRange", {0: noise.outputs[0], 1: low, 2: high}).outputs[0]
-
-    texture = add_node(material, "TexImage", {}, image=bpy.data.images.load(texture_path), interpolation="Cubic" if name == "skin" else "Linear")
-    color = multiply_color(texture.outputs["Color"], tint, 1)
-    inputs = {"Roughness": roughness, "Specular": specular}
-    if name == "skin":
-        # The texture has about 80 texels across the face, so pores and freckles are procedural.
-        pores = create_noise(130, 0.3, 0.75)
-        color = multiply_color(color, (0.90, 0.86, 0.84), pores)
-        color = multiply_color(color, (0.80, 0.68, 0.58), create_noise(42, 0.63, 0.80))
-        inputs["Normal"] = add_node(material, "Bump", {"Height": pores, "Strength": 0.3, "Distance": 0.002}).outputs[0]
-        # A faint red emission warms the shadows like subsurface scattering, without its noise.
-        inputs["Emission"] = multiply_color(color, (0.10, 0.045, 0.03), 1)
-    elif name == "hair":
-        strand_value = add_node(material, "NewGeometry", {}).outputs["Random Per Island"]
-        color = multiply_color((*tint, 1), (0.25, 0.24, 0.26), strand_value)
-    elif name in ("brows", "lashes"):
-        inputs["Alpha"] = texture.outputs["Alpha"]
-    shader = add_node(material, "BsdfPrincipled", {"Base Color": color, **inputs})
-    if name == "corneas":
-        transparency = add_node(material, "BsdfTransparent", {})
-        shader = add_node(material, "AddShader", {0: shader.outputs[0], 1: transparency.outputs[0]})
-    material.node_tree.links.new(shader.outputs[0], material.node_tree.nodes["Material Output"].inputs[0])
-    return material
+# Offset from the face, diameter, power and colour of the key, the fill and the hair light.
+LIGHTS = [
+    ((-4.2, 5.6, 9), 5.5, 1800, (1, 0.97, 0.93)),
+    ((6, -2, 8), 8, 300, (0.92, 0.96, 1)),
+    ((5, 7, -6), 6, 800, (1, 0.96, 0.9)),
+]
 
 
 def add_object(data: bpy.types.ID, location: Vector) -> bpy.types.Object:
@@ -94,15 +41,33 @@ def create_mesh(name: str, description: dict) -> bpy.types.Mesh:
     return mesh
 
 
-def add_part(name: str, description: dict, eye_y: float) -> None:
-    geometry = create_mesh(name, description)
-    if name == "hair":
-        image = bpy.data.images.load(description["texturePath"])
-        geometry = create_strands(geometry, image, bpy.data.objects["skin"], eye_y)
-        add_object(geometry, Vector())
-    else:
-        add_object(geometry, Vector()).modifiers.new("subdivision", "SUBSURF").levels = 2
-    geometry.materials.append(create_material(name, description["texturePath"]))
+def add_strands(strands: list[Strand], radius: float, material: bpy.types.Material) -> None:
+    curve = bpy.data.curves.new("strands", "CURVE")
+    curve.dimensions = "3D"
+    for strand in strands:
+        points = curve.splines.new("POLY").points
+        points.add(len(strand) - 1)
+        points.foreach_set("co", [value for point in strand for value in (*point, 1)])
+        points.foreach_set("radius", [radius * (1 - 0.8 * (index / (len(strand) - 1)) ** 3) for index in range(len(strand))])
+    bpy.ops.object.select_all(action="DESELECT")
+    bpy.context.view_layer.objects.active = add_object(curve, Vector())
+    bpy.context.object.select_set(True)
+    # Cycles shades only this type of curve as hair.
+    bpy.ops.object.convert(target="CURVES")
+    bpy.context.object.data.materials.append(material)
+
+
+def add_hair() -> None:
+    random.seed(1)
+    noise.seed_set(1)
+    skin, eyes = (BVHTree.FromObject(bpy.data.objects[name], bpy.context.evaluated_depsgraph_get()) for name in ("skin", "corneas"))
+    glossy, matte = create_hair_material(0.84, 0.3), create_hair_material(0.93, 0.6)
+    add_strands(grow_curls(skin), 0.0011, glossy)
+    add_strands(grow_hairline(skin), 0.0005, matte)
+    for side in (-1, 1):
+        add_strands(grow_brow(skin, side), 0.00042, matte)
+        add_strands(grow_lashes(skin, eyes, side, 1), 0.001, matte)
+        add_strands(grow_lashes(skin, eyes, side, -1), 0.0006, matte)
 
 
 def render_portrait(scene_path: str, output_path: str) -> None:
@@ -111,23 +76,27 @@ def render_portrait(scene_path: str, output_path: str) -> None:
     bpy.ops.wm.read_factory_settings(use_empty=True)
     scene = bpy.context.scene
     for name, mesh_description in description["meshes"].items():
-        add_part(name, mesh_description, description["frame"]["eyeY"])
+        mesh = create_mesh(name, mesh_description)
+        mesh.materials.append(MESH_MATERIALS[name](mesh_description))
+        add_object(mesh, Vector()).modifiers.new("subdivision", "SUBSURF").levels = 2
+    add_hair()
 
     center = Vector((0, description["frame"]["centerY"], 1))
-    for offset, size, power in LIGHTS:
+    for offset, size, power, color in LIGHTS:
         light = bpy.data.lights.new("light", "AREA")
-        light.shape, light.size, light.energy = "DISK", size, power
+        light.shape, light.size, light.energy, light.color = "DISK", size, power, color
         add_object(light, center + Vector(offset)).rotation_euler = Vector(offset).to_track_quat("Z", "Y").to_euler()
     scene.world = bpy.data.worlds.new("world")
-    scene.world.color = (0.36, 0.36, 0.38)
+    scene.world.color = (0.25, 0.25, 0.27)
 
     camera = bpy.data.cameras.new("camera")
     camera.type, camera.ortho_scale = "ORTHO", description["frame"]["size"]
     scene.camera = add_object(camera, center + Vector((0, 0, 20)))
-    scene.view_settings.view_transform = "Standard"
+    scene.view_settings.view_transform, scene.view_settings.look = "Filmic", "High Contrast"
     scene.render.engine = "CYCLES"
-    scene.cycles.samples, scene.cycles.use_denoising = 48, False
-    scene.cycles.transparent_max_bounces, scene.cycles.filter_width = 32, 1.2
+    scene.cycles.samples, scene.cycles.use_denoising = description["sampleCount"], False
+    scene.cycles.max_bounces, scene.cycles.filter_width, scene.cycles.sample_clamp_indirect = 4, 1.6, 1.5
+    scene.cycles.sample_clamp_direct, scene.cycles.adaptive_threshold = 12, 0.015
     scene.render.resolution_x = scene.render.resolution_y = description["resolution"]
     scene.render.film_transparent, scene.render.filepath = True, output_path
     bpy.ops.render.render(write_still=True)

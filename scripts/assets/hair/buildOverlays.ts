@@ -4,7 +4,7 @@ import { HAIR_STYLE_IDS } from '../../../src/constants/hair';
 import { getHairAssetName } from '../../../src/core/hair/hairMesh';
 import { DEFAULT_APPEARANCE } from '../../../src/core/projects/appearance';
 import { TEMPLATE_LAYOUT } from '../../../src/data/templateLayout';
-import { DEFAULT_PHOTO_ASSET } from '../../../src/services/projects/projectPhoto';
+import { DEFAULT_PHOTO_ASSETS } from '../../../src/types/project';
 import { openMediaWorker } from '../../support/mediaWorker';
 import { generateModel } from '../../support/generateModel';
 
@@ -31,7 +31,7 @@ async function buildOverlays(): Promise<void> {
   const { mediaWorker, assetReader, close } = await openMediaWorker();
   try {
     const { mesh, texture } = await generateModel(mediaWorker, {
-      photo: await assetReader.readAsset(DEFAULT_PHOTO_ASSET),
+      photo: await assetReader.readAsset(DEFAULT_PHOTO_ASSETS.current),
       fit: { featureGroups: TEMPLATE_LAYOUT, hasOpenMouth: false },
     });
     for (const hairStyleId of HAIR_STYLE_IDS) {

@@ -35,7 +35,7 @@ export function FeatureEditor({
 }: FeatureEditorProps): ReactElement {
   const { project, hasOpenMouth } = record;
   const { selection, setSelection, editGroup } = editor;
-  const photoUri = useProjectPhotoUri(project.photoPath);
+  const photoUri = useProjectPhotoUri(project);
   const violations = editor.areViolationsVisible ? validateLayout(record.featureGroups) : [];
   const invalidGroupIds = violations.flatMap(({ groupIds }) => groupIds);
 

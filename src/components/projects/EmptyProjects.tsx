@@ -1,12 +1,18 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { colors, spacing } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { Entrance } from '../common/Entrance';
 
+const PICTURE_SIZE = 340;
+const WELCOME_LOOP: number = require('../../../assets/default_face/welcome_loop.webp');
+const WELCOME_STILL: number = require('../../../assets/default_face/welcome_still.webp');
+
 export function EmptyProjects(): ReactElement {
+  const isMotionReduced = useReducedMotion();
   return (
     <View style={styles.container}>
       <Entrance style={styles.picture}>
@@ -22,9 +28,11 @@ export function EmptyProjects(): ReactElement {
         </Svg>
         <Image
           aria-hidden
-          source={require('../../../assets/default_face/default_head.png')}
-          contentFit="contain"
-          style={StyleSheet.absoluteFill}
+          testID="welcome-portrait"
+          source={isMotionReduced ? WELCOME_STILL : WELCOME_LOOP}
+          // Apple's decoder plays animated WebP at the wrong frame rate.
+          useAppleWebpCodec={false}
+          style={styles.portrait}
         />
       </Entrance>
       <Entrance index={1} style={styles.text}>
@@ -47,6 +55,14 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingBottom: spacing.md,
   },
-  picture: { width: '100%', height: 340, flexShrink: 1 },
+  picture: { height: PICTURE_SIZE, aspectRatio: 1, flexShrink: 1 },
+  portrait: {
+    position: 'absolute',
+    top: '11%',
+    left: '11%',
+    width: '78%',
+    height: '78%',
+    borderRadius: PICTURE_SIZE / 2,
+  },
   text: { maxWidth: 300, gap: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { DEFAULT_VOICE_ID } from '../../constants/speech';
+import { DEFAULT_PHOTO_ASSETS } from '../../types/project';
 import type { FileWrite } from '../../types/storage';
 import { DEFAULT_APPEARANCE } from './appearance';
 import { migrateFormat1Clips } from './migrateFormat1Clips';
@@ -19,7 +20,12 @@ export function migrateFormat1(value: unknown): { record: unknown; files: FileWr
     record: {
       ...record,
       schemaVersion: 2,
-      project: { ...DEFAULT_APPEARANCE, ...record.project, voiceId: DEFAULT_VOICE_ID },
+      project: {
+        ...DEFAULT_APPEARANCE,
+        ...record.project,
+        voiceId: DEFAULT_VOICE_ID,
+        defaultPhotoAsset: DEFAULT_PHOTO_ASSETS.format1,
+      },
       speechClips,
       previousFit: null,
       sourcePicture: null,

@@ -1,6 +1,11 @@
 import { DEFAULT_VOICE_ID } from '../../constants/speech';
 import type { FaceFit } from '../../types/layout';
-import { SCHEMA_VERSION, type Project, type ProjectRecord } from '../../types/project';
+import {
+  DEFAULT_PHOTO_ASSETS,
+  SCHEMA_VERSION,
+  type Project,
+  type ProjectRecord,
+} from '../../types/project';
 import { DEFAULT_APPEARANCE } from './appearance';
 
 /** Five decimals resolve 0.01 px of a stored photo and halve the size of a record. */
@@ -39,6 +44,7 @@ export function createProjectRecord(
     project: {
       ...fields,
       updatedAt: fields.createdAt,
+      defaultPhotoAsset: DEFAULT_PHOTO_ASSETS.current,
       status: 'points',
       voiceId: DEFAULT_VOICE_ID,
       ...DEFAULT_APPEARANCE,

@@ -1,16 +1,19 @@
 import { useServices } from '../../contexts/ServicesContext';
 import { hasCompleteImage } from '../../services/projects/storedImage';
-import { DEFAULT_PHOTO_ASSET } from '../../services/projects/projectPhoto';
+import type { Project } from '../../types/project';
 import { useAsyncResource } from '../common/useAsyncResource';
 
 /** Returns the photo's URI: undefined while it resolves, and null if the file cannot be shown. */
-export function useProjectPhotoUri(photoPath: string | null): string | null | undefined {
+export function useProjectPhotoUri({
+  photoPath,
+  defaultPhotoAsset,
+}: Project): string | null | undefined {
   const { assetReader, storage } = useServices();
   const resource = useAsyncResource({
     operation: 'getPhotoUri',
-    key: String(photoPath),
+    key: photoPath ?? defaultPhotoAsset,
     async loadValue() {
-      if (photoPath === null) return assetReader.getAssetUri(DEFAULT_PHOTO_ASSET);
+      if (photoPath === null) return assetReader.getAssetUri(defaultPhotoAsset);
       return (await hasCompleteImage(storage, photoPath)) ? storage.getFileUri(photoPath) : null;
     },
   });

@@ -4,7 +4,7 @@ import type { GeneratedModel } from '../../types/model';
 import type { PortraitInput } from '../../types/parsing';
 import type { Project, ProjectRecord } from '../../types/project';
 import type { Services } from '../../types/services';
-import { DEFAULT_PHOTO_ASSET, readProjectPhoto, readSourcePicture } from '../projects/projectPhoto';
+import { readProjectPhoto, readSourcePicture } from '../projects/projectPhoto';
 import { hasCompleteImage } from '../projects/storedImage';
 import { PhotoDamagedError } from './errors';
 
@@ -18,8 +18,8 @@ interface PortraitRequest {
 }
 
 /** A stored file is never overwritten, so its name identifies its content. */
-function getPhotoKey({ photoPath }: Project): string {
-  return photoPath?.split('/').pop() ?? DEFAULT_PHOTO_ASSET;
+function getPhotoKey({ photoPath, defaultPhotoAsset }: Project): string {
+  return photoPath?.split('/').pop() ?? defaultPhotoAsset;
 }
 
 async function readPortrait(

@@ -1,6 +1,6 @@
 import { DEFAULT_FACE_FIT } from '../../data/defaultFace';
+import { DEFAULT_PHOTO_ASSETS } from '../../types/project';
 import type { Services } from '../../types/services';
-import { DEFAULT_PHOTO_ASSET } from '../projects/projectPhoto';
 
 type WarmUpStep = (
   services: Pick<Services, 'assetReader' | 'mediaWorker'>,
@@ -12,8 +12,11 @@ export const WARM_UP_STEPS: readonly WarmUpStep[] = [
   ({ mediaWorker }, signal) => mediaWorker.warmUpDetection(undefined, { signal }),
   ({ mediaWorker }, signal) => mediaWorker.warmUpParsing(undefined, { signal }),
   async ({ assetReader, mediaWorker }, signal) => {
-    const portrait = { photo: await assetReader.readAsset(DEFAULT_PHOTO_ASSET), source: null };
-    const request = { photoKey: DEFAULT_PHOTO_ASSET, portrait, fit: DEFAULT_FACE_FIT };
+    const portrait = {
+      photo: await assetReader.readAsset(DEFAULT_PHOTO_ASSETS.current),
+      source: null,
+    };
+    const request = { photoKey: DEFAULT_PHOTO_ASSETS.current, portrait, fit: DEFAULT_FACE_FIT };
     return mediaWorker.generateModel(request, { signal });
   },
 ];

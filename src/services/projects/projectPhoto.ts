@@ -5,15 +5,13 @@ import type { Project, ProjectRecord } from '../../types/project';
 import type { Services } from '../../types/services';
 import { hasCompleteImage } from './storedImage';
 
-export const DEFAULT_PHOTO_ASSET = 'default_face';
-
 /** Reads the stored photo, or the bundled one if `photoPath` is null. */
 export async function readProjectPhoto(
   { storage, assetReader }: Pick<Services, 'storage' | 'assetReader'>,
-  { photoPath }: Pick<Project, 'photoPath'>,
+  { photoPath, defaultPhotoAsset }: Pick<Project, 'photoPath' | 'defaultPhotoAsset'>,
 ): Promise<EncodedImage> {
   const data = await (photoPath === null
-    ? assetReader.readAsset(DEFAULT_PHOTO_ASSET)
+    ? assetReader.readAsset(defaultPhotoAsset)
     : storage.readFile(photoPath));
   return { data, mimeType: 'image/jpeg', width: PHOTO_SIZE, height: PHOTO_SIZE };
 }

@@ -1,5 +1,7 @@
+import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { migrateRecord } from '../../../src/core/projects/migrateRecord';
+import { readProjectPhoto } from '../../../src/services/projects/projectPhoto';
 import { SCHEMA_VERSION } from '../../../src/types/project';
 
 const format1Json = readFileSync('test/fixtures/format1/record.json', 'utf8');
@@ -54,4 +56,17 @@ test.each([
     status: 'corrupt',
     cause: { message: expect.any(String) },
   });
+});
+
+test('a default face of format 1 keeps the photo that its outlines fit', async () => {
+  const project = { ...format1Record.project, source: 'default', photoPath: null };
+  const { record } = migrateValue({ ...format1Record, project });
+  const assetReader = {
+    readAsset: async (name) => readFileSync(`assets/default_face/${name}.bin`),
+  };
+  const { data } = await readProjectPhoto({ assetReader }, record.project);
+  // The digest of the photo that release 1.1.0 bundled.
+  expect(createHash('sha1').update(data).digest('hex')).toBe(
+    '9a2b2073b89603cdbdc195ee96b74d9d9803b8cf',
+  );
 });

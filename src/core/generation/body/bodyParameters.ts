@@ -49,15 +49,15 @@ export const BODY_FIT = {
     /** Cloth that just reaches the neck still has a hem of this height. */
     hemHeight: 0.05,
     /** An open collar is at most this much higher at the sides, and this thick per unit of height. */
-    maxRise: 0.16,
+    maxRise: 0.2,
     thicknessRatio: 0.75,
     /** No collar rises above the earlobes. */
     maxY: -0.66,
     /** The side of a collar is searched this far outside the neck. */
     sideOffset: 0.08,
     /** The thickness is measured at this share of the height. */
-    thicknessHeightShare: 0.7,
-    thickness: { min: 0.05, max: 0.3 },
+    thicknessHeightShare: 0.9,
+    thickness: { min: 0.04, max: 0.3 },
   },
 } as const;
 
@@ -106,7 +106,7 @@ export const CLOTHES = {
   /** The neck takes the torso's colours between these heights above its base. */
   neckBlendRange: [0.34, 0.05],
   /** Heights over which a neckline becomes a raised collar. */
-  raisedCollarRange: [0.01, 0.07],
+  raisedCollarRange: [0.005, 0.048],
   /** Brightness of unseen neck skin relative to the face. */
   neckShade: 0.8,
   /** Relative darkening of what the photo does not show. */

@@ -63,18 +63,21 @@ function findMainColor(colors: Float32Array[], clothCells: number[]): Rgb {
   );
 }
 
-/** Gives `fabricColors` around the neck the colour of the collar, if the photo shows one. */
+/** Gives `fabricColors` around the neck the colour of a collar of another fabric. */
 function continueCollar(
   { crewNeck }: BodyMap,
   colors: Float32Array[],
   clothCells: number[],
+  mainColor: Rgb,
   fabricColors: Float32Array[],
 ): void {
   const { radius, shareRamp, minArea } = CLOTHES.collarZone;
   const zone = blurField(crewNeck, radius, 2).map((share) => applyRamp(shareRamp, share));
   const cells = clothCells.filter((cell) => zone[cell] > 0.9);
   if (cells.length * cellSize ** 2 < minArea) return;
-  findCommonColor(colors, cells).forEach((value, index) => {
+  const color = findCommonColor(colors, cells);
+  if (measureColorDistance(color, mainColor) < CLOTHES.fabricTolerance) return;
+  color.forEach((value, index) => {
     const channel = fabricColors[index];
     for (let cell = 0; cell < zone.length; cell++)
       channel[cell] = lerp(channel[cell], value, zone[cell]);
@@ -134,7 +137,7 @@ export function continueClothes(map: BodyMap, skinColor: Rgb): ContinuedClothes 
     patternRadius,
     scaleColor(mainColor, gain),
   );
-  continueCollar(map, localColors, clothCells, fabricColors);
+  continueCollar(map, localColors, clothCells, mainColor, fabricColors);
   return {
     fabric,
     fabricColors,

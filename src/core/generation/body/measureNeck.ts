@@ -137,7 +137,10 @@ export function measureCollar(
       Math.min(Math.max(...heights.slice(0, index + 1)), heights[1] + COLLAR.maxRise),
     );
   });
-  const collarHeights = smoothProfile([...right.slice(1).reverse(), ...left], 1);
+  // The runs start below the neck's base, by which only a hem gains.
+  const collarHeights = smoothProfile([...right.slice(1).reverse(), ...left], 1).map((run) =>
+    clamp(run - COLLAR.hemHeight, Math.min(run, COLLAR.hemHeight), run),
+  );
   const height = Math.max(...collarHeights);
   const { min, max } = COLLAR.thickness;
   const thicknesses = [-Math.PI / 2, Math.PI / 2].map((azimuth) =>
