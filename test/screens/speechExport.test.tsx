@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { createApp } from '../../App';
 import { createFakeExportServices } from '../fakes/exportServices';
 import { fakeHeadJobs } from '../fakes/headJobs';
@@ -13,6 +14,7 @@ jest.mock('expo-gl', () => ({ GLView: 'GLView' }));
 jest.mock('expo-video', () => jest.requireActual('../fakes/expoVideo').fakeExpoVideo);
 
 test('Video during a recording saves it and opens Export with it selected', async () => {
+  jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSize) => onSize(1024, 1536));
   const App = createApp({
     storage: createMemoryStorage(),
     ...createFakeExportServices(),

@@ -7,7 +7,10 @@ import { createFakeWorkerServices } from '../fakes/workerServices';
 import { AppProviders } from '../support/AppProviders';
 import { createNewProject, openProjectStore } from '../support/projectFixtures';
 
-jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: () => true,
+}));
 
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const enterText = (text) => fireEvent.changeText(screen.getByLabelText('Words to say'), text);
@@ -141,7 +144,7 @@ test('a recording stops at 15 s, and only an accepted retake replaces it', async
   const { analyzeSpeech, readAudioFiles } = await openSheet('Record');
   await pressControl('Record');
   await advanceTime(20_000);
-  analyzeSpeech.mockResolvedValueOnce({ rejection: 'silent' });
+  analyzeSpeech.mockResolvedValueOnce({ rejection: { reason: 'silent' } });
   for (const name of ['Retake', 'Stop']) await pressControl(name);
   expect(screen.getByRole('alert')).toHaveTextContent(/No voice was heard/);
   expect(await readAudioFiles()).toEqual(['durationMs=15000']);

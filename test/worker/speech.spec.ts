@@ -82,7 +82,9 @@ test('synthesis reports increasing progress, can be cancelled and rejects overlo
   mediaWorker,
 }) => {
   const ratios = [];
-  await synthesizeText(mediaWorker, 'Hi. Bye.', { onProgress: (ratio) => ratios.push(ratio) });
+  await synthesizeText(mediaWorker, 'Hi. Oluwaseun.', {
+    onProgress: (ratio) => ratios.push(ratio),
+  });
   expect(new Set(ratios).size).toBeGreaterThanOrEqual(4);
   expect(ratios).toEqual([...ratios.slice(0, -1).sort(), 1]);
 

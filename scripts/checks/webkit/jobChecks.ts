@@ -173,7 +173,7 @@ export const JOB_CHECKS: Record<keyof WorkerJobs, (mediaWorker: MediaWorker) => 
   async synthesizeSpeech(mediaWorker) {
     assertSpeech(
       await mediaWorker.synthesizeSpeech({
-        text: 'My five blue boats are here.',
+        text: 'My five blue boats, Oluwaseun.',
         voiceId: 'male',
         regionCode: 'GB',
       }),

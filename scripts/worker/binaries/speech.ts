@@ -4,6 +4,9 @@ import { readPackageFile, type BinaryDeclarations } from '../packageFiles';
 import { ROOT_DIRECTORY } from '../paths';
 import { readDictionary } from './pronouncingDictionary';
 
+/** Every build compresses the files again, so speed matters more than the last tenth of size. */
+const GZIP_OPTIONS = { level: 1 };
+
 /** The rules and their exceptions are as large as the rest of the page, so they load on demand. */
 function bundleSpellingRules(): Uint8Array {
   return buildSync({
@@ -18,7 +21,8 @@ function bundleSpellingRules(): Uint8Array {
 }
 
 export const speechBinaries: BinaryDeclarations = {
-  onnx_runtime: () => readPackageFile('onnxruntime-web/dist/ort-wasm-simd-threaded.wasm'),
-  pronouncing_dictionary: () => gzipSync(readDictionary(), { level: 3 }),
+  onnx_runtime: () =>
+    gzipSync(readPackageFile('onnxruntime-web/dist/ort-wasm-simd-threaded.wasm'), GZIP_OPTIONS),
+  pronouncing_dictionary: () => gzipSync(readDictionary(), GZIP_OPTIONS),
   spelling_rules: bundleSpellingRules,
 };

@@ -4,6 +4,7 @@ import { createLexicon } from '../../core/speech/synthesis/lexicon';
 import type { SpeechSynthesizer } from '../../core/speech/synthesis/speakReading';
 import type { VoiceId } from '../../types/speech';
 import { loadAsset, loadScriptAsset } from '../support/assets';
+import { loadCompressedAsset } from './compressedAsset';
 import { loadOnnxRuntime } from './onnxRuntime';
 import { createPiperVoice } from './piperVoice';
 
@@ -14,15 +15,12 @@ declare const SpellingRules: { default: typeof EnglishG2P };
 const WARM_UP_SYMBOLS = 'həlˈəʊ.';
 
 export const loadLexicon = memoizeAsync(async () => {
-  const [compressedDictionary] = await Promise.all([
-    loadAsset('pronouncing_dictionary'),
+  const [dictionary] = await Promise.all([
+    loadCompressedAsset('pronouncing_dictionary'),
     loadScriptAsset('spelling_rules'),
   ]);
-  const stream = new Blob([compressedDictionary])
-    .stream()
-    .pipeThrough(new DecompressionStream('gzip'));
   const rules = new SpellingRules.default();
-  return createLexicon(await new Response(stream).text(), (word) => rules.predict(word));
+  return createLexicon(new TextDecoder().decode(dictionary), (word) => rules.predict(word));
 });
 
 async function loadVoice(voiceId: VoiceId): Promise<SpeechSynthesizer> {
