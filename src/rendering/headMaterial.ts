@@ -1,4 +1,5 @@
 import { LinearFilter, type IUniform, type RawShaderMaterial, type Texture } from 'three';
+import { ATLAS_HEIGHT, TORSO_TILE } from '../constants/headSpace';
 import { createNeutralPose } from '../core/animation/pose';
 import { NEUTRAL_SKIN_SHADE } from '../core/mesh/skinShades';
 import { lerp } from '../core/math';
@@ -75,15 +76,23 @@ in vec3 vSkinShade;
 in float vHairShadow;
 uniform bool isShadowOnly;
 
-vec3 mixSwitchAtlas(vec3 color, vec2 uv) {
-  if (switchWeight > 0.0) color = mix(color, textureLod(switchMap, uv, 0.0).rgb, switchWeight);
-  return color;
+vec3 sampleAtlases(vec2 uv) {
+  vec3 color = textureLod(map, uv, 0.0).rgb;
+  return switchWeight > 0.0 ? mix(color, textureLod(switchMap, uv, 0.0).rgb, switchWeight) : color;
 }
 
-vec3 sampleAtlases(vec2 uv) { return mixSwitchAtlas(textureLod(map, uv, 0.0).rgb, uv); }
+// Two patterns of cloth would form a double image, so only their mean colours blend all the way.
+vec3 sampleSurface(vec2 uv) {
+  vec3 color = sampleMipmaps(map, uv).rgb;
+  if (switchWeight == 0.0) return color;
+  float patternWeight = uv.y > ${TORSO_TILE.top / ATLAS_HEIGHT} ? smoothstep(0.5, 0.75, switchWeight) : switchWeight;
+  vec2 meanUv = vec2(uv.x, max(uv.y, ${(TORSO_TILE.top + 16) / ATLAS_HEIGHT}));
+  vec3 meanChange = textureLod(switchMap, meanUv, 5.0).rgb - textureLod(map, meanUv, 5.0).rgb;
+  return mix(color, sampleMipmaps(switchMap, uv).rgb, patternWeight) + (switchWeight - patternWeight) * meanChange;
+}
 ${CREASE_FRAGMENT_CHUNK}${EYE_FRAGMENT_CHUNK}${MOUTH_FRAGMENT_CHUNK}
 void main() {
-  vec3 color = mixSwitchAtlas(sampleMipmaps(map, vUv).rgb, vUv);
+  vec3 color = sampleSurface(vUv);
   int featureId = int(vFeature.w + 0.5);
   if (featureId == ${FEATURE_IDS.mouth}) color = shadeMouth(color, vFeature.xyz);
   else if (featureId > 0) color = shadeEyeball(color, vFeature.xy, featureId == ${FEATURE_IDS.leftEye});

@@ -124,7 +124,7 @@ export function createCoilTufts(
       width,
       tile: 'coils',
       layer,
-      brightness: getBetween(0.8, 1.2),
+      brightness: getBetween(0.65, 1.3),
       isLoose: false,
       twist: getBetween(-1, 1) * Math.min(1, 4 * height) * layer,
     };

@@ -27,7 +27,12 @@ interface StyleDesign {
   gloss: number;
 }
 
-const COVERED_SCALP: Scalp = { columnCount: 48, brightness: 0.42, fadeRange: [-0.05, 0.17] };
+const COVERED_SCALP: Scalp = {
+  columnCount: 48,
+  brightness: 0.45,
+  fadeRange: [-0.06, 0.12],
+  hasStreaks: true,
+};
 const WHORL = new Vector3(0.1, 0.98, -0.5);
 
 function createCombedSection(hair: CombedHair): HairSection {
@@ -83,10 +88,10 @@ function createPulledSection(tie: Vector3, count: number): HairSection {
 function getAfroHeight(point: Vector3): number {
   const depth = Math.max(0, measureScalpDepth(point) - 0.03);
   const height =
-    lerp(0.25, 0.47, smoothstep(-0.6, 0.4, point.y)) +
-    0.12 * Math.abs(point.x) -
-    0.14 * point.z ** 2;
-  return height * (1 - Math.exp(-depth / 0.15));
+    lerp(0.28, 0.43, smoothstep(-0.6, 0.4, point.y)) +
+    0.08 * Math.abs(point.x) -
+    0.17 * point.z ** 2;
+  return height * (1 - Math.exp(-depth / 0.17));
 }
 
 const CENTER_PARTING = [PARTED_GUIDES.center, mirrorGuides(PARTED_GUIDES.center)];

@@ -18,6 +18,8 @@ export interface Scalp {
   brightness: number;
   /** Distances from the hairline between which it fades in. */
   fadeRange: [start: number, end: number];
+  /** Stretches the stubble into long hairs that run from the crown. */
+  hasStreaks?: boolean;
   getOpacity?(point: Vector3): number;
   getHeight?(point: Vector3): number;
 }
@@ -37,6 +39,7 @@ function createScalpGrid({
   columnCount,
   brightness,
   fadeRange,
+  hasStreaks,
   getOpacity,
   getHeight,
 }: Scalp): Vertex[][] {
@@ -56,7 +59,9 @@ function createScalpGrid({
         position: projectToSkull(point, SCALP_HEIGHT + (getHeight?.(point) ?? 0)),
         normal: direction,
         tangent: new Vector3(Math.cos(azimuth), 0, -Math.sin(azimuth)).cross(direction),
-        uv: [uvRadius * Math.sin(azimuth), uvRadius * Math.cos(azimuth)],
+        uv: hasStreaks
+          ? [azimuth, 0.07 * arc]
+          : [uvRadius * Math.sin(azimuth), uvRadius * Math.cos(azimuth)],
         shade: brightness,
         alpha: smoothstep(...fadeRange, measureScalpDepth(point)) * (getOpacity?.(point) ?? 1),
         layer: 0,
@@ -114,7 +119,7 @@ function createStrandGrid(strand: Strand, getBetween: RandomRange): Vertex[][] {
       const vertex = {
         uv: [u, v],
         shade,
-        alpha: index === 0 && strand.hasSoftRoot ? 0.15 : 1,
+        alpha: index === 0 && strand.hasSoftRoot ? 0 : 1,
         layer,
         isLoose,
         tangent: tangent.clone().addScaledVector(outward, highlightShift).normalize(),

@@ -17,7 +17,7 @@ interface RatioSliderProps {
   /** In [0, 1]. */
   value: number;
   disabled?: boolean;
-  /** Called throughout a drag, during which the slider does not render. */
+  /** Called throughout a drag, which renders nothing outside the library's component. */
   onPreview: (value: number) => void;
   onCommit: (value: number) => void;
 }

@@ -23,7 +23,7 @@ const FIT = {
   /** The height that scaling leaves unchanged, so that no hair touches the skin. */
   baseHeight: 0.02,
   /** Height added to thick hair per unit of scale above 1, and the height that counts as thick. */
-  growth: 0.3,
+  growth: 0.26,
   thickHeight: 0.25,
   /** Distances of the innermost and the outermost loose layer from the ears, neck and torso. */
   minClearance: 0.005,

@@ -100,7 +100,7 @@ function createSurfaces(fit: HatFit): Surface[] {
 export const GRADUATION_CAP: HatDesign = {
   backwardTilt: BACKWARD_TILT,
   sidewaysTilt: 0,
-  relativeRadius: 1,
+  relativeRadius: 1.05,
   minInnerHeight: 0.45,
   taper: TAPER,
   createSurfaces,

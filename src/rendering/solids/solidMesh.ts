@@ -52,7 +52,8 @@ void main() {
   vec3 view = normalize(vView);
   vec3 normal = normalize(vNormal.z < 0.0 ? -vNormal : vNormal);
   float metalness = vFinish.x;
-  float roughness = vFinish.y;
+  // Sharp reflections would alias on a thin wire.
+  float roughness = clamp(1.5 * length(fwidth(vNormal)), vFinish.y, 1.0);
   float grazing = max(1.0 - normal.z, 0.0);
   vec3 reflectance = mix(vec3(0.045 - 0.04 * roughness), vColor.rgb, metalness);
   reflectance = mix(reflectance, vec3(1.0), 0.3 * pow(1.0 - roughness, 3.0) * pow(grazing, 5.0));
