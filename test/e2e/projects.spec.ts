@@ -23,6 +23,17 @@ test('Acceptance check 1: a fresh install shows the empty state', async ({ page 
   await expect(getButton(page, 'New face')).toBeVisible();
 });
 
+test('the portrait of the empty state moves unless Reduce Motion is on', async ({ page }) => {
+  for (const [reducedMotion, name] of [
+    ['reduce', 'welcome_still'],
+    ['no-preference', 'welcome_loop'],
+  ] as const) {
+    await page.emulateMedia({ reducedMotion });
+    await page.goto('/');
+    await expect(page.locator(`img[src*="${name}"]`)).toBeVisible();
+  }
+});
+
 test('Acceptance check 12: deleting a project removes its card and its files', async ({ page }) => {
   await openDefaultFaceScene(page);
   await waitForThumbnails(page);

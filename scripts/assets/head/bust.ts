@@ -21,7 +21,7 @@ import {
 const SMOOTHING_PASS_COUNT = 8;
 
 /** Returns the height of `position` above the curved surface at which the skin ends inside the torso. */
-export function measureHeightAboveBase({ x, y, z }: Vector3): number {
+function measureHeightAboveBase({ x, y, z }: Vector3): number {
   return y - (-1.63 - 0.27 * z + 0.24 * x * x);
 }
 

@@ -28,7 +28,6 @@ export function EmptyProjects(): ReactElement {
         </Svg>
         <Image
           aria-hidden
-          testID="welcome-portrait"
           source={isMotionReduced ? WELCOME_STILL : WELCOME_LOOP}
           // Apple's decoder plays animated WebP at the wrong frame rate.
           useAppleWebpCodec={false}
