@@ -21,8 +21,8 @@ export const HELP_SECTIONS = [
     icon: 'rotate-3d-variant',
     title: 'Playing with the head',
     paragraphs: [
-      'Drag to turn the head, pinch to zoom and double tap to face it again. The button at the top right does the same without gestures.',
-      'Switch morphs between a plain head and yours. Animation plays six expressions. Eyes winks the left eye, or the right eye if you hold it.',
+      'Drag to turn the head, pinch to zoom and double tap to face it again. The button at the top right does the same without gestures. Hold a finger on the scene and the eyes follow it.',
+      'Switch morphs between a plain head and yours. Animation plays six expressions and eight reactions. Eyes winks the left eye, or the right eye if you hold it.',
     ],
   },
   {

@@ -1,6 +1,6 @@
 import { decodePixels, getChangedPixelRatio } from './support/pixels';
 import { expect, test } from './support/fixtures';
-import { getButton, tapButton } from './support/flows';
+import { getButton, tapButton, tapControl } from './support/flows';
 import { captureHead, freezeSceneClock, openDefaultFaceScene, waitForHead } from './support/scene';
 import { listStoredFiles, readStoredRecords } from './support/storedState';
 import { dragTouch, getPagePoint, pinchTouches } from './support/touch';
@@ -113,6 +113,29 @@ test('Acceptance check 8: Surprise blends in, holds and returns to neutral', asy
     await tapButton(page, 'Stop');
     expect(await measureChangeAfter(2300)).toBe(0);
   });
+});
+
+test('a reaction plays to its end, and the head turns to a held finger', async ({ page }) => {
+  await tapButton(page, 'Animation');
+  await tapControl(page.getByRole('radio', { name: 'Reactions' }));
+  await getButton(page, 'Tongue out').tap({ trial: true });
+  const neutralImage = await captureHead(page);
+  const advanceClock = await freezeSceneClock(page);
+  const measureChangeAfter = async (durationMs: number) => {
+    await advanceClock(durationMs);
+    return getChangedPixelRatio(neutralImage, await captureHead(page));
+  };
+
+  await tapButton(page, 'Tongue out');
+  expect(await measureChangeAfter(750)).toBeGreaterThan(0.01);
+  expect(await measureChangeAfter(3000)).toBe(0);
+
+  const corner = await getPagePoint(page.getByTestId('scene-head'), { x: 0.08, y: 0.2 });
+  await dragTouch(page, corner, corner, {
+    stepCount: 1,
+    beforeRelease: () => expect.poll(() => measureChangeAfter(700)).toBeGreaterThan(0.01),
+  });
+  await expect.poll(() => measureChangeAfter(700)).toBe(0);
 });
 
 test('Eyes winks each eye, and a second tap stops Switch', async ({ page }) => {

@@ -16,6 +16,17 @@ export function lowerPalate(faces: readonly Face[]): void {
   }
 }
 
+/** MakeHuman's `mouth-open` pulls the middle of the palate down in front of the incisors. */
+export function detachPalateFromJaw(faces: readonly Face[]): void {
+  for (const vertex of listVertices(faces.filter(({ part }) => part === 'mouthInterior'))) {
+    if (vertex.position.y < PALATE_Y - 0.01) continue;
+    vertex.jawWeight = 0;
+    for (const [name, delta] of Object.entries(vertex.deltas)) {
+      if (/^(jaw|mouthClose|mouthLowerDown)/.test(name)) delta.set(0, 0, 0);
+    }
+  }
+}
+
 /** Maps the mouth cavity by its distance from the lips, so that its tile can be a gradient. */
 export function unwrapCavity(triangles: readonly Face[]): TexturedFace[] {
   const [lipLoop] = findBoundaryLoops(triangles);

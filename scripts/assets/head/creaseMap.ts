@@ -144,7 +144,7 @@ const CHANNEL_SHADES: Shade[][] = [
     createInnerForeheadLine(0.4, 0.22),
     createInnerForeheadLine(0.49, 0.16),
     // noseSneer
-    createCrease(0.022, 0.3, SNEER_FOLD),
+    createCrease(0.024, 0.25, SNEER_FOLD),
     createCrease(0.055, 0.3, SNEER_FOLD),
     createCrease(0.015, 0.24, [
       [-0.11, -0.01],

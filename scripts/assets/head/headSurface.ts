@@ -3,7 +3,7 @@ import { CONTROL_VERTICES } from '../makehuman/controlVertices';
 import { applyActionUnits } from './actionUnits';
 import { readBaseSurface } from './baseSurface';
 import { clipToBust, smoothShoulders, straightenNeck } from './bust';
-import { lowerPalate, unwrapCavity } from './cavity';
+import { detachPalateFromJaw, lowerPalate, unwrapCavity } from './cavity';
 import { roundEarlobes } from './ears';
 import { createEyeball } from './eyeballs';
 import { rigEyelid } from './eyelids';
@@ -31,6 +31,7 @@ export function createHeadSurface(): HeadSurface {
   const surface = readBaseSurface();
   lowerPalate(surface.faces);
   applyActionUnits(surface.vertices);
+  detachPalateFromJaw(surface.faces);
   closeLips(surface);
   roundEarlobes(surface.vertices);
   smoothShoulders(surface.faces);

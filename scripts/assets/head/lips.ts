@@ -6,7 +6,7 @@ import { findNeighbors, traceEdgeLoop } from './edgeLoops';
 import { listVertices, type Vertex } from './surface';
 
 /** Height by which the lips overlap inside the mouth, so that no tooth shows. */
-const HIDDEN_OVERLAP = 0.017;
+const HIDDEN_OVERLAP = 0.021;
 
 function traceLipEdge({ faces }: BaseSurface, center: Vertex): Curve {
   const neighbor = findNeighbors(faces, center).find(({ position }) => position.x > 0.01)!;

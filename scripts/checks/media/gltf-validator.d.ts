@@ -1,6 +1,5 @@
 declare module 'gltf-validator' {
   export function validateBytes(bytes: Uint8Array): Promise<{
     issues: { messages: { severity: number }[] };
-    info: { resources: { mimeType: string }[] };
   }>;
 }

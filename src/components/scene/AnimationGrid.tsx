@@ -9,7 +9,7 @@ import { SpringPressable } from '../common/SpringPressable';
 import { ExpressionIcon } from './ExpressionIcon';
 
 /** Width of a card's padding, in characters of its label. */
-const PADDING_CHARACTER_COUNT = 2;
+const PADDING_CHARACTER_COUNTS = { normalText: 7, largeText: 2 };
 
 interface AnimationGridProps<Id> {
   ids: readonly Id[];
@@ -29,10 +29,11 @@ export function AnimationGrid<Id extends ExpressionId | ReactionId>({
   const { fontScale } = useWindowDimensions();
   const rows = [ids.slice(0, ids.length / 2), ids.slice(ids.length / 2)];
   const isDense = rows[0].length > 3;
+  const paddingCount = PADDING_CHARACTER_COUNTS[fontScale > 1 ? 'largeText' : 'normalText'];
+  // A larger icon makes up for the smaller label, so that both grids have the same height.
+  const iconSize = isCompact ? 26 : isDense ? 38 : 32;
   const getColumnFlex = (column: number): number =>
-    isDense
-      ? PADDING_CHARACTER_COUNT + Math.max(...rows.map((row) => getLabel(row[column]).length))
-      : 1;
+    isDense ? paddingCount + Math.max(...rows.map((row) => getLabel(row[column]).length)) : 1;
 
   return (
     <View style={[styles.grid, isCompact && styles.compactGrid]}>
@@ -57,9 +58,9 @@ export function AnimationGrid<Id extends ExpressionId | ReactionId>({
                   isPlaying && cardStyles.selected,
                 ]}
               >
-                <ExpressionIcon expressionId={id} size={isCompact ? 26 : 32} color={color} />
+                <ExpressionIcon expressionId={id} size={iconSize} color={color} />
                 <AppText
-                  variant={isCompact || (isDense && fontScale > 1) ? 'caption' : 'strongSmall'}
+                  variant={isCompact || isDense ? 'caption' : 'strongSmall'}
                   align="center"
                   color={color}
                 >

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
+import { colors } from '../../constants/theme';
 import { EXPRESSION_HOLD_MS } from '../../core/animation/timing';
 import { EXPRESSION_LABELS } from '../../data/expressionLabels';
 import { REACTIONS } from '../../data/reactions';
 import type { AnimationStore } from '../../stores/animationStore';
 import { EXPRESSION_IDS, REACTION_IDS, type ExpressionId } from '../../types/animation';
-import { cardStyles } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { IconButton } from '../common/IconButton';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -62,7 +62,7 @@ export function AnimationSheet({
         {...loopProps}
         aria-checked={isLoopOn}
         color={isLoopOn ? 'lightAccent' : 'text'}
-        style={isLoopOn && cardStyles.selected}
+        style={isLoopOn && styles.selectedLoop}
       />
     );
 
@@ -106,4 +106,5 @@ export function AnimationSheet({
 
 const styles = StyleSheet.create({
   segments: { flex: 1, marginRight: 'auto' },
+  selectedLoop: { borderColor: colors.accent, backgroundColor: colors.selectedChip },
 });

@@ -38,7 +38,7 @@ vec3 selectCreaseWeights(vec3 point) {
 }
 
 float computeLashShade(vec3 point) {
-  return 1.0 - 0.4 * lashWeight * (point.x > 0.0 ? eyeClosures.x : eyeClosures.y);
+  return 1.0 - 0.5 * lashWeight * (point.x > 0.0 ? eyeClosures.x : eyeClosures.y);
 }
 `;
 

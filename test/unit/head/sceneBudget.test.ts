@@ -1,5 +1,5 @@
 import { HAIR_STYLE_IDS } from '../../../src/constants/hair';
-import { GLASSES_IDS, HAT_IDS } from '../../../src/types/appearance';
+import { GLASSES_IDS, HAT_IDS } from '../../../src/constants/accessories';
 import { generatePortraitHead, SHAPES } from '../generation/portraitFixtures';
 import { listDrawnMeshes, loadTestScene } from './sceneFixtures';
 

@@ -16,7 +16,7 @@ import {
 const TEETH_SEARCH = {
   step: 0.004,
   /** The least visible height at which an arch is taken from the photo. */
-  minUpperHeight: 0.04,
+  minUpperHeight: 0.03,
   minLowerHeight: 0.012,
   /** Enamel that starts further below the upper lip belongs to the lower teeth. */
   maxGumHeight: 0.08,
@@ -141,11 +141,14 @@ export function findTeeth(
     enamelColor,
     getEdgeY,
     measureEdgeInset(x) {
-      for (let inset = 0; inset < TEETH_SEARCH.maxEdgeInset; inset += step / 2) {
+      // Towards the corners, enamel in the lips' shadow is as red as they are.
+      const maxInset =
+        TEETH_SEARCH.maxEdgeInset * smoothstep(0.75, 0.3, Math.abs(getSideRatio(opening, x)));
+      for (let inset = 0; inset < maxInset; inset += step / 2) {
         sampleView(x, getEdgeY(x) + inset + step, color);
         if (computeRedExcess(color, enamelColor) < TEETH_SEARCH.maxEdgeRedness) return inset;
       }
-      return TEETH_SEARCH.maxEdgeInset;
+      return maxInset;
     },
     biteGap,
     hasLowerTeeth,

@@ -9,7 +9,8 @@ import { clamp, lerp, smoothstep } from '../../math';
 import { blendTargets, getTargetEntries, type AssetTargetName } from '../../mesh/morphEntries';
 import type { FittedPortrait } from '../fittedPortrait';
 import { getControlIndex, getGroupControls, readControls } from '../shape/controls';
-import { computeMouthOpening, createSmileProfile } from './closeMouth';
+import type { FaceShape } from '../shape/faceShape';
+import { computeMouthOpening, createSmileProfile, type GapProfile } from './closeMouth';
 import type { Opening } from './opening';
 import { measureGapProfile } from './photoMouth';
 
@@ -27,6 +28,10 @@ const SMILE = {
   /** The share of the excess width that relaxing removes, and the most that it removes. */
   narrowingRatio: 0.65,
   maxNarrowing: 0.06,
+  /** Limits of the weight of `mouthSmile` that relaxing subtracts. Below 0, it lifts low corners. */
+  restWeightLimits: [-0.3, 1.3],
+  /** A smile with closed lips is a fine rest as it is, and is relaxed only by this share. */
+  closedRelaxRatio: 0.3,
   /** The share of the photo's raised cheeks and squint that relaxing removes. */
   cheekRatio: 0.5,
   /** Eyes that a smile narrows further than this open by up to a whole `eyeSquint`. */
@@ -34,7 +39,9 @@ const SMILE = {
   /** The gap between the lips in happiness, unless the photo's is within `ownGapRange` or above. */
   defaultGap: 0.1,
   ownGapRange: { min: 0.025, max: 0.05 },
-};
+  /** The photographed opening's share of the shape; the typical one smooths the outline's noise. */
+  ownProfileRatio: 0.7,
+} as const;
 
 const HAPPINESS = EXPRESSIONS.happiness.morphWeights;
 
@@ -89,7 +96,7 @@ function compensateRestLift({ asset, head }: FittedPortrait): void {
   const mouth = getGroupControls(readControls(head.positions, asset.controlIndices), 'mouth');
   for (const { suffix, cornerIndex } of SIDES) {
     const lift = mouth[cornerIndex].y - mouth[11].y;
-    const gain = 1 + Math.min(0.5, Math.abs(lift) / SMILE.genericLift);
+    const gain = 1 + Math.min(0.7, Math.abs(lift) / SMILE.genericLift);
     const { deltas } = getTargetEntries(
       asset,
       head.morphDeltas,
@@ -99,7 +106,8 @@ function compensateRestLift({ asset, head }: FittedPortrait): void {
   }
 }
 
-function relaxHead(portrait: FittedPortrait, smileWeight: number): void {
+/** Removes `relaxWeight` of a full smile from a head that was photographed with `smileWeight` of one. */
+function relaxHead(portrait: FittedPortrait, smileWeight: number, relaxWeight: number): void {
   const { asset, head } = portrait;
   const controls = readControls(head.positions, asset.controlIndices);
   const mouth = getGroupControls(controls, 'mouth');
@@ -116,16 +124,20 @@ function relaxHead(portrait: FittedPortrait, smileWeight: number): void {
     const drop = mouth[cornerIndex].y - mouth[11].y - SMILE.restLift;
     const restWeights = [narrowing, drop].map(
       (travel, axis) =>
-        smileWeight * clamp(travel / (Math.abs(deltas[3 * cornerEntry + axis]) + 1e-6), 0, 1.3),
+        relaxWeight *
+        clamp(
+          travel / (Math.abs(deltas[3 * cornerEntry + axis]) + 1e-6),
+          ...SMILE.restWeightLimits,
+        ),
     );
     relaxTarget(portrait, `mouthSmile${suffix}`, restWeights, smileWeight, 0.6);
 
-    const cheekWeight = smileWeight * SMILE.cheekRatio * (HAPPINESS[`cheekSquint${suffix}`] ?? 0);
+    const cheekWeight = relaxWeight * SMILE.cheekRatio * (HAPPINESS[`cheekSquint${suffix}`] ?? 0);
     relaxTarget(portrait, `cheekSquint${suffix}`, [cheekWeight, cheekWeight], smileWeight);
 
     const eye = getGroupControls(controls, eyeGroupId);
     const squintWeight =
-      smileWeight *
+      relaxWeight *
       lerp(
         SMILE.cheekRatio * (HAPPINESS[`eyeSquint${suffix}`] ?? 0) * 0.6,
         1,
@@ -149,6 +161,19 @@ function relaxHead(portrait: FittedPortrait, smileWeight: number): void {
   }
 }
 
+function createHappinessProfile(
+  shape: FaceShape,
+  photoOpening: Opening,
+  ownWeight: number,
+): GapProfile {
+  const getPhotoGap = measureGapProfile(shape, photoOpening);
+  const getTypicalGap = createSmileProfile(lerp(SMILE.defaultGap, getPhotoGap(0), ownWeight));
+  return (sideRatio) => {
+    const photoGap = lerp(getPhotoGap(sideRatio), getPhotoGap(-sideRatio), shape.symmetry / 2);
+    return lerp(getTypicalGap(sideRatio), photoGap, ownWeight * SMILE.ownProfileRatio);
+  };
+}
+
 /**
  * Relaxes `portrait.head`, which has the photo's smile with closed lips, to its rest. The smile
  * moves into the head's targets, so that happiness is the photographed shape.
@@ -159,12 +184,12 @@ export function fitSmile(portrait: FittedPortrait, photoOpening: Opening): Fitte
   const lift = Math.max(0, (mouth[0].y + mouth[6].y) / 2 - mouth[11].y);
   const excess = (mouth[6].x - mouth[0].x) / 2 - SMILE.neutralHalfWidth + SMILE.liftGain * lift;
   const photoSmileWeight = smoothstep(SMILE.excessRange.min, SMILE.excessRange.max, excess);
-  const ownOpeningWeight =
-    smoothstep(0.2, 0.6, photoSmileWeight) *
-    smoothstep(SMILE.ownGapRange.min, SMILE.ownGapRange.max, shape.mouthGap);
+  const gapWeight = smoothstep(SMILE.ownGapRange.min, SMILE.ownGapRange.max, shape.mouthGap);
+  const ownOpeningWeight = smoothstep(0.2, 0.6, photoSmileWeight) * gapWeight;
+  const relaxWeight = photoSmileWeight * lerp(SMILE.closedRelaxRatio, 1, gapWeight);
 
   const photographed = head.positions.slice();
-  if (photoSmileWeight > 0) relaxHead(portrait, photoSmileWeight);
+  if (photoSmileWeight > 0) relaxHead(portrait, photoSmileWeight, relaxWeight);
   compensateRestLift(portrait);
 
   const blendRegion = (region: string): Float32Array =>
@@ -184,16 +209,10 @@ export function fitSmile(portrait: FittedPortrait, photoOpening: Opening): Fitte
       offset % 3 === 2 ? 0 : ownOpeningWeight * Math.min(1, Math.abs(cornerOffsets[offset]) / 0.01),
     ),
   );
-  const [getDefaultGap, getPhotoGap] = [
-    createSmileProfile(SMILE.defaultGap),
-    measureGapProfile(shape, photoOpening),
-  ];
-  const opening = computeMouthOpening(asset, closedSmile, (sideRatio) =>
-    lerp(
-      getDefaultGap(sideRatio),
-      lerp(getPhotoGap(sideRatio), getPhotoGap(-sideRatio), shape.symmetry / 2),
-      ownOpeningWeight,
-    ),
+  const opening = computeMouthOpening(
+    asset,
+    closedSmile,
+    createHappinessProfile(shape, photoOpening, ownOpeningWeight),
   );
   addToTarget(
     portrait,

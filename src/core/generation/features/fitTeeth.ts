@@ -1,7 +1,7 @@
 import type { Point } from '../../../types/layout';
 import { EXPRESSIONS } from '../../../data/expressions';
 import { createWeightArray } from '../../../data/morphTargets';
-import { clamp, RADIANS_PER_DEGREE } from '../../math';
+import { clamp, lerp, RADIANS_PER_DEGREE } from '../../math';
 import { ARCH_GRID, listEdgeVertices, type ArchName } from '../../mesh/dentalArches';
 import { getSection } from '../../mesh/headAsset';
 import { blendTargets, getTargetEntries, resolveCorrectives } from '../../mesh/morphEntries';
@@ -82,8 +82,11 @@ export function fitTeeth(
     1,
   );
   const photoEdge = upperEdge.map(({ x }, column) => ({ x, y: getEdgeY(x) + insets[column] }));
-  const shifts = upperEdge.map(({ y }, column) =>
+  const photoShifts = upperEdge.map(({ y }, column) =>
     clamp(photoEdge[column].y - y, EDGE_SHIFT_RANGE.min, EDGE_SHIFT_RANGE.max),
+  );
+  const shifts = photoShifts.map((shift, column) =>
+    lerp(shift, photoShifts[2 * MIDDLE_COLUMN - column], shape.symmetry / 2),
   );
   const { vertexStart, vertexEnd } = getSection(asset, 'teeth');
   for (let vertex = vertexStart; vertex < vertexEnd; vertex++) {
@@ -93,7 +96,7 @@ export function fitTeeth(
 
   // In happiness, the lower teeth and the tongue stand where the photo has them.
   const lowerMiddle = lowerEdge[MIDDLE_COLUMN];
-  const photoShift = getEdgeY(lowerMiddle.x) - teeth.biteGap - lowerMiddle.y;
+  const lowerShift = getEdgeY(lowerMiddle.x) - teeth.biteGap - lowerMiddle.y;
   const happiness = blendTargets(
     asset,
     morphDeltas,
@@ -105,11 +108,11 @@ export function fitTeeth(
   vertices.forEach((vertex, entry) => {
     if (vertex < vertexStart + ARCH_GRID.columnCount * ARCH_GRID.rowCount || vertex >= vertexEnd)
       return;
-    deltas[3 * entry + 1] += smile.ownOpeningWeight * (photoShift - happinessShift);
+    deltas[3 * entry + 1] += smile.ownOpeningWeight * (lowerShift - happinessShift);
   });
 
   const edges: OwnTeeth['edges'] = { upper: photoEdge };
   if (teeth.hasLowerTeeth)
-    edges.lower = lowerEdge.map(({ x, y }) => ({ x, y: Math.min(y + photoShift, getEdgeY(x)) }));
+    edges.lower = lowerEdge.map(({ x, y }) => ({ x, y: Math.min(y + lowerShift, getEdgeY(x)) }));
   return { ...teeth, edges };
 }

@@ -2,7 +2,7 @@ import type { EyeSide } from '../../../types/animation';
 import type { Rgb } from '../../../types/model';
 import { sampleNoise } from '../../animation/curves';
 import { measureDistance } from '../../layout/geometry';
-import { clamp, lerp, smoothstep } from '../../math';
+import { applyRamp, clamp, lerp, smoothstep } from '../../math';
 import { EYE_SIDES } from '../../mesh/eyeballs';
 import { EYE_TILE_EXTENTS, FEATURE_TILES, NEUTRAL_EYE_SHADE } from '../../mesh/featureTiles';
 import { computeLuma, computeTrimmedMean } from '../../raster/image';
@@ -29,11 +29,22 @@ const EYE_LAYERS = {
   /** The upper lid's shadow at its edge, and its reach. */
   lidShadow: 0.36,
   lidShadowReach: 0.6,
-  /** Excess of luma over a ring's own from which a pixel counts as a reflection. */
-  reflectionLuma: { min: 14, max: 40 },
-  /** A photo whose strongest reflection is weaker than this gets a catchlight of this strength. */
-  minCatchlight: 0.5,
-};
+  /** The photo gives the iris within these distances from the pupil and from the lids. */
+  photoIrisRamp: [0.95, 0.78],
+  lidInsetRamp: [0.04, 0.24],
+  limbusRamp: [0.98, 1.2],
+  /** The photo gives the shade beyond this distance from the pupil, and in the eye's corners. */
+  photoShadeRamp: [1.08, 1.65],
+  cornerRamp: [0.8, 0.95],
+  /** Relative variation of luma within a ring: of a photographed iris, and of a completed one. */
+  textureContrast: 0.15,
+  fibreContrast: 0.09,
+  /** Excess of luma beyond that variation, over which a pixel comes to count as a reflection. */
+  reflectionRamp: [14, 40],
+  /** An eye whose strongest reflection is within or below this ramp gets a catchlight of that strength. */
+  weakReflectionRamp: [0.3, 0.12],
+  addedCatchlight: 0.5,
+} as const;
 
 const sample = new Float64Array(3);
 
@@ -113,24 +124,30 @@ function separateIris(
   mixColor(color, rings[ring], 1);
   mixColor(color, rings[ring + 1], ringPosition - ring);
 
-  const [x, y] = [iris.x + offsetX * iris.radius, iris.y + offsetY * iris.radius];
+  const unshadedLuma = getLuma(color);
+  const fibre = sampleNoise(0, 6 * (Math.atan2(offsetY, offsetX) + Math.PI));
+  scaleColor(
+    color,
+    1 + EYE_LAYERS.fibreContrast * fibre * applyRamp(EYE_LAYERS.photoIrisRamp, distance),
+  );
+  mixColor(color, scleraColor, applyRamp(EYE_LAYERS.limbusRamp, distance));
+
+  const x = iris.x + offsetX * iris.radius;
+  const y = iris.y + offsetY * iris.radius;
   const visibility =
-    smoothstep(0.04, 0.24, measureInset(opening, x, y) / iris.radius) *
-    smoothstep(0.95, 0.78, distance);
+    applyRamp(EYE_LAYERS.lidInsetRamp, measureInset(opening, x, y) / iris.radius) *
+    applyRamp(EYE_LAYERS.photoIrisRamp, distance);
+  if (visibility === 0) return 0;
   const shade = computeLidShade(eye, x, y);
-  const ringLuma = shade * getLuma(color);
+  const ringLuma = shade * unshadedLuma;
   sampleView(x, y, sample);
   const excess = getLuma(sample) - ringLuma;
-  const reflectionWeight = smoothstep(
-    EYE_LAYERS.reflectionLuma.min,
-    EYE_LAYERS.reflectionLuma.max,
-    excess - 0.15 * ringLuma,
+  const reflectionWeight = applyRamp(
+    EYE_LAYERS.reflectionRamp,
+    excess - EYE_LAYERS.textureContrast * ringLuma,
   );
-  const fibre = sampleNoise(0, 6 * (Math.atan2(offsetY, offsetX) + Math.PI));
-  scaleColor(color, 1 + 0.09 * fibre * smoothstep(0.95, 0.7, distance));
   scaleColor(sample, 1 / shade);
   mixColor(color, sample, visibility * (1 - reflectionWeight));
-  mixColor(color, scleraColor, smoothstep(0.98, 1.2, distance));
   return (visibility * reflectionWeight * excess) / Math.max(1, 255 - ringLuma);
 }
 
@@ -151,8 +168,8 @@ function paintShade(atlas: Atlas, sampleView: ViewSampler, eye: FittedEye, side:
     const y = lerp(getLowerY(opening, x), getUpperY(opening, x), heightRatio);
     const irisDistance = Math.sqrt((x - iris.x) ** 2 + 0.6 * (y - iris.y) ** 2) / iris.radius;
     const photoWeight = Math.max(
-      smoothstep(1.08, 1.65, irisDistance),
-      smoothstep(0.8, 0.95, Math.abs(sideRatio)),
+      applyRamp(EYE_LAYERS.photoShadeRamp, irisDistance),
+      applyRamp(EYE_LAYERS.cornerRamp, Math.abs(sideRatio)),
     );
     sampleView(x, y, sample);
     for (let channel = 0; channel < 3; channel++)
@@ -199,7 +216,8 @@ function paintEye(atlas: Atlas, sampleView: ViewSampler, eye: FittedEye, side: E
   });
   // An eye that is closed or behind dark lenses has no contrast, and gets no catchlight.
   const contrast = smoothstep(15, 80, getLuma(eye.scleraColor) - getLuma(rings[0]));
-  const addedStrength = contrast * EYE_LAYERS.minCatchlight * smoothstep(0.3, 0.12, maxStrength);
+  const addedStrength =
+    contrast * EYE_LAYERS.addedCatchlight * applyRamp(EYE_LAYERS.weakReflectionRamp, maxStrength);
   if (addedStrength === 0) return;
   paintTile(atlas, tile, (u, v, color) => {
     const distance = Math.sqrt(

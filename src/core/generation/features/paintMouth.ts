@@ -8,19 +8,21 @@ import {
   ROOT_DIRECTIONS,
   type ArchName,
 } from '../../mesh/dentalArches';
-import { FEATURE_TILES, TILE_PADDING } from '../../mesh/featureTiles';
+import { FEATURE_TILES, TILE_PADDING, type AtlasTile } from '../../mesh/featureTiles';
 import type { HeadAsset } from '../../mesh/headAsset';
 import { computeLuma } from '../../raster/image';
+import { packPixel } from '../../raster/packedPixels';
 import type { Atlas } from '../texture/atlas';
 import type { OwnTeeth } from './fitTeeth';
 import { getLowerY, getUpperY, type ViewSampler } from './opening';
-import { mixColor, paintTile } from './tilePainter';
+import { mixColor, paintTile, scaleColor } from './tilePainter';
 
 /** The generic mouth is painted for a photo with these sRGB values. */
 const REFERENCE_LIGHT = {
   scleraColor: [196, 184, 178],
   enamelColor: [236, 224, 207],
   lipLuma: 150,
+  dimWarmth: 0.1,
   exposureRange: { min: 0.4, max: 1.04 },
   /** Difference between the redness of the lips and of the sclera, below which a photo is monochrome. */
   rednessRange: { min: 0.03, max: 0.14 },
@@ -34,6 +36,8 @@ const PROJECTION = {
   fadeDistance: 0.03,
   /** The opening's height below which a column is too near the corner to show teeth. */
   minOpeningHeight: 0.02,
+  /** Brightness of the generic teeth there, which lie in the photo's deepest shadow. */
+  cornerShade: 0.65,
 };
 
 export interface MouthLight {
@@ -45,11 +49,16 @@ function computeRedness(color: Rgb): number {
   return (color[0] - color[1]) / (computeLuma(...color) + 8);
 }
 
-/** Returns the function that gives a colour of the generic mouth the photo's exposure, cast and saturation. */
-function createColorTransfer(
+interface ColorTransfer {
+  gains: number[];
+  saturation: number;
+}
+
+/** Returns the photo's exposure, colour cast and saturation relative to those of the generic mouth. */
+function measureColorTransfer(
   { scleraColor, lipColor }: MouthLight,
   ownTeeth: OwnTeeth | null,
-): (color: Float64Array) => void {
+): ColorTransfer {
   const { exposureRange, rednessRange } = REFERENCE_LIGHT;
   const white = ownTeeth?.enamelColor ?? scleraColor;
   const referenceWhite = (
@@ -61,7 +70,7 @@ function createColorTransfer(
   const minExposure = Math.max(whiteRatio, computeLuma(...lipColor) / REFERENCE_LIGHT.lipLuma);
   const exposure = ownTeeth
     ? whiteRatio
-    : clamp(minExposure ** 0.7, exposureRange.min, exposureRange.max);
+    : clamp(Math.sqrt(minExposure), exposureRange.min, exposureRange.max);
   const saturation = smoothstep(
     rednessRange.min,
     rednessRange.max,
@@ -70,14 +79,35 @@ function createColorTransfer(
   // A dim sclera is mostly tinted by the lids and the lashes, not by the light.
   const castWeight = ownTeeth ? 1 : 0.35 * smoothstep(0.45, 0.9, whiteRatio);
   const gains = white.map((value, channel) => {
+    // Dim enamel reads as grey unless it is also warmer.
+    const warmth = ownTeeth ? 1 : exposure ** (REFERENCE_LIGHT.dimWarmth * (channel - 1));
     const colorCast = clamp((value + 1) / referenceWhite[channel] / whiteRatio, 0.75, 1.25);
-    return exposure * lerp((value + 1) / whiteLuma, lerp(1, colorCast, castWeight), saturation);
+    return (
+      exposure * lerp((value + 1) / whiteLuma, warmth * lerp(1, colorCast, castWeight), saturation)
+    );
   });
-  return (color) => {
-    const luma = computeLuma(color[0], color[1], color[2]);
-    for (let channel = 0; channel < 3; channel++)
-      color[channel] = gains[channel] * lerp(luma, color[channel], saturation);
-  };
+  return { gains, saturation };
+}
+
+function transferColors(
+  { pixels }: Atlas,
+  tile: AtlasTile,
+  { gains, saturation }: ColorTransfer,
+): void {
+  for (let row = tile.top; row < tile.top + tile.height; row++) {
+    const start = row * ATLAS_SIZE + tile.left;
+    for (let texel = start; texel < start + tile.width; texel++) {
+      const red = pixels[texel] & 255;
+      const green = (pixels[texel] >> 8) & 255;
+      const blue = (pixels[texel] >> 16) & 255;
+      const grey = (1 - saturation) * computeLuma(red, green, blue);
+      pixels[texel] = packPixel(
+        gains[0] * (grey + saturation * red),
+        gains[1] * (grey + saturation * green),
+        gains[2] * (grey + saturation * blue),
+      );
+    }
+  }
 }
 
 /** Projects the photo onto the tile of `arch`, whose biting edge is at `edge` in view space. */
@@ -125,6 +155,7 @@ function projectArch(
     const visibleY = clamp(y, minY, maxY);
     const photoWeight =
       weight * smoothstep(PROJECTION.fadeDistance, PROJECTION.lipMargin, Math.abs(y - visibleY));
+    scaleColor(color, lerp(PROJECTION.cornerShade, 1, weight));
     if (photoWeight === 0) return;
     sampleView(x, visibleY, sample);
     mixColor(color, sample, photoWeight);
@@ -139,9 +170,9 @@ export function paintMouth(
   light: MouthLight,
   ownTeeth: OwnTeeth | null,
 ): void {
-  const transferColor = createColorTransfer(light, ownTeeth);
+  const transfer = measureColorTransfer(light, ownTeeth);
   for (const name of ['upperTeeth', 'lowerTeeth', 'tongue', 'cavity'] as const) {
-    paintTile(atlas, FEATURE_TILES[name], (_u, _v, color) => transferColor(color));
+    transferColors(atlas, FEATURE_TILES[name], transfer);
   }
   for (const arch of ['upper', 'lower'] as const) {
     const edge = ownTeeth?.edges[arch];

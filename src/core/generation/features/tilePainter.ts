@@ -12,8 +12,10 @@ export function paintTile({ pixels }: Atlas, tile: AtlasTile, shadeTexel: TexelS
     const v = (row + 0.5 - TILE_PADDING) / (tile.height - 2 * TILE_PADDING);
     for (let column = 0; column < tile.width; column++) {
       const texel = (tile.top + row) * ATLAS_SIZE + tile.left + column;
-      for (let channel = 0; channel < 3; channel++)
-        color[channel] = (pixels[texel] >> (8 * channel)) & 255;
+      const pixel = pixels[texel];
+      color[0] = pixel & 255;
+      color[1] = (pixel >> 8) & 255;
+      color[2] = (pixel >> 16) & 255;
       shadeTexel((column + 0.5 - TILE_PADDING) / (tile.width - 2 * TILE_PADDING), v, color);
       pixels[texel] = packPixel(color[0], color[1], color[2]);
     }
