@@ -5,9 +5,10 @@ export const STREAM_COUNT = 3;
 export const GAUSSIAN_COUNT = 128;
 /** 39 phones and silence. */
 export const PHONE_COUNT = 40;
-/** A phone has an entry state for each preceding phone, this state, and an exit for each next one. */
-export const MIDDLE_STATE = PHONE_COUNT;
+/** An entry state for each preceding phone, a middle state, and an exit for each next phone. */
 export const STATES_PER_PHONE = 2 * PHONE_COUNT + 1;
+export const MIDDLE_STATE = (STATES_PER_PHONE - 1) / 2;
+
 /** CMU Sphinx's logarithmic code of mixture weights. */
 export const WEIGHT_BY_BYTE = new Float64Array(256).map((_, value) => 1.0001 ** (-1024 * value));
 
