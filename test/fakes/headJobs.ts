@@ -1,5 +1,4 @@
 import { nodeAssets } from '../../scripts/support/nodeAssets';
-import { GRID_SIZE } from '../../src/core/mesh/deformationGrid';
 import { encodeFaceMesh } from '../../src/core/mesh/faceMesh';
 import { decodeContainer } from '../../src/core/mesh/arrayContainer';
 import { NO_OWN_HAIR } from '../../src/core/mesh/ownHairMesh';
@@ -14,8 +13,6 @@ async function generateModel() {
     normals,
     morphDeltas,
     skinShades: new Uint8Array((positions.length / 3) * 4),
-    gridOffsetsX: new Float32Array(GRID_SIZE ** 2),
-    gridOffsetsY: new Float32Array(GRID_SIZE ** 2),
     ...NO_OWN_HAIR,
     hairColor: [0, 0, 0],
     skinColor: [0, 0, 0],

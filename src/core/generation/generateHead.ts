@@ -64,7 +64,6 @@ export function* generateHeadInSteps(
       skinShades,
       morphDeltas: head.morphDeltas,
       ...features.shading,
-      ...head.grid,
       ...hair.mesh,
       hairColor: hair.hairColor ?? colors.brow,
       skinColor: colors.skin,

@@ -1,13 +1,12 @@
 import type { Rgb } from '../../types/model';
 import { decodeContainer, encodeContainer } from './arrayContainer';
-import type { DeformationGrid } from './deformationGrid';
 import type { OwnHairMesh } from './ownHairMesh';
 import type { Spectacles } from './spectacles';
 
 const FORMAT_VERSION = 2;
 
 /** One person's head in head space, in the vertex order of `HeadAsset`. */
-export interface FaceMesh extends DeformationGrid, OwnHairMesh {
+export interface FaceMesh extends OwnHairMesh {
   /** The bare head. */
   positions: Float32Array;
   normals: Float32Array;

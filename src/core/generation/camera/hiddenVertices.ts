@@ -22,8 +22,10 @@ export function findHiddenVertices(
       }
     },
   );
-  return Uint8Array.from(depths, (depth, vertex) => {
+  const isHidden = new Uint8Array(depths.length);
+  for (let vertex = 0; vertex < depths.length; vertex++) {
     const cell = Math.round(points[vertex * 2 + 1]) * BUFFER_SIZE + Math.round(points[vertex * 2]);
-    return Number(nearestDepths[cell] > depth + tolerance);
-  });
+    isHidden[vertex] = Number(nearestDepths[cell] > depths[vertex] + tolerance);
+  }
+  return isHidden;
 }

@@ -20,7 +20,7 @@ export const LIGHT = {
 
   cast: {
     skinRedness: [0.19, 0.52],
-    skinYellownessPerRedness: [0.3, 0.85],
+    skinYellownessPerRedness: [0.18, 0.85],
     scleraRedness: [0.02, 0.3],
     scleraYellowness: [0, 0.14],
     /** Over the sclera's luma relative to the skin's: a darker one is an eyelid or a shadow. */

@@ -1,13 +1,12 @@
 import type { Point } from '../../../types/layout';
 import { lerp } from '../../math';
 import { CONTROL, getControlIndex, readAnchors } from './controls';
-import type { DeformationGrid } from '../../mesh/deformationGrid';
 import type { FaceShape } from './faceShape';
 import { fitMorphTargets } from '../features/fitMorphTargets';
 import { fitProfile } from './fitProfile';
 import type { HeadAsset } from '../../mesh/headAsset';
 import { SHAPE } from './shapeParameters';
-import { createWarp, type Warp } from './warp';
+import { createWarp } from './warp';
 
 const FOREHEAD_CONTROL_INDICES = [16, 17, 0, 1, 2].map((index) =>
   getControlIndex('contour', index),
@@ -16,23 +15,6 @@ const FOREHEAD_CONTROL_INDICES = [16, 17, 0, 1, 2].map((index) =>
 export interface DeformedHead {
   positions: Float32Array;
   morphDeltas: Float32Array;
-  grid: DeformationGrid;
-}
-
-function warpHead(asset: HeadAsset, warp: Warp): Float32Array {
-  const { positions } = asset;
-  // The teeth take the displacement of the line between the lips, so thick lips do not stretch them.
-  const teeth = asset.sections.find(({ name }) => name === 'teeth')!;
-  const lipLineY = asset.positions[asset.controlIndices[CONTROL.lipLine] * 3 + 1];
-  const samplePositions = positions.slice();
-  for (let vertex = teeth.vertexStart; vertex < teeth.vertexEnd; vertex++) {
-    samplePositions[vertex * 3 + 1] = lipLineY;
-  }
-  const warped = warp.transformPositions(samplePositions);
-  for (let offset = 1; offset < warped.length; offset += 3) {
-    warped[offset] += positions[offset] - samplePositions[offset];
-  }
-  return warped;
 }
 
 /**
@@ -61,8 +43,8 @@ function relaxForehead(sources: Point[], targets: Point[]): Point[] {
 export function deformHead(asset: HeadAsset, shape: FaceShape): DeformedHead {
   const sources = readAnchors(asset);
   const warp = createWarp(sources, relaxForehead(sources, shape.targets));
-  const positions = warpHead(asset, warp);
+  const positions = warp.transformPositions(asset.positions);
   const morphDeltas = fitMorphTargets(asset, warp, positions);
   fitProfile(asset, positions, shape);
-  return { positions, morphDeltas, grid: warp.grid };
+  return { positions, morphDeltas };
 }

@@ -5,7 +5,7 @@ import { mapPhotoToView, unprojectToPlane, type PhotoCamera } from '../camera/ph
 import { locateVisibleAnchors } from '../camera/visibleAnchors';
 import { closeMouth, MAX_MOUTH_GAP } from '../features/closeMouth';
 import { INNER_LIP_PAIRS, MIRROR_CONTROL_INDICES, readAnchors } from './controls';
-import { encloseFeatures } from './encloseFeatures';
+import { encloseFeatures, limitDeformation } from './preventFolds';
 import { SHAPE } from './shapeParameters';
 
 export interface FaceShape {
@@ -57,5 +57,5 @@ export function estimateFaceShape(asset: HeadAsset, fit: FaceFit, camera: PhotoC
     targets[pair.lower].y += anchors[pair.lower].y - anchors[pair.upper].y;
   }
   encloseFeatures(targets);
-  return { camera, viewPoints, targets, mouthGap, symmetry };
+  return { camera, viewPoints, targets: limitDeformation(anchors, targets), mouthGap, symmetry };
 }

@@ -1,7 +1,8 @@
 import type { Point } from '../../../types/layout';
 import { computeBounds, type Bounds } from '../../layout/geometry';
-import { applyRamp, clamp, lerp, smoothstep } from '../../math';
+import { applyRamp, clamp, lerp, RADIANS_PER_DEGREE, smoothstep } from '../../math';
 import { listVertices, type HeadAsset } from '../../mesh/headAsset';
+import { computeMean } from '../../raster/profile';
 import { projectToView } from '../camera/photoCamera';
 import type { PortraitMasks } from '../parsing/parsedPhoto';
 import { CONTROL, readControls, type Point3 } from './controls';
@@ -32,21 +33,24 @@ function readEarPoints(asset: HeadAsset, positions: Float32Array, sideX: number)
 /** Measures the skin beside the contour at `root`. Returns null unless it has the shape of an ear. */
 function measureEar({ camera }: FaceShape, masks: PortraitMasks, root: Point): Ear | null {
   const direction = { x: Math.sign(root.x), y: 0 };
+  if (direction.x * camera.yaw > EARS.maxFarYaw * RADIANS_PER_DEGREE) return null;
   const [lowestY, highestY] = EARS.searchRangeY;
   const minWidth =
     EARS.minRowWidth + EARS.cheekDepth * Math.max(0, -direction.x * Math.sin(camera.yaw));
-  const rim: Point[] = [];
+  const rows: (Point & { width: number })[] = [];
   for (let y: number = lowestY; y < highestY; y += SHAPE.rays.step) {
-    const inset = EARS.rootSlope * Math.max(0, root.y - y);
+    const inset = EARS.rootSlope * (root.y - y);
     const origin = projectToView(camera, { x: root.x - direction.x * inset, y, z: EARS.rootZ });
     const width = traceMask(masks.faceSkin, camera, origin, direction);
-    if (width > minWidth) rim.push({ x: width - inset, y });
+    rows.push({ x: width - inset, y, width });
   }
-  const { maxX, minY, maxY } = computeBounds(rim);
+  const threshold = Math.max(minWidth, ...rows.map(({ width }) => width * EARS.minRimRatio));
+  const { maxX, minY, maxY } = computeBounds(rows.filter(({ width }) => width > threshold));
   if (maxY - minY < EARS.minVisibleHeight || maxX < 2 * minWidth - EARS.minRowWidth) return null;
   // A beard or a jowl can continue the ear downwards, and hair can hide its top.
-  const height = clamp(maxY - minY + EARS.minRowWidth, ...EARS.heightRange);
-  const centerY = maxY - minY > height ? maxY - height / 2 : minY + (height - EARS.minRowWidth) / 2;
+  const height = clamp(maxY - minY + EARS.unmeasuredHeight, ...EARS.heightRange);
+  const centerY =
+    maxY - minY > height ? maxY - height / 2 : minY + (height - EARS.unmeasuredHeight) / 2;
   return { width: maxX, height, centerY };
 }
 
@@ -80,8 +84,11 @@ function moveEar(
         influence.distanceRamp,
         Math.sqrt((y / influence.radiusY) ** 2 + (z / influence.radiusZ) ** 2),
       );
+    const lobeOffset =
+      ear.width * EARS.lobeRatio * applyRamp(EARS.lobeRamp, y) * falloff * (weight / 255);
     const protrusion = Math.max(0, (x - root.x) * sign - rootSlope * y);
-    positions[vertex * 3] += sign * protrusion * widthGrowth * smoothstep(0, 128, weight);
+    positions[vertex * 3] +=
+      sign * (protrusion * widthGrowth * smoothstep(0, 128, weight) + lobeOffset);
     positions[vertex * 3 + 1] += (shift + y * heightGrowth) * falloff;
     positions[vertex * 3 + 2] += z * heightGrowth * falloff;
   });
@@ -89,7 +96,7 @@ function moveEar(
 
 /**
  * Fits the ears in `positions` to the photographed ones, and changes `viewOffsets` so that each
- * projects onto its image. An ear that is covered on both sides lies flat.
+ * projects onto its image.
  */
 export function fitEars(
   asset: HeadAsset,
@@ -103,16 +110,20 @@ export function fitEars(
   const ears = roots.map((root) => measureEar(shape, masks, root));
   const widths = ears.map((ear) => ear?.width ?? 0);
   const clearerEar = ears[Number(widths[1] > widths[0])];
+  // A turn widens the near ear by as much as it narrows the far one.
+  const frontalWidths = ears.flatMap((ear, index) =>
+    ear ? [ear.width + Math.sign(roots[index].x) * Math.sin(camera.yaw) * EARS.rimDepth] : [],
+  );
+  const width = clearerEar
+    ? lerp(computeMean(frontalWidths), EARS.typicalWidth, symmetry / 2)
+    : EARS.hiddenWidth;
   roots.forEach((root, index) => {
     const current = computeBounds(readEarPoints(asset, positions, root.x));
-    const flatEar = {
-      width: 0,
+    const genericEar = {
       height: current.maxY - current.minY,
       centerY: (current.minY + current.maxY) / 2,
     };
-    // A turn widens the near ear by as much as it narrows the far one, until the face hides that.
-    const width = clearerEar ? lerp((widths[0] + widths[1]) / 2, EARS.typicalWidth, symmetry) : 0;
-    moveEar(asset, positions, root, current, { ...(clearerEar ?? flatEar), width });
+    moveEar(asset, positions, root, current, { ...(clearerEar ?? genericEar), width });
 
     const ear = ears[index];
     if (!ear) return;

@@ -6,8 +6,17 @@ export const SHAPE = {
   /** Over the camera's yaw: asymmetry counts as the person's own at 0, and as error at 1. */
   symmetryRamp: [9, 20],
 
-  /** The least skin that the contour leaves around the features, whatever the layout. */
+  /** The least skin around the features, whatever the layout. */
   margins: { besideEyes: 0.1, besideMouth: 0.1, belowLips: 0.15, belowLipLine: 0.28 },
+
+  /** Folds are looked for below `maxY`, where they would expose the mouth's interior. */
+  folds: {
+    maxY: -0.05,
+    gridSize: 24,
+    minAreaScale: 0.08,
+    /** The shares of the deformation that are tried in turn. */
+    ratios: [1, 0.8, 0.6, 0.45, 0.3, 0.15],
+  },
 
   warp: {
     neighborCount: 4,
@@ -68,14 +77,26 @@ export const SHAPE = {
   ears: {
     searchRangeY: [-0.7, 0.25],
     /** How far an ear stands out from the face's silhouette. */
-    widthRange: [0.05, 0.2],
-    typicalWidth: 0.12,
+    widthRange: [0.05, 0.24],
+    typicalWidth: 0.13,
+    hiddenWidth: 0.09,
+    /** Distance along Z from an ear's root to its rim. */
+    rimDepth: 0.2,
+    /** The lobe moves outwards by this share of the width, over the height above the ear's centre. */
+    lobeRatio: 0.25,
+    lobeRamp: [0.1, -0.15],
     maxShift: 0.12,
     heightRange: [0.52, 0.7],
+    /** The lobe and the top of the helix are too close to the head to be measured. */
+    unmeasuredHeight: 0.06,
+    /** Beyond this yaw, the face hides the far ear. */
+    maxFarYaw: 9,
     growthRange: [-0.1, 0.3],
     /** Skin beside the contour is an ear where it is this wide, over at least this height. */
     minRowWidth: 0.03,
     minVisibleHeight: 0.2,
+    /** The rim is at least this share of the ear's greatest width from the head. */
+    minRimRatio: 0.35,
     /** A turn shows this much more of the cheek before the near ear, per sine of the yaw. */
     cheekDepth: 0.12,
     /** The mesh's rim takes its texels from this far inside the photographed one. */

@@ -6,7 +6,7 @@ import {
   getGridCoordinate,
   warpPositions,
   type DeformationGrid,
-} from '../../mesh/deformationGrid';
+} from './deformationGrid';
 import { SHAPE } from './shapeParameters';
 import { fitThinPlateSpline } from './thinPlateSpline';
 
@@ -20,7 +20,6 @@ interface BlendWeights {
 }
 
 export interface Warp {
-  grid: DeformationGrid;
   /** Returns XYZ `positions` moved by the grid and by the spline of its residuals. */
   transformPositions(positions: Float32Array): Float32Array;
 }
@@ -96,7 +95,6 @@ export function createWarp(sources: readonly Point[], targets: readonly Point[])
   }
   const addSpline = fitThinPlateSpline(sources, computeResiduals(grid, sources, targets));
   return {
-    grid,
     transformPositions(positions) {
       const warped = warpPositions(grid, positions);
       const corrections = new Float32Array(positions.length);

@@ -107,6 +107,17 @@ export function computeSkinFill(
   const beard = hasBeard
     ? continueKind((beardWeight) => (beardWeight / maxBeardWeight) ** 2)
     : skin;
+  // Stubble looks denser at a grazing angle than it is, so a beard near the skin's luma is thinned.
+  const opacities = createField(SKIN_GRID_SIZE, (cell) =>
+    lerp(
+      FILL.stubbleOpacity,
+      1,
+      applyRamp(
+        FILL.beardOpacityRamp,
+        Math.abs(Math.log((beard[1][cell] + 1) / (skin[1][cell] + 1))),
+      ),
+    ),
+  );
   const beardWeights = hasBeard ? continueBeard(samples, grid) : samples.beardWeights;
   const hue = cheekColor.map((value) => Math.log((value + 1) / (computeLuma(...cheekColor) + 1)));
 
@@ -122,7 +133,7 @@ export function computeSkinFill(
         lerp(
           skin[channel][cell] * (1 + saturation * logRatio),
           beard[channel][cell],
-          beardWeights[cell],
+          beardWeights[cell] * opacities[cell],
         )
       );
     }),

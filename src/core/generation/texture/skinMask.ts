@@ -137,7 +137,7 @@ function classifyCrop(
 
 export function createSkinMask(
   portrait: FittedPortrait,
-  { coverage, photoX, photoY }: SkinGrid,
+  { coverage, relief, photoX, photoY }: SkinGrid,
 ): SkinMask {
   const face = fillPhotoPolygon(samplePhotoOutline(portrait.shape, 'contour'));
   const { skin, covering, hair, occluders } = classifyCrop(portrait, face);
@@ -146,7 +146,7 @@ export function createSkinMask(
   const mapToGrid = (
     field: Float32Array,
     ramp: readonly [number, number],
-    outsideValue = 0,
+    openingValue = 0,
   ): Float32Array =>
     createField(SKIN_GRID_SIZE, (cell) =>
       coverage[cell] > 0
@@ -154,7 +154,7 @@ export function createSkinMask(
             ramp,
             sampleField(field, SIZE, photoX[cell] * SIZE - 0.5, photoY[cell] * SIZE - 0.5),
           )
-        : outsideValue,
+        : openingValue * Math.sign(relief[cell]),
     );
   const { nearRadius, shadowRadius } = MASK;
   return {
@@ -164,7 +164,7 @@ export function createSkinMask(
     edge: mapToGrid(blurField(skin, nearRadius, 2), MASK.edgeRamp),
     occluder: mapToGrid(blurField(occluders, nearRadius, 2), MASK.occluderRamp),
     shadow: mapToGrid(blurField(occluders, shadowRadius, 2), MASK.shadowRamp),
-    hairline: mapToGrid(blurField(hair, nearRadius, 2), MASK.hairlineRamp),
+    hairline: mapToGrid(blurField(hair, shadowRadius, 2), MASK.hairlineRamp),
     nearAccessory: mapToGrid(blurField(chinOccluders, shadowRadius, 2), MASK.accessoryRamp),
   };
 }

@@ -46,7 +46,7 @@ export const SKIN = {
     edgeRamp: [0.98, 0.8],
     occluderRamp: [0.02, 0.42],
     shadowRamp: [0, 0.2],
-    hairlineRamp: [0, 0.03],
+    hairlineRamp: [0.1, 0.2],
     accessoryRamp: [0.008, 0.02],
     featherRamp: [0.2, 1],
     /** Over the luma relative to that of the skin nearby: darker pixels belong to the accessory. */
@@ -98,6 +98,9 @@ export const SKIN = {
     beardContrastRamp: [0.04, 0.09],
     /** Contrast that is added across the beard's edge, per unit of its difference from the skin. */
     beardEdgeContrast: 0.22,
+    stubbleOpacity: 0.55,
+    /** Over the log ratio of the beard's luma to the skin's. */
+    beardOpacityRamp: [0.5, 1],
     beardEdgeRamp: [0.1, 0.8],
     /** Exponents for the skin's channel ratios, which leave a monochrome photo monochrome. */
     saturation: { perShade: 0.7, ear: 0.12, lips: 0.5 },

@@ -1,4 +1,4 @@
-import { clamp } from '../math';
+import { clamp } from '../../math';
 
 /** Nodes per side of the deformation grid. */
 export const GRID_SIZE = 64;
@@ -20,8 +20,8 @@ export function getGridCoordinate(index: number): number {
 }
 
 /**
- * Returns XYZ `positions` of the generic head, or of anything fitted to it, moved onto the user's
- * head.  Beyond the grid, the displacement of the nearest edge applies.
+ * Returns XYZ `positions` moved by `grid`.
+ * Beyond the grid, the displacement of the nearest edge applies.
  */
 export function warpPositions(grid: DeformationGrid, positions: Float32Array): Float32Array {
   const { gridOffsetsX, gridOffsetsY } = grid;
