@@ -17,6 +17,8 @@ export interface Brim {
   slope: number;
   /** Fall per squared unit of X. */
   curvature: number;
+  /** Distance in front of `center` from which the plate is level. */
+  levelZ: number;
 }
 
 function getBrimPoint(brim: Brim, spoke: number, ratio: number): [number, number, number] {
@@ -25,7 +27,7 @@ function getBrimPoint(brim: Brim, spoke: number, ratio: number): [number, number
   const z = (ratio * brim.halfLength * Math.cos(angle)) / Math.hypot(1, brim.slope);
   return [
     brim.center.x + x,
-    brim.center.y + brim.slope * z - brim.curvature * x * x,
+    brim.center.y + brim.slope * Math.min(z, brim.levelZ) - brim.curvature * x * x,
     brim.center.z + z,
   ];
 }

@@ -43,6 +43,9 @@ export function drawPatch(quilt: Int32Array, sourceColors: Int32Array, patch: Pa
     HAIR.quilt.reliefWeight / (exemplar.contrast + HAIR.quilt.noiseLevel) / patch.feather;
   const reliefOffset = 1 / patch.feather - reliefScale * exemplar.color[1];
 
+  const highlightLevel = exemplar.color[1] + exemplar.contrast;
+  const { highlightCompression } = HAIR.quilt;
+
   const extentY = Math.hypot(cosine * halfLength, sine * halfWidth);
   const squaredStep = alongX * alongX + acrossX * acrossX;
   const shear = (alongX * alongY + acrossX * acrossY) / squaredStep;
@@ -61,10 +64,14 @@ export function drawPatch(quilt: Int32Array, sourceColors: Int32Array, patch: Pa
       const green = (pixel >> 8) & 255;
       const margin = 1 - along * along - across * across;
       const opacity = clamp(margin * (reliefOffset + green * reliefScale), margin, 1);
+      const gain =
+        green > highlightLevel
+          ? detailGain * (1 - highlightCompression * (1 - highlightLevel / green))
+          : detailGain;
       const color = packPixel(
-        redOffset + detailGain * (pixel & 255),
-        greenOffset + detailGain * green,
-        blueOffset + detailGain * ((pixel >> 16) & 255),
+        redOffset + gain * (pixel & 255),
+        greenOffset + gain * green,
+        blueOffset + gain * ((pixel >> 16) & 255),
       );
       quilt[texel] = blendPixels(quilt[texel], color, (256 * opacity) | 0);
     }

@@ -73,7 +73,10 @@ export function computeFrontDepths(context: HairContext): Float32Array {
       const edgeDepth = sampleField(edgeDepths, ANCHOR_GRID_SIZE, anchorColumn, anchorRow);
       const earLimit = earDepths[Number(column >= GRID_SIZE / 2)] + advance;
       const rise = (maxRise * distance) / (distance + DEPTH.halfRiseDistance);
-      depths[cell] = Math.max(Math.min(edgeDepth, earLimit), skinDepth) + rise;
+      depths[cell] = Math.max(
+        Math.min(Math.max(edgeDepth, skinDepth) + rise, earLimit),
+        body.depths[cell] + rise,
+      );
     }
   }
   return blurField(depths, 1);

@@ -149,7 +149,7 @@ export const HAIR = {
     drapeFlattening: 0.65,
     recessSlope: 5,
     /** A point behind the ear, and the gain in depth per squared unit above and below it. */
-    ear: { x: 0.7, y: -0.35, z: -0.2, upperAdvance: 4, lowerAdvance: 0.35 },
+    ear: { x: 0.7, y: -0.35, z: -0.2, upperAdvance: 4, lowerAdvance: 0.5 },
   },
 
   volume: {
@@ -209,8 +209,8 @@ export const HAIR = {
   brim: {
     minHalfWidth: 1.25,
     maxSideRise: 0.3,
-    slopeLimits: createPair(-0.5, 1),
-    lengthRatio: 1.1,
+    slopeLimits: createPair(-0.5, 0.75),
+    lengthRatio: 1.05,
     /** Height above the edge on the forehead. */
     lift: 0.05,
     /** The band that shows under the brim. */
@@ -229,6 +229,8 @@ export const HAIR = {
     length: 0.7,
     shape: { halfWidth: 0.9, curvature: 0.35 },
     edgeSlope: 0.3,
+    slopeLimits: createPair(-0.5, 0.8),
+    maxSideDrop: 0.3,
     minRootY: 0.45,
     /** A front edge above this height belongs to a peak that is seen from below. */
     minRaisedY: 0.62,
@@ -236,7 +238,7 @@ export const HAIR = {
     minYaw: 0.17,
     minOverhang: 0.22,
     /** A peak shades the forehead to under this ratio of the cheeks' luma. */
-    maxLightRatio: 0.68,
+    maxLightRatio: 0.62,
     foreheadSamples: { xs: [-0.08, 0, 0.08], drop: 0.16 },
     cheekSamples: { xs: [-0.42, -0.32, 0.32, 0.42], y: -0.35, z: 0.85 },
   },
@@ -351,6 +353,8 @@ export const HAIR = {
     swatchRadius: 0.04,
     /** The outline of stubble is mostly sheen, so it takes this share of the brows' colour. */
     stubbleBrowWeight: 0.6,
+    /** The distance of a hat's edge from the head's origin. */
+    meanRadius: 1.15,
     gapRadius: 3,
     exemplarCount: 100,
     /** The share of the exemplars that is kept, and the weight of their length in that choice. */
@@ -369,22 +373,28 @@ export const HAIR = {
     maxHalfLength: 0.8,
     /** Between the centres of patches, in their half extents. */
     spacing: 1.1,
-    reliefWeight: 0.35,
+    reliefWeight: 0.2,
     /** The weight of horizontal against vertical distance in the choice of exemplars and colours. */
     sideWeight: 0.25,
     /** Contrast of a swatch in 8-bit levels, over which a material counts as patterned. */
     patternRamp: createPair(5, 11),
     maxDetailGain: 1.3,
-    maxRelativeContrast: 0.7,
+    /** Small patches with much contrast look like scales. These limits span `radiusRamp`. */
+    maxRelativeContrasts: createPair(0.2, 0.55),
+    radiusRamp: createPair(0.06, 0.18),
+    /** Brightness past one standard deviation loses this share. */
+    highlightCompression: 0.65,
     hair: {
       /** The share of the area that is too near its edge for an exemplar's centre. */
       radiusQuantile: 0.72,
       typicalQuantiles: { luma: 0.45, contrast: 0.5 },
       /** Rim light, and scalp that shows through, make the visible hair brighter than the rest. */
-      lumaQuantiles: [0, 0.72],
+      lumaQuantiles: [0, 0.65],
+      /** No swatch is brighter than this many times their median. */
+      maxLumaRatio: 1.15,
       /** A patch has more contrast than a small swatch, by these factors if plain and if patterned. */
       contrastGains: createPair(1.6, 1.6),
-      brightnessJitter: 0.08,
+      brightnessJitter: 0.05,
       feather: 0.45,
       /** Swatches within this distance of a patch's height decide its colour. */
       localityDistance: 0.6,
@@ -394,6 +404,7 @@ export const HAIR = {
       typicalQuantiles: { luma: 0.55, contrast: 0.2 },
       /** The lining of a hood and the underside of a brim are darker than the outside. */
       lumaQuantiles: [0.3, 0.95],
+      maxLumaRatio: 3,
       contrastGains: createPair(1.1, 2),
       brightnessJitter: 0,
       feather: 0.7,

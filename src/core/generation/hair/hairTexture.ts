@@ -4,7 +4,7 @@ import { HAIR_TILE_COUNT, HAIR_TILE_SIZE, HAIR_TILES } from '../../mesh/ownHairM
 import type { RgbaImage } from '../../raster/image';
 import { packPixel, viewPackedPixels } from '../../raster/packedPixels';
 import type { ParsedPhoto } from '../parsing/parsedPhoto';
-import { darkenStubble, findMaterial, type Material } from './exemplars';
+import { darkenStubble, findMaterial, type Material } from './material';
 import type { HairChart } from './hairChart';
 import type { HairContext } from './hairContext';
 import { measureClothHeight, type HeadwearShape } from './headwearShape';

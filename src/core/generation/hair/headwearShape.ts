@@ -29,7 +29,9 @@ type Extremes = Record<'left' | 'right' | 'top' | 'bottom', Point>;
 
 /** Returns the height of a head space point above the lower edge; negative without headwear. */
 export function measureClothHeight(headwear: HeadwearShape | null, y: number, z: number): number {
-  return headwear ? y - headwear.edgeY - headwear.edgeSlope * z : -1;
+  return headwear
+    ? y - headwear.edgeY - headwear.edgeSlope * Math.min(z, headwear.brim?.levelZ ?? z)
+    : -1;
 }
 
 /** Returns the lowest point that headwear covers in the middle of the forehead. */
@@ -84,7 +86,14 @@ function fitBrim(
   );
   const center = { x: (left.x + right.x) / 2, y: front.y + BRIM.lift - slope * front.z, z: 0 };
   const curvature = (center.y - sideY) / halfWidth ** 2;
-  return { center, halfWidth, halfLength: BRIM.lengthRatio * halfWidth, slope, curvature };
+  return {
+    center,
+    halfWidth,
+    halfLength: BRIM.lengthRatio * halfWidth * Math.hypot(1, slope),
+    slope,
+    curvature,
+    levelZ: front.z,
+  };
 }
 
 /** Returns the luma of the forehead under `front` over that of the cheeks. */
@@ -113,7 +122,10 @@ function fitPeak(
   const overhang = Math.sign(camera.yaw) * (left.x + right.x);
   const hasParallax = Math.abs(camera.yaw) > PEAK.minYaw && overhang > PEAK.minOverhang;
   const belowEdge = project(0, front.y - PEAK.foreheadSamples.drop, front.z);
+  // A beanie or a wrap shades the forehead a little too, but its edge falls towards the ears.
+  const isLevel = front.y < PEAK.minRaisedY && front.y - (left.y + right.y) / 2 < PEAK.maxSideDrop;
   const hasShadow =
+    isLevel &&
     sampleGrid(regions.exposed, belowEdge) > 0.5 &&
     measureForeheadLight(context, parsed, front) < PEAK.maxLightRatio;
   if (!hasParallax && !hasShadow) return null;
@@ -122,8 +134,14 @@ function fitPeak(
   const tipView = front.y > PEAK.minRaisedY ? top : projectToView(camera, front);
   const center = { x: 0, y: Math.max(front.y, PEAK.minRootY) + BRIM.lift, z: front.z };
   const tip = unprojectToPlane(camera, tipView, front.z + PEAK.length);
-  const slope = clamp((tip.y - center.y) / PEAK.length, ...BRIM.slopeLimits);
-  return { ...PEAK.shape, center, slope, halfLength: PEAK.length * Math.hypot(1, slope) };
+  const slope = clamp((tip.y - center.y) / PEAK.length, ...PEAK.slopeLimits);
+  return {
+    ...PEAK.shape,
+    levelZ: Infinity,
+    center,
+    slope,
+    halfLength: PEAK.length * Math.hypot(1, slope),
+  };
 }
 
 /** Classifies the headwear by its outline and its shadow. Returns null if there is none. */

@@ -4,7 +4,8 @@ import { createRandom } from '../../random';
 import { sampleField } from '../../raster/field';
 import type { Point3 } from '../shape/controls';
 import { HAIR_ROW_COUNT } from './bodySurface';
-import type { Exemplar, Material } from './exemplars';
+import type { Exemplar } from './exemplars';
+import type { Material } from './material';
 import { HAIR } from './hairParameters';
 import { drawPatch, type Patch } from './drawPatch';
 import { blendPixels, packPixel } from '../../raster/packedPixels';
@@ -126,7 +127,7 @@ export function overlayQuilt(
   getWeight: (y: number, z: number) => number,
 ): void {
   const meridian = Array.from({ length: HAIR_TILE_SIZE }, (_, distance) =>
-    getChartPoint(getChartColumn(0), (distance * rowCount) / CENTER, 1),
+    getChartPoint(getChartColumn(0), (distance * rowCount) / CENTER, QUILT.meanRadius),
   );
   for (let offsetY = 0.5 - CENTER, texel = 0; offsetY < CENTER; offsetY++) {
     for (let offsetX = 0.5 - CENTER; offsetX < CENTER; offsetX++, texel++) {
