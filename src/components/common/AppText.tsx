@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import {
   colors,
@@ -14,7 +14,7 @@ interface AppTextProps extends TextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export const AppText = memo(function AppText({
+export function AppText({
   variant = 'body',
   color = 'text',
   align,
@@ -28,4 +28,4 @@ export const AppText = memo(function AppText({
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
     />
   );
-});
+}

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { memo, type ComponentProps, type ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { colors, type ColorName } from '../../constants/theme';
 
 export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
@@ -11,10 +11,6 @@ interface IconProps {
 }
 
 /** A decorative glyph, hidden from screen readers. */
-export const Icon = memo(function Icon({
-  name,
-  size = 24,
-  color = 'text',
-}: IconProps): ReactElement {
+export function Icon({ name, size = 24, color = 'text' }: IconProps): ReactElement {
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/theme';
 import { AccentGradient } from './AccentGradient';
@@ -10,7 +10,7 @@ interface StepBarProps {
   step: number;
 }
 
-export const StepBar = memo(function StepBar({ step }: StepBarProps): ReactElement {
+export function StepBar({ step }: StepBarProps): ReactElement {
   return (
     <View aria-hidden style={styles.track}>
       <View style={[styles.track, { width: `${(100 * step) / STEP_COUNT}%` }]}>
@@ -18,7 +18,7 @@ export const StepBar = memo(function StepBar({ step }: StepBarProps): ReactEleme
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   track: { height: 3, backgroundColor: colors.border },

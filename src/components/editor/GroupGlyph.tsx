@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { colors, type ColorName } from '../../constants/theme';
 import { getFeatureGroup } from '../../core/layout/featureGroups';
@@ -18,10 +18,7 @@ interface GroupGlyphProps {
 }
 
 /** The group's template outline as an icon. */
-export const GroupGlyph = memo(function GroupGlyph({
-  groupId,
-  color,
-}: GroupGlyphProps): ReactElement {
+export function GroupGlyph({ groupId, color }: GroupGlyphProps): ReactElement {
   const { points } = getFeatureGroup(TEMPLATE_LAYOUT, groupId);
   const { minX, minY, maxX, maxY } = computeBounds(points);
   const scale = Math.min(
@@ -48,4 +45,4 @@ export const GroupGlyph = memo(function GroupGlyph({
       />
     </Svg>
   );
-});
+}

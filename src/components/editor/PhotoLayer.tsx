@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 import type { Viewport } from '../../core/layout/viewport';
@@ -12,10 +12,7 @@ interface PhotoLayerProps {
   viewport: DerivedValue<Viewport>;
 }
 
-export const PhotoLayer = memo(function PhotoLayer({
-  uri,
-  viewport,
-}: PhotoLayerProps): ReactElement {
+export function PhotoLayer({ uri, viewport }: PhotoLayerProps): ReactElement {
   const animatedStyle = useAnimatedStyle(() => {
     const { scale, offsetX, offsetY } = viewport.get();
     const centerOffset = (scale - LAYER_SIZE) / 2;
@@ -39,7 +36,7 @@ export const PhotoLayer = memo(function PhotoLayer({
       />
     </Animated.View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', top: 0, left: 0, width: LAYER_SIZE, height: LAYER_SIZE },

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useAnimatedProps, type DerivedValue } from 'react-native-reanimated';
 import { colors } from '../../constants/theme';
 import type { Viewport } from '../../core/layout/viewport';
@@ -13,7 +13,7 @@ interface PressedOutlineProps extends OutlinePress {
 }
 
 /** A glow under the outline that the current touch would select. */
-export const PressedOutline = memo(function PressedOutline({
+export function PressedOutline({
   pressedGroupId,
   pressOpacity,
   layout,
@@ -34,4 +34,4 @@ export const PressedOutline = memo(function PressedOutline({
       strokeLinejoin="round"
     />
   );
-});
+}
