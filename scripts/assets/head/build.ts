@@ -7,6 +7,7 @@ import {
   HEAD_ASSET_NAME,
 } from '../../../src/core/mesh/headAsset';
 import { paintCreaseMap } from './creaseMap';
+import { shadeEarFolds } from './earFolds';
 import { paintGenericAtlas } from './genericAtlas';
 import { createHeadSurface } from './headSurface';
 import { computeOcclusion } from './occlusion';
@@ -27,7 +28,11 @@ async function buildHeadAssets(): Promise<void> {
   const surface = createHeadSurface();
   const occlusion = computeOcclusion([...surface.shell, ...surface.eyes, ...surface.teeth]);
   const geometry = correctProportions(packHeadAsset(surface, occlusion));
-  const asset = { ...geometry, outlineAnchors: locateOutlineAnchors(geometry) };
+  const asset = {
+    ...geometry,
+    occlusion: shadeEarFolds(geometry),
+    outlineAnchors: locateOutlineAnchors(geometry),
+  };
   const skin = surface.shell.filter(({ part }) => part === 'skin');
   const atlas = await paintGenericAtlas(skin, surface.torso.triangles, occlusion);
   writeAsset(HEAD_ASSET_NAME, encodeContainer(asset));

@@ -7,6 +7,8 @@ export const CAMERA = {
   /** The landmarks' mean pitch among level heads, and the deviation that is a trait of the face. */
   levelPitch: 1.3,
   pitchTolerance: 7,
+  /** The eyelids and nostrils keep the photo's viewpoint, and look distorted after a full correction. */
+  pitchGain: 0.7,
   /** The vertices that can form the silhouette beside a point of the contour. */
   silhouette: { maxFacing: 0.4, halfWidth: 0.05 },
   iterationCount: 4,

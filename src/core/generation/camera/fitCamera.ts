@@ -51,7 +51,10 @@ function estimateYaw(asset: HeadAsset, photoPoints: Point[], pitch: number): num
 function estimatePitch(landmarks: Landmarks): number {
   const degrees = CAMERA.levelPitch - estimateHeadRotation(landmarks).pitch;
   const confidence = Math.max(0, 1 - (CAMERA.pitchTolerance / degrees) ** 2);
-  return clamp(degrees * confidence, -CAMERA.maxPitch, CAMERA.maxPitch) * RADIANS_PER_DEGREE;
+  return (
+    clamp(degrees * confidence * CAMERA.pitchGain, -CAMERA.maxPitch, CAMERA.maxPitch) *
+    RADIANS_PER_DEGREE
+  );
 }
 
 /** A near camera enlarges the features relative to the head's silhouette, which is further away. */

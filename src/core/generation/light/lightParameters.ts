@@ -32,12 +32,14 @@ export const LIGHT = {
   },
 
   exposure: {
-    /** Luma of the sclera and the highlights in a photo that is just bright enough. */
-    minWhiteLuma: 115,
+    /** Luma of the sclera and the highlights in a well-exposed photo. */
+    whiteLuma: 150,
     /** A sclera in shadow counts as at least this share of the highlights. */
     whitePerHighlight: 0.7,
-    /** The gain must not lift the picture's brightest tenth beyond this luma. */
-    maxPictureLuma: 235,
+    /** Over the gain: a small shortfall is left as it is. */
+    gainRamp: [1.12, 1.35],
+    /** Over the luma of the picture's brightest tenth: a picture with true whites is well exposed. */
+    darkPictureRamp: [210, 180],
     maxGain: 2.6,
   },
 

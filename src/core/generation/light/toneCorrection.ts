@@ -1,6 +1,6 @@
 import type { Point } from '../../../types/layout';
 import type { Rgb } from '../../../types/model';
-import { applyRamp, clamp } from '../../math';
+import { applyRamp, clamp, lerp } from '../../math';
 import { computeLuma, computeTrimmedMean } from '../../raster/image';
 import { sampleMask, type ParsedPhoto } from '../parsing/parsedPhoto';
 import type { FaceShape } from '../shape/faceShape';
@@ -84,12 +84,12 @@ export function estimateToneCorrection(parsed: ParsedPhoto, shape: FaceShape): T
     (scleraLuma + highlightLuma) / 2,
     highlightLuma * exposure.whitePerHighlight,
   );
-  const headroom =
-    exposure.maxPictureLuma / measureLuma(readColors(PHOTO_CORNERS), quantiles.pictureWhite);
-  const exposureGain = clamp(
-    Math.min(exposure.minWhiteLuma / whiteLuma, headroom),
+  const pictureLuma = measureLuma(readColors(PHOTO_CORNERS), quantiles.pictureWhite);
+  const fullGain = clamp(exposure.whiteLuma / whiteLuma, 1, exposure.maxGain);
+  const exposureGain = lerp(
     1,
-    exposure.maxGain,
+    fullGain,
+    applyRamp(exposure.gainRamp, fullGain) * applyRamp(exposure.darkPictureRamp, pictureLuma),
   );
 
   const skinLuma = computeLuma(...skin) + 1;

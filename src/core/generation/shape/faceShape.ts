@@ -4,7 +4,7 @@ import type { HeadAsset } from '../../mesh/headAsset';
 import { mapPhotoToView, unprojectToPlane, type PhotoCamera } from '../camera/photoCamera';
 import { locateVisibleAnchors } from '../camera/visibleAnchors';
 import { closeMouth, MAX_MOUTH_GAP } from '../features/closeMouth';
-import { INNER_LIP_PAIRS, MIRROR_CONTROL_INDICES, readAnchors } from './controls';
+import { getControlIndex, INNER_LIP_PAIRS, MIRROR_CONTROL_INDICES, readAnchors } from './controls';
 import { encloseFeatures, limitDeformation } from './preventFolds';
 import { SHAPE } from './shapeParameters';
 
@@ -47,10 +47,13 @@ export function estimateFaceShape(asset: HeadAsset, fit: FaceFit, camera: PhotoC
   if (mouthGap > 0) closeMouth(frontalPoints, mouthGap);
   mergeInnerLips(frontalPoints);
 
-  const symmetry = applyRamp(SHAPE.symmetryRamp, Math.abs(camera.yaw) / RADIANS_PER_DEGREE);
+  const [symmetry, contourSymmetry] = [SHAPE.symmetryRamp, SHAPE.contourSymmetryRamp].map((ramp) =>
+    applyRamp(ramp, Math.abs(camera.yaw) / RADIANS_PER_DEGREE),
+  );
   const targets = frontalPoints.map(({ x, y }, index) => {
     const mirror = frontalPoints[MIRROR_CONTROL_INDICES[index]];
-    return { x: lerp(x, -mirror.x, symmetry / 2), y: lerp(y, mirror.y, symmetry / 2) };
+    const ratio = (index < getControlIndex('contour', 0) ? symmetry : contourSymmetry) / 2;
+    return { x: lerp(x, -mirror.x, ratio), y: lerp(y, mirror.y, ratio) };
   });
   for (const pair of INNER_LIP_PAIRS) {
     targets[pair.lower].x += anchors[pair.lower].x - anchors[pair.upper].x;

@@ -90,7 +90,11 @@ export function fitBeard(
     const length = traceMask(masks.faceSkin, camera, origin, direction, radius) - radius;
     return beardWeight * clamp(length, 0, lerp(maxLength.side, maxLength.chin, direction.y ** 6));
   });
-  const lengths = smoothProfile(symmetrizeFan(rawLengths, symmetry), 2);
+  // Skin that extends one side only is more often a neighbour's face or a hand.
+  const limitedLengths = rawLengths.map((length, index) =>
+    Math.min(length, SHAPE.beard.maxSideRatio * rawLengths[SHAPE.rays.count - index]),
+  );
+  const lengths = smoothProfile(symmetrizeFan(limitedLengths, symmetry), 2);
 
   const frontalPoints = positions.filter((_, offset) => offset % 3 < 2);
   const jawRadii = measureHullRadii(frontalPoints, jawVertices, center, -1);

@@ -5,6 +5,8 @@
 export const SHAPE = {
   /** Over the camera's yaw: asymmetry counts as the person's own at 0, and as error at 1. */
   symmetryRamp: [9, 20],
+  /** The contour lies furthest from the features' plane, so a smaller turn already distorts it. */
+  contourSymmetryRamp: [3, 9],
 
   /** The least skin around the features, whatever the layout. */
   margins: { besideEyes: 0.1, besideMouth: 0.1, belowLips: 0.15, belowLipLine: 0.28 },
@@ -77,21 +79,21 @@ export const SHAPE = {
   ears: {
     searchRangeY: [-0.7, 0.25],
     /** How far an ear stands out from the face's silhouette. */
-    widthRange: [0.05, 0.24],
+    widthRange: [0.08, 0.24],
     typicalWidth: 0.13,
-    hiddenWidth: 0.09,
+    hiddenWidth: 0.12,
     /** Distance along Z from an ear's root to its rim. */
     rimDepth: 0.2,
     /** The lobe moves outwards by this share of the width, over the height above the ear's centre. */
-    lobeRatio: 0.25,
+    lobeRatio: 0.1,
     lobeRamp: [0.1, -0.15],
     maxShift: 0.12,
-    heightRange: [0.52, 0.7],
+    heightRange: [0.58, 0.72],
     /** The lobe and the top of the helix are too close to the head to be measured. */
     unmeasuredHeight: 0.06,
     /** Beyond this yaw, the face hides the far ear. */
     maxFarYaw: 9,
-    growthRange: [-0.1, 0.3],
+    growthRange: [0, 0.3],
     /** Skin beside the contour is an ear where it is this wide, over at least this height. */
     minRowWidth: 0.03,
     minVisibleHeight: 0.2,
@@ -111,6 +113,7 @@ export const SHAPE = {
   beard: {
     /** The point from which the beard's outline is measured and towards which it is scaled. */
     center: { x: 0, y: -0.45, z: 0.55 },
+    maxSideRatio: 2,
     maxLength: { side: 0.16, chin: 0.95 },
     /** Over a ray's Y direction: higher rays meet the ears. */
     heightRamp: [0.2, -0.15],

@@ -40,7 +40,15 @@ export function computeSkinShades(
   samples: SkinSamples,
   fill: SkinFill,
 ): Uint8Array {
-  const { typicalShade, normalRamp, maxRestoredGain, torsoRamp, earFolds } = SKIN.edgeLight;
+  const {
+    typicalShade,
+    normalRamp,
+    maxRestoredGain,
+    torsoRamp,
+    earOcclusion,
+    shadowRamp,
+    shadowNormalRamp,
+  } = SKIN.edgeLight;
   const { shadowWeights, hairlineWeights } = samples;
   // The hair's own pixels darken the skin under its thin edge. A turned head's far side gives no light.
   const plainWeights = createField(
@@ -61,11 +69,7 @@ export function computeSkinShades(
       (1 - sampleValue(grid.relief));
     // An ear has more vertices than texels across it.
     const earWeight = asset.earWeights[vertex] / 255;
-    const ridgeWeight = applyRamp(
-      earFolds.ramp,
-      Math.abs(head.normals[vertex * 3]) * (asset.occlusion[vertex] / 255),
-    );
-    const earShade = lerp(1, lerp(...earFolds.shades, ridgeWeight), earWeight);
+    const earShade = (asset.occlusion[vertex] / 255) ** (earOcclusion * earWeight);
     for (let channel = 0; channel < 3; channel++) {
       const shade =
         earShade *
@@ -75,7 +79,14 @@ export function computeSkinShades(
         NEUTRAL_SKIN_SHADE * lerp(1, shade, applyRamp(torsoRamp, asset.torsoWeights[vertex] / 255)),
       );
     }
-    shades[vertex * 4 + 3] = 255 * Math.max(earWeight, sampleValue(shadowWeights));
+    shades[vertex * 4 + 3] =
+      255 *
+      Math.max(
+        earWeight,
+        sampleValue(shadowWeights) *
+          applyRamp(shadowNormalRamp, head.normals[vertex * 3 + 2]) *
+          applyRamp(shadowRamp, sampleValue(edgeLight[2])),
+      );
   });
   return shades;
 }

@@ -121,6 +121,8 @@ export function computeSkinFill(
   const beardWeights = hasBeard ? continueBeard(samples, grid) : samples.beardWeights;
   const hue = cheekColor.map((value) => Math.log((value + 1) / (computeLuma(...cheekColor) + 1)));
 
+  hue[1] = FILL.greenPerRed * hue[0];
+
   const { perShade, ear, lips } = FILL.saturation;
   const colors = hue.map((logRatio, channel) =>
     createField(SKIN_GRID_SIZE, (cell) => {

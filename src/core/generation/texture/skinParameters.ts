@@ -31,7 +31,7 @@ export const SKIN = {
     sideburnRise: 0.35,
     sideburnRamp: [0.55, 0.25],
     /** Over Z plus `backSlope` times the depth below the earlobe at `lobeY`. */
-    backRamp: [0.02, 0.24],
+    backRamp: [-0.06, 0.24],
     backSlope: -0.25,
     lobeY: -0.55,
     /** Over the share of a vertex that follows the torso. */
@@ -89,7 +89,7 @@ export const SKIN = {
     /** Weight of a sample from the other side of the head. */
     mirrorWeight: 0.12,
     /** Standard deviations of the luma, relative to its mean. */
-    skinContrastRange: [0.01, 0.035],
+    skinContrastRange: [0.016, 0.04],
     /** A beard's locks are coarser than the patches in which contrast is measured. */
     beardContrastGain: 1.4,
     maxBeardContrast: 0.32,
@@ -100,10 +100,12 @@ export const SKIN = {
     beardEdgeContrast: 0.22,
     stubbleOpacity: 0.55,
     /** Over the log ratio of the beard's luma to the skin's. */
-    beardOpacityRamp: [0.5, 1],
+    beardOpacityRamp: [0.4, 0.85],
     beardEdgeRamp: [0.1, 0.8],
     /** Exponents for the skin's channel ratios, which leave a monochrome photo monochrome. */
-    saturation: { perShade: 0.7, ear: 0.12, lips: 0.5 },
+    saturation: { perShade: 0.6, ear: 0.1, lips: 0.5 },
+    /** Ears and lips are redder than skin: their green falls by this multiple of the added red. */
+    greenPerRed: -0.9,
     lipShade: 0.8,
   },
 
@@ -111,16 +113,16 @@ export const SKIN = {
   shading: {
     /** Exponents of the ambient occlusion; an ear's folds need stronger shading. */
     occlusion: 0.85,
-    earOcclusion: 1.5,
-    earGain: 1.16,
+    earOcclusion: 0.7,
+    earGain: 1.04,
     topLight: 0.06,
-    earTopLight: 0.2,
+    earTopLight: 0.14,
     closedEyelid: 0.8,
     /** Darkening of the jaw's underside and of the neck below it, which outlines the jaw. */
-    jawShadow: 0.28,
+    jawShadow: 0.32,
     undersideRamp: [-0.25, -0.75],
-    neckShadowRamp: [0.7, 0.05],
-    neckDepthRamp: [-0.3, 0.1],
+    neckShadowRamp: [0.95, 0.2],
+    neckDepthRamp: [-0.45, 0],
   },
 
   /** A detail tile has the photo's scale on the side of the head. */
@@ -135,12 +137,12 @@ export const SKIN = {
   brows: {
     /** Over the photo's mean weight along a brow. */
     hiddenRamp: [0.8, 0.5],
-    hairCount: 420,
+    hairCount: 650,
     /** In texels. */
     halfHeight: 12,
     hairLength: 16,
-    opacity: 0.22,
-    maxLumaRatio: 0.55,
+    opacity: 0.26,
+    maxLumaRatio: 0.45,
   },
 
   edgeLight: {
@@ -154,7 +156,11 @@ export const SKIN = {
     /** The shade of edge-on skin where the photo gives no measurement, over the normal's Z. */
     typicalShade: 0.8,
     normalRamp: [0.6, 0.05],
-    /** An ear's shade in its folds, and over the product of its occlusion and its sideways normal. */
-    earFolds: { shades: [0.72, 1.04], ramp: [0.1, 0.75] },
+    /** Exponent of the ambient occlusion that an ear gets per vertex. */
+    earOcclusion: 0.45,
+    /** Over the blue gain: light near the hair that is no shadow holds in the frontal view only. */
+    shadowRamp: [1, 0.9],
+    /** Over the normal's Z: on the temple, the photographed shadow would stretch into a stain. */
+    shadowNormalRamp: [-0.1, 0.8],
   },
 } as const;
