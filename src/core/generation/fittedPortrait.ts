@@ -7,7 +7,7 @@ import type { FaceShape } from './shape/faceShape';
 import type { FittedHead } from './shape/fitShape';
 import type { ParsedPhoto } from './parsing/parsedPhoto';
 
-/** The input of every stage after `fitShape`. No stage modifies it. */
+/** The input of every stage after `fitShape`. Only `rigHead` and `pinFrame` modify it. */
 export interface FittedPortrait {
   asset: HeadAsset;
   /** The crop after `correctLight`. */

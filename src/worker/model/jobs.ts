@@ -1,9 +1,11 @@
+import { createAsyncCache } from '../../core/asyncCache';
 import type { Landmarks } from '../../core/detection/landmarks';
 import {
   generateHeadInSteps,
   type GenericHead,
   type HeadSource,
 } from '../../core/generation/generateHead';
+import { getFeatureGroup } from '../../core/layout/featureGroups';
 import { memoizeAsync } from '../../core/memoizeAsync';
 import { encodeFaceMesh } from '../../core/mesh/faceMesh';
 import { GENERIC_ATLAS_NAME, HEAD_ASSET_NAME, parseHeadAsset } from '../../core/mesh/headAsset';
@@ -27,6 +29,9 @@ const loadGenericHead = memoizeAsync(async (): Promise<GenericHead> => {
   ]);
   return { asset, genericAtlas };
 });
+
+/** Of the outlines, only the contour decides where the landmark model looks. */
+const loadLandmarks = createAsyncCache<Landmarks | null>(1);
 
 async function findLandmarks({ data, width }: RgbaImage, fit: FaceFit): Promise<Landmarks | null> {
   const bitmap = await createImageBitmap(new ImageData(data as ImageDataArray, width));
@@ -54,7 +59,10 @@ export const modelJobs: JobHandlers<ModelJobs> = {
       getParsedPhoto(photoKey) ?? (portrait && cacheParsedPhoto(photoKey, parsePortrait(portrait)));
     if (!parsing) return null;
     const [genericHead, parsed] = await Promise.all([loadGenericHead(), parsing]);
-    const landmarks = await findLandmarks(parsed.photo, fit);
+    const landmarks = await loadLandmarks(
+      `${photoKey} ${JSON.stringify(getFeatureGroup(fit.featureGroups, 'contour'))}`,
+      () => findLandmarks(parsed.photo, fit),
+    );
     return runSteps(generateModelFiles(genericHead, { parsed, fit, landmarks }), signal);
   },
 };

@@ -33,6 +33,8 @@ export const SHAPE = {
   spline: {
     /** Keeps the system solvable when two controls coincide, as those of closed lips do. */
     regularization: 2e-5,
+    /** Only the torso lies lower, and it has its own fit. */
+    minY: -1.9,
     /** The ellipse around the head on which every spline is 0. */
     boundary: { pointCount: 10, radiusX: 1.1, radiusY: 1.35, centerY: -0.3 },
   },

@@ -2,7 +2,7 @@ import { solve } from 'ml-matrix';
 import type { Point } from '../../../types/layout';
 import { SHAPE } from './shapeParameters';
 
-const { regularization, boundary } = SHAPE.spline;
+const { regularization, boundary, minY } = SHAPE.spline;
 
 const BOUNDARY_POINTS = Array.from({ length: boundary.pointCount }, (_, index) => {
   const angle = (2 * Math.PI * index) / boundary.pointCount;
@@ -47,6 +47,7 @@ export function fitThinPlateSpline(
     for (let offset = 0; offset < positions.length; offset += 3) {
       const x = positions[offset];
       const y = positions[offset + 1];
+      if (y < minY) continue;
       let sumX = weightsX[count] + weightsX[count + 1] * x + weightsX[count + 2] * y;
       let sumY = weightsY[count] + weightsY[count + 1] * x + weightsY[count + 2] * y;
       for (let index = 0; index < count; index++) {
