@@ -20,6 +20,8 @@ const KOKORO_SYMBOLS = parseTable(`AA ɑ, AE æ, AH ʌ, AH0 ə, AO ɔ, AW W, AY 
 
 function transcribeWord({ phones }: PronouncedWord): string[] {
   return phones.map((phone, index) => {
+    // Kokoro omits an unstressed "I" after a pause.
+    if (phone === 'AY0' && index === 0) return 'ˌI';
     const isAfterVowel = isVowel(phones[index - 1]) || phones[index - 1] === 'R';
     if (phone === 'T' && isAfterVowel && phones[index + 1]?.endsWith('0')) return 'T';
     const symbols =
