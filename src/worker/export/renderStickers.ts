@@ -18,11 +18,11 @@ const SIZE = STICKER_FORMAT.width;
 
 /** Lengths in pixels. */
 const STICKER = {
-  portraitBand: { top: -0.01, bottom: 1.14 },
+  portraitBand: { top: -0.01, bottom: 1.12 },
   /** The portrait is cut to this path, which narrows behind the word. */
-  maskPath: 'M14 14H498V300Q470 400 256 484Q42 400 14 300Z',
+  maskPath: 'M14 14H498V300Q470 400 256 474Q42 400 14 300Z',
   wordBox: { width: 420, height: 130, maxFontSize: 114 },
-  wordCenterY: 436,
+  wordCenterY: 426,
   /** Radians. */
   wordAngle: -0.06,
   outlineWidth: 11,

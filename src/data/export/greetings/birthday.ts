@@ -6,7 +6,7 @@ import { CHEER, GRIN, LAUGH, SMILE } from './faces';
 
 const PEEK = { browOuterUp: 0.7, browInnerUp: 0.5, eyeWide: 0.4, mouthSmile: 0.3 };
 /** The tip of the hat goes behind the headline, so that the face stays large. */
-const PORTRAIT = { zoom: 1.18, offsetY: -0.05 };
+const PORTRAIT = { zoom: 1.14, offsetY: -0.035 };
 
 /** Peeks over the lower edge, ducks, and jumps up on the cymbal. */
 export const BIRTHDAY: Greeting = {
@@ -59,7 +59,7 @@ export const BIRTHDAY: Greeting = {
       createKeyframe(2050, GRIN, { roll: 5 }),
     ],
     camera: [
-      { tMs: 750, ...PORTRAIT, zoom: 1.24 },
+      { tMs: 750, ...PORTRAIT, zoom: 1.19 },
       { tMs: 1350, ...PORTRAIT, zoom: 1.45, easing: 'easeIn' },
       { tMs: 1500, ...PORTRAIT, shake: 0.012, easing: 'easeOut' },
       { tMs: 1900, ...PORTRAIT },

@@ -93,8 +93,8 @@ export const DRAMATIC: Greeting = {
       { tMs: 400, zoom: 1.85, roll: -8, offsetY: -0.05 },
       { tMs: 480, zoom: 2.5, roll: 9, offsetY: -0.05, easing: 'easeOut' },
       { tMs: 880, zoom: 2.6, roll: 9, offsetY: -0.05 },
-      { tMs: 980, zoom: 1.12, roll: -4, shake: 0.03, easing: 'easeOut' },
-      { tMs: 2600, zoom: 1.24, roll: -4, easing: 'easeOut' },
+      { tMs: 980, zoom: 1.06, roll: -4, shake: 0.03, easing: 'easeOut' },
+      { tMs: 2600, zoom: 1.18, roll: -4, easing: 'easeOut' },
     ],
     emitters: [
       createFlash(900),

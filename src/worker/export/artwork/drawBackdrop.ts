@@ -153,7 +153,8 @@ const SCENERY_PAINTERS: Record<SceneryId, DrawScenery> = {
 
   neon(context, height) {
     const horizonY = 0.62 * height + 16;
-    const sunY = 0.5 * height + 14;
+    const sunY = 0.42 * height + 22;
+    const sunRadius = 29 + 0.09 * height;
     drawStars(context, 0.6 * height);
     drawGlow(context, [50, sunY + 8, 68], '#FF2E9A');
     context.save();
@@ -163,8 +164,12 @@ const SCENERY_PAINTERS: Record<SceneryId, DrawScenery> = {
     context.clip(stripes);
     fillEllipse(
       context,
-      [50, sunY, 37],
-      createVerticalGradient(context, sunY - 37, sunY + 30, ['#FFF06A', '#FF9A4A', '#FF2E9A']),
+      [50, sunY, sunRadius],
+      createVerticalGradient(context, sunY - sunRadius, sunY + 30, [
+        '#FFF06A',
+        '#FF9A4A',
+        '#FF2E9A',
+      ]),
     );
     context.restore();
     const ridge = `M-1 ${horizonY}v-9l8-7 7 8 5-4 13 12H68l11-10 5 4 9-11 8 8v9Z`;

@@ -5,6 +5,8 @@ const FIT = {
   sizeStep: 0.96,
   /** A word is broken across lines only below this fraction of the maximum font size. */
   wordBreakRatio: 0.4,
+  /** The font shrinks by up to this factor if that saves a line. */
+  lineSavingRatio: 0.87,
 };
 
 interface TextBox {
@@ -45,7 +47,7 @@ function splitWords(text: string): string[] {
 }
 
 /**
- * Returns the largest font size at which all of `texts` fit `box`, and their lines. `measureText`
+ * Returns a large font size at which all of `texts` fit `box`, and their lines. `measureText`
  * returns a width in em.
  */
 export function fitText(
@@ -55,7 +57,9 @@ export function fitText(
 ): FittedText {
   const wordLists = texts.map(splitWords);
   const joinLine = (words: string[]): string => words.join('').trim();
+  let best: FittedText | null = null;
   for (let fontSize = box.maxFontSize; ; fontSize *= FIT.sizeStep) {
+    if (best && fontSize < FIT.lineSavingRatio * best.fontSize) return best;
     const maxWidth = box.width / fontSize;
     const isTooWide = (text: string): boolean => measureText(text.trim()) > maxWidth;
     const canBreakWords = fontSize < FIT.wordBreakRatio * box.maxFontSize;
@@ -69,8 +73,10 @@ export function fitText(
       ).map(joinLine),
     );
     const lines = paragraphs.flat();
-    if (lines.length * box.lineHeight * fontSize <= box.height && !lines.some(isTooWide)) {
-      return { fontSize, paragraphs };
-    }
+    const isInside =
+      lines.length * box.lineHeight * fontSize <= box.height && !lines.some(isTooWide);
+    if (!isInside) continue;
+    best ??= { fontSize, paragraphs };
+    if (lines.length < best.paragraphs.flat().length) return { fontSize, paragraphs };
   }
 }

@@ -75,7 +75,7 @@ export async function encode(
   const audioSource = await createAacSource(AUDIO_BITRATE);
   output.addVideoTrack(videoSource, { frameRate });
   output.addAudioTrack(audioSource);
-  output.setMetadataTags({ description: PROVENANCE.description, comment: PROVENANCE.description });
+  output.setMetadataTags({ comment: PROVENANCE.description });
 
   const encoder = await createEncoder(format);
   try {
