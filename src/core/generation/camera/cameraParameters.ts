@@ -11,6 +11,8 @@ export const CAMERA = {
   pitchGain: 0.7,
   /** The vertices that can form the silhouette beside a point of the contour. */
   silhouette: { maxFacing: 0.4, halfWidth: 0.05 },
+  /** On the near side the outline follows the jaw's edge, which is further back by this times the sine of the yaw. */
+  nearJawline: { depth: 0.17, heightRamp: [0.2, -0.8] },
   iterationCount: 4,
   /** Bounds the magnification of a degenerate layout, in photo widths per unit. */
   minScale: 0.05,

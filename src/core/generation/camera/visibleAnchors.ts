@@ -1,4 +1,5 @@
 import { measureDistance } from '../../layout/geometry';
+import { applyRamp } from '../../math';
 import { HEAD_PART, listVertices, type HeadAsset } from '../../mesh/headAsset';
 import {
   getControlIndex,
@@ -20,6 +21,13 @@ const NO_PLACEMENT = { origin: { x: 0, y: 0 }, axisX: { x: 1, y: 0 } };
 export function locateVisibleAnchors(asset: HeadAsset, pose: CameraPose): Point3[] {
   const { positions, normals, parts, neckWeights } = asset;
   const anchors = readAnchors(asset);
+  for (const anchor of getGroupControls(anchors, 'contour')) {
+    const { depth, heightRamp } = CAMERA.nearJawline;
+    anchor.z -=
+      depth *
+      applyRamp(heightRamp, anchor.y) *
+      Math.max(0, -Math.sign(anchor.x) * Math.sin(pose.yaw));
+  }
   const contour = getGroupControls(anchors, 'contour').map((anchor) => projectToView(pose, anchor));
   const { viewPoints, depths, facings } = projectMesh(
     { ...pose, ...NO_PLACEMENT },

@@ -4,7 +4,7 @@ import { HEAD_PART, listVertices, type HeadAsset } from '../../mesh/headAsset';
 import { measurePatch } from '../../raster/image';
 import { smoothProfile } from '../../raster/profile';
 import { computeQuantile } from '../../statistics';
-import { mapViewToPhoto, projectToView } from '../camera/photoCamera';
+import { mapViewToPhoto, projectToView, type PhotoCamera } from '../camera/photoCamera';
 import { sampleMask, type ParsedPhoto, type PortraitMasks } from '../parsing/parsedPhoto';
 import { CONTROL } from './controls';
 import type { FaceShape } from './faceShape';
@@ -17,51 +17,66 @@ import {
   traceMask,
 } from './silhouetteRays';
 
-/** Positions of the samples along and across the line between two controls. */
-const SAMPLE_RATIOS = [0.5, 0.6, 0.7, 0.8, 0.9];
-const SAMPLE_OFFSETS = [-0.12, -0.08, -0.04, 0, 0.04, 0.08, 0.12];
-
-function listSamples(start: Point, end: Point): Point[] {
-  return SAMPLE_RATIOS.flatMap((ratio) =>
-    SAMPLE_OFFSETS.map((offset) => ({
-      x: lerp(start.x, end.x, ratio) + offset,
-      y: lerp(start.y, end.y, ratio),
-    })),
-  );
+/** Returns the median luma and contrast of the face at `ratios` of the way from `start` to `end`. */
+function measureSurface(
+  { photo, masks }: ParsedPhoto,
+  camera: PhotoCamera,
+  lines: [start: Point, end: Point][],
+  ratios: readonly number[],
+): ReturnType<typeof measurePatch> | null {
+  const patches = lines
+    .flatMap(([start, end]) =>
+      ratios.map((ratio) => ({ x: lerp(start.x, end.x, ratio), y: lerp(start.y, end.y, ratio) })),
+    )
+    .flatMap(({ x, y }) =>
+      SHAPE.beard.samples.offsets.map((offset) => mapViewToPhoto(camera, { x: x + offset, y })),
+    )
+    .filter(({ x, y }) => sampleMask(masks.faceSkin, x, y) + sampleMask(masks.hair, x, y) > 0.5)
+    .map(({ x, y }) => measurePatch(photo, x, y));
+  if (patches.length === 0) return null;
+  return {
+    luma:
+      computeQuantile(
+        patches.map(({ luma }) => luma),
+        0.5,
+      ) + 1,
+    contrast: computeQuantile(
+      patches.map(({ contrast }) => contrast),
+      0.5,
+    ),
+  };
 }
 
 /** Returns 1 if the chin is much darker or coarser than the cheeks, and 0 if it is like them. */
 export function estimateBeardWeight(
-  { photo, masks }: ParsedPhoto,
+  parsed: ParsedPhoto,
   { camera, viewPoints }: FaceShape,
 ): number {
-  const listCheekSamples = (eyelid: Point): Point[] =>
-    listSamples(eyelid, { x: eyelid.x, y: viewPoints[CONTROL.noseTip].y });
-  const [chin, cheeks] = [
-    listSamples(viewPoints[CONTROL.lowerLip], viewPoints[CONTROL.chin]),
-    [viewPoints[CONTROL.lowerEyelidL], viewPoints[CONTROL.lowerEyelidR]].flatMap(listCheekSamples),
-  ].map((samples) =>
-    samples
-      .map((sample) => mapViewToPhoto(camera, sample))
-      .filter(({ x, y }) => sampleMask(masks.faceSkin, x, y) + sampleMask(masks.hair, x, y) > 0.5)
-      .map(({ x, y }) => measurePatch(photo, x, y)),
+  const { samples, darknessRamp, contrastRamp, excessContrastRamp } = SHAPE.beard;
+  const cheekLines = [CONTROL.lowerEyelidL, CONTROL.lowerEyelidR].map((index): [Point, Point] => [
+    viewPoints[index],
+    { x: viewPoints[index].x, y: viewPoints[CONTROL.noseTip].y },
+  ]);
+  const cheeks = measureSurface(parsed, camera, cheekLines, samples.ratios);
+  const [chin, chinEdge] = [samples.ratios, samples.edgeRatios].map((ratios) =>
+    measureSurface(
+      parsed,
+      camera,
+      [[viewPoints[CONTROL.lowerLip], viewPoints[CONTROL.chin]]],
+      ratios,
+    ),
   );
-  if (chin.length === 0 || cheeks.length === 0) return 0;
-  const getMedian = (patches: typeof chin, key: 'luma' | 'contrast'): number =>
-    computeQuantile(
-      patches.map((patch) => patch[key]),
-      0.5,
-    );
+  if (!chin || !cheeks) return 0;
+  // The chin's edge is often in shadow, so there darkness alone is no evidence.
+  const edgeWeight = chinEdge
+    ? applyRamp(darknessRamp, chinEdge.luma / cheeks.luma) *
+      applyRamp(excessContrastRamp, chinEdge.contrast - cheeks.contrast)
+    : 0;
   return Math.max(
-    applyRamp(
-      SHAPE.beard.darknessRamp,
-      (getMedian(chin, 'luma') + 1) / (getMedian(cheeks, 'luma') + 1),
-    ),
-    applyRamp(SHAPE.beard.contrastRamp, getMedian(chin, 'contrast')),
-    applyRamp(
-      SHAPE.beard.excessContrastRamp,
-      getMedian(chin, 'contrast') - getMedian(cheeks, 'contrast'),
-    ),
+    edgeWeight,
+    applyRamp(darknessRamp, chin.luma / cheeks.luma),
+    applyRamp(contrastRamp, chin.contrast),
+    applyRamp(excessContrastRamp, chin.contrast - cheeks.contrast),
   );
 }
 

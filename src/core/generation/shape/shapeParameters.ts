@@ -115,6 +115,12 @@ export const SHAPE = {
   beard: {
     /** The point from which the beard's outline is measured and towards which it is scaled. */
     center: { x: 0, y: -0.45, z: 0.55 },
+    /** Positions along and across the lines from the lip to the chin and down the cheeks. */
+    samples: {
+      ratios: [0.5, 0.6, 0.7, 0.8, 0.9],
+      edgeRatios: [0.76, 0.84, 0.92, 1, 1.08],
+      offsets: [-0.12, -0.08, -0.04, 0, 0.04, 0.08, 0.12],
+    },
     maxSideRatio: 2,
     maxLength: { side: 0.16, chin: 0.95 },
     /** Over a ray's Y direction: higher rays meet the ears. */

@@ -51,6 +51,7 @@ export const SKIN = {
     featherRamp: [0.2, 1],
     /** Over the luma relative to that of the skin nearby: darker pixels belong to the accessory. */
     darknessRamp: [0.7, 0.45],
+    mirrorDarknessRamp: [0.3, 0.12],
     darkDilation: 3,
     /** The rectangle before the eyes in which a frame that was not lifted stays on the face. */
     spectacleCorners: [

@@ -3,7 +3,7 @@ import { blurField } from '../../raster/blur';
 import { createField, extendFields } from '../../raster/field';
 import { computeLuma, measurePatch, NOISE_LUMA, sampleImage } from '../../raster/image';
 import type { FittedPortrait } from '../fittedPortrait';
-import { SKIN_GRID_SIZE, type SkinGrid } from './skinGrid';
+import { getMirrorCell, SKIN_GRID_SIZE, type SkinGrid } from './skinGrid';
 import { createSkinMask } from './skinMask';
 import { SKIN } from './skinParameters';
 
@@ -67,13 +67,24 @@ export function sampleSkin(portrait: FittedPortrait, grid: SkinGrid): SkinSample
   });
   const [beardWeights] = extendFields([hairWeights], unshadedWeights, blurRadius);
   const [expectedLumas] = extendFields([lumas], unshadedWeights, smoothingRadius);
+  const darknesses = createField(SKIN_GRID_SIZE, (cell) =>
+    lumas[cell] > 0 && feature[cell] < 1
+      ? applyRamp(SKIN.mask.darknessRamp, lumas[cell] / expectedLumas[cell])
+      : 0,
+  );
+  const meanDarknesses = blurField(darknesses, blurRadius);
   const darkProximity = blurField(
-    createField(SKIN_GRID_SIZE, (cell) =>
-      lumas[cell] > 0 && feature[cell] < 1
-        ? Math.max(nearAccessory[cell], shadow[cell] * grid.forehead[cell]) *
-          applyRamp(SKIN.mask.darknessRamp, lumas[cell] / expectedLumas[cell])
-        : 0,
-    ),
+    createField(SKIN_GRID_SIZE, (cell) => {
+      // Darkness on both sides of the chin is facial hair or shadow.
+      const asymmetry = applyRamp(
+        SKIN.mask.mirrorDarknessRamp,
+        meanDarknesses[getMirrorCell(cell)],
+      );
+      return (
+        darknesses[cell] *
+        Math.max(nearAccessory[cell] * asymmetry, shadow[cell] * grid.forehead[cell])
+      );
+    }),
     1,
   );
   const rawClearWeights = createField(SKIN_GRID_SIZE, (cell) => {
