@@ -22,14 +22,17 @@ export const HELP_SECTIONS = [
     title: 'Playing with the head',
     paragraphs: [
       'Drag to turn the head, pinch to zoom and double tap to face it again. The button at the top right does the same without gestures. Hold a finger on the scene and the eyes follow it.',
-      'Switch morphs between a plain head and yours. Animation plays six expressions and eight reactions. Eyes winks the left eye, or the right eye if you hold it.',
+      'Switch morphs between a plain head and yours. After tapping it, choose Funny face, or pick another of your faces to morph into.',
+      'After tapping Glasses, swipe the row above it for more frames and for hats.',
+      'Animation plays six expressions and eight reactions. Eyes winks the left eye, or the right eye if you hold it.',
     ],
   },
   {
     icon: 'hair-dryer-outline',
     title: 'Trying hairstyles',
     paragraphs: [
-      'In Hair, pick a style and a colour, adjust the fit and tap Save. None brings back the hair from your photo.',
+      'In Hair, pick a style and a colour, adjust the fit and tap Save. None brings back the hair from your photo, and a colour then dyes it.',
+      'Hold the picture to see the original. Before and after shares both side by side.',
     ],
   },
   {

@@ -46,13 +46,15 @@ export function fitCameraFrame(object: Object3D): CameraFrame {
   let maxSquaredRadius = 0;
   object.traverse((child) => {
     if (!(child instanceof Mesh)) return;
-    const { array } = (child.geometry as BufferGeometry).attributes.position;
-    for (let offset = 0; offset < array.length; offset += 3) {
-      const y = array[offset + 1];
-      const squaredRadius = array[offset] ** 2 + array[offset + 2] ** 2;
-      if (y < PORTRAIT.minContainedY) continue;
-      if (y > maxY) maxY = y;
-      if (squaredRadius > maxSquaredRadius) maxSquaredRadius = squaredRadius;
+    const { position, switchPosition = position } = (child.geometry as BufferGeometry).attributes;
+    for (const { array } of new Set([position, switchPosition])) {
+      for (let offset = 0; offset < array.length; offset += 3) {
+        const y = array[offset + 1];
+        const squaredRadius = array[offset] ** 2 + array[offset + 2] ** 2;
+        if (y < PORTRAIT.minContainedY) continue;
+        if (y > maxY) maxY = y;
+        if (squaredRadius > maxSquaredRadius) maxSquaredRadius = squaredRadius;
+      }
     }
   });
   const topY = maxY + PORTRAIT.headroom;

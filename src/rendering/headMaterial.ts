@@ -86,8 +86,8 @@ vec3 sampleSurface(vec2 uv) {
   vec3 color = sampleMipmaps(map, uv).rgb;
   if (switchWeight == 0.0) return color;
   float patternWeight = uv.y > ${TORSO_TILE.top / ATLAS_HEIGHT} ? smoothstep(0.5, 0.75, switchWeight) : switchWeight;
-  vec2 meanUv = vec2(uv.x, max(uv.y, ${(TORSO_TILE.top + 16) / ATLAS_HEIGHT}));
-  vec3 meanChange = textureLod(switchMap, meanUv, 5.0).rgb - textureLod(map, meanUv, 5.0).rgb;
+  vec2 meanUv = vec2(uv.x, max(uv.y, ${(TORSO_TILE.top + 32) / ATLAS_HEIGHT}));
+  vec3 meanChange = textureLod(switchMap, meanUv, 6.0).rgb - textureLod(map, meanUv, 6.0).rgb;
   return mix(color, sampleMipmaps(switchMap, uv).rgb, patternWeight) + (switchWeight - patternWeight) * meanChange;
 }
 ${CREASE_FRAGMENT_CHUNK}${EYE_FRAGMENT_CHUNK}${MOUTH_FRAGMENT_CHUNK}

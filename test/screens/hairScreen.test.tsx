@@ -23,12 +23,13 @@ test('a failed render offers Try again, which keeps the unsaved style', async ()
   );
   await screen.findByRole('img', { name: 'Your face with your own hair', busy: false });
 
+  await pressControl('Next style');
   renderImages.mockRejectedValueOnce(new Error('WebGL context lost'));
   await pressControl('Next style');
   expect(await screen.findByText('Could not show your hair')).toBeOnTheScreen();
 
   await pressControl('Try again');
-  const [{ id, name }] = HAIR_STYLES;
+  const [, { id, name }] = HAIR_STYLES;
   await screen.findByRole('img', { name: `Your face with the ${name} hairstyle`, busy: false });
   await pressControl('Save');
   expect(getRecords()[projectId].project.hairStyleId).toBe(id);

@@ -65,7 +65,7 @@ function getGrowthDirection(point: Vector3): Vector3 {
     .addScaledVector(new Vector3(0, -0.6, -0.75), sideWeight);
 }
 
-/** Returns hair that is pulled over the ears to the point `tie`. */
+/** Returns hair that is pulled from a centre parting over the ears to the point `tie`. */
 function createPulledSection(tie: Vector3, count: number): HairSection {
   return createCombedSection({
     count,
@@ -76,7 +76,13 @@ function createPulledSection(tie: Vector3, count: number): HairSection {
         .clone()
         .sub(point)
         .normalize()
-        .add(new Vector3(0, 0.55 * smoothstep(-0.1, 0.8, point.z), 0)),
+        .add(
+          new Vector3(
+            0.75 * Math.sign(point.x) * smoothstep(0.7, 0.1, Math.abs(point.x)),
+            0.2,
+            0,
+          ).multiplyScalar(smoothstep(-0.1, 0.8, point.z)),
+        ),
     getLength: (root) => Math.min(1.1, root.distanceTo(tie)),
     getThickness: (point) =>
       blendByHeight(0.045, lerp(0.13, 0.04, smoothstep(0.2, 0.9, point.z)))(point),

@@ -1,11 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, MIN_TOUCH_TARGET } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
 import type { HairDraft } from '../../hooks/hair/useHairDraft';
 import { shareHairComparison } from '../../services/export/shareHairComparison';
 import type { ProjectRecord } from '../../types/project';
 import { Chip } from '../common/Chip';
+import { IconButton } from '../common/IconButton';
+
+/** The narrowest window whose header fits the label, in points at a font scale of 1. */
+const MIN_LABELLED_WIDTH = 320;
 
 interface ComparisonButtonProps {
   record: ProjectRecord;
@@ -14,6 +18,8 @@ interface ComparisonButtonProps {
 
 /** Shares the original and the draft side by side. Hidden while they are the same. */
 export function ComparisonButton({ record, draft }: ComparisonButtonProps): ReactElement | null {
+  const { width, fontScale } = useWindowDimensions();
+  const Button = width >= MIN_LABELLED_WIDTH * fontScale ? Chip : IconButton;
   const services = useServices();
   const [isSharing, setIsSharing] = useState(false);
   const handleShare = async (): Promise<void> => {
@@ -32,7 +38,7 @@ export function ComparisonButton({ record, draft }: ComparisonButtonProps): Reac
     );
   }
   return draft.isOriginal ? null : (
-    <Chip role="button" icon="share-variant" label="Before and after" onPress={handleShare} />
+    <Button role="button" icon="share-variant" label="Before and after" onPress={handleShare} />
   );
 }
 

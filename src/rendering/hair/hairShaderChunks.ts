@@ -20,7 +20,7 @@ uniform vec3 hairColor;
 uniform vec4 dye;
 
 // During a morph, a translucent edge must not write depth over the other person's hair.
-float getMinAlpha() { return min(0.55, 3.0 * mergeWeight); }
+float getMinAlpha() { return min(0.55, 1.4 * mergeWeight); }
 
 // Samples hair. Dye compresses contrast, so that of single strands is raised beforehand.
 vec3 sampleStrands(sampler2D image, vec2 uv, float weight) {

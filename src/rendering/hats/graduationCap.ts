@@ -16,7 +16,7 @@ const SILK: Finish = { color: 0xf7bd2e, metalness: 0.3, roughness: 0.5 };
 const BACKWARD_TILT = 5;
 const TAPER = 0.12;
 /** `slope` lowers the front of the board in hat space, so that the front view shows its top. */
-const BOARD = { halfDiagonal: 1.36, thickness: 0.035, slope: 0.25, clearance: 0.01 };
+const BOARD = { halfDiagonal: 1.36, thickness: 0.035, slope: 0.25, clearance: 0.07 };
 const BOARD_SEGMENT_COUNT = 8;
 const TASSEL = { cordLength: 0.22, length: 0.46, threadCount: 18 };
 
@@ -101,7 +101,7 @@ export const GRADUATION_CAP: HatDesign = {
   backwardTilt: BACKWARD_TILT,
   sidewaysTilt: 0,
   relativeRadius: 1.05,
-  minInnerHeight: 0.45,
+  minInnerHeight: 0.42,
   taper: TAPER,
   createSurfaces,
 };

@@ -4,7 +4,7 @@ import type { HeadDescription } from '../../types/head';
 import type { ProjectRecord } from '../../types/project';
 import type { AppStorage } from '../../types/storage';
 
-/** Reads the model files of `record` for a media worker job. Rejects if it has no model. */
+/** Reads the model files of `record` for a media worker job. Rejects if it or its friend has no model. */
 export async function readHeadDescription(
   storage: AppStorage,
   { project, faceModel }: ProjectRecord,

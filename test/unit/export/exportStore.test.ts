@@ -24,6 +24,7 @@ async function openExportStore() {
     ...services,
     ...store.getState(),
     store,
+    actions,
     reportFailure,
     runExport: (savesToLibrary = true, changes = {}) =>
       store.getState().startExport(createTestDraft(services, changes), { savesToLibrary }),
@@ -69,6 +70,22 @@ test('saves the file, records it, and removes it when the result is discarded', 
   expect(context.listVideoPaths()).toEqual([]);
   expect(context.getRecord().exports).toMatchObject([{ state: 'done', filePath: null }]);
   expect(context.reportFailure).not.toHaveBeenCalled();
+});
+
+test('the request holds the friend until that project is deleted', async () => {
+  const { actions, mediaWorker, getRecord, runExport, discardExport } = await openExportStore();
+  const friendId = await actions.createProject(createNewProject());
+  await commitModel(actions, friendId);
+  await actions.updateProject(friendId, { hairStyleId: 'afro' });
+  await actions.updateProject(getRecord().project.id, { friendId });
+
+  await runExport();
+  await discardExport();
+  await actions.deleteProject(friendId);
+  await runExport();
+
+  const friends = mediaWorker.exportMedia.mock.calls.map(([{ head }]) => head.friend);
+  expect(friends).toMatchObject([{ appearance: { hairStyleId: 'afro' } }, undefined]);
 });
 
 test.each([

@@ -1,3 +1,4 @@
+import { PerspectiveCamera, Vector3 } from 'three';
 import {
   createFaceMesh,
   createOwnHairCap,
@@ -66,6 +67,18 @@ test.each([
   applyPose(createPose({}, { switchWeight }));
   const { opacity, mergeWeight } = root.getObjectByName('hair').children[0].material.uniforms;
   expect([opacity.value, mergeWeight.value]).toEqual([1, 0]);
+});
+
+test("a hat stays in the view on the friend's taller hair", async () => {
+  const { root, placeCamera } = await loadTestScene(faceMesh, { hatId: 'crown' }, [
+    friendMesh,
+    { hairStyleId: 'afro' },
+  ]);
+  const camera = new PerspectiveCamera();
+  placeCamera(camera, { yaw: 0, pitch: 0, zoom: 1 }, 1);
+  camera.updateMatrixWorld();
+  const topY = findMax(root.getObjectByName('crown').geometry.attributes.switchPosition, 1);
+  expect(new Vector3(0, topY, 0).project(camera).y).toBeLessThan(1);
 });
 
 test('two hairstyles, glasses and a hat stay within 16 draw calls and 40,000 triangles', async () => {

@@ -1,4 +1,6 @@
 import { Raycaster, Vector3 } from 'three';
+import { fitGlasses } from '../../../src/rendering/glasses/glassesFit';
+import { asset } from '../generation/headFixtures';
 import {
   createFaceMesh,
   createOwnHairCap,
@@ -34,7 +36,7 @@ test('a fringe lies under the rims, and the temples enter hair that covers the e
 });
 
 test('the temples lie over short own hair, which regains its shape without them', async () => {
-  const ownHair = createOwnHairCap();
+  const ownHair = createOwnHairCap(fitGlasses(asset, faceMesh.positions).earTopY - 0.1);
   const { root, appearanceStore } = await loadTestScene(
     { ...faceMesh, ...ownHair },
     { glassesOn: true },

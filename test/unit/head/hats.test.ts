@@ -1,4 +1,4 @@
-import { Vector3 } from 'three';
+import { Raycaster, Vector3 } from 'three';
 import { HAT_IDS } from '../../../src/constants/accessories';
 import { createSkullMap } from '../../../src/core/mesh/headRadii';
 import { convertToCapsule, sampleRadius } from '../../../src/core/mesh/radiusMap';
@@ -33,11 +33,16 @@ describe.each(HAT_IDS)('%s', (hatId) => {
   );
 });
 
-test('a spike of hair is pressed under the board of the cap, and hanging hair is not moved', () => {
-  const { fit } = createTestHat('graduationCap', 0.1);
-  const pressed = pressHairUnderHat(Float32Array.of(0.2, 2, 0.1, 1, -1, 0), fit, skullMap);
-  const spike = new Vector3().fromArray(pressed);
-  expect(measureHeight(spike)).toBeGreaterThan(0);
-  expect(spike.applyMatrix4(fit.matrix.clone().invert()).y).toBeLessThanOrEqual(fit.innerHeight);
-  expect([...pressed.subarray(3)]).toEqual([1, -1, 0]);
-});
+test.each([-0.3, 0, 0.3, 0.6])(
+  'a spike of hair at z=%d is pressed under the board of the cap',
+  (z) => {
+    const { fit, meshes } = createTestHat('graduationCap', 0.1);
+    const hangingPoint = [1, -1, 0];
+    const pressed = pressHairUnderHat(Float32Array.of(0.1, 2, z, ...hangingPoint), fit, skullMap);
+    const spike = new Vector3().fromArray(pressed);
+    expect(measureHeight(spike)).toBeGreaterThan(0);
+    const boardHits = new Raycaster(spike, new Vector3(0, 1, 0)).intersectObjects(meshes);
+    expect(boardHits.length).toBeGreaterThanOrEqual(2);
+    expect([...pressed.subarray(3)]).toEqual(hangingPoint);
+  },
+);

@@ -29,9 +29,11 @@ export function createFaceMesh(scales = {}) {
   }).mesh;
 }
 
-/** Returns the fields of a face mesh for own hair that is a dome above the ears. */
-export function createOwnHairCap() {
-  const cap = new SphereGeometry(1, 64, 32, 0, 2 * Math.PI, 0, 1.59).scale(0.88, 1.3, 1);
+/** Returns the fields of a face mesh for own hair that is a dome above `minY`. */
+export function createOwnHairCap(minY = 0) {
+  const cap = new SphereGeometry(1, 64, 32, 0, 2 * Math.PI, 0, Math.PI / 2)
+    .scale(0.88, 1.3, 1)
+    .translate(0, minY, 0);
   return { hairPositions: cap.attributes.position.array, hairIndices: cap.index.array };
 }
 
