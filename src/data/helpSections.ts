@@ -4,7 +4,7 @@ export const HELP_SECTIONS = [
     title: 'Choosing a photo',
     paragraphs: [
       'Please use only photos of people who agree to it.',
-      'Look straight at the camera in even light, with all of your hair in the picture. Take off hats and spectacles if you can.',
+      'Look straight at the camera in even light, with all of your hair in the picture. Include your shoulders to keep your own clothes. Spectacles can stay on.',
       'In a group photo, tap the face that you want. Pets and drawings work too, if you position the outlines yourself.',
     ],
   },

@@ -29,7 +29,8 @@ async function listGreenColumns(image: { data: string }) {
   const { data } = await decodePixels(Buffer.from(image.data, 'base64'));
   const columns = [];
   for (let offset = 0; offset < data.length; offset += 3) {
-    if (data[offset + 1] > Math.max(data[offset], data[offset + 2]) + 60) columns.push((offset / 3) % RENDER_SIZE);
+    if (data[offset + 1] > Math.max(data[offset], data[offset + 2]) + 60)
+      columns.push((offset / 3) % RENDER_SIZE);
   }
   return columns;
 }
