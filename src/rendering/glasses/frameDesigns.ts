@@ -36,7 +36,7 @@ export const FRAME_DESIGNS: Record<Exclude<GlassesId, 'pixel'>, FrameDesign> = {
     hingeStartX: 0.93,
     templeHalfHeight: 0.042,
     finish: { ...PLASTIC, color: 0x0c0b10 },
-    lens: { color: 0x140d20, metalness: 0, roughness: 0.1, alphas: [0.42, 0.72] },
+    lens: { color: 0x140d20, metalness: 0, roughness: 0.1, alphas: [0.34, 0.64] },
   },
   aviators: {
     rimKnots: RIM_KNOTS.aviators,

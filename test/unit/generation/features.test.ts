@@ -152,6 +152,24 @@ test.each([
   expect(Math.max(...colors.map(([, green]) => green))).toBeLessThan(110);
 });
 
+test('higher brows drop further in anger', async () => {
+  const raisedFit = createGenericFit();
+  for (const { points } of raisedFit.featureGroups.slice(2, 4))
+    for (const point of points) point.y -= UNIT * 0.07;
+  const [genericDrop, raisedDrop] = [asset, (await generateDrawnHead({ fit: raisedFit })).mesh].map(
+    ({ morphDeltas }) => {
+      const offsets = blendTargets(
+        asset,
+        morphDeltas,
+        createWeightArray(EXPRESSIONS.anger.morphWeights),
+      );
+      return -getGroupControls(readControls(offsets, asset.controlIndices), 'browL')[0].y;
+    },
+  );
+  expect(genericDrop).toBeGreaterThan(0.05);
+  expect(raisedDrop).toBeGreaterThan(1.2 * genericDrop);
+});
+
 test('the mouth is grey for a monochrome photo and coloured otherwise', async () => {
   const measureChroma = ({ atlas }) =>
     ['upperTeeth', 'tongue', 'cavity'].map((tileName) => {

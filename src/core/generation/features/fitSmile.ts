@@ -5,7 +5,7 @@ import {
   MORPH_TARGET_REGIONS,
   type MorphTargetName,
 } from '../../../data/morphTargets';
-import { clamp, lerp, smoothstep } from '../../math';
+import { applyRamp, clamp, lerp } from '../../math';
 import { blendTargets, getTargetEntries, type AssetTargetName } from '../../mesh/morphEntries';
 import type { FittedPortrait } from '../fittedPortrait';
 import { getControlIndex, getGroupControls, readControls } from '../shape/controls';
@@ -19,7 +19,7 @@ const SMILE = {
   /** The mean neutral mouth. */
   neutralHalfWidth: 0.262,
   /** A smile's excess of half-width plus `liftGain` × lift, from which it counts as one and as a full one. */
-  excessRange: { min: 0.015, max: 0.085 },
+  excessRamp: [0.015, 0.085],
   liftGain: 0.6,
   /** The lift of the generic head's `mouthSmile`. */
   genericLift: 0.075,
@@ -32,13 +32,15 @@ const SMILE = {
   restWeightLimits: [-0.3, 1.3],
   /** A smile with closed lips is a fine rest as it is, and is relaxed only by this share. */
   closedRelaxRatio: 0.3,
-  /** The share of the photo's raised cheeks and squint that relaxing removes. */
+  /** The share of the photo's raised cheeks that relaxing removes. */
   cheekRatio: 0.5,
-  /** Eyes that a smile narrows further than this open by up to a whole `eyeSquint`. */
-  minEyeHeight: 0.075,
-  /** The gap between the lips in happiness, unless the photo's is within `ownGapRange` or above. */
+  /** The `eyeSquint` that relaxing subtracts. It grows to 1 as the eye's height falls along the ramp. */
+  squintWeight: 0.2,
+  narrowEyeRamp: [0.075, 0.038],
+  /** The gap between the lips in happiness, unless the photo's smile weight and gap pass these ramps. */
   defaultGap: 0.1,
-  ownGapRange: { min: 0.025, max: 0.05 },
+  ownSmileRamp: [0.2, 0.6],
+  ownGapRamp: [0.025, 0.05],
   /** The photographed opening's share of the shape; the typical one smooths the outline's noise. */
   ownProfileRatio: 0.7,
 } as const;
@@ -136,13 +138,8 @@ function relaxHead(portrait: FittedPortrait, smileWeight: number, relaxWeight: n
     relaxTarget(portrait, `cheekSquint${suffix}`, [cheekWeight, cheekWeight], smileWeight);
 
     const eye = getGroupControls(controls, eyeGroupId);
-    const squintWeight =
-      relaxWeight *
-      lerp(
-        SMILE.cheekRatio * (HAPPINESS[`eyeSquint${suffix}`] ?? 0) * 0.6,
-        1,
-        smoothstep(SMILE.minEyeHeight, SMILE.minEyeHeight / 2, eye[2].y - eye[6].y),
-      );
+    const narrowWeight = applyRamp(SMILE.narrowEyeRamp, eye[2].y - eye[6].y);
+    const squintWeight = relaxWeight * lerp(SMILE.squintWeight, 1, narrowWeight);
     const squint = blendTargets(
       asset,
       head.morphDeltas,
@@ -183,9 +180,9 @@ export function fitSmile(portrait: FittedPortrait, photoOpening: Opening): Fitte
   const mouth = getGroupControls(readControls(head.positions, asset.controlIndices), 'mouth');
   const lift = Math.max(0, (mouth[0].y + mouth[6].y) / 2 - mouth[11].y);
   const excess = (mouth[6].x - mouth[0].x) / 2 - SMILE.neutralHalfWidth + SMILE.liftGain * lift;
-  const photoSmileWeight = smoothstep(SMILE.excessRange.min, SMILE.excessRange.max, excess);
-  const gapWeight = smoothstep(SMILE.ownGapRange.min, SMILE.ownGapRange.max, shape.mouthGap);
-  const ownOpeningWeight = smoothstep(0.2, 0.6, photoSmileWeight) * gapWeight;
+  const photoSmileWeight = applyRamp(SMILE.excessRamp, excess);
+  const gapWeight = applyRamp(SMILE.ownGapRamp, shape.mouthGap);
+  const ownOpeningWeight = applyRamp(SMILE.ownSmileRamp, photoSmileWeight) * gapWeight;
   const relaxWeight = photoSmileWeight * lerp(SMILE.closedRelaxRatio, 1, gapWeight);
 
   const photographed = head.positions.slice();
