@@ -20,8 +20,7 @@ const DEPTH_OFFSETS: Record<string, DepthOffset> = {
 
 type Geometry = Pick<HeadAsset, 'positions' | 'normals' | 'indices' | 'weldIndices' | 'parts'>;
 
-/** Lowers the crown in XYZ `positions` of the base mesh, or of anything fitted to it. */
-export function lowerCrown(positions: Float32Array): void {
+function lowerCrown(positions: Float32Array): void {
   for (let offset = 1; offset < positions.length; offset += 3) {
     positions[offset] -= CORRECTIONS.crownDrop * smoothstep(0.45, 1.35, positions[offset]);
   }

@@ -74,7 +74,10 @@ export function listVertices(
   { parts }: HeadAsset,
   predicate: (vertex: number) => boolean,
 ): number[] {
-  return [...parts.keys()].filter(predicate);
+  const vertices: number[] = [];
+  for (let vertex = 0; vertex < parts.length; vertex++)
+    if (predicate(vertex)) vertices.push(vertex);
+  return vertices;
 }
 
 export function getSection({ sections }: HeadAsset, name: HeadSection['name']): HeadSection {

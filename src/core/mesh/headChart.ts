@@ -1,4 +1,4 @@
-import { sampleField, inpaintFields } from '../raster/field';
+import { inpaintFields } from '../raster/field';
 import { rasterizeMesh } from '../raster/rasterize';
 import type { Point3 } from '../generation/shape/controls';
 import { HEAD_PART, type HeadAsset } from './headAsset';
@@ -42,7 +42,7 @@ export function getChartPoint(column: number, row: number, radius: number): Poin
 }
 
 /** Returns the column and the row of each XYZ vertex of `positions`. */
-export function computeChartPoints(positions: Float32Array): Float32Array {
+function computeChartPoints(positions: Float32Array): Float32Array {
   const points = new Float32Array((positions.length / 3) * 2);
   for (let vertex = 0; vertex < positions.length / 3; vertex++) {
     const x = positions[vertex * 3];
@@ -51,15 +51,6 @@ export function computeChartPoints(positions: Float32Array): Float32Array {
     points[vertex * 2 + 1] = getChartRow(Math.sqrt(x * x + z * z), positions[vertex * 3 + 1]);
   }
   return points;
-}
-
-/** Returns the value of the chart's `field` at entry `vertex` of `chartPoints`. */
-export function sampleChart(
-  field: Float32Array,
-  chartPoints: Float32Array,
-  vertex: number,
-): number {
-  return sampleField(field, CHART_SIZE, chartPoints[vertex * 2], chartPoints[vertex * 2 + 1]);
 }
 
 /** Returns the distance along each cell's ray to the skin, without the ears. */

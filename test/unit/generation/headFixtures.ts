@@ -19,12 +19,10 @@ export const asset = parseHeadAsset(
 
 export const genericControls = readControls(asset.positions, asset.controlIndices);
 
-export const GENERIC_TEXEL_VALUE = 7;
-
 export const genericHead = {
   asset,
   genericAtlas: {
-    data: new Uint8ClampedArray(ATLAS_SIZE * ATLAS_HEIGHT * 4).fill(GENERIC_TEXEL_VALUE),
+    data: new Uint8ClampedArray(ATLAS_SIZE * ATLAS_HEIGHT * 4),
     width: ATLAS_SIZE,
     height: ATLAS_HEIGHT,
   },

@@ -33,7 +33,7 @@ export const COLORS = {
   background: [30, 150, 200],
 };
 
-export const genericPoints = readControls(asset.positions, [...asset.parts.keys()]);
+const genericPoints = readControls(asset.positions, [...asset.parts.keys()]);
 
 /** Returns the skin vertices whose generic position satisfies `predicate`. */
 export function selectSkin(predicate) {
@@ -88,7 +88,7 @@ export function renderSurfaces(positions, camera) {
  * of the head. `paintSkin` takes a generic point and `paintOverlay` a point of view space; each can
  * return a colour and a class.
  */
-export function renderPortrait({
+function renderPortrait({
   pose = {},
   skin = COLORS.skin,
   deform = (point) => point,

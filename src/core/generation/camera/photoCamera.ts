@@ -84,8 +84,3 @@ export function projectToPhoto(camera: PhotoCamera, point: Point3): Point3 {
   const view = projectToView(camera, point);
   return { ...mapViewToPhoto(camera, view), z: view.z };
 }
-
-/** Inverts `projectToPhoto`. */
-export function unprojectFromPhoto(camera: PhotoCamera, point: Point3): Point3 {
-  return unprojectFromView(camera, { ...mapPhotoToView(camera, point), z: point.z });
-}

@@ -92,6 +92,7 @@ export function fitBeard(
   masks: PortraitMasks,
   beardWeight: number,
 ): void {
+  if (beardWeight === 0) return;
   const { center, maxLength, heightRamp, radiusRamp, depthRamp, undersideRamp } = SHAPE.beard;
   const vertices = listVertices(
     asset,

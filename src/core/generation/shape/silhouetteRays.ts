@@ -40,15 +40,17 @@ export function measureHullRadii(
   signY: number,
 ): number[] {
   const directions = listRayDirections(signY);
-  const extents = directions.map(({ x, y }) => {
-    let extent: number = step;
-    for (const vertex of vertices) {
-      const distance =
-        (points[vertex * 2] - origin.x) * x + (points[vertex * 2 + 1] - origin.y) * y;
-      if (distance > extent) extent = distance;
-    }
-    return extent;
-  });
+  const outermost = directions.map(() => ({ x: 0, y: 0 }));
+  for (const vertex of vertices) {
+    const x = points[vertex * 2] - origin.x;
+    const y = points[vertex * 2 + 1] - origin.y;
+    if (y * signY < -maxGap) continue;
+    const point = outermost[Math.round(getRayPosition(x, y))];
+    if (x * x + y * y > point.x * point.x + point.y * point.y) Object.assign(point, { x, y });
+  }
+  const extents = directions.map(({ x, y }) =>
+    Math.max(step, ...outermost.map((point) => point.x * x + point.y * y)),
+  );
   return directions.map((ray) =>
     Math.min(
       ...directions.map(({ x, y }, index) => extents[index] / Math.max(0, ray.x * x + ray.y * y)),

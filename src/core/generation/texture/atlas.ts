@@ -32,10 +32,7 @@ export function viewAtlasImage({ buffer }: Int32Array): RgbaImage {
   return { data: new Uint8ClampedArray(buffer), width: ATLAS_SIZE, height: ATLAS_HEIGHT };
 }
 
-export function rasterizeAtlas(
-  { uvs, indices, attributes }: AtlasMesh,
-  shadeSpan: SpanShader,
-): void {
+function rasterizeAtlas({ uvs, indices, attributes }: AtlasMesh, shadeSpan: SpanShader): void {
   const points = new Float32Array(uvs.length);
   for (let offset = 0; offset < uvs.length; offset += 2) {
     points[offset] = uvs[offset] * ATLAS_SIZE - 0.5;
@@ -54,7 +51,12 @@ export function paintLayers({ isPainted }: Atlas, mesh: AtlasMesh, layers: SpanS
 
 /** Returns the indices of the triangles that belong to `part`, a value of `HEAD_PART`. */
 export function selectPartIndices({ indices, parts }: HeadAsset, part: number): Uint16Array {
-  return indices.filter((vertex) => parts[vertex] === part);
+  const selected = new Uint16Array(indices.length);
+  let count = 0;
+  for (let index = 0; index < indices.length; index++) {
+    if (parts[indices[index]] === part) selected[count++] = indices[index];
+  }
+  return selected.subarray(0, count);
 }
 
 /** Copies `source` to the unpainted texels that follow it at intervals of `stride`. */

@@ -23,6 +23,7 @@ function createAttributes(portrait: FittedPortrait): Float32Array {
     start < attributes.length;
     vertex++, start += SKIN_ATTRIBUTE.count
   ) {
+    if (asset.parts[vertex] !== HEAD_PART.skin) continue;
     const isBehind =
       head.facings[vertex] < 0 &&
       head.positions[vertex * 3 + 2] < 0 &&

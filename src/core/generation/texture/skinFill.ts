@@ -75,7 +75,7 @@ function continueBeard(
 ): Float32Array {
   const zoneWeights = createField(
     SKIN_GRID_SIZE,
-    (cell) => plainWeights[cell] * beardZone[cell] ** 4,
+    (cell) => plainWeights[cell] * Math.max(0, 2 * beardZone[cell] - 1),
   );
   const [densities] = extendWithMirror([beardWeights], zoneWeights, 1);
   return createField(SKIN_GRID_SIZE, (cell) =>

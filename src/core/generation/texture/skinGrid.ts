@@ -1,5 +1,6 @@
 import { ATLAS_HEIGHT, ATLAS_SIZE } from '../../../constants/headSpace';
 import { applyRamp, lerp } from '../../math';
+import { HEAD_PART, listVertices } from '../../mesh/headAsset';
 import { sampleField } from '../../raster/field';
 import { rasterizeMesh } from '../../raster/rasterize';
 import { findHiddenVertices } from '../camera/hiddenVertices';
@@ -123,7 +124,7 @@ export function createSkinGrid(portrait: FittedPortrait, indices: Uint16Array): 
   const { uvs, parts } = portrait.asset;
   const isHidden = findHiddenVertices(portrait.head, indices, SKIN.facing.depthTolerance);
   const attributes = new Float32Array(parts.length * FIELD_NAMES.length);
-  for (const vertex of new Set(indices)) {
+  for (const vertex of listVertices(portrait.asset, (index) => parts[index] === HEAD_PART.skin)) {
     const values = describeVertex(portrait, vertex, isHidden[vertex] === 1);
     FIELD_NAMES.forEach(
       (name, index) => (attributes[vertex * FIELD_NAMES.length + index] = values[name]),
@@ -154,7 +155,8 @@ function padFields(fields: Float32Array[], coverage: Float32Array): void {
   const strides = [-1, 1, -size, size, -size - 1, -size + 1, size - 1, size + 1];
   for (let cell = 0; cell < coverage.length; cell++) {
     if (coverage[cell] > 0) continue;
-    const stride = strides.find((offset) => coverage[cell + offset] > 0);
-    if (stride) for (const field of fields) field[cell] = field[cell + stride];
+    const stride = strides.find((offset) => coverage[(cell + offset) & (coverage.length - 1)] > 0);
+    if (stride)
+      for (const field of fields) field[cell] = field[(cell + stride) & (coverage.length - 1)];
   }
 }

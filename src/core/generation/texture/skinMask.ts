@@ -8,7 +8,7 @@ import { samplePhotoOutline } from '../light/faceColors';
 import { FRAME_SCALE, MASK_SIZE } from '../parsing/parsedPhoto';
 import { CONTROL } from '../shape/controls';
 import { isFaceSegmented } from '../shape/silhouetteRays';
-import { SKIN_GRID_SIZE, type SkinGrid } from './skinGrid';
+import type { SkinGrid } from './skinGrid';
 import { SKIN } from './skinParameters';
 
 const { mask: MASK } = SKIN;
@@ -137,7 +137,7 @@ function classifyCrop(
 
 export function createSkinMask(
   portrait: FittedPortrait,
-  { coverage, relief, photoX, photoY }: SkinGrid,
+  { coverage, facing, relief, photoX, photoY }: SkinGrid,
 ): SkinMask {
   const face = fillPhotoPolygon(samplePhotoOutline(portrait.shape, 'contour'));
   const { skin, covering, hair, occluders } = classifyCrop(portrait, face);
@@ -147,15 +147,19 @@ export function createSkinMask(
     field: Float32Array,
     ramp: readonly [number, number],
     openingValue = 0,
-  ): Float32Array =>
-    createField(SKIN_GRID_SIZE, (cell) =>
-      coverage[cell] > 0
-        ? applyRamp(
-            ramp,
-            sampleField(field, SIZE, photoX[cell] * SIZE - 0.5, photoY[cell] * SIZE - 0.5),
-          )
-        : openingValue * Math.sign(relief[cell]),
-    );
+  ): Float32Array => {
+    const values = new Float32Array(coverage.length);
+    for (let cell = 0; cell < values.length; cell++) {
+      if (coverage[cell] === 0) values[cell] = relief[cell] > 0 ? openingValue : 0;
+      else if (facing[cell] + relief[cell] > 0) {
+        values[cell] = applyRamp(
+          ramp,
+          sampleField(field, SIZE, photoX[cell] * SIZE - 0.5, photoY[cell] * SIZE - 0.5),
+        );
+      }
+    }
+    return values;
+  };
   const { nearRadius, shadowRadius } = MASK;
   return {
     // The openings of the eyes and the mouth count as skin, so that feathering spares the lids and lips.

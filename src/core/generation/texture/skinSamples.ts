@@ -63,7 +63,7 @@ export function sampleSkin(portrait: FittedPortrait, grid: SkinGrid): SkinSample
           applyRamp(beardDarknessRamp, luma / cheekLuma),
           applyRamp(beardContrastRamp, contrast),
         );
-    return getPlainWeight(cell) * skin[cell] * (1 - shadow[cell]) ** 4;
+    return getPlainWeight(cell) * skin[cell] * Math.max(0, 1 - 2 * shadow[cell]);
   });
   const [beardWeights] = extendFields([hairWeights], unshadedWeights, blurRadius);
   const [expectedLumas] = extendFields([lumas], unshadedWeights, smoothingRadius);
@@ -94,7 +94,7 @@ export function sampleSkin(portrait: FittedPortrait, grid: SkinGrid): SkinSample
     );
     return (
       skin[cell] *
-      (1 - occlusion * (1 - Math.max(feature[cell] ** 4, beardWeights[cell], ear[cell])))
+      (1 - occlusion * (1 - Math.max(2 * feature[cell] - 1, beardWeights[cell], ear[cell])))
     );
   });
   const clearProximity = blurField(rawClearWeights, 1);
