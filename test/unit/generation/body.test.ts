@@ -107,6 +107,27 @@ test('a print stays on its own side of the chest', () => {
   ).toEqual([]);
 });
 
+test('a shirt under a jacket continues where it is hidden', () => {
+  const isVisible = (x, y) => isInTorso(x, y) && y > -2.2;
+  const front = { ...SHIRT, color: WHITE, contains: (x, y) => isVisible(x, y) && abs(x) < 0.5 };
+  const hair = { name: 'hair', color: [0, 0, 0], contains: isInTorso };
+  const { readColors } = createBody([NECK, front, { ...SHIRT, contains: isVisible }, hair]);
+  const readChest = (isSelected) =>
+    readColors((x, y, z) => isOnChest(x, y, z) && y > -2.9 && y < -2.4 && isSelected(abs(x)));
+  expect(
+    listOtherHues(
+      readChest((x) => x < 0.2),
+      WHITE,
+    ),
+  ).toEqual([]);
+  expect(
+    listOtherHues(
+      readChest((x) => x > 0.7),
+      BLUE,
+    ),
+  ).toEqual([]);
+});
+
 test('stripes continue on the back', () => {
   const stripes = {
     ...SHIRT,

@@ -121,16 +121,26 @@ export const OPENING = {
   /** Limits of the line along which the picture cuts an opening; `maxGap` is in cells. */
   minWidth: 0.12,
   maxHalfWidth: 1,
-  maxGap: 7,
+  maxGap: 4,
   maxSlope: 0.4,
   /** Depth per half-width of the curve that closes a cut neckline. */
   roundingRatio: 0.5,
   /** An inner garment has at most this height of the main fabric above it. */
   maxFabricHeight: 0.45,
   /** Below a cut, a shirt under a jacket narrows by this much on each side per unit. */
-  lapelSlope: 0.17,
-  /** A cut less far below the shoulders runs through a collar, and a narrower one through a print. */
-  wedge: { minDrop: 0.4, minHalfWidth: 0.2 },
+  lapelSlope: 0.21,
+  wedge: {
+    /** A cut less far below the shoulders runs through a collar, and a narrower one through a print. */
+    minDrop: 0.4,
+    minHalfWidth: 0.2,
+    /** In cells: half a tie, and how far the wedge reaches up under the photo. */
+    tieHalfWidth: 2.7,
+    blendHeight: 3,
+    /** Cells above the cut that give the colours. */
+    sampleHeight: 10,
+    /** The shadow of the lapels: its relative darkening and its width in cells. */
+    lapelShadow: { strength: 0.28, width: 4 },
+  },
 } as const;
 
 export const FABRIC = {

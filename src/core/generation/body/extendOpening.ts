@@ -1,7 +1,16 @@
-import { applyRamp, clamp, lerp } from '../../math';
+import type { Rgb } from '../../../types/model';
+import { applyRamp, clamp, lerp, smoothstep } from '../../math';
 import { blurField } from '../../raster/blur';
-import { createField, inpaintFields, sampleField } from '../../raster/field';
-import { getMapColumn, getMapX, getMapY, type BodyMap } from './bodyMap';
+import { createField } from '../../raster/field';
+import { computeTrimmedMean } from '../../raster/image';
+import {
+  getMapColumn,
+  getMapX,
+  getMapY,
+  measureMapArea,
+  readMapColor,
+  type BodyMap,
+} from './bodyMap';
 import { CLOTHES, OPENING } from './bodyParameters';
 
 // The opening is where skin or an inner garment shows instead of the main fabric.
@@ -25,14 +34,16 @@ function findLastRows(known: Float32Array): Int32Array {
   return lastRows;
 }
 
-/** Returns the cut through `region` that spans the midline, or null. */
-function findCut(region: Float32Array, lastRows: Int32Array): Cut | null {
+/** Returns the cut through `region` around the midline, or null. It ends where other cloth begins. */
+function findCut(region: Float32Array, cloth: Float32Array, lastRows: Int32Array): Cut | null {
   const midline = Math.round(getMapColumn(0));
   const [first, last] = [-1, 1].map((direction) => {
     let end = midline - direction;
-    for (let column = midline; Math.abs(column - end) <= OPENING.maxGap; column += direction) {
+    for (let column = midline, gap = 0; gap <= OPENING.maxGap; column += direction) {
       if (Math.abs(getMapX(column)) > OPENING.maxHalfWidth) break;
-      if (region[lastRows[column] * size + column] > 0.5) end = column;
+      const cell = lastRows[column] * size + column;
+      if (region[cell] > 0.5) [end, gap] = [column, 0];
+      else gap += cloth[cell];
     }
     return end;
   });
@@ -45,7 +56,8 @@ function findCut(region: Float32Array, lastRows: Int32Array): Cut | null {
   return {
     center: (first + last) / 2,
     halfWidth: (last - first) / 2 + 1.5,
-    getRow: (column) => lastRows[midline] + slope * (column - midline),
+    getRow: (column) =>
+      (lastRows[first] + lastRows[last]) / 2 + slope * (column - (first + last) / 2),
   };
 }
 
@@ -54,11 +66,12 @@ function extendNeckline(
   { skin, cloth, crewNeck, hasCollar }: BodyMap,
   lastRows: Int32Array,
 ): Float32Array {
+  if (!hasCollar && measureMapArea(skin) === 0) return crewNeck.slice();
   const { voteRadius, crewNeckWeight, roundingRatio } = OPENING;
   const cellVotes = createField(size, (cell) => skin[cell] - cloth[cell]);
   const votes = blurField(cellVotes, voteRadius, 2);
   const nearVotes = blurField(cellVotes, 1, 2);
-  const cut = findCut(skin, lastRows);
+  const cut = findCut(skin, cloth, lastRows);
   const clothAbove = new Float32Array(size).fill(Number(hasCollar));
   return createField(size, (cell, column, row) => {
     clothAbove[column] = Math.max(clothAbove[column], cloth[cell]);
@@ -88,30 +101,50 @@ function selectInnerGarment({ cloth }: BodyMap, inner: Float32Array): Float32Arr
   });
 }
 
+/** Returns the colours of the shirt `garment` and of a tie in its middle, from just above `cut`. */
+function measureWedgeColors({ colors, cloth }: BodyMap, garment: Float32Array, cut: Cut): Rgb[] {
+  const { tieHalfWidth, sampleHeight } = OPENING.wedge;
+  const listColors = (region: Float32Array, halfWidth: number): Rgb[] =>
+    [...region.keys()]
+      .filter(
+        (cell) =>
+          region[cell] > 0.5 &&
+          Math.abs((cell % size) - cut.center) < halfWidth &&
+          cell / size > cut.getRow(cut.center) - sampleHeight,
+      )
+      .map((cell) => readMapColor(colors, cell));
+  const shirtColor = computeTrimmedMean(listColors(garment, cut.halfWidth), 0.4, 0.9);
+  const tieColors = listColors(cloth, tieHalfWidth);
+  return [shirtColor, tieColors.length > 0 ? computeTrimmedMean(tieColors, 0.1, 0.7) : shirtColor];
+}
+
 /** Continues a shirt and tie below `cut` as a narrowing wedge, in `opening` and `colors`. */
 function drawWedge(
   map: BodyMap,
+  garment: Float32Array,
   cut: Cut,
-  lastRows: Int32Array,
   opening: Float32Array,
   colors: Float32Array[],
 ): void {
-  const { halfWidth } = cut;
-  const clothColors = inpaintFields(map.colors, map.cloth);
-  opening.forEach((value, cell) => {
-    const [column, row] = [cell % size, Math.floor(cell / size)];
-    const depth = row - cut.getRow(column);
-    const scale = 1 - (Math.max(0, depth) * OPENING.lapelSlope) / halfWidth;
-    const offset = column - lerp(getMapColumn(0), cut.center, scale);
-    const inset = halfWidth * scale - Math.abs(offset);
-    if (row < Math.min(cut.getRow(column), lastRows[column] || size) - 2 || inset < -2) return;
-    opening[cell] = Math.max(value, clamp(inset, 0, 1));
-    const source = cut.center + clamp(offset, 2.5 - halfWidth, halfWidth - 2.5);
-    const sourceRow = Math.min(row, lastRows[Math.round(source)] - 0.5);
-    colors.forEach(
-      (channel, index) =>
-        (channel[cell] = sampleField(clothColors[index], size, source, sourceRow)),
-    );
+  const { tieHalfWidth, blendHeight, lapelShadow } = OPENING.wedge;
+  const [shirtColor, tieColor] = measureWedgeColors(map, garment, cut);
+  opening.forEach((skinWeight, cell) => {
+    const column = cell % size;
+    const depth = Math.floor(cell / size) - cut.getRow(column);
+    const scale = 1 - (Math.max(0, depth) * OPENING.lapelSlope) / cut.halfWidth;
+    const offset = Math.abs(column - lerp(getMapColumn(0), cut.center, scale));
+    const inset = cut.halfWidth * scale - offset;
+    if (depth < -blendHeight || inset < -2) return;
+    opening[cell] = Math.max(skinWeight, clamp(inset, 0, 1));
+    const shade = 1 - lapelShadow.strength * smoothstep(lapelShadow.width, 0, inset);
+    colors.forEach((channel, index) => {
+      const value = lerp(
+        shirtColor[index],
+        tieColor[index],
+        clamp(tieHalfWidth + 0.5 - offset, 0, 1),
+      );
+      channel[cell] = lerp(value * shade, channel[cell], skinWeight);
+    });
   });
 }
 
@@ -124,6 +157,7 @@ function fadePhoto(known: Float32Array, lastRows: Int32Array, opening: Float32Ar
     2,
   );
   return createField(size, (cell, column, row) => {
+    if (known[cell] === 0) return 0;
     const strength = Math.max(
       applyRamp(sideRamp, Math.abs(getMapX(column))),
       applyRamp(heightRamp, getMapY(row)),
@@ -152,13 +186,14 @@ export function extendOpening(
   const sharpOpening = extendNeckline(map, lastRows);
   const openingColors = skinColors.map((channel) => channel.slice());
   const { minDrop, minHalfWidth } = OPENING.wedge;
-  const cut = findCut(selectInnerGarment(map, inner), lastRows);
+  const garment = selectInnerGarment(map, inner);
+  const cut = findCut(garment, map.cloth, lastRows);
   if (
     cut &&
     getMapY(cut.getRow(cut.center)) < map.shoulderY - minDrop &&
     cut.halfWidth * cellSize > minHalfWidth
   )
-    drawWedge(map, cut, lastRows, sharpOpening, openingColors);
+    drawWedge(map, garment, cut, sharpOpening, openingColors);
   const opening = blurField(sharpOpening, 1, 2);
   return { opening, openingColors, photoWeights: fadePhoto(map.known, lastRows, opening) };
 }
