@@ -10,6 +10,7 @@ import { CONTROL } from './controls';
 import type { FaceShape } from './faceShape';
 import { SHAPE } from './shapeParameters';
 import {
+  excludeEarRays,
   listRayDirections,
   measureHullRadii,
   sampleFan,
@@ -110,7 +111,7 @@ export function fitBeard(
   const limitedLengths = rawLengths.map((length, index) =>
     Math.min(length, SHAPE.beard.maxSideRatio * rawLengths[SHAPE.rays.count - index]),
   );
-  const lengths = smoothProfile(symmetrizeFan(limitedLengths, symmetry), 2);
+  const lengths = smoothProfile(symmetrizeFan(excludeEarRays(limitedLengths), symmetry), 2);
 
   const frontalPoints = positions.filter((_, offset) => offset % 3 < 2);
   const jawRadii = measureHullRadii(frontalPoints, jawVertices, center, -1);

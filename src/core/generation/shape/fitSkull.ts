@@ -7,6 +7,7 @@ import type { FaceShape } from './faceShape';
 import { SHAPE } from './shapeParameters';
 import {
   advanceAlongRay,
+  excludeEarRays,
   listRayDirections,
   measureHullRadii,
   sampleFan,
@@ -27,8 +28,7 @@ export function fitSkull(
   { camera, symmetry }: FaceShape,
   masks: PortraitMasks,
 ): void {
-  const { fixedRadius, offsetRange, minHairThickness, heightRamp, earRayCount, smoothingRadius } =
-    SHAPE.skull;
+  const { fixedRadius, offsetRange, minHairThickness, heightRamp, smoothingRadius } = SHAPE.skull;
   const vertices = listVertices(
     asset,
     (vertex) =>
@@ -47,10 +47,10 @@ export function fitSkull(
     const offset = clamp(radii[index], skinEdge, maxRadius) - radii[index];
     return clamp(offset, ...offsetRange);
   });
-  const upperOffsets = rawOffsets.map(
-    (_, index) => rawOffsets[clamp(index, earRayCount, SHAPE.rays.count - earRayCount)],
+  const offsets = smoothProfile(
+    smoothProfile(excludeEarRays(rawOffsets), smoothingRadius),
+    smoothingRadius,
   );
-  const offsets = smoothProfile(smoothProfile(upperOffsets, smoothingRadius), smoothingRadius);
   // A turned head shows its silhouette on one side of the forehead and on the other of the occiput.
   const sides = [positions, mirrorVectors(positions)].map(
     (side) => projectMesh(camera, side, asset.normals).viewPoints,

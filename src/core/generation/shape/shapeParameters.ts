@@ -64,22 +64,21 @@ export const SHAPE = {
   minMaskCoverage: { person: 0.7, faceSkin: 0.2 },
 
   /** Rays in view space that measure a silhouette. */
-  rays: { count: 48, step: 0.0125, maxRadius: 2, maxGap: 0.06 },
+  rays: { count: 48, earRayCount: 6, step: 0.0125, maxRadius: 2, maxGap: 0.06 },
 
   skull: {
     /** Distance from the origin within which nothing moves. */
     fixedRadius: 0.45,
     offsetRange: [-0.2, 0.12],
     minHairThickness: 0.03,
-    /** In rays. The lowest ones on each side meet the ear. */
-    earRayCount: 5,
+    /** In rays. */
     smoothingRadius: 6,
     /** Over Y: the outlines decide the shape up to the brows. */
     heightRamp: [0, 0.85],
   },
 
   ears: {
-    searchRangeY: [-0.7, 0.25],
+    searchRangeY: [-0.78, 0.25],
     /** How far an ear stands out from the face's silhouette. */
     widthRange: [0.08, 0.24],
     typicalWidth: 0.13,
@@ -89,7 +88,7 @@ export const SHAPE = {
     /** The lobe moves outwards by this share of the width, over the height above the ear's centre. */
     lobeRatio: 0.1,
     lobeRamp: [0.1, -0.15],
-    maxShift: 0.12,
+    maxShift: 0.17,
     heightRange: [0.58, 0.72],
     /** The lobe and the top of the helix are too close to the head to be measured. */
     unmeasuredHeight: 0.06,
@@ -124,7 +123,7 @@ export const SHAPE = {
     maxSideRatio: 2,
     maxLength: { side: 0.16, chin: 0.95 },
     /** Over a ray's Y direction: higher rays meet the ears. */
-    heightRamp: [0.2, -0.15],
+    heightRamp: [0.15, -0.3],
     /** Over the distance from `center`, relative to the jaw's: the lips stay where they are. */
     radiusRamp: [0.62, 1],
     /** Over Z: the underside tapers towards the throat, and the sides towards the ears. */

@@ -1,5 +1,5 @@
 import type { Point } from '../../../types/layout';
-import { lerp } from '../../math';
+import { clamp, lerp } from '../../math';
 import { computeMean, sampleProfile } from '../../raster/profile';
 import { mapViewToPhoto, type PhotoCamera } from '../camera/photoCamera';
 import { sampleMask, type PortraitMasks } from '../parsing/parsedPhoto';
@@ -9,7 +9,7 @@ import { SHAPE } from './shapeParameters';
 // A fan holds one value per ray. Its rays run from the image's left over the top (`signY` 1) or the
 // bottom (`signY` -1) to its right.
 
-const { count, step, maxRadius, maxGap } = SHAPE.rays;
+const { count, earRayCount, step, maxRadius, maxGap } = SHAPE.rays;
 
 export function listRayDirections(signY: number): Point[] {
   return Array.from({ length: count + 1 }, (_, index) => ({
@@ -30,6 +30,11 @@ export function sampleFan(fan: number[], x: number, y: number): number {
 /** Returns `fan` moved towards its mirror image; at `symmetry` 1 both sides are their mean. */
 export function symmetrizeFan(fan: number[], symmetry: number): number[] {
   return fan.map((value, index) => lerp(value, fan[count - index], symmetry / 2));
+}
+
+/** Returns `fan` with the values of the rays that can meet an ear replaced by the nearest other one. */
+export function excludeEarRays(fan: number[]): number[] {
+  return fan.map((_, index) => fan[clamp(index, earRayCount, count - earRayCount)]);
 }
 
 /** Returns the fan of distances from `origin` to the convex hull of the XY `points` of `vertices`. */

@@ -20,7 +20,7 @@ export const SKIN = {
   foreheadRamp: [0.28, 0.36],
 
   /** The skin around an ear, onto which a misaligned photo would put a second ear. */
-  earSurround: { y: -0.18, radiusY: 0.42, radiusZ: 0.28, sideRamp: [0.4, 0.5] },
+  earSurround: { y: -0.24, radiusY: 0.48, radiusZ: 0.37, sideRamp: [0.4, 0.5] },
 
   earPhotoWeight: 0.7,
 
@@ -162,6 +162,6 @@ export const SKIN = {
     /** Over the blue gain: light near the hair that is no shadow holds in the frontal view only. */
     shadowRamp: [1, 0.9],
     /** Over the normal's Z: on the temple, the photographed shadow would stretch into a stain. */
-    shadowNormalRamp: [-0.1, 0.8],
+    shadowNormalRamp: [0.3, 0.8],
   },
 } as const;

@@ -121,6 +121,7 @@ export function sampleSkin(portrait: FittedPortrait, grid: SkinGrid): SkinSample
       (cell) =>
         getPlainWeight(cell) *
         hairline[cell] *
+        applyRamp(SKIN.facing.skinRamp, facing[cell]) *
         (1 - nearAccessory[cell]) *
         Number(lumas[cell] < expectedLumas[cell]),
     ),
