@@ -51,12 +51,13 @@ export function computeSkinShades(
   } = SKIN.edgeLight;
   const { shadowWeights, hairlineWeights } = samples;
   // The hair's own pixels darken the skin under its thin edge. A turned head's far side gives no light.
-  const plainWeights = createField(
-    SKIN_GRID_SIZE,
-    (cell) =>
+  const plainWeights = createField(SKIN_GRID_SIZE, (cell) => {
+    const isFarSide = grid.facing[getMirrorCell(cell)] > grid.facing[cell];
+    return (
       Math.max(samples.plainWeights[cell], hairlineWeights[cell]) *
-      (1 - applyRamp(SKIN.facing.mirrorRamp, grid.facing[getMirrorCell(cell)] - grid.facing[cell])),
-  );
+      (isFarSide ? 1 - shape.symmetry : 1)
+    );
+  });
   const edgeLight = measureEdgeLight(grid, { ...samples, plainWeights }, fill);
   const shades = new Uint8Array(asset.parts.length * 4).fill(NEUTRAL_SKIN_SHADE);
   asset.parts.forEach((part, vertex) => {
