@@ -1,4 +1,4 @@
-import { clamp } from '../../math';
+import { sampleField } from '../../raster/field';
 
 /** Nodes per side of the deformation grid. */
 export const GRID_SIZE = 64;
@@ -24,22 +24,12 @@ export function getGridCoordinate(index: number): number {
  * Beyond the grid, the displacement of the nearest edge applies.
  */
 export function warpPositions(grid: DeformationGrid, positions: Float32Array): Float32Array {
-  const { gridOffsetsX, gridOffsetsY } = grid;
   const warped = positions.slice();
-  const maxCoordinate = GRID_SIZE - 1.001;
   for (let offset = 0; offset < positions.length; offset += 3) {
-    const column = clamp((positions[offset] + GRID_EXTENT) / CELL_SIZE, 0, maxCoordinate);
-    const row = clamp((positions[offset + 1] + GRID_EXTENT) / CELL_SIZE, 0, maxCoordinate);
-    const ratioX = column % 1;
-    const ratioY = row % 1;
-    const lower = (row | 0) * GRID_SIZE + (column | 0);
-    const upper = lower + GRID_SIZE;
-    for (let axis = 0; axis < 2; axis++) {
-      const values = axis === 0 ? gridOffsetsX : gridOffsetsY;
-      warped[offset + axis] +=
-        (values[lower] * (1 - ratioX) + values[lower + 1] * ratioX) * (1 - ratioY) +
-        (values[upper] * (1 - ratioX) + values[upper + 1] * ratioX) * ratioY;
-    }
+    const column = (positions[offset] + GRID_EXTENT) / CELL_SIZE;
+    const row = (positions[offset + 1] + GRID_EXTENT) / CELL_SIZE;
+    warped[offset] += sampleField(grid.gridOffsetsX, GRID_SIZE, column, row);
+    warped[offset + 1] += sampleField(grid.gridOffsetsY, GRID_SIZE, column, row);
   }
   return warped;
 }

@@ -61,7 +61,7 @@ function measureMinAreaScale(anchors: Point[], targets: Point[]): number {
     nodes[3 * node] = lerp(minX, maxX, (node % size) / (size - 1));
     nodes[3 * node + 1] = lerp(minY, maxY, Math.floor(node / size) / (size - 1));
   }
-  // Thin lips rightly have next to no area.
+  // The lips are skipped, since the area of thin ones is near 0.
   const lipBounds = computeBounds(getGroupControls(anchors, 'mouth'));
   const isAtLips = Array.from(
     { length: size * size },

@@ -18,7 +18,7 @@ export function computePhotoWeights(
   { clearWeights, beardWeights }: SkinSamples,
 ): PhotoWeights {
   const { relief, feature, eye, ear, earSurround } = grid;
-  const { skinRamp, beardRamp, mirrorRamp, poorRamp, blurRadius } = SKIN.facing;
+  const { skinRamp, beardRamp, mirrorRamp, obliqueRamp, blurRadius } = SKIN.facing;
   const facing = createField(SKIN_GRID_SIZE, (cell) => grid.facing[cell] * grid.visibility[cell]);
   const qualities = createField(SKIN_GRID_SIZE, (cell) => {
     const cosine = facing[cell];
@@ -38,7 +38,7 @@ export function computePhotoWeights(
     const mirrorCell = getMirrorCell(cell);
     const advantage =
       applyRamp(mirrorRamp, meanFacing[mirrorCell] - meanFacing[cell]) *
-      applyRamp(poorRamp, meanFacing[cell]);
+      applyRamp(obliqueRamp, meanFacing[cell]);
     const weight = qualities[cell] * (1 - advantage * qualities[mirrorCell]);
     // An eye cannot be filled in, so it keeps whatever covers it unless the other one is bare.
     return Math.max(weight, eye[cell] * (1 - qualities[mirrorCell]));

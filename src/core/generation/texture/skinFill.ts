@@ -119,12 +119,10 @@ export function computeSkinFill(
     ),
   );
   const beardWeights = hasBeard ? continueBeard(samples, grid) : samples.beardWeights;
-  const hue = cheekColor.map((value) => Math.log((value + 1) / (computeLuma(...cheekColor) + 1)));
-
-  hue[1] = FILL.greenPerRed * hue[0];
-
+  const redness = clamp(cheekColor[0] / (computeLuma(...cheekColor) + 1) - 1, 0, FILL.maxRedness);
+  const tints = FILL.redTint.map((factor) => factor * redness);
   const { perShade, ear, lips } = FILL.saturation;
-  const colors = hue.map((logRatio, channel) =>
+  const colors = tints.map((tint, channel) =>
     createField(SKIN_GRID_SIZE, (cell) => {
       const shade = lerp(1, FILL.lipShade, grid.lips[cell]);
       // Light that scatters in the skin keeps shadows warm.
@@ -133,7 +131,7 @@ export function computeSkinFill(
       return (
         shade *
         lerp(
-          skin[channel][cell] * (1 + saturation * logRatio),
+          skin[channel][cell] * (1 + saturation * tint),
           beard[channel][cell],
           beardWeights[cell] * opacities[cell],
         )

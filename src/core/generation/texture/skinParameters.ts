@@ -74,7 +74,8 @@ export const SKIN = {
     rimRamp: [0.75, 0.4],
     /** Over the amount by which the mirror image faces the camera more. */
     mirrorRamp: [0.25, 0.45],
-    poorRamp: [0.7, 0.5],
+    /** The mirror image replaces only skin that is itself seen this obliquely. */
+    obliqueRamp: [0.7, 0.5],
     blurRadius: 2,
     /** A vertex further than this behind the nearest surface is hidden. */
     depthTolerance: 0.1,
@@ -103,16 +104,16 @@ export const SKIN = {
     /** Over the log ratio of the beard's luma to the skin's. */
     beardOpacityRamp: [0.4, 0.85],
     beardEdgeRamp: [0.1, 0.8],
-    /** Exponents for the skin's channel ratios, which leave a monochrome photo monochrome. */
+    /** Ears and lips get these multiples of the skin's own redness, so a monochrome photo stays so. */
     saturation: { perShade: 0.6, ear: 0.1, lips: 0.5 },
-    /** Ears and lips are redder than skin: their green falls by this multiple of the added red. */
-    greenPerRed: -0.9,
+    redTint: [0.9, -0.8, -1],
+    maxRedness: 0.4,
     lipShade: 0.8,
   },
 
   /** The light that is drawn where the photo shows nothing. */
   shading: {
-    /** Exponents of the ambient occlusion; an ear's folds need stronger shading. */
+    /** Exponents of the ambient occlusion; an ear gets the rest of its own per vertex. */
     occlusion: 0.85,
     earOcclusion: 0.7,
     earGain: 1.04,

@@ -4,7 +4,7 @@ import { createField, extendFields } from '../../raster/field';
 import { computeLuma, measurePatch, NOISE_LUMA, sampleImage } from '../../raster/image';
 import type { FittedPortrait } from '../fittedPortrait';
 import { getMirrorCell, SKIN_GRID_SIZE, type SkinGrid } from './skinGrid';
-import { createSkinMask } from './skinMask';
+import { createSkinMask, type SkinMask } from './skinMask';
 import { SKIN } from './skinParameters';
 
 /** What the photo shows of the skin, as fields of the skin grid. */
@@ -26,15 +26,59 @@ export interface SkinSamples {
   edgeWeights: Float32Array;
 }
 
+/** Narrows `mask` by the occluders' edges. `lumaRatios` are relative to the skin nearby. */
+function computeClearWeights(
+  grid: SkinGrid,
+  mask: SkinMask,
+  lumaRatios: Float32Array,
+  beardWeights: Float32Array,
+): Float32Array {
+  const { feature, ear } = grid;
+  const { skin, occluder, shadow, nearAccessory } = mask;
+  const darknesses = createField(SKIN_GRID_SIZE, (cell) =>
+    feature[cell] < 1 ? applyRamp(SKIN.mask.darknessRamp, lumaRatios[cell]) : 0,
+  );
+  const meanDarknesses = blurField(darknesses, SKIN.fill.blurRadius);
+  const darkProximity = blurField(
+    createField(SKIN_GRID_SIZE, (cell) => {
+      // Darkness on both sides of the chin is facial hair or shadow.
+      const asymmetry = applyRamp(
+        SKIN.mask.mirrorDarknessRamp,
+        meanDarknesses[getMirrorCell(cell)],
+      );
+      return (
+        darknesses[cell] *
+        Math.max(nearAccessory[cell] * asymmetry, shadow[cell] * grid.forehead[cell])
+      );
+    }),
+    1,
+  );
+  const rawClearWeights = createField(SKIN_GRID_SIZE, (cell) => {
+    const occlusion = Math.min(
+      1,
+      Math.max(SKIN.mask.darkDilation * darkProximity[cell], occluder[cell]),
+    );
+    return (
+      skin[cell] *
+      (1 - occlusion * (1 - Math.max(2 * feature[cell] - 1, beardWeights[cell], ear[cell])))
+    );
+  });
+  const clearProximity = blurField(rawClearWeights, 1);
+  return createField(SKIN_GRID_SIZE, (cell) =>
+    Math.min(
+      rawClearWeights[cell],
+      Math.max(ear[cell], applyRamp(SKIN.mask.featherRamp, clearProximity[cell])),
+    ),
+  );
+}
+
 export function sampleSkin(portrait: FittedPortrait, grid: SkinGrid): SkinSamples {
   const { photo, head } = portrait;
   const { coverage, photoX, photoY, facing, feature, relief, shade, beardZone, ear, earSurround } =
     grid;
   const { beardDarknessRamp, beardContrastRamp, blurRadius, smoothingRadius } = SKIN.fill;
-  const { skin, covering, edge, occluder, shadow, hairline, nearAccessory } = createSkinMask(
-    portrait,
-    grid,
-  );
+  const mask = createSkinMask(portrait, grid);
+  const { skin, covering, edge, shadow, hairline, nearAccessory } = mask;
   const [lumas, contrasts, hairWeights, ...colors] = Array.from(
     { length: 6 },
     () => new Float32Array(skin.length),
@@ -67,43 +111,10 @@ export function sampleSkin(portrait: FittedPortrait, grid: SkinGrid): SkinSample
   });
   const [beardWeights] = extendFields([hairWeights], unshadedWeights, blurRadius);
   const [expectedLumas] = extendFields([lumas], unshadedWeights, smoothingRadius);
-  const darknesses = createField(SKIN_GRID_SIZE, (cell) =>
-    lumas[cell] > 0 && feature[cell] < 1
-      ? applyRamp(SKIN.mask.darknessRamp, lumas[cell] / expectedLumas[cell])
-      : 0,
+  const lumaRatios = createField(SKIN_GRID_SIZE, (cell) =>
+    lumas[cell] > 0 ? lumas[cell] / expectedLumas[cell] : 1,
   );
-  const meanDarknesses = blurField(darknesses, blurRadius);
-  const darkProximity = blurField(
-    createField(SKIN_GRID_SIZE, (cell) => {
-      // Darkness on both sides of the chin is facial hair or shadow.
-      const asymmetry = applyRamp(
-        SKIN.mask.mirrorDarknessRamp,
-        meanDarknesses[getMirrorCell(cell)],
-      );
-      return (
-        darknesses[cell] *
-        Math.max(nearAccessory[cell] * asymmetry, shadow[cell] * grid.forehead[cell])
-      );
-    }),
-    1,
-  );
-  const rawClearWeights = createField(SKIN_GRID_SIZE, (cell) => {
-    const occlusion = Math.min(
-      1,
-      Math.max(SKIN.mask.darkDilation * darkProximity[cell], occluder[cell]),
-    );
-    return (
-      skin[cell] *
-      (1 - occlusion * (1 - Math.max(2 * feature[cell] - 1, beardWeights[cell], ear[cell])))
-    );
-  });
-  const clearProximity = blurField(rawClearWeights, 1);
-  const clearWeights = createField(SKIN_GRID_SIZE, (cell) =>
-    Math.min(
-      rawClearWeights[cell],
-      Math.max(ear[cell], applyRamp(SKIN.mask.featherRamp, clearProximity[cell])),
-    ),
-  );
+  const clearWeights = computeClearWeights(grid, mask, lumaRatios, beardWeights);
   const meanFacing = blurField(facing, 1, 2);
   const shadowWeights = createField(
     SKIN_GRID_SIZE,
@@ -123,7 +134,7 @@ export function sampleSkin(portrait: FittedPortrait, grid: SkinGrid): SkinSample
         hairline[cell] *
         applyRamp(SKIN.facing.skinRamp, facing[cell]) *
         (1 - nearAccessory[cell]) *
-        Number(lumas[cell] < expectedLumas[cell]),
+        Number(lumaRatios[cell] < 1),
     ),
     edgeWeights: createField(SKIN_GRID_SIZE, (cell) => {
       const rimWeight = Math.max(
