@@ -25,7 +25,7 @@ test('accessories, a blend and a funny face apply without a regeneration, and su
   await waitForThumbnails(page);
   const [friend] = await readStoredRecords(page);
   await writeStoredRecords(page, [
-    { ...friend, project: { ...friend.project, hairStyleId: 'afro' } },
+    { ...friend, project: { ...friend.project, hairStyleId: 'bald' } },
   ]);
   await openDefaultFaceScene(page);
   const readRecord = async () =>

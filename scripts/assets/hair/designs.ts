@@ -11,6 +11,7 @@ import {
   mirrorGuides,
   PARTED_GUIDES,
   SWEPT_FRINGE_GUIDES,
+  TIED_GUIDES,
 } from './guides';
 import type { Scalp } from './hairGeometry';
 import { measureScalpDepth } from './referenceHead';
@@ -65,7 +66,7 @@ function getGrowthDirection(point: Vector3): Vector3 {
     .addScaledVector(new Vector3(0, -0.6, -0.75), sideWeight);
 }
 
-/** Returns hair that is pulled from a centre parting over the ears to the point `tie`. */
+/** Returns hair that is pulled flat over the ears to the point `tie`. */
 function createPulledSection(tie: Vector3, count: number): HairSection {
   return createCombedSection({
     count,
@@ -76,16 +77,9 @@ function createPulledSection(tie: Vector3, count: number): HairSection {
         .clone()
         .sub(point)
         .normalize()
-        .add(
-          new Vector3(
-            0.75 * Math.sign(point.x) * smoothstep(0.7, 0.1, Math.abs(point.x)),
-            0.2,
-            0,
-          ).multiplyScalar(smoothstep(-0.1, 0.8, point.z)),
-        ),
+        .add(new Vector3(0, 0.55 * smoothstep(-0.1, 0.8, point.z), 0)),
     getLength: (root) => Math.min(1.1, root.distanceTo(tie)),
-    getThickness: (point) =>
-      blendByHeight(0.045, lerp(0.13, 0.04, smoothstep(0.2, 0.9, point.z)))(point),
+    getThickness: blendByHeight(0.045, 0.02),
     maxDeviation: 0.05,
     overhang: 0.07,
   });
@@ -333,7 +327,19 @@ export const STYLE_DESIGNS: Record<MeshStyleId, StyleDesign> = {
   ponytail: {
     scalp: COVERED_SCALP,
     sections: [
-      createPulledSection(new Vector3(0, 0.72, -0.82), 470),
+      createPulledSection(new Vector3(0, 0.72, -0.82), 170),
+      createGuidedSection([TIED_GUIDES, mirrorGuides(TIED_GUIDES)], {
+        count: 68,
+        segmentCount: 13,
+        width: 0.14,
+        thickness: 0.08,
+        clumpCount: 10,
+        endRange: [0.97, 1],
+        tipJitter: 0,
+        drift: 0.01,
+        maxTwist: 0,
+        overrides: { isLoose: false },
+      }),
       (getBetween) =>
         createTail(
           {
@@ -365,11 +371,11 @@ export const STYLE_DESIGNS: Record<MeshStyleId, StyleDesign> = {
         overrides: { isLoose: false },
       }),
       () =>
-        createPlait([0.48, -0.3, -0.45, 0.7, -0.85, -0.18, 0.78, -1.4, 0.25, 0.76, -2.05, 0.66]),
+        createPlait([0.48, -0.3, -0.45, 0.72, -0.85, -0.08, 0.74, -1.4, 0.42, 0.66, -2.05, 0.84]),
       (getBetween) =>
         createTail(
           {
-            axisPoints: [0.76, -2, 0.63, 0.75, -2.25, 0.77, 0.72, -2.6, 0.9],
+            axisPoints: [0.66, -2, 0.81, 0.64, -2.25, 0.93, 0.62, -2.6, 1.02],
             radius: 0.15,
             count: 40,
             segmentCount: 5,
