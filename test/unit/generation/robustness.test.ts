@@ -45,9 +45,7 @@ function listInvalidFields(fit, source = photo) {
     parsed: createParsedPhoto(source, (_x, y) => (y < 1 / 3 ? 'hair' : 'faceSkin')),
     fit,
   });
-  return Object.keys(mesh).filter(
-    (name) => mesh[name]?.length && !mesh[name].every(Number.isFinite),
-  );
+  return Object.keys(mesh).filter((name) => mesh[name]?.length && !mesh[name].every(isFinite));
 }
 
 test('any valid layout gives a finite mesh', () => {
