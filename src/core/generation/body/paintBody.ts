@@ -46,6 +46,19 @@ function sampleMap(pixels: Int32Array, column: number, row: number): number {
   return samplePixels(pixels, CLOTHES.map.size, (column * 256) | 0, (row * 256) | 0);
 }
 
+function sampleSpan(
+  pixels: Int32Array,
+  values: Float64Array,
+  steps: Float64Array,
+  step: number,
+): number {
+  return sampleMap(
+    pixels,
+    values[mapColumn] + step * steps[mapColumn],
+    values[mapRow] + step * steps[mapRow],
+  );
+}
+
 function createPhotoSampler({ frameImage }: ParsedPhoto, camera: PhotoCamera): Sampler {
   const { data, width } = frameImage;
   const pixels = viewPackedPixels(data);
@@ -72,64 +85,73 @@ function addPixels(first: number, second: number, sign: number, gain: number): n
   );
 }
 
-function createTorsoShader(
+/** Paints the continued fabric. The generic atlas beneath holds the light and the folds of a plain garment. */
+function createFabricShader(
   { pixels }: Atlas,
-  { weights, fabric, opening, tile }: BodyTextures,
-  samplePhoto: Sampler,
+  { weights, fabric, tile }: BodyTextures,
 ): SpanShader {
   const tileSize = Math.sqrt(tile.length) | 0;
-  const { hem } = CLOTHES.shading;
-  const { necklineSharpness } = CLOTHES;
   const plainDetail = packPixel(128, 128, 128);
   return (start, end, values, steps) => {
+    // A span is a few cells long, so the blurred colour is linear along it.
     const length = end - start;
-    const columnStep = steps[mapColumn];
-    const rowStep = steps[mapRow];
-    let column = values[mapColumn];
-    let row = values[mapRow];
-    const endColumn = column + length * columnStep;
-    const endRow = row + length * rowStep;
-    // A span is a few cells long, so the blurred fabric is linear along it and most weights are constant.
-    const startColor = sampleMap(fabric, column, row);
-    const endColor = sampleMap(fabric, endColumn, endRow);
-    let weight = sampleMap(weights, column, row);
-    const isUniform = weight === sampleMap(weights, endColumn, endRow);
-    // The generic atlas holds the light and the folds of a plain garment.
+    const startColor = sampleSpan(fabric, values, steps, 0);
+    const endColor = sampleSpan(fabric, values, steps, length);
+    const patternWeight = (sampleSpan(weights, values, steps, length / 2) >> 16) & 255;
     const gainPerLevel = (values[shade] + (length / 2) * steps[shade]) / DRAPERY_LEVEL;
+    const stepX = (steps[fabricX] * 256) | 0;
+    const stepY = (steps[fabricY] * 256) | 0;
+    const ratioStep = (65536 / length) | 0;
+    let x = (values[fabricX] * 256) | 0;
+    let y = (values[fabricY] * 256) | 0;
     for (
-      let texel = start, step = 0;
+      let texel = start, ratio = 0;
       texel < end;
-      texel++, step++, column += columnStep, row += rowStep
+      texel++, ratio += ratioStep, x += stepX, y += stepY
     ) {
+      const detail = tile[((y >> 8) & (tileSize - 1)) * tileSize + ((x >> 8) & (tileSize - 1))];
+      pixels[texel] = addPixels(
+        startColor === endColor ? startColor : blendPixels(startColor, endColor, ratio >> 8),
+        patternWeight === 255 ? detail : blendPixels(plainDetail, detail, patternWeight),
+        1,
+        ((pixels[texel] >> 8) & 255) * gainPerLevel,
+      );
+    }
+  };
+}
+
+/** Paints the opening with its hem over the fabric, and the photo over both. */
+function createFrontShader(
+  { pixels }: Atlas,
+  { weights, opening }: BodyTextures,
+  samplePhoto: Sampler,
+): SpanShader {
+  const { hem } = CLOTHES.shading;
+  const { necklineSharpness } = CLOTHES;
+  return (start, end, values, steps) => {
+    let weight = sampleSpan(weights, values, steps, 0);
+    const isUniform = ((weight ^ sampleSpan(weights, values, steps, end - start)) & 0xffff) === 0;
+    if (isUniform && (weight & 0xffff) === 0) return;
+    for (let texel = start, step = 0; texel < end; texel++, step++) {
+      const column = values[mapColumn] + step * steps[mapColumn];
+      const row = values[mapRow] + step * steps[mapRow];
       if (!isUniform) weight = sampleMap(weights, column, row);
-      const bias = values[skinWeight] + step * steps[skinWeight];
-      // Where the model is clothed, the photo's skin does not show either.
-      const opacity = Math.max(0, (weight & 255) + ((bias * ((weight >> 8) & 255)) | 0));
-      const photoWeight =
-        opacity && ((opacity + 1.5) * (values[visibility] + step * steps[visibility])) & ~1;
-      let pixel = startColor;
-      if (photoWeight < 256) {
-        const coverage = weight & 0xff00 ? Math.max(0, ((weight >> 8) & 255) / 255 + bias) : 0;
-        const tileX = (values[fabricX] + step * steps[fabricX]) & (tileSize - 1);
-        const tileY = (values[fabricY] + step * steps[fabricY]) & (tileSize - 1);
-        const patternWeight = (weight >> 16) & 255;
-        let detail = tile[tileY * tileSize + tileX];
-        if (patternWeight < 255) detail = blendPixels(plainDetail, detail, patternWeight);
-        if (startColor !== endColor)
-          pixel = blendPixels(startColor, endColor, ((step << 8) / length) | 0);
-        pixel = addPixels(
-          pixel,
-          detail,
-          1,
-          ((pixels[texel] >> 8) & 255) * gainPerLevel * (1 - 2 * hem * coverage),
+      let opacity = weight & 255;
+      if (weight & 0xff00) {
+        const bias = values[skinWeight] + step * steps[skinWeight];
+        const level = (weight >> 8) & 255;
+        const coverage = Math.max(0, level / 255 + bias);
+        pixels[texel] = blendPixels(
+          scalePixel(pixels[texel], 1 - 2 * hem * coverage),
+          sampleMap(opening, column, row),
+          clamp(128 + (coverage - 0.5) * 256 * necklineSharpness, 0, 256) | 0,
         );
-        const openingWeight =
-          coverage && clamp(128 + (coverage - 0.5) * 256 * necklineSharpness, 0, 256) | 0;
-        if (openingWeight > 0)
-          pixel = blendPixels(pixel, sampleMap(opening, column, row), openingWeight);
+        // Where the model is clothed, the photo's skin does not show either.
+        opacity += (bias * level) | 0;
       }
-      pixels[texel] =
-        photoWeight > 0 ? blendPixels(pixel, samplePhoto(column, row), photoWeight) : pixel;
+      const photoWeight = ((opacity + 1.5) * (values[visibility] + step * steps[visibility])) & ~1;
+      if (photoWeight > 0)
+        pixels[texel] = blendPixels(pixels[texel], samplePhoto(column, row), photoWeight);
     }
   };
 }
@@ -190,6 +212,7 @@ export function paintBody(atlas: Atlas, { asset, parsed, head, colors }: FittedP
     createNeckShader(atlas, textures, samplePhoto),
   ]);
   paintLayers(atlas, { uvs, attributes, indices: selectPartIndices(asset, HEAD_PART.torso) }, [
-    createTorsoShader(atlas, textures, samplePhoto),
+    createFabricShader(atlas, textures),
+    createFrontShader(atlas, textures, samplePhoto),
   ]);
 }

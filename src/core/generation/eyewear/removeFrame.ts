@@ -89,7 +89,13 @@ export function removeFrame(
     const row = ((y + 0.5) / width - top) / cellSize;
     for (let x = 0; x < width && row > 0 && row < size; x++) {
       const column = ((x + 0.5) / width - left) / cellSize;
-      const opacity = column > 0 && column < size ? sampleField(opacities, size, column, row) : 0;
+      if (
+        column < 0 ||
+        column > size - 1 ||
+        !opacities[((row + 0.5) | 0) * size + ((column + 0.5) | 0)]
+      )
+        continue;
+      const opacity = sampleField(opacities, size, column, row);
       for (
         let channel = 0, offset = 4 * (y * width + x);
         channel < 3 && opacity > 0.01;
