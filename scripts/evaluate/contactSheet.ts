@@ -4,7 +4,7 @@ import { createOutlinePath } from '../../src/core/layout/outline';
 import type { FeatureLayout } from '../../src/types/layout';
 
 const CELL_SIZE = 256;
-const ROW_WIDTH = 10 * CELL_SIZE;
+const ROW_WIDTH = 15 * CELL_SIZE;
 /** A JPEG is at most 65,535 px high; further rows continue in a new column. */
 const MAX_ROW_COUNT = 250;
 

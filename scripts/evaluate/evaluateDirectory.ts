@@ -9,6 +9,7 @@ import { createSheetRow, writeContactSheet } from './contactSheet';
 import { importFile, type ImportedFile } from './importFile';
 import type { PhotoPage } from './photoPage';
 import { renderHead } from './renderHead';
+import { renderPhotoView } from './renderPhotoView';
 
 const SKIPPED_FILE_PATTERN = /^\.|\.(json|tem|md)$/i;
 
@@ -37,7 +38,7 @@ function sampleSourceOutlines({ project, convertToSource }: ImportedFile): objec
 
 async function evaluatePhoto(services: EvaluationServices, filePath: string): Promise<FileResult> {
   const imported = await importFile(services, filePath);
-  const { featureGroups, hasOpenMouth } = imported.project.fit;
+  const { featureGroups, hasOpenMouth, isCharacter } = imported.project.fit;
   const photo = imported.project.photo ?? '';
   const name = path.basename(filePath);
   const photoFile = Buffer.from(photo, 'base64');
@@ -46,8 +47,11 @@ async function evaluatePhoto(services: EvaluationServices, filePath: string): Pr
     return { report: { groups: null }, summary: 'no face', sheetRow };
   }
 
-  const isValid = validateLayout(featureGroups).length === 0;
-  const renders = await renderHead(services.mediaWorker, imported.project);
+  const isValid = validateLayout(featureGroups, isCharacter).length === 0;
+  const renders = {
+    ...(await renderHead(services.mediaWorker, imported.project)),
+    ...(await renderPhotoView(services.mediaWorker, imported.project)),
+  };
   return {
     report: { groups: sampleSourceOutlines(imported), hasOpenMouth, isValid },
     summary: `faceCount=${imported.faceCount} hasOpenMouth=${hasOpenMouth} isValid=${isValid} ${imported.notice ?? ''}`,

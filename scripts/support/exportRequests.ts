@@ -19,7 +19,7 @@ import { generateModel } from './generateModel';
 
 /** Generates the head of the default face. */
 export async function generateDefaultHead(
-  mediaWorker: Pick<MediaWorker, 'generateModel'>,
+  mediaWorker: Pick<MediaWorker, 'generateModel' | 'generateRelief'>,
   changes: Partial<HeadAppearance> = {},
 ): Promise<HeadDescription> {
   const photo = await nodeAssets.readAsset('default_face');

@@ -5,7 +5,8 @@ export const HELP_SECTIONS = [
     paragraphs: [
       'Please use only photos of people who agree to it.',
       'Look straight at the camera in even light, with all of your hair in the picture. Include your shoulders to keep your own clothes. Spectacles can stay on.',
-      'In a group photo, tap the face that you want. Pets and drawings work too, if you position the outlines yourself.',
+      'In a group photo, tap the face that you want.',
+      'For a pet or a drawing, tap Pet or drawing while you centre the face. Then tap one eye, the other eye and the mouth.',
     ],
   },
   {
@@ -25,6 +26,14 @@ export const HELP_SECTIONS = [
       'Switch morphs between a plain head and yours. After tapping it, choose Funny face, or pick another of your faces to morph into.',
       'After tapping Glasses, swipe the row above it for more frames and for hats.',
       'Animation plays six expressions and eight reactions. Eyes winks the left eye, or the right eye if you hold it.',
+    ],
+  },
+  {
+    icon: 'image-outline',
+    title: 'Making the photo move',
+    paragraphs: [
+      'Tap Photo under the name to make the picture itself blink, talk and turn. Pinch or drag with two fingers to show more or less of it, and double tap to return to your crop.',
+      'Videos and pictures use the view that you chose. Switch and Hair return to 3D.',
     ],
   },
   {

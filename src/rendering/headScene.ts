@@ -8,7 +8,7 @@ import {
   parseHeadAsset,
 } from '../core/mesh/headAsset';
 import type { Pose } from '../types/animation';
-import type { HeadAppearance } from '../types/appearance';
+import type { HeadAppearance, PhotoFraming } from '../types/appearance';
 import type { Framing, HeadLayer, OrbitView } from '../types/head';
 import { createAccessorySet } from './accessorySet';
 import type { HeadRig } from './features/headRig';
@@ -21,17 +21,25 @@ import { createMorphTable, createMorphTexture } from './morphTable';
 import { loadPerson, type PersonSource } from './person';
 import { createSkinning } from './skinning';
 
+/** Any portrait: a person or a character, in 3D or in Photo view. */
 export interface HeadScene {
   root: Group;
-  rig: HeadRig;
+  /** `placeCamera` must follow before the frame is drawn. */
   applyPose(pose: Pose): void;
   /** A change applies at once, except to the fields of `getReloadKey`. */
   appearanceStore: StoreApi<HeadAppearance>;
-  /** Returns XYZ `positions` in head space as the funny face moves them. */
-  warpPositions(positions: Float32Array): Float32Array;
+  /** Returns the nearest framing that Photo view can show. */
+  clampFraming?(framing: PhotoFraming): PhotoFraming;
   setLayer(layer: HeadLayer): void;
   placeCamera(camera: PerspectiveCamera, view: OrbitView, aspect: number, framing?: Framing): void;
   dispose(): void;
+}
+
+/** A person in 3D. */
+export interface RiggedHeadScene extends HeadScene {
+  rig: HeadRig;
+  /** Returns XYZ `positions` in head space as the funny face moves them. */
+  warpPositions(positions: Float32Array): Float32Array;
 }
 
 /**
@@ -42,7 +50,7 @@ export async function loadHeadScene(
   loader: HeadLoader,
   appearance: HeadAppearance,
   friend?: PersonSource,
-): Promise<HeadScene> {
+): Promise<RiggedHeadScene> {
   const pendingAsset = loader.loadAssetBytes(HEAD_ASSET_NAME).then(parseHeadAsset);
   const sources = [{ loader, appearance }, ...(friend ? [friend] : [])];
   const [asset, creaseMap, plainAtlas, people] = await Promise.all([

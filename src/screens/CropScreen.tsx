@@ -3,6 +3,7 @@ import { PillButton } from '../components/common/PillButton';
 import { Screen } from '../components/common/Screen';
 import { StatusMessage } from '../components/common/StatusMessage';
 import { CropForm } from '../components/photo/CropForm';
+import { CHARACTER_LABEL } from '../data/cropText';
 import { useCropStore } from '../hooks/photo/useCropStore';
 import {
   MIN_SHORT_SIDE,
@@ -24,6 +25,7 @@ function describeFailure(cause: unknown): { title: string; message: string } {
 export function CropScreen({ navigation, route }: ScreenProps<'Crop'>): ReactElement {
   const { session, ...actions } = useCropStore(route.params);
   const isNewFace = 'photo' in route.params;
+  const isTapping = session.status === 'ready' && session.tapping !== null;
 
   const handleConfirm = async (): Promise<void> => {
     const outcome = await actions.confirmCrop();
@@ -35,7 +37,7 @@ export function CropScreen({ navigation, route }: ScreenProps<'Crop'>): ReactEle
 
   return (
     <Screen
-      title={isNewFace ? 'Centre the face' : 'Change crop'}
+      title={isTapping ? CHARACTER_LABEL : isNewFace ? 'Centre the face' : 'Change crop'}
       step={isNewFace ? 2 : undefined}
       onBack={navigation.goBack}
     >

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import { applyOrbitChange, FRONT_VIEW, type OrbitChange } from '../core/animation/orbit';
 import { lerp } from '../core/math';
+import type { ViewMode } from '../types/appearance';
 import type { OrbitView } from '../types/head';
 
 const UNSET_INSETS: CanvasInsets = { top: 0, bottom: 0 };
@@ -29,6 +30,7 @@ interface Transition<Values> {
 }
 
 interface CameraState {
+  viewMode: ViewMode;
   view: Transition<OrbitView>;
   insets: Transition<CanvasInsets>;
   /** Applies `change` to the visible view immediately, which interrupts a transition. */
@@ -38,6 +40,8 @@ interface CameraState {
   /** Continues a drag released at `velocity`, in degrees per second. */
   flingView(velocity: { yaw: number; pitch: number }): void;
   resetView(): void;
+  /** Selects the limits of the view, and returns it to the front at once. */
+  setViewMode(viewMode: ViewMode): void;
   /** Every call after the first starts a transition. */
   setInsets(insets: CanvasInsets): void;
   sampleCamera(): CameraSample;
@@ -77,15 +81,20 @@ export function createCameraStore({ isMotionReduced, getTimeMs }: CameraStoreOpt
     return { from: sampleTransition(current, timeMs), to, endMs: timeMs + TRANSITION_MS };
   }
 
-  return createStore<CameraState>()((set, get) => ({
+  return createStore<CameraState>()((set, get, { getInitialState }) => ({
+    viewMode: '3d',
     view: holdValues(FRONT_VIEW),
     insets: holdValues(UNSET_INSETS),
 
     moveView(change) {
-      set({ view: holdValues(applyOrbitChange(get().sampleCamera().view, change)) });
+      set({
+        view: holdValues(applyOrbitChange(get().sampleCamera().view, change, get().viewMode)),
+      });
     },
     animateView(change) {
-      set(({ view }) => ({ view: startTransition(view, applyOrbitChange(view.to, change)) }));
+      set(({ view, viewMode }) => ({
+        view: startTransition(view, applyOrbitChange(view.to, change, viewMode)),
+      }));
     },
     flingView({ yaw, pitch }) {
       if (isMotionReduced) return;
@@ -94,6 +103,7 @@ export function createCameraStore({ isMotionReduced, getTimeMs }: CameraStoreOpt
     resetView() {
       set({ view: startTransition(get().view, FRONT_VIEW) });
     },
+    setViewMode: (viewMode) => set({ viewMode, view: getInitialState().view }),
     setInsets(to) {
       const { insets } = get();
       set({ insets: insets.to === UNSET_INSETS ? holdValues(to) : startTransition(insets, to) });

@@ -6,8 +6,26 @@ import { validateLayout } from '../core/layout/validation';
 import type { FaceSearchOutcome } from '../services/photo/faceSearch';
 import type { OpenedPhoto } from '../services/photo/openPhoto';
 import type { FitNotice } from '../types/detection';
+import type { Point } from '../types/layout';
 import type { Crop } from '../types/photo';
 import type { ProjectRecord } from '../types/project';
+
+/** The progress of "Pet or drawing". `rejected`: the last tap could not belong to a face. */
+export interface Tapping {
+  status: 'waiting' | 'rejected' | 'fitting';
+  /** An eye, the other eye and the mouth, in pixels of the picture. */
+  taps: readonly Point[];
+  /** The crop that cancelling restores. */
+  previousCrop: Crop;
+}
+
+export interface TappingActions {
+  startTapping(): void;
+  /** The third tap outlines the character, which replaces every other face. */
+  addTap(point: Point): Promise<void>;
+  undoTap(): void;
+  cancelTapping(): void;
+}
 
 export interface ReadyCropSession extends CropSelection {
   status: 'ready';
@@ -17,6 +35,7 @@ export interface ReadyCropSession extends CropSelection {
   /** False lets the search replace the crop with its proposal. */
   hasUserEdit: boolean;
   isSaving: boolean;
+  tapping: Tapping | null;
   /** The project that stores this picture, with its crop and its face. */
   saved: { projectId: string; crop: Crop; faceIndex: number | null } | null;
 }
@@ -29,9 +48,10 @@ export type ConfirmOutcome =
   { status: 'saved'; projectId: string; notice: FitNotice | null } | { status: 'notSaved' };
 
 /** No action rejects. */
-export interface CropActions {
+export interface CropActions extends TappingActions {
   /** Decodes the picture and searches it. Repeated calls do nothing. */
   openPicture(): Promise<void>;
+  /** Searches for people again, and discards a character. */
   retrySearch(): Promise<void>;
   /** Applies the proposal for that face, or the centred crop if there is no such face. */
   selectFace(faceIndex: number): void;
@@ -65,6 +85,7 @@ export function createSession(
     faceIndex: 0,
     hasUserEdit: false,
     isSaving: false,
+    tapping: null,
   };
 }
 
@@ -75,11 +96,15 @@ export function applyRecordOutlines(
 ): ReadyCropSession {
   const { saved, search } = session;
   if (!saved || (search.status !== 'skipped' && record.previousFit === null)) return session;
-  const fit = validateLayout(record.featureGroups).length === 0 ? record : record.initialFit;
+  const fit =
+    validateLayout(record.featureGroups, record.isCharacter).length === 0
+      ? record
+      : record.initialFit;
   const faces = [...session.faces];
   const faceIndex = saved.faceIndex ?? faces.length;
   faces[faceIndex] = {
     ...createOutlinedFace(fit, saved.crop),
+    isCharacter: record.isCharacter,
     advice: faces.at(faceIndex)?.advice ?? null,
   };
   return { ...session, faces, faceIndex, saved: { ...saved, faceIndex } };

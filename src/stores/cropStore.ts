@@ -7,6 +7,7 @@ import {
   selectFace,
   snapToNearestFace,
 } from '../core/crop/cropSelection';
+import { DEFAULT_PHOTO_FRAMING } from '../core/photoView/photoFraming';
 import { remapFits, replaceFits } from '../core/projects/recrop';
 import { createTaskQueue } from '../core/taskQueue';
 import { PREPARATION_FAILED_MESSAGE } from '../data/cropText';
@@ -30,6 +31,7 @@ import {
   type CropStore,
   type ReadyCropSession,
 } from './cropState';
+import { createTappingActions } from './cropTapping';
 
 /** Longer than the interval between repeated edits, because parsing occupies the worker. */
 const PARSE_DEBOUNCE_MS = 900;
@@ -88,8 +90,12 @@ export function createCropStore(
   /** Searches the crop if it is not centred on a known face, then snaps it to the nearest face. */
   async function snapCrop(crop: Crop): Promise<void> {
     const session = getSession();
-    if (session.crop !== crop) return;
-    if (session.search.status !== 'skipped' && !isCenteredOnFace(session)) {
+    if (session.crop !== crop || session.tapping) return;
+    if (
+      session.search.status !== 'skipped' &&
+      !session.faces[0]?.isCharacter &&
+      !isCenteredOnFace(session)
+    ) {
       const search = await findFaces(
         services,
         { photo: session.opened.photo, region: crop },
@@ -98,7 +104,7 @@ export function createCropStore(
       if (search.status === 'found') updateSession(addFaces(getSession(), search.faces));
       if (search.status === 'failed') updateSession({ search });
     }
-    if (getSession().crop === crop)
+    if (getSession().crop === crop && !getSession().tapping)
       updateSelection(snapToNearestFace(getSession(), session.opened.photo));
   }
 
@@ -110,6 +116,7 @@ export function createCropStore(
 
   async function applySearch(pendingSearch: Promise<FaceSearchOutcome>): Promise<void> {
     const search = await pendingSearch;
+    if (getSession().faces[0]?.isCharacter) return updateSession({ search });
     updateSession({
       ...addFaces(getSession(), search.status === 'found' ? search.faces : []),
       search,
@@ -157,11 +164,14 @@ export function createCropStore(
         ...pictures,
         photoFileName,
       });
-      const updateRecord = (record: ProjectRecord): ProjectRecord => ({
-        ...(keepsOutlines ? remapFits(record, saved.crop, crop) : replaceFits(record, fit)),
-        project: { ...record.project, ...paths },
-        sourcePicture,
-      });
+      const updateRecord = (record: ProjectRecord): ProjectRecord => {
+        const recropped = {
+          ...record,
+          project: { ...record.project, ...paths, photoFraming: DEFAULT_PHOTO_FRAMING },
+          sourcePicture,
+        };
+        return keepsOutlines ? remapFits(recropped, saved.crop, crop) : replaceFits(recropped, fit);
+      };
       if (await commitRecord(saved.projectId, updateRecord, { files })) projectId = saved.projectId;
     } else if ('photo' in input) {
       projectId = await createProject({
@@ -186,6 +196,14 @@ export function createCropStore(
     session: { status: 'idle' },
     endGesture,
     syncOutlines,
+    ...createTappingActions({
+      ...services,
+      signal,
+      getSession,
+      updateSession,
+      updateSelection,
+      showError,
+    }),
 
     async openPicture() {
       if (get().session.status !== 'idle') return;
@@ -197,8 +215,18 @@ export function createCropStore(
     },
 
     retrySearch() {
+      const {
+        opened: { photo },
+        faces,
+        saved,
+      } = getSession();
+      if (faces[0]?.isCharacter)
+        updateSelection({
+          faces: [],
+          hasUserEdit: false,
+          saved: saved && { ...saved, faceIndex: null },
+        });
       updateSession({ search: { status: 'running' } });
-      const { photo } = getSession().opened;
       return enqueueTask(() => applySearch(findFaces(services, { photo }, signal)));
     },
 
@@ -213,7 +241,7 @@ export function createCropStore(
     editCrop(update) {
       const session = getSession();
       const crop = update(session.crop);
-      if (session.faces.length === 0) endGesture(crop);
+      if (session.faces.length === 0 || session.tapping) endGesture(crop);
       else updateSelection(applyCrop(session, crop, session.opened.photo));
     },
 

@@ -63,7 +63,9 @@ export function createEditorStore(
 
   function isLayoutValid(): boolean {
     const record = getRecord();
-    return record !== undefined && validateLayout(record.featureGroups).length === 0;
+    return (
+      record !== undefined && validateLayout(record.featureGroups, record.isCharacter).length === 0
+    );
   }
 
   function getInitialHistory(): Pick<EditorState, 'undoStack' | 'photoPath'> {

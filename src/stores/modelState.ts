@@ -34,7 +34,9 @@ export interface ModelState {
   warmUpWorker(signal: AbortSignal): Promise<void>;
   /** Parses the photo and generates a stale model in memory. An edit cancels the generation. */
   prefetchModel(projectId: string): void;
-  /** Generates and stores a model if it is stale or incomplete, or if `isForced`. */
+  /** Generates the relief of a person's new model in memory. */
+  prefetchRelief(projectId: string): void;
+  /** Generates and stores a model if it is stale, lacks a file of its view mode, or if `isForced`. */
   ensureModel(projectId: string, options?: { isForced: boolean }): Promise<ModelOutcome>;
   /**
    * Returns what `readModel` builds from the up-to-date model. `readModel` starts at once, so that it

@@ -7,9 +7,18 @@ import { WebAssemblyUnavailableError } from '../services/mediaWorker/errors';
 import { retryAfterRestart } from '../services/mediaWorker/jobFailures';
 import { InvalidLayoutError, PhotoDamagedError } from '../services/model/errors';
 import { getHeadImageKey, renderHeadImage, type HeadImage } from '../services/model/headImages';
-import { createModelFiles, hasModelFiles } from '../services/model/modelFiles';
+import {
+  createModelFiles,
+  createReliefFiles,
+  hasModelFiles,
+  usesRelief,
+} from '../services/model/modelFiles';
 import { hasValidLayout, isModelStale } from '../services/model/modelStatus';
-import { generateProjectModel, parseProjectPhoto } from '../services/model/portraitJobs';
+import {
+  generateProjectModel,
+  generateProjectRelief,
+  parseProjectPhoto,
+} from '../services/model/portraitJobs';
 import { createThumbnailFile, type ModelServices } from '../services/model/thumbnail';
 import { WARM_UP_STEPS } from '../services/model/workerWarmUp';
 import type { GeneratedModel } from '../types/model';
@@ -42,6 +51,9 @@ export function createModelStore(
   const enqueueGeneration = createTaskQueue();
   const enqueueRender = createTaskQueue();
   const imageCache = createAsyncCache<HeadImage>(IMAGE_CACHE_CAPACITY);
+  /** The one relief that is being generated, or is generated and not yet stored. */
+  const reliefCache = createAsyncCache<GeneratedModel>(1);
+  let lastGeneratedId: string | null = null;
 
   const getRecord = (projectId: string): ProjectRecord | undefined =>
     projectStore.getState().records[projectId];
@@ -80,11 +92,39 @@ export function createModelStore(
     const model = await (findGeneration(record) ?? startGeneration(record));
     const { faceModel, files } = createModelFiles(record, model);
     discardGeneration();
+    lastGeneratedId = record.project.id;
     const isSaved = await commitRecord(
       record.project.id,
       (latest) => ({ ...latest, faceModel, project: { ...latest.project, status: 'model' } }),
       // A regeneration is not an edit: the edit of the points has already set `updatedAt`.
       { files, preservesUpdatedAt: record.faceModel !== null },
+    );
+    return { status: isSaved ? 'ready' : 'notSaved' };
+  }
+
+  function generateRelief(record: ProjectRecord): Promise<GeneratedModel> {
+    const { id } = record.project;
+    return reliefCache(`${id} ${computePointsHash(record)}`, () =>
+      retryAfterRestart(() => generateProjectRelief(services, record, getDeletionSignal(id))),
+    );
+  }
+
+  /** Adds the relief to an up-to-date model, if its project shows one. */
+  async function ensureRelief(projectId: string): Promise<ModelOutcome> {
+    const record = getRecord(projectId);
+    if (!record?.faceModel) return { status: 'notSaved' };
+    const { faceModel, project } = record;
+    const isComplete =
+      !usesRelief(record, project.viewMode) ||
+      (faceModel.relief &&
+        (await hasModelFiles(services.storage, { ...faceModel, ...faceModel.relief })));
+    if (isComplete) return { status: 'ready' };
+    const { relief, files } = createReliefFiles(projectId, await generateRelief(record));
+    reliefCache.clear();
+    const isSaved = await commitRecord(
+      projectId,
+      (latest) => ({ ...latest, faceModel: { ...faceModel, relief } }),
+      { files, preservesUpdatedAt: true },
     );
     return { status: isSaved ? 'ready' : 'notSaved' };
   }
@@ -98,7 +138,8 @@ export function createModelStore(
     try {
       const storedModel = isForced || isModelStale(record) ? null : record.faceModel;
       const isComplete = storedModel && (await hasModelFiles(services.storage, storedModel));
-      return isComplete ? { status: 'ready' } : await storeModel(record);
+      const isStored = isComplete || (await storeModel(record)).status === 'ready';
+      return isStored ? await ensureRelief(projectId) : { status: 'notSaved' };
     } catch (cause) {
       const latest = getRecord(projectId);
       const isSuperseded = !latest || computePointsHash(latest) !== computePointsHash(record);
@@ -178,6 +219,14 @@ export function createModelStore(
         );
       }),
 
+    prefetchRelief(projectId) {
+      const record = getRecord(projectId);
+      // The worker still holds the parsed photo only of the model that it generated last.
+      if (!record || projectId !== lastGeneratedId || isModelStale(record)) return;
+      if (usesRelief(record, 'photo') && !record.faceModel?.relief)
+        void logRejection('prefetchRelief', generateRelief(record));
+    },
+
     ensureModel: (projectId, options) =>
       enqueueGeneration(() => ensureModel(projectId, options?.isForced ?? false)),
 
@@ -204,6 +253,7 @@ export function createModelStore(
     }
     if (Object.keys(records).length < Object.keys(previous.records).length) {
       imageCache.clear();
+      reliefCache.clear();
       void logRejection('clearPersonalData', services.mediaWorker.clearPersonalData());
     }
   });

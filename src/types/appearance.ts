@@ -5,6 +5,9 @@ import { HAIR_SCALE_RANGE } from '../constants/limits';
 
 /** The fields of a project that change how its model is drawn. */
 export const headAppearanceSchema = z.object({
+  viewMode: z.enum(['3d', 'photo']),
+  /** Photo view's offset from the crop, in head space units with Y up, and its magnification. */
+  photoFraming: z.object({ x: z.number(), y: z.number(), zoom: z.number().positive() }),
   glassesOn: z.boolean(),
   /** The frames that `glassesOn` shows. */
   glassesId: z.enum(GLASSES_IDS),
@@ -28,5 +31,8 @@ export const headAppearanceSchema = z.object({
 });
 
 export type HeadAppearance = z.infer<typeof headAppearanceSchema>;
+
+export type ViewMode = HeadAppearance['viewMode'];
+export type PhotoFraming = HeadAppearance['photoFraming'];
 
 export type HairPlacement = Pick<HeadAppearance, 'hairOffsetX' | 'hairOffsetY' | 'hairScale'>;

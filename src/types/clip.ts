@@ -90,6 +90,8 @@ export interface Clip {
   /** The glasses descend from above the frame, and reach the nose at this time. */
   glassesLandingMs: number;
   backdrop: Backdrop;
+  /** True draws the background of Photo view over the backdrop's painting. Otherwise its subject is cut out. */
+  hasPhotoBackground?: boolean;
   /** Drawn in addition to the emitters of a scenery. */
   emitters: readonly Emitter[];
   headline: Headline | null;

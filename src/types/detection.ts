@@ -1,4 +1,5 @@
 import type { EncodedImage } from './binary';
+import type { CharacterTaps } from './character';
 import type { FeatureGroupId, Point } from './layout';
 import type { Crop } from './photo';
 
@@ -9,6 +10,8 @@ export interface OutlinedFace {
   /** In pixels of the photo. Left, right and clockwise refer to the upright face. */
   outlines: FaceOutlines;
   hasOpenMouth: boolean;
+  /** True for a pet or a drawing. */
+  isCharacter?: boolean;
 }
 
 export interface DetectedFace extends OutlinedFace {
@@ -51,6 +54,8 @@ export interface DetectionJobs {
   detectFaces(request: DetectFacesRequest): Promise<DetectedFace[]>;
   /** For a photo without a fitted face: returns true if the detector is confident that it shows one. */
   detectProfile(request: { photo: EncodedImage }): Promise<boolean>;
+  /** Outlines the pet or drawing with `taps`, which are in pixels of `photo`. */
+  fitCharacter(request: { photo: EncodedImage; taps: CharacterTaps }): Promise<OutlinedFace>;
   /** Returns the fraction of `points`, in normalised coordinates of a parsed photo, that is not face or hair. */
   measureOcclusion(request: { photoKey: string; points: Point[] }): Promise<number>;
   /** Returns the content of `crop` as an opaque, upright square. */

@@ -9,6 +9,8 @@ export interface HeadDescription {
   /** Null if `appearance` has a hairstyle in place of the person's own hair. */
   hairTexture: Base64 | null;
   appearance: HeadAppearance;
+  /** True if the files are those of a pet or a drawing. */
+  isCharacter?: boolean;
   /** The head into which Switch morphs. The default is the plain head. */
   friend?: HeadDescription;
 }
@@ -20,8 +22,11 @@ export interface OrbitView {
   zoom: number;
 }
 
-/** `hair` draws only the hair and its shadow, with the head as an occluder. */
-export type HeadLayer = 'all' | 'hair';
+/**
+ * `hair` draws only the hair and its shadow, with the head as an occluder. `subject` omits the
+ * background of Photo view.
+ */
+export type HeadLayer = 'all' | 'hair' | 'subject';
 
 /** `fit` fills the frame with this head and its hair; `fixed` shows `FIXED_FRAME`. */
 export type Framing = 'fit' | 'fixed';

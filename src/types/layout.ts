@@ -75,4 +75,6 @@ export interface FaceFit {
   featureGroups: FeatureLayout;
   /** True if the photo shows teeth or the mouth cavity between the lips. */
   hasOpenMouth: boolean;
+  /** True for a pet or a drawing. */
+  isCharacter?: boolean;
 }

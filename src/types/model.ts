@@ -25,4 +25,6 @@ export interface GeneratedModel {
 export interface ModelJobs {
   /** Returns null if `portrait` is omitted and the page holds no parsed photo for `photoKey`. */
   generateModel(request: GenerateModelRequest): Promise<GeneratedModel | null>;
+  /** Returns Photo view's files. A character's also hold its 3D head, whose rear is `hairTexture`. */
+  generateRelief(request: Required<GenerateModelRequest>): Promise<GeneratedModel>;
 }

@@ -38,6 +38,8 @@ const faceModelSchema = z.object({
   vertexCount: z.int(),
   generatedAt: z.iso.datetime(),
   pointsHash: z.string(),
+  /** A person's Photo view, once it has been opened. A character's own files are a relief. */
+  relief: z.object({ meshPath: z.string(), texturePath: z.string() }).optional(),
 });
 
 const storedFitSchema = z.object({ featureGroups: storedLayoutSchema, hasOpenMouth: z.boolean() });
@@ -62,6 +64,8 @@ export const projectRecordSchema = z.object({
   project: projectSchema,
   featureGroups: storedLayoutSchema,
   hasOpenMouth: z.boolean(),
+  /** True for a pet or a drawing. */
+  isCharacter: z.boolean(),
   /** The state that Reset restores. */
   initialFit: storedFitSchema,
   /** The state that Undo restores when the Feature Editor next opens. */

@@ -22,6 +22,7 @@ export const fakeDetectionJobs: DetectionJobs = {
   warmUpDetection: async () => undefined,
   detectFaces: async ({ region }) => (region ? [] : [createDetectedFace()]),
   detectProfile: async () => false,
+  fitCharacter: async () => ({ ...createDetectedFace(), isCharacter: true }),
   measureOcclusion: async () => 0,
   compositeImage: async ({ size }) => ({
     data: btoa('composite'),

@@ -10,7 +10,7 @@ import { composePhoto } from '../support/photoVariants';
 import { expect } from './support/fixtures';
 import { test } from './support/photoFixtures';
 
-test('evaluateDirectory writes a report per input, nine renders per face and a contact sheet', async ({
+test('evaluateDirectory writes a report per input, 14 renders per face and a contact sheet', async ({
   photoPage,
   mediaWorker,
 }, testInfo) => {
@@ -41,6 +41,7 @@ test('evaluateDirectory writes a report per input, nine renders per face and a c
     'a&b.front.png',
     'a&b.happiness.png',
     'a&b.json',
+    ...['blink', 'open', 'rest', 'source', 'turn'].map((name) => `a&b.photo-${name}.png`),
     'a&b.sadness.png',
     'a&b.surprise.png',
     'a&b.yaw35.png',

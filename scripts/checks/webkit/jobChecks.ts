@@ -5,10 +5,17 @@ import sharp from 'sharp';
 import { getFaceCircle } from '../../../src/core/crop/faceCrop';
 import { getEyeFrame } from '../../../src/core/detection/outlines';
 import { measureDistance } from '../../../src/core/layout/geometry';
+import { DEFAULT_APPEARANCE } from '../../../src/core/projects/appearance';
+import { DEFAULT_FACE_FIT } from '../../../src/data/defaultFace';
 import { SPEECH_PHRASES } from '../../../src/data/speechPhrases';
 import type { DetectedFace } from '../../../src/types/detection';
 import type { MediaWorker, WorkerJobs } from '../../../src/types/mediaWorker';
 import type { SpeechResult } from '../../../src/types/speech';
+import {
+  CHARACTER_EYE_RADIUS,
+  CHARACTER_TAPS,
+  drawCharacter,
+} from '../../../test/support/characterPicture';
 import {
   composePhoto,
   createEncodedImage,
@@ -20,6 +27,7 @@ import {
   generateDefaultHead,
   truncateRequest,
 } from '../../support/exportRequests';
+import { generateRelief } from '../../support/generateModel';
 import { nodeAssets } from '../../support/nodeAssets';
 import { checkCaptions } from '../media/captions';
 import { findSoundOnsetMs, probeStreams } from '../media/ffmpeg';
@@ -140,6 +148,13 @@ export const JOB_CHECKS: Record<keyof WorkerJobs, (mediaWorker: MediaWorker) => 
     await detectUprightFace(mediaWorker, Buffer.from(data, 'base64'));
   },
 
+  async fitCharacter(mediaWorker) {
+    const photo = await createEncodedImage(await sharp(drawCharacter()).jpeg().toBuffer());
+    const { outlines } = await mediaWorker.fitCharacter({ photo, taps: CHARACTER_TAPS });
+    const radius = measureDistance(outlines.eyeL[0], outlines.eyeL[4]) / 2;
+    assert.ok(Math.abs(radius / CHARACTER_EYE_RADIUS - 1) < 0.3, `radius=${radius}`);
+  },
+
   warmUpParsing: (mediaWorker) => mediaWorker.warmUpParsing(),
 
   async parsePhoto(mediaWorker) {
@@ -151,6 +166,19 @@ export const JOB_CHECKS: Record<keyof WorkerJobs, (mediaWorker: MediaWorker) => 
     const { texture } = await generateDefaultHead(mediaWorker);
     const [red, , blue] = (await sharp(Buffer.from(texture, 'base64')).stats()).channels;
     assert.ok(red.mean > blue.mean + 10, `red=${red.mean} blue=${blue.mean} is not a skin colour`);
+  },
+
+  async generateRelief(mediaWorker) {
+    const photo = (await (await openDefaultPhoto()).toBuffer()).toString('base64');
+    const model = await generateRelief(mediaWorker, { photo, fit: DEFAULT_FACE_FIT });
+    const [{ data }] = await mediaWorker.renderImages({
+      head: { ...model, appearance: { ...DEFAULT_APPEARANCE, viewMode: 'photo' } },
+      size: 512,
+      background: 'gray',
+      mimeType: 'image/jpeg',
+      shots: [{}],
+    });
+    await detectUprightFace(mediaWorker, Buffer.from(data, 'base64'));
   },
 
   async renderImages(mediaWorker) {

@@ -36,7 +36,9 @@ export function FeatureEditor({
   const { project, hasOpenMouth } = record;
   const { selection, setSelection, editGroup } = editor;
   const photoUri = useProjectPhotoUri(project);
-  const violations = editor.areViolationsVisible ? validateLayout(record.featureGroups) : [];
+  const violations = editor.areViolationsVisible
+    ? validateLayout(record.featureGroups, record.isCharacter)
+    : [];
   const invalidGroupIds = violations.flatMap(({ groupIds }) => groupIds);
 
   const handleCanvasSelect = (nextSelection: EditorSelection | null): void => {

@@ -85,14 +85,16 @@ export function AnimationOptions({
         isSelected={options.hasWink}
         onPress={() => onChange({ hasWink: !options.hasWink })}
       />
-      <OptionRow
-        role="checkbox"
-        icon="account-convert-outline"
-        label="Switch"
-        description={`A morph between ${friendName ?? 'a plain head'} and this face`}
-        isSelected={options.hasMorph}
-        onPress={() => onChange({ hasMorph: !options.hasMorph })}
-      />
+      {options.hasPhotoBackground === undefined && (
+        <OptionRow
+          role="checkbox"
+          icon="account-convert-outline"
+          label="Switch"
+          description={`A morph between ${friendName ?? 'a plain head'} and this face`}
+          isSelected={options.hasMorph}
+          onPress={() => onChange({ hasMorph: !options.hasMorph })}
+        />
+      )}
       <PhraseSheet
         isVisible={isSheetVisible}
         clips={clips}

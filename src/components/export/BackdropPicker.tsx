@@ -7,6 +7,7 @@ import type { BackdropChoice } from '../../types/export';
 import { ColorSwatches, type Swatch } from '../common/ColorSwatches';
 import type { IconName } from '../common/Icon';
 import { FormSection } from './FormSection';
+import type { OptionsProps } from './optionsProps';
 
 const SCENERY_ICONS: Record<SceneryId, IconName> = {
   party: 'balloon',
@@ -27,7 +28,15 @@ const [SLATE, ...OTHER_COLORS] = exportBackgrounds.map(
   }),
 );
 
-const SWATCHES: Swatch<BackdropChoice>[] = [
+const PHOTO_BACKGROUND = { kind: 'photo' } as const;
+
+const SWATCHES: Swatch<BackdropChoice | typeof PHOTO_BACKGROUND>[] = [
+  {
+    value: PHOTO_BACKGROUND,
+    label: 'As in the photo',
+    color: colors.raisedCard,
+    icon: 'account-box-outline',
+  },
   {
     value: { kind: 'picture' },
     label: 'Your picture',
@@ -53,25 +62,30 @@ const SWATCHES: Swatch<BackdropChoice>[] = [
   ...OTHER_COLORS,
 ];
 
-interface BackdropPickerProps {
-  value: BackdropChoice;
-  allowsTransparency: boolean;
-  onChange: (backdrop: BackdropChoice) => void;
+interface BackdropPickerProps extends Pick<OptionsProps, 'options' | 'onChange'> {
   onPickPicture: () => Promise<void>;
 }
 
 export function BackdropPicker({
-  value,
-  allowsTransparency,
+  options: { backdrop, format, hasPhotoBackground },
   onChange,
   onPickPicture,
 }: BackdropPickerProps): ReactElement {
+  const isPhotoView = hasPhotoBackground !== undefined;
+  const value = hasPhotoBackground ? PHOTO_BACKGROUND : backdrop;
   const swatches = SWATCHES.filter(
-    (swatch) => allowsTransparency || swatch.value.kind !== 'transparent',
+    ({ value: { kind } }) =>
+      (kind !== 'transparent' || format === 'png') && (kind !== 'photo' || isPhotoView),
   );
   const selected = swatches.find(
     (swatch) => JSON.stringify(swatch.value) === JSON.stringify(value),
   );
+
+  const handleChange = (choice: typeof value): void | Promise<void> => {
+    if (choice.kind === 'picture') return onPickPicture();
+    return onChange(choice.kind === 'photo' ? { hasPhotoBackground: true } : { backdrop: choice });
+  };
+
   return (
     <FormSection title="Backdrop">
       <View style={styles.row}>
@@ -79,9 +93,7 @@ export function BackdropPicker({
           label="Backdrop"
           options={swatches}
           value={selected?.value ?? value}
-          onChange={(backdrop) =>
-            backdrop.kind === 'picture' ? onPickPicture() : onChange(backdrop)
-          }
+          onChange={handleChange}
           contentStyle={styles.swatches}
         />
       </View>

@@ -50,7 +50,11 @@ export function ExportFlow({ record, view, onBack }: ExportFlowProps): ReactElem
     getBundledClip(SPEECH_PHRASES[0].id, project.voiceId);
   const { draftStore, exportStore } = useExportStores(
     project.id,
-    createInitialOptions(initialClip, { glassesOn: project.glassesOn, view }),
+    createInitialOptions(initialClip, {
+      glassesOn: project.glassesOn,
+      view,
+      hasPhotoBackground: project.viewMode === 'photo' || undefined,
+    }),
   );
 
   const { changeOptions, pickPicture, createDraft } = draftStore.getState();
@@ -60,9 +64,9 @@ export function ExportFlow({ record, view, onBack }: ExportFlowProps): ReactElem
   const draft = createDraft({ options, picture, project, clips });
   const preview = usePreviewScene(project.id, draft);
   // A 3D model holds this face alone.
-  const previewRecord =
-    options.format === 'glb' && friend
-      ? { ...record, project: { ...project, friendId: null } }
+  const previewRecord: ProjectRecord =
+    options.format === 'glb'
+      ? { ...record, project: { ...project, friendId: null, viewMode: '3d' } }
       : record;
   const contentError =
     preview.status === 'failed' && preview.error instanceof ContentError ? preview.error : null;

@@ -67,12 +67,7 @@ export function ExportForm({
         </View>
       </View>
       {format !== 'glb' && (
-        <BackdropPicker
-          value={options.backdrop}
-          allowsTransparency={format === 'png'}
-          onChange={(backdrop) => onChange({ backdrop })}
-          onPickPicture={onPickPicture}
-        />
+        <BackdropPicker options={options} onChange={onChange} onPickPicture={onPickPicture} />
       )}
       {greetingId ? (
         <GreetingOptions

@@ -44,7 +44,7 @@ export function HairEditor({ record, faceModel, onClose }: HairEditorProps): Rea
   const carouselRef = useRef<CarouselRef>(null);
   const draft = useHairDraft(project);
   const images = useHairImages(project.id, draft);
-  const ownHair = useOwnHair(faceModel.meshPath);
+  const ownHair = useOwnHair(faceModel.meshPath, record.isCharacter);
   const [isFineTuneOpen, setIsFineTuneOpen] = useState(false);
   const isFineTuning = isFineTuneOpen && draft.isAdjustable;
   const selectedIndex = STYLE_OPTIONS.indexOf(draft.style);

@@ -11,19 +11,32 @@ import type { Point } from '../../types/layout';
 import { FaceGuide } from '../common/FaceGuide';
 import { PhotoFrame } from '../common/PhotoFrame';
 import { CroppedPhoto } from './CroppedPhoto';
+import { TapMarker } from './TapMarker';
 
 interface CropCanvasProps {
   session: ReadyCropSession;
   actions: CropActions;
   size: number;
+  /** True marks the frame's centre while the user places taps. */
+  isFineTuning: boolean;
 }
 
-export function CropCanvas({ session, actions, size }: CropCanvasProps): ReactElement {
+export function CropCanvas({
+  session,
+  actions,
+  size,
+  isFineTuning,
+}: CropCanvasProps): ReactElement {
   const { photo } = session.opened;
-  const isSearching = session.search.status === 'running';
+  const { tapping } = session;
+  const isSearching = tapping ? tapping.status === 'fitting' : session.search.status === 'running';
   const animatedCrop = useAnimatedCrop(session.crop);
 
   const handleTap = (photoPoint: Point): void => {
+    if (tapping) {
+      playSelectionHaptic();
+      return void actions.addTap(photoPoint);
+    }
     const faceIndex = session.faces
       .map(getFaceCircle)
       .findIndex(({ center, radius }) => measureDistance(center, photoPoint) <= radius);
@@ -47,7 +60,11 @@ export function CropCanvas({ session, actions, size }: CropCanvasProps): ReactEl
       >
         <PhotoFrame size={size} isScanning={isSearching}>
           <CroppedPhoto photo={photo} crop={animatedCrop.displayedCrop} size={size} />
-          <FaceGuide size={size} />
+          {!tapping && !session.faces[0]?.isCharacter && <FaceGuide size={size} />}
+          {tapping &&
+            [...tapping.taps, ...(isFineTuning ? [null] : [])].map((point, index) => (
+              <TapMarker key={index} point={point} crop={animatedCrop.displayedCrop} size={size} />
+            ))}
         </PhotoFrame>
       </View>
     </GestureDetector>

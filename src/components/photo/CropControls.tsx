@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_FACE_COUNT } from '../../constants/limits';
 import { spacing } from '../../constants/theme';
 import { isCropSharp } from '../../core/crop/cropEditing';
-import { CROP_HINTS, FIT_NOTICES } from '../../data/cropText';
+import { CROP_HINTS, FIT_NOTICES, TAP_HINTS } from '../../data/cropText';
 import { WorkerUnavailableError } from '../../services/mediaWorker/errors';
 import { describeJobFailure } from '../../services/mediaWorker/jobFailures';
 import type { CropActions, ReadyCropSession } from '../../stores/cropState';
@@ -34,13 +34,19 @@ function getSearchHint({ search }: ReadyCropSession): Hint {
 }
 
 function getHint(session: ReadyCropSession): Hint {
-  const { crop, faces, faceIndex, search } = session;
+  const { crop, faces, faceIndex, search, tapping } = session;
+  if (tapping?.status === 'fitting') return { tone: 'hint', message: TAP_HINTS.fitting };
+  if (tapping) {
+    const message = TAP_HINTS[tapping.status][tapping.taps.length];
+    return { tone: tapping.status === 'rejected' ? 'error' : 'advice', message };
+  }
   const face = faces.at(faceIndex);
   if (!isCropSharp(crop) && (face || search.status === 'none'))
     return { tone: 'advice', message: CROP_HINTS.blurry };
   if (!face) return getSearchHint(session);
   if (face.advice) return { tone: 'advice', message: FIT_NOTICES[face.advice] };
   if (search.status === 'skipped') return { tone: 'hint', message: CROP_HINTS.storedFace };
+  if (face.isCharacter) return { tone: 'hint', message: CROP_HINTS.character };
   if (faces.length === 1) return { tone: 'hint', message: CROP_HINTS.oneFace };
   const count = faces.length < MAX_FACE_COUNT ? faces.length : `at least ${faces.length}`;
   return { tone: 'hint', message: `There are ${count} faces.\nTap the one to use.` };
@@ -48,13 +54,13 @@ function getHint(session: ReadyCropSession): Hint {
 
 /** The hint, the choice between several faces, and the tools under the crop frame. */
 export function CropControls({ session, actions, isFineTuning }: CropControlsProps): ReactElement {
-  const { opened, faces, faceIndex, search } = session;
+  const { opened, faces, faceIndex, search, tapping } = session;
 
   return (
     <View style={styles.controls}>
       <View style={styles.guidance}>
         <HintLine {...getHint(session)} />
-        {faces.length === 0 && search.status === 'failed' && (
+        {!tapping && faces.length === 0 && search.status === 'failed' && (
           <PillButton
             isCompact
             variant="secondary"
@@ -63,7 +69,7 @@ export function CropControls({ session, actions, isFineTuning }: CropControlsPro
             style={styles.retry}
           />
         )}
-        {faces.length > 1 && (
+        {!tapping && faces.length > 1 && (
           <FaceSelector
             photo={opened.photo}
             faces={faces}

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { useIsCompactHeight } from '../../hooks/common/useIsCompactHeight';
+import { CHARACTER_LABEL } from '../../data/cropText';
 import type { CropActions, ReadyCropSession } from '../../stores/cropState';
-import { PillButton } from '../common/PillButton';
 import { CropCanvas } from './CropCanvas';
 import { CropControls } from './CropControls';
+import { CropFooter, isCharacterLikely } from './CropFooter';
 import { PhotoAction } from './PhotoAction';
 import { SquareArea } from './SquareArea';
 
@@ -17,7 +17,7 @@ interface CropFormProps {
 
 /** The content of Crop once its picture is decoded. */
 export function CropForm({ session, actions, onConfirm }: CropFormProps): ReactElement {
-  const isCompact = useIsCompactHeight();
+  const isCharacter = session.faces[0]?.isCharacter;
   const [isFineTuning, setIsFineTuning] = useState(false);
 
   return (
@@ -26,7 +26,30 @@ export function CropForm({ session, actions, onConfirm }: CropFormProps): ReactE
         <SquareArea>
           {(size) => (
             <View>
-              <CropCanvas session={session} actions={actions} size={size} />
+              <CropCanvas
+                session={session}
+                actions={actions}
+                size={size}
+                isFineTuning={isFineTuning}
+              />
+              {!session.tapping && !isCharacterLikely(session) && (
+                <PhotoAction
+                  photoSize={size}
+                  icon="paw"
+                  label={isCharacter ? 'Mark again' : CHARACTER_LABEL}
+                  onPress={actions.startTapping}
+                  style={styles.character}
+                />
+              )}
+              {!session.tapping && isCharacter && (
+                <PhotoAction
+                  photoSize={size}
+                  icon="face-recognition"
+                  label="Find a person"
+                  onPress={actions.retrySearch}
+                  style={styles.person}
+                />
+              )}
               <PhotoAction
                 photoSize={size}
                 icon={isFineTuning ? 'check' : 'cursor-move'}
@@ -39,10 +62,11 @@ export function CropForm({ session, actions, onConfirm }: CropFormProps): ReactE
         </SquareArea>
         <CropControls session={session} actions={actions} isFineTuning={isFineTuning} />
       </View>
-      <PillButton
-        label="Use photo"
-        onPress={onConfirm}
-        style={{ marginVertical: isCompact ? spacing.sm : spacing.md }}
+      <CropFooter
+        session={session}
+        actions={actions}
+        isFineTuning={isFineTuning}
+        onConfirm={onConfirm}
       />
     </View>
   );
@@ -52,5 +76,7 @@ const styles = StyleSheet.create({
   form: { flex: 1, marginHorizontal: spacing.sm - spacing.gutter },
   editor: { flex: 1 },
   fineTune: { position: 'absolute', right: spacing.sm, bottom: spacing.xs },
+  character: { position: 'absolute', left: spacing.sm, bottom: spacing.xs },
+  person: { position: 'absolute', right: spacing.sm, top: spacing.xs },
   locked: { pointerEvents: 'none' },
 });

@@ -3,14 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../constants/theme';
 import { useProjectStore } from '../../contexts/ProjectStoreContext';
+import { useReliefPrefetch } from '../../hooks/model/useReliefPrefetch';
 import { useHeadScene } from '../../hooks/scene/useHeadScene';
 import { useIsCompactHeight } from '../../hooks/common/useIsCompactHeight';
 import { useNewHeadGreeting } from '../../hooks/scene/useNewHeadGreeting';
+import { usePhotoFraming } from '../../hooks/scene/usePhotoFraming';
 import { useSceneActivity } from '../../hooks/scene/useSceneActivity';
 import { useSceneSpeech } from '../../hooks/speech/useSceneSpeech';
 import { useSceneStores } from '../../hooks/scene/useSceneStores';
 import { useThumbnailRefresh } from '../../hooks/model/useThumbnailRefresh';
 import type { EyeSide } from '../../types/animation';
+import type { ViewMode } from '../../types/appearance';
 import type { OrbitView } from '../../types/head';
 import type { ProjectRecord } from '../../types/project';
 import { ErrorBoundary } from '../common/ErrorBoundary';
@@ -22,6 +25,7 @@ import { HeadViewport } from './HeadViewport';
 import { SceneBar, type SceneRouteName } from './SceneBar';
 import { SceneFailure } from './SceneFailure';
 import { SCENE_HEADER_HEIGHT, SceneHeader } from './SceneHeader';
+import { VIEW_MODE_SWITCH_HEIGHT, ViewModeSwitch } from './ViewModeSwitch';
 import type { SceneSheetName, SceneSheetProps, SceneTrayName } from './sceneSheet';
 import { SCENE_TRAY_HEIGHT, SceneTray } from './SceneTray';
 import { ViewSheet } from './ViewSheet';
@@ -33,7 +37,7 @@ interface ProjectSceneProps {
 }
 
 export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps): ReactElement {
-  const { id: projectId, name, glassesOn } = record.project;
+  const { id: projectId, name, glassesOn, viewMode } = record.project;
   const updateProject = useProjectStore((state) => state.updateProject);
   const { animationStore, cameraStore } = useSceneStores();
   const { isVisible, isActive } = useSceneActivity();
@@ -41,6 +45,9 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
   const speechStore = useSceneSpeech(projectId, animationStore, isVisible);
   useNewHeadGreeting(animationStore, head, record.faceModel?.generatedAt);
   useThumbnailRefresh(record, isActive && head !== null);
+  useReliefPrefetch(projectId, isActive && head !== null);
+  const framing = usePhotoFraming(record.project, head);
+  useEffect(() => cameraStore.getState().setViewMode(viewMode), [cameraStore, viewMode]);
 
   const [openTray, setOpenTray] = useState<SceneTrayName | null>(null);
   const [openSheet, setOpenSheet] = useState<SceneSheetName | null>(null);
@@ -49,7 +56,8 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
   const isCompact = useIsCompactHeight();
   // A tall sheet, or any sheet on a short screen, leaves the head too little room below the title.
   const isTitleHidden = openSheet !== null && (isCompact || openSheet !== 'view');
-  const top = useSafeAreaInsets().top + (isTitleHidden ? 0 : SCENE_HEADER_HEIGHT);
+  const top =
+    useSafeAreaInsets().top + (isTitleHidden ? 0 : SCENE_HEADER_HEIGHT + VIEW_MODE_SWITCH_HEIGHT);
   const sheetHeight = (openSheet && sheetHeights[openSheet]) ?? 0;
   const bottom = sheetHeight || SCENE_TRAY_HEIGHT;
   useEffect(() => cameraStore.getState().setInsets({ top, bottom }), [cameraStore, top, bottom]);
@@ -73,11 +81,24 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
     setOpenTray('glasses');
   };
 
+  const handleViewModeChange = (nextMode: ViewMode): void => {
+    if (nextMode === viewMode) return;
+    if (nextMode === 'photo') animationStore.getState().stopTrack('switch');
+    if (openTray === 'switch') setOpenTray(null);
+    void updateProject(projectId, { viewMode: nextMode });
+  };
+
+  const handleSwitch = (): void => {
+    handleViewModeChange('3d');
+    setOpenTray('switch');
+  };
+
   const handleNavigate = async (routeName: SceneRouteName): Promise<void> => {
     if (!(await speechStore.getState().finishRecording())) return;
     // An open sheet would consume Android's back button on the next screen.
     setOpenSheet(null);
     setOpenTray(null);
+    if (routeName === 'Hair') handleViewModeChange('3d');
     onNavigate(routeName, cameraStore.getState().sampleCamera().view);
   };
 
@@ -95,7 +116,13 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
           <SceneFailure error={failure.error} onRetry={retryLoad} />
         ) : (
           <ErrorBoundary>
-            <HeadViewport head={head} animationStore={animationStore} cameraStore={cameraStore} />
+            <HeadViewport
+              head={head}
+              animationStore={animationStore}
+              cameraStore={cameraStore}
+              viewMode={viewMode}
+              framing={framing}
+            />
           </ErrorBoundary>
         )}
         <SceneHeader
@@ -105,6 +132,13 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
           onBack={onBack}
           onToggleViewSheet={() => handleToggleSheet('view')}
         />
+        {!isTitleHidden && (
+          <ViewModeSwitch
+            value={viewMode}
+            top={top - VIEW_MODE_SWITCH_HEIGHT}
+            onChange={handleViewModeChange}
+          />
+        )}
         {!failure && (
           <SceneTray
             head={head}
@@ -125,7 +159,7 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
           animationStore={animationStore}
           {...createSheetProps('friend')}
         />
-        <ViewSheet cameraStore={cameraStore} {...createSheetProps('view')} />
+        <ViewSheet cameraStore={cameraStore} framing={framing} {...createSheetProps('view')} />
         <AnimationSheet animationStore={animationStore} {...createSheetProps('animation')} />
         <SpeechSheet store={speechStore} {...createSheetProps('speech')} />
       </View>
@@ -134,7 +168,7 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
         hasHead={head !== null}
         glassesOn={glassesOn}
         openSheet={openSheet}
-        onSwitch={() => setOpenTray('switch')}
+        onSwitch={handleSwitch}
         onToggleGlasses={handleToggleGlasses}
         onToggleSheet={handleToggleSheet}
         onWink={handleWink}

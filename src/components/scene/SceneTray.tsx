@@ -15,6 +15,11 @@ import { SwitchChips } from './SwitchChips';
 
 export const SCENE_TRAY_HEIGHT = MIN_TOUCH_TARGET + spacing.xs;
 
+const GESTURE_HINTS = {
+  '3d': 'Drag to turn. Pinch to zoom.',
+  photo: 'Drag to turn. Two fingers reframe.',
+};
+
 interface SceneTrayProps {
   /** The control that was tapped last, if it has a tray. */
   name: SceneTrayName | null;
@@ -53,7 +58,7 @@ export function SceneTray({
     return (
       <View style={[styles.tray, styles.hintRow]}>
         <AppText variant="small" align="center" style={styles.hint}>
-          Drag to turn. Pinch to zoom.
+          {GESTURE_HINTS[project.viewMode]}
         </AppText>
       </View>
     );

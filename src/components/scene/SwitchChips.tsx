@@ -27,8 +27,8 @@ export function SwitchChips({
   const updateProject = useProjectStore((state) => state.updateProject);
   const selectedId = findFriend(records, project)?.project.id ?? null;
   const friends = sortRecords(Object.values(records))
-    .filter((record) => record.faceModel !== null && record.project.id !== project.id)
-    .map((record) => record.project);
+    .map((record) => record.project)
+    .filter(({ id }) => id !== project.id && findFriend(records, { ...project, friendId: id }));
 
   // Another friend replaces `head`, and the morph starts once that has loaded.
   const isMorphPendingRef = useRef(false);

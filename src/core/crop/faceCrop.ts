@@ -10,8 +10,9 @@ import {
   isPointInPolygon,
   measureDistance,
 } from '../layout/geometry';
-import { MIN_EYE_DISTANCE } from '../layout/validation';
+import { MIN_CHARACTER_EYE_DISTANCE, MIN_EYE_DISTANCE } from '../layout/validation';
 import { clamp } from '../math';
+import { computeMean } from '../raster/profile';
 import { clampCrop, rotateCrop } from './cropEditing';
 import { getCropToPhotoMatrix, getPhotoToCropMatrix, transformPoint } from './cropTransform';
 
@@ -27,6 +28,18 @@ const FACE_CROP_LIMITS = {
   /** With it, every group stays within `GROUP_ROTATION_RANGE`. */
   maxRollDegrees: 20,
   rollStepDegrees: 10,
+};
+
+/** Lengths are in mean radii of a character's contour. */
+const CHARACTER_CROP = {
+  /** The side leaves room for ears. It shrinks as far as `minSize` to stay inside the picture. */
+  size: 4.4,
+  minSize: 3.7,
+  /** How far the centre is above the contour's, and how far it may move to stay inside the picture. */
+  rise: 0.2,
+  maxShift: 0.3,
+  /** In any crop, the side is at most this multiple of the smallest valid one. */
+  maxSizeRatio: 3,
 };
 
 /** Returns the rotation of `crop` relative to the eye line of `face`, in [-180, 180] degrees. */
@@ -49,10 +62,14 @@ export function constrainCrop(crop: Crop, face: OutlinedFace): Crop | null {
       .map((point) => transformPoint(photoToFrame, point)),
   );
   const minSize = Math.max(maxX - minX, maxY - minY) / (1 - 2 * minMargin);
-  const size = Math.min(
-    Math.max(crop.size, minSize),
-    getEyeFrame(face.outlines).size / minEyeDistance,
-  );
+  const eyeDistance = getEyeFrame(face.outlines).size;
+  const maxSize = face.isCharacter
+    ? Math.min(
+        CHARACTER_CROP.maxSizeRatio * minSize,
+        eyeDistance / (1.1 * MIN_CHARACTER_EYE_DISTANCE),
+      )
+    : eyeDistance / minEyeDistance;
+  const size = Math.min(Math.max(crop.size, minSize), maxSize);
   const maxOffset = (0.5 - minMargin) * size;
   const center = transformPoint(getCropToPhotoMatrix(frame, 1), {
     x: clamp(0.5, maxX - maxOffset, minX + maxOffset),
@@ -62,11 +79,45 @@ export function constrainCrop(crop: Crop, face: OutlinedFace): Crop | null {
   return isFaceValidInCrop(face, constrained) ? constrained : null;
 }
 
+/** Photo view shows only what lies inside the crop, so this one keeps the picture's axes if it can. */
+function proposeCharacterCrop(face: OutlinedFace, photo: ImageSize): Crop {
+  const { center } = getFaceCircle(face);
+  const radius = computeMean(face.outlines.contour.map((point) => measureDistance(center, point)));
+  const size = clamp(
+    Math.min(photo.width, photo.height),
+    CHARACTER_CROP.minSize * radius,
+    CHARACTER_CROP.size * radius,
+  );
+  const { rotation: eyeRotation } = getEyeFrame(face.outlines);
+  const rotation = 90 * Math.round(eyeRotation / 90) || 0;
+  const frame = { centerX: center.x, centerY: center.y, size, rotation, isMirrored: false };
+  const { x, y } = transformPoint(getCropToPhotoMatrix(frame, size), {
+    x: size / 2,
+    y: size / 2 - CHARACTER_CROP.rise * radius,
+  });
+  const shiftInside = (position: number, side: number): number => {
+    const [slack, maxShift] = [Math.abs(side - size) / 2, CHARACTER_CROP.maxShift * radius];
+    return clamp(
+      clamp(position, side / 2 - slack, side / 2 + slack),
+      position - maxShift,
+      position + maxShift,
+    );
+  };
+  const crop = clampCrop(
+    { ...frame, centerX: shiftInside(x, photo.width), centerY: shiftInside(y, photo.height) },
+    photo,
+  );
+  return (
+    constrainCrop(crop, face) ?? constrainCrop({ ...crop, rotation: eyeRotation }, face) ?? crop
+  );
+}
+
 /**
  * Returns the upright crop that aligns `face` with `FACE_GUIDE`. It is larger for a long or turned
  * face, and extends past the photo's edges instead of cutting the head.
  */
 export function proposeCrop(face: OutlinedFace, photo: ImageSize): Crop {
+  if (face.isCharacter) return proposeCharacterCrop(face, photo);
   const eyeFrame = getEyeFrame(face.outlines);
   const photoToFrame = getPhotoToCropMatrix(eyeFrame, 1);
   const contour = face.outlines.contour.map((point) => transformPoint(photoToFrame, point));

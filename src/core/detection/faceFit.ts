@@ -17,6 +17,7 @@ export function createFaceFit(face: OutlinedFace, crop: Crop): FaceFit {
       createFeatureGroup(groupId, outlines[groupId]),
     ),
     hasOpenMouth: face.hasOpenMouth,
+    isCharacter: face.isCharacter,
   };
 }
 
@@ -34,5 +35,5 @@ export function createOutlinedFace(
 
 /** Returns true if the outlines of `face` pass validation in `crop`. */
 export function isFaceValidInCrop(face: OutlinedFace, crop: Crop): boolean {
-  return validateLayout(createFaceFit(face, crop).featureGroups).length === 0;
+  return validateLayout(createFaceFit(face, crop).featureGroups, face.isCharacter).length === 0;
 }

@@ -36,7 +36,7 @@ export function averageOutlines(first: FaceOutlines, second: FaceOutlines): Face
  * Returns the crop whose normalised coordinates are the eye frame: the eye centres are at (0, 0.5)
  * and (1, 0.5), so the face is upright and the unit is the pupil distance.
  */
-export function getEyeFrame(outlines: FaceOutlines): Crop {
+export function getEyeFrame(outlines: Pick<FaceOutlines, 'eyeL' | 'eyeR'>): Crop {
   const eyeR = computeCentroid(outlines.eyeR);
   const eyeL = computeCentroid(outlines.eyeL);
   return {

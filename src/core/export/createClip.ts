@@ -74,6 +74,11 @@ export function createClip(options: ExportOptions, sources: ClipSources): ClipWi
   const captionWords = (speech && options.hasCaptions && format !== 'png' ? speech.words : []).map(
     (word) => ({ text: word.text, startMs: startMs + word.startMs, endMs: startMs + word.endMs }),
   );
+  // A portrait cannot move apart from its own picture.
+  if (options.hasPhotoBackground) {
+    const camera = clip.camera.map((keyframe) => ({ ...keyframe, offsetY: 0 }));
+    clip = { ...clip, camera, hasPhotoBackground: true };
+  }
   return {
     clip: { ...clip, captionWords },
     soundtrack: {

@@ -104,10 +104,12 @@ export function applyOptionChanges(
   changes: Partial<ExportOptions>,
 ): ExportOptions {
   const next = { ...options, ...changes };
+  if (changes.backdrop && next.hasPhotoBackground) next.hasPhotoBackground = false;
   // A 3D file cannot hold a greeting, so the later of the two choices wins.
   if (changes.format === 'glb') next.greetingId = null;
   if (next.format === 'glb' && next.greetingId) next.format = 'mp4';
   if (
+    changes.hasPhotoBackground ||
     next.greetingId !== options.greetingId ||
     (next.backdrop.kind === 'transparent' && next.format !== 'png')
   ) {
@@ -119,7 +121,7 @@ export function applyOptionChanges(
 /** Selects `speech`, a wink, and the expressions that fit without a longer video. */
 export function createInitialOptions(
   speech: { id: string; durationMs: number },
-  scene: Pick<ExportOptions, 'glassesOn' | 'view'>,
+  scene: Pick<ExportOptions, 'glassesOn' | 'view' | 'hasPhotoBackground'>,
 ): ExportOptions {
   const content = { speech, hasWink: true, hasMorph: false };
   const getShortestLength = (expressionIds: ExpressionId[]): ExportLength =>

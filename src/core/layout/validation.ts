@@ -6,9 +6,11 @@ import { sampleOutline } from './outline';
 
 /** Minimum distance between the eye centres, as a fraction of the image width. */
 export const MIN_EYE_DISTANCE = 0.15;
+/** A pet or a drawing can have any proportions. */
+export const MIN_CHARACTER_EYE_DISTANCE = 0.02;
 
 /** Returns every violated rule with its offending groups; empty if `layout` is valid. */
-export function validateLayout(layout: FeatureLayout): LayoutViolation[] {
+export function validateLayout(layout: FeatureLayout, isCharacter = false): LayoutViolation[] {
   const violations: LayoutViolation[] = [];
 
   const outsideGroupIds = layout
@@ -20,7 +22,10 @@ export function validateLayout(layout: FeatureLayout): LayoutViolation[] {
 
   const leftEye = getGroupCenter(getFeatureGroup(layout, 'eyeL'));
   const rightEye = getGroupCenter(getFeatureGroup(layout, 'eyeR'));
-  if (measureDistance(leftEye, rightEye) < MIN_EYE_DISTANCE) {
+  if (
+    measureDistance(leftEye, rightEye) <
+    (isCharacter ? MIN_CHARACTER_EYE_DISTANCE : MIN_EYE_DISTANCE)
+  ) {
     violations.push({ rule: 'eyeDistance', groupIds: ['eyeL', 'eyeR'] });
   } else if (leftEye.x <= rightEye.x) {
     violations.push({ rule: 'eyeOrder', groupIds: ['eyeL', 'eyeR'] });

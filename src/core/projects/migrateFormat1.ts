@@ -27,6 +27,7 @@ export function migrateFormat1(value: unknown): { record: unknown; files: FileWr
         defaultPhotoAsset: DEFAULT_PHOTO_ASSETS.format1,
       },
       speechClips,
+      isCharacter: false,
       previousFit: null,
       sourcePicture: null,
       // The model is stale. Without a reference, start-up removes its files from the backup.

@@ -34,6 +34,10 @@ export function createStoredFit(projectId: string, fit: FaceFit): ProjectRecord[
   };
 }
 
+export function getInitialViewMode({ isCharacter }: FaceFit): Project['viewMode'] {
+  return isCharacter ? 'photo' : '3d';
+}
+
 export function createProjectRecord(
   fields: Pick<Project, 'id' | 'name' | 'createdAt' | 'source' | 'photoPath' | 'thumbPath'>,
   fit: FaceFit,
@@ -48,8 +52,10 @@ export function createProjectRecord(
       status: 'points',
       voiceId: DEFAULT_VOICE_ID,
       ...DEFAULT_APPEARANCE,
+      viewMode: getInitialViewMode(fit),
     },
     ...initialFit,
+    isCharacter: fit.isCharacter ?? false,
     initialFit,
     previousFit: null,
     sourcePicture: null,

@@ -1,5 +1,6 @@
 import { useServices } from '../../contexts/ServicesContext';
 import { parseFaceMesh } from '../../core/mesh/faceMesh';
+import { PLAIN_HAIR_COLOR } from '../../core/mesh/plainFaceMesh';
 import type { Rgb } from '../../types/model';
 import { useAsyncResource } from '../common/useAsyncResource';
 
@@ -10,13 +11,14 @@ export interface OwnHair {
 }
 
 /** Describes the person's own hair. Returns null until the mesh file has been parsed. */
-export function useOwnHair(meshPath: string): OwnHair | null {
+export function useOwnHair(meshPath: string, isCharacter: boolean): OwnHair | null {
   const { storage } = useServices();
   // The front render reads the same file, and shows the user any failure.
   return useAsyncResource({
     operation: 'readOwnHair',
     key: meshPath,
     loadValue: async () => {
+      if (isCharacter) return { hairColor: PLAIN_HAIR_COLOR, canBeDyed: false };
       const { hairColor, hairMaterialWeights } = parseFaceMesh(
         await storage.readFileBytes(meshPath),
       );

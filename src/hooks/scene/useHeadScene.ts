@@ -5,11 +5,13 @@ import { useServices } from '../../contexts/ServicesContext';
 import { parseFaceMesh } from '../../core/mesh/faceMesh';
 import { computePointsHash } from '../../core/mesh/pointsHash';
 import { findFriend, getReloadKey, selectAppearance } from '../../core/projects/appearance';
-import { loadHeadScene, type HeadScene } from '../../rendering/headScene';
+import type { HeadScene } from '../../rendering/headScene';
 import type { PersonSource } from '../../rendering/person';
+import { loadPortraitScene } from '../../rendering/portraitScene';
 import { createStoredHeadLoader } from '../../rendering/storedHeadLoader';
 import { logError } from '../../services/common/logger';
 import { showErrorToast } from '../../services/common/toast';
+import { selectModelFiles } from '../../services/model/modelFiles';
 import type { ProjectRecord } from '../../types/project';
 import { useAsyncResource } from '../common/useAsyncResource';
 
@@ -52,9 +54,11 @@ export function useHeadScene(record: ProjectRecord, isEnabled: boolean): HeadSce
     isEnabled,
     loadValue: async () => {
       const friendSource = friend && (await prepareFriend(friend));
-      return loadModel(project.id, (faceModel) =>
-        loadHeadScene(createStoredHeadLoader(services, faceModel), project, friendSource),
-      );
+      return loadModel(project.id, (faceModel) => {
+        const files = faceModel.then((model) => selectModelFiles(record, model, project.viewMode));
+        const source = { loader: createStoredHeadLoader(services, files), appearance: project };
+        return loadPortraitScene(source, record.isCharacter, friendSource);
+      });
     },
     disposeValue: (head) => head.dispose(),
   });

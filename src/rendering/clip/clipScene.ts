@@ -34,7 +34,10 @@ const SHAKE_PERIOD_MS = 45;
 const GLASSES_DESCENT = { height: 3.4, durationMs: 1200 };
 
 /** What a clip needs of any kind of portrait. It looks up the objects named `head` and `glasses`. */
-export type Portrait = Pick<HeadScene, 'root' | 'appearanceStore' | 'applyPose' | 'placeCamera'>;
+export type Portrait = Pick<
+  HeadScene,
+  'root' | 'appearanceStore' | 'applyPose' | 'setLayer' | 'placeCamera'
+>;
 
 /** Draws the frames of one clip, for the preview and for every exported file. */
 export interface ClipScene {
@@ -144,6 +147,7 @@ export function createClipScene(
     drawFrame(renderer, portrait, timeMs) {
       const cameraState = sampleCamera(clip.camera, timeMs);
       updateAccessories(portrait, timeMs);
+      portrait.setLayer(clip.hasPhotoBackground ? 'all' : 'subject');
       portrait.applyPose(computePose({ ...clip.timeline, gazeTarget: cameraState }, timeMs));
       updateCamera(portrait, cameraState, timeMs);
       const head = portrait.root.getObjectByName('head') ?? portrait.root;

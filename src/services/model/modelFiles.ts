@@ -1,4 +1,5 @@
 import { computePointsHash } from '../../core/mesh/pointsHash';
+import type { ViewMode } from '../../types/appearance';
 import type { GeneratedModel } from '../../types/model';
 import type { FaceModel, ProjectRecord } from '../../types/project';
 import type { AppStorage, FileWrite } from '../../types/storage';
@@ -36,4 +37,34 @@ export async function hasModelFiles(storage: AppStorage, faceModel: FaceModel): 
     hasCompleteImage(storage, faceModel.hairTexturePath),
   ]);
   return checks.every(Boolean);
+}
+
+/** Returns the files and the field of `FaceModel` that store a person's relief. */
+export function createReliefFiles(
+  projectId: string,
+  { mesh, texture }: GeneratedModel,
+): { relief: FaceModel['relief']; files: FileWrite[] } {
+  const meshPath = createLocalFilePath(projectId, 'relief.bin');
+  const texturePath = createLocalFilePath(projectId, 'relief.jpg');
+  const files = [
+    { path: meshPath, data: mesh },
+    { path: texturePath, data: texture },
+  ];
+  return { relief: { meshPath, texturePath }, files };
+}
+
+/** Returns true if `viewMode` draws `FaceModel.relief` instead of the model's own files. */
+export function usesRelief({ isCharacter }: ProjectRecord, viewMode: ViewMode): boolean {
+  return viewMode === 'photo' && !isCharacter;
+}
+
+/** Returns `faceModel` with the paths of the files that `viewMode` draws. */
+export function selectModelFiles(
+  record: ProjectRecord,
+  faceModel: FaceModel,
+  viewMode: ViewMode,
+): FaceModel {
+  if (!usesRelief(record, viewMode)) return faceModel;
+  if (!faceModel.relief) throw new Error(`projectId=${faceModel.projectId} has no relief`);
+  return { ...faceModel, ...faceModel.relief };
 }

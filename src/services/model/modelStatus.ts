@@ -3,7 +3,7 @@ import { computePointsHash } from '../../core/mesh/pointsHash';
 import type { ProjectRecord } from '../../types/project';
 
 export function hasValidLayout(record: ProjectRecord): boolean {
-  return validateLayout(record.featureGroups).length === 0;
+  return validateLayout(record.featureGroups, record.isCharacter).length === 0;
 }
 
 /** Returns true if `record` has no model, or one from other points or another generator version. */

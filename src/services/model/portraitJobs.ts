@@ -65,11 +65,26 @@ export async function generatePortraitModel(
   return model;
 }
 
+export async function generateProjectRelief(
+  services: PortraitServices,
+  record: ProjectRecord,
+  signal: AbortSignal,
+): Promise<GeneratedModel> {
+  const { project, featureGroups, hasOpenMouth, isCharacter } = record;
+  const request = {
+    photoKey: getPhotoKey(project),
+    portrait: await readPortrait(services, record),
+    fit: { featureGroups, hasOpenMouth, isCharacter },
+  };
+  return services.mediaWorker.generateRelief(request, { signal });
+}
+
 export function generateProjectModel(
   services: PortraitServices,
   record: ProjectRecord,
   signal: AbortSignal,
 ): Promise<GeneratedModel> {
+  if (record.isCharacter) return generateProjectRelief(services, record, signal);
   const { project, featureGroups, hasOpenMouth } = record;
   const request = {
     photoKey: getPhotoKey(project),

@@ -36,7 +36,7 @@ async function renderHead(
         size: THUMBNAIL_SIZE,
         background: colors.sceneBackground,
         mimeType: 'image/png',
-        shots: [{ view: THUMBNAIL_VIEW }],
+        shots: [record.project.viewMode === '3d' ? { view: THUMBNAIL_VIEW } : {}],
       },
       { signal },
     );

@@ -82,7 +82,9 @@ export async function cropPhoto(
     createSourcePicture(services, photo, crop),
     services.imageManipulator.createSquareJpeg(jpeg, THUMBNAIL_SIZE),
     // The stored photo is searched if it can show a face, or detail, that the first search lacked.
-    face && bestPhoto === photo ? null : findCroppedFaces(services, jpeg, crop),
+    face && (bestPhoto === photo || face.isCharacter)
+      ? null
+      : findCroppedFaces(services, jpeg, crop),
   ]);
   const pictures = { photo: jpeg.data, sourcePicture, thumbnail: thumbnail.data };
 

@@ -13,6 +13,7 @@ export async function parseCroppedPhoto(
     photoKey,
     portrait: { photo: pictures.photo, source: pictures.sourcePicture },
   });
+  if (fit.isCharacter) return false;
   const points = (['nose', 'mouth'] as const).flatMap(
     (groupId) => getFeatureGroup(fit.featureGroups, groupId).points,
   );

@@ -49,6 +49,7 @@ export function listReferencedPaths(record: ProjectRecord): string[] {
     faceModel?.meshPath,
     faceModel?.texturePath,
     faceModel?.hairTexturePath,
+    ...Object.values(faceModel?.relief ?? {}),
     ...speechClips.flatMap((clip) => [clip.audioFile, clip.timingFile].filter(Boolean)),
     ...exports.map((exportRecord) => exportRecord.filePath),
   ].filter((path) => typeof path === 'string');

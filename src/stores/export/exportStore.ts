@@ -113,6 +113,7 @@ export function createExportStore(
     const { records } = projectStore.getState();
     const { format } = draft.options;
     const appearance = { ...records[projectId].project, ...clip.accessories };
+    if (format === 'glb') appearance.viewMode = '3d';
     const friend = format === 'glb' ? undefined : findFriend(records, appearance);
     const head = await readHeadDescription(
       services.storage,

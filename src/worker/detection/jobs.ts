@@ -1,4 +1,5 @@
 import { colors } from '../../constants/theme';
+import { fitCharacter } from '../../core/generation/character/fitCharacter';
 import { sampleMask } from '../../core/generation/parsing/parsedPhoto';
 import type { EncodedImage } from '../../types/binary';
 import type { DetectionJobs } from '../../types/detection';
@@ -25,6 +26,16 @@ async function withBitmap<Result>(
   }
 }
 
+/** Returns `bitmap` scaled by `scale` over the fill colour. */
+function flattenBitmap(bitmap: ImageBitmap, scale: number): HTMLCanvasElement {
+  const [width, height] = [bitmap.width, bitmap.height].map((side) => Math.round(side * scale));
+  const context = createCanvasContext(width, height);
+  context.fillStyle = colors.photoFill;
+  context.fillRect(0, 0, width, height);
+  context.drawImage(bitmap, 0, 0, width, height);
+  return context.canvas;
+}
+
 export const detectionJobs: JobHandlers<DetectionJobs> = {
   async warmUpDetection() {
     await Promise.all([warmUpFaceDetector(), warmUpAttentionMesh()]);
@@ -32,6 +43,19 @@ export const detectionJobs: JobHandlers<DetectionJobs> = {
   detectFaces: ({ photo, region }, { signal }) =>
     withBitmap(photo, (bitmap) => detectFaces(bitmap, region, signal)),
   detectProfile: ({ photo }) => withBitmap(photo, detectProfile),
+  fitCharacter: ({ photo, taps }) =>
+    withBitmap(photo, (bitmap) => {
+      const canvas = flattenBitmap(bitmap, 1);
+      return fitCharacter((crop, size) => {
+        const { data } = drawCrop(canvas, crop, size, 'transparent', 'high').getImageData(
+          0,
+          0,
+          size,
+          size,
+        );
+        return { data, width: size, height: size };
+      }, taps);
+    }),
   async measureOcclusion({ photoKey, points }) {
     const parsed = await getParsedPhoto(photoKey);
     if (!parsed) throw new Error(`photoKey=${photoKey} is not parsed`);
@@ -50,11 +74,6 @@ export const detectionJobs: JobHandlers<DetectionJobs> = {
   flattenImage: ({ photo, maxSide }) =>
     withBitmap(photo, (bitmap) => {
       const scale = Math.min(1, maxSide / Math.max(bitmap.width, bitmap.height));
-      const [width, height] = [bitmap.width, bitmap.height].map((side) => Math.round(side * scale));
-      const context = createCanvasContext(width, height);
-      context.fillStyle = colors.photoFill;
-      context.fillRect(0, 0, width, height);
-      context.drawImage(bitmap, 0, 0, width, height);
-      return encodeCanvas(context.canvas, 'image/jpeg');
+      return encodeCanvas(flattenBitmap(bitmap, scale), 'image/jpeg');
     }),
 };

@@ -40,10 +40,9 @@ const CLIP_EXPORTERS = { mp4: exportVideo, gif: exportGif, png: exportPicture };
 
 async function exportHead(
   head: HeadScene,
-  request: ExportRequest,
+  request: ExportRequest & { format: keyof typeof CLIP_EXPORTERS },
   context: JobContext,
 ): Promise<void> {
-  if (request.format === 'glb') return exportGlb(head, context);
   const scene = await loadClipScene(request);
   const renderClipFrame: RenderClipFrame = (timeMs) =>
     captureFrame(request.output, (renderer) => scene.drawFrame(renderer, head, timeMs));
@@ -81,9 +80,13 @@ async function runWhileVisible(
 }
 
 export const exportJobs: JobHandlers<ExportJobs> = {
-  exportMedia: (request, context) =>
+  exportMedia: ({ format, ...request }, context) =>
     runWhileVisible(context.signal, (signal) =>
-      runWithHead(request.head, (head) => exportHead(head, request, { ...context, signal })),
+      format === 'glb'
+        ? exportGlb(request.head, { ...context, signal })
+        : runWithHead(request.head, (head) =>
+            exportHead(head, { ...request, format }, { ...context, signal }),
+          ),
     ),
 
   async drawClipArtwork(request) {

@@ -21,6 +21,7 @@ import { loadAsset } from '../support/assets';
 import { encodeBase64 } from '../support/base64';
 import { decodePixels, encodePixels } from '../support/images';
 import { runSteps } from '../support/runSteps';
+import { generateReliefFiles } from './reliefFiles';
 
 const loadGenericHead = memoizeAsync(async (): Promise<GenericHead> => {
   const [asset, genericAtlas] = await Promise.all([
@@ -64,5 +65,14 @@ export const modelJobs: JobHandlers<ModelJobs> = {
       () => findLandmarks(parsed.photo, fit),
     );
     return runSteps(generateModelFiles(genericHead, { parsed, fit, landmarks }), signal);
+  },
+
+  async generateRelief({ photoKey, portrait, fit }, { signal }) {
+    const [{ asset }, parsed] = await Promise.all([
+      loadGenericHead(),
+      getParsedPhoto(photoKey) ?? cacheParsedPhoto(photoKey, parsePortrait(portrait)),
+    ]);
+    const landmarks = fit.isCharacter ? null : await findLandmarks(parsed.photo, fit);
+    return generateReliefFiles(asset, { parsed, fit, landmarks }, portrait, signal);
   },
 };

@@ -3,8 +3,9 @@ import { createAsyncCache } from '../../core/asyncCache';
 import { memoizeAsync } from '../../core/memoizeAsync';
 import { CREASE_MAP_NAME, GENERIC_ATLAS_NAME, HEAD_ASSET_NAME } from '../../core/mesh/headAsset';
 import { configureTexture } from '../../rendering/headLoader';
-import { loadHeadScene, type HeadScene } from '../../rendering/headScene';
+import type { HeadScene } from '../../rendering/headScene';
 import type { PersonSource } from '../../rendering/person';
+import { loadPortraitScene } from '../../rendering/portraitScene';
 import type { Base64 } from '../../types/binary';
 import type { HeadDescription } from '../../types/head';
 import { loadAsset } from '../support/assets';
@@ -41,7 +42,7 @@ async function loadTexture(
   return Object.assign(configureTexture(new Texture()), { source });
 }
 
-function createPersonSource({
+export function createPersonSource({
   mesh,
   texture,
   hairTexture,
@@ -64,6 +65,6 @@ function createPersonSource({
 
 /** The caller disposes the returned scene. */
 export function loadWorkerHead(head: HeadDescription): Promise<HeadScene> {
-  const { loader, appearance } = createPersonSource(head);
-  return loadHeadScene(loader, appearance, head.friend && createPersonSource(head.friend));
+  const friend = head.friend && createPersonSource(head.friend);
+  return loadPortraitScene(createPersonSource(head), head.isCharacter, friend);
 }

@@ -28,7 +28,7 @@ export async function captureHead(page: Page) {
   await waitForAnimationFrames(page, 4);
   const box = (await page.locator(DRAWN_HEAD_SELECTOR).boundingBox())!;
   const [sheet] = await page.getByRole('group', { name: /^(Animation|Speech|View)$/ }).all();
-  const top = box.y + 60;
+  const top = box.y + 104;
   const bottom = (sheet ? (await sheet.boundingBox())!.y : box.y + box.height) - 48;
   return page.screenshot({ clip: { ...box, y: top, height: bottom - top } });
 }

@@ -195,3 +195,52 @@ describe('after the project is created', () => {
     expect(fixture.listRecords()).toHaveLength(expectedCount);
   });
 });
+
+describe('Pet or drawing', () => {
+  const TAPS = [
+    { x: 680, y: 670 },
+    { x: 520, y: 670 },
+    { x: 600, y: 860 },
+  ];
+
+  async function markFace({ startTapping, addTap }) {
+    startTapping();
+    for (const tap of TAPS) await addTap(tap);
+  }
+
+  test('replaces a saved person with a character that opens in Photo view, and back', async () => {
+    const fixture = await openFixture();
+    const readKind = () =>
+      fixture.listRecords().map(({ isCharacter, project }) => [isCharacter, project.viewMode]);
+    await fixture.confirmCrop();
+    await markFace(fixture);
+    await fixture.confirmCrop();
+    expect(readKind()).toEqual([[true, 'photo']]);
+    await fixture.retrySearch();
+    await fixture.confirmCrop();
+    expect(readKind()).toEqual([[false, '3d']]);
+  });
+
+  test('ignores an invalid tap, and cancelling restores the crop', async () => {
+    const { startTapping, addTap, cancelTapping, editCrop, getSession } = await openFixture();
+    const { crop } = getSession();
+    startTapping();
+    editCrop(zoomOut);
+    await addTap(TAPS[0]);
+    await addTap(TAPS[0]);
+    expect(getSession().tapping).toMatchObject({ status: 'rejected', taps: [TAPS[0]] });
+    cancelTapping();
+    expect(getSession().crop.size).toBeCloseTo(crop.size);
+  });
+
+  test('asks for the mouth again after fitCharacter fails', async () => {
+    const fixture = await openFixture({
+      fitCharacter: () => Promise.reject(new RangeError('fitCharacter failed')),
+    });
+    await markFace(fixture);
+    expect(fixture.getSession().tapping).toMatchObject({
+      status: 'waiting',
+      taps: TAPS.slice(0, 2),
+    });
+  });
+});

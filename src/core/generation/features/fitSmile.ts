@@ -5,6 +5,7 @@ import {
   MORPH_TARGET_REGIONS,
   type MorphTargetName,
 } from '../../../data/morphTargets';
+import type { Point } from '../../../types/layout';
 import { applyRamp, clamp, lerp } from '../../math';
 import { blendTargets, getTargetEntries, type AssetTargetName } from '../../mesh/morphEntries';
 import type { FittedPortrait } from '../fittedPortrait';
@@ -171,6 +172,13 @@ function createHappinessProfile(
   };
 }
 
+/** Returns 0 for a neutral mouth and 1 for a full smile. `mouth` is closed and in head space. */
+export function rateSmile(mouth: Point[]): number {
+  const lift = Math.max(0, (mouth[0].y + mouth[6].y) / 2 - mouth[11].y);
+  const excess = (mouth[6].x - mouth[0].x) / 2 - SMILE.neutralHalfWidth + SMILE.liftGain * lift;
+  return applyRamp(SMILE.excessRamp, excess);
+}
+
 /**
  * Relaxes `portrait.head`, which has the photo's smile with closed lips, to its rest. The smile
  * moves into the head's targets, so that happiness is the photographed shape.
@@ -178,9 +186,7 @@ function createHappinessProfile(
 export function fitSmile(portrait: FittedPortrait, photoOpening: Opening): FittedSmile {
   const { asset, shape, head } = portrait;
   const mouth = getGroupControls(readControls(head.positions, asset.controlIndices), 'mouth');
-  const lift = Math.max(0, (mouth[0].y + mouth[6].y) / 2 - mouth[11].y);
-  const excess = (mouth[6].x - mouth[0].x) / 2 - SMILE.neutralHalfWidth + SMILE.liftGain * lift;
-  const photoSmileWeight = applyRamp(SMILE.excessRamp, excess);
+  const photoSmileWeight = rateSmile(mouth);
   const gapWeight = applyRamp(SMILE.ownGapRamp, shape.mouthGap);
   const ownOpeningWeight = applyRamp(SMILE.ownSmileRamp, photoSmileWeight) * gapWeight;
   const relaxWeight = photoSmileWeight * lerp(SMILE.closedRelaxRatio, 1, gapWeight);

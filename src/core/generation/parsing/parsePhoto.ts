@@ -1,6 +1,6 @@
 import { smoothstep } from '../../math';
 import { sampleField } from '../../raster/field';
-import type { RgbaImage } from '../../raster/image';
+import { readImageFields } from '../../raster/imageFields';
 import { createGuidedFilter } from './guidedFilter';
 import { MASK_SIZE, PERSON_CLASSES, type ParsedPhoto, type PortraitMasks } from './parsedPhoto';
 import { PARSING } from './parsingParameters';
@@ -20,22 +20,6 @@ export interface FrameWindow {
 type SegmentWindow = (window: FrameWindow) => Promise<Float32Array>;
 
 const createMask = (): Float32Array => new Float32Array(MASK_SIZE * MASK_SIZE);
-
-/** Returns the red, green, blue and alpha of `image` in [0, 1], box-filtered to `MASK_SIZE`. */
-function readChannels({ data, width }: RgbaImage): Float32Array[] {
-  const factor = width / MASK_SIZE;
-  const scale = 1 / (255 * factor * factor);
-  return [0, 1, 2, 3].map((channel) => {
-    const field = createMask();
-    for (let row = 0, offset = channel; row < width; row++) {
-      const start = Math.floor(row / factor) * MASK_SIZE;
-      for (let column = 0; column < width; column++, offset += 4) {
-        field[start + ((column / factor) | 0)] += data[offset] * scale;
-      }
-    }
-    return field;
-  });
-}
 
 /** Returns the bounding square of `valid` and, if that is much larger, a window on the head. */
 function chooseWindows(valid: Float32Array): FrameWindow[] {
@@ -124,7 +108,7 @@ export async function parsePhoto(
   images: Omit<ParsedPhoto, 'masks'>,
   segmentWindow: SegmentWindow,
 ): Promise<ParsedPhoto> {
-  const [red, green, blue, valid] = readChannels(images.frameImage);
+  const [red, green, blue, valid] = readImageFields(images.frameImage, MASK_SIZE, 4);
   const scores = Array.from({ length: CLASS_COUNT }, createMask);
   for (const [index, window] of chooseWindows(valid).entries()) {
     const feather = index === 0 ? 0 : PARSING.windowFeather;

@@ -1,15 +1,22 @@
-import { BufferAttribute, Mesh, Scene, SkinnedMesh, type Object3D } from 'three';
+import {
+  BufferAttribute,
+  Mesh,
+  Scene,
+  SkinnedMesh,
+  type BufferGeometry,
+  type Object3D,
+} from 'three';
 import { mergeGeometries } from 'three/addons/utils/BufferGeometryUtils.js';
 import { getSection } from '../../../core/mesh/headAsset';
 import type { HeadRig } from '../../../rendering/features/headRig';
-import type { HeadScene } from '../../../rendering/headScene';
+import type { RiggedHeadScene } from '../../../rendering/headScene';
 import type { ShadedMesh } from '../../../rendering/shaderMaterial';
 import { createAvatarAnimation } from './avatarAnimation';
 import { addSkinAttributes, createAvatarSkeleton, type PositionMap } from './avatarSkeleton';
 import { AVATAR_TARGETS, bakeTarget } from './avatarTargets';
 import { convertMeshes } from './convertMeshes';
 
-const METRES_PER_HEAD_UNIT = 0.1;
+export const METRES_PER_HEAD_UNIT = 0.1;
 
 /** Any other attribute feeds a shader that glTF cannot express. */
 const EXPORTED_ATTRIBUTES = ['position', 'normal', 'uv', 'color', 'skinIndex', 'skinWeight'];
@@ -17,7 +24,13 @@ const EXPORTED_ATTRIBUTES = ['position', 'normal', 'uv', 'color', 'skinIndex', '
 /** These sections become one mesh, so that one weight moves the lips, the teeth and the tongue. */
 const ANIMATED_SECTIONS = ['face', 'eyes', 'teeth'] as const;
 
-function listVisibleMeshes(root: Object3D): ShadedMesh[] {
+export function removeShaderAttributes(geometry: BufferGeometry): void {
+  for (const attributeName of Object.keys(geometry.attributes)) {
+    if (!EXPORTED_ATTRIBUTES.includes(attributeName)) geometry.deleteAttribute(attributeName);
+  }
+}
+
+export function listVisibleMeshes(root: Object3D): ShadedMesh[] {
   const meshes: ShadedMesh[] = [];
   root.traverseVisible((object) => {
     if (object instanceof Mesh) meshes.push(object as ShadedMesh);
@@ -47,7 +60,7 @@ function createFaceMesh(sectionMeshes: Mesh[], rig: HeadRig, mapToFile: Position
 }
 
 /** Returns the head as skinned meshes in metres with built-in materials. It consumes the geometry of `root`. */
-export function buildAvatar({ root, rig, warpPositions }: HeadScene): Scene {
+export function buildAvatar({ root, rig, warpPositions }: RiggedHeadScene): Scene {
   const mapToFile: PositionMap = (positions) =>
     warpPositions(positions).map((value) => METRES_PER_HEAD_UNIT * value);
   const meshes = convertMeshes(listVisibleMeshes(root));
@@ -66,9 +79,7 @@ export function buildAvatar({ root, rig, warpPositions }: HeadScene): Scene {
     ...meshes.filter((mesh) => !sectionMeshes.includes(mesh)),
   ]) {
     addSkinAttributes(geometry);
-    for (const attributeName of Object.keys(geometry.attributes)) {
-      if (!EXPORTED_ATTRIBUTES.includes(attributeName)) geometry.deleteAttribute(attributeName);
-    }
+    removeShaderAttributes(geometry);
     // A skinned mesh ignores the scale of its node, and meshes can share their positions.
     const positions = mapToFile(geometry.attributes.position.array as Float32Array);
     const mesh = Object.assign(
