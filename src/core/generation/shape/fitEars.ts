@@ -90,7 +90,7 @@ function moveEar(
     positions[vertex * 3] +=
       sign * (protrusion * widthGrowth * smoothstep(0, 128, weight) + lobeOffset);
     positions[vertex * 3 + 1] += (shift + y * heightGrowth) * falloff;
-    positions[vertex * 3 + 2] += z * heightGrowth * falloff;
+    positions[vertex * 3 + 2] += (z * heightGrowth + ear.width * EARS.advancePerWidth) * falloff;
   });
 }
 

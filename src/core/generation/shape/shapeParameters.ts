@@ -51,6 +51,7 @@ export const SHAPE = {
     maxMeasuredDepth: 0.05,
     regions: {
       browRidge: { x: 0, y: 0.2, radiusX: 0.35, radiusY: 0.14, depths: [-0.012, 0.012] },
+      outerCanthus: { x: 0.48, y: 0, radiusX: 0.14, radiusY: 0.14, depths: [-0.02, -0.04] },
       dorsum: { x: 0, y: -0.2, radiusX: 0.115, radiusY: 0.19, depths: [-0.027, 0.027] },
       noseTip: { x: 0, y: -0.38, radiusX: 0.13, radiusY: 0.13, depths: [-0.02, 0.01] },
       ala: { x: 0.18, y: -0.4, radiusX: 0.08, radiusY: 0.1, depths: [0.01, -0.02] },
@@ -94,7 +95,7 @@ export const SHAPE = {
     unmeasuredHeight: 0.06,
     /** Beyond this yaw, the face hides the far ear. */
     maxFarYaw: 9,
-    growthRange: [0, 0.3],
+    growthRange: [0, 0.2],
     /** Skin beside the contour is an ear where it is this wide, over at least this height. */
     minRowWidth: 0.03,
     minVisibleHeight: 0.2,
@@ -105,6 +106,8 @@ export const SHAPE = {
     /** The mesh's rim takes its texels from this far inside the photographed one. */
     rimInset: 0.012,
     rootZ: 0.08,
+    /** An ear moves forward by this share of its width, since it then stands out from the cheek. */
+    advancePerWidth: 0.3,
     /** The ear's root slopes inwards towards the lobe by this much per unit of height. */
     rootSlope: 0.15,
     /** The ellipse of skin that moves with an ear. */

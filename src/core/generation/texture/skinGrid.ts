@@ -58,18 +58,23 @@ export function computeShade({ asset, head }: FittedPortrait, vertex: number): n
   const { shading } = SKIN;
   const earWeight = asset.earWeights[vertex] / 255;
   const normalY = head.normals[vertex * 3 + 1];
-  const shadowWeight =
-    Math.max(
-      applyRamp(shading.undersideRamp, normalY),
-      applyRamp(shading.neckShadowRamp, asset.torsoWeights[vertex] / 255),
-    ) *
+  const sideWeight = applyRamp(shading.sideRamp, head.normals[vertex * 3 + 2]) * (1 - earWeight);
+  const undersideWeight =
+    applyRamp(shading.undersideRamp, normalY) *
+    sideWeight *
+    applyRamp(shading.jawRamp, asset.positions[vertex * 3 + 1]);
+  const neckWeight =
     (asset.neckWeights[vertex] / 255) *
+    applyRamp(shading.neckShadowRamp, asset.torsoWeights[vertex] / 255);
+  const shadowWeight =
+    Math.max(undersideWeight, neckWeight) *
     applyRamp(shading.neckDepthRamp, asset.positions[vertex * 3 + 2]);
   return (
     lerp(asset.occlusion[vertex] / 255, shading.closedEyelid, asset.eyelidWeights[vertex] / 255) **
       lerp(shading.occlusion, shading.earOcclusion, earWeight) *
     lerp(1, shading.earGain, earWeight) *
     (1 + lerp(shading.topLight, shading.earTopLight, earWeight) * normalY) *
+    lerp(1, shading.sideShade, sideWeight) *
     (1 - shading.jawShadow * shadowWeight)
   );
 }

@@ -118,11 +118,15 @@ export const SKIN = {
     earOcclusion: 0.7,
     earGain: 1.04,
     topLight: 0.06,
+    /** The sides get less of the frontal light, over the normal's Z. */
+    sideShade: 0.91,
+    sideRamp: [0.65, 0.1],
     earTopLight: 0.14,
     closedEyelid: 0.8,
     /** Darkening of the jaw's underside and of the neck below it, which outlines the jaw. */
-    jawShadow: 0.32,
-    undersideRamp: [-0.25, -0.75],
+    jawShadow: 0.28,
+    jawRamp: [-0.4, -0.8],
+    undersideRamp: [-0.2, -0.7],
     neckShadowRamp: [0.95, 0.2],
     neckDepthRamp: [-0.45, 0],
   },
