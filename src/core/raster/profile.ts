@@ -10,7 +10,7 @@ function readWindow(profile: number[], index: number, radius: number): number[] 
 }
 
 /** Returns the linear interpolation of `profile` at the fractional index `position`. */
-export function sampleProfile(profile: number[], position: number): number {
+export function sampleProfile(profile: readonly number[], position: number): number {
   const index = Math.floor(clamp(position, 0, profile.length - 2));
   return lerp(profile[index], profile[index + 1], clamp(position - index, 0, 1));
 }

@@ -102,9 +102,9 @@ export function findCoverRegions(
   const hair = selectOwnHair(masks, body);
   const hasHeadwear = headwear.some((value) => value > 0.5);
   // The dark outline of a bald crown is often misclassified as a thin strip of hair.
-  const hasHair = REGIONS.hairTests.some(
-    ({ yRange, minArea }) => measureArea(hair, [-2, 2], yRange) > minArea,
-  );
+  const hasHair =
+    hair.some((value) => value > 0.5) &&
+    REGIONS.hairTests.some(({ yRange, minArea }) => measureArea(hair, [-2, 2], yRange) > minArea);
   if (!hasHair && !hasHeadwear) return null;
 
   const surroundings = blurField(hair, REGIONS.ornamentRadius);

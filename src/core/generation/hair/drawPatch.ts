@@ -21,11 +21,12 @@ export interface Patch {
   color: number[];
   /** Scales the exemplar's deviations from its mean colour. */
   detailGain: number;
+  highlightCompression: number;
 }
 
 /** Blends `patch` over `quilt`. Its bright strands reach further than its dark ones. */
 export function drawPatch(quilt: Int32Array, sourceColors: Int32Array, patch: Patch): void {
-  const { exemplar, halfLength, halfWidth, detailGain } = patch;
+  const { exemplar, halfLength, halfWidth, detailGain, highlightCompression } = patch;
   const size = HAIR_TILE_SIZE;
   const [sine, cosine] = [Math.sin(patch.azimuth), Math.cos(patch.azimuth)];
   const [centerX, centerY] = [size / 2 + sine * patch.distance, size / 2 + cosine * patch.distance];
@@ -44,7 +45,6 @@ export function drawPatch(quilt: Int32Array, sourceColors: Int32Array, patch: Pa
   const reliefOffset = 1 / patch.feather - reliefScale * exemplar.color[1];
 
   const highlightLevel = exemplar.color[1] + exemplar.contrast;
-  const { highlightCompression } = HAIR.quilt;
 
   const extentY = Math.hypot(cosine * halfLength, sine * halfWidth);
   const squaredStep = alongX * alongX + acrossX * acrossX;

@@ -46,7 +46,10 @@ function findDrape(masks: GridMasks, { lowerFace }: BodySurface): Float32Array |
   const { clothes, accessory } = masks;
   if (DRAPE.sectors.some((sector) => measureClothBorder(masks, sector) < DRAPE.minBorderRatio))
     return null;
-  const measureCloth = ({ xRange, yRange }: typeof DRAPE.throat): number[] =>
+  const measureCloth = ({
+    xRange,
+    yRange,
+  }: Record<'xRange' | 'yRange', readonly number[]>): number[] =>
     [clothes, accessory].map((mask) => measureArea(mask, xRange, yRange));
   const [clothesArea, accessoryArea] = measureCloth(DRAPE.upperHead);
   const isAccessory = accessoryArea > clothesArea;

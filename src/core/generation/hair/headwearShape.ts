@@ -39,7 +39,7 @@ function findFrontEdge({ project, body, regions }: HairContext): Point3 {
   const column = getChartColumn(0);
   const getSkullPoint = (row: number): Point3 =>
     getChartPoint(column, row, sampleField(body.skullRadii, CHART_SIZE, column, row));
-  let [edgeRow] = HEADWEAR.edgeRows;
+  let edgeRow: number = HEADWEAR.edgeRows[0];
   for (let row = edgeRow; row < HEADWEAR.edgeRows[1]; row += 0.5) {
     const { x, y, z } = getSkullPoint(row);
     if (sampleGrid(regions.headwear, project(x, y, z)) > 0.5) edgeRow = row;
@@ -99,7 +99,7 @@ function fitBrim(
 /** Returns the luma of the forehead under `front` over that of the cheeks. */
 function measureForeheadLight({ camera }: HairContext, parsed: ParsedPhoto, front: Point3): number {
   const color = new Float64Array(3);
-  const measureLuma = ({ xs, y, z }: typeof PEAK.cheekSamples): number =>
+  const measureLuma = ({ xs, y, z }: { xs: readonly number[]; y: number; z: number }): number =>
     computeMean(
       xs.map((x) => {
         const point = projectToPhoto(camera, { x, y, z });

@@ -22,6 +22,7 @@ export interface Material {
   color: Rgb;
   /** The typical `contrast` over the green channel's mean. */
   relativeContrast: number;
+  highlightCompression: number;
 }
 
 /** Fills the gaps between locks, which the photo tile has filled with their colour. */
@@ -100,20 +101,21 @@ export function findMaterial(
       : { ...disc, halfLength: measureStrandLength(distances, cell, disc) },
   );
   const exemplars = selectTypical(candidates, kind);
+  const lengthWeight = applyRamp(QUILT.stretchYRamp, getCellY(cells[cells.length - 1]));
   // Long, parallel strands can be stretched along their length unnoticed.
-  const stretchWeight =
-    applyRamp(QUILT.stretchCoherenceRamp, coherence) *
-    applyRamp(QUILT.stretchYRamp, getCellY(cells[cells.length - 1]));
+  const stretchWeight = applyRamp(QUILT.stretchCoherenceRamp, coherence) * lengthWeight;
   const halfLength =
     lerp(1, QUILT.maxStretch, stretchWeight) *
     computeMean(exemplars.map((exemplar) => exemplar.halfLength));
 
+  // In a wide fall of hair, highlights are its structure. In a thin layer they are mostly sheen.
+  const sheenWeight = kind === 'hair' ? 1 - lengthWeight * applyRamp(QUILT.radiusRamp, radius) : 1;
   const swatchCells = selectCells(Math.min(minDistance, 1));
   const [start, end] = QUILT[kind].lumaQuantiles.map((ratio) => ratio * swatchCells.length);
   const swatches = swatchCells
     .map((cell) => measureDisc(tile, cell, QUILT.swatchRadius))
     .sort((first, second) => first.luma - second.luma)
-    .slice(Math.floor(start), Math.ceil(end));
+    .slice(Math.floor(start), Math.ceil(lerp((end + swatchCells.length) / 2, end, sheenWeight)));
   const patternWeight = applyRamp(
     QUILT.patternRamp,
     computeQuantile(
@@ -121,6 +123,7 @@ export function findMaterial(
       QUILT[kind].typicalQuantiles.contrast,
     ),
   );
+  const [plainGain, patternGain] = QUILT[kind].contrastGains;
   const contrasts = swatches.map(({ contrast, color }) => contrast / (color[1] + 1));
   return {
     kind,
@@ -131,9 +134,10 @@ export function findMaterial(
     color: [0, 1, 2].map((channel) =>
       computeMean(swatches.map(({ color }) => color[channel])),
     ) as Rgb,
+    highlightCompression: sheenWeight * QUILT.highlightCompression,
     relativeContrast: Math.min(
       lerp(...QUILT.maxRelativeContrasts, applyRamp(QUILT.radiusRamp, radius)),
-      lerp(...QUILT[kind].contrastGains, patternWeight) *
+      lerp(plainGain, patternGain, patternWeight) *
         computeQuantile(contrasts, QUILT[kind].typicalQuantiles.contrast),
     ),
   };

@@ -103,6 +103,7 @@ export function quiltMaterial(
           sourceHalfWidth: Math.sign(random() - 0.5) * radius * sourceScale,
           feather: QUILT[material.kind].feather,
           color,
+          highlightCompression: material.highlightCompression,
           detailGain: Math.min(
             QUILT.maxDetailGain,
             (relativeContrast * color[1]) / (exemplar.contrast + 0.1),

@@ -33,8 +33,12 @@ export function createGuidedFilter(
     computeCovariance(Math.floor(entry / 3), guide[entry % 3], means[entry % 3]),
   );
   for (let cell = 0; cell < rr.length; cell++) {
-    const [a, d, f] = [rr[cell] + epsilon, gg[cell] + epsilon, bb[cell] + epsilon];
-    const [b, c, e] = [rg[cell], rb[cell], gb[cell]];
+    const a = rr[cell] + epsilon;
+    const d = gg[cell] + epsilon;
+    const f = bb[cell] + epsilon;
+    const b = rg[cell];
+    const c = rb[cell];
+    const e = gb[cell];
     const scale = 1 / (a * (d * f - e * e) + b * (c * e - b * f) + c * (b * e - c * d));
     rr[cell] = (d * f - e * e) * scale;
     rg[cell] = (c * e - b * f) * scale;
@@ -49,7 +53,9 @@ export function createGuidedFilter(
     const slopes = [0, 1, 2].map((channel) => computeCovariance(channel, mask, offset));
     const [red, green, blue] = slopes;
     for (let cell = 0; cell < mask.length; cell++) {
-      const [r, g, b] = [red[cell], green[cell], blue[cell]];
+      const r = red[cell];
+      const g = green[cell];
+      const b = blue[cell];
       red[cell] = rr[cell] * r + rg[cell] * g + rb[cell] * b;
       green[cell] = rg[cell] * r + gg[cell] * g + gb[cell] * b;
       blue[cell] = rb[cell] * r + gb[cell] * g + bb[cell] * b;

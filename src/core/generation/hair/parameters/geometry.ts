@@ -1,0 +1,138 @@
+/** The part of `HAIR` that decides the volume and its mesh. */
+export const GEOMETRY_PARAMETERS = {
+  outline: {
+    rayStep: 0.02,
+    maxRadius: 2.8,
+    /** A ray ends after this much background. */
+    maxGap: 0.12,
+    /** Loss of density per step over exposed skin. */
+    densityDecay: 0.1,
+    minHangingWidth: 0.1,
+    /** Thickness of hair that the picture cuts off. */
+    croppedThickness: 0.14,
+    /** A peak of the outline that is narrower than twice this many rows does not run round the head. */
+    featureRowRadius: 6,
+  },
+
+  chart: {
+    aboveEarRow: 26,
+    /** An average hairline every 10° from the forehead to the nape. */
+    // prettier-ignore
+    hairlineYs: [
+      0.74, 0.74, 0.74, 0.72, 0.62, 0.44, 0.2, -0.1, 0.02, 0.08, 0.04, -0.16, -0.36, -0.5, -0.57,
+      -0.6, -0.62, -0.62, -0.62,
+    ],
+    /** The hairline over a covered ear, from this share of the way to the nape. */
+    coveredEar: { y: -0.6, turnRatio: 0.4 },
+    hairlineRamp: [-0.16, 0.16],
+    backAzimuthRamp: [1.57, 2.36],
+    /** Lower rows take the density of this one. */
+    sideDensityRow: 24,
+    /** Under a full crown, sides that look bare are a fade with this opacity, from its top down. */
+    fade: {
+      crownRowCount: 12,
+      backRise: 0.5,
+      yRamp: [-0.6, 0.75],
+      opacities: [0.36, 0.8],
+    },
+    densityRamp: [0.15, 0.6],
+    maxNapeThickness: 0.45,
+    /** Heights above the lower edge over which the nape gains its thickness. */
+    hairTaperRamp: [0, 0.6],
+    clothTaperRamp: [0, 0.15],
+    /** Hair at the back bridges this many rows in which the ears hide it. */
+    maxHiddenRowCount: 18,
+    backTaperPerRow: 0.006,
+    backClearance: 0.14,
+    /** Depth of the surface inside skin that has no cover. */
+    bareInset: 0.04,
+  },
+
+  /** Depths are Z in view space. */
+  depth: {
+    outline: -0.1,
+    /** A head is longer than wide, so a turn moves its outline forwards on the far side. */
+    outlineSkew: 0.2,
+    outlineBlurRadius: 3,
+    /** Hair that exposed skin hides ends here, behind the ears. */
+    hidden: -0.25,
+    /** Heights over which hair comes to lie on the torso. */
+    hangingYRamp: [-1, -1.4],
+    torsoClearance: 0.06,
+    edgeWidth: 0.04,
+    /** The cover rises from the skin towards `maxRise`, and has half of it at `halfRiseDistance`. */
+    maxRise: 0.5,
+    halfRiseDistance: 0.35,
+    /** The share of that rise which cloth loses on the torso. */
+    drapeFlattening: 0.65,
+    recessSlope: 5,
+    /** A point behind the ear, and the gain in depth per squared unit above and below it. */
+    ear: { x: 0.7, y: -0.35, z: -0.2, upperAdvance: 4, lowerAdvance: 0.5 },
+  },
+
+  volume: {
+    /** Radius of curvature of buns, puffs and locks at their outline. */
+    inflationRadius: 0.33,
+    outlineInset: 0.015,
+    blendRadius: 0.08,
+    /** Beyond this distance from the surface, a bound replaces the exact value. */
+    exactDistance: 0.2,
+    maxSkullRadius: 1.4,
+    /** Distances inside exposed skin over which the far side comes to mirror the near one. */
+    hiddenRamp: [-0.03, 0.1],
+    /** The lower face as the front view shows it. Hair beside it recedes per unit of X. */
+    face: {
+      centerY: -0.3,
+      halfWidth: 0.7,
+      halfHeight: 0.88,
+      minZ: 0.1,
+      maxZ: 1.25,
+      recession: 0.7,
+      recessionYRamp: [1.6, 0.4],
+    },
+    /** The crown of a hat with a brim or a peak, and the hair that can hang below it. */
+    hatMinY: -0.1,
+    crownThickness: 0.1,
+    /** Limits under a raised brim, which hides the crown, and over a level one. */
+    crownHeights: [0.2, 0.7],
+    levelSlopeRamp: [0.6, 0.25],
+    crownYRamp: [0.6, 1.4],
+    hangingY: -0.6,
+    minHangingArea: 0.08,
+  },
+
+  clumps: {
+    smoothingRadius: 5,
+    /** Standard deviation of a smooth outline from its blur. Any excess times `gain` is the height. */
+    smoothDeviation: 0.008,
+    gain: 4,
+    maxHeight: 0.05,
+    /** Radians per unit. */
+    frequency: 13,
+    hangingAspect: 3,
+  },
+
+  surface: {
+    minCellSize: 0.07,
+    cellsPerSide: 44,
+    maxTriangleCount: 12_000,
+    /** The sampled box holds at least this, and the cover's outline with `margin`. */
+    minBox: { halfWidth: 1.3, halfDepth: 1.7, minY: -1.1, maxY: 1.7 },
+    margin: 0.3,
+    /** Taubin's alternating steps smooth without shrinking. */
+    relaxationWeights: [0.55, -0.5, 0.55, -0.5],
+    maxLift: 0.1,
+    minCoverage: 0.08,
+    /** Triangles are drawn by their distance from a vertical line at the back of the head. */
+    sortOriginZ: -0.4,
+  },
+
+  card: {
+    cellCount: 26,
+    outerDistance: 0.1,
+    innerDistance: 0.2,
+    edgeSoftness: 0.95,
+    clothRadius: 8,
+    maxClothProximity: 0.02,
+  },
+} as const;

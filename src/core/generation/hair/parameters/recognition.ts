@@ -1,0 +1,112 @@
+/** The part of `HAIR` that decides which kind of cover the photo shows. */
+export const RECOGNITION_PARAMETERS = {
+  regions: {
+    crown: { halfWidth: 0.7, minY: 0.5 },
+    minCrownClothArea: 0.04,
+    clothErosionRadius: 2,
+    clothThreshold: 0.8,
+    /** Lowest cloth of a hat that the model labels as clothes, and as an accessory. */
+    hatClothesMinY: -0.3,
+    hatMinY: -1.1,
+    hairThreshold: 0.4,
+    minHairAnchorArea: 0.004,
+    hairAnchor: { headHalfWidth: 1.1, neckHalfWidth: 0.75, neckY: -0.3 },
+    /** A head has hair if it has enough anywhere, or above the ears. */
+    hairTests: [
+      { yRange: [-2, 2.5], minArea: 0.12 },
+      { yRange: [-0.3, 0.4], minArea: 0.025 },
+    ],
+    /** Reach of a region's soft edge past its core. */
+    edgeRadius: 6,
+    /** The share of hair within `ornamentRadius` over which cloth joins it, above and below the brows. */
+    ornamentRadius: 14,
+    upperOrnamentRamp: [0.01, 0.04],
+    lowerOrnamentRamp: [0.25, 0.4],
+    /** Together these continue a wide cover by about 0.2 past the picture's edge. */
+    completionRadius: 8,
+    completionDamping: 0.05,
+    /** Per row under the picture, which continues hanging hair by about 0.6. */
+    hangingDecay: 0.972,
+  },
+
+  farSide: {
+    minYaw: 0.17,
+    /** Short hair ends above this height. */
+    minY: -0.8,
+    /** The far side's width over the near side's, and the cells that it gains over `yRamp`. */
+    widthRatio: 0.45,
+    upperCellCount: 30,
+    yRamp: [0.3, 1.1],
+  },
+
+  drape: {
+    /** Degrees from the crown. Cloth must border `minBorderRatio` of each. */
+    sectors: [
+      [-130, -95],
+      [-95, -45],
+      [-45, 45],
+      [45, 95],
+      [95, 130],
+    ],
+    rayStepDegrees: 5,
+    rayRadii: [0.5, 1.45],
+    minBorderRatio: 0.55,
+    upperHead: { xRange: [-1.5, 1.5], yRange: [0.25, 2] },
+    throat: { xRange: [-0.3, 0.3], yRange: [-1.55, -1.3] },
+    minThroatArea: 0.1,
+    faceHalfWidth: 0.55,
+    /** The drape fades into the torso's clothes. The hem rises per squared unit of X. */
+    hemYRamp: [-2.3, -1.8],
+    hemCurvature: 0.15,
+    edgeY: -4,
+  },
+
+  headwear: {
+    edgeRows: [8, 34],
+    extremeBand: 0.06,
+    /** The lower edge above the ears is this quantile of the heights of the cloth at the sides. */
+    sideMinX: 0.6,
+    sideQuantile: 0.06,
+    maxEdgeY: 0.45,
+    maxEdgeSlope: 0.6,
+    napeY: -0.65,
+    minThickness: 0.07,
+  },
+
+  brim: {
+    minHalfWidth: 1.25,
+    maxSideRise: 0.3,
+    slopeLimits: [-0.5, 0.75],
+    lengthRatio: 1.05,
+    /** Height above the edge on the forehead. */
+    lift: 0.05,
+    /** The band that shows under the brim. */
+    bandHeight: 0.09,
+    halfThickness: 0.018,
+    faceOverlap: 0.03,
+    minSpokeRatio: 0.5,
+    maxCroppedDistance: 0.12,
+    /** A brim takes the quilt of the crown's back, as a level plate about this point would. */
+    quiltCenter: { y: 2.2, z: -1.3 },
+    spokeCount: 48,
+    ringCount: 9,
+  },
+
+  peak: {
+    length: 0.7,
+    shape: { halfWidth: 0.9, curvature: 0.35 },
+    edgeSlope: 0.3,
+    slopeLimits: [-0.5, 0.8],
+    maxSideDrop: 0.3,
+    minRootY: 0.45,
+    /** A front edge above this height belongs to a peak that is seen from below. */
+    minRaisedY: 0.62,
+    /** From `minYaw`, a peak extends further to the facing side by `minOverhang`. */
+    minYaw: 0.17,
+    minOverhang: 0.22,
+    /** A peak shades the forehead to under this ratio of the cheeks' luma. */
+    maxLightRatio: 0.62,
+    foreheadSamples: { xs: [-0.08, 0, 0.08], drop: 0.16 },
+    cheekSamples: { xs: [-0.42, -0.32, 0.32, 0.42], y: -0.35, z: 0.85 },
+  },
+} as const;
