@@ -3,7 +3,7 @@ import { createFaceFit } from '../../src/core/detection/faceFit';
 import { parseFaceMesh } from '../../src/core/mesh/faceMesh';
 import { generateDefaultHead } from '../../scripts/support/exportRequests';
 import { generateModel } from '../../scripts/support/generateModel';
-import { expect, test } from './support/photoFixtures';
+import { expect, test } from './support/fixtures';
 
 let defaultHead;
 
@@ -28,7 +28,7 @@ async function generateFromRender(mediaWorker, changes) {
 
 const CASES = [
   { changes: { hairStyleId: 'bald' }, length: 'none', hasHeadwear: false },
-  { changes: { hairStyleId: 'curls' }, length: 'short', hasHeadwear: false },
+  { changes: { hairStyleId: 'crop' }, length: 'short', hasHeadwear: false },
   { changes: { hairStyleId: 'locs' }, length: 'long', hasHeadwear: false },
   { changes: { hairStyleId: 'bald', hatId: 'graduationCap' }, length: 'short', hasHeadwear: true },
 ];

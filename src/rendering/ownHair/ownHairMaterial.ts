@@ -47,7 +47,8 @@ in float vViewFacing;
 in float vInnerFacing;
 
 vec2 getTileUv(vec2 uv, int tile) {
-  return vec2((uv.x + float(tile)) / ${HAIR_TILE_COUNT}.0, uv.y);
+  // The margin keeps a mipmap of the adjacent tile out.
+  return vec2((clamp(uv.x, 0.01, 0.99) + float(tile)) / ${HAIR_TILE_COUNT}.0, uv.y);
 }
 
 void main() {

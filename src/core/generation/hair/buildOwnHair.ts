@@ -73,7 +73,7 @@ export function buildOwnHair(portrait: FittedPortrait): OwnHair {
   }
   return {
     mesh: {
-      ...packHairGeometry(card, surface, context.project, bounds),
+      ...packHairGeometry(card, surface, context, bounds),
       hasHeadwear: regions.hasHeadwear,
       coveredEars,
     },

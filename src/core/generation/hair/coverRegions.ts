@@ -10,6 +10,7 @@ import { selectAnchoredParts } from './selectAnchoredParts';
 import { CELLS_PER_UNIT, getCellX, getCellY, GRID_SIZE, measureArea } from './viewGrid';
 import type { FittedPortrait } from '../fittedPortrait';
 import { trimFarSide } from './trimFarSide';
+import { reclassifyDrape } from './reclassifyDrape';
 
 const { regions: REGIONS } = HAIR;
 
@@ -98,7 +99,12 @@ export function findCoverRegions(
   const masks = resampleMasks(portrait.parsed.masks, camera);
   trimFarSide(masks, body, portrait.camera.yaw);
   const { clothes, accessory, person, valid } = masks;
-  const { headwear, isDraped } = findHeadwearRegion(masks, body);
+  const { headwear, isDraped } = reclassifyDrape(
+    findHeadwearRegion(masks, body),
+    masks,
+    portrait.parsed,
+    camera,
+  );
   const hair = selectOwnHair(masks, body);
   const hasHeadwear = headwear.some((value) => value > 0.5);
   // The dark outline of a bald crown is often misclassified as a thin strip of hair.

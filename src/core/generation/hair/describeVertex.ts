@@ -69,7 +69,7 @@ function computeCoverage(
 
 /** Decides what a vertex of the volume shows. */
 export function describeVertex(
-  { camera, body }: HairContext,
+  { camera, body, coveredEars }: HairContext,
   shape: CoverShape,
   observePoint: PhotoObserver,
   position: Point3,
@@ -93,13 +93,21 @@ export function describeVertex(
     applyRamp(HAIR.hairline.hiddenFacingRamp, own.facing) *
     applyRamp(HAIR.mirrorYawRamp, Math.sign(x) * camera.yaw) *
     (1 - applyRamp(HAIR.bodyYRamp, y));
+  // Under an exposed ear, hair beside the jaw and the neck hangs behind them.
+  const isBehindEar = y < VERTEX.jawY && !coveredEars[Number(x > 0)];
+  const ignoreCover = (observation: Observation): Observation => ({ ...observation, cover: 0 });
   return {
     layer: 'volume',
     position,
     normal,
     photoFacing: own.facing * Math.max(detailWeight, matteWeight),
     mirrorFacing: mirror.facing * mirrorWeight,
-    coverage: computeCoverage(shape, position, height, [own, mirror]),
+    coverage: computeCoverage(
+      shape,
+      position,
+      height,
+      isBehindEar ? [own, mirror].map(ignoreCover) : [own, mirror],
+    ),
     matteWeight,
     // The fade removes a layer of about half its squared cosine, which must not bare the scalp.
     edgeSoftness: hairWeight * Math.min(VERTEX.hairSoftness, Math.sqrt(Math.max(0, height))),

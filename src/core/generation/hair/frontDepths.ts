@@ -61,6 +61,7 @@ export function computeFrontDepths(context: HairContext): Float32Array {
       ? DEPTH.drapeFlattening * applyRamp(HAIR.bodyYRamp, getViewY(row))
       : 0;
     const maxRise = DEPTH.maxRise * (1 - flattening);
+    const isBesideNeck = earOffset < 0 && getViewY(row) > DEPTH.hangingYRamp[0];
     const anchorRow = (row + 0.5) / CELLS_PER_ANCHOR - 0.5;
     for (let column = 0; column < GRID_SIZE; column++, cell++) {
       const distance = -regions.exposedDistances[cell];
@@ -75,7 +76,7 @@ export function computeFrontDepths(context: HairContext): Float32Array {
       const rise = (maxRise * distance) / (distance + DEPTH.halfRiseDistance);
       depths[cell] = Math.max(
         Math.min(Math.max(edgeDepth, skinDepth) + rise, earLimit),
-        body.depths[cell] + rise,
+        isBesideNeck ? DEPTH.hidden : body.depths[cell] + rise,
       );
     }
   }

@@ -34,8 +34,13 @@ interface ScalpCell {
   backWeight: number;
 }
 
-function getHairlineY({ coveredEars }: HairContext, azimuth: number): number {
+function getHairlineY(
+  { coveredEars }: HairContext,
+  { azimuth, presences }: OutlineProfile,
+): number {
   const turnRatio = Math.abs(azimuth) / Math.PI;
+  const { hanging } = CHART;
+  if (turnRatio > hanging.turnRatio && presences[hanging.row] > 0.5) return hanging.y;
   return coveredEars[Number(azimuth > 0)] && turnRatio > CHART.coveredEar.turnRatio
     ? CHART.coveredEar.y
     : sampleProfile(CHART.hairlineYs, turnRatio * (CHART.hairlineYs.length - 1));
@@ -68,6 +73,14 @@ function computeRadius({ regions }: HairContext, cell: ScalpCell): number {
 
 function computeCoverage({ regions }: HairContext, cell: ScalpCell, crownWeight: number): number {
   const clothWeight = applyRamp(HAIR.clothEdgeRamp, cell.clothHeight);
+  const { looseHood } = CHART;
+  const isOnCheek = cell.backWeight === 0 && cell.y < HAIR.browY && cell.y > looseHood.minY;
+  if (
+    regions.isDraped &&
+    isOnCheek &&
+    cell.meridian.thicknesses[looseHood.row] > looseHood.minThickness
+  )
+    return 0;
   if (!regions.hasHair) return clothWeight;
   // Under a hat, the outline shows no hair above the ears.
   const density = regions.hasHeadwear
@@ -90,7 +103,7 @@ export function buildHairChart(context: HairContext, headwear: HeadwearShape | n
   const coverages = new Float32Array(radii.length);
   for (let column = 0; column < CHART_SIZE; column++) {
     const meridian = interpolateMeridians(meridians, getChartAzimuth(column));
-    const hairlineY = getHairlineY(context, meridian.azimuth);
+    const hairlineY = getHairlineY(context, meridian);
     for (let row = 0, index = column; row < HAIR_ROW_COUNT; row++, index += HAIR_ROW_COUNT) {
       const skinRadius = skullRadii[Math.min(row, CHART_SIZE - 1) * CHART_SIZE + column];
       const { y, z } = getChartPoint(column, row, skinRadius);

@@ -3,9 +3,10 @@ import { getChartRow } from '../../mesh/headChart';
 import { MAX_HAIR_SHADE, type OwnHairMesh } from '../../mesh/ownHairMesh';
 import type { CoverBounds } from './coverBounds';
 import { getQuiltUv } from './quiltTile';
-import type { GridCamera } from './gridCamera';
+import type { HairContext } from './hairContext';
 import type { Point3 } from '../shape/controls';
 import { HAIR } from './hairParameters';
+import { projectIntoPicture } from './photoObserver';
 
 const AXES = ['x', 'y', 'z'] as const;
 
@@ -39,7 +40,7 @@ export function countChartRows({ vertices, indices }: HairGeometry): number {
 export function packHairGeometry(
   card: HairGeometry,
   surface: HairGeometry,
-  project: GridCamera['project'],
+  context: HairContext,
   { left, top, size }: CoverBounds,
 ): Omit<OwnHairMesh, 'hasHeadwear' | 'coveredEars'> {
   const usedVertices: HairVertex[] = [];
@@ -70,7 +71,7 @@ export function packHairGeometry(
       });
     };
     const { x, y, z } = vertex.position;
-    const { column, row } = project(vertex.layer === 'mirror' ? -x : x, y, z);
+    const { column, row } = projectIntoPicture(context, vertex.layer === 'mirror' ? -x : x, y, z);
     AXES.forEach((axis, offset) => {
       mesh.hairPositions[3 * index + offset] = vertex.position[axis];
       mesh.hairNormals[3 * index + offset] = Math.round(127 * vertex.normal[axis]);

@@ -10,7 +10,7 @@ import type { HairContext } from './hairContext';
 import { measureClothHeight, type HeadwearShape } from './headwearShape';
 import { cutOutCover, type PhotoTile } from './photoTile';
 import { overlayQuilt, quiltMaterial } from './quiltTile';
-import { CELLS_PER_UNIT } from './viewGrid';
+import { CELLS_PER_UNIT, getCellAt } from './viewGrid';
 import { HAIR } from './hairParameters';
 import type { CoverBounds } from './coverBounds';
 
@@ -22,6 +22,11 @@ interface TextureInput {
   bounds: CoverBounds;
   /** The chart rows that the quilt spans. */
   rowCount: number;
+}
+
+/** The lower part of a drape's region is often another garment. */
+function selectHeadCloth(headwear: Float32Array): Float32Array {
+  return headwear.slice().fill(0, getCellAt(0, HAIR.drape.minExemplarY));
 }
 
 function joinTiles({ colors, matte }: PhotoTile, quilt: Int32Array): RgbaImage {
@@ -51,7 +56,8 @@ export function paintHairTexture(
     ? findMaterial('hair', regions.hair, { ...tile, bounds })
     : null;
   const hair = visibleHair && darkenStubble(visibleHair, browColor);
-  const cloth = headwear && findMaterial('cloth', regions.headwear, { ...tile, bounds });
+  const cloth =
+    headwear && findMaterial('cloth', selectHeadCloth(regions.headwear), { ...tile, bounds });
   const layout = {
     radii: chart.radii,
     rowCount,

@@ -92,6 +92,6 @@ export function measureOutline(context: HairContext, side: number): OutlineProfi
     azimuth,
     thicknesses: smoothProfile(openProfile(smoothValues('thickness'), OUTLINE.featureRowRadius), 3),
     presences: smoothValues('presence'),
-    densities: smoothValues('density'),
+    densities: smoothProfile(smoothValues('density'), OUTLINE.densityRowRadius),
   };
 }

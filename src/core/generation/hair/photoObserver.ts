@@ -5,7 +5,7 @@ import type { Point3 } from '../shape/controls';
 import { NO_DEPTH } from './bodySurface';
 import type { HairContext } from './hairContext';
 import { HAIR } from './hairParameters';
-import { CELLS_PER_UNIT, sampleGrid } from './viewGrid';
+import { CELLS_PER_UNIT, sampleGrid, type GridPoint } from './viewGrid';
 
 const { observation: OBSERVATION } = HAIR;
 
@@ -29,11 +29,31 @@ export interface Observation {
 /** `side` -1 observes the point's mirror image. */
 export type PhotoObserver = (position: Point3, normal: Point3, side: 1 | -1) => Observation;
 
+/**
+ * Returns the position in the view grid whose pixel a point shows. Above the picture it is reflected
+ * about the picture's edge, so hair that the picture cuts off continues without a seam.
+ */
+export function projectIntoPicture(
+  { project, regions }: HairContext,
+  x: number,
+  y: number,
+  z: number,
+): GridPoint {
+  const point = project(x, y, z);
+  let rowCount = 0;
+  for (
+    ;
+    y > 0 && rowCount < OBSERVATION.maxReflectedRowCount && sampleGrid(regions.valid, point) < 0.99;
+    rowCount++
+  )
+    point.row++;
+  point.row += rowCount;
+  return point;
+}
+
 /** `depths` is the depth buffer of the body and the cover together. */
-export function createPhotoObserver(
-  { camera, project, body, regions }: HairContext,
-  depths: Float32Array,
-): PhotoObserver {
+export function createPhotoObserver(context: HairContext, depths: Float32Array): PhotoObserver {
+  const { camera, project, body, regions } = context;
   const [axisX, axisY, axisZ] = computeCameraRotation(camera).slice(6);
   const isBody = new Float32Array(depths.length);
   for (let cell = 0; cell < isBody.length; cell++)
@@ -46,15 +66,18 @@ export function createPhotoObserver(
     const cosine =
       (normal.x * rayX + normal.y * rayY + normal.z * rayZ) /
       Math.sqrt(rayX * rayX + rayY * rayY + rayZ * rayZ);
-    const point = project(side * x, y, z);
-    const isSeen = cosine > 0 && sampleGrid(regions.valid, point) > 0.99;
+    const directPoint = project(side * x, y, z);
+    const isInPicture = sampleGrid(regions.valid, directPoint) > 0.99;
+    const visibility = applyRamp(
+      OBSERVATION.occlusionDepthRamp,
+      sampleGrid(depths, directPoint) - directPoint.depth,
+    );
+    const point = isInPicture ? directPoint : projectIntoPicture(context, side * x, y, z);
+    const cover = sampleGrid(regions.cover, point);
     const personDistance = -sampleGrid(regions.backgroundDistances, point);
     return {
-      facing: isSeen
-        ? cosine *
-          applyRamp(OBSERVATION.occlusionDepthRamp, sampleGrid(depths, point) - point.depth)
-        : 0,
-      cover: sampleGrid(regions.cover, point),
+      facing: isInPicture || cover > 0.9 ? Math.max(0, cosine) * visibility : 0,
+      cover,
       cloth: sampleGrid(regions.headwear, point),
       exposure: sampleGrid(regions.exposed, point),
       coverDistance: sampleGrid(regions.coverDistances, point),

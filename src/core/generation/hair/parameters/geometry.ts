@@ -7,6 +7,7 @@ export const GEOMETRY_PARAMETERS = {
     maxGap: 0.12,
     /** Loss of density per step over exposed skin. */
     densityDecay: 0.1,
+    densityRowRadius: 5,
     minHangingWidth: 0.1,
     /** Thickness of hair that the picture cuts off. */
     croppedThickness: 0.14,
@@ -24,6 +25,10 @@ export const GEOMETRY_PARAMETERS = {
     ],
     /** The hairline over a covered ear, from this share of the way to the nape. */
     coveredEar: { y: -0.6, turnRatio: 0.4 },
+    /** The hairline behind the ears where hair hangs in `row`. */
+    hanging: { y: -0.9, turnRatio: 0.6, row: 45 },
+    /** A hood that is this thick beside the cheeks does not lie on them. */
+    looseHood: { row: 40, minThickness: 0.2, minY: -1.1 },
     hairlineRamp: [-0.16, 0.16],
     backAzimuthRamp: [1.57, 2.36],
     /** Lower rows take the density of this one. */

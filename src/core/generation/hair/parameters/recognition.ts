@@ -14,7 +14,7 @@ export const RECOGNITION_PARAMETERS = {
     /** A head has hair if it has enough anywhere, or above the ears. */
     hairTests: [
       { yRange: [-2, 2.5], minArea: 0.12 },
-      { yRange: [-0.3, 0.4], minArea: 0.025 },
+      { yRange: [-0.3, 0.4], minArea: 0.075 },
     ],
     /** Reach of a region's soft edge past its core. */
     edgeRadius: 6,
@@ -24,7 +24,7 @@ export const RECOGNITION_PARAMETERS = {
     lowerOrnamentRamp: [0.25, 0.4],
     /** Together these continue a wide cover by about 0.2 past the picture's edge. */
     completionRadius: 8,
-    completionDamping: 0.05,
+    completionDamping: 0.07,
     /** Per row under the picture, which continues hanging hair by about 0.6. */
     hangingDecay: 0.972,
   },
@@ -59,6 +59,15 @@ export const RECOGNITION_PARAMETERS = {
     hemYRamp: [-2.3, -1.8],
     hemCurvature: 0.15,
     edgeY: -4,
+    minExemplarY: -1.45,
+  },
+
+  falseDrape: {
+    hangingYRange: [-3, -0.8],
+    minHangingArea: 0.25,
+    /** Euclidean, in 8-bit levels. */
+    maxColorDistance: 20,
+    minY: -1.5,
   },
 
   headwear: {
