@@ -18,7 +18,7 @@ export const EXPRESSIONS: Record<ExpressionId, Expression> = {
       mouthUpperUp: 0.65,
       mouthLowerDown: 0.35,
       jawOpen: 0.12,
-      eyeSquint: 0.65,
+      eyeSquint: 0.57,
       cheekSquint: 0.8,
     }),
   },
@@ -28,7 +28,7 @@ export const EXPRESSIONS: Record<ExpressionId, Expression> = {
     morphWeights: mirrorWeights({
       browDown: 1,
       noseSneer: 0.18,
-      eyeSquint: 0.65,
+      eyeSquint: 0.57,
       eyeWide: 0.2,
       mouthUpperUp: 0.5,
       mouthLowerDown: 0.7,

@@ -28,7 +28,7 @@ const PAIRED_UNITS: Partial<Record<TargetPairName, ActionUnit>> = {
     ],
   },
   noseSneer: {
-    units: { 'nose-left-elevation': 1.1, 'nose-right-elevation': 1.1 },
+    units: { 'nose-left-elevation': 1.2, 'nose-right-elevation': 1.2 },
     fields: [
       [muscles.raiseCheek, 0.4],
       [muscles.raiseNasolabialFold, 1],

@@ -144,19 +144,19 @@ const CHANNEL_SHADES: Shade[][] = [
     createInnerForeheadLine(0.4, 0.22),
     createInnerForeheadLine(0.49, 0.16),
     // noseSneer
-    createCrease(0.024, 0.25, SNEER_FOLD),
+    createCrease(0.026, 0.3, SNEER_FOLD),
     createCrease(0.055, 0.3, SNEER_FOLD),
-    createCrease(0.015, 0.24, [
+    createCrease(0.018, 0.34, [
       [-0.11, -0.01],
       [0, 0.015],
       [0.11, -0.01],
     ]),
-    createCrease(0.014, 0.26, [
+    createCrease(0.017, 0.36, [
       [0.15, -0.01],
       [0.08, -0.05],
       [0.02, -0.12],
     ]),
-    createCrease(0.014, 0.22, [
+    createCrease(0.017, 0.3, [
       [0.18, -0.07],
       [0.11, -0.12],
       [0.06, -0.21],

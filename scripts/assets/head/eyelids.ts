@@ -39,7 +39,7 @@ const LASH_OVERHANG = 0.009;
 const LID_ACTIONS = [
   { name: 'Blink', upper: 0.87, lower: 0.13, overlap: 0.005 },
   { name: 'Squeeze', upper: 0.44, lower: 0.56, overlap: 0.005 },
-  { name: 'Squint', upper: 0.14, lower: 0.38, overlap: 0 },
+  { name: 'Squint', upper: 0.18, lower: 0.42, overlap: 0 },
   { name: 'Wide', upper: -0.27, lower: -0.06, overlap: 0 },
   { name: 'LookUp', upper: -0.3, lower: 0.18, overlap: 0 },
   { name: 'LookDown', upper: 0.56, lower: -0.2, overlap: 0 },

@@ -36,7 +36,7 @@ const SMILE = {
   /** The share of the photo's raised cheeks that relaxing removes. */
   cheekRatio: 0.5,
   /** The `eyeSquint` that relaxing subtracts. It grows to 1 as the eye's height falls along the ramp. */
-  squintWeight: 0.2,
+  squintWeight: 0.17,
   narrowEyeRamp: [0.075, 0.038],
   /** The gap between the lips in happiness, unless the photo's smile weight and gap pass these ramps. */
   defaultGap: 0.1,
