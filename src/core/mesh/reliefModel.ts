@@ -9,21 +9,21 @@ import type { AtlasTile } from './featureTiles';
 
 const FORMAT_VERSION = 1;
 
-export const RELIEF_ATLAS_SIZE = { width: 2560, height: 2048 } as const;
+export const RELIEF_ATLAS_SIZE = { width: 2560, height: 1536 } as const;
 
 /** `fill`, `fillMask` and `matte` cover the portrait frame. */
 export const RELIEF_TILES = {
   /** The whole picture, stretched. */
-  picture: { left: 0, top: 0, width: 1536, height: 1536 },
+  picture: { left: 0, top: 0, width: 1280, height: 1536 },
   /** The crop, which is sharper than `picture` for a small face. */
   photo: { left: 1536, top: 0, width: 1024, height: 1024 },
   /** The background, continued behind the subject wherever `fillMask` is white. */
-  fill: { left: 1536, top: 1024, width: 1024, height: 1024 },
-  fillMask: { left: 0, top: 1536, width: 512, height: 512 },
-  matte: { left: 512, top: 1536, width: 512, height: 512 },
+  fill: { left: 1536, top: 1024, width: 512, height: 512 },
+  fillMask: { left: 1280, top: 0, width: 256, height: 256 },
+  matte: { left: 2048, top: 1024, width: 512, height: 512 },
   /** The surroundings of each eye, with skin or fur in place of the eye. */
-  leftLid: { left: 1024, top: 1536, width: 128, height: 128 },
-  rightLid: { left: 1280, top: 1536, width: 128, height: 128 },
+  leftLid: { left: 1280, top: 256, width: 128, height: 128 },
+  rightLid: { left: 1408, top: 256, width: 128, height: 128 },
 } satisfies Record<string, AtlasTile>;
 
 /** Steps of a stored morph delta per view space unit. */
@@ -58,6 +58,8 @@ export interface ReliefEye extends ReliefOpening {
   tile: [x: number, y: number, halfSize: number];
   /** The height of the band above the opening that moves with the upper lid. */
   lashHeight: number;
+  /** The greatest fraction by which a wide eye is magnified. */
+  maxWidening: number;
   /** Per target, the travel of the lower and then the upper lid, as a share of the opening. */
   lidTravels: [number[], number[]];
 }

@@ -1,14 +1,16 @@
 import type { PhotoFraming } from '../../types/appearance';
 import type { Bounds } from '../layout/geometry';
 import { clamp } from '../math';
-import type { PicturePlacement } from '../mesh/reliefModel';
+import type { ReliefModel } from '../mesh/reliefModel';
 
 export const DEFAULT_PHOTO_FRAMING: PhotoFraming = { x: 0, y: 0, zoom: 1 };
 
 const MAX_ZOOM = 2.5;
 
-/** Trimming a side of the crop to less than this share would cut the head. */
-const MIN_TRIMMED_SHARE = 0.82;
+/** The fraction of the head's outline that may be cut off to avoid a thin blurred border. */
+const MAX_HEAD_TRIM = 0.04;
+
+type FramedPicture = Pick<ReliefModel, 'cropBounds' | 'pictureBounds' | 'headBounds'>;
 
 /** Rectangles of picture space. Both lie inside the picture. */
 export interface PhotoWindow {
@@ -37,19 +39,19 @@ export function measureBounds({
   return { x: (minX + maxX) / 2, y: (minY + maxY) / 2, width: maxX - minX, height: maxY - minY };
 }
 
-/** Returns the part of the crop that the picture covers, trimmed towards a square around the crop's centre. */
-function getInitialBounds({ cropBounds, pictureBounds }: PicturePlacement): Bounds {
+/** Returns the part of the crop that the picture covers, trimmed to a square unless that would cut the head. */
+function getInitialBounds({ cropBounds, pictureBounds, headBounds }: FramedPicture): Bounds {
   const covered = intersectBounds(cropBounds, pictureBounds);
-  const [crop, { width, height }] = [cropBounds, covered].map(measureBounds);
-  const halfWidth = Math.min(width, Math.max(height, MIN_TRIMMED_SHARE * crop.width)) / 2;
-  const halfHeight = Math.min(height, Math.max(width, MIN_TRIMMED_SHARE * crop.height)) / 2;
-  const x = clamp(crop.x, covered.minX + halfWidth, covered.maxX - halfWidth);
-  const y = clamp(crop.y, covered.minY + halfHeight, covered.maxY - halfHeight);
-  return { minX: x - halfWidth, minY: y - halfHeight, maxX: x + halfWidth, maxY: y + halfHeight };
+  const [head, { width, height }] = [intersectBounds(headBounds, covered), covered].map(measureBounds);
+  const radius = Math.min(width, height) / 2;
+  if ((width > height ? head.width : head.height) > 2 * radius * (1 + MAX_HEAD_TRIM)) return covered;
+  const x = clamp(head.x, covered.minX + radius, covered.maxX - radius);
+  const y = clamp(head.y, covered.minY + radius, covered.maxY - radius);
+  return { minX: x - radius, minY: y - radius, maxX: x + radius, maxY: y + radius };
 }
 
 /** Returns the nearest framing that shows no more than the whole picture and nothing beside it. */
-export function clampFraming(placement: PicturePlacement, framing: PhotoFraming): PhotoFraming {
+export function clampFraming(placement: FramedPicture, framing: PhotoFraming): PhotoFraming {
   const [crop, picture] = [getInitialBounds(placement), placement.pictureBounds].map(measureBounds);
   const minZoom = Math.min(crop.width / picture.width, crop.height / picture.height);
   const zoom = clamp(framing.zoom, minZoom, MAX_ZOOM);
@@ -62,7 +64,7 @@ export function clampFraming(placement: PicturePlacement, framing: PhotoFraming)
 }
 
 export function computePhotoWindow(
-  placement: PicturePlacement,
+  placement: FramedPicture,
   framing: PhotoFraming,
 ): PhotoWindow {
   const { x, y, zoom } = clampFraming(placement, framing);

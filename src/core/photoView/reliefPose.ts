@@ -49,7 +49,7 @@ const PHOTO_SMILE = {
   /** The share of a posed smile that a full photographed one already provides. */
   providedShare: 0.7,
   /** The share of the photographed smile that a frown or rounded lips remove. */
-  removedShare: 0.6,
+  removedShare: 0.45,
 };
 
 /**

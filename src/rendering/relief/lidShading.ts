@@ -6,9 +6,6 @@ import type { FeatureShading } from '../features/headRig';
 /** The iris's greatest displacement, in half-widths of the eye. More would fold the sclera. */
 const MAX_GAZE_SHIFT = { x: 0.36, y: 0.2 };
 
-/** A picture has nothing behind its lids, so a wide eye is magnified, by at most this fraction. */
-const MAX_WIDENING = 0.2;
-
 export const LID_FRAGMENT_CHUNK = /* glsl */ `
 // The centre and half the side of the lid's tile, then the height of the lashes.
 uniform vec4 eyeTiles[2];
@@ -61,15 +58,18 @@ vec3 shadeEye(int eye, vec2 point) {
   float rise = point.y - lids.y;
   float lidRatio = clamp(rise / (shifts.y + lashHeight), 0.0, 1.0);
   float bulge = sin(3.1416 * lidRatio) * (0.07 - 0.2 * side * side) * applyRamp(1.15, 0.85, side);
-  vec3 upperLid = mix(samplePicture(point), lidColor * (1.0 + lidRelief * bulge), smoothstep(0.0, 0.4, travels.y));
+  vec3 upperLid = mix(samplePicture(point), lidColor * (1.0 + shadingWeight * bulge), smoothstep(0.0, 0.4, travels.y));
   vec3 lashes = samplePicture(point + vec2(0.0, shifts.y));
   float lashWeight = applyRamp(lashHeight, 0.35 * lashHeight, rise) * (1.0 - closure * (isCharacter ? 1.0 : 0.5));
   upperLid = mix(upperLid, mix(lashes, min(lashes, upperLid), closure), lashWeight);
   color = mix(color, upperLid, smoothstep(-softness, softness, rise));
 
-  float lineWidth = ((isCharacter ? 0.012 : 0.003) + 0.028 * tile.z) * sqrt(max(0.0, 1.0 - 0.85 * side * side)) + 1e-5;
-  float line = applyRamp(lineWidth + softness, 0.4 * lineWidth, abs(rise + 0.3 * lineWidth)) * applyRamp(1.08, 0.92, side);
-  return mix(color, min(color, 0.16 * lidColor), 0.9 * line * smoothstep(0.25, 0.9, travels.y + closure));
+  // A character's closed eye is a drawn line. A person's lashes fade downwards.
+  float lineWidth = ((isCharacter ? 0.012 : 0.0) + 0.028 * tile.z) * sqrt(max(0.0, 1.0 - 0.9 * side * side)) + 1e-5;
+  float lineReach = isCharacter ? lineWidth : rise < 0.0 ? 3.2 * lineWidth : 1.5 * lineWidth;
+  float line = applyRamp(lineReach + softness, 0.3 * lineWidth, abs(rise + 0.3 * lineWidth)) * applyRamp(1.08, 0.85, side);
+  vec3 lineColor = isCharacter ? 0.14 * lidColor : mix(0.2 * lidColor, samplePicture(vec2(point.x, edges.y + 0.25 * lashHeight)), 0.35);
+  return mix(color, min(color, lineColor), (isCharacter ? 0.92 : 0.8) * line * smoothstep(0.25, 0.9, travels.y + closure));
 }
 `;
 
@@ -90,7 +90,7 @@ export function createLidShading({ eyes }: ReliefModel): FeatureShading {
       uniforms.gazeShift.value[1] = limitShift(-gazePitch, MAX_GAZE_SHIFT.y);
       eyes.forEach((eye, index) => {
         const { lower, upper, widening } = computeLidTravel(eye, weights);
-        uniforms.lidTravels.value.set([lower, upper, Math.min(MAX_WIDENING, widening)], 3 * index);
+        uniforms.lidTravels.value.set([lower, upper, Math.min(eye.maxWidening, widening)], 3 * index);
       });
     },
   };

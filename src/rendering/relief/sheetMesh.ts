@@ -22,7 +22,7 @@ import { COMPOSITING, SHEET_FRAGMENT_SHADER, SHEET_VERTEX_SHADER } from './sheet
 /** Before every accessory. */
 const RENDER_ORDER = -2;
 
-/** A character with less grain than this is flat paint, whose lids take no shading. */
+/** A character with less grain than this is flat paint, whose lids and mouth take no soft shading. */
 const MIN_FUR_CONTRAST = 0.01;
 
 interface SheetOptions {
@@ -72,7 +72,7 @@ export function createSheetMesh(
     rearMap: rearMap ? { value: rearMap } : pictureUniforms.map,
     furContrast: { value: model.furContrast },
     isCharacter: { value: isCharacter },
-    lidRelief: { value: Number(!isCharacter || model.furContrast > MIN_FUR_CONTRAST) },
+    shadingWeight: { value: Number(!isCharacter || model.furContrast > MIN_FUR_CONTRAST) },
   };
   const material = createShaderMaterial({
     uniforms: Object.assign(uniforms, ...features.map((feature) => feature.uniforms)),

@@ -40,7 +40,7 @@ void main() {
 
 export const SHEET_FRAGMENT_SHADER = /* glsl */ `
 uniform bool isCharacter;
-uniform float lidRelief;
+uniform float shadingWeight;
 ${PICTURE_SHADER_CHUNK}${OPENING_SHADER_CHUNK}${LID_FRAGMENT_CHUNK}${CAVITY_FRAGMENT_CHUNK}
 uniform int compositing;
 // The rear's colour on the left, and the closed head's matte on the right.

@@ -1,26 +1,22 @@
-import type { Rgb } from '../../../types/model';
 import type { AffineMatrix } from '../../../types/photo';
 import type { Steps } from '../../../types/steps';
-import { computeCentroid } from '../../layout/geometry';
 import { EYE_SIDES } from '../../mesh/eyeballs';
 import type { HeadAsset } from '../../mesh/headAsset';
-import type { RELIEF_TILES, ReliefModel } from '../../mesh/reliefModel';
-import { computeTrimmedMean, type RgbaImage } from '../../raster/image';
+import { RELIEF_TILES, type ReliefModel } from '../../mesh/reliefModel';
+import type { RgbaImage } from '../../raster/image';
 import { createFieldImage } from '../../raster/imageFields';
 import { fitCamera } from '../camera/fitCamera';
 import { computeCameraRotation } from '../camera/photoCamera';
 import { createCharacterMasks, fitCharacterCamera } from '../character/characterMasks';
 import { inflateHead } from '../character/inflateHead';
-import { createViewSampler } from '../features/opening';
 import type { HeadSource } from '../generateHead';
-import { CONTROL, getGroupControls } from '../shape/controls';
 import { estimateFaceShape } from '../shape/faceShape';
 import { fillBackground } from './fillBackground';
-import { createViewField, measureInsets, measureMaskBounds } from './frameFields';
+import { createViewField, measureInsets, measureMaskBounds, resizeField } from './frameFields';
 import { createDepths, createHeadWeights } from './headFields';
 import { listMorphHandles } from './morphHandles';
 import { packSheet } from './packSheet';
-import { createPersonMasks } from './personMasks';
+import { createPersonMasks, detectSpectacles } from './personMasks';
 import { placeFace, placeSkull } from './placeAccessories';
 import { placePicture, type PictureGeometry } from './placePicture';
 import { createReliefEye } from './reliefEyes';
@@ -49,18 +45,7 @@ function createSubject(asset: HeadAsset, { parsed, fit, landmarks }: HeadSource)
   const masks = isCharacter
     ? createCharacterMasks(parsed, shape)
     : createPersonMasks(parsed.masks, shape);
-  return { asset, parsed, shape, isCharacter, ...masks };
-}
-
-function measureFaceColor({ parsed, shape: { camera, viewPoints } }: ReliefSubject): Rgb {
-  const sampleView = createViewSampler(parsed.photo, camera);
-  const color = new Float64Array(3);
-  const colors = getGroupControls(viewPoints, 'contour').map((point): Rgb => {
-    const { x, y } = computeCentroid([point, viewPoints[CONTROL.noseTip]]);
-    sampleView(x, y, color);
-    return [color[0], color[1], color[2]];
-  });
-  return computeTrimmedMean(colors, 0.4, 0.9);
+  return { asset, parsed, shape, isCharacter, hasSpectacles: !isCharacter && detectSpectacles(parsed.masks, shape), ...masks };
 }
 
 /** Builds the relief of a picture. The result depends only on the arguments, which are not modified. */
@@ -74,7 +59,7 @@ export function* generateReliefInSteps(
   const { camera, viewPoints } = subject.shape;
   const { placement, tileMatrix, pictureAngle } = placePicture(picture, camera, parsed.masks.valid);
   yield;
-  const { mouth, opening } = createReliefMouth(subject, measureFaceColor(subject));
+  const { mouth, opening } = createReliefMouth(subject);
   const eyes = EYE_SIDES.map((side) => createReliefEye(subject, side));
   const handles = listMorphHandles(subject, opening);
   const insets = measureInsets(camera, matte);
@@ -118,8 +103,8 @@ export function* generateReliefInSteps(
     },
     tiles: {
       photo: parsed.photo,
-      fill: fill.image,
-      fillMask: createFieldImage([fill.mask]),
+      fill: createFieldImage(fill.channels),
+      fillMask: createFieldImage([resizeField(fill.mask, RELIEF_TILES.fillMask.width)]),
       matte: createFieldImage([matte]),
       leftLid: eyes[0].lid,
       rightLid: eyes[1].lid,

@@ -24,11 +24,15 @@ const HANDLES = {
   /** The side ratio of the generic lips' inner points. */
   innerSideRatio: 0.385,
   /** 0.5 would part the lips in an ellipse, and 1 in a lens. */
-  gapExponent: 0.62,
+  gapExponent: 0.68,
   /** The shares of a photographed gap by which closing the mouth moves each part. */
-  closure: { upperLip: -0.3, lowerLip: 0.7, chin: 0.3 },
+  closure: { upperLip: -0.4, lowerLip: 0.6, chin: 0.3 },
   /** Without the lip's volume, a raised lip needs more travel to uncover the teeth. */
   upperLipGain: 1.4,
+  /** The share of the brows' and cheeks' motion that a face with spectacles takes. */
+  spectaclesGain: 0.3,
+  /** The share by which a lip thickens or thins as the generic one does. */
+  lipThicknessGain: 0.5,
   /** A character's jaw is a rigid patch under the mouth, this deep in view space units. */
   characterJawDepth: 0.2,
   characterJawShare: 0.8,
@@ -73,6 +77,7 @@ function createDeltaReader({
   asset,
   shape,
   isCharacter,
+  hasSpectacles,
 }: ReliefSubject): (vertex: number) => Deltas {
   const measureRatio = (first: number, second: number): number => {
     const [own, generic] = [shape.targets, readAnchors(asset)].map((points) =>
@@ -84,7 +89,7 @@ function createDeltaReader({
   const mouthGain = { x: Math.min(widthRatio, 1.15), y: Math.min(Math.sqrt(widthRatio), 1.15) };
   const jawGain = isCharacter ? { ...mouthGain, y: clamp(1.3 * widthRatio, 1.4, 2) } : mouthGain;
   const browRatio = measureRatio(getControlIndex('browL', 1), getControlIndex('eyeL', 1));
-  const browGain = clamp(browRatio, 0.5, 1);
+  const browGain = hasSpectacles ? HANDLES.spectaclesGain : clamp(browRatio, 0.5, 1);
   const rotation = computeCameraRotation(shape.camera);
   const targets = ASSET_TARGET_NAMES.map((name) => {
     const gain = name.startsWith('jaw')
@@ -197,7 +202,7 @@ export function listMorphHandles(subject: ReliefSubject, opening: Opening): Morp
     const own = getLips(clamp(getSideRatio(opening, mouth[index].x), -1, 1))[side];
     const generic = getLips(genericMouth[index].x / genericMouth[6].x)[side];
     // A thin lip has less to compress or to roll.
-    const gain = clamp(
+    const gain = HANDLES.lipThicknessGain * clamp(
       (mouth[index].y - own.y) / (genericMouth[index].y - genericMouth[11].y),
       0,
       1,
@@ -206,7 +211,7 @@ export function listMorphHandles(subject: ReliefSubject, opening: Opening): Morp
     return {
       ...mouth[index],
       side,
-      deltas: setClosure(deltas, 0.85 * own.deltas[deltas.length - 1]),
+      deltas: setClosure(deltas, 0.95 * own.deltas[deltas.length - 1]),
     };
   });
   const cheeks = CHEEK_TRIANGLES.map((corners): MorphHandle => {

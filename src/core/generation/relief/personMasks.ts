@@ -1,8 +1,10 @@
 import { applyRamp } from '../../math';
 import { createField, selectConnectedCells } from '../../raster/field';
+import { computeMean } from '../../raster/profile';
 import { MASK_SIZE, type PortraitMasks } from '../parsing/parsedPhoto';
+import { getGroupControls } from '../shape/controls';
 import type { FaceShape } from '../shape/faceShape';
-import { isFaceSegmented } from '../shape/silhouetteRays';
+import { isFaceSegmented, sampleMaskInView } from '../shape/silhouetteRays';
 import { createFrameField, extendMasks, fillContour } from './frameFields';
 import type { SubjectMasks } from './reliefSubject';
 
@@ -17,6 +19,9 @@ const HEAD_REGION = {
   defaultRadii: { x: 0.9, y: 1.25 },
   defaultRamp: [1.04, 0.96],
 } as const;
+
+/** The accessory mask is sampled at these distances under the brows, in view space units. */
+const SPECTACLES = { drops: [0, 0.05, 0.1, 0.15, 0.2, 0.25, 0.3, 0.35, 0.4], minCoverage: 0.08 };
 
 export function createPersonMasks(masks: PortraitMasks, shape: FaceShape): SubjectMasks {
   const { hair, faceSkin, accessory, clothes, person, valid } = masks;
@@ -44,4 +49,11 @@ export function createPersonMasks(masks: PortraitMasks, shape: FaceShape): Subje
     valid,
   );
   return { matte, headMask, skullMask: headMask, hairMask: hair };
+}
+
+export function detectSpectacles({ accessory }: PortraitMasks, { camera, viewPoints }: FaceShape): boolean {
+  const samples = (['browL', 'browR'] as const)
+    .flatMap((groupId) => getGroupControls(viewPoints, groupId))
+    .flatMap(({ x, y }) => SPECTACLES.drops.map((drop) => sampleMaskInView(accessory, camera, { x, y: y - drop })));
+  return computeMean(samples) > SPECTACLES.minCoverage;
 }

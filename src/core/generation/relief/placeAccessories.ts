@@ -10,15 +10,16 @@ import type { ReliefSubject } from './reliefSubject';
 
 /** Lengths are in view space units. */
 const SKULL = {
-  /** The generic crown's height, and its half-width at `widthDepth` below that. */
+  /** The generic crown's height, and its half-width and half-length at `widthDepth` below that. */
   genericTopY: 1.08,
-  genericHalfWidth: 0.72,
+  genericHalfWidth: 0.74,
+  genericHalfLength: 1.05,
   widthDepth: 0.62,
   /** A hat presses hair down by this much. */
-  compression: 0.06,
+  compression: 0.13,
   /** Anything higher is a bun or a hat of its own. */
   maxTopY: 1.55,
-  personScaleRange: [0.95, 1.22],
+  personScaleRange: [0.95, 1.12],
   characterScaleRange: [0.6, 1.25],
 } as const;
 
@@ -59,7 +60,8 @@ export function placeSkull({
     traceMask(skullMask, camera, { x: 0, y: topY - SKULL.widthDepth }, { x, y: 0 }),
   );
   const [minScale, maxScale] = isCharacter ? SKULL.characterScaleRange : SKULL.personScaleRange;
-  const scale = clamp((left + right) / 2 / SKULL.genericHalfWidth, minScale, maxScale);
+  const halfWidth = Math.hypot(SKULL.genericHalfWidth * Math.cos(camera.yaw), SKULL.genericHalfLength * Math.sin(camera.yaw));
+  const scale = clamp((left + right) / 2 / halfWidth, minScale, maxScale);
   // The generic eye level stays near the subject's, so that no brim covers the eyes of a flat head.
   const y = Math.max(topY - scale * SKULL.genericTopY, -0.3 * scale);
   return { scale, origin: [0, 0, 0], target: [clamp((right - left) / 2, -0.15, 0.15), y, 0] };

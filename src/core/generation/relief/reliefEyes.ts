@@ -3,7 +3,7 @@ import { clamp, smoothstep } from '../../math';
 import { SIDE_SUFFIXES } from '../../mesh/eyeballs';
 import type { HeadAsset } from '../../mesh/headAsset';
 import { ASSET_TARGET_NAMES, getTargetEntries } from '../../mesh/morphEntries';
-import type { ReliefEye } from '../../mesh/reliefModel';
+import { RELIEF_TILES, type ReliefEye } from '../../mesh/reliefModel';
 import { blurField } from '../../raster/blur';
 import { createField, extendFields } from '../../raster/field';
 import { computeLuma, type RgbaImage } from '../../raster/image';
@@ -18,7 +18,7 @@ import type { ReliefSubject } from './reliefSubject';
 
 /** Lengths are in view space units. */
 const LIDS = {
-  tileSize: 128,
+  tileSize: RELIEF_TILES.leftLid.width,
   /** Half the tile's side, relative to the eye's longer side. */
   tileRatio: 1,
   personLashHeight: 0.026,
@@ -33,6 +33,8 @@ const LIDS = {
   maxDetailRatio: 2.5,
   /** A round eye closes this far above its lowest point, as a share of its height. */
   characterClosureRise: 0.2,
+  /** A picture has nothing behind its lids, so a wide eye is magnified, by at most this fraction. */
+  maxWidening: 0.2,
 } as const;
 
 /** Returns the generic lids' travel towards each other per target, as a share of their distance. */
@@ -129,6 +131,7 @@ export function createReliefEye(
     ...describeOpening(opening),
     tile: [(minX + maxX) / 2, (minY + maxY) / 2, LIDS.tileRatio * eyeSize],
     lashHeight: isCharacter ? LIDS.characterRimRatio * eyeSize : LIDS.personLashHeight,
+    maxWidening: subject.hasSpectacles ? 0 : LIDS.maxWidening,
     lidTravels: measureLidTravels(asset, side, isCharacter ? LIDS.characterClosureRise : 0),
   };
   return { eye, lid: paintLid(subject, opening, eye) };

@@ -1,23 +1,24 @@
 import type { Rgb } from '../../../types/model';
 import { applyRamp, clamp, lerp } from '../../math';
 import type { ReliefMouth, ReliefOpening } from '../../mesh/reliefModel';
-import { computeLuma } from '../../raster/image';
+import { computeLuma, computeTrimmedMean } from '../../raster/image';
 import { smoothProfile } from '../../raster/profile';
 import { findTeeth } from '../features/findTeeth';
 import { rateSmile } from '../features/fitSmile';
 import { createEyeOpening, EYE_GROUP_IDS, measureEye } from '../features/measureEye';
-import { createViewSampler, getLowerY, getUpperY, type Opening } from '../features/opening';
+import { createOpening, createViewSampler, getLowerY, getUpperY, sampleOpening, type Opening, type ViewSampler } from '../features/opening';
 import { createMouthOpening, measureLipColor } from '../features/photoMouth';
 import { CONTROL, getGroupControls } from '../shape/controls';
+import type { FaceShape } from '../shape/faceShape';
 import type { ReliefSubject } from './reliefSubject';
 import { listEdgeColumns } from './sheetGrid';
 
 const MOUTH_COLORS = {
-  /** The luma of generic teeth relative to the brighter of the sclera and the face, and its range. */
-  teethGain: 1.25,
-  teethLumaRange: [40, 240],
+  /** The luma of generic teeth relative to the brighter of the sclera and the face's highlights, and its range. */
+  teethGain: 1.3,
+  teethLumaRange: [40, 230],
   /** The share of the face's tint that the teeth take. */
-  teethTint: 0.33,
+  teethTint: 0.3,
   /** A character's tongue in full light. */
   tongue: [226, 106, 120],
   /** The face's luma over which a character's tongue brightens from `minExposure`. */
@@ -43,10 +44,14 @@ export function describeOpening(
   };
 }
 
+function measureHighlightColor(sampleView: ViewSampler, { viewPoints }: FaceShape): Rgb {
+  const samples = sampleOpening(sampleView, createOpening(getGroupControls(viewPoints, 'contour')), [0.25, 0.8]);
+  return computeTrimmedMean(samples.slice(8, -8).flat().map(({ color }) => color), 0.75, 0.97);
+}
+
 /** Returns the photographed mouth, and the region between its lips. */
 export function createReliefMouth(
   { parsed, shape, isCharacter }: ReliefSubject,
-  faceColor: Rgb,
 ): { mouth: ReliefMouth; opening: Opening } {
   const sampleView = createViewSampler(parsed.photo, shape.camera);
   const lipColor = measureLipColor(sampleView, shape);
@@ -69,6 +74,7 @@ export function createReliefMouth(
     );
   };
 
+  const faceColor = measureHighlightColor(sampleView, shape);
   const faceLuma = computeLuma(...faceColor) + 1;
   const scleraLumas = EYE_GROUP_IDS.map((groupId) =>
     computeLuma(...measureEye(sampleView, createEyeOpening(shape.viewPoints, groupId)).scleraColor),

@@ -20,4 +20,6 @@ export interface ReliefSubject extends SubjectMasks {
   parsed: ParsedPhoto;
   shape: FaceShape;
   isCharacter: boolean;
+  /** A frame in the picture must not bend with the brows. */
+  hasSpectacles: boolean;
 }
