@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createApp } from '../App';
 import { browserStorage } from './services/browserStorage';
 import { createBrowserExportServices } from './services/exportServices';
+import { browserCameraPermission } from './services/permissions';
 import { createBrowserPhotoServices } from './services/photoServices';
 import { createBrowserPickerServices } from './services/pickerServices';
 import { createBrowserSpeechServices } from './services/speechServices';
@@ -14,6 +15,7 @@ registerRootComponent(
     ...createBrowserPickerServices(),
     ...createBrowserPhotoServices(),
     ...createBrowserSpeechServices(),
+    ...browserCameraPermission,
     ...createBrowserExportServices(),
   }),
 );

@@ -6,7 +6,7 @@ import type {
   EncodedAudio,
   SpeechServices,
 } from '../../src/types/speech';
-import { arePermissionsDenied } from './permissions';
+import { requestMediaPermission } from './permissions';
 
 const MIME_TYPES = { m4a: 'audio/mp4', mp3: 'audio/mpeg', wav: 'audio/wav' };
 
@@ -33,21 +33,6 @@ async function playAudio(
   };
 }
 
-function closeStream(stream: MediaStream): void {
-  stream.getTracks().forEach((track) => track.stop());
-}
-
-async function requestMicrophonePermission(): Promise<boolean> {
-  if (arePermissionsDenied()) return false;
-  try {
-    closeStream(await navigator.mediaDevices.getUserMedia(MICROPHONE_CONSTRAINTS));
-    return true;
-  } catch (error) {
-    if (error instanceof DOMException && error.name === 'NotAllowedError') return false;
-    throw error;
-  }
-}
-
 async function startRecording(): Promise<AudioRecording> {
   const stream = await navigator.mediaDevices.getUserMedia(MICROPHONE_CONSTRAINTS);
   const context = new AudioContext();
@@ -72,7 +57,7 @@ async function startRecording(): Promise<AudioRecording> {
     },
     async stop() {
       recorder.stop();
-      closeStream(stream);
+      stream.getTracks().forEach((track) => track.stop());
       await context.close();
       return fromByteArray(new Uint8Array(await (await file).arrayBuffer()));
     },
@@ -80,5 +65,9 @@ async function startRecording(): Promise<AudioRecording> {
 }
 
 export function createBrowserSpeechServices(): SpeechServices {
-  return { playAudio, requestMicrophonePermission, startRecording };
+  return {
+    playAudio,
+    requestMicrophonePermission: () => requestMediaPermission(MICROPHONE_CONSTRAINTS),
+    startRecording,
+  };
 }

@@ -1,4 +1,12 @@
-import { createRef, useLayoutEffect, type CSSProperties, type ReactNode } from 'react';
+import {
+  createRef,
+  useLayoutEffect,
+  type ComponentProps,
+  type ComponentType,
+  type CSSProperties,
+  type ReactNode,
+} from 'react';
+import { createStore, useStore } from 'zustand';
 import { WORKER_PAGE_ASSET } from '../../src/constants/mediaWorker';
 import { createMediaWorkerClient } from '../../src/services/mediaWorker/client';
 import {
@@ -6,6 +14,7 @@ import {
   type WorkerPageProps,
 } from '../../src/services/mediaWorker/createHostComponent';
 import type { WorkerServices } from '../../src/types/mediaWorker';
+import type { SelfViewBounds } from '../../src/types/tracking';
 import { browserAssets, fetchAssetBlob } from './browserAssets';
 
 /** Stands in for react-native-webview's bridge. It precedes the page's CSP, which would block it. */
@@ -19,7 +28,11 @@ async function readPageHtml(): Promise<string> {
   return html.replace('<head>', `<head>${BRIDGE_SCRIPT}`);
 }
 
-export function createBrowserWorkerServices(): WorkerServices {
+type IframeProps = ComponentProps<'iframe'>;
+
+function createIframeWorker(
+  Iframe: ComponentType<IframeProps>,
+): Pick<WorkerServices, 'mediaWorker' | 'MediaWorkerHost'> {
   const iframeRef = createRef<HTMLIFrameElement>();
   const client = createMediaWorkerClient({
     assets: browserAssets,
@@ -36,34 +49,69 @@ export function createBrowserWorkerServices(): WorkerServices {
       return (): void => window.removeEventListener('message', handleMessage);
     }, [onFrame]);
 
-    return (
-      <iframe
-        ref={iframeRef}
-        title="Media worker"
-        data-testid="media-worker"
-        aria-hidden
-        tabIndex={-1}
-        sandbox="allow-scripts"
-        srcDoc={html}
-        style={iframeStyle}
-      />
-    );
+    return <Iframe ref={iframeRef} aria-hidden tabIndex={-1} srcDoc={html} style={iframeStyle} />;
   }
 
   return {
-    assetReader: browserAssets,
     mediaWorker: client.mediaWorker,
     MediaWorkerHost: createHostComponent(client, readPageHtml, WorkerIframe),
   };
 }
 
+function SandboxedIframe(props: IframeProps): ReactNode {
+  return (
+    <iframe {...props} title="Media worker" data-testid="media-worker" sandbox="allow-scripts" />
+  );
+}
+
+/**
+ * The sandbox gives the worker its own thread, as on a phone, but its opaque origin cannot open a
+ * camera. So the capture jobs run in a second copy of the page, which is mounted on first use.
+ */
+export function createBrowserWorkerServices(): WorkerServices {
+  const selfViewStore = createStore(() => ({
+    isMounted: false,
+    bounds: null as SelfViewBounds | null,
+  }));
+
+  function CaptureIframe(props: IframeProps): ReactNode {
+    const { bounds } = useStore(selfViewStore);
+    const style = { ...iframeStyle, ...(bounds && { ...bounds, opacity: 1 }) };
+    return <iframe {...props} title="Camera" data-testid="capture-worker" style={style} />;
+  }
+
+  const { mediaWorker, MediaWorkerHost: SandboxedHost } = createIframeWorker(SandboxedIframe);
+  const { mediaWorker: captureWorker, MediaWorkerHost: CaptureHost } =
+    createIframeWorker(CaptureIframe);
+
+  function MediaWorkerHost(): ReactNode {
+    const { isMounted } = useStore(selfViewStore);
+    return (
+      <>
+        <SandboxedHost />
+        {isMounted && <CaptureHost />}
+      </>
+    );
+  }
+
+  return {
+    assetReader: browserAssets,
+    mediaWorker,
+    captureWorker,
+    setSelfViewBounds: (bounds) => selfViewStore.setState({ isMounted: true, bounds }),
+    MediaWorkerHost,
+  };
+}
+
 const iframeStyle: CSSProperties = {
-  position: 'absolute',
+  position: 'fixed',
   top: 0,
   left: 0,
   width: 1,
   height: 1,
   border: 0,
+  // An iframe is opaque if its colour scheme differs from its document's.
+  colorScheme: 'light',
   opacity: 0.01,
   pointerEvents: 'none',
 };

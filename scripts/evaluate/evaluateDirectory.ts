@@ -10,6 +10,7 @@ import { importFile, type ImportedFile } from './importFile';
 import type { PhotoPage } from './photoPage';
 import { renderHead } from './renderHead';
 import { renderPhotoView } from './renderPhotoView';
+import { trackVideoFile } from './trackVideo';
 
 const SKIPPED_FILE_PATTERN = /^\.|\.(json|tem|md)$/i;
 
@@ -63,6 +64,7 @@ async function evaluatePhoto(services: EvaluationServices, filePath: string): Pr
 async function evaluateFile(services: EvaluationServices, filePath: string): Promise<FileResult> {
   if (/\.txt$/i.test(filePath))
     return speakFileText(services.mediaWorker, readFileSync(filePath, 'utf8'));
+  if (/\.mp4$/i.test(filePath)) return trackVideoFile(readFileSync(filePath, 'base64'));
   if (/\.wav$/i.test(filePath)) {
     const visemes = await detectFileVisemes(services.mediaWorker, readFileSync(filePath, 'base64'));
     return { report: visemes, summary: `visemeCount=${visemes.length}` };

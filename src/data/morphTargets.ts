@@ -2,7 +2,7 @@
 export type MorphRegion =
   'leftEyelid' | 'rightEyelid' | 'gaze' | 'upperFace' | 'mouthCorners' | 'mouth';
 
-/** ARKit's 52 additive blend shapes. Their order is that of the head asset. */
+/** ARKit's 52 additive blend shapes. Their order is that of the head asset and of stored takes. */
 export const MORPH_TARGET_REGIONS = {
   eyeBlinkLeft: 'leftEyelid',
   eyeLookDownLeft: 'gaze',

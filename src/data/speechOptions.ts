@@ -27,9 +27,10 @@ export function describeRejection(rejection: SpeechRejection): string {
 }
 
 /** Returns the duration of `clip`, and its voice, effect and mood where it has them. */
-export function describeClip({ durationMs, voiceId, effect, mood }: SpeechClip): string {
+export function describeClip({ durationMs, voiceId, effect, mood, isSilent }: SpeechClip): string {
   return [
     `${(durationMs / 1000).toFixed(1)} s`,
+    isSilent && 'No sound',
     voiceId && VOICE_LABELS[voiceId],
     effect !== 'normal' && EFFECT_LABELS[effect],
     mood && EXPRESSION_LABELS[mood],

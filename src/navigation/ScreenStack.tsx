@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { colors } from '../constants/theme';
 import { useProjectStore } from '../contexts/ProjectStoreContext';
 import { AboutScreen } from '../screens/AboutScreen';
+import { CopyMeScreen } from '../screens/CopyMeScreen';
 import { CropScreen } from '../screens/CropScreen';
 import { ExportScreen } from '../screens/ExportScreen';
 import { FeatureEditorScreen } from '../screens/FeatureEditorScreen';
@@ -45,6 +46,7 @@ export function ScreenStack({ onReady }: ScreenStackProps): ReactElement {
           <Stack.Screen name="Crop" component={CropScreen} />
           <Stack.Screen name="FeatureEditor" component={FeatureEditorScreen} />
           <Stack.Screen name="Scene" component={SceneScreen} />
+          <Stack.Screen name="CopyMe" component={CopyMeScreen} />
           <Stack.Screen name="Hair" component={HairScreen} />
         </Stack.Group>
         <Stack.Screen name="Export" component={ExportScreen} />

@@ -4,6 +4,7 @@ import type { FrameMotion } from '../core/animation/frameScheduler';
 import {
   alignSpeechTrack,
   appendLayer,
+  appendLiveFrame,
   appendTrack,
   appendWink,
   findPlayingTrack,
@@ -18,6 +19,7 @@ import {
 import { FLINCH_KEYFRAMES, GREETING_KEYFRAMES } from '../data/reactions';
 import type { EyeSide, GazeTarget, Pose, Timeline, Track } from '../types/animation';
 import type { Point } from '../types/layout';
+import type { PoseFrame } from '../types/poseFrame';
 
 interface AnimationState {
   /** Changes only when a track starts or ends, so a component can subscribe to it. */
@@ -37,6 +39,8 @@ interface AnimationState {
   playFlinch(): void;
   /** Turns the eyes to a finger at `offset` from them in head space units; null releases it. */
   followTouch(offset: Point | null): void;
+  /** Plays a live track that moves to the tracker's newest `frame`. */
+  followFrame(frame: PoseFrame): void;
   /** The eyes keep contact with `gazeTarget`, the direction of the camera. */
   samplePose(gazeTarget?: GazeTarget): { pose: Pose; motion: FrameMotion };
 }
@@ -99,6 +103,11 @@ export function createAnimationStore({
 
     followTouch(offset) {
       follow = retargetFollow(follow, offset, getTimeMs() - originMs);
+      set({ requestCount: get().requestCount + 1 });
+    },
+
+    followFrame(frame) {
+      timeline = appendLiveFrame(timeline, frame, getTimeMs() - originMs);
       set({ requestCount: get().requestCount + 1 });
     },
 

@@ -1,4 +1,5 @@
 import type { MorphRegion, MorphWeights } from '../data/morphTargets';
+import type { PoseFrame } from './poseFrame';
 import type { Viseme } from './viseme';
 
 export const EXPRESSION_IDS = [
@@ -86,8 +87,18 @@ export interface SpeechTrack {
   durationMs: number;
   /** The expression that the upper face holds while the mouth follows `visemes`. */
   mood: ExpressionId | null;
+  /** The performance of a take, which replaces the mood and all of `visemes` but the lip closures. */
+  poseFrames?: readonly PoseFrame[];
   /** Time from the start of the track to audio position 0. Defaults to 0. */
   audioDelayMs?: number;
+}
+
+/** Follows the camera. See `retargetLiveTrack`. */
+export interface LiveTrack {
+  kind: 'live';
+  frames: readonly PoseFrame[];
+  /** The time of the newest frame on the tracker's clock. */
+  captureMs: number;
 }
 
 interface KeyframeTrack {
@@ -102,7 +113,13 @@ interface ReactionTrack {
 }
 
 export type Track =
-  RestTrack | SwitchTrack | ExpressionTrack | SpeechTrack | KeyframeTrack | ReactionTrack;
+  | RestTrack
+  | SwitchTrack
+  | ExpressionTrack
+  | SpeechTrack
+  | LiveTrack
+  | KeyframeTrack
+  | ReactionTrack;
 
 export type ScheduledTrack = Track & { startMs: number };
 

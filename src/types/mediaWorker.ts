@@ -6,6 +6,13 @@ import type { RenderJobs } from './head';
 import type { ModelJobs } from './model';
 import type { ParsingJobs } from './parsing';
 import type { SpeechJobs } from './speech';
+import type {
+  CaptureJobs,
+  SelfViewBounds,
+  TrackingEvent,
+  TrackingJobs,
+  VoiceChunk,
+} from './tracking';
 
 export interface PageJobs {
   /** Empties the page's caches of pictures, heads and speech. */
@@ -20,13 +27,18 @@ export type WorkerJobs = PageJobs &
   ModelJobs &
   RenderJobs &
   SpeechJobs &
+  TrackingJobs &
   ExportJobs;
+
+export type JobEvent = TrackingEvent | VoiceChunk;
 
 /** The caller's side of a running job. */
 export interface JobOptions {
   /** Rejects the call immediately with `JobCancelledError` and aborts `JobContext.signal`. */
   signal?: AbortSignal;
   onProgress?(ratio: number): void;
+  /** Receives the one kind of event that the job sends. The job does not wait for it. */
+  onEvent?(event: JobEvent): void;
   /** The job waits for the returned promise and fails if it rejects. */
   onChunk?(data: Base64): Promise<void>;
 }
@@ -36,6 +48,7 @@ export interface JobContext {
   signal: AbortSignal;
   /** `ratio` is in [0, 1]. */
   reportProgress(ratio: number): void;
+  sendEvent(event: JobEvent): void;
   sendChunk(data: Base64): Promise<void>;
 }
 
@@ -68,6 +81,10 @@ export interface AssetReader {
 export interface WorkerServices {
   assetReader: AssetReader;
   mediaWorker: MediaWorker;
+  /** The page that can open the camera. On a phone it is `mediaWorker`. */
+  captureWorker: JobCalls<CaptureJobs>;
+  /** Shows that page over the screens, without remounting it. Null hides it. */
+  setSelfViewBounds: (bounds: SelfViewBounds | null) => void;
   /** Mounted once at the root, after the first screen is drawn. */
   MediaWorkerHost: ComponentType;
 }

@@ -9,6 +9,7 @@ export type RouteParams = {
   /** `isNewFace` shows the editor as step 3. */
   FeatureEditor: { projectId: string; isNewFace?: boolean; notice?: FitNotice | null };
   Scene: { projectId: string };
+  CopyMe: { projectId: string };
   Hair: { projectId: string };
   /** `view` is the scene's orbit in degrees, which a picture keeps. */
   Export: { projectId: string; view: { yaw: number; pitch: number } };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { EXPRESSION_IDS } from './animation';
 import type { Base64 } from './binary';
+import { poseFrameSchema } from './poseFrame';
 import { visemeSchema } from './viseme';
 
 export const VOICE_IDS = ['female', 'male'] as const;
@@ -12,13 +13,15 @@ const timedWordSchema = z.object({ text: z.string(), startMs: z.int(), endMs: z.
 export const speechTimingSchema = z.object({
   visemes: z.array(visemeSchema),
   words: z.array(timedWordSchema),
+  /** Only a take has them. */
+  poseFrames: z.array(poseFrameSchema).min(1).optional(),
 });
 
 /** An invalid field affects only its clip: an empty file name fails when the clip is loaded. */
 export const storedSpeechClipSchema = z.object({
   id: z.string(),
-  source: z.enum(['typed', 'recorded']).catch('recorded'),
-  /** The whole text of a typed clip, or the name of a recording. */
+  source: z.enum(['typed', 'recorded', 'take']).catch('recorded'),
+  /** The whole text of a typed clip, or the name of a recording or a take. */
   label: z.string().catch('Clip'),
   /** Null for a recording, and for a voice that the app no longer has. */
   voiceId: z.enum(VOICE_IDS).nullable().catch(null),
@@ -26,6 +29,8 @@ export const storedSpeechClipSchema = z.object({
   audioFile: z.string().catch(''),
   timingFile: z.string().catch(''),
   durationMs: z.int().catch(0),
+  /** True for a take that was recorded without the microphone. Its `audioFile` is silence. */
+  isSilent: z.boolean().catch(false),
   /** Applied during playback and export; it changes neither `audioFile` nor the timing. */
   effect: z.enum(['normal', 'high', 'deep']).catch('normal'),
   /** The expression that the upper face holds during the clip. */
@@ -40,8 +45,10 @@ export type VoiceEffect = SavedClip['effect'];
 export type SpeechStyle = Pick<SavedClip, 'effect' | 'mood'>;
 
 /** Its `audioFile` is the asset name of an MP3 file. */
-export interface BundledClip extends Omit<SavedClip, 'source' | 'timingFile'>, SpeechTiming {
+export interface BundledClip
+  extends Omit<SavedClip, 'source' | 'timingFile' | 'isSilent'>, SpeechTiming {
   source: 'bundled';
+  isSilent?: false;
 }
 
 export type SpeechClip = SavedClip | BundledClip;
@@ -59,6 +66,7 @@ export interface SpeechAudio extends EncodedAudio {
 /** All that playing or exporting a clip needs. The audio is trimmed and loudness-normalised. */
 export interface Speech extends SpeechTiming, Pick<SavedClip, 'durationMs' | 'mood'> {
   audio: SpeechAudio;
+  isSilent?: boolean;
 }
 
 export type SpeechRejection =
@@ -84,6 +92,8 @@ export interface SpeechJobs {
     audio: Base64;
     maxDurationMs: number;
   }): Promise<SpeechResult<{ trimStartMs: number }>>;
+  /** Like `analyzeSpeech`, but it trims nothing and accepts audio without a voice. */
+  analyzeTake(request: { audio: Base64 }): Promise<Speech>;
   /** Returns a WAV file. */
   applyVoiceEffect(request: SpeechAudio): Promise<EncodedAudio>;
 }

@@ -1,4 +1,5 @@
 import type { Base64 } from './binary';
+import type { JobEvent } from './mediaWorker';
 
 /** Ranged access to bundled assets, so that the host never holds a large one in memory. */
 export interface AssetRangeReader {
@@ -18,6 +19,7 @@ export interface HostMethods extends Pick<AssetRangeReader, 'getAssetByteCount'>
   ): Promise<void>;
   reportReady(hasWebAssembly: boolean): void;
   reportProgress(jobId: number, ratio: number): void;
+  reportEvent(jobId: number, event: JobEvent): void;
   writeChunk(jobId: number, data: Base64): Promise<void>;
 }
 

@@ -7,6 +7,7 @@ import { renderJobs } from './render/jobs';
 import { speechJobs } from './speech/jobs';
 import { serveJobs } from './support/hostChannel';
 import { pageJobs } from './support/pageJobs';
+import { trackingJobs } from './tracking/jobs';
 
 serveJobs<WorkerJobs>({
   ...pageJobs,
@@ -15,5 +16,6 @@ serveJobs<WorkerJobs>({
   ...modelJobs,
   ...renderJobs,
   ...speechJobs,
+  ...trackingJobs,
   ...exportJobs,
 });

@@ -36,6 +36,7 @@ export function createFakeSpeechJobs() {
       createSpeechResult(btoa(voiceId), [{ text, startMs: 0, endMs: 900 }]),
     ),
     analyzeSpeech: jest.fn(async ({ audio }) => createSpeechResult(audio, [])),
+    analyzeTake: jest.fn(async ({ audio }) => createSpeechResult(audio, []).speech),
     applyVoiceEffect: jest.fn(async ({ effect }) => ({ data: btoa(effect), format: 'wav' })),
   };
 }

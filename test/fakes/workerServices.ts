@@ -15,6 +15,8 @@ export function createFakeWorkerServices(jobs: Partial<MediaWorker> = {}): Worke
       exportMedia: exportFixedVideo,
       ...jobs,
     } as MediaWorker,
+    captureWorker: jobs as MediaWorker,
+    setSelfViewBounds: () => {},
     MediaWorkerHost: () => null,
   };
 }

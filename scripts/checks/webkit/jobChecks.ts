@@ -31,6 +31,7 @@ import { generateRelief } from '../../support/generateModel';
 import { nodeAssets } from '../../support/nodeAssets';
 import { checkCaptions } from '../media/captions';
 import { findSoundOnsetMs, probeStreams } from '../media/ffmpeg';
+import { TRACKING_CHECKS } from './trackingChecks';
 
 const MAX_ROLL_DEGREES = 8;
 const [PHRASE] = SPEECH_PHRASES;
@@ -220,6 +221,8 @@ export const JOB_CHECKS: Record<keyof WorkerJobs, (mediaWorker: MediaWorker) => 
     assert.notEqual(result.data, data);
     assert.ok(findSoundOnsetMs(Buffer.from(result.data, 'base64')) >= 0, 'audio is silent');
   },
+
+  ...TRACKING_CHECKS,
 
   exportMedia: checkExports,
 

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { listUsableClips } from '../../core/export/exportOptions';
 import { EXPRESSION_LABELS } from '../../data/expressionLabels';
 import { describeClip } from '../../data/speechOptions';
 import { EXPRESSION_IDS, type ExpressionId } from '../../types/animation';
@@ -20,6 +21,9 @@ export function AnimationOptions({
   const { expressionIds } = options;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [lastClipId, setLastClipId] = useState(options.speechClipId ?? clips[0].id);
+  const usableClips = listUsableClips(options, clips);
+  const offeredClip = usableClips.find(({ id }) => id === lastClipId) ?? usableClips.at(0);
+  const isTake = offeredClip?.source === 'take';
 
   const handlePhraseSelect = (speechClipId: string): void => {
     setLastClipId(speechClipId);
@@ -36,21 +40,23 @@ export function AnimationOptions({
 
   return (
     <>
-      {options.format === 'mp4' && (
+      {offeredClip && (
         <OptionRow
           role="checkbox"
-          icon="account-voice"
-          label="Speech phrase"
+          icon={isTake ? 'face-recognition' : 'account-voice'}
+          label={isTake ? 'Copy me take' : 'Speech phrase'}
           description={speechClip ? `${describeClip(speechClip)}\n${speechClip.label}` : undefined}
           isSelected={speechClip !== null}
-          onPress={() => onChange({ speechClipId: speechClip ? null : lastClipId })}
+          onPress={() =>
+            speechClip ? onChange({ speechClipId: null }) : handlePhraseSelect(offeredClip.id)
+          }
         />
       )}
       {speechClip && (
         <Chip
           role="button"
           icon="format-list-bulleted"
-          label="Change phrase"
+          label={isTake ? 'Change' : 'Change phrase'}
           onPress={() => setIsSheetVisible(true)}
           style={styles.phraseButton}
         />
@@ -97,7 +103,7 @@ export function AnimationOptions({
       )}
       <PhraseSheet
         isVisible={isSheetVisible}
-        clips={clips}
+        clips={usableClips}
         selectedId={options.speechClipId}
         onSelect={handlePhraseSelect}
         onClose={() => setIsSheetVisible(false)}

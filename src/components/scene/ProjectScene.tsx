@@ -18,6 +18,7 @@ import type { OrbitView } from '../../types/head';
 import type { ProjectRecord } from '../../types/project';
 import { ErrorBoundary } from '../common/ErrorBoundary';
 import { SpeechSheet } from '../speech/SpeechSheet';
+import { CopyMeButton } from '../tracking/CopyMeButton';
 import { AnimationSheet } from './AnimationSheet';
 import { FriendSheet } from './FriendSheet';
 import { FunnyFaceSheet } from './FunnyFaceSheet';
@@ -151,6 +152,9 @@ export function ProjectScene({ record, onBack, onNavigate }: ProjectSceneProps):
               sheetName === 'funnyFace' ? handleToggleSheet(sheetName) : setOpenSheet(sheetName)
             }
           />
+        )}
+        {head && openSheet === null && (
+          <CopyMeButton bottom={SCENE_TRAY_HEIGHT} onPress={() => handleNavigate('CopyMe')} />
         )}
         <FunnyFaceSheet project={record.project} head={head} {...createSheetProps('funnyFace')} />
         <FriendSheet

@@ -8,7 +8,7 @@ import type { EyeSide } from '../../types/animation';
 import { ToolButton } from '../common/ToolButton';
 import type { SceneSheetName } from './sceneSheet';
 
-export type SceneRouteName = 'Hair' | 'Export' | 'FeatureEditor';
+export type SceneRouteName = 'CopyMe' | 'Hair' | 'Export' | 'FeatureEditor';
 
 export const RIGHT_WINK_LABEL = 'Wink right eye';
 

@@ -7,6 +7,7 @@ import { directGaze } from './gaze';
 import { computeIdleMotion } from './idleMotion';
 import { addKeyframePose, applyLayer } from './keyframes';
 import { addTrackPose, createNeutralPose, type TrackPose } from './pose';
+import { addFramePose } from './poseFrames';
 import { addSpeechPose } from './speechTrack';
 import { addSwitchPose } from './switchTrack';
 import { findTrackIndex } from './timeline';
@@ -23,7 +24,7 @@ function computeTrackPose(
   trackIndex: number,
   timeMs: number,
 ): TrackPose {
-  const pose = { ...createNeutralPose(), expressionWeight: 0 };
+  const pose = { ...createNeutralPose(), expressionWeight: 0, trackedWeight: 0 };
   if (trackIndex < 0) return pose;
 
   const track = tracks[trackIndex];
@@ -31,6 +32,7 @@ function computeTrackPose(
   if (track.kind === 'switch') addSwitchPose(pose, elapsedMs);
   if (track.kind === 'expression') addExpressionPose(pose, track, elapsedMs);
   if (track.kind === 'speech') addSpeechPose(pose, track, elapsedMs);
+  if (track.kind === 'live') addFramePose(pose, track.frames, elapsedMs);
   if (track.kind === 'keyframes') addKeyframePose(pose, track.keyframes, elapsedMs);
   if (track.kind === 'reaction') {
     addKeyframePose(pose, REACTIONS[track.reactionId].keyframes, elapsedMs);
@@ -53,17 +55,18 @@ function computeIdleWeight({ idleSeed, loopDurationMs }: Timeline, timeMs: numbe
 export function computePose(timeline: Timeline, timeMs: number): Pose {
   const { tracks, layers = [], winks, idleSeed, gazeTarget } = timeline;
   const trackIndex = findTrackIndex(tracks, timeMs);
-  const { expressionWeight, ...pose } = computeTrackPose(tracks, trackIndex, timeMs);
+  const { expressionWeight, trackedWeight, ...pose } = computeTrackPose(tracks, trackIndex, timeMs);
   for (const layer of layers) applyLayer(pose, layer, timeMs);
 
-  const idleWeight = computeIdleWeight(timeline, timeMs);
+  const breathWeight = computeIdleWeight(timeline, timeMs);
+  const idleWeight = breathWeight * Math.max(0, 1 - trackedWeight);
   const idleMotion = computeIdleMotion(idleSeed ?? 0, timeMs);
   pose.yaw += idleWeight * idleMotion.yaw;
   pose.pitch += idleWeight * idleMotion.pitch;
   pose.roll += idleWeight * idleMotion.roll;
   pose.gazeYaw += idleWeight * idleMotion.gazeYaw;
   pose.gazePitch += idleWeight * idleMotion.gazePitch;
-  pose.breath = clamp(lerp(pose.breath, 1, idleWeight * idleMotion.breath), 0, 1);
+  pose.breath = clamp(lerp(pose.breath, 1, breathWeight * idleMotion.breath), 0, 1);
   directGaze(pose, gazeTarget);
 
   const leftClosure = computeWinkClosure(winks, 'left', timeMs);

@@ -40,7 +40,7 @@ export const EASINGS: Record<Easing, (ratio: number) => number> = {
 };
 
 /** Returns the index of the first keyframe after `elapsedMs`, or the length of `keyframes`. */
-function findNextIndex(keyframes: readonly Keyframe[], elapsedMs: number): number {
+export function findNextIndex(keyframes: readonly { tMs: number }[], elapsedMs: number): number {
   let low = 0;
   let high = keyframes.length;
   while (low < high) {

@@ -6,7 +6,7 @@ import {
 } from '../../data/morphTargets';
 import type { SpeechTrack } from '../../types/animation';
 import type { VisemeShape } from '../../types/viseme';
-import { lerp, smoothstep } from '../math';
+import { applyRamp, lerp, smoothstep } from '../math';
 import { sampleEnvelope } from './curves';
 import { listTargetIndices } from './pose';
 import { listNearbyCues, type VisemeCue } from './visemeCues';
@@ -22,11 +22,17 @@ const CONTACT_RAMP_MS = 50;
 /** Longer than a frame at 30 fps, so that at least one frame shows the full contact. */
 const MIN_CONTACT_MS = 36;
 
+/** Over this tracked `jawOpen`, a closure in the audio is a recognition error, as in a laugh. */
+const FALSE_CLOSURE_JAW_RAMP = [0.35, 0.6] as const;
+
 const SHAPE_WEIGHTS = Object.fromEntries(
   Object.entries(VISEME_WEIGHTS).map(([shape, weights]) => [shape, createWeightArray(weights)]),
 ) as Record<VisemeShape, Float32Array>;
 
 const MOUTH_TARGET_INDICES = listTargetIndices('mouth');
+const OPENING_TARGET_INDICES = MOUTH_TARGET_INDICES.filter((index) =>
+  /jawOpen|Funnel|UpperUp|LowerDown/.test(MORPH_TARGET_NAMES[index]),
+);
 const { mouthPucker: PUCKER_INDEX, mouthFunnel: FUNNEL_INDEX } = MORPH_TARGET_INDICES;
 
 /** Returns the fraction of a kernel centred on `positionMs` that `cue` covers. */
@@ -42,6 +48,26 @@ function computeContact({ startMs, endMs }: VisemeCue, positionMs: number): numb
   const holdMs = Math.max(endMs - startMs, MIN_CONTACT_MS);
   const onsetMs = (startMs + endMs - holdMs) / 2 - CONTACT_RAMP_MS;
   return sampleEnvelope(positionMs - onsetMs, CONTACT_RAMP_MS, holdMs, CONTACT_RAMP_MS);
+}
+
+function computeShapeContact(cues: VisemeCue[], shape: VisemeShape, positionMs: number): number {
+  let contact = 0;
+  for (const cue of cues) {
+    if (cue.shape === shape) contact = Math.max(contact, computeContact(cue, positionMs));
+  }
+  return contact;
+}
+
+/** Closes the tracked lips in `weights` at each m, b and p, which can fall between two frames. */
+export function applyLipClosures(
+  weights: Float32Array,
+  track: SpeechTrack,
+  positionMs: number,
+): void {
+  const cues = listNearbyCues(track, positionMs, ROUNDING_RADIUS_MS);
+  const plausibility = 1 - applyRamp(FALSE_CLOSURE_JAW_RAMP, weights[MORPH_TARGET_INDICES.jawOpen]);
+  const contact = plausibility * computeShapeContact(cues, 'MBP', positionMs);
+  for (const index of OPENING_TARGET_INDICES) weights[index] *= 1 - contact;
 }
 
 /** Returns the coarticulated morph weights of the mouth at audio position `positionMs`. */
@@ -60,10 +86,7 @@ export function computeMouthWeights(track: SpeechTrack, positionMs: number): Flo
   }
 
   for (const shape of CONTACT_SHAPES) {
-    let contact = 0;
-    for (const cue of cues) {
-      if (cue.shape === shape) contact = Math.max(contact, computeContact(cue, positionMs));
-    }
+    const contact = computeShapeContact(cues, shape, positionMs);
     for (const index of MOUTH_TARGET_INDICES) {
       weights[index] = lerp(weights[index], SHAPE_WEIGHTS[shape][index], contact);
     }

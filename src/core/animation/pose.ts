@@ -9,6 +9,8 @@ import type { Pose } from '../../types/animation';
 export interface TrackPose extends Pose {
   /** The total weight in [0, 1] of the expression tracks, which suppresses idle blinks. */
   expressionWeight: number;
+  /** The total weight in [0, 1] of tracked poses, which replace all idle motion but breathing. */
+  trackedWeight: number;
 }
 
 export function createNeutralPose(): Pose {
@@ -43,6 +45,7 @@ export function addTrackPose(pose: TrackPose, source: TrackPose, factor: number)
   addMorphWeights(pose, source.morphWeights, factor);
   pose.switchWeight += source.switchWeight * factor;
   pose.expressionWeight += source.expressionWeight * factor;
+  pose.trackedWeight += source.trackedWeight * factor;
   pose.yaw += source.yaw * factor;
   pose.pitch += source.pitch * factor;
   pose.roll += source.roll * factor;

@@ -4,8 +4,9 @@ import type { VisemeShape } from '../../types/viseme';
 import { smoothstep } from '../math';
 import { hashToUnit, sampleEnvelope, sampleNoise } from './curves';
 import { addMoodPose } from './expressionTrack';
-import { computeMouthWeights } from './lipSync';
+import { applyLipClosures, computeMouthWeights } from './lipSync';
 import { addMorphWeights, type TrackPose } from './pose';
+import { addFramePose } from './poseFrames';
 import { SPEECH_BLEND_MS } from './timing';
 import { listNearbyCues } from './visemeCues';
 
@@ -56,8 +57,15 @@ export function addSpeechPose(pose: TrackPose, track: SpeechTrack, elapsedMs: nu
   if (releaseWeight === 0) return;
 
   const weight = smoothstep(0, SPEECH_BLEND_MS, elapsedMs) * releaseWeight;
-  if (track.mood) addMoodPose(pose, track.mood, weight);
-  addProsody(pose, track, positionMs, weight);
-  const mouthWeight = smoothstep(0, MOUTH_ATTACK_MS, elapsedMs);
+  // Where a take has no face, its voice alone drives the portrait.
+  let absence = 1;
+  if (track.poseFrames) {
+    absence -= addFramePose(pose, track.poseFrames, positionMs, weight);
+    applyLipClosures(pose.morphWeights, track, positionMs);
+  }
+  if (absence === 0) return;
+  if (track.mood) addMoodPose(pose, track.mood, absence * weight);
+  addProsody(pose, track, positionMs, absence * weight);
+  const mouthWeight = absence * smoothstep(0, MOUTH_ATTACK_MS, elapsedMs);
   addMorphWeights(pose, computeMouthWeights(track, positionMs), mouthWeight);
 }

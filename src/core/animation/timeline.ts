@@ -1,4 +1,6 @@
 import type { EyeSide, PoseLayer, ScheduledTrack, Timeline, Track } from '../../types/animation';
+import type { PoseFrame } from '../../types/poseFrame';
+import { retargetLiveTrack } from './poseFrames';
 import { getKeyframesDuration, getTrackDuration, MAX_BLEND_MS, WINK_DURATION_MS } from './timing';
 
 /** Returns the index of the last track that starts at or before `timeMs`, or -1. */
@@ -49,6 +51,16 @@ export function alignSpeechTrack(timeline: Timeline, timeMs: number, positionMs:
   if (track?.kind !== 'speech') return timeline;
   const audioDelayMs = timeMs - track.startMs - positionMs;
   return { ...timeline, tracks: [...timeline.tracks.slice(0, -1), { ...track, audioDelayMs }] };
+}
+
+/** Returns `timeline` with a live track, its last or a new one, that moves to `frame` from `timeMs`. */
+export function appendLiveFrame(timeline: Timeline, frame: PoseFrame, timeMs: number): Timeline {
+  const track = timeline.tracks.at(-1);
+  if (track?.kind !== 'live') {
+    return appendTrack(timeline, { kind: 'live', frames: [frame], captureMs: frame.tMs }, timeMs);
+  }
+  const nextTrack = { ...track, ...retargetLiveTrack(track, frame, timeMs - track.startMs) };
+  return { ...timeline, tracks: [...timeline.tracks.slice(0, -1), nextTrack] };
 }
 
 /** Returns true if the pose of `timeline` is constant from `timeMs` on. */

@@ -39,6 +39,8 @@ export function getTrackDuration(track: Track): number {
       return track.isLooping ? Infinity : getExpressionCycleDuration(track.holdMs);
     case 'speech':
       return (track.audioDelayMs ?? 0) + track.durationMs;
+    case 'live':
+      return Infinity;
     case 'keyframes':
       return getKeyframesDuration(track.keyframes);
     case 'reaction':
@@ -51,6 +53,7 @@ const BLEND_DURATIONS: Record<Track['kind'], number> = {
   switch: SWITCH_BLEND_MS,
   expression: EXPRESSION_BLEND_MS,
   speech: SPEECH_BLEND_MS,
+  live: SPEECH_BLEND_MS,
   keyframes: KEYFRAME_RELEASE_MS,
   reaction: KEYFRAME_RELEASE_MS,
 };

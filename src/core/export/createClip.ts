@@ -83,7 +83,8 @@ export function createClip(options: ExportOptions, sources: ClipSources): ClipWi
     clip: { ...clip, captionWords },
     soundtrack: {
       durationMs: clip.durationMs,
-      speech: format === 'mp4' && speech ? { audio: speech.audio, startMs } : null,
+      speech:
+        format === 'mp4' && speech && !speech.isSilent ? { audio: speech.audio, startMs } : null,
       music: format === 'mp4' ? music : null,
     },
   };

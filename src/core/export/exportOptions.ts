@@ -64,15 +64,22 @@ export function getClipDuration(length: ExportLength, content: ClipContent): num
   );
 }
 
+/** Returns the entries of `clips` that the format can hold. A take is worth watching without sound. */
+export function listUsableClips(
+  { greetingId, format }: ExportOptions,
+  clips: readonly SpeechClip[],
+): readonly SpeechClip[] {
+  if (!isAnimatedFormat(format)) return [];
+  return greetingId || format === 'mp4' ? clips : clips.filter(({ source }) => source === 'take');
+}
+
 /** Returns the entry of `clips` that `options` select, if their format uses one. */
 export function findSpeechClip(
   options: ExportOptions,
   clips: readonly SpeechClip[],
 ): SpeechClip | null {
-  const { greetingId, format } = options;
-  const isUsed = greetingId ? isAnimatedFormat(format) : format === 'mp4';
-  const clipId = greetingId ? options.greetingClipId : options.speechClipId;
-  return clips.find(({ id }) => isUsed && id === clipId) ?? null;
+  const clipId = options.greetingId ? options.greetingClipId : options.speechClipId;
+  return listUsableClips(options, clips).find(({ id }) => id === clipId) ?? null;
 }
 
 /** Returns the message for the user if `options` cannot be rendered. */
@@ -118,9 +125,9 @@ export function applyOptionChanges(
   return next;
 }
 
-/** Selects `speech`, a wink, and the expressions that fit without a longer video. */
+/** Selects `speech`, a wink, and the expressions that fit without a longer video; or a take alone. */
 export function createInitialOptions(
-  speech: { id: string; durationMs: number },
+  speech: Pick<SpeechClip, 'id' | 'source' | 'durationMs'>,
   scene: Pick<ExportOptions, 'glassesOn' | 'view' | 'hasPhotoBackground'>,
 ): ExportOptions {
   const content = { speech, hasWink: true, hasMorph: false };
@@ -144,5 +151,6 @@ export function createInitialOptions(
     hasWink: content.hasWink,
     hasMorph: content.hasMorph,
     picturePose: 'neutral',
+    ...(speech.source === 'take' && { length: 'fit', expressionIds: [], hasWink: false }),
   };
 }

@@ -20,7 +20,7 @@ const GESTURE = {
   posterSmileMs: 600,
 };
 
-type TimedSpeech = Pick<Speech, 'visemes' | 'words' | 'durationMs'>;
+type TimedSpeech = Pick<Speech, 'visemes' | 'words' | 'durationMs' | 'poseFrames'>;
 
 /** Returns the times at which phrases start, and the end of the last: at pauses and between sentences. */
 function findPhraseBoundaries({ visemes, words, durationMs }: TimedSpeech): number[] {
@@ -49,12 +49,14 @@ function findPhraseBoundaries({ visemes, words, durationMs }: TimedSpeech): numb
 /**
  * Returns a layer in which the head turns at each phrase, the eyes glance aside between some, and the
  * brows mark questions and exclamations. `smileWeight` accompanies the whole speech.
+ * A take has its own gestures.
  */
 export function createSpeechGestures(
   speech: TimedSpeech,
   startMs: number,
   smileWeight: number,
 ): PoseLayer {
+  if (speech.poseFrames) return { startMs, keyframes: [] };
   const boundaries = findPhraseBoundaries(speech);
   const smile = { mouthSmile: smileWeight, cheekSquint: smileWeight };
   const keyframes = boundaries.slice(1).flatMap((endMs, index): Keyframe[] => {

@@ -98,7 +98,8 @@ export function createExportTimeline(content: ClipContent<Speech>, durationMs: n
 
   const layers = [createHeadTurns(tracks, durationMs)];
   const lastEmotion = expressionIds.at(-1) ?? speech?.mood ?? 'happiness';
-  if (lastEmotion === 'happiness') layers.push(createPosterSmile(durationMs));
+  if (lastEmotion === 'happiness' && !speech?.poseFrames)
+    layers.push(createPosterSmile(durationMs));
   if (speech) {
     const speechStartMs = tracks[fixedTracks.length - 1].startMs;
     layers.push(createSpeechGestures(speech, speechStartMs, speech.mood ? 0 : SPEECH_SMILE_WEIGHT));

@@ -42,9 +42,12 @@ export function measureBounds({
 /** Returns the part of the crop that the picture covers, trimmed to a square unless that would cut the head. */
 function getInitialBounds({ cropBounds, pictureBounds, headBounds }: FramedPicture): Bounds {
   const covered = intersectBounds(cropBounds, pictureBounds);
-  const [head, { width, height }] = [intersectBounds(headBounds, covered), covered].map(measureBounds);
+  const [head, { width, height }] = [intersectBounds(headBounds, covered), covered].map(
+    measureBounds,
+  );
   const radius = Math.min(width, height) / 2;
-  if ((width > height ? head.width : head.height) > 2 * radius * (1 + MAX_HEAD_TRIM)) return covered;
+  if ((width > height ? head.width : head.height) > 2 * radius * (1 + MAX_HEAD_TRIM))
+    return covered;
   const x = clamp(head.x, covered.minX + radius, covered.maxX - radius);
   const y = clamp(head.y, covered.minY + radius, covered.maxY - radius);
   return { minX: x - radius, minY: y - radius, maxX: x + radius, maxY: y + radius };
@@ -63,10 +66,7 @@ export function clampFraming(placement: FramedPicture, framing: PhotoFraming): P
   return { x: clampOffset('x', 'width'), y: clampOffset('y', 'height'), zoom };
 }
 
-export function computePhotoWindow(
-  placement: FramedPicture,
-  framing: PhotoFraming,
-): PhotoWindow {
+export function computePhotoWindow(placement: FramedPicture, framing: PhotoFraming): PhotoWindow {
   const { x, y, zoom } = clampFraming(placement, framing);
   const crop = getInitialBounds(placement);
   const { width, height, ...center } = measureBounds(crop);

@@ -14,7 +14,7 @@ export function migrateFormat1Clips(value: unknown): {
   const speechClips = format1ClipsSchema.parse(value).map(({ visemes, ...clip }) => {
     const timingFile = `${clip.audioFile}.json`;
     timingFiles.push({ path: timingFile, data: encodeTimingFile({ visemes, words: [] }) });
-    return { ...clip, voiceId: null, timingFile };
+    return { ...clip, voiceId: null, isSilent: false, timingFile };
   });
   return { speechClips, timingFiles };
 }

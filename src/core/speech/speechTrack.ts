@@ -5,6 +5,7 @@ export function createSpeechTrack({
   visemes,
   durationMs,
   mood,
+  poseFrames,
 }: Omit<Speech, 'audio' | 'words'>): SpeechTrack {
-  return { kind: 'speech', visemes, durationMs, mood };
+  return { kind: 'speech', visemes, durationMs, mood, poseFrames };
 }

@@ -4,13 +4,14 @@ import type { Pcm } from './pcm';
 const HEADER_SIZE = 44;
 const BYTES_PER_SAMPLE = 2;
 
-/** Returns a 16-bit mono PCM WAV file. */
-export function encodeWav({ samples, sampleRate }: Pcm): Uint8Array {
-  const bytes = new Uint8Array(HEADER_SIZE + samples.length * BYTES_PER_SAMPLE);
+/** Returns the header of a 16-bit mono PCM WAV file. */
+export function createWavHeader(sampleCount: number, sampleRate: number): Uint8Array {
+  const dataSize = sampleCount * BYTES_PER_SAMPLE;
+  const bytes = new Uint8Array(HEADER_SIZE);
   const view = new DataView(bytes.buffer);
   const encoder = new TextEncoder();
   bytes.set(encoder.encode('RIFF'), 0);
-  view.setUint32(4, bytes.length - 8, true);
+  view.setUint32(4, HEADER_SIZE + dataSize - 8, true);
   bytes.set(encoder.encode('WAVEfmt '), 8);
   view.setUint32(16, 16, true); // Format chunk size
   view.setUint16(20, 1, true); // Integer PCM
@@ -20,10 +21,17 @@ export function encodeWav({ samples, sampleRate }: Pcm): Uint8Array {
   view.setUint16(32, BYTES_PER_SAMPLE, true);
   view.setUint16(34, BYTES_PER_SAMPLE * 8, true);
   bytes.set(encoder.encode('data'), 36);
-  view.setUint32(40, bytes.length - HEADER_SIZE, true);
-  samples.forEach((sample, index) => {
-    const value = Math.round(clamp(sample, -1, 1) * 0x7fff);
-    view.setInt16(HEADER_SIZE + index * BYTES_PER_SAMPLE, value, true);
-  });
+  view.setUint32(40, dataSize, true);
+  return bytes;
+}
+
+export function quantizeSamples(samples: Float32Array): Int16Array {
+  return new Int16Array(samples.map((sample) => Math.round(clamp(sample, -1, 1) * 0x7fff)));
+}
+
+export function encodeWav({ samples, sampleRate }: Pcm): Uint8Array {
+  const bytes = new Uint8Array(HEADER_SIZE + samples.length * BYTES_PER_SAMPLE);
+  bytes.set(createWavHeader(samples.length, sampleRate));
+  bytes.set(new Uint8Array(quantizeSamples(samples).buffer), HEADER_SIZE);
   return bytes;
 }

@@ -90,7 +90,10 @@ export function createLidShading({ eyes }: ReliefModel): FeatureShading {
       uniforms.gazeShift.value[1] = limitShift(-gazePitch, MAX_GAZE_SHIFT.y);
       eyes.forEach((eye, index) => {
         const { lower, upper, widening } = computeLidTravel(eye, weights);
-        uniforms.lidTravels.value.set([lower, upper, Math.min(eye.maxWidening, widening)], 3 * index);
+        uniforms.lidTravels.value.set(
+          [lower, upper, Math.min(eye.maxWidening, widening)],
+          3 * index,
+        );
       });
     },
   };

@@ -22,6 +22,7 @@ import { speakText } from '../speech/speakText';
 export const CHECK_PROJECT_ID = 'phone-check';
 const CHECK_KEY = 'facelet/phone-check';
 const VIDEO_DURATION_MS = 1000;
+const TRACKED_FRAME_COUNT = 30;
 
 export interface CheckContext {
   services: Services;
@@ -85,6 +86,14 @@ async function checkSpeech({ services, signal, record }: CheckContext): Promise<
   return `speechDurationMs=${result.speech.durationMs}`;
 }
 
+/** Tracks a still picture, so it needs no camera. */
+async function checkTracking({ services, signal, record }: CheckContext): Promise<string> {
+  const photo = await readProjectPhoto(services, record.project);
+  const request = { photo, frameCount: TRACKED_FRAME_COUNT };
+  const frameRate = await services.mediaWorker.measureTrackingRate(request, { signal });
+  return `framesPerSecond=${Math.round(frameRate)}`;
+}
+
 async function checkEncoder({ services, signal, record }: CheckContext): Promise<string> {
   const phrase = getBundledClip('hello', record.project.voiceId);
   const options = createInitialOptions(phrase, { glassesOn: false, view: { yaw: 0, pitch: 0 } });
@@ -119,5 +128,6 @@ export const PHONE_CHECKS: readonly PhoneCheck[] = [
   { label: 'Building a head', runCheck: checkGeneration },
   { label: 'Drawing in 3D', runCheck: checkRendering },
   { label: 'Speaking', runCheck: checkSpeech },
+  { label: 'Following a face', runCheck: checkTracking },
   { label: 'Making a video', runCheck: checkEncoder },
 ];

@@ -1,4 +1,5 @@
 import type { Services } from '../../types/services';
+import { deviceCameraPermission } from './cameraPermission';
 import { deviceStorage } from './deviceStorage';
 import { createDeviceExportServices } from './exportServices';
 import { createDevicePhotoServices } from './photoServices';
@@ -13,6 +14,7 @@ export function createDeviceServices(): Services {
     ...createDevicePickerServices(),
     ...createDevicePhotoServices(),
     ...createDeviceSpeechServices(),
+    ...deviceCameraPermission,
     ...createDeviceExportServices(),
   };
 }

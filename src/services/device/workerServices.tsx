@@ -2,9 +2,11 @@ import { File } from 'expo-file-system';
 import { createRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { createStore, useStore } from 'zustand';
 import { WORKER_PAGE_ASSET, WORKER_PAGE_URL } from '../../constants/mediaWorker';
 import { createDeliveryScript } from '../../core/rpc/rpcChannel';
 import type { WorkerServices } from '../../types/mediaWorker';
+import type { SelfViewBounds } from '../../types/tracking';
 import { createMediaWorkerClient } from '../mediaWorker/client';
 import { createHostComponent, type WorkerPageProps } from '../mediaWorker/createHostComponent';
 import { deviceAssets } from './deviceAssets';
@@ -18,6 +20,7 @@ async function readPageHtml(): Promise<string> {
 
 export function createDeviceWorkerServices(): WorkerServices {
   const webViewRef = createRef<WebView>();
+  const boundsStore = createStore<SelfViewBounds | null>(() => null);
   const client = createMediaWorkerClient({
     assets: deviceAssets,
     postFrame: (frame) => webViewRef.current?.injectJavaScript(createDeliveryScript(frame)),
@@ -28,8 +31,9 @@ export function createDeviceWorkerServices(): WorkerServices {
   }
 
   function WorkerWebView({ html, onFrame }: WorkerPageProps): ReactNode {
+    const bounds = useStore(boundsStore);
     return (
-      <View aria-hidden style={styles.container}>
+      <View aria-hidden style={{ ...styles.container, ...(bounds && { ...bounds, opacity: 1 }) }}>
         <WebView
           ref={webViewRef}
           testID="media-worker"
@@ -41,6 +45,10 @@ export function createDeviceWorkerServices(): WorkerServices {
           onRenderProcessGone={handleTermination}
           domStorageEnabled={false}
           scrollEnabled={false}
+          allowsInlineMediaPlayback
+          mediaPlaybackRequiresUserAction={false}
+          mediaCapturePermissionGrantType="grantIfSameHostElseDeny"
+          style={styles.webView}
         />
       </View>
     );
@@ -49,6 +57,8 @@ export function createDeviceWorkerServices(): WorkerServices {
   return {
     assetReader: deviceAssets,
     mediaWorker: client.mediaWorker,
+    captureWorker: client.mediaWorker,
+    setSelfViewBounds: (bounds) => boundsStore.setState(bounds, true),
     MediaWorkerHost: createHostComponent(client, readPageHtml, WorkerWebView),
   };
 }
@@ -62,6 +72,8 @@ const styles = StyleSheet.create({
     width: 1,
     height: 1,
     opacity: 0.01,
+    overflow: 'hidden',
     pointerEvents: 'none',
   },
+  webView: { backgroundColor: 'transparent' },
 });

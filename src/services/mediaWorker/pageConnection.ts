@@ -51,6 +51,7 @@ export function createPageConnection({
         jobs.forEach((job) => job.start());
       },
       reportProgress: (jobId, ratio) => jobs.get(jobId)?.options.onProgress?.(ratio),
+      reportEvent: (jobId, event) => void jobs.get(jobId)?.options.onEvent?.(event),
       writeChunk: async (jobId, data) => jobs.get(jobId)?.options.onChunk?.(data),
     },
     postFrame,

@@ -9,7 +9,7 @@ export class DamagedClipError extends Error {
 }
 
 async function loadSavedSpeech(storage: AppStorage, clip: SavedClip): Promise<Speech> {
-  const { id, audioFile, timingFile, durationMs, effect, mood } = clip;
+  const { id, audioFile, timingFile, durationMs, effect, mood, isSilent } = clip;
   try {
     const [data, timingData] = await Promise.all([
       storage.readFile(audioFile),
@@ -17,7 +17,13 @@ async function loadSavedSpeech(storage: AppStorage, clip: SavedClip): Promise<Sp
     ]);
     if (data === '') throw new RangeError('audioFile has byteCount=0');
     const format = audioFile.endsWith('.wav') ? 'wav' : 'm4a';
-    return { ...decodeTimingFile(timingData), audio: { data, format, effect }, durationMs, mood };
+    return {
+      ...decodeTimingFile(timingData),
+      audio: { data, format, effect },
+      durationMs,
+      mood,
+      isSilent,
+    };
   } catch (cause) {
     throw new DamagedClipError(`clip id=${id} has a missing or invalid file`, { cause });
   }

@@ -12,7 +12,7 @@ export function createClipWrite(
   speech: Speech,
   fields: NewClipFields,
 ): { clip: SavedClip; files: FileWrite[] } {
-  const { audio, durationMs, mood } = speech;
+  const { audio, durationMs, mood, isSilent = false } = speech;
   const audioFile = createProjectFilePath(projectId, `speech.${audio.format}`);
   const timingFile = `${audioFile}.json`;
   return {
@@ -21,6 +21,7 @@ export function createClipWrite(
       audioFile,
       timingFile,
       durationMs,
+      isSilent,
       effect: audio.effect,
       mood,
       ...fields,
@@ -32,8 +33,12 @@ export function createClipWrite(
   };
 }
 
-/** Returns "Recording N", where N exceeds the number in every such label of `clips`. */
-export function createRecordingLabel(clips: readonly SpeechClip[]): string {
-  const numbers = clips.map(({ label }) => Number(/^Recording (\d{1,9})$/.exec(label)?.[1] ?? 0));
-  return `Recording ${Math.max(0, ...numbers) + 1}`;
+/** Returns `prefix` and a number that exceeds the number in every such label of `clips`. */
+export function createNumberedLabel(
+  prefix: 'Recording' | 'Take',
+  clips: readonly SpeechClip[],
+): string {
+  const pattern = new RegExp(`^${prefix} (\\d{1,9})$`);
+  const numbers = clips.map(({ label }) => Number(pattern.exec(label)?.[1] ?? 0));
+  return `${prefix} ${Math.max(0, ...numbers) + 1}`;
 }

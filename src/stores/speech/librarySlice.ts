@@ -120,8 +120,7 @@ export function createLibrarySlice(
       void playClip({ ...clip, ...style });
     },
 
-    changeStyle(style) {
-      const clip = getSelectedClip(getState());
+    changeStyle(style, clip = getSelectedClip(getState())) {
       if (!clip)
         return setState({
           selection: { kind: 'next', style: { ...getNextStyle(getState()), ...style } },

@@ -1,7 +1,7 @@
 import { MAX_SPEECH_DURATION_MS } from '../../constants/speech';
 import { describeRejection } from '../../data/speechOptions';
 import { logError } from '../../services/common/logger';
-import { createRecordingLabel } from '../../services/speech/speechClips';
+import { createNumberedLabel } from '../../services/speech/speechClips';
 import { recordSpeech } from '../../services/speech/speechRecording';
 import { commitClips, getNextStyle, saveClip } from './librarySlice';
 import type {
@@ -47,7 +47,7 @@ export function createRecordingSlice(
       });
       if ('rejection' in result)
         return { status: 'failed', message: describeRejection(result.rejection) };
-      const label = createRecordingLabel(getState().clips);
+      const label = createNumberedLabel('Recording', getState().clips);
       const clip = await saveClip(store, options, result.speech, {
         source: 'recorded',
         label,

@@ -7,6 +7,7 @@ import type {
   AudioPlayback,
   RecordingProgress,
   SavedClip,
+  Speech,
   SpeechClip,
   SpeechServices,
   SpeechStyle,
@@ -42,7 +43,8 @@ export interface LibrarySlice {
   setSegment(segment: SpeechSegment): void;
   /** Selects and plays `clip`, or stops it while it plays. */
   toggleClip(clip: SpeechClip): void;
-  changeStyle(style: Partial<SpeechStyle>): void;
+  /** Restyles and plays `clip`, which defaults to the selection. */
+  changeStyle(style: Partial<SpeechStyle>, clip?: SpeechClip): void;
   /** A selected phrase replays in the voice. A selected typed clip is said again as a new clip. */
   changeVoice(voiceId: VoiceId): void;
   deleteClip(clipId: string): Promise<void>;
@@ -100,6 +102,21 @@ export interface RecordingSlice {
   resetRecording(): void;
 }
 
+export interface TakeSlice {
+  /** The take that Copy me has open. The camera runs only while this is idle. */
+  take:
+    | { status: 'idle' | 'saving' }
+    | { status: 'unsaved'; speech: Speech }
+    | { status: 'review'; clipId: string };
+  /** Resolves to null after a failed write, which leaves the take unsaved. */
+  saveTake(speech: Speech): Promise<SavedClip | null>;
+  /** Opens and plays `clip`, or stops it while it plays. */
+  toggleTake(clip: SpeechClip): void;
+  /** Ends the review of a take, or discards an unsaved one. */
+  closeTake(): void;
+  deleteTake(clipId: string): Promise<void>;
+}
+
 /** No action rejects. */
-export type SpeechState = LibrarySlice & PlaybackSlice & TypingSlice & RecordingSlice;
+export type SpeechState = LibrarySlice & PlaybackSlice & TypingSlice & RecordingSlice & TakeSlice;
 export type SpeechStore = StoreApi<SpeechState>;

@@ -3,6 +3,7 @@ import { createLibrarySlice, readProjectFields } from './librarySlice';
 import { createPlaybackSlice } from './playbackSlice';
 import { createRecordingSlice } from './recordingSlice';
 import type { SpeechState, SpeechStore, SpeechStoreOptions } from './speechState';
+import { createTakeSlice } from './takeSlice';
 import { createTypingSlice } from './typingSlice';
 
 function createSpeechStore(options: SpeechStoreOptions): SpeechStore {
@@ -11,6 +12,7 @@ function createSpeechStore(options: SpeechStoreOptions): SpeechStore {
     ...createPlaybackSlice(store, options),
     ...createTypingSlice(store, options),
     ...createRecordingSlice(store, options),
+    ...createTakeSlice(store, options),
   }));
 }
 

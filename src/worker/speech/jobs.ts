@@ -6,6 +6,7 @@ import { speakReading } from '../../core/speech/synthesis/speakReading';
 import { formatSpokenText, readText } from '../../core/speech/text/readText';
 import { trimSilence, type TrimmedSpeech } from '../../core/speech/trimSilence';
 import { encodeWav } from '../../core/speech/wav';
+import type { Base64 } from '../../types/binary';
 import type { JobHandlers } from '../../types/mediaWorker';
 import type { Speech, SpeechJobs, TimedWord } from '../../types/speech';
 import { registerAacEncoder } from '../support/aacEncoder';
@@ -24,8 +25,23 @@ const RECORDING_CUTOFF_HZ = 70;
 /** No voice averages less per word, so a text with more words is rejected without synthesis. */
 const MIN_WORD_DURATION_MS = 230;
 
-async function encodeSpeech({ pcm, visemes }: TrimmedSpeech, words: TimedWord[]): Promise<Speech> {
-  const data = encodeBase64(await encodeM4a(normalizeLoudness(pcm)));
+type AnalyzedAudio = Pick<TrimmedSpeech, 'pcm' | 'visemes'>;
+
+async function analyzeRecording(audio: Base64): Promise<AnalyzedAudio> {
+  const file = decodeBase64(audio);
+  const [recognizeVisemes, analysisPcm, outputPcm] = await Promise.all([
+    loadRecognizer(),
+    decodeAudioFile(file, MODEL_SAMPLE_RATE),
+    decodeAudioFile(file, OUTPUT_SAMPLE_RATE),
+  ]);
+  const visemes = await recognizeVisemes(analysisPcm);
+  return { pcm: applyHighPass(outputPcm, RECORDING_CUTOFF_HZ), visemes };
+}
+
+async function encodeSpeech({ pcm, visemes }: AnalyzedAudio, words: TimedWord[]): Promise<Speech> {
+  // Without a voice, normalisation would only amplify the room's noise.
+  const hasVoice = visemes.some(({ shape }) => shape !== 'rest');
+  const data = encodeBase64(await encodeM4a(hasVoice ? normalizeLoudness(pcm) : pcm));
   const audio = { data, format: 'm4a', effect: 'normal' } as const;
   return { audio, durationMs: getDurationMs(pcm), visemes, words, mood: null };
 }
@@ -65,21 +81,13 @@ export const speechJobs: JobHandlers<SpeechJobs> = {
   },
 
   async analyzeSpeech({ audio, maxDurationMs }) {
-    const file = decodeBase64(audio);
-    const [recognizeVisemes, analysisPcm, outputPcm] = await Promise.all([
-      loadRecognizer(),
-      decodeAudioFile(file, MODEL_SAMPLE_RATE),
-      decodeAudioFile(file, OUTPUT_SAMPLE_RATE),
-    ]);
-    const visemes = await recognizeVisemes(analysisPcm);
-    const trimmed = trimSilence(
-      applyHighPass(outputPcm, RECORDING_CUTOFF_HZ),
-      visemes,
-      maxDurationMs,
-    );
+    const { pcm, visemes } = await analyzeRecording(audio);
+    const trimmed = trimSilence(pcm, visemes, maxDurationMs);
     if (!trimmed) return { rejection: { reason: 'silent' } };
     return { speech: await encodeSpeech(trimmed, []), trimStartMs: trimmed.startMs };
   },
+
+  analyzeTake: async ({ audio }) => encodeSpeech(await analyzeRecording(audio), []),
 
   async applyVoiceEffect(audio) {
     const pcm = await decodeSpeechAudio(audio, OUTPUT_SAMPLE_RATE);

@@ -23,6 +23,7 @@ async function runJob(jobId: number, name: string, request: unknown): Promise<un
     return await handleJob(request, {
       signal: controller.signal,
       reportProgress: (ratio) => void rpc.reportProgress.asEvent(jobId, ratio),
+      sendEvent: (event) => void rpc.reportEvent.asEvent(jobId, event),
       sendChunk: (data) => rpc.writeChunk(jobId, data),
     });
   } finally {

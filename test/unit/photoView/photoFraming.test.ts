@@ -18,8 +18,10 @@ const CAMERA = {
 const PICTURE = { width: 1200, height: 1600, isCrop: false };
 const CROP = { centerX: 600, centerY: 700, size: 600, rotation: 0, isMirrored: false };
 
-const placeCrop = (crop) =>
-  ({ ...placePicture({ ...PICTURE, crop }, CAMERA, new Float32Array()).placement, headBounds: { minX: -0.9, minY: -1.1, maxX: 0.9, maxY: 1.3 } });
+const placeCrop = (crop) => ({
+  ...placePicture({ ...PICTURE, crop }, CAMERA, new Float32Array()).placement,
+  headBounds: { minX: -0.9, minY: -1.1, maxX: 0.9, maxY: 1.3 },
+});
 
 /** Returns the corners of `bounds` in pixels of an unturned picture. */
 function listCorners({ pictureBounds: whole }, bounds, isMirrored = false) {

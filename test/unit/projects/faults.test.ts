@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { translateFeatureGroup } from '../../../src/core/layout/featureGroups';
 import { computePointsHash } from '../../../src/core/mesh/pointsHash';
+import { assembleTake } from '../../../src/core/tracking/assembleTake';
 import { TEMPLATE_LAYOUT } from '../../../src/data/templateLayout';
 import { WorkerUnavailableError } from '../../../src/services/mediaWorker/errors';
 import { listReferencedPaths } from '../../../src/services/projects/projectPaths';
@@ -11,6 +12,7 @@ import { createFakeExportServices } from '../../fakes/exportServices';
 import { createMemoryStorage } from '../../fakes/memoryStorage';
 import { createFakeSpeechJobs } from '../../fakes/speechServices';
 import { createFakeWorkerServices } from '../../fakes/workerServices';
+import { createTestFrame } from '../../support/poseFrames';
 import {
   createNewProject,
   encodeText,
@@ -65,6 +67,14 @@ const OPERATIONS = {
     setState({ recording: { status: 'unsaved', unsaved: { audio: encodeText('audio') } } });
     await getState().retrySaving();
     return getState().recording.status === 'idle' && { clipLabels: [label, ...clipLabels] };
+  },
+  /** Saves a take, whose raw files are then replaced by the worker's. */
+  async take({ getSpeechStore, getRecords }, projectId) {
+    const { clipLabels } = summarizeRecord(getRecords()[projectId]);
+    const chunks = [{ data: 'VOICE123', sampleRate: 8000, maxStartMs: 0 }];
+    const speech = assembleTake([createTestFrame(0), createTestFrame(50)], chunks);
+    const clip = await getSpeechStore(projectId).getState().saveTake(speech);
+    return clip !== null && { clipLabels: [clip.label, ...clipLabels] };
   },
   /** Edits the typed clip, or creates it. */
   async type({ getSpeechStore, getRecords }, projectId, stepIndex) {

@@ -50,7 +50,11 @@ function getCell(x: number, y: number): number {
  * Adds the RGB of the background that each ray from `origin` meets, and its weight, to `sums`. A ray
  * along which the background is even weighs most, which continues straight edges.
  */
-function castRays({ channels, known, depths, directions }: FillSource, origin: number, sums: Float64Array): void {
+function castRays(
+  { channels, known, depths, directions }: FillSource,
+  origin: number,
+  sums: Float64Array,
+): void {
   const [red, green, blue] = channels;
   const [column, row] = [origin % MASK_SIZE, (origin / MASK_SIZE) | 0];
   for (let index = 0; index < directions.length; index++) {
@@ -70,7 +74,9 @@ function castRays({ channels, known, depths, directions }: FillSource, origin: n
       const cell = getCell(column + stepX * distance, row + stepY * distance);
       difference +=
         cell >= 0 && known[cell] > 0
-          ? Math.abs(red[cell] - red[hit]) + Math.abs(green[cell] - green[hit]) + Math.abs(blue[cell] - blue[hit])
+          ? Math.abs(red[cell] - red[hit]) +
+            Math.abs(green[cell] - green[hit]) +
+            Math.abs(blue[cell] - blue[hit])
           : 4 * FILL.noiseLevel;
     }
     const cost = (difference / FILL.coherenceSteps.length + FILL.noiseLevel) * Math.sqrt(length);
@@ -98,7 +104,9 @@ export function fillBackground(
     const margin = lerp(FILL.skinMargin, FILL.hairMargin, Math.min(1, 6 * hairWeights[cell]));
     return (insets[cell] + margin + FILL.feather) / cellSize;
   });
-  const known = createField(MASK_SIZE, (cell) => Number(depths[cell] <= 0 && masks.valid[cell] > 0.99));
+  const known = createField(MASK_SIZE, (cell) =>
+    Number(depths[cell] <= 0 && masks.valid[cell] > 0.99),
+  );
   const directions = Array.from({ length: FILL.directionCount }, (_, index) => {
     const angle = pictureAngle + (2 * Math.PI * index) / FILL.directionCount;
     return [Math.cos(angle), Math.sin(angle)];
@@ -122,7 +130,9 @@ export function fillBackground(
     const hasDetail = detailWeights[cell] > 0 && sums[3] > 0;
     for (let channel = 0; channel < 3; channel++) {
       const smooth = smoothChannels[channel][cell];
-      channels[channel][cell] = hasDetail ? lerp(smooth, sums[channel] / sums[3], detailWeights[cell]) : smooth;
+      channels[channel][cell] = hasDetail
+        ? lerp(smooth, sums[channel] / sums[3], detailWeights[cell])
+        : smooth;
     }
   }
   return {

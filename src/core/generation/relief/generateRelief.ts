@@ -45,7 +45,14 @@ function createSubject(asset: HeadAsset, { parsed, fit, landmarks }: HeadSource)
   const masks = isCharacter
     ? createCharacterMasks(parsed, shape)
     : createPersonMasks(parsed.masks, shape);
-  return { asset, parsed, shape, isCharacter, hasSpectacles: !isCharacter && detectSpectacles(parsed.masks, shape), ...masks };
+  return {
+    asset,
+    parsed,
+    shape,
+    isCharacter,
+    hasSpectacles: !isCharacter && detectSpectacles(parsed.masks, shape),
+    ...masks,
+  };
 }
 
 /** Builds the relief of a picture. The result depends only on the arguments, which are not modified. */

@@ -202,11 +202,9 @@ export function listMorphHandles(subject: ReliefSubject, opening: Opening): Morp
     const own = getLips(clamp(getSideRatio(opening, mouth[index].x), -1, 1))[side];
     const generic = getLips(genericMouth[index].x / genericMouth[6].x)[side];
     // A thin lip has less to compress or to roll.
-    const gain = HANDLES.lipThicknessGain * clamp(
-      (mouth[index].y - own.y) / (genericMouth[index].y - genericMouth[11].y),
-      0,
-      1,
-    );
+    const gain =
+      HANDLES.lipThicknessGain *
+      clamp((mouth[index].y - own.y) / (genericMouth[index].y - genericMouth[11].y), 0, 1);
     const deltas = sumDeltas([1, own.deltas], [gain, mouth[index].deltas], [-gain, generic.deltas]);
     return {
       ...mouth[index],

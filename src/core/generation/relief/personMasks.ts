@@ -51,9 +51,14 @@ export function createPersonMasks(masks: PortraitMasks, shape: FaceShape): Subje
   return { matte, headMask, skullMask: headMask, hairMask: hair };
 }
 
-export function detectSpectacles({ accessory }: PortraitMasks, { camera, viewPoints }: FaceShape): boolean {
+export function detectSpectacles(
+  { accessory }: PortraitMasks,
+  { camera, viewPoints }: FaceShape,
+): boolean {
   const samples = (['browL', 'browR'] as const)
     .flatMap((groupId) => getGroupControls(viewPoints, groupId))
-    .flatMap(({ x, y }) => SPECTACLES.drops.map((drop) => sampleMaskInView(accessory, camera, { x, y: y - drop })));
+    .flatMap(({ x, y }) =>
+      SPECTACLES.drops.map((drop) => sampleMaskInView(accessory, camera, { x, y: y - drop })),
+    );
   return computeMean(samples) > SPECTACLES.minCoverage;
 }

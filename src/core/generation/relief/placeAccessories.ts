@@ -60,7 +60,10 @@ export function placeSkull({
     traceMask(skullMask, camera, { x: 0, y: topY - SKULL.widthDepth }, { x, y: 0 }),
   );
   const [minScale, maxScale] = isCharacter ? SKULL.characterScaleRange : SKULL.personScaleRange;
-  const halfWidth = Math.hypot(SKULL.genericHalfWidth * Math.cos(camera.yaw), SKULL.genericHalfLength * Math.sin(camera.yaw));
+  const halfWidth = Math.hypot(
+    SKULL.genericHalfWidth * Math.cos(camera.yaw),
+    SKULL.genericHalfLength * Math.sin(camera.yaw),
+  );
   const scale = clamp((left + right) / 2 / halfWidth, minScale, maxScale);
   // The generic eye level stays near the subject's, so that no brim covers the eyes of a flat head.
   const y = Math.max(topY - scale * SKULL.genericTopY, -0.3 * scale);

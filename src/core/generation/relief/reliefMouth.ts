@@ -6,7 +6,15 @@ import { smoothProfile } from '../../raster/profile';
 import { findTeeth } from '../features/findTeeth';
 import { rateSmile } from '../features/fitSmile';
 import { createEyeOpening, EYE_GROUP_IDS, measureEye } from '../features/measureEye';
-import { createOpening, createViewSampler, getLowerY, getUpperY, sampleOpening, type Opening, type ViewSampler } from '../features/opening';
+import {
+  createOpening,
+  createViewSampler,
+  getLowerY,
+  getUpperY,
+  sampleOpening,
+  type Opening,
+  type ViewSampler,
+} from '../features/opening';
 import { createMouthOpening, measureLipColor } from '../features/photoMouth';
 import { CONTROL, getGroupControls } from '../shape/controls';
 import type { FaceShape } from '../shape/faceShape';
@@ -45,14 +53,26 @@ export function describeOpening(
 }
 
 function measureHighlightColor(sampleView: ViewSampler, { viewPoints }: FaceShape): Rgb {
-  const samples = sampleOpening(sampleView, createOpening(getGroupControls(viewPoints, 'contour')), [0.25, 0.8]);
-  return computeTrimmedMean(samples.slice(8, -8).flat().map(({ color }) => color), 0.75, 0.97);
+  const samples = sampleOpening(
+    sampleView,
+    createOpening(getGroupControls(viewPoints, 'contour')),
+    [0.25, 0.8],
+  );
+  return computeTrimmedMean(
+    samples
+      .slice(8, -8)
+      .flat()
+      .map(({ color }) => color),
+    0.75,
+    0.97,
+  );
 }
 
 /** Returns the photographed mouth, and the region between its lips. */
-export function createReliefMouth(
-  { parsed, shape, isCharacter }: ReliefSubject,
-): { mouth: ReliefMouth; opening: Opening } {
+export function createReliefMouth({ parsed, shape, isCharacter }: ReliefSubject): {
+  mouth: ReliefMouth;
+  opening: Opening;
+} {
   const sampleView = createViewSampler(parsed.photo, shape.camera);
   const lipColor = measureLipColor(sampleView, shape);
   const midlineX = shape.viewPoints[CONTROL.lipLine].x;
