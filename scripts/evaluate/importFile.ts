@@ -11,7 +11,7 @@ import type { CharacterTaps } from '../../src/types/character';
 import type { FitNotice } from '../../src/types/detection';
 import type { Point } from '../../src/types/layout';
 import type { MediaWorker } from '../../src/types/mediaWorker';
-import type { NewProject } from '../../src/types/projectStore';
+import type { NewProject } from '../../src/types/project';
 import type { PhotoPage } from './photoPage';
 
 const pointSchema = z.tuple([z.number(), z.number()]);

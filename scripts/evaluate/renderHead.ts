@@ -6,7 +6,7 @@ import { createWeightArray, type MorphWeights } from '../../src/data/morphTarget
 import type { ViewMode } from '../../src/types/appearance';
 import type { ImageShot } from '../../src/types/head';
 import type { MediaWorker } from '../../src/types/mediaWorker';
-import type { NewProject } from '../../src/types/projectStore';
+import type { NewProject } from '../../src/types/project';
 import { generateModel, generateRelief } from '../support/generateModel';
 
 const RENDER_SIZE = 512;

@@ -11,7 +11,7 @@ import { BLINK_WEIGHTS, VISEME_WEIGHTS } from '../../src/data/expressions';
 import type { ImageShot } from '../../src/types/head';
 import type { MediaWorker } from '../../src/types/mediaWorker';
 import type { SourcePicture } from '../../src/types/photo';
-import type { NewProject } from '../../src/types/projectStore';
+import type { NewProject } from '../../src/types/project';
 import { createPoseShot, renderProject } from './renderHead';
 
 /** Each key names an output file. */

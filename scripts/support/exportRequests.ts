@@ -46,7 +46,7 @@ export async function createExportRequest(
     ...phrase,
     audio: { data, format: 'mp3', effect: 'normal' },
   };
-  const scene = { glassesOn: head.appearance.glassesOn, view: { yaw: 0, pitch: 0 } };
+  const scene = { glassesOn: head.appearance.glassesOn };
   const options = {
     ...applyOptionChanges(createInitialOptions(phrase, scene), changes),
     ...changes,

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import type { ProjectRecord } from '../types/project';
-import type { ProjectState, ProjectStore } from '../types/projectStore';
+import type { ProjectState, ProjectStore } from '../stores/projectState';
 
 export const ProjectStoreContext = createContext<ProjectStore | null>(null);
 

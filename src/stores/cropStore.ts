@@ -20,7 +20,7 @@ import { createPhotoFiles } from '../services/projects/photoFiles';
 import type { SelectableFace } from '../types/detection';
 import type { Crop, CropInput } from '../types/photo';
 import type { ProjectRecord } from '../types/project';
-import type { ProjectStore } from '../types/projectStore';
+import type { ProjectStore } from './projectState';
 import type { Services } from '../types/services';
 import { createPreparationCache } from './cropPreparation';
 import {

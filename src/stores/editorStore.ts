@@ -6,7 +6,7 @@ import { createStoredFit } from '../core/projects/projectRecord';
 import type { EditorSelection } from '../types/editor';
 import type { FaceFit, FeatureGroup, FeatureGroupId } from '../types/layout';
 import type { ProjectRecord } from '../types/project';
-import type { ProjectStore } from '../types/projectStore';
+import type { ProjectStore } from './projectState';
 
 const MAX_UNDO_STEP_COUNT = 20;
 

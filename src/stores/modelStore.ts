@@ -23,7 +23,7 @@ import { createThumbnailFile, type ModelServices } from '../services/model/thumb
 import { WARM_UP_STEPS } from '../services/model/workerWarmUp';
 import type { GeneratedModel } from '../types/model';
 import type { ProjectRecord } from '../types/project';
-import type { ProjectStore } from '../types/projectStore';
+import type { ProjectStore } from './projectState';
 import type { ModelOutcome, ModelReader, ModelState, ModelStore } from './modelState';
 
 /** One head's front renders with all of its hairstyles. */

@@ -11,15 +11,9 @@ import { logError } from '../services/common/logger';
 import { createPhotoFiles } from '../services/projects/photoFiles';
 import { loadStoredProjects, type LoadedProject } from '../services/projects/projectLoader';
 import { createProjectWriter } from '../services/projects/projectWriter';
-import type { ProjectRecord } from '../types/project';
-import type {
-  CommitOptions,
-  NewProject,
-  ProjectState,
-  ProjectStore,
-  RecordUpdate,
-} from '../types/projectStore';
+import type { NewProject, ProjectRecord } from '../types/project';
 import type { AppStorage, FileWrite } from '../types/storage';
+import type { CommitOptions, ProjectState, ProjectStore, RecordUpdate } from './projectState';
 
 const SAVE_FAILED_MESSAGE = 'Could not save. Your phone may be out of space.';
 const DELETE_FAILED_MESSAGE = 'Could not delete this face. Try again.';

@@ -34,8 +34,8 @@ export type ExportOptions = {
   format: ExportFormat;
   shape: ClipShape;
   backdrop: BackdropChoice;
-  /** Whether Photo view keeps its own background. It is undefined in 3D. */
-  hasPhotoBackground?: boolean;
+  /** Whether Photo view keeps its own background. It is null in 3D. */
+  hasPhotoBackground: boolean | null;
   /** As typed. If it is empty, a greeting has its own headline and Custom has none. */
   headline: string;
   hasCaptions: boolean;

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { headAppearanceSchema } from './appearance';
 import { exportRecordSchema } from './export';
-import { storedLayoutSchema } from './layout';
+import { storedLayoutSchema, type FaceFit } from './layout';
+import type { ProjectPictures } from './photo';
 import { storedSpeechClipSchema, VOICE_IDS } from './speech';
 
 export const SCHEMA_VERSION = 2;
@@ -79,6 +80,11 @@ export const projectRecordSchema = z.object({
 export type Project = z.infer<typeof projectSchema>;
 export type FaceModel = z.infer<typeof faceModelSchema>;
 export type ProjectRecord = z.infer<typeof projectRecordSchema>;
+
+export interface NewProject extends ProjectPictures {
+  source: Project['source'];
+  fit: FaceFit;
+}
 
 /** A stored record that cannot be opened. It and its files stay untouched until the user deletes it. */
 export interface UnreadableProject {

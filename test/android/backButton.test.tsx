@@ -127,12 +127,12 @@ test('Hair discards unsaved changes and returns to the scene', async () => {
 test('rendering is cancelled with the options kept, and a result returns to the scene', async () => {
   const { storage, mediaWorker } = await startApp([...SCENE_STEPS, 'Video']);
   void suspendNextExport(mediaWorker);
-  await pressControl('Morph', { role: 'checkbox' });
+  await pressControl('Switch', { role: 'checkbox' });
   await pressControl('Render');
   await screen.findByRole('progressbar', { value: { now: 40 } });
 
   await pressHardwareBack();
-  expect(await screen.findByRole('checkbox', { name: 'Morph' })).toBeChecked();
+  expect(await screen.findByRole('checkbox', { name: 'Switch' })).toBeChecked();
 
   await pressControl('Render');
   await screen.findByText('Saved to your photo library');

@@ -11,6 +11,7 @@ export function createFakeWorkerServices(jobs: Partial<MediaWorker> = {}): Worke
     mediaWorker: {
       ...fakeDetectionJobs,
       clearPersonalData: async () => {},
+      getUserAgent: async () => 'Jest',
       drawClipArtwork: drawFakeArtwork,
       exportMedia: exportFixedVideo,
       ...jobs,

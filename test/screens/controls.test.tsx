@@ -65,8 +65,8 @@ test("a field's error is announced to screen readers", async () => {
 test("Crop's buttons move and rotate the photo in their stated directions", async () => {
   const photo = { width: 1000, height: 1000 };
   let crop = createCenteredCrop(photo);
-  const editor = { editCrop: (updateCrop) => (crop = updateCrop(crop)) };
-  render(<CropTools photo={photo} editor={editor} isFineTuning />);
+  const actions = { editCrop: (updateCrop) => (crop = updateCrop(crop)) };
+  render(<CropTools session={{ opened: { photo }, faces: [] }} actions={actions} isFineTuning />);
 
   for (const name of ['Rotate right', 'Move right', 'Move up']) await pressControl(name);
 

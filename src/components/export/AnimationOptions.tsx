@@ -91,7 +91,7 @@ export function AnimationOptions({
         isSelected={options.hasWink}
         onPress={() => onChange({ hasWink: !options.hasWink })}
       />
-      {options.hasPhotoBackground === undefined && (
+      {options.hasPhotoBackground === null && (
         <OptionRow
           role="checkbox"
           icon="account-convert-outline"

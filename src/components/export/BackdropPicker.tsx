@@ -71,7 +71,7 @@ export function BackdropPicker({
   onChange,
   onPickPicture,
 }: BackdropPickerProps): ReactElement {
-  const isPhotoView = hasPhotoBackground !== undefined;
+  const isPhotoView = hasPhotoBackground !== null;
   const value = hasPhotoBackground ? PHOTO_BACKGROUND : backdrop;
   const swatches = SWATCHES.filter(
     ({ value: { kind } }) =>

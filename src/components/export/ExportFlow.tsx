@@ -53,7 +53,7 @@ export function ExportFlow({ record, view, onBack }: ExportFlowProps): ReactElem
     createInitialOptions(initialClip, {
       glassesOn: project.glassesOn,
       view,
-      hasPhotoBackground: project.viewMode === 'photo' || undefined,
+      hasPhotoBackground: project.viewMode === 'photo' || null,
     }),
   );
 

@@ -13,7 +13,8 @@ const EXPRESSION_POSES = Object.fromEntries(
       ...rotation,
       morphWeights: createWeightArray(morphWeights),
       expressionWeight: 1,
-    },
+      trackedWeight: 0,
+    } satisfies TrackPose,
   ]),
 ) as Record<ExpressionId, TrackPose>;
 

@@ -128,12 +128,15 @@ export function applyOptionChanges(
 /** Selects `speech`, a wink, and the expressions that fit without a longer video; or a take alone. */
 export function createInitialOptions(
   speech: Pick<SpeechClip, 'id' | 'source' | 'durationMs'>,
-  scene: Pick<ExportOptions, 'glassesOn' | 'view' | 'hasPhotoBackground'>,
+  scene: Partial<Pick<ExportOptions, 'glassesOn' | 'view' | 'hasPhotoBackground'>> = {},
 ): ExportOptions {
   const content = { speech, hasWink: true, hasMorph: false };
   const getShortestLength = (expressionIds: ExpressionId[]): ExportLength =>
     listAvailableLengths({ ...content, expressionIds })[0];
   return {
+    glassesOn: false,
+    view: { yaw: 0, pitch: 0 },
+    hasPhotoBackground: null,
     ...scene,
     greetingId: null,
     format: 'mp4',

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useProjectStore } from '../../contexts/ProjectStoreContext';
-import type { ProjectState } from '../../types/projectStore';
+import type { ProjectState } from '../../stores/projectState';
 
 /** Returns all records as of the screen's last focus, so edits do not render a covered screen. */
 export function useFocusedRecords(): ProjectState['records'] {

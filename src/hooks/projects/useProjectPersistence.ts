@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import type { ProjectStore } from '../../types/projectStore';
+import type { ProjectStore } from '../../stores/projectState';
 
 /** Loads `store` once and flushes its pending writes when the app leaves the foreground. */
 export function useProjectPersistence(store: ProjectStore): void {

@@ -96,7 +96,7 @@ async function checkTracking({ services, signal, record }: CheckContext): Promis
 
 async function checkEncoder({ services, signal, record }: CheckContext): Promise<string> {
   const phrase = getBundledClip('hello', record.project.voiceId);
-  const options = createInitialOptions(phrase, { glassesOn: false, view: { yaw: 0, pitch: 0 } });
+  const options = createInitialOptions(phrase);
   const { clip, soundtrack } = createClip(options, {
     speech: await loadSpeech(services, phrase),
     backdrop: PLAIN_BACKDROP,

@@ -16,7 +16,7 @@ import {
 } from '../../services/export/exportFiles';
 import { readHeadDescription } from '../../services/model/headDescription';
 import type { ExportRecord, ExportResult, FailedExport } from '../../types/export';
-import type { ProjectStore } from '../../types/projectStore';
+import type { ProjectStore } from '../projectState';
 import type { Services } from '../../types/services';
 import type { ExportDraft } from './draftStore';
 

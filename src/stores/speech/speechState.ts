@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand';
 import type { SpeechTrack } from '../../types/animation';
 import type { Base64 } from '../../types/binary';
-import type { ProjectStore } from '../../types/projectStore';
+import type { ProjectStore } from '../projectState';
 import type { Services } from '../../types/services';
 import type {
   AudioPlayback,

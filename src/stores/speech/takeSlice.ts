@@ -41,7 +41,7 @@ export function createTakeSlice(store: SpeechStore, options: SpeechStoreOptions)
       setState({
         take: clip ? { status: 'review', clipId: clip.id } : { status: 'unsaved', speech },
       });
-      return clip;
+      return getReviewedTake(getState()) ?? null;
     },
 
     toggleTake(clip) {

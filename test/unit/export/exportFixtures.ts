@@ -3,9 +3,7 @@ import { DEFAULT_APPEARANCE } from '../../../src/core/projects/appearance';
 import { SPEECH_PHRASES } from '../../../src/data/speechPhrases';
 import { createDraftStore } from '../../../src/stores/export/draftStore';
 
-export const FRONT_SCENE = { glassesOn: false, view: { yaw: 0, pitch: 0 } };
-
-export const INITIAL_OPTIONS = createInitialOptions(SPEECH_PHRASES[0], FRONT_SCENE);
+export const INITIAL_OPTIONS = createInitialOptions(SPEECH_PHRASES[0]);
 
 /** Returns the draft of the initial options after `changes`. */
 export function createTestDraft(services, changes, clips = SPEECH_PHRASES) {

@@ -8,13 +8,13 @@ import {
 } from '../../../src/core/export/exportOptions';
 import { createExportFileName, getContentLabel } from '../../../src/core/export/fileName';
 import { SPEECH_PHRASES } from '../../../src/data/speechPhrases';
-import { FRONT_SCENE, INITIAL_OPTIONS } from './exportFixtures';
+import { INITIAL_OPTIONS } from './exportFixtures';
 
 const LONG_CLIP = { ...SPEECH_PHRASES[0], id: 'long', durationMs: 15_000 };
-const LONG_CONTENT = { ...createInitialOptions(LONG_CLIP, FRONT_SCENE), speech: LONG_CLIP };
+const LONG_CONTENT = { ...createInitialOptions(LONG_CLIP), speech: LONG_CLIP };
 
 test.each(SPEECH_PHRASES)('the initial selection with the phrase $id lasts 5 s', (speech) => {
-  const options = createInitialOptions(speech, FRONT_SCENE);
+  const options = createInitialOptions(speech);
 
   expect(options).toMatchObject({ greetingId: null, format: 'mp4', shape: 'square' });
   expect(getClipDuration(options.length, { ...options, speech })).toBe(5000);

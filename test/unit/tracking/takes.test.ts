@@ -110,7 +110,7 @@ describe("a take's audio", () => {
 test.each(['mp4', 'gif'])('the longest take exports as %s with no motion but its own', (format) => {
   const speech = createTake(15_020, { yaw: 8 }, {});
   const clip = { id: 'take', source: 'take', durationMs: speech.durationMs };
-  const options = { ...createInitialOptions(clip, { glassesOn: false }), format };
+  const options = { ...createInitialOptions(clip), format };
   expect([findSpeechClip(options, [clip]), findOptionsError(options, clip)]).toEqual([clip, null]);
 
   const result = createClip(options, {

@@ -1,13 +1,7 @@
 import type { StoreApi } from 'zustand';
-import type { FaceFit } from './layout';
-import type { ProjectPictures } from './photo';
-import type { Project, ProjectRecord, UnreadableProject } from './project';
-import type { FileWrite } from './storage';
-
-export interface NewProject extends ProjectPictures {
-  source: Project['source'];
-  fit: FaceFit;
-}
+import type { FaceFit } from '../types/layout';
+import type { NewProject, Project, ProjectRecord, UnreadableProject } from '../types/project';
+import type { FileWrite } from '../types/storage';
 
 /** A pure function; the store can apply it more than once. */
 export type RecordUpdate = (record: ProjectRecord) => ProjectRecord;
