@@ -53,6 +53,14 @@ export const HELP_SECTIONS = [
     ],
   },
   {
+    icon: 'face-recognition',
+    title: 'Making it copy you',
+    paragraphs: [
+      'Tap Copy me and the face follows yours like a mirror. Relax your face for a moment at the start, so that it learns your resting look.',
+      'The round button records a take of up to 15 seconds with your voice. Tap a take to play it, change its voice or export it.',
+    ],
+  },
+  {
     icon: 'movie-open-outline',
     title: 'Saving and sharing',
     paragraphs: [

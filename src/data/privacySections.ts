@@ -19,7 +19,8 @@ export const PRIVACY_SECTIONS = [
     icon: 'lock-outline',
     title: 'What Facelet asks for',
     paragraphs: [
-      'The camera is used only when you take a photo, and the microphone only while you record.',
+      'The camera is used only when you take a photo or open Copy me, and the microphone only while you record.',
+      'Copy me never saves the camera’s picture. A take holds only how your face moved, and your voice. The camera and the microphone stop when you leave the screen or the app.',
       'Facelet sees only the photo that you pick. It can add your exports to your photo library, but cannot look through it.',
     ],
   },

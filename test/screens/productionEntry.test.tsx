@@ -44,6 +44,13 @@ async function createHead() {
   await waitFor(() => expect(gl.endFrameEXP).toHaveBeenCalled());
 }
 
+async function visitCopyMe() {
+  await pressButton('Speech');
+  await pressButton('Copy me', 2);
+  expect(await screen.findByText(/allow Facelet to use the camera/)).toBeOnTheScreen();
+  await pressButton('Back', 2);
+}
+
 async function saveVideo() {
   for (const name of ['Hair', 'Save', 'Video', 'Render']) await pressButton(name, 2);
   expect(await screen.findByText(/^Saved to your photo library/)).toBeOnTheScreen();
@@ -61,6 +68,7 @@ test('a photo becomes a saved video, every screen renders, and a double tap acts
 
   await visitAboutPages();
   await createHead();
+  await visitCopyMe();
   await saveVideo();
   await pressButton('Back', 2);
   await pressButton('Back', 2);

@@ -200,13 +200,6 @@ test("an exported take's sound is within 40 ms of its picture", async ({
   const pictureMs = getFrameTimeMs(frameIndices[0] + findPeakIndex(changes));
   const { samples, sampleRate } = video.pcm;
   const soundMs = (1000 * findPeakIndex([...samples].map(Math.abs))) / sampleRate;
-  console.log(
-    'SYNC',
-    soundMs,
-    pictureMs,
-    changes.map((c) => c.toFixed(2)).join(' '),
-    take.poseFrames.length,
-  );
   expect(Math.max(...changes)).toBeGreaterThan(0.1);
   expect(Math.abs(soundMs - pictureMs)).toBeLessThan(40);
 });
