@@ -2,17 +2,13 @@ import { createStore } from 'zustand';
 import { createAsyncCache } from '../core/asyncCache';
 import { computePointsHash } from '../core/mesh/pointsHash';
 import { createTaskQueue } from '../core/taskQueue';
+import { usesRelief } from '../core/projects/selectModelFiles';
 import { logError, logRejection } from '../services/common/logger';
 import { WebAssemblyUnavailableError } from '../services/mediaWorker/errors';
 import { retryAfterRestart } from '../services/mediaWorker/jobFailures';
 import { InvalidLayoutError, PhotoDamagedError } from '../services/model/errors';
 import { getHeadImageKey, renderHeadImage, type HeadImage } from '../services/model/headImages';
-import {
-  createModelFiles,
-  createReliefFiles,
-  hasModelFiles,
-  usesRelief,
-} from '../services/model/modelFiles';
+import { createModelFiles, createReliefFiles, hasModelFiles } from '../services/model/modelFiles';
 import { hasValidLayout, isModelStale } from '../services/model/modelStatus';
 import {
   generateProjectModel,

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
 import { pickPhoto } from './support/editor';
 import { expect, test } from './support/fixtures';
-import { getButton, tapButton } from './support/flows';
+import { getButton, tapButton, tapOption } from './support/flows';
 import { RENDERED_HAIR_SELECTOR } from './support/hair';
 import { waitForHead } from './support/scene';
 
@@ -52,7 +52,7 @@ async function auditScreen(page, stateName) {
 /** Taps each control in turn and audits the state that it leads to. */
 async function auditSteps(page, names, role = 'button') {
   for (const name of names) {
-    await page.getByRole(role, { name, exact: true }).tap();
+    await tapOption(page, name, role);
     await auditScreen(page, `after ${name}`);
   }
 }

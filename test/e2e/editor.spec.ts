@@ -8,7 +8,7 @@ import {
   tapOutline,
 } from './support/editor';
 import { expect, test } from './support/fixtures';
-import { getButton, openDefaultFaceEditor, tapButton } from './support/flows';
+import { getButton, openDefaultFaceEditor, tapButton, tapOption } from './support/flows';
 import { countReactCommits, installReactCommitCounter } from './support/reactCommits';
 import { waitForAnimationFrames } from './support/scene';
 import { readStoredRecords } from './support/storedState';
@@ -144,7 +144,7 @@ test('fine-tuning zooms into a group and drags a single point', async ({ page })
 
 test('the buttons replace every gesture and correct hasOpenMouth', async ({ page }) => {
   const initial = await readStoredGroup(page, 'mouth');
-  await page.getByRole('radio', { name: 'Mouth' }).tap();
+  await tapOption(page, 'Mouth');
   for (const name of ['Larger', 'Rotate right', 'Move right', 'Move up'])
     await tapButton(page, name);
   await expect
@@ -156,7 +156,7 @@ test('the buttons replace every gesture and correct hasOpenMouth', async ({ page
       centerY: expect.closeTo(initial.centerY - 0.005, 4),
     });
 
-  await page.getByRole('checkbox', { name: 'Open mouth' }).tap();
+  await tapOption(page, 'Open mouth', 'checkbox');
   await tapButton(page, 'Back');
   await expect.poll(() => readStoredRecords(page)).toMatchObject([{ hasOpenMouth: true }]);
 });

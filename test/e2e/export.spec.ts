@@ -9,14 +9,11 @@ import {
   renderReferenceFrames,
 } from './support/export';
 import { expect, test } from './support/fixtures';
-import { getButton, tapButton, tapControl } from './support/flows';
+import { getButton, tapButton, tapOption } from './support/flows';
 import { getChangedPixelRatio } from './support/pixels';
 import { openDefaultFaceScene, waitForAnimationFrames } from './support/scene';
 import { listStoredFiles, readStoredRecords } from './support/storedState';
 import { installWebGlMonitor, readWebGlReport } from './support/webGlMonitor';
-
-const selectRadio = (page: Page, name: string) =>
-  tapControl(page.getByRole('radio', { name, exact: true }));
 
 async function expectExportsRemoved(page: Page, expectedStates: string[]) {
   await expect(async () => {
@@ -70,8 +67,8 @@ test('without the library permission, a picture, a GIF and a 3D file can be shar
   };
   await openDefaultFaceScene(page, '/?permissions=denied');
   await tapButton(page, 'Video');
-  await selectRadio(page, 'Picture');
-  await selectRadio(page, 'Transparent');
+  await tapOption(page, 'Picture');
+  await tapOption(page, 'Transparent');
   await tapButton(page, 'Render');
   await expect(page.getByText(EXPORT_FAILURE_MESSAGES.permissionDenied)).toBeVisible();
   await expectExportsRemoved(page, ['failed']);
@@ -82,7 +79,7 @@ test('without the library permission, a picture, a GIF and a 3D file can be shar
   const alpha = await picture.extractChannel('alpha').raw().toBuffer();
   expect([alpha[0], alpha[512 * 1024 + 512]]).toEqual([0, 255]);
 
-  await selectRadio(page, 'GIF');
+  await tapOption(page, 'GIF');
   await tapButton(page, 'Render');
   const gif = await renderAndShare('Render to share only');
   const { delay, ...metadata } = await sharp(gif).metadata();
@@ -92,7 +89,7 @@ test('without the library permission, a picture, a GIF and a 3D file can be shar
   const laterFrame = await sharp(gif, { page: 19 }).png().toBuffer();
   expect(await getChangedPixelRatio(gif, laterFrame)).toBeGreaterThan(0.02);
 
-  await selectRadio(page, '3D file');
+  await tapOption(page, '3D file');
   const glb = await renderAndShare('Render');
   expect([glb.toString('ascii', 0, 4), glb.readUInt32LE(8)]).toEqual(['glTF', glb.length]);
 });
@@ -104,7 +101,7 @@ test('the preview of a greeting equals its file and suits expo-gl, and stickers 
   await openDefaultFaceScene(page);
   await tapButton(page, 'Video');
   await page.locator('[data-testid="export-preview"]:not([aria-busy="true"])').waitFor();
-  for (const name of ['Birthday', 'Male voice', 'Picture', 'Story']) await selectRadio(page, name);
+  for (const name of ['Birthday', 'Male voice', 'Picture', 'Story']) await tapOption(page, name);
   await page.getByLabel('Their name').fill('Zoë 🎂');
   await expect(page.getByLabel('Updating the preview')).toBeHidden();
   await waitForAnimationFrames(page, 10);
@@ -120,7 +117,7 @@ test('the preview of a greeting equals its file and suits expo-gl, and stickers 
   expect((await readWebGlReport(page)).unsupportedCalls).toEqual([]);
 
   await tapButton(page, 'Make another');
-  await selectRadio(page, 'Stickers');
+  await tapOption(page, 'Stickers');
   await getButton(page, 'Save all').waitFor({ timeout: 0 });
   await expect(page.getByRole('button', { name: / sticker$/ })).toHaveCount(15);
   const sticker = await sharp((await downloadExport(page, 'Eye roll sticker')).file)

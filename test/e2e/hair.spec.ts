@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { expect, test } from './support/fixtures';
-import { tapButton, tapControl } from './support/flows';
+import { tapButton, tapOption } from './support/flows';
 import { RENDERED_HAIR_SELECTOR } from './support/hair';
 import { decodePixels, getChangedPixelRatio } from './support/pixels';
 import {
@@ -50,8 +50,8 @@ test('Acceptance check 10: a dragged hairstyle is stored and reopens in the same
 }) => {
   const canvas = getCanvas(page);
   await expect(getSelectedStyle(page)).toHaveText('None');
-  await page.getByText('Crop').tap();
-  await page.getByRole('radio', { name: 'Blue' }).tap();
+  await tapOption(page, 'Crop');
+  await tapOption(page, 'Blue');
   await expect.poll(async () => getBluePixelRatio(await canvas.screenshot())).toBeGreaterThan(0.02);
   const initialImage = await canvas.screenshot();
 
@@ -131,7 +131,7 @@ test('own hair is dyed, holding shows the original, and Before and after shares 
   const canvas = getCanvas(page);
   const measureBlue = async () => getBluePixelRatio(await canvas.screenshot());
   const originalRatio = await measureBlue();
-  await tapControl(page.getByRole('radio', { name: 'Blue' }));
+  await tapOption(page, 'Blue');
   await expect.poll(measureBlue).toBeGreaterThan(originalRatio + 0.01);
 
   const center = await getPagePoint(canvas);

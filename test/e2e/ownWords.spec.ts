@@ -9,7 +9,7 @@ import {
   renderReferenceFrames,
 } from './support/export';
 import { expect, test } from './support/fixtures';
-import { getButton, tapButton } from './support/flows';
+import { getButton, tapButton, tapOption } from './support/flows';
 import { getChangedPixelRatio } from './support/pixels';
 import { openDefaultFaceScene } from './support/scene';
 import { readStoredRecords } from './support/storedState';
@@ -51,10 +51,10 @@ test('a typed sentence is exported with its sound and a moving mouth', async ({ 
   const text = '“Happy 30th, Zoë” 🎉';
   await openDefaultFaceScene(page);
   await tapButton(page, 'Speech');
-  await page.getByRole('radio', { name: 'Type' }).tap();
+  await tapOption(page, 'Type');
   await page.getByRole('textbox', { name: 'Words to say' }).fill(text);
   await tapButton(page, 'Effect Normal');
-  await page.getByRole('radio', { name: 'Deep' }).tap();
+  await tapOption(page, 'Deep');
   await tapButton(page, 'Say it');
   await expectClipInVideo(page, text);
 });
@@ -62,7 +62,7 @@ test('a typed sentence is exported with its sound and a moving mouth', async ({ 
 test('a recording is exported with its sound and a moving mouth', async ({ page }) => {
   await openDefaultFaceScene(page);
   await tapButton(page, 'Speech');
-  await page.getByRole('radio', { name: 'Record' }).tap();
+  await tapOption(page, 'Record');
   await tapButton(page, 'Record');
   await page.waitForFunction(() =>
     [...document.querySelectorAll('[data-testid="level-meter"] > *')].some(

@@ -15,7 +15,7 @@ import {
   openDefaultFaceEditor,
   openPhotoSource,
   tapButton,
-  tapControl,
+  tapOption,
 } from './support/flows';
 import { getChangedPixelRatio } from './support/pixels';
 import { waitForAnimationFrames } from './support/scene';
@@ -107,7 +107,7 @@ test('the smaller of two faces can be chosen, and a double tap on Use photo stor
   await openPhotoSource(page);
   await pickPhoto(page, await composePhoto(1340, 800, placements));
   await page.getByRole('radio', { name: 'Person 1', checked: true }).waitFor();
-  await page.getByRole('radio', { name: 'Person 2' }).tap();
+  await tapOption(page, 'Person 2');
   await expect(page.getByRole('radio', { name: 'Person 2' })).toBeChecked();
   // The centre of the second placement must be near the centre of the frame.
   const frame = page.locator(SEARCHED_CROP_SELECTOR);
@@ -146,7 +146,7 @@ test('a dimmed outline is visible on a white picture', async ({ page }) => {
   await openPhotoSource(page);
   await pickPhoto(page, await sharp({ create }).jpeg().toBuffer());
   await tapButton(page, 'Use photo');
-  await tapControl(page.getByRole('radio', { name: 'Mouth' }));
+  await tapOption(page, 'Mouth');
   const clip = await getOutline(page, 'browL').boundingBox();
   const { channels } = await sharp(await page.screenshot({ clip })).stats();
   expect(channels[0].min).toBeLessThan(180);

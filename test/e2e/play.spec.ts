@@ -1,14 +1,10 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { tapButton, tapControl } from './support/flows';
+import { tapButton, tapOption } from './support/flows';
 import { getChangedPixelRatio } from './support/pixels';
 import { captureHead, openDefaultFaceScene, waitForHead, waitForThumbnails } from './support/scene';
 import { readStoredRecords, writeStoredRecords } from './support/storedState';
 import { dragTouch } from './support/touch';
-
-function tapChip(page: Page, role: 'checkbox' | 'radio', name: string) {
-  return tapControl(page.getByRole(role, { name, exact: true }));
-}
 
 /** Drags a slider from its left end to its middle. */
 async function dragSliderToMiddle(page: Page, name: string) {
@@ -34,7 +30,7 @@ test('accessories, a blend and a funny face apply without a regeneration, and su
   const plainImage = await captureHead(page);
 
   await tapButton(page, 'Switch');
-  await tapChip(page, 'radio', 'Face 1');
+  await tapOption(page, 'Face 1');
   await waitForHead(page);
   await dragSliderToMiddle(page, 'Blend');
   await tapButton(page, 'Close');
@@ -42,12 +38,12 @@ test('accessories, a blend and a funny face apply without a regeneration, and su
   expect(await getChangedPixelRatio(plainImage, await captureHead(page))).toBeGreaterThan(0.01);
 
   await tapButton(page, 'Funny face');
-  await tapChip(page, 'radio', 'Alien');
+  await tapOption(page, 'Alien');
   await dragSliderToMiddle(page, 'Strength');
   await tapButton(page, 'Close');
   await tapButton(page, 'Glasses');
-  await tapChip(page, 'checkbox', 'Hearts');
-  await tapChip(page, 'checkbox', 'Crown');
+  await tapOption(page, 'Hearts', 'checkbox');
+  await tapOption(page, 'Crown', 'checkbox');
   await expect.poll(readRecord).toMatchObject({
     faceModel,
     project: {

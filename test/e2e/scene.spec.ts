@@ -1,9 +1,9 @@
 import { decodePixels, getChangedPixelRatio } from './support/pixels';
 import { expect, test } from './support/fixtures';
-import { getButton, tapButton, tapControl } from './support/flows';
+import { getButton, tapButton, tapOption } from './support/flows';
 import { captureHead, freezeSceneClock, openDefaultFaceScene, waitForHead } from './support/scene';
 import { listStoredFiles, readStoredRecords } from './support/storedState';
-import { dragTouch, getPagePoint, pinchTouches } from './support/touch';
+import { doubleTapPoint, dragTouch, getPagePoint, pinchTouches } from './support/touch';
 
 const IMAGE_LEFT = { region: { left: 0, top: 0, right: 0.48, bottom: 1 } };
 const IMAGE_RIGHT = { region: { left: 0.52, top: 0, right: 1, bottom: 1 } };
@@ -51,12 +51,9 @@ test('Acceptance check 6: Next shows the textured head and stores the model', as
   });
 
   await test.step('a double tap resets the view', async () => {
+    await doubleTapPoint(page, center);
     await expect
-      .poll(async () => {
-        await page.touchscreen.tap(center.x, center.y);
-        await page.touchscreen.tap(center.x, center.y);
-        return getChangedPixelRatio(frontImage, await captureHead(page));
-      })
+      .poll(async () => getChangedPixelRatio(frontImage, await captureHead(page)))
       .toBe(0);
   });
 
@@ -107,7 +104,7 @@ test('Acceptance check 8: Surprise blends in, holds and returns to neutral', asy
   expect(await measureChangeAfter(201)).toBe(0);
 
   await test.step('Loop repeats it until Stop', async () => {
-    await page.getByRole('switch', { name: 'Loop' }).tap();
+    await tapOption(page, 'Loop', 'switch');
     await tapButton(page, 'Surprise');
     expect(await measureChangeAfter(3 * 2300 + 1000)).toBe(holdChange);
     await tapButton(page, 'Stop');
@@ -117,7 +114,7 @@ test('Acceptance check 8: Surprise blends in, holds and returns to neutral', asy
 
 test('a reaction plays to its end, and the head turns to a held finger', async ({ page }) => {
   await tapButton(page, 'Animation');
-  await tapControl(page.getByRole('radio', { name: 'Reactions' }));
+  await tapOption(page, 'Reactions');
   await getButton(page, 'Tongue out').tap({ trial: true });
   const neutralImage = await captureHead(page);
   const advanceClock = await freezeSceneClock(page);

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { getButton, tapButton } from './support/flows';
+import { getButton, tapButton, tapOption } from './support/flows';
 import { getChangedPixelRatio } from './support/pixels';
 import {
   captureHead,
@@ -105,7 +105,7 @@ test.describe('with idle motion', () => {
 
     const { pointsHash } = (await readStoredRecord(page)).faceModel;
     await tapButton(page, 'Edit Points');
-    await page.getByRole('radio', { name: 'Nose' }).tap();
+    await tapOption(page, 'Nose');
     expect(await countDrawnFrames(page)).toBe(0);
 
     await tapButton(page, 'Larger');

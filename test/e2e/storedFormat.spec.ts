@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { computePointsHash } from '../../src/core/mesh/pointsHash';
 import { expect, test } from './support/fixtures';
-import { tapButton } from './support/flows';
+import { tapButton, tapOption } from './support/flows';
 import { waitForHead } from './support/scene';
 import {
   listStoredFiles,
@@ -27,7 +27,7 @@ test('a project stored in format 1 opens whole', async ({ page }) => {
   await tapButton(page, record.project.name);
   await waitForHead(page);
   await tapButton(page, 'Speech');
-  await page.getByRole('radio', { name: 'Type' }).tap();
+  await tapOption(page, 'Type');
 
   // The thumbnail and the model are derived data, which the current generator replaces.
   const { thumbPath: _, ...project } = record.project;

@@ -5,6 +5,7 @@ import { useSpeechStore } from '../../src/contexts/SpeechStoresContext';
 import { createFakeSpeechJobs, createFakeSpeechServices } from '../fakes/speechServices';
 import { createFakeWorkerServices } from '../fakes/workerServices';
 import { AppProviders } from '../support/AppProviders';
+import { pressControl } from '../support/nativeControls';
 import { createNewProject, openProjectStore } from '../support/projectFixtures';
 
 jest.mock('@react-navigation/native', () => ({
@@ -15,8 +16,8 @@ jest.mock('@react-navigation/native', () => ({
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const enterText = (text) => fireEvent.changeText(screen.getByLabelText('Words to say'), text);
 
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+async function pressAndAdvance(name, role = 'button') {
+  await pressControl(name, { role });
   await advanceTime(500);
 }
 
@@ -41,7 +42,7 @@ async function openSheet(segment) {
     ),
   });
   await advanceTime(500);
-  await pressControl(segment, 'radio');
+  await pressAndAdvance(segment, 'radio');
   return {
     ...services,
     ...jobs,
@@ -63,8 +64,8 @@ afterEach(() => jest.useRealTimers());
 test('an engine loads only when its segment opens', async () => {
   const { prepareSpeechEngine, requestMicrophonePermission } = await openSheet('Phrases');
   expect(prepareSpeechEngine).not.toHaveBeenCalled();
-  await pressControl('Type', 'radio');
-  await pressControl('Record', 'radio');
+  await pressAndAdvance('Type', 'radio');
+  await pressAndAdvance('Record', 'radio');
   expect(prepareSpeechEngine.mock.calls).toEqual([
     [{ engine: 'female' }],
     [{ engine: 'recognizer' }],
@@ -75,23 +76,23 @@ test('an engine loads only when its segment opens', async () => {
 test('a typed clip takes an effect and a mood, is edited, and is deleted', async () => {
   const { getClips, readAudioFiles, playAudio } = await openSheet('Type');
   enterText(' Hello\nthere ');
-  await pressControl('Say it');
-  await pressControl('Effect Normal');
-  await pressControl('Deep', 'radio');
-  await pressControl('Voice, effect and mood');
-  await pressControl('Mood None');
-  await pressControl('Anger', 'radio');
+  await pressAndAdvance('Say it');
+  await pressAndAdvance('Effect Normal');
+  await pressAndAdvance('Deep', 'radio');
+  await pressAndAdvance('Voice, effect and mood');
+  await pressAndAdvance('Mood None');
+  await pressAndAdvance('Anger', 'radio');
   expect(playAudio.mock.lastCall[0].data).toBe(btoa('deep'));
 
   enterText('A draft');
-  await pressControl('Edit Hello there');
+  await pressAndAdvance('Edit Hello there');
   enterText('Hello you');
-  await pressControl('Save');
+  await pressAndAdvance('Save');
   expect(getClips()).toMatchObject([{ label: 'Hello you', effect: 'deep', mood: 'anger' }]);
   expect(screen.getByLabelText('Words to say')).toHaveDisplayValue('A draft');
 
-  await pressControl('Delete Hello you');
-  await pressControl('Delete');
+  await pressAndAdvance('Delete Hello you');
+  await pressAndAdvance('Delete');
   expect([getClips(), await readAudioFiles()]).toEqual([[], []]);
 });
 
@@ -99,9 +100,9 @@ test('synthesis shows its progress, and Cancel aborts it', async () => {
   const { synthesizeSpeech } = await openSheet('Type');
   synthesizeSpeech.mockImplementation((_, { onProgress }) => new Promise(() => onProgress(0.4)));
   enterText('Hello');
-  await pressControl('Say it');
+  await pressAndAdvance('Say it');
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
-  await pressControl('Cancel');
+  await pressAndAdvance('Cancel');
   expect(synthesizeSpeech.mock.lastCall[1].signal.aborted).toBe(true);
   expect(screen.queryByRole('progressbar')).toBeNull();
 });
@@ -112,7 +113,7 @@ test('rejected text gets its reason, is not saved and survives closing the sheet
   expect(screen.getByRole('alert')).toHaveTextContent('Use 200 characters or fewer. You have 201.');
   synthesizeSpeech.mockResolvedValue({ rejection: { reason: 'unspeakable', word: 'Привет' } });
   enterText('Привет');
-  await pressControl('Say it');
+  await pressAndAdvance('Say it');
   expect(screen.getByRole('alert')).toHaveTextContent(/cannot say “Привет”/);
   expect(getClips()).toEqual([]);
 
@@ -133,8 +134,8 @@ test('the sheet rises by the part of the stage that the keyboard covers', async 
 test('a denied microphone is explained, with Open Settings', async () => {
   const { requestMicrophonePermission, startRecording, openSettings } = await openSheet('Record');
   requestMicrophonePermission.mockResolvedValue(false);
-  await pressControl('Record');
-  await pressControl('Open Settings');
+  await pressAndAdvance('Record');
+  await pressAndAdvance('Open Settings');
   expect(screen.getByRole('alert')).toHaveTextContent(/microphone in Settings/);
   expect(openSettings).toHaveBeenCalled();
   expect(startRecording).not.toHaveBeenCalled();
@@ -142,20 +143,20 @@ test('a denied microphone is explained, with Open Settings', async () => {
 
 test('a recording stops at 15 s, and only an accepted retake replaces it', async () => {
   const { analyzeSpeech, readAudioFiles } = await openSheet('Record');
-  await pressControl('Record');
+  await pressAndAdvance('Record');
   await advanceTime(20_000);
   analyzeSpeech.mockResolvedValueOnce({ rejection: { reason: 'silent' } });
-  for (const name of ['Retake', 'Stop']) await pressControl(name);
+  for (const name of ['Retake', 'Stop']) await pressAndAdvance(name);
   expect(screen.getByRole('alert')).toHaveTextContent(/No voice was heard/);
   expect(await readAudioFiles()).toEqual(['durationMs=15000']);
 
-  for (const name of ['Recording 1', 'Retake', 'Stop', 'Replace']) await pressControl(name);
+  for (const name of ['Recording 1', 'Retake', 'Stop', 'Replace']) await pressAndAdvance(name);
   expect(await readAudioFiles()).toEqual(['durationMs=600']);
 });
 
 test('closing the sheet saves a recording without playing it', async () => {
   const { getClips, playAudio, setVisible } = await openSheet('Record');
-  await pressControl('Record');
+  await pressAndAdvance('Record');
   await setVisible(false);
   expect(getClips()).toMatchObject([{ source: 'recorded', label: 'Recording 1' }]);
   expect(playAudio).not.toHaveBeenCalled();

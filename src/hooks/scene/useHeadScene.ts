@@ -5,13 +5,13 @@ import { useServices } from '../../contexts/ServicesContext';
 import { parseFaceMesh } from '../../core/mesh/faceMesh';
 import { computePointsHash } from '../../core/mesh/pointsHash';
 import { findFriend, getReloadKey, selectAppearance } from '../../core/projects/appearance';
+import { selectModelFiles } from '../../core/projects/selectModelFiles';
 import type { HeadScene } from '../../rendering/headScene';
 import type { PersonSource } from '../../rendering/person';
 import { loadPortraitScene } from '../../rendering/portraitScene';
 import { createStoredHeadLoader } from '../../rendering/storedHeadLoader';
 import { logError } from '../../services/common/logger';
 import { showErrorToast } from '../../services/common/toast';
-import { selectModelFiles } from '../../services/model/modelFiles';
 import type { ProjectRecord } from '../../types/project';
 import { useAsyncResource } from '../common/useAsyncResource';
 

@@ -1,9 +1,9 @@
 import { selectAppearance } from '../../core/projects/appearance';
+import { selectModelFiles } from '../../core/projects/selectModelFiles';
 import type { HeadAppearance } from '../../types/appearance';
 import type { HeadDescription } from '../../types/head';
 import type { ProjectRecord } from '../../types/project';
 import type { AppStorage } from '../../types/storage';
-import { selectModelFiles } from './modelFiles';
 
 /** Reads the model files of `record` for a media worker job. Rejects if it or its friend has no model. */
 export async function readHeadDescription(

@@ -25,6 +25,15 @@ export function tapButton(page: Page, name: string) {
   return tapControl(getButton(page, name));
 }
 
+/** Taps a radio button, a checkbox or a switch. */
+export function tapOption(
+  page: Page,
+  name: string,
+  role: Parameters<Page['getByRole']>[0] = 'radio',
+) {
+  return tapControl(page.getByRole(role, { name, exact: true }));
+}
+
 export async function openPhotoSource(page: Page, url = '/') {
   await page.goto(url);
   await tapButton(page, 'New face');

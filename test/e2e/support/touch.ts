@@ -37,6 +37,21 @@ async function dispatchTouches(
   await session.detach();
 }
 
+/** Queues both taps at once, so that a slow frame cannot separate them. */
+export async function doubleTapPoint(page: Page, point: Point) {
+  const session = await page.context().newCDPSession(page);
+  const types = ['touchStart', 'touchEnd', 'touchStart', 'touchEnd'] as const;
+  await Promise.all(
+    types.map((type) =>
+      session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: type === 'touchStart' ? [point] : [],
+      }),
+    ),
+  );
+  await session.detach();
+}
+
 /** Drags one touch between two page positions. */
 export function dragTouch(page: Page, start: Point, end: Point, options: TouchOptions = {}) {
   return dispatchTouches(
