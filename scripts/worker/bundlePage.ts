@@ -39,6 +39,8 @@ export async function bundlePage({
   ].join('; ');
   return (
     '<!doctype html><html><head><meta charset="utf-8">' +
+    // A phone's default layout is 980 px wide, and its minimum scale of 0.25 would crop the self-view.
+    '<meta name="viewport" content="width=device-width, initial-scale=1, minimum-scale=1">' +
     `<meta http-equiv="Content-Security-Policy" content="${policy}">` +
     `</head><body><script>${script}</script></body></html>`
   );

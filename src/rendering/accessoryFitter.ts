@@ -28,6 +28,7 @@ export function createAccessoryFitter(
 ): AccessoryFitter {
   const glassesByModel = new Map<GlassesId | Spectacles, HeadAccessory>();
   const hatsById: Partial<Record<HatId, Hat>> = {};
+  const pressedHairs = new WeakMap<Float32Array, Float32Array>();
   let glassesFit: GlassesFit | undefined;
   let hairExtent: HairExtent | undefined;
   const getGlassesFit = (): GlassesFit => (glassesFit ??= fitGlasses(asset, positions));
@@ -37,6 +38,13 @@ export function createAccessoryFitter(
       skullMap: createSkullMap(asset, positions),
       hairMap: createRadiusMap(hair?.surface ?? { positions, indices: [] }),
     });
+
+  function getHairUnderGlasses(hairPositions: Float32Array): Float32Array {
+    const pressed =
+      pressedHairs.get(hairPositions) ?? pressHairUnderGlasses(hairPositions, getGlassesFit());
+    pressedHairs.set(hairPositions, pressed);
+    return pressed;
+  }
 
   return {
     measureHair,
@@ -49,9 +57,7 @@ export function createAccessoryFitter(
     },
 
     clearHair(hairPositions, hasGlasses, hatId) {
-      const displaced = hasGlasses
-        ? pressHairUnderGlasses(hairPositions, getGlassesFit())
-        : hairPositions;
+      const displaced = hasGlasses ? getHairUnderGlasses(hairPositions) : hairPositions;
       return hatId
         ? pressHairUnderHat(displaced, getHat(hatId).fit, measureHair().skullMap)
         : displaced;

@@ -28,6 +28,8 @@ const RAMPS = {
 interface AccessorySet extends Pick<HeadAccessory, 'setSwitchWeight' | 'dispose'> {
   /** Replaces the glasses and the hat with those of `appearance`. Returns whether either changed. */
   applyAppearance(appearance: HeadAppearance): boolean;
+  /** Fits one person's hair to the other's. With two people, both calls precede `applyAppearance`. */
+  prepareHairMorph(personIndex: number): void;
 }
 
 /** Returns how far the hair of `person` has merged with that of `other` at `weight` of the way. */
@@ -45,16 +47,7 @@ export function createAccessorySet(
   people: Person[],
 ): AccessorySet {
   const fitters = people.map((person) => createAccessoryFitter(asset, person));
-  const hairMorphs = people.map(
-    ({ hair }, index) =>
-      hair &&
-      fitters[1] &&
-      computeHairMorph(
-        hair.surface.positions,
-        fitters[index].measureHair(),
-        fitters[1 - index].measureHair(),
-      ),
-  );
+  const hairMorphs: (ReturnType<typeof computeHairMorph> | null)[] = [];
   for (const { hair } of people) if (hair) parent.add(hair.object);
   let worn: HeadAccessory[] = [];
   /** One entry per person. */
@@ -116,6 +109,17 @@ export function createAccessorySet(
 
   return {
     setSwitchWeight,
+
+    prepareHairMorph(personIndex) {
+      const { hair } = people[personIndex];
+      hairMorphs[personIndex] =
+        hair &&
+        computeHairMorph(
+          hair.surface.positions,
+          fitters[personIndex].measureHair(),
+          fitters[1 - personIndex].measureHair(),
+        );
+    },
 
     applyAppearance(appearance) {
       const { glassesOn, glassesId, hatId } = appearance;

@@ -42,21 +42,26 @@ export const FIXED_CAMERA_FRAME: CameraFrame = {
 
 /** Returns the frame that contains the head, hair and hat of `object` at any yaw, down to the chest. */
 export function fitCameraFrame(object: Object3D): CameraFrame {
-  let maxY = PORTRAIT.minTopY;
-  let maxSquaredRadius = 0;
+  // The meshes of one hairstyle share their arrays.
+  const positionArrays = new Set<ArrayLike<number>>();
   object.traverse((child) => {
     if (!(child instanceof Mesh)) return;
     const { position, switchPosition = position } = (child.geometry as BufferGeometry).attributes;
-    for (const { array } of new Set([position, switchPosition])) {
-      for (let offset = 0; offset < array.length; offset += 3) {
-        const y = array[offset + 1];
-        const squaredRadius = array[offset] ** 2 + array[offset + 2] ** 2;
-        if (y < PORTRAIT.minContainedY) continue;
-        if (y > maxY) maxY = y;
-        if (squaredRadius > maxSquaredRadius) maxSquaredRadius = squaredRadius;
-      }
-    }
+    positionArrays.add(position.array).add(switchPosition.array);
   });
+  let maxY = PORTRAIT.minTopY;
+  let maxSquaredRadius = 0;
+  for (const positions of positionArrays) {
+    for (let offset = positions.length - 3; offset >= 0; offset -= 3) {
+      const y = positions[offset + 1];
+      if (y < PORTRAIT.minContainedY) continue;
+      const x = positions[offset];
+      const z = positions[offset + 2];
+      const squaredRadius = x * x + z * z;
+      if (y > maxY) maxY = y;
+      if (squaredRadius > maxSquaredRadius) maxSquaredRadius = squaredRadius;
+    }
+  }
   const topY = maxY + PORTRAIT.headroom;
   return {
     width: Math.max(PORTRAIT.minWidth, 2 * (Math.sqrt(maxSquaredRadius) + PORTRAIT.sideMargin)),

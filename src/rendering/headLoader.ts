@@ -9,6 +9,8 @@ export interface HeadLoader {
   loadAtlas(): Promise<Texture>;
   /** Loads the texture of the person's own hair and headwear. */
   loadHairTexture(): Promise<Texture>;
+  /** Resolves in a later task. A loader on the UI thread defines it, so that touches are handled. */
+  yieldToEventLoop?(): Promise<void>;
 }
 
 /** Sets the filter of `texture` and puts V = 0 at its top row. Every `HeadLoader` must call it. */

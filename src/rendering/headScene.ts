@@ -82,6 +82,13 @@ export async function loadHeadScene(
   });
   const head = Object.assign(new Group().add(...meshes), { name: 'head' });
   const accessories = createAccessorySet(head, asset, people);
+  if (friend) {
+    await loader.yieldToEventLoop?.();
+    for (const personIndex of people.keys()) {
+      accessories.prepareHairMorph(personIndex);
+      await loader.yieldToEventLoop?.();
+    }
+  }
   const funnyFace = createFunnyFace(asset, drawn.faceMesh.positions);
   const skinning = createSkinning(head);
   skinning.bindMaterials(head);

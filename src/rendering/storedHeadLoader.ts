@@ -19,5 +19,6 @@ export function createStoredHeadLoader(
     loadFaceMesh: async () => storage.readFileBytes((await faceModel).meshPath),
     loadAtlas: async () => loadTexture(storage.getFileUri((await faceModel).texturePath)),
     loadHairTexture: async () => loadTexture(storage.getFileUri((await faceModel).hairTexturePath)),
+    yieldToEventLoop: () => new Promise((resolve) => setTimeout(resolve)),
   };
 }

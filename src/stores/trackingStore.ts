@@ -39,6 +39,8 @@ type RecordingState =
 /** No action rejects. */
 interface TrackingState {
   isVisible: boolean;
+  /** False until the visit's first request for the camera permission has an answer. */
+  isPermissionSettled: boolean;
   camera: CameraState;
   recording: RecordingState;
   /** Runs the camera, except while a take is open, until the returned function is called. */
@@ -121,9 +123,15 @@ export function createTrackingStore({
       }
     }
 
+    function promptForCamera(): Promise<boolean> {
+      return (cameraPrompt ??= services
+        .requestCameraPermission()
+        .catch(createErrorHandler('requestCameraPermission', false))
+        .finally(() => set({ isPermissionSettled: true })));
+    }
+
     async function trackFace(controller: AbortController): Promise<CameraFailure> {
-      cameraPrompt ??= services.requestCameraPermission();
-      if (!(await cameraPrompt) && !(await services.hasCameraPermission())) return 'denied';
+      if (!(await promptForCamera()) && !(await services.hasCameraPermission())) return 'denied';
       const onEvent = ({ frame, hint }: TrackingEvent): void => {
         const { camera } = get();
         if (camera.status !== 'live' || camera.hint !== hint) {
@@ -157,6 +165,7 @@ export function createTrackingStore({
 
     return {
       isVisible: false,
+      isPermissionSettled: false,
       camera: { status: 'off' },
       recording: { status: 'idle' },
 
@@ -166,6 +175,7 @@ export function createTrackingStore({
           if (take !== previous.take) updateCamera();
         });
         set({ isVisible: true });
+        void promptForCamera();
         updateCamera();
         return () => {
           unsubscribe();

@@ -29,10 +29,10 @@ jest.mock('expo-file-system/legacy', () => ({ readAsStringAsync: jest.fn(async (
 
 async function mountHost() {
   mockWebViews.length = 0;
-  const { MediaWorkerHost, mediaWorker } = createDeviceWorkerServices();
+  const { MediaWorkerHost, ...services } = createDeviceWorkerServices();
   render(<MediaWorkerHost />);
   await act(async () => {});
-  return mediaWorker;
+  return services;
 }
 
 /** Runs a page in the newest WebView, connected only through `injectJavaScript` and `onMessage`. */
@@ -58,8 +58,30 @@ test('mounts the page at 1×1 on a secure origin and allows no other URL', async
   expect(onShouldStartLoadWithRequest({ url: `${source.baseUrl}other` })).toBe(false);
 });
 
+test('the self-view restyles the mounted WebView, which may capture and passes touches on', async () => {
+  const { setSelfViewBounds } = await mountHost();
+  const bounds = { left: 280, top: 500, width: 86, height: 115, borderRadius: 14 };
+
+  act(() => setSelfViewBounds(bounds));
+  expect(screen.toJSON().props.style).toMatchObject({
+    ...bounds,
+    opacity: 1,
+    pointerEvents: 'none',
+  });
+  act(() => setSelfViewBounds(null));
+  expect(screen.toJSON().props.style).toMatchObject({ width: 1, height: 1 });
+
+  expect(mockWebViews.map(({ props }) => props)).toMatchObject([
+    {
+      allowsInlineMediaPlayback: true,
+      mediaPlaybackRequiresUserAction: false,
+      mediaCapturePermissionGrantType: 'grantIfSameHostElseDeny',
+    },
+  ]);
+});
+
 test('runs a job that reads a range of an asset', async () => {
-  const mediaWorker = await mountHost();
+  const { mediaWorker } = await mountHost();
   const { host, takeData } = await startPage(async (_jobId, name, request) => [
     name,
     request,
@@ -83,7 +105,7 @@ test('runs a job that reads a range of an asset', async () => {
 test.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
   '%s fails the running job and mounts a new WebView',
   async (eventName) => {
-    const mediaWorker = await mountHost();
+    const { mediaWorker } = await mountHost();
     await startPage(() => new Promise(() => {}));
     const rejection = mediaWorker.generateModel({}).catch((error) => error);
 

@@ -1,12 +1,16 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Backdrop } from '../../src/components/common/Backdrop';
 import { Sheet } from '../../src/components/common/Sheet';
 import { CropTools } from '../../src/components/photo/CropTools';
+import { FaceOption } from '../../src/components/photo/FaceOption';
+import { FaceSelector } from '../../src/components/photo/FaceSelector';
 import { ProjectMenu } from '../../src/components/projects/ProjectMenu';
 import { ProjectStoreContext } from '../../src/contexts/ProjectStoreContext';
 import { createCenteredCrop } from '../../src/core/crop/cropEditing';
 import { getPhotoToCropMatrix, transformPoint } from '../../src/core/crop/cropTransform';
+import { createDetectedFace } from '../fakes/detectionJobs';
+import { FAKE_DECODED_PHOTO } from '../fakes/photoServices';
 import { pressControl } from '../support/nativeControls';
 import { openProjectStore } from '../support/projectFixtures';
 
@@ -75,4 +79,16 @@ test("Crop's buttons move and rotate the photo in their stated directions", asyn
   );
   expect(center).toEqual({ x: expect.closeTo(53), y: expect.closeTo(47) });
   expect(top.x).toBeGreaterThan(center.x + 1);
+});
+
+test.each([288, 358])('a person selector that overflows width=%i ends in half a cell', (width) => {
+  const faces = Array(8).fill({ ...createDetectedFace(), advice: null });
+  render(
+    <FaceSelector photo={FAKE_DECODED_PHOTO} faces={faces} selectedIndex={0} onSelect={() => {}} />,
+  );
+  fireEvent(screen.getByLabelText('Face to use'), 'layout', { nativeEvent: { layout: { width } } });
+  const cellStyle = StyleSheet.flatten(
+    screen.UNSAFE_getAllByType(FaceOption)[0].parent.props.style,
+  );
+  expect((width / cellStyle.width) % 1).toBeCloseTo(0.5);
 });

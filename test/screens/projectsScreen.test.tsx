@@ -47,6 +47,14 @@ test.each(['Rename', 'Delete'])('%s opens in the modal that is already presented
   expect(screen.UNSAFE_getByType(Modal).instance === presentedModal).toBe(true);
 });
 
+test("Rename's field takes the focus when it mounts in the presented modal", async () => {
+  await renderProjects();
+  await pressControl('More for Face 1');
+  expect(screen.queryByDisplayValue('Face 1')).toBeNull();
+  await pressControl('Rename');
+  expect(screen.getByDisplayValue('Face 1')).toHaveProp('autoFocus', true);
+});
+
 test.each([
   ['{', /is damaged/],
   ['{"schemaVersion":99}', /from a newer version/],

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { openMediaWorker } from '../../scripts/support/mediaWorker';
 import { encodeWav } from '../../src/core/speech/wav';
 import { getBundledClip, SPEECH_PHRASES } from '../../src/data/speechPhrases';
 import { VOICE_IDS } from '../../src/types/speech';
@@ -96,6 +97,23 @@ test('synthesis reports increasing progress, can be cancelled and rejects overlo
 });
 
 // The fixture is "I love you. Even more than pizza." at -20 dB between two 500 ms pauses.
+test('the ONNX runtime loads where a large shared memory cannot be reserved, as on iOS', async ({
+  browser,
+}) => {
+  const { mediaWorker, page, close } = await openMediaWorker({ browser });
+  await page.evaluate(() => {
+    WebAssembly.Memory = new Proxy(WebAssembly.Memory, {
+      construct(Memory, [descriptor]) {
+        if (descriptor.shared && descriptor.maximum > 8192) throw new RangeError('Out of memory');
+        return new Memory(descriptor);
+      },
+    });
+  });
+  const silence = { samples: new Float32Array(8000), sampleRate: 16_000 };
+  expect(await analyzePcm(mediaWorker, silence)).toEqual({ rejection: { reason: 'silent' } });
+  await close();
+});
+
 test('a quiet AAC recording is trimmed, normalised and lip-synced', async ({ mediaWorker }) => {
   const audio = readFileSync(path.join(__dirname, '../fixtures/speech/recording.m4a'), 'base64');
   const { speech, trimStartMs } = await mediaWorker.analyzeSpeech({ audio, maxDurationMs: 15_000 });

@@ -133,6 +133,45 @@ test('hiding the page or cancelling stops the camera and the microphone', async 
   await expect(page.locator('video')).toHaveCount(0);
 });
 
+test('an error of getUserMedia ends the job with its cause', async ({ browser }) => {
+  const { mediaWorker, page, close } = await openMediaWorker({ browser });
+  const expectedEnds = {
+    NotAllowedError: 'denied',
+    NotFoundError: 'missing',
+    OverconstrainedError: 'missing',
+    NotReadableError: 'busy',
+  };
+  for (const [errorName, expectedEnd] of Object.entries(expectedEnds)) {
+    await page.evaluate((name) => {
+      navigator.mediaDevices.getUserMedia = () =>
+        Promise.reject(new DOMException('Injected', name));
+    }, errorName);
+    expect(await mediaWorker.trackFace(), errorName).toBe(expectedEnd);
+  }
+  await close();
+});
+
+test("the self-view fits a WebView of its size in a phone's viewport mode", async ({
+  startCamera,
+}) => {
+  const create = { width: 64, height: 64, channels: 3, background: 'black' } as const;
+  const { page, events } = await startCamera([await sharp({ create }).jpeg().toBuffer()]);
+  const devTools = await page.context().newCDPSession(page);
+  const size = { width: 86, height: 115 };
+  await devTools.send('Emulation.setDeviceMetricsOverride', {
+    ...size,
+    deviceScaleFactor: 1,
+    mobile: true,
+  });
+  await expect.poll(() => events.at(-1)?.hint).toBe('dark');
+
+  const drawnSize = await page.locator('video').evaluate(({ clientWidth, clientHeight }) => ({
+    width: clientWidth * visualViewport.scale,
+    height: clientHeight * visualViewport.scale,
+  }));
+  expect(drawnSize).toEqual(size);
+});
+
 test("an exported take's sound is within 40 ms of its picture", async ({
   mediaWorker,
   head,

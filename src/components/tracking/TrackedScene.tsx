@@ -30,6 +30,9 @@ export function TrackedScene({ record, onExport }: TrackedSceneProps): ReactElem
   const speechStore = useSceneSpeech(projectId, animationStore, isVisible);
   const trackingStore = useTrackingStore(speechStore, animationStore, !failure);
   const camera = useStore(trackingStore, (state) => state.camera);
+  // On iOS, expo-gl deadlocks if a system prompt appears while it allocates a view's buffers: the
+  // main thread waits for the GL queue, which waits for the main thread.
+  const canMountCanvas = useStore(trackingStore, (state) => state.isPermissionSettled);
   const isRecording = useStore(trackingStore, ({ recording }) => recording.status === 'recording');
   useEffect(() => cameraStore.getState().setViewMode(viewMode), [cameraStore, viewMode]);
 
@@ -38,13 +41,15 @@ export function TrackedScene({ record, onExport }: TrackedSceneProps): ReactElem
     <>
       <View style={styles.stage}>
         <ErrorBoundary>
-          <HeadViewport
-            head={head}
-            animationStore={animationStore}
-            cameraStore={cameraStore}
-            viewMode={viewMode}
-            framing={null}
-          />
+          {canMountCanvas && (
+            <HeadViewport
+              head={head}
+              animationStore={animationStore}
+              cameraStore={cameraStore}
+              viewMode={viewMode}
+              framing={null}
+            />
+          )}
         </ErrorBoundary>
         {camera.status === 'live' && camera.hint && (
           <View style={styles.hint}>

@@ -19,6 +19,8 @@ const MORPH = {
   crownRowCount: EQUATOR_ROW / 2 - 1,
 };
 
+const WRAPPED_COLUMNS = Array.from({ length: COLUMN_COUNT }, (_, column) => wrapColumns(column));
+
 export interface HairExtent {
   /** The surface under the hair: the skull and the neck. */
   skullMap: RadiusMap;
@@ -34,13 +36,15 @@ function computeRetraction(hairMap: RadiusMap): Float32Array[] {
     (node) => isCovered(node) && ![node - 1, node + 1, node + COLUMN_COUNT].every(isCovered),
   );
   const offsets = [new Float32Array(hairMap.length), new Float32Array(hairMap.length)];
+  const edgeRows = edgeNodes.map((node) => Math.floor(node / COLUMN_COUNT));
   for (let node = 0; node < hairMap.length; node++) {
     if (isCovered(node)) continue;
+    const row = Math.floor(node / COLUMN_COUNT);
+    const columnShift = COLUMN_COUNT - (node % COLUMN_COUNT);
     let minDistance = Infinity;
-    for (const edgeNode of edgeNodes) {
-      const rowOffset = Math.floor(edgeNode / COLUMN_COUNT) - Math.floor(node / COLUMN_COUNT);
-      if (rowOffset > 0 || rowOffset * rowOffset >= minDistance) continue;
-      const columnOffset = wrapColumns((edgeNode - node) % COLUMN_COUNT);
+    for (let index = 0; edgeRows[index] <= row; index++) {
+      const rowOffset = edgeRows[index] - row;
+      const columnOffset = WRAPPED_COLUMNS[(edgeNodes[index] + columnShift) % COLUMN_COUNT];
       const distance = rowOffset * rowOffset + columnOffset * columnOffset;
       if (distance >= minDistance) continue;
       minDistance = distance;
@@ -77,10 +81,10 @@ export function computeHairMorph(
       positions[offset + 1],
       positions[offset + 2],
     );
-    carried.set(
-      convertFromCapsule(column, row, radius + sampleRadius(baseOffsets, column, row)),
-      offset,
-    );
+    const carriedScale = 1 + sampleRadius(baseOffsets, column, row) / (radius || 1);
+    carried[offset] *= carriedScale;
+    if (row < EQUATOR_ROW) carried[offset + 1] *= carriedScale;
+    carried[offset + 2] *= carriedScale;
 
     const height = radius - sampleRadius(source.skullMap, column, row);
     const level = clamp(height / sampleRadius(sourceHeights, column, row), 0, 1.2);

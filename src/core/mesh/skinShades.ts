@@ -13,12 +13,15 @@ export function removeOwnHairShadow(
   { earWeights, positions }: HeadAsset,
   mesh: FaceMesh,
 ): FaceMesh {
-  const skinShades = mesh.skinShades.map((value, offset, values) => {
-    if (earWeights[offset >> 2] > 0) return value;
-    const scalpWeight = applyRamp(SCALP_RAMP, positions[(offset >> 2) * 3 + 1]);
-    return offset % 4 === 3
-      ? 0
-      : lerp(value, NEUTRAL_SKIN_SHADE, Math.max(scalpWeight, values[offset | 3] / 255));
+  const skinShades = mesh.skinShades.slice();
+  earWeights.forEach((earWeight, vertex) => {
+    if (earWeight > 0) return;
+    const shareOffset = 4 * vertex + 3;
+    const scalpWeight = applyRamp(SCALP_RAMP, positions[3 * vertex + 1]);
+    const weight = Math.max(scalpWeight, skinShades[shareOffset] / 255);
+    for (let offset = 4 * vertex; offset < shareOffset; offset++)
+      skinShades[offset] = lerp(skinShades[offset], NEUTRAL_SKIN_SHADE, weight);
+    skinShades[shareOffset] = 0;
   });
   return { ...mesh, skinShades };
 }

@@ -22,7 +22,7 @@ const RIGID_PAIRS = [
   [121, 350, 1.82, 1.47, 4.22],
 ];
 
-const RIGID_POINTS = RIGID_PAIRS.flatMap(([rightIndex, leftIndex, x, y, z]) => [
+export const RIGID_POINTS = RIGID_PAIRS.flatMap(([rightIndex, leftIndex, x, y, z]) => [
   { index: leftIndex, position: [x, y, z] },
   ...(x === 0 ? [] : [{ index: rightIndex, position: [-x, y, z] }]),
 ]);

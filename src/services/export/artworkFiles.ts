@@ -4,7 +4,7 @@ import type { Services } from '../../types/services';
 import type { ClipArtwork } from '../../types/sprite';
 import { logRejection } from '../common/logger';
 import { retryAfterRestart } from '../mediaWorker/jobFailures';
-import { createProjectFilePath } from '../projects/projectPaths';
+import { createLocalFilePath } from '../projects/projectPaths';
 
 /**
  * Has the worker draw a clip's artwork and returns the URIs of its images, since expo-gl loads textures
@@ -20,7 +20,7 @@ export async function writeArtworkFiles(
   const paths: string[] = [];
 
   async function writeImage({ data }: EncodedImage, fileName: string): Promise<string> {
-    const path = createProjectFilePath(projectId, fileName);
+    const path = createLocalFilePath(projectId, fileName);
     paths.push(path);
     await storage.writeFile(path, data);
     return storage.getFileUri(path);

@@ -1,6 +1,7 @@
 import { getLocales } from 'expo-localization';
 import type { JobOptions, MediaWorker } from '../../types/mediaWorker';
 import type { SpeechResult, VoiceId } from '../../types/speech';
+import { retryAfterRestart } from '../mediaWorker/jobFailures';
 
 interface SpeakOptions extends Pick<JobOptions, 'signal' | 'onProgress'> {
   text: string;
@@ -13,5 +14,8 @@ export function speakText(
   { text, voiceId, ...jobOptions }: SpeakOptions,
 ): Promise<SpeechResult> {
   const regionCode = getLocales()[0].regionCode || 'US';
-  return mediaWorker.synthesizeSpeech({ text, voiceId, regionCode }, jobOptions);
+  // Loading a voice is the page's memory peak, at which the system is most likely to terminate it.
+  return retryAfterRestart(() =>
+    mediaWorker.synthesizeSpeech({ text, voiceId, regionCode }, jobOptions),
+  );
 }

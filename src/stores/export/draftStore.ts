@@ -14,7 +14,6 @@ import { describeRejection } from '../../data/speechOptions';
 import { getBundledClip } from '../../data/speechPhrases';
 import { ContentError } from '../../services/export/exportErrors';
 import { pickBackdropPicture } from '../../services/export/pickBackdropPicture';
-import { retryAfterRestart } from '../../services/mediaWorker/jobFailures';
 import { DamagedClipError, loadSpeech } from '../../services/speech/loadSpeech';
 import { speakText } from '../../services/speech/speakText';
 import type { Base64 } from '../../types/binary';
@@ -79,12 +78,10 @@ export function createDraftStore(
     cancelSynthesis();
     const controller = new AbortController();
     const request = { text, voiceId, signal: controller.signal };
-    const result = retryAfterRestart(() => speakText(services.mediaWorker, request)).catch(
-      (error: unknown) => {
-        if (!controller.signal.aborted) store.setState({ synthesis: null });
-        throw error;
-      },
-    );
+    const result = speakText(services.mediaWorker, request).catch((error: unknown) => {
+      if (!controller.signal.aborted) store.setState({ synthesis: null });
+      throw error;
+    });
     store.setState({ synthesis: { key, controller, result } });
     return result;
   }

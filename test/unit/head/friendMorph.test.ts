@@ -42,6 +42,11 @@ test('without its friend, a head ignores switchBlend', async () => {
   expect(getSwitchWeight(root)).toBe(0);
 });
 
+test('each hair morph runs in its own task, and a single head loads without a yield', async () => {
+  expect((await loadTestScene(faceMesh, {}, [friendMesh])).yieldCount).toBe(3);
+  expect((await loadTestScene(faceMesh)).yieldCount).toBe(0);
+});
+
 test('long hair retracts to short hair, and glasses widen with the head', async () => {
   const { root } = await loadTestScene(faceMesh, { hairStyleId: 'long', glassesOn: true }, [
     friendMesh,

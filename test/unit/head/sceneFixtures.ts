@@ -42,6 +42,7 @@ export async function loadTestScene(faceMesh, appearance = {}, friend = undefine
   const textures: Texture[] = [];
   const loadTexture = async (name) =>
     textures[textures.push(Object.assign(new Texture(), { name })) - 1];
+  let yieldCount = 0;
   const createSource = (mesh, overrides) => ({
     loader: {
       loadAssetBytes: nodeAssets.readAssetBytes,
@@ -49,6 +50,7 @@ export async function loadTestScene(faceMesh, appearance = {}, friend = undefine
       loadHairTexture: loadTexture,
       loadAtlas: loadTexture,
       loadFaceMesh: async () => encodeFaceMesh(mesh),
+      yieldToEventLoop: async () => void yieldCount++,
     },
     appearance: { ...DEFAULT_APPEARANCE, ...overrides },
   });
@@ -58,7 +60,7 @@ export async function loadTestScene(faceMesh, appearance = {}, friend = undefine
     source.appearance,
     friend && createSource(...friend),
   );
-  return { ...scene, textures };
+  return { ...scene, textures, yieldCount };
 }
 
 export const createPose = (weights = {}, overrides = {}) => ({

@@ -1,3 +1,4 @@
+import { WorkerUnavailableError } from '../../../src/services/mediaWorker/errors';
 import { loadSpeech } from '../../../src/services/speech/loadSpeech';
 import { createSpeechStores } from '../../../src/stores/speech/speechStore';
 import { createFakeSpeechJobs, createFakeSpeechServices } from '../../fakes/speechServices';
@@ -136,6 +137,13 @@ describe('typed clips', () => {
     expect((await loadSpeech(services, findClip('Zoë🎉'))).words).toEqual([
       { text: 'Zoë🎉', startMs: 0, endMs: 900 },
     ]);
+  });
+
+  test('a text is spoken after a worker restart during its synthesis', async () => {
+    const { actions, findClip, synthesizeSpeech } = await openSpeechStore('type');
+    synthesizeSpeech.mockRejectedValueOnce(new WorkerUnavailableError('terminated'));
+    await actions.sayText('One');
+    expect(findClip('One')).toMatchObject({ source: 'typed' });
   });
 
   test('a text in another voice is a second clip, and in the same voice is not', async () => {

@@ -1,5 +1,8 @@
+import { LANDMARK_COUNT } from '../../../src/core/detection/landmarks';
+import { RIGID_POINTS } from '../../../src/core/tracking/alignHead';
 import { mapMeasures, MEASURE_PRIORS } from '../../../src/core/tracking/faceMeasures';
 import { createNeutralFaceEstimator } from '../../../src/core/tracking/neutralFace';
+import { createPoseEstimator } from '../../../src/core/tracking/poseEstimator';
 import { selectFace } from '../../../src/core/tracking/selectFace';
 import { solveWeights } from '../../../src/core/tracking/solveExpression';
 
@@ -110,4 +113,18 @@ describe('selectFace', () => {
   test('accepts another person once the first has left', () => {
     expect(selectFace([bystander], sighting, 4000)).toBe(bystander);
   });
+});
+
+test('a frontal face has no pose while its presenceLogit is halved, as behind a hand', () => {
+  const landmarks = new Float32Array(3 * LANDMARK_COUNT);
+  for (const {
+    index,
+    position: [x, y, z],
+  } of RIGID_POINTS)
+    landmarks.set([x, -y, -z], 3 * index);
+  const estimatePose = createPoseEstimator();
+  const hasPoses = [20, 16, 10, 10, 19].map(
+    (presenceLogit, index) => estimatePose({ landmarks, presenceLogit }, 33 * index) !== null,
+  );
+  expect(hasPoses).toEqual([true, true, false, false, true]);
 });
