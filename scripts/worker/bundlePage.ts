@@ -39,7 +39,7 @@ export async function bundlePage({
   ].join('; ');
   return (
     '<!doctype html><html><head><meta charset="utf-8">' +
-    // A phone's default layout is 980 px wide, and its minimum scale of 0.25 would crop the self-view.
+    // A phone's default viewport is 980 px wide, which would distort the self-view's `vw` lengths.
     '<meta name="viewport" content="width=device-width, initial-scale=1, minimum-scale=1">' +
     `<meta http-equiv="Content-Security-Policy" content="${policy}">` +
     `</head><body><script>${script}</script></body></html>`

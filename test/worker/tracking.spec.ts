@@ -151,7 +151,7 @@ test('an error of getUserMedia ends the job with its cause', async ({ browser })
   await close();
 });
 
-test("the self-view fits a WebView of its size in a phone's viewport mode", async ({
+test("the self-view and its guide keep their sizes in a phone's viewport mode", async ({
   startCamera,
 }) => {
   const create = { width: 64, height: 64, channels: 3, background: 'black' } as const;
@@ -165,11 +165,12 @@ test("the self-view fits a WebView of its size in a phone's viewport mode", asyn
   });
   await expect.poll(() => events.at(-1)?.hint).toBe('dark');
 
-  const drawnSize = await page.locator('video').evaluate(({ clientWidth, clientHeight }) => ({
-    width: clientWidth * visualViewport.scale,
-    height: clientHeight * visualViewport.scale,
+  const drawnSize = await page.locator('video').evaluate((video) => ({
+    width: video.clientWidth * visualViewport.scale,
+    height: video.clientHeight * visualViewport.scale,
+    guideBorderWidth: video.nextElementSibling.clientLeft * visualViewport.scale,
   }));
-  expect(drawnSize).toEqual(size);
+  expect(drawnSize).toEqual({ ...size, guideBorderWidth: 1 });
 });
 
 test("an exported take's sound is within 40 ms of its picture", async ({

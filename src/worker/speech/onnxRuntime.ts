@@ -2,7 +2,7 @@ import { env } from 'onnxruntime-web/wasm';
 import { memoizeAsync } from '../../core/memoizeAsync';
 import { loadCompressedAsset } from './compressedAsset';
 
-/** 512 MiB in WebAssembly pages. Both voices and the speech detector use about 300 MiB. */
+/** 512 MiB in WebAssembly pages. Both voices and the speech detector use up to 350 MiB. */
 const MAX_SHARED_PAGE_COUNT = 8192;
 
 /**
