@@ -4,6 +4,7 @@ import { fitShape } from '../../../src/core/generation/shape/fitShape';
 import { fitHeadUnderCover } from '../../../src/core/mesh/coveredHead';
 import { HAIR_TILE_COUNT, HAIR_TILES } from '../../../src/core/mesh/ownHairMesh';
 import { sampleImage } from '../../../src/core/raster/image';
+import { computeQuantile } from '../../../src/core/statistics';
 import { asset, createGenericFit, estimateShape } from '../generation/headFixtures';
 import { BACKGROUND, COLORS, COVERS, drawCoveredPortrait } from './coveredPortraits';
 
@@ -107,6 +108,27 @@ describe('hair', () => {
     const crown = castRay(await buildCover('short', 0.9), 'top', [0, 0, 0]);
     expect(crown.material).toBe('hair');
     expect(Math.abs(crown.y - 1.25)).toBeLessThan(0.15);
+  });
+
+  it('completes an afro that the picture cuts off with a round outline', async () => {
+    const [cropped, whole] = [await buildCover('afro', 1.2), await buildCover('afro')];
+    for (const x of [-0.8, 0, 0.8]) {
+      const [actual, expected] = [cropped, whole].map(
+        (cover) => castRay(cover, 'top', [x, 0, 0]).y,
+      );
+      expect(Math.abs(actual - expected)).toBeLessThan(0.12);
+    }
+  });
+
+  it("shows no reflection above a crown that is near the picture's edge", async () => {
+    const { mesh, texture } = await buildCover('short', 1.27);
+    const matte = new Float64Array(3);
+    const opaqueHeights = [...mesh.hairIndices].flatMap((vertex) => {
+      const [u, v] = [2, 3].map((axis) => mesh.hairUvs[4 * vertex + axis] / 65535);
+      sampleImage(texture, (u + HAIR_TILES.matte) / HAIR_TILE_COUNT, v, matte);
+      return matte[1] > 127 ? [mesh.hairPositions[3 * vertex + 1]] : [];
+    });
+    expect(computeQuantile(opaqueHeights, 1)).toBeCloseTo(1.25, 1);
   });
 
   it("omits a neighbour's hair that touches the shoulder", async () => {

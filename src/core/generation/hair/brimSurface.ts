@@ -40,7 +40,7 @@ function fitSpoke({ project, regions }: HairContext, brim: Brim, spoke: number):
     const hidesFace =
       point.depth > HAIR.faceMinZ && sampleGrid(regions.exposedDistances, point) > BRIM.faceOverlap;
     const isNearCloth = sampleGrid(regions.coverDistances, point) > -BRIM.maxCroppedDistance;
-    const isPlausible = isNearCloth || sampleGrid(regions.valid, point) > 0.5;
+    const isPlausible = isNearCloth || sampleGrid(regions.pictureDistances, point) > 0;
     if (isPlausible && !hidesFace && sampleGrid(regions.backgroundDistances, point) < 0) break;
   }
   return ratio;

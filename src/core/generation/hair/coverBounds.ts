@@ -12,12 +12,12 @@ export interface CoverBounds {
 }
 
 /** Returns the bounds of the cover and its wisps. */
-export function findCoverBounds({ regions: { completedDistances } }: HairContext): CoverBounds {
+export function findCoverBounds({ regions: { coverDistances } }: HairContext): CoverBounds {
   const bounds = { left: GRID_SIZE, top: GRID_SIZE, right: 0, bottom: 0 };
   const minDistance = -HAIR.matte.wispDistance - 1 / CELLS_PER_UNIT;
   for (let row = 0, cell = 0; row < GRID_SIZE; row++) {
     for (let column = 0; column < GRID_SIZE; column++, cell++) {
-      if (completedDistances[cell] < minDistance) continue;
+      if (coverDistances[cell] < minDistance) continue;
       bounds.left = Math.min(bounds.left, column);
       bounds.top = Math.min(bounds.top, row);
       bounds.right = Math.max(bounds.right, column);

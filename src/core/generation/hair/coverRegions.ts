@@ -3,6 +3,7 @@ import { blurField } from '../../raster/blur';
 import { computeSignedDistances } from '../../raster/signedDistance';
 import { sampleMask, type PortraitMasks } from '../parsing/parsedPhoto';
 import type { BodySurface } from './bodySurface';
+import { completeCover } from './completeCover';
 import type { GridCamera } from './gridCamera';
 import { HAIR } from './hairParameters';
 import { findHeadwearRegion, type GridMasks, type HeadwearRegion } from './headwearRegion';
@@ -14,17 +15,16 @@ import { reclassifyDrape } from './reclassifyDrape';
 
 const { regions: REGIONS } = HAIR;
 
-/** Fields over the view grid. The cover is the hair and the headwear together. */
+/** Fields over the view grid. The cover is the hair and the headwear, continued past the picture. */
 export interface CoverRegions extends HeadwearRegion {
   hair: Float32Array;
   cover: Float32Array;
   /** The rest of the person, which the cover must not hide. */
   exposed: Float32Array;
-  valid: Float32Array;
+
   /** Signed distances in head space units, positive inside. */
   coverDistances: Float32Array;
-  /** As `coverDistances`, with hair continued past the picture's edges. */
-  completedDistances: Float32Array;
+  pictureDistances: Float32Array;
   exposedDistances: Float32Array;
   backgroundDistances: Float32Array;
   hasHair: boolean;
@@ -68,28 +68,6 @@ function selectOwnHair({ hair }: GridMasks, { lowerFace }: BodySurface): Float32
   });
 }
 
-/** Returns `cover` with a rounded continuation wherever the picture cuts it off. */
-function completeCover(cover: Float32Array, valid: Float32Array): Float32Array {
-  const edge = blurField(valid, 2);
-  const coveredEdge = createGridField();
-  for (let cell = 0; cell < cover.length; cell++) {
-    coveredEdge[cell] = cover[cell] * Number(edge[cell] < 0.95);
-    edge[cell] = valid[cell] * Number(edge[cell] < 0.95);
-  }
-  const [coverShares, validShares] = [coveredEdge, edge].map((field) =>
-    blurField(field, REGIONS.completionRadius, 2),
-  );
-  for (let cell = 0; cell < cover.length; cell++) {
-    const estimate = coverShares[cell] / (validShares[cell] + REGIONS.completionDamping);
-    const hanging =
-      getCellY(cell) < HAIR.volume.hangingY
-        ? REGIONS.hangingDecay * coverShares[cell - GRID_SIZE]
-        : 0;
-    coverShares[cell] = cover[cell] + (1 - valid[cell]) * Math.max(estimate, hanging);
-  }
-  return coverShares;
-}
-
 /** Returns null for a bare head. */
 export function findCoverRegions(
   portrait: FittedPortrait,
@@ -108,9 +86,10 @@ export function findCoverRegions(
   const hair = selectOwnHair(masks, body);
   const hasHeadwear = headwear.some((value) => value > 0.5);
   // The dark outline of a bald crown is often misclassified as a thin strip of hair.
+  const hairTests = hasHeadwear ? REGIONS.coveredHairTests : REGIONS.hairTests;
   const hasHair =
     hair.some((value) => value > 0.5) &&
-    REGIONS.hairTests.some(({ yRange, minArea }) => measureArea(hair, [-2, 2], yRange) > minArea);
+    hairTests.some(({ yRange, minArea }) => measureArea(hair, [-2, 2], yRange) > minArea);
   if (!hasHair && !hasHeadwear) return null;
 
   const surroundings = blurField(hair, REGIONS.ornamentRadius);
@@ -130,17 +109,15 @@ export function findCoverRegions(
     exposed[cell] = Math.max(0, person[cell] - value);
     background[cell] = valid[cell] - person[cell];
   }
-  const coverDistances = measureDistances(cover);
+  const pictureDistances = measureDistances(valid);
+  completeCover({ cover, headwear, background, pictureDistances }, body);
   return {
     hair,
     headwear,
     cover,
     exposed,
-    valid,
-    coverDistances,
-    completedDistances: hasHeadwear
-      ? coverDistances
-      : measureDistances(completeCover(cover, valid)),
+    coverDistances: measureDistances(cover),
+    pictureDistances,
     exposedDistances: measureDistances(exposed),
     backgroundDistances: measureDistances(background),
     hasHair,

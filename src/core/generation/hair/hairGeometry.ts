@@ -6,7 +6,6 @@ import { getQuiltUv } from './quiltTile';
 import type { HairContext } from './hairContext';
 import type { Point3 } from '../shape/controls';
 import { HAIR } from './hairParameters';
-import { projectIntoPicture } from './photoObserver';
 
 const AXES = ['x', 'y', 'z'] as const;
 
@@ -71,7 +70,7 @@ export function packHairGeometry(
       });
     };
     const { x, y, z } = vertex.position;
-    const { column, row } = projectIntoPicture(context, vertex.layer === 'mirror' ? -x : x, y, z);
+    const { column, row } = context.project(vertex.layer === 'mirror' ? -x : x, y, z);
     AXES.forEach((axis, offset) => {
       mesh.hairPositions[3 * index + offset] = vertex.position[axis];
       mesh.hairNormals[3 * index + offset] = Math.round(127 * vertex.normal[axis]);

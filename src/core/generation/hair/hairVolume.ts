@@ -98,7 +98,7 @@ export function createHairVolume(
     } else {
       const offset = point.depth - sampleGrid(outlineDepths, point);
       const inset = VOLUME.outlineInset + (offset * offset) / (2 * VOLUME.inflationRadius);
-      distance = blendMinimum(distance, inset - sampleGrid(regions.completedDistances, point));
+      distance = blendMinimum(distance, inset - sampleGrid(regions.coverDistances, point));
     }
     if (distance < VOLUME.exactDistance) {
       if (clumpHeight > 0) distance += clumpHeight * computeClumps(x, y, z);

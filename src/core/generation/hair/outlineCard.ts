@@ -1,3 +1,4 @@
+import { applyRamp } from '../../math';
 import { computeCameraRotation } from '../camera/photoCamera';
 import type { HairContext } from './hairContext';
 import type { HairGeometry } from './hairGeometry';
@@ -30,7 +31,10 @@ export function buildOutlineCard(
     vertices.push({
       position,
       normal: { x, y, z },
-      photoFacing: 1,
+      photoFacing: applyRamp(
+        HAIR.completion.reflectionRamp,
+        sampleGrid(regions.pictureDistances, point),
+      ),
       coverage: 0,
       matteWeight: 1,
       edgeSoftness: CARD.edgeSoftness,

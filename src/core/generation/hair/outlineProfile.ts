@@ -1,4 +1,4 @@
-import { lerp, smoothstep } from '../../math';
+import { smoothstep } from '../../math';
 import { CHART_SIZE, EQUATOR_ROW, getChartColumn, getChartPoint } from '../../mesh/headChart';
 import { sampleField } from '../../raster/field';
 import { smoothProfile } from '../../raster/profile';
@@ -24,23 +24,18 @@ interface RaySample {
   radius: number;
   presence: number;
   density: number;
-  /** True if the ray leaves the picture before it leaves the person. */
-  isCropped: boolean;
 }
 
 function traceRay({ project, body, regions }: HairContext, column: number, row: number): RaySample {
   const skinRadius = sampleField(body.skullRadii, CHART_SIZE, column, row);
-  const sample = { radius: skinRadius, presence: 0, density: 0, isCropped: false };
+  const sample = { radius: skinRadius, presence: 0, density: 0 };
   let coveredLength = 0;
   let gapLength = 0;
   for (let radius = 0.55 * skinRadius; gapLength < OUTLINE.maxGap; radius += OUTLINE.rayStep) {
     const { x, y, z } = getChartPoint(column, row, radius);
     const point = project(x, y, z);
     if (radius > OUTLINE.maxRadius) break;
-    if (sampleGrid(regions.valid, point) < 0.5) {
-      sample.isCropped = gapLength < 2 * OUTLINE.rayStep;
-      break;
-    }
+
     const cover = sampleGrid(regions.cover, point);
     const exposure = sampleGrid(regions.exposed, point);
     sample.density = Math.max(cover, sample.density - exposure * OUTLINE.densityDecay);
@@ -72,17 +67,7 @@ export function measureOutline(context: HairContext, side: number): OutlineProfi
     const baseRadius = sampleField(skullRadii, CHART_SIZE, column, Math.min(row, EQUATOR_ROW));
     return { ...ray, thickness: ray.radius - baseRadius };
   });
-  // A crown that the picture cuts off continues the rows below it.
-  let known = { thickness: OUTLINE.croppedThickness as number, density: 0 };
-  for (let row = EQUATOR_ROW; row >= 0; row--) {
-    const ray = rays[row];
-    if (ray.isCropped) {
-      const thickness = lerp(known.thickness, OUTLINE.croppedThickness, 0.03);
-      ray.thickness = Math.max(ray.thickness, thickness);
-      ray.density = ray.presence = Math.max(ray.density, known.density);
-    }
-    known = ray;
-  }
+
   const smoothValues = (name: 'thickness' | 'presence' | 'density'): number[] =>
     smoothProfile(
       rays.map((ray) => ray[name]),

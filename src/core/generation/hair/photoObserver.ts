@@ -5,13 +5,13 @@ import type { Point3 } from '../shape/controls';
 import { NO_DEPTH } from './bodySurface';
 import type { HairContext } from './hairContext';
 import { HAIR } from './hairParameters';
-import { CELLS_PER_UNIT, sampleGrid, type GridPoint } from './viewGrid';
+import { CELLS_PER_UNIT, sampleGrid } from './viewGrid';
 
 const { observation: OBSERVATION } = HAIR;
 
 /** What the photo shows at the projection of a point of the cover. */
 export interface Observation {
-  /** The cosine at which the photo sees the point; 0 if it is hidden or outside the picture. */
+  /** The cosine at which the photo sees the point; 0 if it is hidden or far outside the picture. */
   facing: number;
   cover: number;
   cloth: number;
@@ -29,28 +29,6 @@ export interface Observation {
 /** `side` -1 observes the point's mirror image. */
 export type PhotoObserver = (position: Point3, normal: Point3, side: 1 | -1) => Observation;
 
-/**
- * Returns the position in the view grid whose pixel a point shows. Above the picture it is reflected
- * about the picture's edge, so hair that the picture cuts off continues without a seam.
- */
-export function projectIntoPicture(
-  { project, regions }: HairContext,
-  x: number,
-  y: number,
-  z: number,
-): GridPoint {
-  const point = project(x, y, z);
-  let rowCount = 0;
-  for (
-    ;
-    y > 0 && rowCount < OBSERVATION.maxReflectedRowCount && sampleGrid(regions.valid, point) < 0.99;
-    rowCount++
-  )
-    point.row++;
-  point.row += rowCount;
-  return point;
-}
-
 /** `depths` is the depth buffer of the body and the cover together. */
 export function createPhotoObserver(context: HairContext, depths: Float32Array): PhotoObserver {
   const { camera, project, body, regions } = context;
@@ -66,17 +44,14 @@ export function createPhotoObserver(context: HairContext, depths: Float32Array):
     const cosine =
       (normal.x * rayX + normal.y * rayY + normal.z * rayZ) /
       Math.sqrt(rayX * rayX + rayY * rayY + rayZ * rayZ);
-    const directPoint = project(side * x, y, z);
-    const isInPicture = sampleGrid(regions.valid, directPoint) > 0.99;
-    const visibility = applyRamp(
-      OBSERVATION.occlusionDepthRamp,
-      sampleGrid(depths, directPoint) - directPoint.depth,
-    );
-    const point = isInPicture ? directPoint : projectIntoPicture(context, side * x, y, z);
+    const point = project(side * x, y, z);
+    const visibility =
+      applyRamp(OBSERVATION.occlusionDepthRamp, sampleGrid(depths, point) - point.depth) *
+      applyRamp(HAIR.completion.reflectionRamp, sampleGrid(regions.pictureDistances, point));
     const cover = sampleGrid(regions.cover, point);
     const personDistance = -sampleGrid(regions.backgroundDistances, point);
     return {
-      facing: isInPicture || cover > 0.9 ? Math.max(0, cosine) * visibility : 0,
+      facing: Math.max(0, cosine) * visibility,
       cover,
       cloth: sampleGrid(regions.headwear, point),
       exposure: sampleGrid(regions.exposed, point),

@@ -9,6 +9,7 @@ import type { CoverRegions } from './coverRegions';
 import type { HairContext } from './hairContext';
 import { HAIR } from './hairParameters';
 import { COLOR_GRID_SIZE, estimateLocalColors, type PixelReader } from './localColors';
+import { reflectTile } from './reflectTile';
 import { GRID_SIZE } from './viewGrid';
 
 const { matte: MATTE } = HAIR;
@@ -112,14 +113,17 @@ export function cutOutCover(
   parsed: ParsedPhoto,
   bounds: CoverBounds,
 ): PhotoTile {
-  const { cover, coverDistances, valid } = context.regions;
+  const { cover, coverDistances, pictureDistances } = context.regions;
   const readPixel = createPixelReader(context, parsed);
   const getDistance = (column: number, row: number): number =>
     sampleField(coverDistances, GRID_SIZE, column, row);
   const isValid = (column: number, row: number): boolean =>
-    sampleField(valid, GRID_SIZE, column, row) > 0.99;
-  const foregrounds = estimateLocalColors(readPixel, bounds, (column, row) =>
-    applyRamp(MATTE.solidRamp, getDistance(column, row)),
+    sampleField(pictureDistances, GRID_SIZE, column, row) > HAIR.completion.inset / 2;
+  const foregrounds = estimateLocalColors(
+    readPixel,
+    bounds,
+    (column, row) =>
+      applyRamp(MATTE.solidRamp, getDistance(column, row)) * Number(isValid(column, row)),
   );
   const backgrounds = estimateLocalColors(readPixel, bounds, (column, row) =>
     Number(getDistance(column, row) < -MATTE.clearDistance && isValid(column, row)),
@@ -141,8 +145,9 @@ export function cutOutCover(
     const distance = getDistance(centerColumn, centerRow);
     const colorX = getColorPosition(left + BLOCK_SIZE / 2);
     const colorY = getColorPosition(top + BLOCK_SIZE / 2);
-    const isOpaque = distance > MATTE.innerTrustRamp[0];
-    const isEdge = !isOpaque && distance > -MATTE.wispDistance && isValid(centerColumn, centerRow);
+    const isVisible = distance > -MATTE.wispDistance && isValid(centerColumn, centerRow);
+    const isOpaque = isVisible && distance > MATTE.innerTrustRamp[0];
+    const isEdge = isVisible && !isOpaque;
     estimate.foreground = samplePixels(
       foregrounds.means,
       COLOR_GRID_SIZE,
@@ -166,7 +171,7 @@ export function cutOutCover(
       const row = bounds.top + (y + 0.5) * step;
       for (let x = left, texel = y * HAIR_TILE_SIZE + x; x < left + BLOCK_SIZE; x++, texel++) {
         const column = bounds.left + (x + 0.5) * step;
-        const pixel = isOpaque || isEdge ? readPixel(column, row) : estimate.foreground;
+        const pixel = isVisible ? readPixel(column, row) : estimate.foreground;
         if (isEdge) {
           unmixPixel(tile, texel, pixel, sampleField(cover, GRID_SIZE, column, row), estimate);
         } else {
@@ -180,5 +185,6 @@ export function cutOutCover(
   for (let top = 0; top < HAIR_TILE_SIZE; top += BLOCK_SIZE) {
     for (let left = 0; left < HAIR_TILE_SIZE; left += BLOCK_SIZE) cutOutBlock(left, top);
   }
+  reflectTile(tile.colors, tile.matte, context.regions, bounds);
   return tile;
 }

@@ -18,7 +18,7 @@ export const APPEARANCE_PARAMETERS = {
     outlineDistanceRamp: [0.03, 0.11],
     /** Evidence, with a bias per unit of Z from the temple, over which a point changes its class. */
     decision: { ramp: [0.3, 0.7], templeZ: 0.5, bias: 1 },
-    maxReflectedRowCount: 20,
+
     mirrorTrust: 0.8,
     /** The weight with which a better view of a point's mirror image discounts its own view. */
     mirrorDominance: 2,

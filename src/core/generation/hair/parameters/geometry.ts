@@ -9,10 +9,30 @@ export const GEOMETRY_PARAMETERS = {
     densityDecay: 0.1,
     densityRowRadius: 5,
     minHangingWidth: 0.1,
-    /** Thickness of hair that the picture cuts off. */
-    croppedThickness: 0.14,
+
     /** A peak of the outline that is narrower than twice this many rows does not run round the head. */
     featureRowRadius: 6,
+  },
+
+  completion: {
+    maxRadius: 2.6,
+    /** Cover beyond this much background is not part of the outline. */
+    maxGap: 0.25,
+    /** An outline this near to the picture's edge is cut off. */
+    edgeMargin: 0.035,
+    /** Of hair whose whole outline is cut off. */
+    defaultThickness: 0.14,
+    /** The radius of a hairline that is cut off, over the skull's. */
+    hairlineRatio: 0.72,
+    /** Per row, which continues hanging hair by about 0.6. */
+    hangingDecay: 0.972,
+    /** Distances inside the picture over which the reflected photo replaces the quilt. */
+    reflectionRamp: [-0.45, -0.05],
+    /** The masks are unreliable this near to the picture's edge, so the completion starts there. */
+    inset: 0.05,
+    /** Distances inside the completed outline over which the reflection appears, and becomes opaque. */
+    outlineRamp: [-0.03, 0.02],
+    opaqueRamp: [0.02, 0.12],
   },
 
   chart: {

@@ -16,17 +16,14 @@ export const RECOGNITION_PARAMETERS = {
       { yRange: [-2, 2.5], minArea: 0.12 },
       { yRange: [-0.3, 0.4], minArea: 0.075 },
     ],
+    /** Headwear leaves less of it visible. */
+    coveredHairTests: [{ yRange: [-2, 2.5], minArea: 0.04 }],
     /** Reach of a region's soft edge past its core. */
     edgeRadius: 6,
     /** The share of hair within `ornamentRadius` over which cloth joins it, above and below the brows. */
     ornamentRadius: 14,
     upperOrnamentRamp: [0.01, 0.04],
     lowerOrnamentRamp: [0.25, 0.4],
-    /** Together these continue a wide cover by about 0.2 past the picture's edge. */
-    completionRadius: 8,
-    completionDamping: 0.07,
-    /** Per row under the picture, which continues hanging hair by about 0.6. */
-    hangingDecay: 0.972,
   },
 
   farSide: {
