@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { expect, test } from './support/fixtures';
-import { tapButton, tapOption } from './support/flows';
+import { tapButton, tapControl, tapOption } from './support/flows';
 import { RENDERED_HAIR_SELECTOR } from './support/hair';
 import { decodePixels, getChangedPixelRatio } from './support/pixels';
 import {
@@ -50,7 +50,7 @@ test('Acceptance check 10: a dragged hairstyle is stored and reopens in the same
 }) => {
   const canvas = getCanvas(page);
   await expect(getSelectedStyle(page)).toHaveText('None');
-  await tapOption(page, 'Crop');
+  await tapControl(page.getByText('Crop'));
   await tapOption(page, 'Blue');
   await expect.poll(async () => getBluePixelRatio(await canvas.screenshot())).toBeGreaterThan(0.02);
   const initialImage = await canvas.screenshot();

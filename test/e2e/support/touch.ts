@@ -4,6 +4,7 @@ import type { Point } from '../../../src/types/layout';
 
 /** A touch released in motion starts a fling, during which Chromium suppresses the next tap. */
 const HOLD_MS = 150;
+const DOUBLE_TAP_INTERVAL_MS = 150;
 
 interface TouchOptions {
   stepCount?: number;
@@ -37,18 +38,33 @@ async function dispatchTouches(
   await session.detach();
 }
 
-/** Queues both taps at once, so that a slow frame cannot separate them. */
-export async function doubleTapPoint(page: Page, point: Point) {
+/**
+ * Dispatches two taps whose timestamps are `DOUBLE_TAP_INTERVAL_MS` apart, however slow the page is.
+ * The second is queued at once, or after `beforeSecondTap`.
+ */
+export async function doubleTapPoint(
+  page: Page,
+  point: Point,
+  beforeSecondTap?: () => Promise<unknown>,
+) {
   const session = await page.context().newCDPSession(page);
-  const types = ['touchStart', 'touchEnd', 'touchStart', 'touchEnd'] as const;
-  await Promise.all(
-    types.map((type) =>
+  const startMs = Date.now();
+  const dispatchTap = (timeMs: number) =>
+    Promise.all([
       session.send('Input.dispatchTouchEvent', {
-        type,
-        touchPoints: type === 'touchStart' ? [point] : [],
+        type: 'touchStart',
+        touchPoints: [point],
+        timestamp: timeMs / 1000,
       }),
-    ),
-  );
+      session.send('Input.dispatchTouchEvent', {
+        type: 'touchEnd',
+        touchPoints: [],
+        timestamp: timeMs / 1000,
+      }),
+    ]);
+  const firstTap = dispatchTap(startMs - DOUBLE_TAP_INTERVAL_MS);
+  await beforeSecondTap?.();
+  await Promise.all([firstTap, dispatchTap(startMs)]);
   await session.detach();
 }
 
