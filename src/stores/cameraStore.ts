@@ -55,7 +55,7 @@ interface CameraStoreOptions {
   getTimeMs(): number;
 }
 
-function holdValues<Values>(values: Values): Transition<Values> {
+function createConstantTransition<Values>(values: Values): Transition<Values> {
   return { from: values, to: values, endMs: -Infinity };
 }
 
@@ -76,19 +76,21 @@ export function createCameraStore({ isMotionReduced, getTimeMs }: CameraStoreOpt
     current: Transition<Record<Key, number>>,
     to: Record<Key, number>,
   ): Transition<Record<Key, number>> {
-    if (isMotionReduced) return holdValues(to);
+    if (isMotionReduced) return createConstantTransition(to);
     const timeMs = getTimeMs();
     return { from: sampleTransition(current, timeMs), to, endMs: timeMs + TRANSITION_MS };
   }
 
   return createStore<CameraState>()((set, get, { getInitialState }) => ({
     viewMode: '3d',
-    view: holdValues(FRONT_VIEW),
-    insets: holdValues(UNSET_INSETS),
+    view: createConstantTransition(FRONT_VIEW),
+    insets: createConstantTransition(UNSET_INSETS),
 
     moveView(change) {
       set({
-        view: holdValues(applyOrbitChange(get().sampleCamera().view, change, get().viewMode)),
+        view: createConstantTransition(
+          applyOrbitChange(get().sampleCamera().view, change, get().viewMode),
+        ),
       });
     },
     animateView(change) {
@@ -106,7 +108,10 @@ export function createCameraStore({ isMotionReduced, getTimeMs }: CameraStoreOpt
     setViewMode: (viewMode) => set({ viewMode, view: getInitialState().view }),
     setInsets(to) {
       const { insets } = get();
-      set({ insets: insets.to === UNSET_INSETS ? holdValues(to) : startTransition(insets, to) });
+      set({
+        insets:
+          insets.to === UNSET_INSETS ? createConstantTransition(to) : startTransition(insets, to),
+      });
     },
 
     sampleCamera() {

@@ -53,7 +53,7 @@ export type ExportOptions = {
   /** A bundled phrase or one of the project's clips. */
   speechClipId: string | null;
   hasWink: boolean;
-  hasMorph: boolean;
+  hasSwitch: boolean;
   /** The pose of a picture, and the camera's orbit in degrees. */
   picturePose: StillPoseId;
   view: { yaw: number; pitch: number };

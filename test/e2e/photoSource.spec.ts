@@ -65,7 +65,9 @@ test('the stored photo is what the frame shows after drag, pinch, Rotate and Fli
   );
   const frame = page.locator(SEARCHED_CROP_SELECTOR);
   const center = await getPagePoint(frame);
-  await getButton(page, 'Fine-tune').evaluate(({ style }) => (style.visibility = 'hidden'));
+  for (const name of ['Fine-tune', 'Pet or drawing']) {
+    await getButton(page, name).evaluate(({ style }) => (style.visibility = 'hidden'));
+  }
   const captureFrame = async () => {
     await waitForAnimationFrames(page, 5);
     return frame.screenshot();

@@ -52,10 +52,12 @@ function computeMean(values: number[]) {
   return values.reduce((sum, value) => sum + value) / values.length;
 }
 
-/** Ignores a uniform offset, which a conversion from CMYK introduces. */
+/** Ignores the change of brightness and contrast that a conversion from CMYK introduces. */
 async function measureLumaDifference(first: ImportedFile, second: ImportedFile) {
   const [firstLuma, secondLuma] = await Promise.all(
-    [first, second].map((file) => openStoredPhoto(file).resize(32).greyscale().raw().toBuffer()),
+    [first, second].map((file) =>
+      openStoredPhoto(file).resize(32).greyscale().normalise().raw().toBuffer(),
+    ),
   );
   const differences = [...firstLuma].map((value, index) => value - secondLuma[index]);
   const toneOffset = computeMean(differences);

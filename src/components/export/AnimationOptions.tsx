@@ -97,8 +97,8 @@ export function AnimationOptions({
           icon="account-convert-outline"
           label="Switch"
           description={`A morph between ${friendName ?? 'a plain head'} and this face`}
-          isSelected={options.hasMorph}
-          onPress={() => onChange({ hasMorph: !options.hasMorph })}
+          isSelected={options.hasSwitch}
+          onPress={() => onChange({ hasSwitch: !options.hasSwitch })}
         />
       )}
       <PhraseSheet

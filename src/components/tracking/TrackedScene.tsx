@@ -16,6 +16,9 @@ import { SceneFailure } from '../scene/SceneFailure';
 import { ControlPanel } from './ControlPanel';
 import { SelfView } from './SelfView';
 
+/** Closer than the 3D Scene, so that small expressions show. */
+const INITIAL_ZOOM = 1.2;
+
 interface TrackedSceneProps {
   record: ProjectRecord;
   onExport: () => void;
@@ -34,7 +37,11 @@ export function TrackedScene({ record, onExport }: TrackedSceneProps): ReactElem
   // main thread waits for the GL queue, which waits for the main thread.
   const canMountCanvas = useStore(trackingStore, (state) => state.isPermissionSettled);
   const isRecording = useStore(trackingStore, ({ recording }) => recording.status === 'recording');
-  useEffect(() => cameraStore.getState().setViewMode(viewMode), [cameraStore, viewMode]);
+  useEffect(() => {
+    const { setViewMode, moveView } = cameraStore.getState();
+    setViewMode(viewMode);
+    if (viewMode === '3d') moveView({ zoom: INITIAL_ZOOM });
+  }, [cameraStore, viewMode]);
 
   if (failure) return <SceneFailure error={failure.error} onRetry={retryLoad} />;
   return (

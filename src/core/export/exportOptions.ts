@@ -130,7 +130,7 @@ export function createInitialOptions(
   speech: Pick<SpeechClip, 'id' | 'source' | 'durationMs'>,
   scene: Partial<Pick<ExportOptions, 'glassesOn' | 'view' | 'hasPhotoBackground'>> = {},
 ): ExportOptions {
-  const content = { speech, hasWink: true, hasMorph: false };
+  const content = { speech, hasWink: true, hasSwitch: false };
   const getShortestLength = (expressionIds: ExpressionId[]): ExportLength =>
     listAvailableLengths({ ...content, expressionIds })[0];
   return {
@@ -152,7 +152,7 @@ export function createInitialOptions(
       INITIAL_SEQUENCES.find((ids) => getShortestLength(ids) === getShortestLength([])) ?? [],
     speechClipId: speech.id,
     hasWink: content.hasWink,
-    hasMorph: content.hasMorph,
+    hasSwitch: content.hasSwitch,
     picturePose: 'neutral',
     ...(speech.source === 'take' && { length: 'fit', expressionIds: [], hasWink: false }),
   };

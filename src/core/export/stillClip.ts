@@ -48,6 +48,8 @@ export function createStickerClip(
   design: StickerDesign,
   { glassesOn, glassesId, hatId }: Accessories,
 ): Clip {
-  const accessories = { glassesOn: design.hasGlasses ?? glassesOn, glassesId, hatId };
+  const accessories = design.glassesId
+    ? { glassesOn: true, glassesId: design.glassesId, hatId }
+    : { glassesOn, glassesId, hatId };
   return { ...createStillClip(design.poseId, accessories), emitters: design.emitters };
 }

@@ -23,7 +23,7 @@ const SPEECH_SMILE_WEIGHT = 0.25;
 const IDLE_SEED = 1;
 
 export interface ClipContent<SpeechData = Pick<Speech, 'durationMs'>> {
-  hasMorph: boolean;
+  hasSwitch: boolean;
   speech: SpeechData | null;
   expressionIds: readonly ExpressionId[];
   hasWink: boolean;
@@ -34,8 +34,8 @@ export function roundUpDuration(durationMs: number): number {
 }
 
 /** There is a pause before each of the morph, the speech and the sequence, and one at the end. */
-function countPauses({ hasMorph, speech, expressionIds }: ClipContent): number {
-  return Number(hasMorph) + Number(speech !== null) + Math.sign(expressionIds.length) + 1;
+function countPauses({ hasSwitch, speech, expressionIds }: ClipContent): number {
+  return Number(hasSwitch) + Number(speech !== null) + Math.sign(expressionIds.length) + 1;
 }
 
 /** Returns the duration in ms of the shortest clip that holds `content`. */
@@ -43,7 +43,7 @@ export function getMinimumDuration(content: ClipContent): number {
   const expressionCount = content.expressionIds.length;
   const sequenceMs =
     expressionCount && expressionCount * (EXPRESSION_BLEND_MS + MIN_HOLD_MS) + EXPRESSION_BLEND_MS;
-  const morphMs = content.hasMorph ? getTrackDuration({ kind: 'switch' }) : 0;
+  const morphMs = content.hasSwitch ? getTrackDuration({ kind: 'switch' }) : 0;
   return morphMs + (content.speech?.durationMs ?? 0) + sequenceMs;
 }
 
@@ -66,9 +66,9 @@ export function createExportTimeline(content: ClipContent<Speech>, durationMs: n
   if (durationMs < minimumMs) {
     throw new RangeError(`durationMs=${durationMs} is less than minimumMs=${minimumMs}`);
   }
-  const { hasMorph, speech, expressionIds, hasWink } = content;
+  const { hasSwitch, speech, expressionIds, hasWink } = content;
   const fixedTracks: Track[] = [
-    ...(hasMorph ? [{ kind: 'switch' } as const] : []),
+    ...(hasSwitch ? [{ kind: 'switch' } as const] : []),
     ...(speech ? [createSpeechTrack(speech)] : []),
   ];
   const spareMs = durationMs - minimumMs;

@@ -1,3 +1,4 @@
+import type { GlassesId } from '../../constants/accessories';
 import type { StillPoseId } from '../../types/export';
 import type { Emitter, ShapeId } from '../../types/sprite';
 import { BLUSH } from './effects';
@@ -9,7 +10,8 @@ export interface StickerDesign {
   word: string;
   wordColors: readonly [string, string];
   emitters: readonly Emitter[];
-  hasGlasses?: boolean;
+  /** Replaces the project's glasses. */
+  glassesId?: GlassesId;
 }
 
 const YELLOW = ['#FFF27A', '#FFB81F'] as const;
@@ -133,7 +135,7 @@ export const STICKER_DESIGNS: readonly StickerDesign[] = [
     poseId: 'nod',
     word: 'Cool',
     wordColors: BLUE,
-    hasGlasses: true,
+    glassesId: 'sunglasses',
     emitters: placeShapes('sparkle', '#FFE45C', [0.66, -0.16, 0.62]),
   },
 ];

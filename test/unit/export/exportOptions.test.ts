@@ -38,7 +38,7 @@ test.each([
 
 test('content over 15 s blocks a video but no format without sound', () => {
   const errors = ['mp4', 'gif', 'png', 'glb'].map((format) => {
-    const options = { ...LONG_CONTENT, hasMorph: true, format };
+    const options = { ...LONG_CONTENT, hasSwitch: true, format };
     return findOptionsError(options, findSpeechClip(options, [LONG_CLIP]));
   });
 

@@ -6,13 +6,13 @@ import { createExportTimeline, getMinimumDuration } from '../../../src/core/expo
 import { MORPH_TARGET_INDICES } from '../../../src/data/morphTargets';
 import { EXPRESSION_IDS } from '../../../src/types/animation';
 
-const NO_CONTENT = { hasMorph: false, speech: null, expressionIds: [], hasWink: false };
+const NO_CONTENT = { hasSwitch: false, speech: null, expressionIds: [], hasWink: false };
 
 const createSpeech = (durationMs) => ({ durationMs, visemes: [], words: [], mood: null });
 
 test('plays the morph, then the speech, then expressions that blend into each other', () => {
   const content = {
-    hasMorph: true,
+    hasSwitch: true,
     speech: createSpeech(3000),
     expressionIds: ['surprise', 'happiness'],
     hasWink: true,
@@ -47,7 +47,7 @@ test('speech can fill the whole clip but is never cut', () => {
 
 test('any content that fits ends inside the clip, with sorted keyframes and a yaw within ±25°', () => {
   const contentArbitrary = fc.record({
-    hasMorph: fc.boolean(),
+    hasSwitch: fc.boolean(),
     speech: fc.option(fc.integer({ min: 200, max: 15_000 }).map(createSpeech)),
     expressionIds: fc.shuffledSubarray([...EXPRESSION_IDS]),
     hasWink: fc.constant(true),
