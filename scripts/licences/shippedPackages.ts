@@ -2,6 +2,7 @@ import manifest from '../../package.json';
 
 /** `npm run test:native` fails if a bundled or autolinked package is not listed. */
 const TRANSITIVE_PACKAGES = [
+  '@babel/runtime',
   '@expo/dom-webview',
   '@expo/log-box',
   '@litertjs/wasm-utils',

@@ -1,4 +1,4 @@
-import { clamp } from '../math';
+import { applyRamp, clamp, lerp } from '../math';
 import {
   COLUMN_COUNT,
   convertFromCapsule,
@@ -17,7 +17,11 @@ const MORPH = {
   minHeight: 0.02,
   /** Hair retracts no further than to these rows, which lie on the crown of a bald head too. */
   crownRowCount: EQUATOR_ROW / 2 - 1,
-};
+  /** Hair before the throat sinks into the neck, since it would cross the face to retract. */
+  throatRampY: [-0.6, -1.1],
+  /** Over the cosine of the angle from the front. */
+  throatRampCosine: [0.1, 0.6],
+} as const;
 
 const WRAPPED_COLUMNS = Array.from({ length: COLUMN_COUNT }, (_, column) => wrapColumns(column));
 
@@ -76,11 +80,9 @@ export function computeHairMorph(
   );
   const [carried, merged] = [positions.slice(), positions.slice()];
   for (let offset = 0; offset < positions.length; offset += 3) {
-    const { column, row, radius } = convertToCapsule(
-      positions[offset],
-      positions[offset + 1],
-      positions[offset + 2],
-    );
+    const y = positions[offset + 1];
+    const z = positions[offset + 2];
+    const { column, row, radius } = convertToCapsule(positions[offset], y, z);
     const carriedScale = 1 + sampleRadius(baseOffsets, column, row) / (radius || 1);
     carried[offset] *= carriedScale;
     if (row < EQUATOR_ROW) carried[offset + 1] *= carriedScale;
@@ -99,6 +101,13 @@ export function computeHairMorph(
         ? clamp(skullRadius + height, 0, radius)
         : skullRadius + Math.max(MORPH.minHeight, nextHeight);
     merged.set(convertFromCapsule(nextColumn, nextRow, nextRadius), offset);
+
+    if (y > MORPH.throatRampY[0] || z <= 0) continue;
+    const throatWeight =
+      applyRamp(MORPH.throatRampY, y) * applyRamp(MORPH.throatRampCosine, z / radius);
+    merged[offset] *= 1 - throatWeight;
+    merged[offset + 1] = lerp(merged[offset + 1], y, throatWeight);
+    merged[offset + 2] *= 1 - throatWeight;
   }
   return { carried, merged };
 }
