@@ -1,6 +1,7 @@
 import { BufferAttribute, BufferGeometry } from 'three';
 import type { FaceMesh } from '../core/mesh/faceMesh';
 import type { HeadAsset, HeadSection } from '../core/mesh/headAsset';
+import { computeEarRelief } from '../core/mesh/skinShades';
 import type { MorphTable } from './morphTable';
 
 type HeadShape = Pick<FaceMesh, 'positions' | 'normals' | 'skinShades'> & {
@@ -11,12 +12,15 @@ type HeadShape = Pick<FaceMesh, 'positions' | 'normals' | 'skinShades'> & {
 /** Values of the W of the `feature` attribute; skin has 0. */
 export const FEATURE_IDS = { leftEye: 1, rightEye: 2, mouth: 3 } as const;
 
-/** Returns, per vertex, the generic normal of an eyeball and the value of `FEATURE_IDS`. */
+/** Returns, per vertex, an eyeball's generic normal or the skin's relief shade in X, and the value of `FEATURE_IDS`. */
 function createFeatureAttribute(
-  { positions, normals }: HeadAsset,
+  asset: HeadAsset,
   { name, vertexStart, vertexEnd }: HeadSection,
 ): BufferAttribute {
+  const { positions, normals } = asset;
   const values = new Float32Array(4 * (vertexEnd - vertexStart));
+  for (let vertex = vertexStart; vertex < vertexEnd; vertex++)
+    values[4 * (vertex - vertexStart)] = computeEarRelief(asset, vertex);
   if (name === 'teeth') values.fill(FEATURE_IDS.mouth);
   for (let vertex = vertexStart; name === 'eyes' && vertex < vertexEnd; vertex++) {
     const featureId = positions[3 * vertex] > 0 ? FEATURE_IDS.leftEye : FEATURE_IDS.rightEye;

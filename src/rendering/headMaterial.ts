@@ -61,7 +61,7 @@ void main() {
   float frontalWeight = smoothstep(0.87, 1.0, modelViewMatrix[2].z);
   float skinShadeWeight = mix(frontalWeight, 1.0, skinShade.a) * (1.0 - switchWeight);
   vSkinShade = mix(vec3(1.0), skinShade.rgb * ${255 / NEUTRAL_SKIN_SHADE}, skinShadeWeight);
-  float shade = computeLashShade(switchPosition);
+  float shade = computeLashShade(switchPosition) * (feature.w == 0.0 ? feature.x : 1.0);
   vShadeWeights = vec4(float(hasMorphTargets) * selectCreaseWeights(switchPosition), shade);
 }`;
 

@@ -8,6 +8,21 @@ export const NEUTRAL_SKIN_SHADE = 128;
 /** Over Y in head space: above the cheeks, the frontal shades are the own hair's too. */
 const SCALP_RAMP = [-0.3, 0.1] as const;
 
+/** Exponent of an ear's ambient occlusion, and its brightness at a normal's Y of 0 and per unit of it. */
+const EAR_RELIEF = { occlusion: 0.55, gain: 1.02, topLight: 0.16 };
+
+/** Returns the factor that shades the folds of an ear, which the atlas has too few texels for. */
+export function computeEarRelief(
+  { earWeights, occlusion, normals }: HeadAsset,
+  vertex: number,
+): number {
+  if (earWeights[vertex] === 0) return 1;
+  const shade =
+    (occlusion[vertex] / 255) ** EAR_RELIEF.occlusion *
+    (EAR_RELIEF.gain + EAR_RELIEF.topLight * normals[3 * vertex + 1]);
+  return lerp(1, shade, earWeights[vertex] / 255);
+}
+
 /** Returns `mesh` as it is drawn under a bundled hairstyle. */
 export function removeOwnHairShadow(
   { earWeights, positions }: HeadAsset,

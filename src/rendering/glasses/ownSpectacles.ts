@@ -13,7 +13,9 @@ const FRAME = {
   minHalfDepth: 0.008,
   maxHalfDepth: 0.02,
   templeRatio: 1.5,
-  roughness: 0.12,
+  /** The photo already has the reflections of the frame and of clear lenses. */
+  roughness: 0.5,
+  clearLensRoughness: 0.8,
   darkLensAlpha: 0.97,
 };
 
@@ -69,7 +71,7 @@ export function designOwnSpectacles(
             color: darkColor.getHex(),
             alphas: [FRAME.darkLensAlpha, FRAME.darkLensAlpha],
           }
-        : clearLens,
+        : { ...clearLens, roughness: FRAME.clearLensRoughness, alphas: [0, 0] },
     },
   };
 }

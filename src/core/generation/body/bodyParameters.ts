@@ -8,8 +8,10 @@ export const BODY_FIT = {
   /** The depth of the shoulders' outline, which a turn of the body does not move. */
   outlineZ: -0.2,
   /** An average neck's radius per half-width of the face, and the range of a measured one. */
-  neckRatio: { typical: 0.73, min: 0.68, max: 0.82 },
+  neckRatio: { typical: 0.7, min: 0.68, max: 0.82 },
   minNeckRadius: 0.4,
+  /** Over the distance from the jaw's edge, Y and Z: the skin behind the jaw that is cylindrical too. */
+  upperNeck: { jawRamp: [0, 0.25], heightRamp: [-0.55, -0.85], depthRamp: [0.35, 0.05] },
   /** Heights in the photo at which the neck is measured, from the pivot. */
   neckScanYs: [0.4, 0.35, 0.3, 0.25, 0.2, 0.15, 0.1],
   faceHalfWidthRange: [0.6, 0.82],
@@ -51,6 +53,8 @@ export const BODY_FIT = {
     /** An open collar is at most this much higher at the sides, and this thick per unit of height. */
     maxRise: 0.2,
     thicknessRatio: 0.75,
+    /** Raised shoulders already lift its sides, and take this share of their lift from `maxRise`. */
+    riseLossPerLift: 0.6,
     /** No collar rises above the earlobes. */
     maxY: -0.66,
     /** The side of a collar is searched this far outside the neck. */
@@ -96,9 +100,12 @@ export const CLOTHES = {
   collarZone: { radius: 2, shareRamp: [0.05, 0.35], minArea: 0.015 },
   /** In cells: the furthest that a collar's texture slides, the erosion of the cloth, and the length that gives way. */
   collarSlide: { maxDistance: 9, margin: 0.5, reach: 20 },
-  skinLikeShade: 0.78,
+  /** A fabric in the skin's colour continues darker and greyer, within `reach` cells of the photo. */
+  skinLike: { shade: 0.66, saturation: 0.6, reach: 2 },
   /** The photo fades out over `radius` cells, at these distances from the neck. */
-  edgeFade: { radius: 5, shareRamp: [0.5, 0.95], sideRamp: [0.8, 1.3], heightRamp: [-1.9, -2.6] },
+  edgeFade: { radius: 5, shareRamp: [0.5, 0.95], sideRamp: [0.8, 1.3], heightRamp: [-2.1, -2.7] },
+  /** Near the neck, cloth continues below its end as its last rows, stretched. Lengths are in cells. */
+  runOut: { maxLength: 16, lengthPerHeight: 1.5, stretch: 5, smoothingRadius: 4 },
   /** Cosines between the normal and the camera over which the photo fades in. */
   facingRamp: [0.12, 0.42],
   /** Rows below the neck's base over which the back becomes clothed, and stops following the shoulders; its half-width in cells. */
@@ -108,7 +115,7 @@ export const CLOTHES = {
   /** Heights over which a neckline becomes a raised collar. */
   raisedCollarRange: [0.005, 0.048],
   /** Brightness of unseen neck skin relative to the face. */
-  neckShade: 0.8,
+  neckShade: 0.84,
   /** Relative darkening of what the photo does not show. */
   shading: { hem: 0.14, lining: 0.55, collarFoot: 0.2, underChin: 0.25 },
 } as const;
@@ -138,6 +145,8 @@ export const OPENING = {
     blendHeight: 3,
     /** Cells above the cut that give the colours. */
     sampleHeight: 10,
+    /** The middle part of the cut, which has no lapels or straps. */
+    innerWidthRatio: 0.7,
     /** The shadow of the lapels: its relative darkening and its width in cells. */
     lapelShadow: { strength: 0.28, width: 4 },
   },

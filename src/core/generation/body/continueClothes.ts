@@ -2,7 +2,7 @@ import type { Rgb } from '../../../types/model';
 import { applyRamp, lerp, smoothstep } from '../../math';
 import { blurField } from '../../raster/blur';
 import { createField, extendFields } from '../../raster/field';
-import { computeTrimmedMean } from '../../raster/image';
+import { computeLuma, computeTrimmedMean } from '../../raster/image';
 import { getMapX, getMapY, readMapColor, type BodyMap } from './bodyMap';
 import { CLOTHES } from './bodyParameters';
 import { extendOpening, type Opening } from './extendOpening';
@@ -90,8 +90,9 @@ function extendColors(
   weights: Float32Array,
   radius: number,
   farColor: Rgb,
+  reach: number = CLOTHES.colorReach,
 ): Float32Array[] {
-  const proximities = blurField(weights, CLOTHES.colorReach, 2);
+  const proximities = blurField(weights, reach, 2);
   return extendFields(colors, weights, radius).map((channel, index) =>
     channel.map((value, cell) =>
       lerp(farColor[index], value, smoothstep(0, CLOTHES.fullProximity, proximities[cell])),
@@ -129,14 +130,14 @@ export function continueClothes(map: BodyMap, skinColor: Rgb): ContinuedClothes 
     return Math.max(fabric[cell], isShirtFront ? 0 : CLOTHES.secondFabricWeight * cloth[cell]);
   });
   // A garment in the colour of the skin would look like bare skin where it has no detail.
-  const gain =
-    measureColorDistance(mainColor, skinColor) < fabricTolerance / 2 ? CLOTHES.skinLikeShade : 1;
-  const fabricColors = extendColors(
-    colors,
-    colorWeights,
-    patternRadius,
-    scaleColor(mainColor, gain),
-  );
+  const { shade, saturation, reach } = CLOTHES.skinLike;
+  const mutedColor = mainColor.map(
+    (value) => shade * lerp(computeLuma(...mainColor), value, saturation),
+  ) as Rgb;
+  const fabricColors =
+    measureColorDistance(mainColor, skinColor) < fabricTolerance / 2
+      ? extendColors(colors, colorWeights, patternRadius, mutedColor, reach)
+      : extendColors(colors, colorWeights, patternRadius, mainColor);
   continueCollar(map, localColors, clothCells, mainColor, fabricColors);
   return {
     fabric,

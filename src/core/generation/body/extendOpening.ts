@@ -1,8 +1,9 @@
 import type { Rgb } from '../../../types/model';
 import { applyRamp, clamp, lerp, smoothstep } from '../../math';
 import { blurField } from '../../raster/blur';
-import { createField } from '../../raster/field';
-import { computeTrimmedMean } from '../../raster/image';
+import { createField, sampleField } from '../../raster/field';
+import { computeLuma, computeTrimmedMean } from '../../raster/image';
+import { sampleProfile, smoothProfile } from '../../raster/profile';
 import {
   getMapColumn,
   getMapX,
@@ -101,21 +102,45 @@ function selectInnerGarment({ cloth }: BodyMap, inner: Float32Array): Float32Arr
   });
 }
 
-/** Returns the colours of the shirt `garment` and of a tie in its middle, from just above `cut`. */
-function measureWedgeColors({ colors, cloth }: BodyMap, garment: Float32Array, cut: Cut): Rgb[] {
-  const { tieHalfWidth, sampleHeight } = OPENING.wedge;
-  const listColors = (region: Float32Array, halfWidth: number): Rgb[] =>
-    [...region.keys()]
-      .filter(
-        (cell) =>
-          region[cell] > 0.5 &&
-          Math.abs((cell % size) - cut.center) < halfWidth &&
-          cell / size > cut.getRow(cut.center) - sampleHeight,
-      )
-      .map((cell) => readMapColor(colors, cell));
-  const shirtColor = computeTrimmedMean(listColors(garment, cut.halfWidth), 0.4, 0.9);
-  const tieColors = listColors(cloth, tieHalfWidth);
-  return [shirtColor, tieColors.length > 0 ? computeTrimmedMean(tieColors, 0.1, 0.7) : shirtColor];
+/** Returns the colour of the shirt `garment`, and the colour and column of a tie, from just above `cut`. */
+function measureWedge(
+  { colors, cloth }: BodyMap,
+  garment: Float32Array,
+  cut: Cut,
+): { shirtColor: Rgb; tieColor: Rgb; tieColumn: number } {
+  const { tieHalfWidth, sampleHeight, innerWidthRatio } = OPENING.wedge;
+  const listCells = (region: Float32Array, center: number, halfWidth: number): number[] => {
+    const cells: number[] = [];
+    const startRow = Math.max(0, Math.ceil(cut.getRow(cut.center) - sampleHeight));
+    for (let cell = startRow * size; cell < region.length; cell++) {
+      if (region[cell] > 0.5 && Math.abs((cell % size) - center) < halfWidth) cells.push(cell);
+    }
+    return cells;
+  };
+  const measureColor = (cells: number[], minQuantile: number, maxQuantile: number): Rgb =>
+    computeTrimmedMean(
+      cells.map((cell) => readMapColor(colors, cell)),
+      minQuantile,
+      maxQuantile,
+    );
+  const innerHalfWidth = innerWidthRatio * cut.halfWidth;
+  const innerCells = listCells(garment, cut.center, innerHalfWidth);
+  const shirtCells =
+    innerCells.length > 0 ? innerCells : listCells(garment, cut.center, cut.halfWidth);
+  const shirtColor = measureColor(shirtCells, 0.4, 0.9);
+  let [moment, totalWeight] = [cut.center, 1];
+  for (const cell of listCells(cloth, cut.center, Math.min(innerHalfWidth, 2 * tieHalfWidth))) {
+    const weight = (computeLuma(...readMapColor(colors, cell)) - computeLuma(...shirtColor)) ** 2;
+    moment += weight * (cell % size);
+    totalWeight += weight;
+  }
+  const tieColumn = moment / totalWeight;
+  const tieCells = listCells(cloth, tieColumn, tieHalfWidth);
+  return {
+    shirtColor,
+    tieColor: tieCells.length > 0 ? measureColor(tieCells, 0.1, 0.5) : shirtColor,
+    tieColumn,
+  };
 }
 
 /** Continues a shirt and tie below `cut` as a narrowing wedge, in `opening` and `colors`. */
@@ -127,7 +152,7 @@ function drawWedge(
   colors: Float32Array[],
 ): void {
   const { tieHalfWidth, blendHeight, lapelShadow } = OPENING.wedge;
-  const [shirtColor, tieColor] = measureWedgeColors(map, garment, cut);
+  const { shirtColor, tieColor, tieColumn } = measureWedge(map, garment, cut);
   opening.forEach((skinWeight, cell) => {
     const column = cell % size;
     const depth = Math.floor(cell / size) - cut.getRow(column);
@@ -141,30 +166,61 @@ function drawWedge(
       const value = lerp(
         shirtColor[index],
         tieColor[index],
-        clamp(tieHalfWidth + 0.5 - offset, 0, 1),
+        clamp(
+          tieHalfWidth + 0.5 - Math.abs(column - lerp(getMapColumn(0), tieColumn, scale)),
+          0,
+          1,
+        ),
       );
       channel[cell] = lerp(value * shade, channel[cell], skinWeight);
     });
   });
 }
 
-/** Returns `known`, faded out towards the picture's edge wherever that is far from the neckline. */
-function fadePhoto(known: Float32Array, lastRows: Int32Array, opening: Float32Array): Float32Array {
+/** Returns the row of the photo that a position shows. Below `lastRows`, that is their stretched reflection. */
+function createRowMapping(lastRows: Int32Array): Opening['getPhotoRow'] {
+  const { stretch, smoothingRadius } = CLOTHES.runOut;
+  const edgeRows = smoothProfile([...lastRows], smoothingRadius);
+  return (column, row) => {
+    const edgeRow = sampleProfile(edgeRows, column);
+    return row > edgeRow ? edgeRow - (row - edgeRow) / stretch : row;
+  };
+}
+
+/** Returns the photo's opacity. It fades out before the picture's edge, or after it near the neckline. */
+function fadePhoto(
+  { known, cloth }: BodyMap,
+  lastRows: Int32Array,
+  opening: Float32Array,
+  skin: Float32Array,
+  getPhotoRow: Opening['getPhotoRow'],
+): Float32Array {
   const { radius, shareRamp, sideRamp, heightRamp } = CLOTHES.edgeFade;
   const shares = blurField(
     createField(size, (_, column, row) => Number(row <= lastRows[column])),
     radius,
     2,
   );
+  const { maxLength, lengthPerHeight } = CLOTHES.runOut;
+  const lengths = new Float32Array(size).fill(1);
+  cloth.forEach((value, cell) => (lengths[cell % size] += lengthPerHeight * value));
   return createField(size, (cell, column, row) => {
-    if (known[cell] === 0) return 0;
+    const photoRow = getPhotoRow(column, row);
+    const opacity =
+      photoRow === row
+        ? known[cell]
+        : Math.max(
+            Math.min(known[cell], sampleField(known, size, column, photoRow)),
+            sampleField(cloth, size, column, photoRow) *
+              smoothstep(Math.min(maxLength, lengths[column]), 0, row - photoRow) *
+              (1 - skin[cell]),
+          );
+    if (opacity === 0) return 0;
     const strength = Math.max(
       applyRamp(sideRamp, Math.abs(getMapX(column))),
-      applyRamp(heightRamp, getMapY(row)),
+      applyRamp(heightRamp, getMapY(photoRow)),
     );
-    return (
-      known[cell] * lerp(1, applyRamp(shareRamp, shares[cell]), strength * (1 - opening[cell]))
-    );
+    return opacity * lerp(1, applyRamp(shareRamp, shares[cell]), strength * (1 - opening[cell]));
   });
 }
 
@@ -174,6 +230,7 @@ export interface Opening {
   openingColors: Float32Array[];
   /** The photo's opacity over the continued body. */
   photoWeights: Float32Array;
+  getPhotoRow(column: number, row: number): number;
 }
 
 /** Continues the opening beyond the known cells. `inner` is the cloth that is not the main fabric. */
@@ -183,7 +240,8 @@ export function extendOpening(
   skinColors: Float32Array[],
 ): Opening {
   const lastRows = findLastRows(map.known);
-  const sharpOpening = extendNeckline(map, lastRows);
+  const neckline = extendNeckline(map, lastRows);
+  const sharpOpening = neckline.slice();
   const openingColors = skinColors.map((channel) => channel.slice());
   const { minDrop, minHalfWidth } = OPENING.wedge;
   const garment = selectInnerGarment(map, inner);
@@ -195,5 +253,7 @@ export function extendOpening(
   )
     drawWedge(map, garment, cut, sharpOpening, openingColors);
   const opening = blurField(sharpOpening, 1, 2);
-  return { opening, openingColors, photoWeights: fadePhoto(map.known, lastRows, opening) };
+  const getPhotoRow = createRowMapping(lastRows);
+  const photoWeights = fadePhoto(map, lastRows, opening, neckline, getPhotoRow);
+  return { opening, openingColors, photoWeights, getPhotoRow };
 }

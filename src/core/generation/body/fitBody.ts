@@ -150,10 +150,11 @@ export function fitBody(face: FaceShape, masks: PortraitMasks): FittedBody {
     ...photoShape,
     neckRadius: clamp(jawHalfWidth, BODY_FIT.minNeckRadius, neck.radius),
   };
-  // A turned head makes one half of a collar look higher, but a bare side stays bare.
-  shape.collarHeights = shape.collarHeights.map((height, index, heights) =>
-    Math.min(2 * height, (height + heights[heights.length - 1 - index]) / 2),
-  );
+  // A turn makes one half of a collar look higher, and a far shoulder look like a collar.
+  shape.collarHeights = shape.collarHeights.map((height, index, heights) => {
+    const mirrorHeight = heights[heights.length - 1 - index];
+    return Math.min(2 * height, 2 * mirrorHeight, (height + mirrorHeight) / 2);
+  });
   for (const name of ['widthScale', 'lift', 'armLift'] as const) {
     const [min, max] = BODY_FIT.postureLimits[name];
     shape[name] = clamp(shape[name], min, max);

@@ -119,6 +119,7 @@ export function measureCollar(
       Math.min(COLLAR.maxHeight, COLLAR.maxY - computeNeckBaseY(uprightLift, Math.cos(azimuth))),
     );
   const hiddenHeight = isThroatHidden(camera, masks) ? COLLAR.hiddenHeight : 0;
+  const maxRise = COLLAR.maxRise - COLLAR.riseLossPerLift * uprightLift;
   // Each half runs from the throat to one side.
   const [right, left] = [-1, 1].map((side) => {
     const heights = Array.from({ length: COLLAR.sampleCount }, (_, index) => {
@@ -134,7 +135,7 @@ export function measureCollar(
     });
     // No collar is lower at the side of the neck than nearer the throat.
     return heights.map((_, index) =>
-      Math.min(Math.max(...heights.slice(0, index + 1)), heights[1] + COLLAR.maxRise),
+      Math.min(Math.max(...heights.slice(0, index + 1)), heights[1] + maxRise),
     );
   });
   // The runs start below the neck's base, by which only a hem gains.

@@ -213,6 +213,8 @@ export function paintBody(atlas: Atlas, { asset, parsed, head, colors }: FittedP
   ]);
   paintLayers(atlas, { uvs, attributes, indices: selectPartIndices(asset, HEAD_PART.torso) }, [
     createFabricShader(atlas, textures),
-    createFrontShader(atlas, textures, samplePhoto),
+    createFrontShader(atlas, textures, (column, row) =>
+      samplePhoto(column, clothes.getPhotoRow(column, row)),
+    ),
   ]);
 }

@@ -3,6 +3,8 @@ export const CAMERA = {
   maxYaw: 45,
   /** Detected outlines exaggerate the face's depth, and with it the yaw. */
   yawGain: 0.9,
+  /** The apparent yaw that the asymmetry of a frontal face can cause. */
+  yawTolerance: 4,
   maxPitch: 25,
   /** The landmarks' mean pitch among level heads, and the deviation that is a trait of the face. */
   levelPitch: 1.3,
@@ -19,7 +21,7 @@ export const CAMERA = {
   /** A camera 22 cm from the eyes. */
   maxPerspective: 0.32,
   /** From afar, hardly any head is narrower than this with its ears, relative to its features. */
-  minHeadWidth: 1.47,
+  minHeadWidth: 1.42,
   /** The distance from the plane of the ears to that of the features. */
   featureDepth: 0.8,
   /** The heights at which the head's width is measured. */

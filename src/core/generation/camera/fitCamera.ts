@@ -23,6 +23,11 @@ function fitPlacement(anchors: Point3[], photoPoints: Point[], pose: CameraPose)
   return { ...pose, origin, axisX: { x: unitPoint.x - origin.x, y: unitPoint.y - origin.y } };
 }
 
+/** Returns 0 for an `angle` within `tolerance`, and nearly all of a much larger one. */
+function shrinkAngle(angle: number, tolerance: number): number {
+  return Math.abs(angle) > tolerance ? angle - tolerance ** 2 / angle : 0;
+}
+
 /** The yaw is the slope of the mirror pairs' midpoints against their depth, at any face width. */
 function estimateYaw(asset: HeadAsset, photoPoints: Point[], pitch: number): number {
   const maxYaw = CAMERA.maxYaw * RADIANS_PER_DEGREE;
@@ -44,16 +49,18 @@ function estimateYaw(asset: HeadAsset, photoPoints: Point[], pitch: number): num
     });
     yaw = clamp(yaw + covariance / variance, -maxYaw, maxYaw);
   }
-  return yaw * CAMERA.yawGain;
+  return shrinkAngle(yaw * CAMERA.yawGain, CAMERA.yawTolerance * RADIANS_PER_DEGREE);
 }
 
 /** The outlines cannot tell a lowered head from a long nose, so the pitch is the landmark model's. */
 function estimatePitch(landmarks: Landmarks): number {
   const degrees = CAMERA.levelPitch - estimateHeadRotation(landmarks).pitch;
-  const confidence = Math.max(0, 1 - (CAMERA.pitchTolerance / degrees) ** 2);
   return (
-    clamp(degrees * confidence * CAMERA.pitchGain, -CAMERA.maxPitch, CAMERA.maxPitch) *
-    RADIANS_PER_DEGREE
+    clamp(
+      shrinkAngle(degrees, CAMERA.pitchTolerance) * CAMERA.pitchGain,
+      -CAMERA.maxPitch,
+      CAMERA.maxPitch,
+    ) * RADIANS_PER_DEGREE
   );
 }
 

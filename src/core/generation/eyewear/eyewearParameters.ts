@@ -14,7 +14,7 @@ export const EYEWEAR = {
   /** Cost per squared step by which the rim's radius changes from one ray to the next. */
   smoothness: 0.004,
   maxJump: 9,
-  harmonicCount: 7,
+  harmonicCount: 9,
   /** A frame is lifted if the accessory mask exceeds `minMask` on this share of one rim. */
   detection: { minMask: 0.08, minShare: 0.7, minBridgeMask: 0.1 },
   halfWidth: { min: 0.005, max: 0.03 },
@@ -25,7 +25,7 @@ export const EYEWEAR = {
   /** A bridge is this many times as thick as the top of the rim. */
   bridgeRatio: 1.5,
   /** A round bar looks thinner than the flat one in the photo. */
-  widthGain: 1.2,
+  widthGain: 1.3,
   /** The hinge's height between the rim's lowest and highest points. */
   hingeHeightRatio: 0.78,
   /** A lens is dark if the accessory mask covers it this much. */

@@ -1,6 +1,6 @@
 import { createWeightArray } from '../../../data/morphTargets';
 import type { Point } from '../../../types/layout';
-import { clamp, lerp, smoothstep } from '../../math';
+import { applyRamp, clamp, lerp, smoothstep } from '../../math';
 import type { HeadAsset } from '../../mesh/headAsset';
 import { blendTargets } from '../../mesh/morphEntries';
 import { getGroupControls, readControls } from '../shape/controls';
@@ -20,11 +20,13 @@ const PARTING = {
   jawOpenGap: 0.189,
   cornerRatio: 0.41,
   chinRatio: 0.63,
-  /** Motion of a lip's outer edge relative to its inner edge. */
-  outerEdgeRatio: 0.9,
+  /** Motion of a lip's outer edge relative to its inner edge. Lips that a smile thins fill out. */
+  outerEdgeRatios: { thin: 0.7, full: 1 },
+  /** Over the height of both lips in head space units. */
+  fullLipsRamp: [0.1, 0.2],
   /** The share by which the closed lips' line approaches a parabola. */
   lineSmoothing: 0.6,
-};
+} as const;
 
 /** Returns the gap between the lips at `sideRatio`, from -1 at one corner to 1 at the other. */
 export type GapProfile = (sideRatio: number) => number;
@@ -58,12 +60,17 @@ export function closeMouth(points: Point[], mouthGap: number): void {
   const mouth = getGroupControls(points, 'mouth');
   const getGap = createSmileProfile(mouthGap);
   const corners = { minX: mouth[0].x, maxX: Math.max(mouth[6].x, mouth[0].x + 1e-3) };
+  const { thin, full } = PARTING.outerEdgeRatios;
+  const outerEdgeRatio = lerp(
+    thin,
+    full,
+    applyRamp(PARTING.fullLipsRamp, mouth[3].y - mouth[8].y - mouthGap),
+  );
   mouth.forEach((point, index) => {
     const sideRatio = getSideRatio(corners, point.x);
     const jawProfile = computeJawProfile(sideRatio);
     const isUpper = index < 7 || (index >= 10 && index < 13);
-    const lipGap =
-      (getGap(sideRatio) - jawGap * jawProfile) * (index < 10 ? PARTING.outerEdgeRatio : 1);
+    const lipGap = (getGap(sideRatio) - jawGap * jawProfile) * (index < 10 ? outerEdgeRatio : 1);
     point.y += jawGap * lerp(PARTING.cornerRatio, isUpper ? 0 : 1, jawProfile);
     point.y += lipGap * (isUpper ? -upperShare : 1 - upperShare);
   });

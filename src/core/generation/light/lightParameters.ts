@@ -33,7 +33,7 @@ export const LIGHT = {
 
   exposure: {
     /** Luma of the sclera and the highlights in a well-exposed photo. */
-    whiteLuma: 150,
+    whiteLuma: 135,
     /** A sclera in shadow counts as at least this share of the highlights. */
     whitePerHighlight: 0.7,
     /** Over the gain: a small shortfall is left as it is. */
@@ -44,20 +44,20 @@ export const LIGHT = {
   },
 
   /** Luma of pupils and the darkest shadows in a clear photo, and the most that haze adds to it. */
-  haze: { maxBlackLuma: 22, maxLuma: 50 },
+  haze: { maxBlackLuma: 30, maxLuma: 50 },
 
   balance: {
     /** Cells per side of the gain fields, which span the portrait frame. */
     gridSize: 128,
-    blurRadius: 2,
+    blurRadius: 5,
     /** In cells: how far the gains reach beyond the face, over the ears and the hair. */
     reachRadius: 6,
     reachRamp: [0, 0.15],
     minFacing: 0.25,
     /** Over the mean log ratio of the two sides. Less is natural shading, and is kept. */
     imbalanceRamp: [0.18, 0.6],
-    maxStrength: 0.55,
-    gainRange: [0.82, 1.8],
+    maxStrength: 0.5,
+    gainRange: [0.86, 1.3],
   },
 
   /** Brightened values above this one are compressed instead of clipped. */

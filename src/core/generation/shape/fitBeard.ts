@@ -81,6 +81,22 @@ export function estimateBeardWeight(
   );
 }
 
+/** Returns the fan `lengths` without the corners that a turn or an occluder adds to a beard. */
+function roundOutline(lengths: number[], jawRadii: number[]): number[] {
+  const directions = listRayDirections(-1);
+  const [halfWidth, height] = (['x', 'y'] as const).map((axis) =>
+    Math.max(
+      ...directions.map((ray, index) => Math.abs(ray[axis]) * (jawRadii[index] + lengths[index])),
+    ),
+  );
+  const exponent = SHAPE.beard.maxSquareness;
+  return directions.map(({ x, y }, index) => {
+    const maxRadius =
+      (Math.abs(x / halfWidth) ** exponent + Math.abs(y / height) ** exponent) ** (-1 / exponent);
+    return clamp(maxRadius - jawRadii[index], 0, lengths[index]);
+  });
+}
+
 /**
  * Extends the jaw in `positions` to the beard's outline. The beard is thus the jaw's own surface, and
  * every morph target moves it. `viewPoints` is the projection of `positions`.
@@ -111,10 +127,12 @@ export function fitBeard(
   const limitedLengths = rawLengths.map((length, index) =>
     Math.min(length, SHAPE.beard.maxSideRatio * rawLengths[SHAPE.rays.count - index]),
   );
-  const lengths = smoothProfile(symmetrizeFan(excludeEarRays(limitedLengths), symmetry), 2);
-
   const frontalPoints = positions.filter((_, offset) => offset % 3 < 2);
   const jawRadii = measureHullRadii(frontalPoints, jawVertices, center, -1);
+  const lengths = smoothProfile(
+    roundOutline(symmetrizeFan(excludeEarRays(limitedLengths), symmetry), jawRadii),
+    2,
+  );
   for (const vertex of vertices) {
     const x = positions[vertex * 3] - center.x;
     const y = positions[vertex * 3 + 1] - center.y;

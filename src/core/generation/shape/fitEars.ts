@@ -49,9 +49,8 @@ function measureEar({ camera }: FaceShape, masks: PortraitMasks, root: Point): E
   if (maxY - minY < EARS.minVisibleHeight || maxX < 2 * minWidth - EARS.minRowWidth) return null;
   // A beard or a jowl can continue the ear downwards, and hair can hide its top.
   const height = clamp(maxY - minY + EARS.unmeasuredHeight, ...EARS.heightRange);
-  const centerY =
-    maxY - minY > height ? maxY - height / 2 : minY + (height - EARS.unmeasuredHeight) / 2;
-  return { width: maxX, height, centerY };
+  const centerY = Math.max(maxY + EARS.unmeasuredHeight - height / 2, minY + height / 2);
+  return { width: maxX + EARS.unmeasuredWidth, height, centerY };
 }
 
 /** Gives the ear beside `root`, whose bounds are `current`, the measures of `ear`. */
@@ -84,19 +83,18 @@ function moveEar(
         influence.distanceRamp,
         Math.sqrt((y / influence.radiusY) ** 2 + (z / influence.radiusZ) ** 2),
       );
-    const lobeOffset =
-      ear.width * EARS.lobeRatio * applyRamp(EARS.lobeRamp, y) * falloff * (weight / 255);
+    const rise = (shift + y * heightGrowth) * falloff;
     const protrusion = Math.max(0, (x - root.x) * sign - rootSlope * y);
     positions[vertex * 3] +=
-      sign * (protrusion * widthGrowth * smoothstep(0, 128, weight) + lobeOffset);
-    positions[vertex * 3 + 1] += (shift + y * heightGrowth) * falloff;
+      sign * (protrusion * widthGrowth * smoothstep(0, 128, weight) + rootSlope * rise);
+    positions[vertex * 3 + 1] += rise;
     positions[vertex * 3 + 2] += (z * heightGrowth + ear.width * EARS.advancePerWidth) * falloff;
   });
 }
 
 /**
  * Fits the ears in `positions` to the photographed ones, and changes `viewOffsets` so that each
- * projects onto its image.
+ * projects onto its image. Returns the sign of X of each ear that the photo shows.
  */
 export function fitEars(
   asset: HeadAsset,
@@ -104,7 +102,7 @@ export function fitEars(
   viewOffsets: Float32Array,
   shape: FaceShape,
   masks: PortraitMasks,
-): void {
+): number[] {
   const { camera, targets, symmetry } = shape;
   const roots = [targets[CONTROL.earRootR], targets[CONTROL.earRootL]];
   const ears = roots.map((root) => measureEar(shape, masks, root));
@@ -140,4 +138,5 @@ export function fitEars(
       viewOffsets[vertex * 3 + 1] = ear.centerY - clearerEar!.centerY;
     });
   });
+  return roots.filter((_, index) => ears[index]).map(({ x }) => Math.sign(x));
 }

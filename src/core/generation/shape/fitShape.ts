@@ -16,6 +16,8 @@ export interface FittedHead extends DeformedHead, MeshProjection {
   normals: Float32Array;
   /** 0 for a shaven chin and 1 for a bearded one. */
   beardWeight: number;
+  /** The sign of X of each ear that the photo shows. */
+  visibleEarSides: number[];
   body: FittedBody;
 }
 
@@ -25,10 +27,11 @@ export function fitShape(asset: HeadAsset, shape: FaceShape, parsed: ParsedPhoto
   const { positions } = deformed;
   const viewOffsets = computeViewOffsets(asset, shape, positions);
   const beardWeight = estimateBeardWeight(parsed, shape);
+  let visibleEarSides: number[] = [];
   if (isFaceSegmented(parsed.masks, shape)) {
     const { viewPoints } = projectMesh(shape.camera, positions, asset.normals, viewOffsets);
     fitSkull(asset, positions, viewPoints, shape, parsed.masks);
-    fitEars(asset, positions, viewOffsets, shape, parsed.masks);
+    visibleEarSides = fitEars(asset, positions, viewOffsets, shape, parsed.masks);
     fitBeard(asset, positions, viewPoints, shape, parsed.masks, beardWeight);
   }
   const body = fitBody(shape, parsed.masks);
@@ -37,6 +40,7 @@ export function fitShape(asset: HeadAsset, shape: FaceShape, parsed: ParsedPhoto
   return {
     ...deformed,
     beardWeight,
+    visibleEarSides,
     body,
     normals,
     ...projectMesh(shape.camera, positions, normals, viewOffsets),

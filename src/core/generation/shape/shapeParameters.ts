@@ -81,18 +81,17 @@ export const SHAPE = {
   ears: {
     searchRangeY: [-0.78, 0.25],
     /** How far an ear stands out from the face's silhouette. */
-    widthRange: [0.08, 0.24],
-    typicalWidth: 0.13,
+    widthRange: [0.1, 0.24],
+    typicalWidth: 0.15,
     hiddenWidth: 0.12,
     /** Distance along Z from an ear's root to its rim. */
     rimDepth: 0.2,
-    /** The lobe moves outwards by this share of the width, over the height above the ear's centre. */
-    lobeRatio: 0.1,
-    lobeRamp: [0.1, -0.15],
-    maxShift: 0.17,
-    heightRange: [0.58, 0.72],
+    maxShift: 0.14,
+    heightRange: [0.55, 0.68],
     /** The lobe and the top of the helix are too close to the head to be measured. */
-    unmeasuredHeight: 0.06,
+    unmeasuredHeight: 0.04,
+    /** The segmentation misses this much of the helix. */
+    unmeasuredWidth: 0.02,
     /** Beyond this yaw, the face hides the far ear. */
     maxFarYaw: 9,
     growthRange: [0, 0.2],
@@ -104,7 +103,7 @@ export const SHAPE = {
     /** A turn shows this much more of the cheek before the near ear, per sine of the yaw. */
     cheekDepth: 0.12,
     /** The mesh's rim takes its texels from this far inside the photographed one. */
-    rimInset: 0.012,
+    rimInset: 0.03,
     rootZ: 0.08,
     /** An ear moves forward by this share of its width, since it then stands out from the cheek. */
     advancePerWidth: 0.3,
@@ -112,6 +111,15 @@ export const SHAPE = {
     rootSlope: 0.15,
     /** The ellipse of skin that moves with an ear. */
     influence: { radiusY: 0.75, radiusZ: 0.45, distanceRamp: [1, 0.4], sideRamp: [0.3, 0.55] },
+  },
+
+  /** The mandible's edge from the side: its angle, the normals of its two borders, and their fillet. */
+  jawline: {
+    angleY: -0.8,
+    angleZ: 0.2,
+    baseNormal: { y: -0.89, z: -0.45 },
+    ramusNormal: { y: -0.3, z: -0.95 },
+    rounding: 0.12,
   },
 
   beard: {
@@ -124,6 +132,8 @@ export const SHAPE = {
       offsets: [-0.12, -0.08, -0.04, 0, 0.04, 0.08, 0.12],
     },
     maxSideRatio: 2,
+    /** The outline stays inside the superellipse of this exponent through its sides and its end. */
+    maxSquareness: 2.2,
     maxLength: { side: 0.16, chin: 0.95 },
     /** Over a ray's Y direction: higher rays meet the ears. */
     heightRamp: [0.15, -0.3],

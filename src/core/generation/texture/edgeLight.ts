@@ -40,15 +40,8 @@ export function computeSkinShades(
   samples: SkinSamples,
   fill: SkinFill,
 ): Uint8Array {
-  const {
-    typicalShade,
-    normalRamp,
-    maxRestoredGain,
-    torsoRamp,
-    earOcclusion,
-    shadowRamp,
-    shadowNormalRamp,
-  } = SKIN.edgeLight;
+  const { typicalShade, normalRamp, maxRestoredGain, torsoRamp, shadowRamp, shadowNormalRamp } =
+    SKIN.edgeLight;
   const { shadowWeights, hairlineWeights } = samples;
   // The hair's own pixels darken the skin under its thin edge. A turned head's far side gives no light.
   const plainWeights = createField(SKIN_GRID_SIZE, (cell) => {
@@ -68,12 +61,8 @@ export function computeSkinShades(
       shape.symmetry *
       applyRamp(normalRamp, head.normals[vertex * 3 + 2]) *
       (1 - sampleValue(grid.relief));
-    // An ear has more vertices than texels across it.
-    const earWeight = asset.earWeights[vertex] / 255;
-    const earShade = (asset.occlusion[vertex] / 255) ** (earOcclusion * earWeight);
     for (let channel = 0; channel < 3; channel++) {
       const shade =
-        earShade *
         Math.min(maxRestoredGain, sampleValue(edgeLight[channel])) *
         lerp(1, typicalShade, rimWeight);
       shades[vertex * 4 + channel] = Math.round(
@@ -82,12 +71,9 @@ export function computeSkinShades(
     }
     shades[vertex * 4 + 3] =
       255 *
-      Math.max(
-        earWeight,
-        sampleValue(shadowWeights) *
-          applyRamp(shadowNormalRamp, head.normals[vertex * 3 + 2]) *
-          applyRamp(shadowRamp, sampleValue(edgeLight[2])),
-      );
+      sampleValue(shadowWeights) *
+      applyRamp(shadowNormalRamp, head.normals[vertex * 3 + 2]) *
+      applyRamp(shadowRamp, sampleValue(edgeLight[2]));
   });
   return shades;
 }

@@ -3,8 +3,9 @@ import type { Steps } from '../../../types/steps';
 import { HEAD_PART } from '../../mesh/headAsset';
 import { removeFeatures } from '../features/removeFeatures';
 import type { FittedPortrait } from '../fittedPortrait';
-import { paintLayers, selectPartIndices, type Atlas } from './atlas';
+import { paintLayers, selectPartIndices, viewAtlasImage, type Atlas } from './atlas';
 import { createDetailTiles } from './detailTiles';
+import { shadeEars } from './earShades';
 import { computeSkinShades, measureEdgeLight } from './edgeLight';
 import { paintHiddenBrows } from './paintBrows';
 import { computePhotoWeights } from './photoWeights';
@@ -67,5 +68,7 @@ export function* paintSkin(atlas: Atlas, portrait: FittedPortrait): Steps<Uint8A
   paintLayers(atlas, mesh, [createProjectionLayer(removeFeatures(photo, shape), texels)]);
   composeSkin(atlas.pixels, texels, { weights, fill, edgeLight }, tiles);
   paintHiddenBrows(atlas.pixels, portrait, weights);
-  return computeSkinShades(portrait, grid, samples, fill);
+  const shades = computeSkinShades(portrait, grid, samples, fill);
+  shadeEars(shades, viewAtlasImage(atlas.pixels), portrait);
+  return shades;
 }

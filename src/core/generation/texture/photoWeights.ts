@@ -30,7 +30,7 @@ export function computePhotoWeights(
     return (
       Math.max(relief[cell], feature[cell], facingWeight) *
       clearWeights[cell] *
-      lerp(1 - earSurround[cell], SKIN.earPhotoWeight, ear[cell] ** 2)
+      lerp(1 - earSurround[cell], SKIN.ears.photoWeight, ear[cell] ** 2)
     );
   });
   const meanFacing = blurField(facing, blurRadius, 2);

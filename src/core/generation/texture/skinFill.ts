@@ -40,23 +40,29 @@ function extendWithMirror(
   );
 }
 
-/** Returns red, green, blue and contrast: those of the samples nearby, and their tone far from any. */
-function continueSamples(
-  { colors, contrasts }: SkinSamples,
-  weights: Float32Array,
-  defaultTone: Rgb,
-): Float32Array[] {
+/** Returns the typical colour of the samples under `weights`; `defaultTone` if there are none. */
+function measureTone({ colors }: SkinSamples, weights: Float32Array, defaultTone: Rgb): Rgb {
   const toneSamples = [defaultTone];
   for (let cell = 0; cell < weights.length; cell += TONE_STRIDE) {
     if (weights[cell] > 0.25) toneSamples.push([colors[0][cell], colors[1][cell], colors[2][cell]]);
   }
+  return computeTrimmedMean(toneSamples, ...FILL.toneQuantiles);
+}
+
+/** Returns red, green, blue and contrast: those of the samples nearby, and `farTone` beyond `reachRadius`. */
+function continueSamples(
+  { colors, contrasts }: SkinSamples,
+  weights: Float32Array,
+  farTone: Rgb,
+  reachRadius: number = FILL.reachRadius,
+): Float32Array[] {
   const fields = extendWithMirror([...colors, contrasts], weights, FILL.smoothingRadius);
   const proximity = blurField(
     createField(SKIN_GRID_SIZE, (cell) => Math.max(weights[cell], weights[getMirrorCell(cell)])),
-    FILL.reachRadius,
+    reachRadius,
     2,
   );
-  computeTrimmedMean(toneSamples, ...FILL.toneQuantiles).forEach((tone, channel) => {
+  farTone.forEach((tone, channel) => {
     for (let cell = 0; cell < proximity.length; cell++) {
       fields[channel][cell] = lerp(
         tone,
@@ -66,6 +72,28 @@ function continueSamples(
     }
   });
   return fields;
+}
+
+/** Continues the face and the neck apart, so that the neck's shadows do not stain the jaw. */
+function continueSkin(
+  samples: SkinSamples,
+  { neck }: SkinGrid,
+  weights: Float32Array,
+  cheekColor: Rgb,
+): Float32Array[] {
+  const faceWeights = createField(
+    SKIN_GRID_SIZE,
+    (cell) => weights[cell] * Math.max(0, 1 - 2 * neck[cell]),
+  );
+  const neckWeights = createField(SKIN_GRID_SIZE, (cell) => weights[cell] * neck[cell] ** 2);
+  const faceTone = measureTone(samples, faceWeights, cheekColor);
+  const neckTone = measureTone(samples, neckWeights, faceTone).map((value, channel) =>
+    lerp(faceTone[channel], value, FILL.neckToneWeight),
+  ) as Rgb;
+  const neckFields = continueSamples(samples, neckWeights, neckTone, FILL.neckReachRadius);
+  return continueSamples(samples, faceWeights, faceTone).map((field, index) =>
+    createField(SKIN_GRID_SIZE, (cell) => lerp(field[cell], neckFields[index][cell], neck[cell])),
+  );
 }
 
 /** Returns how far the beard covers each cell. It continues as far as beards grow. */
@@ -89,23 +117,22 @@ export function computeSkinFill(
   grid: SkinGrid,
   samples: SkinSamples,
 ): SkinFill {
-  const continueKind = (getWeight: (beardWeight: number) => number): Float32Array[] =>
-    continueSamples(
-      samples,
-      createField(
-        SKIN_GRID_SIZE,
-        (cell) =>
-          samples.plainWeights[cell] *
-          (1 - samples.edgeWeights[cell]) *
-          getWeight(samples.beardWeights[cell]),
-      ),
-      cheekColor,
+  const selectSamples = (getWeight: (beardWeight: number) => number): Float32Array =>
+    createField(
+      SKIN_GRID_SIZE,
+      (cell) =>
+        samples.plainWeights[cell] *
+        (1 - samples.edgeWeights[cell]) *
+        getWeight(samples.beardWeights[cell]),
     );
-  const skin = continueKind((beardWeight) => Math.max(0, 1 - 2 * beardWeight));
+  const skinWeights = selectSamples((beardWeight) => Math.max(0, 1 - 2 * beardWeight));
+  const skin = continueSkin(samples, grid, skinWeights, cheekColor);
   const maxBeardWeight = samples.beardWeights.reduce((max, weight) => Math.max(max, weight));
   const hasBeard = maxBeardWeight > FILL.beardEdgeRamp[0];
-  const beard = hasBeard
-    ? continueKind((beardWeight) => (beardWeight / maxBeardWeight) ** 2)
+  const hairWeights =
+    hasBeard && selectSamples((beardWeight) => (beardWeight / maxBeardWeight) ** 2);
+  const beard = hairWeights
+    ? continueSamples(samples, hairWeights, measureTone(samples, hairWeights, cheekColor))
     : skin;
   // Stubble looks denser at a grazing angle than it is, so a beard near the skin's luma is thinned.
   const opacities = createField(SKIN_GRID_SIZE, (cell) =>
@@ -127,7 +154,9 @@ export function computeSkinFill(
       const shade = lerp(1, FILL.lipShade, grid.lips[cell]);
       // Light that scatters in the skin keeps shadows warm.
       const saturation =
-        (perShade * (1 - grid.shade[cell]) + ear) * grid.ear[cell] + lips * grid.lips[cell];
+        perShade * Math.max(0, 1 - grid.shade[cell]) * (1 - samples.plainWeights[cell]) +
+        ear * grid.ear[cell] +
+        lips * grid.lips[cell];
       return (
         shade *
         lerp(

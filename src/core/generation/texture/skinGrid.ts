@@ -5,6 +5,7 @@ import { sampleField } from '../../raster/field';
 import { rasterizeMesh } from '../../raster/rasterize';
 import { findHiddenVertices } from '../camera/hiddenVertices';
 import type { FittedPortrait } from '../fittedPortrait';
+import { measureJawDistance } from '../shape/jawline';
 import { SKIN } from './skinParameters';
 
 // The skin grid covers the top square of the atlas, in which the skin is symmetric about the middle.
@@ -26,6 +27,7 @@ const FIELD_NAMES = [
   'earSurround',
   'beardZone',
   'forehead',
+  'neck',
   'shade',
 ] as const;
 
@@ -59,23 +61,30 @@ export function computeShade({ asset, head }: FittedPortrait, vertex: number): n
   const earWeight = asset.earWeights[vertex] / 255;
   const normalY = head.normals[vertex * 3 + 1];
   const sideWeight = applyRamp(shading.sideRamp, head.normals[vertex * 3 + 2]) * (1 - earWeight);
-  const undersideWeight =
-    applyRamp(shading.undersideRamp, normalY) *
-    sideWeight *
-    applyRamp(shading.jawRamp, asset.positions[vertex * 3 + 1]);
-  const neckWeight =
-    (asset.neckWeights[vertex] / 255) *
-    applyRamp(shading.neckShadowRamp, asset.torsoWeights[vertex] / 255);
+  const y = asset.positions[vertex * 3 + 1];
+  const z = asset.positions[vertex * 3 + 2];
+  const jawDistance = measureJawDistance(y, z);
+  const { jawShadow, cheekHollow } = shading;
   const shadowWeight =
-    Math.max(undersideWeight, neckWeight) *
-    applyRamp(shading.neckDepthRamp, asset.positions[vertex * 3 + 2]);
+    applyRamp(jawShadow.edgeRamp, jawDistance) *
+    applyRamp(jawShadow.fadeRamp, jawDistance) *
+    applyRamp(jawShadow.depthRamp, z) *
+    applyRamp(jawShadow.heightRamp, y);
+  const throatWeight =
+    applyRamp(SKIN.neck.jawRamp, jawDistance) *
+    applyRamp(shading.throatShadow.depthRamp, z) *
+    (asset.neckWeights[vertex] / 255);
+  const hollowWeight =
+    sideWeight *
+    Math.exp(-((y - cheekHollow.y) ** 2 + (z - cheekHollow.z) ** 2) / cheekHollow.radius ** 2);
   return (
     lerp(asset.occlusion[vertex] / 255, shading.closedEyelid, asset.eyelidWeights[vertex] / 255) **
       lerp(shading.occlusion, shading.earOcclusion, earWeight) *
     lerp(1, shading.earGain, earWeight) *
     (1 + lerp(shading.topLight, shading.earTopLight, earWeight) * normalY) *
     lerp(1, shading.sideShade, sideWeight) *
-    (1 - shading.jawShadow * shadowWeight)
+    (1 - jawShadow.strength * shadowWeight - cheekHollow.strength * hollowWeight) *
+    (1 - shading.throatShadow.strength * throatWeight)
   );
 }
 
@@ -120,6 +129,8 @@ function describeVertex(
       applyRamp(beardZone.throatRamp, asset.torsoWeights[vertex] / 255) *
       (1 - asset.earWeights[vertex] / 255),
     forehead: applyRamp(SKIN.foreheadRamp, y),
+    neck:
+      applyRamp(SKIN.neck.jawRamp, measureJawDistance(y, z)) * applyRamp(SKIN.neck.heightRamp, y),
     shade: computeShade(portrait, vertex),
   };
 }

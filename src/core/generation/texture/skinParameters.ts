@@ -18,11 +18,24 @@ export const SKIN = {
   regionDepthRamp: [0.5, 0.65],
   /** Over Y: the skin above brows and spectacles. */
   foreheadRamp: [0.28, 0.36],
+  /** Over the distance from the jaw's edge and over Y: the skin that has the neck's colour. */
+  neck: { jawRamp: [-0.1, 0.2], heightRamp: [-0.4, -0.95] },
 
   /** The skin around an ear, onto which a misaligned photo would put a second ear. */
   earSurround: { y: -0.24, radiusY: 0.48, radiusZ: 0.37, sideRamp: [0.4, 0.5] },
 
-  earPhotoWeight: 0.7,
+  ears: {
+    /** The photo's share of the atlas where an ear faces the camera. */
+    photoWeight: 0.7,
+    gainRange: [0.3, 1.5],
+    maskRamp: [0.5, 0.9],
+    /** Over the yaw in degrees: the cheek hides the far ear, and the near one shows its side. */
+    farSideRamp: [6, 2],
+    frontalRamp: [28, 14],
+    /** The frontal shade of an ear that the photo does not show, and the exponent of its occlusion. */
+    typicalGain: 0.88,
+    occlusion: 0.5,
+  },
 
   /** Where a beard can grow: under the cheekbone, before the ear and above the throat. */
   beardZone: {
@@ -86,18 +99,24 @@ export const SKIN = {
     smoothingRadius: 4,
     /** The photo's colours fade to the skin tone over this radius. */
     reachRadius: 12,
+    /** The chin's shadow on the throat must not spread around the neck. */
+    neckReachRadius: 4,
+    /** The share of the neck's own tone against the face's, where the photo does not show it. */
+    neckToneWeight: 0.5,
     reachRamp: [0, 0.3],
     toneQuantiles: [0.3, 0.8],
     /** Weight of a sample from the other side of the head. */
     mirrorWeight: 0.12,
     /** Standard deviations of the luma, relative to its mean. */
-    skinContrastRange: [0.016, 0.04],
+    skinContrastRange: [0.024, 0.045],
     /** A beard's locks are coarser than the patches in which contrast is measured. */
     beardContrastGain: 1.4,
     maxBeardContrast: 0.32,
     /** A cell is beard by its luma relative to the skin's, or by its contrast. */
     beardDarknessRamp: [0.75, 0.5],
     beardContrastRamp: [0.04, 0.09],
+    /** Over the beard's weight at the mirrored cell, relative to that at the cell. */
+    bareMirrorRamp: [0.25, 0.7],
     /** Contrast that is added across the beard's edge, per unit of its difference from the skin. */
     beardEdgeContrast: 0.22,
     stubbleOpacity: 0.55,
@@ -105,7 +124,7 @@ export const SKIN = {
     beardOpacityRamp: [0.4, 0.85],
     beardEdgeRamp: [0.1, 0.8],
     /** Ears and lips get these multiples of the skin's own redness, so a monochrome photo stays so. */
-    saturation: { perShade: 0.6, ear: 0.1, lips: 0.5 },
+    saturation: { perShade: 0.5, ear: 0.1, lips: 0.5 },
     redTint: [0.9, -0.8, -1],
     maxRedness: 0.4,
     lipShade: 0.8,
@@ -119,16 +138,22 @@ export const SKIN = {
     earGain: 1.04,
     topLight: 0.06,
     /** The sides get less of the frontal light, over the normal's Z. */
-    sideShade: 0.91,
+    sideShade: 0.94,
     sideRamp: [0.65, 0.1],
     earTopLight: 0.14,
     closedEyelid: 0.8,
-    /** Darkening of the jaw's underside and of the neck below it, which outlines the jaw. */
-    jawShadow: 0.28,
-    jawRamp: [-0.4, -0.8],
-    undersideRamp: [-0.2, -0.7],
-    neckShadowRamp: [0.95, 0.2],
-    neckDepthRamp: [-0.45, 0],
+    /** Outlines the jaw. The ramps are over the distance from its edge, over Z and over Y. */
+    jawShadow: {
+      strength: 0.2,
+      edgeRamp: [-0.04, 0.08],
+      fadeRamp: [0.5, 0.05],
+      depthRamp: [-0.3, 0.3],
+      heightRamp: [-0.3, -0.5],
+    },
+    /** The chin's shadow on the neck, over Z. */
+    throatShadow: { strength: 0.16, depthRamp: [-0.3, 0.4] },
+    /** The hollow under the cheekbone. */
+    cheekHollow: { y: -0.5, z: 0.48, radius: 0.17, strength: 0.04 },
   },
 
   /** A detail tile has the photo's scale on the side of the head. */
@@ -162,8 +187,6 @@ export const SKIN = {
     /** The shade of edge-on skin where the photo gives no measurement, over the normal's Z. */
     typicalShade: 0.8,
     normalRamp: [0.6, 0.05],
-    /** Exponent of the ambient occlusion that an ear gets per vertex. */
-    earOcclusion: 0.45,
     /** Over the blue gain: light near the hair that is no shadow holds in the frontal view only. */
     shadowRamp: [1, 0.9],
     /** Over the normal's Z: on the temple, the photographed shadow would stretch into a stain. */

@@ -72,11 +72,30 @@ function computeClearWeights(
   );
 }
 
+/** Returns the local mean of `hairWeights`. In a frontal photo, darkness whose mirror image is bare skin is a shadow. */
+function smoothBeardWeights(
+  hairWeights: Float32Array,
+  sampleWeights: Float32Array,
+  symmetry: number,
+): Float32Array {
+  const { blurRadius, bareMirrorRamp } = SKIN.fill;
+  const [means] = extendFields([hairWeights], sampleWeights, blurRadius);
+  return createField(
+    SKIN_GRID_SIZE,
+    (cell) =>
+      means[cell] *
+      Math.max(
+        symmetry,
+        applyRamp(bareMirrorRamp, means[getMirrorCell(cell)] / (means[cell] + Number.EPSILON)),
+      ),
+  );
+}
+
 export function sampleSkin(portrait: FittedPortrait, grid: SkinGrid): SkinSamples {
   const { photo, head } = portrait;
   const { coverage, photoX, photoY, facing, feature, relief, shade, beardZone, ear, earSurround } =
     grid;
-  const { beardDarknessRamp, beardContrastRamp, blurRadius, smoothingRadius } = SKIN.fill;
+  const { beardDarknessRamp, beardContrastRamp, smoothingRadius } = SKIN.fill;
   const mask = createSkinMask(portrait, grid);
   const { skin, covering, edge, shadow, hairline, nearAccessory } = mask;
   const [lumas, contrasts, hairWeights, ...colors] = Array.from(
@@ -109,7 +128,7 @@ export function sampleSkin(portrait: FittedPortrait, grid: SkinGrid): SkinSample
         );
     return getPlainWeight(cell) * skin[cell] * Math.max(0, 1 - 2 * shadow[cell]);
   });
-  const [beardWeights] = extendFields([hairWeights], unshadedWeights, blurRadius);
+  const beardWeights = smoothBeardWeights(hairWeights, unshadedWeights, portrait.shape.symmetry);
   const [expectedLumas] = extendFields([lumas], unshadedWeights, smoothingRadius);
   const lumaRatios = createField(SKIN_GRID_SIZE, (cell) =>
     lumas[cell] > 0 ? lumas[cell] / expectedLumas[cell] : 1,
