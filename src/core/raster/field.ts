@@ -75,6 +75,34 @@ function divideField(field: Float32Array, divisors: Float32Array): Float32Array 
   return field;
 }
 
+/** Returns `field` under `weights`, over the bilinear enlargement of `coarse`, which has half its `size`. */
+function blendWithUpsampled(
+  field: Float32Array,
+  weights: Float32Array,
+  coarse: Float32Array,
+  size: number,
+): Float32Array {
+  const blended = new Float32Array(field.length);
+  const coarseSize = size >> 1;
+  for (let row = 0, cell = 0; row < size; row++) {
+    const near = (row >> 1) * coarseSize;
+    const far = Math.max(0, Math.min(coarseSize - 1, (row >> 1) + (row & 1 ? 1 : -1))) * coarseSize;
+    let value = 0.75 * coarse[near] + 0.25 * coarse[far];
+    let previous = value;
+    for (let column = 1; column <= coarseSize; column++, cell += 2) {
+      const next =
+        column < coarseSize ? 0.75 * coarse[near + column] + 0.25 * coarse[far + column] : value;
+      const left = 0.75 * value + 0.25 * previous;
+      const right = 0.75 * value + 0.25 * next;
+      blended[cell] = left + (field[cell] - left) * Math.min(1, weights[cell]);
+      blended[cell + 1] = right + (field[cell + 1] - right) * Math.min(1, weights[cell + 1]);
+      previous = value;
+      value = next;
+    }
+  }
+  return blended;
+}
+
 /**
  * Returns `channels` with the cells whose weight is under 1 interpolated from the others, by
  * push-pull over an image pyramid. The side length must be a power of two.
@@ -88,20 +116,9 @@ export function inpaintFields(channels: Float32Array[], weights: Float32Array): 
   );
   for (let cell = 0; cell < weightSums.length; cell++)
     weightSums[cell] = Math.min(1, weightSums[cell] / 2);
-  return inpaintFields(coarseChannels, weightSums).map((coarse, channelIndex) => {
-    const field = channels[channelIndex].slice();
-    for (let row = 0, cell = 0; row < size; row++) {
-      for (let column = 0; column < size; column++, cell++) {
-        if (weights[cell] >= 1) continue;
-        const estimate =
-          size === 2
-            ? coarse[0]
-            : sampleField(coarse, size >> 1, column / 2 - 0.25, row / 2 - 0.25);
-        field[cell] = estimate + (field[cell] - estimate) * weights[cell];
-      }
-    }
-    return field;
-  });
+  return inpaintFields(coarseChannels, weightSums).map((coarse, channelIndex) =>
+    blendWithUpsampled(channels[channelIndex], weights, coarse, size),
+  );
 }
 
 /** Returns the means of `channels` under `weights` within about `radius` cells, inpainted elsewhere. */

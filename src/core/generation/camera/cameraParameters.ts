@@ -2,7 +2,7 @@
 export const CAMERA = {
   maxYaw: 45,
   /** Detected outlines exaggerate the face's depth, and with it the yaw. */
-  yawGain: 0.9,
+  yawGain: 0.915,
   /** The apparent yaw that the asymmetry of a frontal face can cause. */
   yawTolerance: 4,
   maxPitch: 25,
@@ -20,8 +20,10 @@ export const CAMERA = {
   minScale: 0.05,
   /** A camera 22 cm from the eyes. */
   maxPerspective: 0.32,
+  /** A camera 1.25 m away, which is the distance of an ordinary portrait. */
+  perspectiveTolerance: 0.08,
   /** From afar, hardly any head is narrower than this with its ears, relative to its features. */
-  minHeadWidth: 1.42,
+  minHeadWidth: 1.47,
   /** The distance from the plane of the ears to that of the features. */
   featureDepth: 0.8,
   /** The heights at which the head's width is measured. */

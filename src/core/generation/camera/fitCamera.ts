@@ -4,6 +4,7 @@ import { applySimilarity, fitSimilarity } from '../../layout/geometry';
 import { applyRamp, clamp, RADIANS_PER_DEGREE } from '../../math';
 import type { HeadAsset } from '../../mesh/headAsset';
 import { computeMean } from '../../raster/profile';
+import { shrinkEstimate } from '../../statistics';
 import type { PortraitMasks } from '../parsing/parsedPhoto';
 import { MIRROR_CONTROL_INDICES, type Point3 } from '../shape/controls';
 import { sampleMaskInView, traceMask } from '../shape/silhouetteRays';
@@ -21,11 +22,6 @@ function fitPlacement(anchors: Point3[], photoPoints: Point[], pose: CameraPose)
   const origin = applySimilarity(similarity, { x: 0, y: 0 });
   const unitPoint = applySimilarity(similarity, { x: 1, y: 0 });
   return { ...pose, origin, axisX: { x: unitPoint.x - origin.x, y: unitPoint.y - origin.y } };
-}
-
-/** Returns 0 for an `angle` within `tolerance`, and nearly all of a much larger one. */
-function shrinkAngle(angle: number, tolerance: number): number {
-  return Math.abs(angle) > tolerance ? angle - tolerance ** 2 / angle : 0;
 }
 
 /** The yaw is the slope of the mirror pairs' midpoints against their depth, at any face width. */
@@ -49,7 +45,7 @@ function estimateYaw(asset: HeadAsset, photoPoints: Point[], pitch: number): num
     });
     yaw = clamp(yaw + covariance / variance, -maxYaw, maxYaw);
   }
-  return shrinkAngle(yaw * CAMERA.yawGain, CAMERA.yawTolerance * RADIANS_PER_DEGREE);
+  return shrinkEstimate(yaw * CAMERA.yawGain, CAMERA.yawTolerance * RADIANS_PER_DEGREE);
 }
 
 /** The outlines cannot tell a lowered head from a long nose, so the pitch is the landmark model's. */
@@ -57,7 +53,7 @@ function estimatePitch(landmarks: Landmarks): number {
   const degrees = CAMERA.levelPitch - estimateHeadRotation(landmarks).pitch;
   return (
     clamp(
-      shrinkAngle(degrees, CAMERA.pitchTolerance) * CAMERA.pitchGain,
+      shrinkEstimate(degrees, CAMERA.pitchTolerance) * CAMERA.pitchGain,
       -CAMERA.maxPitch,
       CAMERA.maxPitch,
     ) * RADIANS_PER_DEGREE
@@ -83,7 +79,7 @@ function estimatePerspective(
   );
   const perspective = (1 - Math.max(...widths) / minHeadWidth) / featureDepth;
   return (
-    clamp(perspective, 0, maxPerspective) *
+    clamp(shrinkEstimate(perspective, CAMERA.perspectiveTolerance), 0, maxPerspective) *
     applyRamp(frontalRamp, Math.abs(camera.yaw) / RADIANS_PER_DEGREE)
   );
 }

@@ -25,10 +25,10 @@ const SMILE = {
   /** The lift of the generic head's `mouthSmile`. */
   genericLift: 0.075,
   /** The rest of a smiling photo keeps this lift, because its texture keeps the smile's folds. */
-  restLift: 0.03,
+  restLift: 0.026,
   /** The share of the excess width that relaxing removes, and the most that it removes. */
-  narrowingRatio: 0.5,
-  maxNarrowing: 0.045,
+  narrowingRatio: 0.55,
+  maxNarrowing: 0.048,
   /** Limits of the weight of `mouthSmile` that relaxing subtracts. Below 0, it lifts low corners. */
   restWeightLimits: [-0.3, 1.3],
   /** A smile with closed lips is a fine rest as it is, and is relaxed only by this share. */

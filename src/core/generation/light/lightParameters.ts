@@ -44,20 +44,25 @@ export const LIGHT = {
   },
 
   /** Luma of pupils and the darkest shadows in a clear photo, and the most that haze adds to it. */
-  haze: { maxBlackLuma: 30, maxLuma: 50 },
+  haze: {
+    maxBlackLuma: 22,
+    maxLuma: 50,
+    /** Over the luma of the darkest shadows: a matte look is kept. */
+    blackRamp: [30, 56],
+  },
 
   balance: {
     /** Cells per side of the gain fields, which span the portrait frame. */
     gridSize: 128,
-    blurRadius: 5,
+    blurRadius: 4,
     /** In cells: how far the gains reach beyond the face, over the ears and the hair. */
     reachRadius: 6,
     reachRamp: [0, 0.15],
     minFacing: 0.25,
     /** Over the mean log ratio of the two sides. Less is natural shading, and is kept. */
     imbalanceRamp: [0.18, 0.6],
-    maxStrength: 0.5,
-    gainRange: [0.86, 1.3],
+    maxStrength: 0.57,
+    gainRange: [0.85, 1.3],
   },
 
   /** Brightened values above this one are compressed instead of clipped. */
