@@ -23,10 +23,10 @@ uniform mat4 projectionMatrix;
 in vec3 position;
 `;
 
-// Textures are filtered within one mipmap level, and the bias prefers the finer one. A lower bias aliases.
+// Textures are filtered within one mipmap level, and the bias selects the next finer one. A lower bias aliases.
 const FRAGMENT_PREFIX = /* glsl */ `
 out vec4 fragmentColor;
-vec4 sampleMipmaps(sampler2D image, vec2 uv) { return texture(image, uv, -0.25); }
+vec4 sampleMipmaps(sampler2D image, vec2 uv) { return texture(image, uv, -0.5); }
 `;
 
 /**

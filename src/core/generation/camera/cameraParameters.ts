@@ -20,8 +20,8 @@ export const CAMERA = {
   minScale: 0.05,
   /** A camera 22 cm from the eyes. */
   maxPerspective: 0.32,
-  /** A camera 1.25 m away, which is the distance of an ordinary portrait. */
-  perspectiveTolerance: 0.08,
+  /** A camera 2 m away, which is the distance of an ordinary portrait. */
+  perspectiveTolerance: 0.05,
   /** From afar, hardly any head is narrower than this with its ears, relative to its features. */
   minHeadWidth: 1.47,
   /** The distance from the plane of the ears to that of the features. */

@@ -60,8 +60,8 @@ export const LIGHT = {
     reachRamp: [0, 0.15],
     minFacing: 0.25,
     /** Over the mean log ratio of the two sides. Less is natural shading, and is kept. */
-    imbalanceRamp: [0.18, 0.6],
-    maxStrength: 0.57,
+    imbalanceRamp: [0.28, 0.55],
+    maxStrength: 0.6,
     gainRange: [0.85, 1.3],
   },
 

@@ -83,10 +83,13 @@ function moveEar(
         influence.distanceRamp,
         Math.sqrt((y / influence.radiusY) ** 2 + (z / influence.radiusZ) ** 2),
       );
+    const lobeOffset =
+      ear.width * EARS.lobeRatio * applyRamp(EARS.lobeRamp, y) * falloff * (weight / 255);
     const rise = (shift + y * heightGrowth) * falloff;
     const protrusion = Math.max(0, (x - root.x) * sign - rootSlope * y);
     positions[vertex * 3] +=
-      sign * (protrusion * widthGrowth * smoothstep(0, 128, weight) + rootSlope * rise);
+      sign *
+      (protrusion * widthGrowth * smoothstep(0, 128, weight) + lobeOffset + rootSlope * rise);
     positions[vertex * 3 + 1] += rise;
     positions[vertex * 3 + 2] += (z * heightGrowth + ear.width * EARS.advancePerWidth) * falloff;
   });

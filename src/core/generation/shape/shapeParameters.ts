@@ -86,8 +86,11 @@ export const SHAPE = {
     hiddenWidth: 0.12,
     /** Distance along Z from an ear's root to its rim. */
     rimDepth: 0.2,
+    /** The lobe moves outwards by this share of the width, over the height above the ear's centre. */
+    lobeRatio: 0.14,
+    lobeRamp: [0.15, -0.1],
     maxShift: 0.14,
-    heightRange: [0.55, 0.68],
+    heightRange: [0.57, 0.7],
     /** The lobe and the top of the helix are too close to the head to be measured. */
     unmeasuredHeight: 0.04,
     /** The segmentation misses this much of the helix. */
