@@ -20,12 +20,12 @@ export const CAMERA = {
   minScale: 0.05,
   /** A camera 22 cm from the eyes. */
   maxPerspective: 0.32,
-  /** A camera 2 m away, which is the distance of an ordinary portrait. */
-  perspectiveTolerance: 0.05,
+  /** A camera 1.25 m away, which is the distance of an ordinary portrait. */
+  perspectiveTolerance: 0.08,
   /** From afar, hardly any head is narrower than this with its ears, relative to its features. */
   minHeadWidth: 1.47,
   /** The distance from the plane of the ears to that of the features. */
-  featureDepth: 0.8,
+  featureDepth: 0.72,
   /** The heights at which the head's width is measured. */
   widthRows: [-0.2, -0.1, 0, 0.1, 0.2, 0.3, 0.4],
   /** Over the yaw: a turned head's width is no measure of distance. */

@@ -52,6 +52,7 @@ export const SHAPE = {
     regions: {
       browRidge: { x: 0, y: 0.2, radiusX: 0.35, radiusY: 0.14, depths: [-0.012, 0.012] },
       outerCanthus: { x: 0.48, y: 0, radiusX: 0.14, radiusY: 0.14, depths: [-0.02, -0.04] },
+      eyeSocket: { x: 0.29, y: 0, radiusX: 0.17, radiusY: 0.13, depths: [-0.015, -0.03] },
       dorsum: { x: 0, y: -0.2, radiusX: 0.115, radiusY: 0.19, depths: [-0.027, 0.027] },
       noseTip: { x: 0, y: -0.38, radiusX: 0.13, radiusY: 0.13, depths: [-0.02, 0.01] },
       ala: { x: 0.18, y: -0.4, radiusX: 0.08, radiusY: 0.1, depths: [0.01, -0.02] },

@@ -13,7 +13,7 @@ export const TILE_SIZE = 128;
 export const TILE_MASK = TILE_SIZE - 1;
 
 /** In pixels: the coarsest detail that each tile takes from the photo. */
-const DETAIL_RADII = { skin: 8, beard: 6 };
+const DETAIL_RADII = { skin: 6, beard: 6 };
 
 /** A patch must lie this completely in its kind of skin. */
 const MIN_PURITY = 0.75;

@@ -85,6 +85,8 @@ export const SKIN = {
     beardRamp: [0.18, 0.5],
     visibleRamp: [0, 0.2],
     rimRamp: [0.75, 0.4],
+    /** Added to `rimRamp` on the neck, where the jaw's shadow would become a streak. */
+    neckRimOffset: 0.3,
     /** Over the amount by which the mirror image faces the camera more. */
     mirrorRamp: [0.25, 0.45],
     /** The mirror image replaces only skin that is itself seen this obliquely. */
@@ -108,7 +110,7 @@ export const SKIN = {
     /** Weight of a sample from the other side of the head. */
     mirrorWeight: 0.12,
     /** Standard deviations of the luma, relative to its mean. */
-    skinContrastRange: [0.024, 0.045],
+    skinContrastRange: [0.021, 0.04],
     /** A beard's locks are coarser than the patches in which contrast is measured. */
     beardContrastGain: 1.4,
     maxBeardContrast: 0.32,

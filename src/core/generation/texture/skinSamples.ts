@@ -157,7 +157,10 @@ export function sampleSkin(portrait: FittedPortrait, grid: SkinGrid): SkinSample
     ),
     edgeWeights: createField(SKIN_GRID_SIZE, (cell) => {
       const rimWeight = Math.max(
-        applyRamp(SKIN.facing.rimRamp, meanFacing[cell]),
+        applyRamp(
+          SKIN.facing.rimRamp,
+          meanFacing[cell] - SKIN.facing.neckRimOffset * grid.neck[cell],
+        ),
         edge[cell] * beardWeights[cell],
       );
       return Math.max(shadowWeights[cell], rimWeight * (1 - Math.max(relief[cell], ear[cell])));
