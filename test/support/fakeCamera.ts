@@ -6,7 +6,6 @@ import { FAKE_MICROPHONE_ARGUMENTS } from '../../scripts/support/chromium';
 import { colors } from '../../src/constants/theme';
 import { computePose } from '../../src/core/animation/computePose';
 import type { Keyframe } from '../../src/types/animation';
-import type { Base64 } from '../../src/types/binary';
 import type { HeadDescription } from '../../src/types/head';
 import type { MediaWorker } from '../../src/types/mediaWorker';
 
@@ -64,23 +63,4 @@ export function recordOpenedTracks(): void {
     openedTracks.push(...stream.getTracks());
     return stream;
   };
-}
-
-/** Returns a script that replaces the camera with a canvas of `photo`, and the microphone with a tone. */
-export function createFakeDevicesScript(photo: Base64): string {
-  return `Object.defineProperty(navigator, 'mediaDevices', { value: { async getUserMedia({ audio }) {
-    if (audio) {
-      const context = new AudioContext();
-      const tone = new OscillatorNode(context);
-      tone.start();
-      return tone.connect(context.createMediaStreamDestination()).stream;
-    }
-    const bytes = Uint8Array.from(atob('${photo}'), (character) => character.charCodeAt(0));
-    const bitmap = await createImageBitmap(new Blob([bytes]));
-    const canvas = Object.assign(document.createElement('canvas'), { width: 480, height: 480 });
-    const context = canvas.getContext('2d');
-    const stream = canvas.captureStream();
-    setInterval(() => stream.active && context.drawImage(bitmap, 0, 0, 480, 480), 50);
-    return stream;
-  } } });`;
 }

@@ -1,12 +1,9 @@
 import { test } from 'node:test';
-import { createFakeDevicesScript } from '../../../test/support/fakeCamera';
-import { nodeAssets } from '../../support/nodeAssets';
 import { checkVideo, JOB_CHECKS } from './jobChecks';
 import { runInWebKit } from './webKitWorker';
 
 void test('the built worker page in WebKit', (context) =>
   runInWebKit(async (mediaWorker, runScript) => {
-    await runScript(createFakeDevicesScript(await nodeAssets.readAsset('default_face')));
     for (const [jobName, checkJob] of Object.entries(JOB_CHECKS)) {
       await context.test(jobName, () => checkJob(mediaWorker));
     }

@@ -6,6 +6,12 @@ import { setTimeout as delay } from 'node:timers/promises';
 const START_TIMEOUT_MS = 30_000;
 const POLL_INTERVAL_MS = 100;
 const SCRIPT_TIMEOUT_MS = 300_000;
+/** Media plays without a gesture, as in the app's WebView. */
+const BROWSER_ARGUMENTS = [
+  '--automation',
+  '--autoplay-policy=allow',
+  '--enable-mock-capture-devices=true',
+];
 
 interface WebDriverSession {
   /** Sends the W3C WebDriver command at `/session/<id>/<commandPath>`. */
@@ -35,6 +41,8 @@ export async function startWebKitSession(): Promise<WebDriverSession> {
   // `detached` puts the display, the driver and the browser in one new process group.
   const driver = spawn('xvfb-run', ['--auto-servernum', 'WebKitWebDriver', `--port=${port}`], {
     detached: true,
+    // Without a sound card, an AudioContext runs only on OpenAL's null device.
+    env: { ...process.env, ALSOFT_DRIVERS: 'null' },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
   await once(driver, 'spawn');
@@ -52,7 +60,12 @@ export async function startWebKitSession(): Promise<WebDriverSession> {
       await delay(POLL_INTERVAL_MS);
     }
     const { sessionId } = await postCommand<{ sessionId: string }>(`${driverUrl}/session`, {
-      capabilities: { alwaysMatch: { timeouts: { script: SCRIPT_TIMEOUT_MS } } },
+      capabilities: {
+        alwaysMatch: {
+          timeouts: { script: SCRIPT_TIMEOUT_MS },
+          'webkitgtk:browserOptions': { args: BROWSER_ARGUMENTS },
+        },
+      },
     });
     return {
       sendCommand: (commandPath, parameters) =>
