@@ -20,15 +20,19 @@ out vec4 vBlendWeights;
 out vec2 vMaterialWeights;
 out float vViewFacing;
 out float vInnerFacing;
+out float vSheen;
 
 void main() {
   vec4 viewPosition = modelViewMatrix * getHairPosition();
   gl_Position = projectionMatrix * viewPosition;
   vec3 skinnedNormal = mix(normal, mat3(torsoMatrix) * normal, torsoWeight);
-  vViewFacing = dot(normalize(mat3(modelViewMatrix) * skinnedNormal), normalize(-viewPosition.xyz));
+  vec3 viewNormal = normalize(mat3(modelViewMatrix) * skinnedNormal);
+  vViewFacing = dot(viewNormal, normalize(-viewPosition.xyz));
+  // Shading cannot show the form of black hair, but a faint reflection of a light above does.
+  vSheen = mix(0.03, 0.05, materialWeights.y) * pow(max(dot(viewNormal, vec3(0.0, 0.5, 0.866)), 0.001), 6.0);
   // Only the outline of the whole fades. A ridge inside it would reveal the scalp.
   vec3 ray = normalize(vec3(position.x, max(position.y, 0.0), position.z));
-  vInnerFacing = (abs((mat3(modelViewMatrix) * ray).z) - 0.15) * blendWeights.y * smoothstep(-0.8, -0.4, normal.y);
+  vInnerFacing = (abs((mat3(modelViewMatrix) * ray).z) - 0.15) * blendWeights.y * smoothstep(-0.8, -0.4, max(normal.y, 2.0 * position.y));
   vTileUvs = tileUvs;
   vBlendWeights = blendWeights;
   vMaterialWeights = materialWeights;
@@ -45,6 +49,7 @@ in vec4 vBlendWeights;
 in vec2 vMaterialWeights;
 in float vViewFacing;
 in float vInnerFacing;
+in float vSheen;
 
 vec2 getTileUv(vec2 uv, int tile) {
   // The margin keeps a mipmap of the adjacent tile out.
@@ -67,7 +72,8 @@ void main() {
   alpha = min(alpha, 1.0) * mix(1.0, smoothstep(0.35, 1.0, edge), smoothstep(0.06, 0.2, vBlendWeights.w));
   if (alpha < 0.02 + getMinAlpha()) discard;
   vec3 color = mix(quilt * vMaterialWeights.x, photo, photoWeight);
-  fragmentColor = vec4(dyeHair(color, vMaterialWeights.y), alpha * opacity);
+  float sheen = vSheen * (1.0 + relief) * (1.0 - photoWeight) * (1.0 - smoothstep(0.0, 0.25, meanGreen));
+  fragmentColor = vec4(dyeHair(color, vMaterialWeights.y) + sheen, alpha * opacity);
 }`;
 
 /** Returns the unlit material of `OwnHairMesh`, whose texture is `map`. */

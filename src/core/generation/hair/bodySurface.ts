@@ -3,9 +3,9 @@ import { CHART_SIZE, getChartColumn, getChartRow, measureSkullRadii } from '../.
 import { rasterizeMesh } from '../../raster/rasterize';
 import type { FittedPortrait } from '../fittedPortrait';
 import { HAIR } from './hairParameters';
-import { GRID_SIZE } from './viewGrid';
+import { GRID_SIZE, measureDistances } from './viewGrid';
 import type { GridCamera } from './gridCamera';
-import { sampleField } from '../../raster/field';
+import { createField, sampleField } from '../../raster/field';
 
 /** The depth of a cell that no triangle covers. */
 export const NO_DEPTH = -9;
@@ -19,6 +19,8 @@ export interface BodySurface {
   skullRadii: Float32Array;
   /** Over the view grid, the depth of the nearest surface. */
   depths: Float32Array;
+  /** Over the view grid, the signed distance inside the outline. */
+  distances: Float32Array;
   /** Over the view grid, 1 on the face from the brows down. */
   lowerFace: Float32Array;
   /** Per chart row, the distance from the Y axis to the torso's back; 0 above the torso. */
@@ -88,5 +90,14 @@ export function measureBodySurface(
   const depths = new Float32Array(GRID_SIZE ** 2).fill(NO_DEPTH);
   const values = new Float32Array(depths.length);
   drawDepths(project, { positions, indices: asset.indices }, depths, { vertexValues, values });
-  return { skullRadii: measureSkullRadii(asset, positions), depths, lowerFace: values, backRadii };
+  const distances = measureDistances(
+    createField(GRID_SIZE, (cell) => Number(depths[cell] > NO_DEPTH)),
+  );
+  return {
+    skullRadii: measureSkullRadii(asset, positions),
+    depths,
+    distances,
+    lowerFace: values,
+    backRadii,
+  };
 }

@@ -5,13 +5,14 @@ import type { FittedPortrait } from '../fittedPortrait';
 import { measureBodySurface } from './bodySurface';
 import { findCoverRegions } from './coverRegions';
 import { buildHairChart } from './hairChart';
-import { countChartRows, packHairGeometry } from './hairGeometry';
+import { packHairGeometry } from './hairGeometry';
 import { HAIR } from './hairParameters';
 import { buildHairSurface } from './hairSurface';
 import { paintHairTexture } from './hairTexture';
 import { createHairVolume } from './hairVolume';
 import { fitHeadwear } from './headwearShape';
 import { buildOutlineCard } from './outlineCard';
+import { layOutQuilt } from './quiltLayout';
 import { findCoverBounds } from './coverBounds';
 import { CELLS_PER_UNIT, sampleGrid } from './viewGrid';
 import { createGridCamera } from './gridCamera';
@@ -71,9 +72,10 @@ export function buildOwnHair(portrait: FittedPortrait): OwnHair {
     cellSize *= 1.02 * Math.sqrt(surface.indices.length / maxIndexCount);
     surface = buildHairSurface(context, shape, bounds, cellSize);
   }
+  const layout = layOutQuilt(surface);
   return {
     mesh: {
-      ...packHairGeometry(card, surface, context, bounds),
+      ...packHairGeometry(card, surface, context, bounds, layout),
       hasHeadwear: regions.hasHeadwear,
       coveredEars,
     },
@@ -82,7 +84,7 @@ export function buildOwnHair(portrait: FittedPortrait): OwnHair {
       bounds,
       parsed,
       browColor: portrait.colors.brow,
-      rowCount: countChartRows(surface),
+      layout,
     }),
   };
 }

@@ -56,7 +56,8 @@ function interpolateCroppedRays(rays: OutlineRay[], values: number[], fallback: 
  */
 export function completeCover(fields: CoverFields, body: BodySurface): void {
   const { cover, headwear, background, pictureDistances } = fields;
-  const rays = listRayDirections(1).map((direction) => traceOutline(fields, body, direction));
+  const directions = listRayDirections(1);
+  const rays = directions.map((direction) => traceOutline(fields, body, direction));
   const skullRadii = smoothProfile(excludeEarRays(rays.map((ray) => ray.skullRadius)), 2);
   const thicknesses = interpolateCroppedRays(
     rays,
@@ -64,7 +65,11 @@ export function completeCover(fields: CoverFields, body: BodySurface): void {
     COMPLETION.defaultThickness,
   );
   const radii = smoothProfile(
-    rays.map((ray, index) => Math.max(ray.coverRadius, skullRadii[index] + thicknesses[index])),
+    rays.map((ray, index) => {
+      // Cloth does not hang below the fan, so its completion tapers towards the lowest rays.
+      const limit = ray.isCloth ? ray.coverRadius + directions[index].y ** 2 : Infinity;
+      return clamp(skullRadii[index] + thicknesses[index], ray.coverRadius, limit);
+    }),
     2,
   );
   const opacities = interpolateCroppedRays(
@@ -77,6 +82,7 @@ export function completeCover(fields: CoverFields, body: BodySurface): void {
   const innerRadii = rays.map(({ coverRadius, skullRadius }) =>
     coverRadius > 0 ? 0 : COMPLETION.hairlineRatio * skullRadius,
   );
+  const readHair = (cell: number): number => cover[cell] - headwear[cell];
   const maxRadius = Math.max(...radii) + 1 / CELLS_PER_UNIT;
 
   for (let row = 0, cell = 0; row < GRID_SIZE; row++) {
@@ -85,9 +91,8 @@ export function completeCover(fields: CoverFields, body: BodySurface): void {
       if (pictureDistances[cell] >= COMPLETION.inset) continue;
       if (y < 0) {
         const above = cell - GRID_SIZE;
-        const mean = (cover[above - 1] + cover[above] + cover[above + 1]) / 3;
+        const mean = (readHair(above - 1) + readHair(above) + readHair(above + 1)) / 3;
         cover[cell] = Math.max(cover[cell], COMPLETION.hangingDecay * mean);
-        headwear[cell] = Math.max(headwear[cell], COMPLETION.hangingDecay * headwear[above]);
         continue;
       }
       const x = getViewX(column);

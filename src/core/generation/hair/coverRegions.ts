@@ -1,6 +1,6 @@
 import { applyRamp } from '../../math';
 import { blurField } from '../../raster/blur';
-import { computeSignedDistances } from '../../raster/signedDistance';
+
 import { sampleMask, type PortraitMasks } from '../parsing/parsedPhoto';
 import type { BodySurface } from './bodySurface';
 import { completeCover } from './completeCover';
@@ -8,7 +8,14 @@ import type { GridCamera } from './gridCamera';
 import { HAIR } from './hairParameters';
 import { findHeadwearRegion, type GridMasks, type HeadwearRegion } from './headwearRegion';
 import { selectAnchoredParts } from './selectAnchoredParts';
-import { CELLS_PER_UNIT, getCellX, getCellY, GRID_SIZE, measureArea } from './viewGrid';
+import {
+  CELLS_PER_UNIT,
+  getCellX,
+  getCellY,
+  GRID_SIZE,
+  measureArea,
+  measureDistances,
+} from './viewGrid';
 import type { FittedPortrait } from '../fittedPortrait';
 import { trimFarSide } from './trimFarSide';
 import { reclassifyDrape } from './reclassifyDrape';
@@ -47,12 +54,6 @@ function resampleMasks(masks: PortraitMasks, { locateInPhoto }: GridCamera): Gri
     }
   }
   return { hair, clothes, accessory, person, valid };
-}
-
-function measureDistances(field: Float32Array): Float32Array {
-  const distances = computeSignedDistances(field);
-  for (let cell = 0; cell < distances.length; cell++) distances[cell] /= CELLS_PER_UNIT;
-  return distances;
 }
 
 /** Hair that lies only on the lower face is a beard, and hair that is apart is someone else's. */
@@ -105,9 +106,11 @@ export function findCoverRegions(
           : accessory[cell] * applyRamp(REGIONS.lowerOrnamentRamp, surroundings[cell]);
       value = Math.max(value, hair[cell] + ornament);
     }
-    cover[cell] = Math.min(1, value);
+    // Where the model is unsure between the cover and the background, it is more often the cover.
+    const unsure = REGIONS.coverBias * value * Math.max(0, valid[cell] - person[cell]);
+    cover[cell] = Math.min(1, value + unsure);
     exposed[cell] = Math.max(0, person[cell] - value);
-    background[cell] = valid[cell] - person[cell];
+    background[cell] = valid[cell] - person[cell] - unsure;
   }
   const pictureDistances = measureDistances(valid);
   completeCover({ cover, headwear, background, pictureDistances }, body);

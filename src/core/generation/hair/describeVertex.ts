@@ -1,4 +1,4 @@
-import { applyRamp, lerp } from '../../math';
+import { applyRamp, lerp, smoothstep } from '../../math';
 import type { ImplicitVolume } from '../../mesh/surfaceNets';
 import type { Point3 } from '../shape/controls';
 import { measureSkinHeight, sampleHairChart } from './bodySurface';
@@ -7,6 +7,7 @@ import type { HairContext } from './hairContext';
 import type { HairVertex } from './hairGeometry';
 import { HAIR } from './hairParameters';
 import { measureClothHeight, type HeadwearShape } from './headwearShape';
+import { computeSymmetry } from './mirrorLayer';
 import {
   applyObservation,
   computeTrust,
@@ -51,8 +52,8 @@ function computeCoverage(
   [own, mirror]: Observation[],
 ): number {
   const prior = sampleHairChart(chart.coverages, x, y, z);
-  const expected = applyObservation(prior, mirror, HAIR.observation.mirrorTrust, z);
-  let coverage = applyObservation(expected, own, computeTrust(own, mirror, y), z);
+  const expected = applyObservation(prior, mirror, HAIR.observation.mirrorTrust, y, z);
+  let coverage = applyObservation(expected, own, computeTrust(own, mirror, y), y, z);
   if (z > HAIR.faceMinZ && y < HAIR.browY) {
     const { exposure, skinGap, coverDistance } =
       mirror.bodyDistance > own.bodyDistance + VERTEX.faceMargin ? mirror : own;
@@ -67,17 +68,70 @@ function computeCoverage(
   return lerp(coverage, 1, applyRamp(VERTEX.opaqueHeightRamp, height));
 }
 
+/** Returns the loss of coverage near the ends of hanging hair. */
+function measureThinning({ volume }: CoverShape, { x, y, z }: Point3, normal: Point3): number {
+  const { yRamp, drops, inset, thinning } = VERTEX.ends;
+  if (y > yRamp[0]) return 0;
+  let outsideSum = 0;
+  for (const drop of drops) {
+    const depth = inset + drop / 2;
+    const distance = volume(x - depth * normal.x, y - drop, z - depth * normal.z);
+    outsideSum += smoothstep(-inset / 2, inset / 2, distance);
+  }
+  return (thinning * applyRamp(yRamp, y) * outsideSum) / drops.length;
+}
+
+/** Returns the cosine at which the photo sees a point, less wherever its colour is unreliable. */
+function computePhotoFacing(
+  { camera, regions }: HairContext,
+  own: Observation,
+  { x, y }: Point3,
+): number {
+  const { rim, stray } = VERTEX;
+  // The rim has the background's light, and the far side of a turn stretches it in the front view.
+  const rimWeight = lerp(
+    rim.weight,
+    0,
+    applyRamp(HAIR.mirrorYawRamp, Math.sign(x) * camera.yaw) *
+      applyRamp(HAIR.symmetry.xRamp, Math.abs(x)),
+  );
+  // Hair that stands out past a hood would be a lump in its outline, so that shows cloth.
+  const strayWeight =
+    regions.isDraped && y > 0 && own.personDistance < stray.minInset
+      ? applyRamp(stray.bodyRamp, own.bodyDistance) * applyRamp(stray.clothRamp, own.cloth)
+      : 0;
+  return (
+    own.facing *
+    lerp(rimWeight, 1, applyRamp(rim.insetRamp, own.personDistance)) *
+    (1 - strayWeight)
+  );
+}
+
+/** The fade removes a layer of about half its squared cosine, which must not bare the scalp. */
+function computeEdgeSoftness(y: number, height: number, observations: Observation[]): number {
+  const outlineThickness =
+    y > HAIR.browY
+      ? Math.max(
+          ...observations.map(({ personDistance, bodyDistance }) => personDistance - bodyDistance),
+        )
+      : height;
+  return Math.min(VERTEX.hairSoftness, Math.sqrt(Math.max(0, Math.min(height, outlineThickness))));
+}
+
 /** Decides what a vertex of the volume shows. */
 export function describeVertex(
-  { camera, body, coveredEars }: HairContext,
+  context: HairContext,
   shape: CoverShape,
   observePoint: PhotoObserver,
   position: Point3,
   normal: Point3,
 ): HairVertex {
+  const { camera, body, coveredEars } = context;
   const { x, y, z } = position;
   const height = measureSkinHeight(body, x, y, z);
+  const symmetry = computeSymmetry(camera, x, y, z);
   const own = observePoint(position, normal, 1);
+  own.facing *= 1 - symmetry * symmetry;
   const mirror = observePoint(position, normal, -1);
   const clothWeight = applyRamp(HAIR.clothEdgeRamp, measureClothHeight(shape.headwear, y, z));
   const seenWeight = applyRamp(HAIR.observation.facingRamp, own.facing);
@@ -88,9 +142,11 @@ export function describeVertex(
     applyRamp(VERTEX.matteTrustRamp, computeTrust(own, mirror, y));
   // Away from the cover, the photo tile has only a blur of its colours.
   const detailWeight = applyRamp(VERTEX.detailRamp, own.coverDistance);
+  const photoFacing =
+    computePhotoFacing(context, own, position) * Math.max(detailWeight, matteWeight);
   const mirrorWeight =
-    applyRamp(VERTEX.mirrorAdvantageRamp, mirror.facing - own.facing) *
-    applyRamp(HAIR.hairline.hiddenFacingRamp, own.facing) *
+    applyRamp(VERTEX.mirrorRatioRamp, photoFacing / (mirror.facing || 1)) *
+    applyRamp(HAIR.hairline.hiddenFacingRamp, photoFacing) *
     applyRamp(HAIR.mirrorYawRamp, Math.sign(x) * camera.yaw) *
     (1 - applyRamp(HAIR.bodyYRamp, y));
   // Under an exposed ear, hair beside the jaw and the neck hangs behind them.
@@ -100,17 +156,19 @@ export function describeVertex(
     layer: 'volume',
     position,
     normal,
-    photoFacing: own.facing * Math.max(detailWeight, matteWeight),
+    photoFacing,
     mirrorFacing: mirror.facing * mirrorWeight,
-    coverage: computeCoverage(
-      shape,
-      position,
-      height,
-      isBehindEar ? [own, mirror].map(ignoreCover) : [own, mirror],
-    ),
+    coverage:
+      computeCoverage(
+        shape,
+        position,
+        height,
+        isBehindEar ? [own, mirror].map(ignoreCover) : [own, mirror],
+      ) *
+      (1 - hairWeight * (1 - seenWeight) * measureThinning(shape, position, normal)),
+    height,
     matteWeight,
-    // The fade removes a layer of about half its squared cosine, which must not bare the scalp.
-    edgeSoftness: hairWeight * Math.min(VERTEX.hairSoftness, Math.sqrt(Math.max(0, height))),
+    edgeSoftness: hairWeight * computeEdgeSoftness(y, height, [own, mirror]),
     shade: computeShade(shape, position, normal),
     hairWeight,
   };

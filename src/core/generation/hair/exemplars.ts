@@ -17,6 +17,8 @@ export interface Exemplar {
   /** The centre in view space. */
   x: number;
   y: number;
+  /** See `measureHairHeight`. */
+  height: number;
   color: Rgb;
   luma: number;
   /** Standard deviation of the green channel. */
@@ -32,18 +34,48 @@ export interface Exemplar {
 export interface TileView {
   colors: Int32Array;
   bounds: CoverBounds;
+  /** Signed distances over the view grid. */
+  bodyDistances: Float32Array;
+  backgroundDistances: Float32Array;
 }
 
+/** Returns how far the hair in `cell` of the view grid is from the skull. */
+export function measureHairHeight({ bodyDistances }: TileView, cell: number): number {
+  const { maxHeight } = QUILT.loose;
+  return getCellY(cell) < HAIR.volume.hangingY
+    ? maxHeight
+    : clamp(-bodyDistances[cell], 0, maxHeight);
+}
+
+type StructureTensor = Record<'xx' | 'xy' | 'yy', number>;
+
+const createTensor = (): StructureTensor => ({ xx: 0.5, xy: 0, yy: 0.5 });
+
+function addGradient(tensor: StructureTensor, slopeX: number, slopeY: number): void {
+  tensor.xx += slopeX * slopeX;
+  tensor.xy += slopeX * slopeY;
+  tensor.yy += slopeY * slopeY;
+}
+
+const measureCoherence = ({ xx, xy, yy }: StructureTensor): number =>
+  Math.hypot(2 * xy, xx - yy) / (xx + yy);
+
 /** Measures the mean colour and the structure tensor within `radius` of a cell of the view grid. */
-export function measureDisc({ colors, bounds }: TileView, cell: number, radius: number): Exemplar {
+export function measureDisc(tile: TileView, cell: number, radius: number): Exemplar {
+  const { colors, bounds } = tile;
   const texelsPerCell = HAIR_TILE_SIZE / bounds.size;
   const texelX = ((cell % GRID_SIZE) - bounds.left) * texelsPerCell;
   const texelY = (Math.floor(cell / GRID_SIZE) - bounds.top) * texelsPerCell;
   const color: Rgb = [0, 0, 0];
-  let [xx, xy, yy, squaredGreen] = [0, 0, 0, 0];
+  let squaredGreen = 0;
   const tapWeight = 1 / (2 * TAP_RADIUS + 1) ** 2;
   const spacing = (Math.SQRT1_2 * radius * CELLS_PER_UNIT * texelsPerCell) / TAP_RADIUS;
+  // Gradients between texels find strands, and those between taps find locks.
+  const [fine, coarse] = [createTensor(), createTensor()];
+  const tapCount = 2 * TAP_RADIUS + 1;
+  const greens = new Float32Array(tapCount * tapCount);
   const readGreen = (texel: number): number => (colors[texel] >> 8) & 255;
+
   for (let tapY = -TAP_RADIUS; tapY <= TAP_RADIUS; tapY++) {
     const start = (clamp(texelY + tapY * spacing, 2, HAIR_TILE_SIZE - 3) | 0) * HAIR_TILE_SIZE;
     for (let tapX = -TAP_RADIUS; tapX <= TAP_RADIUS; tapX++) {
@@ -52,23 +84,33 @@ export function measureDisc({ colors, bounds }: TileView, cell: number, radius: 
         color[channel] += ((colors[texel] >> (8 * channel)) & 255) * tapWeight;
       }
       squaredGreen += readGreen(texel) * readGreen(texel) * tapWeight;
-      const slopeX = readGreen(texel + 2) - readGreen(texel - 2);
-      const slopeY = readGreen(texel + 2 * HAIR_TILE_SIZE) - readGreen(texel - 2 * HAIR_TILE_SIZE);
-      xx += slopeX * slopeX;
-      xy += slopeX * slopeY;
-      yy += slopeY * slopeY;
+      const [left, right] = [readGreen(texel - 2), readGreen(texel + 2)];
+      const [above, below] = [
+        readGreen(texel - 2 * HAIR_TILE_SIZE),
+        readGreen(texel + 2 * HAIR_TILE_SIZE),
+      ];
+      addGradient(fine, right - left, below - above);
+      const tap = (tapY + TAP_RADIUS) * tapCount + tapX + TAP_RADIUS;
+      greens[tap] = (left + right + above + below) / 4;
+      if (tapX === -TAP_RADIUS || tapY === -TAP_RADIUS) continue;
+      const falling = greens[tap] - greens[tap - tapCount - 1];
+      const rising = greens[tap - tapCount] - greens[tap - 1];
+      addGradient(coarse, falling + rising, falling - rising);
     }
   }
+  const tensor = measureCoherence(fine) > measureCoherence(coarse) ? fine : coarse;
+  const { xx, xy, yy } = tensor;
   return {
     texelX,
     texelY,
     x: getCellX(cell),
     y: getCellY(cell),
+    height: measureHairHeight(tile, cell),
     color,
     luma: computeLuma(...color),
     contrast: Math.sqrt(Math.max(0, squaredGreen - color[1] ** 2)),
     angle: Math.atan2(2 * xy, xx - yy + QUILT.verticalBias * (xx + yy)) / 2 + Math.PI / 2,
-    coherence: Math.hypot(2 * xy, xx - yy) / (xx + yy + 1),
+    coherence: measureCoherence(tensor),
     halfLength: radius,
   };
 }

@@ -17,7 +17,10 @@ export function computeOutlineDepths({ camera, body }: HairContext): Float32Arra
     const weight = applyRamp(DEPTH.hangingYRamp, getViewY(row));
     const maxSkew = getViewY(row) > 0 ? Infinity : 0;
     for (let column = 0; column < GRID_SIZE; column++, cell++) {
-      const headDepth = DEPTH.outline + Math.min(maxSkew, slope * getViewX(column));
+      const x = getViewX(column);
+      // The rays of a near camera touch the head in front of its widest section.
+      const advance = camera.perspective * DEPTH.perspectiveAdvance;
+      const headDepth = DEPTH.outline + advance + Math.min(maxSkew, slope * x);
       depths[cell] = lerp(
         headDepth,
         Math.max(DEPTH.outline, body.depths[cell] + DEPTH.torsoClearance),

@@ -8,6 +8,7 @@ import { HAIR } from './hairParameters';
 import { measureClothHeight, type HeadwearShape } from './headwearShape';
 import { interpolateMeridians, listMeridians } from './meridians';
 import type { OutlineProfile } from './outlineProfile';
+import { measureArea } from './viewGrid';
 
 const { chart: CHART } = HAIR;
 
@@ -17,6 +18,8 @@ export interface HairChart {
   radii: Float32Array;
   /** The expected opacity of the cover on skin that the photo does not show. */
   coverages: Float32Array;
+  /** The opacity of hair inside the hairline. */
+  opacities: Float32Array;
 }
 
 /** One cell of the chart, on the skin. */
@@ -32,6 +35,8 @@ interface ScalpCell {
   clothHeight: number;
   /** 0 up to the ears and 1 at the back of the head. */
   backWeight: number;
+  /** Rows by which hanging hair ends early. */
+  endOffset: number;
 }
 
 function getHairlineY(
@@ -52,7 +57,7 @@ function computeRadius({ regions }: HairContext, cell: ScalpCell): number {
   const radius = lerp(
     skinRadius - CHART.bareInset,
     cell.baseRadius + meridian.thicknesses[row],
-    isAboveEars ? 1 : meridian.presences[row],
+    isAboveEars ? 1 : sampleProfile(meridian.presences, row + cell.endOffset),
   );
   // The outline does not show the nape, so the thickness above the ears tapers towards it.
   const napeWeight = regions.hasHeadwear
@@ -71,7 +76,20 @@ function computeRadius({ regions }: HairContext, cell: ScalpCell): number {
   return minThickness > 0 ? Math.max(radius, skinRadius + minThickness) : radius;
 }
 
-function computeCoverage({ regions }: HairContext, cell: ScalpCell, crownWeight: number): number {
+/** Under a hat the outline shows no hair, so this returns its density. Returns null without one. */
+function inferCoveredDensity({ regions }: HairContext): number | null {
+  const { yRange, minArea } = CHART.fade.sideHair;
+  return regions.hasHeadwear ? Number(measureArea(regions.hair, [-2, 2], yRange) > minArea) : null;
+}
+
+function computeOpacity(cell: ScalpCell, density: number, crownWeight: number): number {
+  const { opacities, yRamp, backRise } = CHART.fade;
+  const fade =
+    crownWeight * lerp(...opacities, applyRamp(yRamp, cell.y + backRise * cell.backWeight));
+  return Math.max(applyRamp(CHART.densityRamp, density), fade);
+}
+
+function computeCoverage({ regions }: HairContext, cell: ScalpCell, opacity: number): number {
   const clothWeight = applyRamp(HAIR.clothEdgeRamp, cell.clothHeight);
   const { looseHood } = CHART;
   const isOnCheek = cell.backWeight === 0 && cell.y < HAIR.browY && cell.y > looseHood.minY;
@@ -81,16 +99,11 @@ function computeCoverage({ regions }: HairContext, cell: ScalpCell, crownWeight:
     cell.meridian.thicknesses[looseHood.row] > looseHood.minThickness
   )
     return 0;
-  if (!regions.hasHair) return clothWeight;
-  // Under a hat, the outline shows no hair above the ears.
-  const density = regions.hasHeadwear
+  const shortWeight = regions.hasHeadwear
     ? 1
-    : cell.meridian.densities[Math.min(cell.row, CHART.sideDensityRow)];
-  const { opacities, yRamp, backRise } = CHART.fade;
-  const fade =
-    crownWeight * lerp(...opacities, applyRamp(yRamp, cell.y + backRise * cell.backWeight));
-  const opacity = Math.max(applyRamp(CHART.densityRamp, density), fade);
-  return Math.max(clothWeight, opacity * applyRamp(CHART.hairlineRamp, cell.hairHeight));
+    : applyRamp(CHART.shortRamp, cell.meridian.thicknesses[CHART.aboveEarRow]);
+  const taper = 1 + CHART.napeTaper * shortWeight * cell.backWeight;
+  return Math.max(clothWeight, opacity * applyRamp(CHART.hairlineRamp, cell.hairHeight / taper));
 }
 
 /** Extends the two measured outlines all round the head. */
@@ -99,11 +112,17 @@ export function buildHairChart(context: HairContext, headwear: HeadwearShape | n
   const meridians = listMeridians(context);
   const crownDensity = computeMean(meridians[0].densities.slice(0, CHART.fade.crownRowCount));
   const crownWeight = applyRamp(CHART.densityRamp, crownDensity);
+  const coveredDensity = inferCoveredDensity(context);
   const radii = new Float32Array(HAIR_ROW_COUNT ** 2);
   const coverages = new Float32Array(radii.length);
+  const opacities = new Float32Array(radii.length);
   for (let column = 0; column < CHART_SIZE; column++) {
     const meridian = interpolateMeridians(meridians, getChartAzimuth(column));
     const hairlineY = getHairlineY(context, meridian);
+    const phase = CHART.unevenEnds.frequency * column;
+    const endOffset = context.regions.isDraped
+      ? 0
+      : CHART.unevenEnds.rowCount * Math.sin(phase) * Math.sin(phase / Math.E);
     for (let row = 0, index = column; row < HAIR_ROW_COUNT; row++, index += HAIR_ROW_COUNT) {
       const skinRadius = skullRadii[Math.min(row, CHART_SIZE - 1) * CHART_SIZE + column];
       const { y, z } = getChartPoint(column, row, skinRadius);
@@ -115,12 +134,15 @@ export function buildHairChart(context: HairContext, headwear: HeadwearShape | n
         baseRadius: skullRadii[Math.min(row, EQUATOR_ROW) * CHART_SIZE + column],
         hairHeight: y - hairlineY,
         clothHeight: measureClothHeight(headwear, y, z),
+        endOffset: endOffset * applyRamp([EQUATOR_ROW, CHART.hanging.row], row),
         backWeight: applyRamp(CHART.backAzimuthRamp, Math.abs(meridian.azimuth)),
       };
       // The blur reads one cell past the last column.
       radii[index] = radii[index + 1] = computeRadius(context, cell);
-      coverages[index] = computeCoverage(context, cell, crownWeight);
+      const density = coveredDensity ?? meridian.densities[Math.min(row, CHART.sideDensityRow)];
+      opacities[index] = context.regions.hasHair ? computeOpacity(cell, density, crownWeight) : 0;
+      coverages[index] = computeCoverage(context, cell, opacities[index]);
     }
   }
-  return { radii: blurField(radii, 1), coverages };
+  return { radii: blurField(radii, 1), coverages, opacities };
 }

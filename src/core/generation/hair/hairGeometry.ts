@@ -1,8 +1,8 @@
 import { clamp } from '../../math';
-import { getChartRow } from '../../mesh/headChart';
+
 import { MAX_HAIR_SHADE, type OwnHairMesh } from '../../mesh/ownHairMesh';
 import type { CoverBounds } from './coverBounds';
-import { getQuiltUv } from './quiltTile';
+import { getQuiltUv, type QuiltLayout } from './quiltLayout';
 import type { HairContext } from './hairContext';
 import type { Point3 } from '../shape/controls';
 import { HAIR } from './hairParameters';
@@ -13,6 +13,8 @@ const AXES = ['x', 'y', 'z'] as const;
 export interface HairVertex {
   position: Point3;
   normal: Point3;
+  /** Above the skin. */
+  height: number;
   photoFacing: number;
   coverage: number;
   matteWeight: number;
@@ -29,18 +31,13 @@ export interface HairGeometry {
   indices: number[];
 }
 
-/** Returns the number of chart rows that the triangles of `surface` span. */
-export function countChartRows({ vertices, indices }: HairGeometry): number {
-  const minY = indices.reduce((y, index) => Math.min(y, vertices[index].position.y), 0);
-  return getChartRow(1, minY) + 1;
-}
-
 /** Joins `card` and `surface`, without the vertices that no triangle uses. */
 export function packHairGeometry(
   card: HairGeometry,
   surface: HairGeometry,
   context: HairContext,
   { left, top, size }: CoverBounds,
+  { rowCount }: QuiltLayout,
 ): Omit<OwnHairMesh, 'hasHeadwear' | 'coveredEars'> {
   const usedVertices: HairVertex[] = [];
   const [cardIndices, surfaceIndices] = [card, surface].map(({ vertices, indices }) => {
@@ -61,7 +58,7 @@ export function packHairGeometry(
     hairIndices: new Uint16Array(cardIndices.concat(surfaceIndices)),
     hairCardIndexCount: cardIndices.length,
   };
-  const rowCount = countChartRows(surface);
+
   usedVertices.forEach((vertex, index) => {
     const writeRatios = (array: Uint8Array | Uint16Array, ratios: number[]): void => {
       const maxValue = 256 ** array.BYTES_PER_ELEMENT - 1;

@@ -15,6 +15,13 @@ export const HAIR = {
   skinClearance: 0.02,
   /** Yaw over which the far side changes from its own outline to the near side's mirror image. */
   mirrorYawRamp: [0.12, 0.35],
+  /** Distances from the middle of the head over which it does, and their increase at the fringe. */
+  symmetry: {
+    xRamp: [0.15, 0.5],
+    fringeOffset: 0.35,
+    fringeYRamp: [0.3, 0.8],
+    fringeZRamp: [0, 0.5],
+  },
   /** An ear is covered if this many times more of it lies under the cover than is exposed. */
   coveredEarRatio: 2,
 

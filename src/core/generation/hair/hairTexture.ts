@@ -5,12 +5,15 @@ import type { RgbaImage } from '../../raster/image';
 import { packPixel, viewPackedPixels } from '../../raster/packedPixels';
 import type { ParsedPhoto } from '../parsing/parsedPhoto';
 import { darkenStubble, findMaterial, type Material } from './material';
+import { createField } from '../../raster/field';
+import type { CoverRegions } from './coverRegions';
 import type { HairChart } from './hairChart';
 import type { HairContext } from './hairContext';
 import { measureClothHeight, type HeadwearShape } from './headwearShape';
 import { cutOutCover, type PhotoTile } from './photoTile';
+import type { QuiltLayout } from './quiltLayout';
 import { overlayQuilt, quiltMaterial } from './quiltTile';
-import { CELLS_PER_UNIT, getCellAt } from './viewGrid';
+import { CELLS_PER_UNIT, getCellAt, GRID_SIZE } from './viewGrid';
 import { HAIR } from './hairParameters';
 import type { CoverBounds } from './coverBounds';
 
@@ -20,13 +23,16 @@ interface TextureInput {
   chart: HairChart;
   headwear: HeadwearShape | null;
   bounds: CoverBounds;
-  /** The chart rows that the quilt spans. */
-  rowCount: number;
+  layout: QuiltLayout;
 }
 
 /** The lower part of a drape's region is often another garment. */
-function selectHeadCloth(headwear: Float32Array): Float32Array {
-  return headwear.slice().fill(0, getCellAt(0, HAIR.drape.minExemplarY));
+function selectHeadCloth({ headwear, pictureDistances }: CoverRegions): Float32Array {
+  const endCell = getCellAt(0, HAIR.drape.minExemplarY);
+  return createField(
+    GRID_SIZE,
+    (cell) => headwear[cell] * Number(cell < endCell && pictureDistances[cell] > 0),
+  );
 }
 
 function joinTiles({ colors, matte }: PhotoTile, quilt: Int32Array): RgbaImage {
@@ -48,26 +54,25 @@ function joinTiles({ colors, matte }: PhotoTile, quilt: Int32Array): RgbaImage {
 /** Returns the texture of `OwnHairMesh`, and the hair's mean colour if the photo shows hair. */
 export function paintHairTexture(
   context: HairContext,
-  { parsed, browColor, chart, headwear, bounds, rowCount }: TextureInput,
+  { parsed, browColor, chart, headwear, bounds, layout }: TextureInput,
 ): { texture: RgbaImage; hairColor: Rgb | null } {
   const { regions } = context;
   const tile = cutOutCover(context, parsed, bounds);
-  const visibleHair = regions.hasHair
-    ? findMaterial('hair', regions.hair, { ...tile, bounds })
-    : null;
-  const hair = visibleHair && darkenStubble(visibleHair, browColor);
-  const cloth =
-    headwear && findMaterial('cloth', selectHeadCloth(regions.headwear), { ...tile, bounds });
-  const layout = {
-    radii: chart.radii,
-    rowCount,
-    sourceColors: tile.colors,
-    sourceScale: (CELLS_PER_UNIT * HAIR_TILE_SIZE) / bounds.size,
+  const view = {
+    colors: tile.colors,
+    bounds,
+    bodyDistances: context.body.distances,
+    backgroundDistances: regions.backgroundDistances,
   };
+  const visibleHair = regions.hasHair ? findMaterial('hair', regions.hair, view) : null;
+  const hair = visibleHair && darkenStubble(visibleHair, browColor);
+  const cloth = headwear && findMaterial('cloth', selectHeadCloth(regions), view);
+  const source = { colors: tile.colors, scale: (CELLS_PER_UNIT * HAIR_TILE_SIZE) / bounds.size };
   const createQuilt = (material: Material | null, side: number): Int32Array | null =>
     material &&
     quiltMaterial(
-      layout,
+      { ...layout, radii: chart.radii },
+      source,
       material,
       ({ y, z }) => side * measureClothHeight(headwear, y, z) > -2 * material.halfLength,
     );

@@ -10,6 +10,7 @@ import type { HairChart } from './hairChart';
 import type { HairContext } from './hairContext';
 import { HAIR } from './hairParameters';
 import { measureClothHeight, type HeadwearShape } from './headwearShape';
+import { computeSymmetry } from './mirrorLayer';
 import { measureArea, sampleGrid } from './viewGrid';
 
 const { volume: VOLUME } = HAIR;
@@ -20,31 +21,13 @@ function blendMinimum(first: number, second: number): number {
   return Math.min(first, second) - (overlap * overlap) / (4 * VOLUME.blendRadius);
 }
 
-/** Returns the space in which the cover hides no exposed skin, on the far side of a turn either. */
+/** Returns the space in which the cover hides no exposed skin. */
 function createFreeSpace(context: HairContext): ImplicitVolume {
-  const { camera, project, regions } = context;
   const frontDepths = computeFrontDepths(context);
   const slopeFactors = computeSlopeFactors(frontDepths);
-  const turnWeight = applyRamp(HAIR.mirrorYawRamp, Math.abs(camera.yaw));
-  const measureDistance: ImplicitVolume = (x, y, z) => {
-    const point = project(x, y, z);
-    return (point.depth - sampleGrid(frontDepths, point)) * sampleGrid(slopeFactors, point);
-  };
   return (x, y, z) => {
-    let distance = measureDistance(x, y, z);
-    if (turnWeight === 0 || x * camera.yaw < 0) return distance;
-    const point = project(x, y, z);
-    const isBehindFace = point.depth < 0;
-    const hiddenWeight = applyRamp(VOLUME.hiddenRamp, sampleGrid(regions.exposedDistances, point));
-    const excess = measureDistance(-x, y, z) - distance;
-    distance += turnWeight * hiddenWeight * (isBehindFace ? excess : Math.max(0, excess));
-    // Hair beside the far cheek in the photo must not lie over it in the front view.
-    const { centerY, halfWidth, halfHeight, minZ, maxZ, recession, recessionYRamp } = VOLUME.face;
-    const ratio = Math.sqrt((x / halfWidth) ** 2 + ((y - centerY) / halfHeight) ** 2);
-    const faceDistance = Math.min((1 - ratio) * halfWidth, z - minZ);
-    const overhang =
-      z - maxZ + recession * Math.abs(x) * applyRamp(recessionYRamp, Math.abs(y - centerY));
-    return lerp(distance, Math.max(distance, faceDistance, overhang), turnWeight);
+    const point = context.project(x, y, z);
+    return (point.depth - sampleGrid(frontDepths, point)) * sampleGrid(slopeFactors, point);
   };
 }
 
@@ -53,7 +36,7 @@ function computeCrownThickness(headwear: HeadwearShape, y: number, z: number): n
   const height =
     headwear.kind === 'brimmed'
       ? lerp(...VOLUME.crownHeights, applyRamp(VOLUME.levelSlopeRamp, headwear.edgeSlope))
-      : 0;
+      : VOLUME.capHeight;
   const top = height * applyRamp(VOLUME.crownYRamp, y);
   const clothWeight = applyRamp(HAIR.clothEdgeRamp, measureClothHeight(headwear, y, z));
   return 2 * HAIR.skinClearance + clothWeight * (VOLUME.crownThickness + top);
@@ -74,11 +57,19 @@ export function createHairVolume(
   const backgroundDistances = blurField(regions.backgroundDistances, 1);
   const hasHangingHair =
     measureArea(regions.hair, [-2, 2], [-2, VOLUME.hangingY]) > VOLUME.minHangingArea;
+  const coverDistances = blurField(regions.coverDistances, 2);
+  const { turnedExpansion } = VOLUME;
+  const turnWeight = headwear
+    ? 0
+    : applyRamp(turnedExpansion.yawRamp, Math.abs(context.camera.yaw));
   const clumpHeight = headwear ? 0 : measureRoughness(context);
 
-  return (x, y, z) => {
+  const measureDistance: ImplicitVolume = (x, y, z) => {
     const point = project(x, y, z);
-    const outsideDistance = sampleGrid(backgroundDistances, point) + VOLUME.outlineInset;
+    const expansion =
+      turnWeight * turnedExpansion.ratio * Math.abs(x) * applyRamp(turnedExpansion.yRamp, y);
+    const outsideDistance =
+      sampleGrid(backgroundDistances, point) + VOLUME.outlineInset - expansion;
     const axisDistance = Math.sqrt(x * x + z * z);
     const radius = y > 0 ? Math.sqrt(axisDistance * axisDistance + y * y) : axisDistance;
     if (outsideDistance > VOLUME.exactDistance && radius > VOLUME.maxSkullRadius) {
@@ -98,12 +89,23 @@ export function createHairVolume(
     } else {
       const offset = point.depth - sampleGrid(outlineDepths, point);
       const inset = VOLUME.outlineInset + (offset * offset) / (2 * VOLUME.inflationRadius);
-      distance = blendMinimum(distance, inset - sampleGrid(regions.coverDistances, point));
+      distance = blendMinimum(distance, inset - sampleGrid(coverDistances, point)) - expansion;
     }
     if (distance < VOLUME.exactDistance) {
-      if (clumpHeight > 0) distance += clumpHeight * computeClumps(x, y, z);
+      if (clumpHeight > 0) {
+        distance +=
+          clumpHeight * applyRamp(HAIR.clumps.heightRamp, skinDistance) * computeClumps(x, y, z);
+      }
       distance = -blendMinimum(-distance, -freeSpace(x, y, z));
     }
     return Math.min(Math.max(distance, outsideDistance), skinDistance - HAIR.skinClearance);
+  };
+  return (x, y, z) => {
+    const symmetry = computeSymmetry(context.camera, x, y, z);
+    return lerp(
+      symmetry < 1 ? measureDistance(x, y, z) : 0,
+      symmetry > 0 ? measureDistance(-x, y, z) : 0,
+      symmetry,
+    );
   };
 }

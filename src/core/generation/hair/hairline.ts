@@ -1,36 +1,63 @@
-import { applyRamp } from '../../math';
+import { applyRamp, lerp } from '../../math';
+import { EQUATOR_ROW, getChartRow } from '../../mesh/headChart';
 import { relaxValues } from '../../mesh/surfaceNets';
+import { sampleProfile, smoothProfile } from '../../raster/profile';
+import { sampleHairChart } from './bodySurface';
+import type { HairChart } from './hairChart';
 import type { HairVertex } from './hairGeometry';
 import { HAIR } from './hairParameters';
 
 const { hairline: HAIRLINE } = HAIR;
 
-/** Hair that the photo shows at a temple continues backwards, where the photo does not see it. */
-function extendBackwards(vertices: HairVertex[], indices: Uint16Array): void {
-  const edges: [HairVertex, HairVertex][] = [];
-  for (let corner = 0; corner < indices.length; corner++) {
-    const front = vertices[indices[corner]];
-    const { x, y, z } = front.position;
-    if (y < HAIRLINE.temple.minY || z < HAIRLINE.temple.minZ || Math.abs(x) < HAIRLINE.temple.minX)
-      continue;
-    const rear = vertices[indices[corner % 3 === 2 ? corner - 2 : corner + 1]];
-    if (z - rear.position.z > HAIRLINE.minRunPerFall * Math.abs(y - rear.position.y))
-      edges.push([front, rear]);
+/**
+ * Hair that the photo shows at a temple continues backwards and down, where the photo does not see
+ * it. `side` is -1 or 1 along X.
+ */
+function extendTemple(vertices: HairVertex[], { opacities }: HairChart, side: number): void {
+  const { azimuthRange, recessionPerRow, azimuthRamp } = HAIRLINE.temple;
+  const points: { vertex: HairVertex; azimuth: number; row: number }[] = [];
+  const denseAzimuths = new Array<number>(EQUATOR_ROW + 1).fill(Math.PI);
+  for (const vertex of vertices) {
+    const { x, y, z } = vertex.position;
+    if (y < 0 || side * x < 0 || vertex.hairWeight < 0.5) continue;
+    const azimuth = Math.atan2(side * x, z);
+    if (azimuth < azimuthRange[0] || azimuth > azimuthRange[1]) continue;
+    const row = getChartRow(Math.sqrt(x * x + z * z), y);
+    points.push({ vertex, azimuth, row });
+    if (vertex.coverage < HAIRLINE.minDenseCoverage) continue;
+    denseAzimuths[Math.round(row)] = Math.min(denseAzimuths[Math.round(row)], azimuth);
   }
-  edges.sort(([first], [second]) => second.position.z - first.position.z);
-  for (const [front, rear] of edges) {
-    const hiddenWeight = applyRamp(HAIRLINE.hiddenFacingRamp, rear.photoFacing);
-    rear.coverage +=
-      hiddenWeight *
-      applyRamp(HAIRLINE.denseRamp, front.coverage) *
-      Math.max(0, front.coverage - rear.coverage);
+  for (let row = 1; row <= EQUATOR_ROW; row++) {
+    denseAzimuths[row] = Math.min(denseAzimuths[row], denseAzimuths[row - 1] + recessionPerRow);
+  }
+  const hairlineAzimuths = smoothProfile(denseAzimuths, 1);
+  for (const { vertex, azimuth, row } of points) {
+    const { x, y, z } = vertex.position;
+    const coverage =
+      sampleHairChart(opacities, x, y, z) *
+      applyRamp(azimuthRamp, azimuth - sampleProfile(hairlineAzimuths, row));
+    vertex.coverage +=
+      applyRamp(HAIRLINE.hiddenFacingRamp, vertex.photoFacing) *
+      Math.max(0, coverage - vertex.coverage);
   }
 }
 
 /** Closes notches in the hairline, and smooths it where grazing angles magnify the mask's noise. */
-export function refineHairline(vertices: HairVertex[], indices: Uint16Array): void {
-  extendBackwards(vertices, indices);
+export function refineHairline(
+  vertices: HairVertex[],
+  indices: Uint16Array,
+  chart: HairChart,
+): void {
+  for (const side of [-1, 1]) extendTemple(vertices, chart, side);
   const coverages = vertices.map(({ coverage }) => coverage);
-  relaxValues(coverages, 1, indices, HAIRLINE.relaxation);
-  vertices.forEach((vertex, index) => (vertex.coverage = coverages[index]));
+  for (const weight of HAIRLINE.relaxationWeights) relaxValues(coverages, 1, indices, weight);
+  vertices.forEach((vertex, index) => {
+    vertex.coverage = coverages[index];
+    // At a grazing angle, the matte would put a strip of hair in front of the hairline.
+    vertex.matteWeight *= lerp(
+      1,
+      applyRamp(HAIRLINE.matteCoverageRamp, vertex.coverage),
+      applyRamp(HAIRLINE.grazingRamp, vertex.photoFacing),
+    );
+  });
 }

@@ -4,9 +4,10 @@ import { computeMean } from '../../raster/profile';
 import { computeSignedDistances } from '../../raster/signedDistance';
 import { computeQuantile } from '../../statistics';
 import { HAIR } from './hairParameters';
-import { CELLS_PER_UNIT, getCellY } from './viewGrid';
+import { CELLS_PER_UNIT, measureArea } from './viewGrid';
 import { blurField } from '../../raster/blur';
 import { measureDisc, measureStrandLength, type Exemplar, type TileView } from './exemplars';
+import { sampleCloth, sampleHair, selectEvenly, selectUpperCells } from './swatches';
 
 const { quilt: QUILT } = HAIR;
 
@@ -22,7 +23,19 @@ export interface Material {
   color: Rgb;
   /** The typical `contrast` over the green channel's mean. */
   relativeContrast: number;
-  highlightCompression: number;
+  /** 1 if a patch loses its highlights and its broad light and shade. */
+  sheenWeight: number;
+  /** True for cloth of several colours, whose patches keep their own. */
+  isPrinted: boolean;
+  /** The length of the synthetic strands over their width. */
+  grainAspect: number;
+}
+
+/** Returns the mean deviation of red less blue, over the luma. Shading hardly changes that ratio. */
+function measureHueDeviation(swatches: Exemplar[]): number {
+  const hues = swatches.map(({ color, luma }) => (color[0] - color[2]) / (luma + QUILT.noiseLevel));
+  const mean = computeMean(hues);
+  return computeMean(hues.map((hue) => Math.abs(hue - mean)));
 }
 
 /** Fills the gaps between locks, which the photo tile has filled with their colour. */
@@ -31,14 +44,6 @@ function closeGaps(mask: Float32Array): Float32Array {
   for (let cell = 0; cell < mask.length; cell++)
     closed[cell] = Math.max(mask[cell], closed[cell] ** 2);
   return closed;
-}
-
-function selectEvenly(cells: number[], maxCount: number): number[] {
-  const count = Math.min(cells.length, maxCount);
-  return Array.from(
-    { length: count },
-    (_, index) => cells[Math.floor((index * cells.length) / count)],
-  );
 }
 
 /** A parting, a logo, a highlight or a gap differs from the rest in luma or in contrast. */
@@ -58,15 +63,6 @@ function selectTypical(candidates: Exemplar[], kind: Material['kind']): Exemplar
     .slice(0, Math.ceil(QUILT.typicalRatio * candidates.length));
 }
 
-/** Darkens those of the `swatches`, which are sorted by luma, that exceed `maxRatio` times the median. */
-function limitLumas(swatches: Exemplar[], maxRatio: number): Exemplar[] {
-  const maxLuma = maxRatio * swatches[swatches.length >> 1].luma + 1;
-  return swatches.map((swatch) => {
-    const gain = maxLuma / Math.max(maxLuma, swatch.luma);
-    return { ...swatch, color: swatch.color.map((value) => value * gain) as Rgb };
-  });
-}
-
 /** Returns samples of the part of the photo tile that `mask` selects in the view grid. */
 export function findMaterial(
   kind: Material['kind'],
@@ -74,71 +70,73 @@ export function findMaterial(
   tile: TileView,
 ): Material | null {
   const distances = computeSignedDistances(closeGaps(mask));
+  const getDistance = (cell: number): number => distances[cell];
   const cells: number[] = [];
   for (let cell = 0; cell < distances.length; cell++) if (distances[cell] > 0) cells.push(cell);
   if (cells.length === 0) return null;
-  const cellDistances = cells.map((cell) => distances[cell]);
-  const minDistance = Math.min(
-    QUILT.maxRadius * CELLS_PER_UNIT,
-    computeQuantile(cellDistances, QUILT[kind].radiusQuantile),
+  const innerCells = selectUpperCells(cells, getDistance, 0.5, 1).cells;
+  const { isLoose, textureCells, swatches } = (kind === 'hair' ? sampleHair : sampleCloth)(
+    tile,
+    innerCells,
   );
-  const radius = Math.max(QUILT.minRadius, (minDistance - 1) / CELLS_PER_UNIT);
-  const selectCells = (distance: number): number[] =>
-    selectEvenly(
-      cells.filter((cell) => distances[cell] >= distance),
-      QUILT.exemplarCount,
-    );
+  const measureTypical = (getContrast: (swatch: Exemplar) => number): number =>
+    computeQuantile(swatches.map(getContrast), QUILT[kind].typicalQuantiles.contrast);
+  const isPrinted =
+    kind === 'cloth' &&
+    measureHueDeviation(swatches) > QUILT.print.minHueDeviation &&
+    measureTypical(({ contrast }) => contrast) > QUILT.print.minContrast;
 
-  const discs = selectCells(minDistance).map((cell) => ({
+  const centers = selectUpperCells(
+    textureCells,
+    getDistance,
+    QUILT[isPrinted ? 'print' : isLoose ? 'loose' : kind].radiusQuantile,
+    QUILT.maxRadius * CELLS_PER_UNIT,
+  );
+  const radius = Math.max(QUILT.minRadius, (centers.minValue - 1) / CELLS_PER_UNIT);
+  const discs = selectEvenly(centers.cells, QUILT.exemplarCount).map((cell) => ({
     cell,
     disc: measureDisc(tile, cell, radius),
   }));
   const coherence = kind === 'hair' ? computeMean(discs.map(({ disc }) => disc.coherence)) : 0;
-  // Curls, ribs and patterns keep the direction that they have in the photo.
-  const candidates = discs.map(({ cell, disc }) =>
+  // Curls and ribs keep the direction that they have in the photo. That of a print would form stripes.
+  const candidates = discs.map(({ cell, disc }, index) =>
     coherence < QUILT.minStrandCoherence
-      ? { ...disc, angle: Math.PI / 2 }
+      ? { ...disc, angle: isPrinted ? index : Math.PI / 2 }
       : { ...disc, halfLength: measureStrandLength(distances, cell, disc) },
   );
-  const exemplars = selectTypical(candidates, kind);
-  const lengthWeight = applyRamp(QUILT.stretchYRamp, getCellY(cells[cells.length - 1]));
+  const exemplars = isPrinted ? candidates : selectTypical(candidates, kind);
+  const lengthWeight =
+    kind === 'hair'
+      ? applyRamp(QUILT.hangingAreaRamp, measureArea(mask, [-2, 2], [-2, HAIR.volume.hangingY]))
+      : 0;
   // Long, parallel strands can be stretched along their length unnoticed.
-  const stretchWeight = applyRamp(QUILT.stretchCoherenceRamp, coherence) * lengthWeight;
+  const stretchWeight =
+    lengthWeight *
+    (coherence < QUILT.minStrandCoherence
+      ? 0
+      : lerp(QUILT.minStretchWeight, 1, applyRamp(QUILT.stretchCoherenceRamp, coherence)));
   const halfLength =
     lerp(1, QUILT.maxStretch, stretchWeight) *
     computeMean(exemplars.map((exemplar) => exemplar.halfLength));
-
   // In a wide fall of hair, highlights are its structure. In a thin layer they are mostly sheen.
-  const sheenWeight = kind === 'hair' ? 1 - lengthWeight * applyRamp(QUILT.radiusRamp, radius) : 1;
-  const swatchCells = selectCells(Math.min(minDistance, 1));
-  const [start, end] = QUILT[kind].lumaQuantiles.map((ratio) => ratio * swatchCells.length);
-  const swatches = swatchCells
-    .map((cell) => measureDisc(tile, cell, QUILT.swatchRadius))
-    .sort((first, second) => first.luma - second.luma)
-    .slice(Math.floor(start), Math.ceil(lerp((end + swatchCells.length) / 2, end, sheenWeight)));
-  const patternWeight = applyRamp(
-    QUILT.patternRamp,
-    computeQuantile(
-      swatches.map(({ contrast }) => contrast),
-      QUILT[kind].typicalQuantiles.contrast,
-    ),
-  );
-  const [plainGain, patternGain] = QUILT[kind].contrastGains;
-  const contrasts = swatches.map(({ contrast, color }) => contrast / (color[1] + 1));
+  const sheenWeight =
+    (isPrinted ? 0 : isLoose ? QUILT.loose.sheenWeight : 1) *
+    (1 - lengthWeight * applyRamp(QUILT.radiusRamp, radius));
   return {
     kind,
     exemplars,
-    swatches: limitLumas(swatches, QUILT[kind].maxLumaRatio),
+    swatches,
     radius,
     halfLength: Math.min(QUILT.maxHalfLength, halfLength),
     color: [0, 1, 2].map((channel) =>
       computeMean(swatches.map(({ color }) => color[channel])),
     ) as Rgb,
-    highlightCompression: sheenWeight * QUILT.highlightCompression,
+    sheenWeight,
+    isPrinted,
+    grainAspect: lerp(1, QUILT.grain.maxAspect, applyRamp(QUILT.grain.coherenceRamp, coherence)),
     relativeContrast: Math.min(
       lerp(...QUILT.maxRelativeContrasts, applyRamp(QUILT.radiusRamp, radius)),
-      lerp(plainGain, patternGain, patternWeight) *
-        computeQuantile(contrasts, QUILT[kind].typicalQuantiles.contrast),
+      QUILT[kind].contrastGain * measureTypical(({ contrast, color }) => contrast / (color[1] + 1)),
     ),
   };
 }
@@ -151,5 +149,11 @@ export function darkenStubble(hair: Material, browColor: Rgb): Material {
       Math.min(value, lerp(value, browColor[channel], QUILT.stubbleBrowWeight)),
     ) as Rgb;
   const swatches = hair.swatches.map((swatch) => ({ ...swatch, color: darkenColor(swatch.color) }));
-  return { ...hair, swatches, color: darkenColor(hair.color) };
+  return {
+    ...hair,
+    swatches,
+    relativeContrast: QUILT.shortDetail * hair.relativeContrast,
+    grainAspect: (1 + hair.grainAspect) / 2,
+    color: darkenColor(hair.color),
+  };
 }

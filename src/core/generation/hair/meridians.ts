@@ -1,6 +1,6 @@
-import { applyRamp, lerp, smoothstep } from '../../math';
+import { applyRamp, clamp, lerp, smoothstep } from '../../math';
 import { CHART_SIZE, EQUATOR_ROW } from '../../mesh/headChart';
-import { smoothProfile } from '../../raster/profile';
+import { computeMean, smoothProfile } from '../../raster/profile';
 import type { HairContext } from './hairContext';
 import { HAIR } from './hairParameters';
 import { measureOutline, type OutlineProfile } from './outlineProfile';
@@ -45,6 +45,18 @@ function inferBack(
   return { ...mean, azimuth: Math.PI, presences, thicknesses: smoothProfile(thicknesses, 6) };
 }
 
+/** Returns the profile above the ears of a turned head. */
+function inferSide(near: OutlineProfile): OutlineProfile {
+  const { crownRatio, thicknessLimits, rowRamp } = CHART.turnedSide;
+  const crownThickness = computeMean(near.thicknesses.slice(0, CHART.fade.crownRowCount));
+  const minThickness = clamp(crownRatio * crownThickness, ...thicknessLimits);
+  const thicknesses = near.thicknesses.map((thickness, row) => {
+    const weight = applyRamp(CHART.densityRamp, near.densities[row]) * applyRamp(rowRamp, row);
+    return lerp(thickness, Math.max(thickness, minThickness), weight);
+  });
+  return { ...near, thicknesses };
+}
+
 /** Returns profiles from azimuth -π to π. The side that a turn hides mirrors the visible one. */
 export function listMeridians(context: HairContext): OutlineProfile[] {
   const nearSide = context.camera.yaw > 0 ? -1 : 1;
@@ -55,14 +67,24 @@ export function listMeridians(context: HairContext): OutlineProfile[] {
   );
   const turnWeight = applyRamp(HAIR.mirrorYawRamp, Math.abs(context.camera.yaw));
   const back = inferBack(context, [near, far], blendProfiles(far, near, 0.5 + turnWeight / 2, 0));
-  return [
+  const sortMeridians = (meridians: OutlineProfile[]): OutlineProfile[] =>
+    meridians.sort((first, second) => first.azimuth - second.azimuth);
+  const meridians = sortMeridians([
     { ...back, azimuth: -Math.PI },
     near,
     blendProfiles(far, near, 0.5 - turnWeight / 2, 0),
     far,
     blendProfiles(far, near, turnWeight, -near.azimuth),
     back,
-  ].sort((first, second) => first.azimuth - second.azimuth);
+  ]);
+  if (turnWeight === 0) return meridians;
+  const side = context.regions.hasHeadwear ? near : inferSide(near);
+  return sortMeridians([
+    ...meridians,
+    ...[-Math.PI / 2, Math.PI / 2].map((azimuth) =>
+      blendProfiles(interpolateMeridians(meridians, azimuth), side, turnWeight, azimuth),
+    ),
+  ]);
 }
 
 export function interpolateMeridians(meridians: OutlineProfile[], azimuth: number): OutlineProfile {

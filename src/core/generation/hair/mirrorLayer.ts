@@ -1,5 +1,20 @@
+import { applyRamp } from '../../math';
+import type { PhotoCamera } from '../camera/photoCamera';
 import type { HairGeometry } from './hairGeometry';
 import { HAIR } from './hairParameters';
+
+/** Returns how far the cover at a point on the far side of a turned head mirrors the near side. */
+export function computeSymmetry({ yaw }: PhotoCamera, x: number, y: number, z: number): number {
+  const { xRamp, fringeOffset, fringeYRamp, fringeZRamp } = HAIR.symmetry;
+  if (x * yaw <= 0) return 0;
+  // The photo shows the fringe on both sides, and it is rarely symmetric.
+  const offset = fringeOffset * applyRamp(fringeYRamp, y) * applyRamp(fringeZRamp, z);
+  return (
+    applyRamp(HAIR.mirrorYawRamp, Math.abs(yaw)) *
+    applyRamp(xRamp, Math.abs(x) - offset) *
+    (1 - applyRamp(HAIR.bodyYRamp, y))
+  );
+}
 
 /** Draws the side that a turn hides a second time, with the photo of the visible side over its quilt. */
 export function addMirrorLayer({ vertices, indices }: HairGeometry): void {
@@ -18,8 +33,10 @@ export function addMirrorLayer({ vertices, indices }: HairGeometry): void {
     }
     return copies.get(index) ?? index;
   };
+  const isMirrored = (index: number): boolean =>
+    vertices[index].mirrorFacing > HAIR.vertex.minMirrorFacing;
   for (let start = 0, end = indices.length; start < end; start += 3) {
-    if (vertices[indices[start]].mirrorFacing < HAIR.observation.facingRamp[0]) continue;
-    indices.push(...indices.slice(start, start + 3).map(getCopy));
+    const triangle = indices.slice(start, start + 3);
+    if (triangle.some(isMirrored)) indices.push(...triangle.map(getCopy));
   }
 }

@@ -1,11 +1,11 @@
 import { applyRamp, clamp, lerp } from '../../math';
-import { computeSignedDistances } from '../../raster/signedDistance';
+
 import { computeCameraRotation } from '../camera/photoCamera';
 import type { Point3 } from '../shape/controls';
-import { NO_DEPTH } from './bodySurface';
+
 import type { HairContext } from './hairContext';
 import { HAIR } from './hairParameters';
-import { CELLS_PER_UNIT, sampleGrid } from './viewGrid';
+import { sampleGrid } from './viewGrid';
 
 const { observation: OBSERVATION } = HAIR;
 
@@ -33,10 +33,7 @@ export type PhotoObserver = (position: Point3, normal: Point3, side: 1 | -1) => 
 export function createPhotoObserver(context: HairContext, depths: Float32Array): PhotoObserver {
   const { camera, project, body, regions } = context;
   const [axisX, axisY, axisZ] = computeCameraRotation(camera).slice(6);
-  const isBody = new Float32Array(depths.length);
-  for (let cell = 0; cell < isBody.length; cell++)
-    isBody[cell] = Number(body.depths[cell] > NO_DEPTH);
-  const bodyDistances = computeSignedDistances(isBody);
+
   return ({ x, y, z }, normal, side) => {
     const rayX = side * axisX - camera.perspective * x;
     const rayY = axisY - camera.perspective * y;
@@ -57,7 +54,7 @@ export function createPhotoObserver(context: HairContext, depths: Float32Array):
       exposure: sampleGrid(regions.exposed, point),
       coverDistance: sampleGrid(regions.coverDistances, point),
       personDistance,
-      bodyDistance: sampleGrid(bodyDistances, point) / CELLS_PER_UNIT,
+      bodyDistance: sampleGrid(body.distances, point),
       coverWidth: personDistance - sampleGrid(regions.exposedDistances, point),
       skinGap: point.depth - sampleGrid(body.depths, point),
     };
@@ -80,6 +77,7 @@ export function applyObservation(
   coverage: number,
   observation: Observation,
   trust: number,
+  y: number,
   z: number,
 ): number {
   const { facing, cover, exposure, bodyDistance } = observation;
@@ -90,5 +88,14 @@ export function applyObservation(
   if (evidence < 0) return coverage * (1 - applyRamp(ramp, -evidence * skinBias));
   // Hair at the very outline of the head is more often behind it than on it.
   const outlineWeight = applyRamp(OBSERVATION.outlineDistanceRamp, bodyDistance);
-  return lerp(coverage, 1, applyRamp(ramp, (evidence * outlineWeight) / skinBias));
+  // So is a thin layer beside the eye.
+  const { sideburn } = OBSERVATION;
+  const cheekWeight =
+    applyRamp(OBSERVATION.thinLayerRamp, observation.coverWidth) *
+    applyRamp(sideburn.zRamp, z - sideburn.advance * Math.max(0, y - HAIR.browY));
+  return lerp(
+    coverage,
+    1,
+    applyRamp(ramp, (evidence * outlineWeight * (1 - cheekWeight)) / skinBias),
+  );
 }

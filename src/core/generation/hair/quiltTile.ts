@@ -1,4 +1,4 @@
-import { CHART_CELL_SIZE, getChartColumn, getChartPoint, getChartRow } from '../../mesh/headChart';
+import { CHART_CELL_SIZE, getChartColumn, getChartPoint } from '../../mesh/headChart';
 import { HAIR_TILE_SIZE } from '../../mesh/ownHairMesh';
 import { createRandom } from '../../random';
 import { sampleField } from '../../raster/field';
@@ -7,44 +7,40 @@ import { HAIR_ROW_COUNT } from './bodySurface';
 import type { Exemplar } from './exemplars';
 import type { Material } from './material';
 import { HAIR } from './hairParameters';
-import { drawPatch, type Patch } from './drawPatch';
+import { createPatchSource, drawPatch, type Patch, type PatchStyle } from './drawPatch';
+import type { HairChart } from './hairChart';
+import { getQuiltUv, LAYOUT_SIZE, type QuiltLayout } from './quiltLayout';
+import { applyRamp, lerp } from '../../math';
+import { blurField } from '../../raster/blur';
 import { blendPixels, packPixel } from '../../raster/packedPixels';
-
-// The quilt is an azimuthal map of the head chart about the crown. It has no seam, and hair that
-// grows away from the crown runs along its radii.
 
 const { quilt: QUILT } = HAIR;
 const CENTER = HAIR_TILE_SIZE / 2;
 
-export interface QuiltLayout {
-  /** `HairChart.radii`, which give the size of a texel on the surface. */
-  radii: Float32Array;
-  /** The chart row at the tile's edge. */
-  rowCount: number;
-  /** The photo tile, and its texels per head space unit. */
-  sourceColors: Int32Array;
-  sourceScale: number;
-}
-
-/** Returns the position of a head space point in the quilt, in [0, 1]. */
-export function getQuiltUv(rowCount: number, x: number, y: number, z: number): [number, number] {
-  const axisDistance = Math.sqrt(x * x + z * z);
-  const scale =
-    Math.min(0.495, getChartRow(axisDistance, y) / (2 * rowCount)) / (axisDistance || 1);
-  return [0.5 + x * scale, 0.5 + z * scale];
-}
+/** A point of the surface, with its height above the skin. */
+type SurfacePoint = Point3 & { height: number };
 
 /** Favours what the photo shows at the height and on the side of `point`. */
-function computeProximity({ x, y }: Exemplar, point: Point3, kind: Material['kind']): number {
+function computeProximity(
+  { x, y, height }: Exemplar,
+  point: SurfacePoint,
+  kind: Material['kind'],
+): number {
   const { localityDistance } = QUILT[kind];
-  const [offsetX, offsetY] = [QUILT.sideWeight * (x - point.x), y - point.y];
-  const divisor = offsetX * offsetX + offsetY * offsetY + localityDistance * localityDistance;
+  const offsetX = QUILT.sideWeight * (x - point.x);
+  const offsetY = y - point.y;
+  const heightOffset = QUILT.heightWeight * (height - point.height);
+  const divisor =
+    offsetX * offsetX +
+    offsetY * offsetY +
+    heightOffset * heightOffset +
+    localityDistance * localityDistance;
   return 1 / (divisor * divisor);
 }
 
 function chooseExemplar(
   { exemplars, kind }: Material,
-  point: Point3,
+  point: SurfacePoint,
   random: () => number,
 ): Exemplar {
   let [chosen] = exemplars;
@@ -56,7 +52,7 @@ function chooseExemplar(
   return chosen;
 }
 
-function interpolateColor({ swatches, kind }: Material, point: Point3): number[] {
+function interpolateColor({ swatches, kind }: Material, point: SurfacePoint): number[] {
   const color = [0, 0, 0];
   let weightSum = 0;
   for (const swatch of swatches) {
@@ -67,14 +63,57 @@ function interpolateColor({ swatches, kind }: Material, point: Point3): number[]
   return color.map((sum) => sum / weightSum);
 }
 
+/** Returns the colour and the texture of a patch. `lengthWeight` is 0 on the shorn sides of a haircut. */
+function stylePatch(
+  material: Material,
+  point: SurfacePoint,
+  lengthWeight: number,
+  random: () => number,
+): PatchStyle {
+  const { kind, relativeContrast, isPrinted, sheenWeight } = material;
+  const exemplar = chooseExemplar(material, point, random);
+  const brightness = 1 + QUILT[kind].brightnessJitter * (2 * random() - 1);
+  const color = isPrinted
+    ? exemplar.color
+    : interpolateColor(material, point).map((value) => value * brightness);
+  const contrastGain =
+    lerp(QUILT.shortDetail, 1, lengthWeight) *
+    Math.min(QUILT.maxDetailGain, (relativeContrast * color[1]) / (exemplar.contrast + 0.1));
+  const minContrast =
+    kind === 'hair' ? QUILT.grain.level + QUILT.grain.relativeLevel * color[1] : 0;
+  return {
+    exemplar,
+    feather: QUILT[isPrinted ? 'print' : kind].feather,
+    color,
+    sheenWeight,
+    detailGain: isPrinted ? 1 : contrastGain,
+    grainLevel: Math.max(0, minContrast - (contrastGain * exemplar.contrast) / 2),
+    grainLength:
+      material.halfLength /
+      QUILT.grain.width /
+      lerp(1, material.grainAspect, (1 + 3 * lengthWeight) / 4),
+    grainWidth: material.radius / QUILT.grain.width,
+    grainOffset: random(),
+  };
+}
+
 /** Returns a tile of overlapping patches of `material`, at least where `isCovered` is true. */
 export function quiltMaterial(
-  { radii, rowCount, sourceColors, sourceScale }: QuiltLayout,
+  { radii, rowCount, heights, usages }: QuiltLayout & Pick<HairChart, 'radii'>,
+  /** The photo tile, and its texels per head space unit. */
+  source: { colors: Int32Array; scale: number },
   material: Material,
   isCovered: (point: Point3) => boolean,
 ): Int32Array {
   const random = createRandom(1);
-  const { radius, halfLength, relativeContrast } = material;
+  const scale = material.isPrinted ? QUILT.print.scale : 1;
+  const [radius, halfLength] = [scale * material.radius, scale * material.halfLength];
+  const crownHeight = sampleField(
+    blurField(heights, 2),
+    LAYOUT_SIZE,
+    LAYOUT_SIZE / 2,
+    LAYOUT_SIZE / 2,
+  );
   const texelsPerRow = CENTER / rowCount;
   const halfRowCount = halfLength / CHART_CELL_SIZE;
   const patches: { order: number; patch: Patch }[] = [];
@@ -89,25 +128,28 @@ export function quiltMaterial(
       const surfaceRadius = Math.max(0.7, sampleField(radii, HAIR_ROW_COUNT, column, row));
       const point = getChartPoint(column, row, surfaceRadius);
       const halfAngle = radius / Math.hypot(point.x, point.z);
-      if (isCovered(point)) {
-        const exemplar = chooseExemplar(material, point, random);
-        const brightness = 1 + QUILT[material.kind].brightnessJitter * (2 * random() - 1);
-        const color = interpolateColor(material, point).map((value) => value * brightness);
+      const [layoutX, layoutY] = getQuiltUv(rowCount, point.x, point.y, point.z).map(
+        (ratio) => ratio * LAYOUT_SIZE - 0.5,
+      );
+      if (sampleField(usages, LAYOUT_SIZE, layoutX, layoutY) > 0.001 && isCovered(point)) {
+        const height = sampleField(heights, LAYOUT_SIZE, layoutX, layoutY);
+        const lengthWeight =
+          material.kind === 'hair'
+            ? applyRamp(QUILT.lengthRamp, height / Math.min(crownHeight, QUILT.maxRadius))
+            : 1;
         const patch = {
-          exemplar,
+          style: stylePatch(
+            material,
+            { x: point.x, y: point.y, z: point.z, height: Math.min(height, QUILT.loose.maxHeight) },
+            lengthWeight,
+            random,
+          ),
           azimuth,
           distance: row * texelsPerRow,
           halfLength: halfRowCount * texelsPerRow,
           halfWidth: halfAngle * row * texelsPerRow,
-          sourceHalfLength: Math.min(halfLength, exemplar.halfLength) * sourceScale,
-          sourceHalfWidth: Math.sign(random() - 0.5) * radius * sourceScale,
-          feather: QUILT[material.kind].feather,
-          color,
-          highlightCompression: material.highlightCompression,
-          detailGain: Math.min(
-            QUILT.maxDetailGain,
-            (relativeContrast * color[1]) / (exemplar.contrast + 0.1),
-          ),
+          sourceHalfLength: material.halfLength,
+          sourceHalfWidth: Math.sign(random() - 0.5) * material.radius,
         };
         patches.push({ order: random(), patch });
       }
@@ -116,7 +158,8 @@ export function quiltMaterial(
   }
   patches.sort((first, second) => first.order - second.order);
   const quilt = new Int32Array(HAIR_TILE_SIZE ** 2).fill(packPixel(...material.color));
-  for (const { patch } of patches) drawPatch(quilt, sourceColors, patch);
+  const patchSource = createPatchSource(source, QUILT.flatteningRadius * material.radius);
+  for (const { patch } of patches) drawPatch(quilt, patchSource, patch);
   return quilt;
 }
 

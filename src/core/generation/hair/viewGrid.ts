@@ -1,4 +1,5 @@
 import { sampleField } from '../../raster/field';
+import { computeSignedDistances } from '../../raster/signedDistance';
 
 // The view grid is an upright square of the camera's view space, with one scale for every face.
 
@@ -28,6 +29,13 @@ export interface GridPoint {
 
 export function sampleGrid(field: Float32Array, { column, row }: GridPoint): number {
   return sampleField(field, GRID_SIZE, column, row);
+}
+
+/** Returns the signed distances from the 0.5 contour of `field` in head space units, positive inside. */
+export function measureDistances(field: Float32Array): Float32Array {
+  const distances = computeSignedDistances(field);
+  for (let cell = 0; cell < distances.length; cell++) distances[cell] /= CELLS_PER_UNIT;
+  return distances;
 }
 
 /** Returns the sum of `field` over a rectangle of view space, as an area in square units. */

@@ -1,13 +1,15 @@
 /** The part of `HAIR` that decides what each vertex and texel shows. */
 export const APPEARANCE_PARAMETERS = {
   hairline: {
-    temple: { minX: 0.25, minY: 0.3, minZ: -0.1 },
-    /** An edge of the mesh counts as level above this ratio. */
-    minRunPerFall: 2,
+    /** A hairline recedes by at most `recessionPerRow` on its way down, and is `azimuthRamp` wide. */
+    temple: { azimuthRange: [0.6, 1.8], recessionPerRow: 0.06, azimuthRamp: [-0.15, 0.12] },
     hiddenFacingRamp: [0.55, 0.3],
-    /** Coverages over which hair is dense enough to continue. */
-    denseRamp: [0.6, 0.9],
-    relaxation: 0.85,
+    /** Hair with this coverage is dense enough to continue. */
+    minDenseCoverage: 0.75,
+    relaxationWeights: [0.7, 0.7],
+    /** Over these cosines, the matte comes to apply only where the quilt has this coverage. */
+    grazingRamp: [0.7, 0.5],
+    matteCoverageRamp: [0.1, 0.45],
   },
 
   observation: {
@@ -23,16 +25,22 @@ export const APPEARANCE_PARAMETERS = {
     /** The weight with which a better view of a point's mirror image discounts its own view. */
     mirrorDominance: 2,
     thinLayerRamp: [0.32, 0.2],
+
+    /** The front edge of a sideburn, and its gain in Z per unit above the brows. */
+    sideburn: { zRamp: [0.25, 0.45], advance: 2 },
   },
 
   vertex: {
     jawY: -0.3,
-    /** The mirror image's advantage in cosine over which its photo is used. */
-    mirrorAdvantageRamp: [0.25, 0.5],
+    /** Ratios of a point's cosine to its mirror image's over which the latter's photo is used. */
+    mirrorRatioRamp: [0.65, 0.3],
+    minMirrorFacing: 0.04,
     /** Depths behind exposed skin over which a point lies on the same cheek or jaw. */
     jawGapRamp: [-0.5, -0.25],
     /** Heights above the skin over which the cover becomes opaque. */
     opaqueHeightRamp: [0.05, 0.1],
+    /** Hanging hair loses `thinning` of its coverage towards its ends, which these probes find. */
+    ends: { yRamp: [-0.45, -0.8], drops: [0.08, 0.18, 0.3], inset: 0.1, thinning: 0.7 },
     faceHalfWidth: 0.6,
     faceMargin: 0.08,
     /** The matte cuts what is this near to the skin behind it, and this far inside the outline. */
@@ -40,6 +48,10 @@ export const APPEARANCE_PARAMETERS = {
     matteInsetRamp: [0.03, 0.1],
     matteTrustRamp: [0.1, 0.6],
     detailRamp: [-0.08, -0.02],
+    /** The photo's weight at its outline, and the distances inside it over which that rises to 1. */
+    rim: { weight: 0.68, insetRamp: [0.06, 0.2] },
+    /** Distances inside the bare head's outline, and shares of cloth, over which a hood shows its quilt. */
+    stray: { bodyRamp: [0, -0.06], minInset: 0.3, clothRamp: [0.95, 0.8] },
     /** The cosine to the viewer under which hair fades out. */
     hairSoftness: 0.36,
     /** Changes of brightness. A crease has little free distance, as a ratio of `probeDistance`. */
@@ -54,7 +66,7 @@ export const APPEARANCE_PARAMETERS = {
       frequency: 30,
       depth: 0.18,
       wrapFrequency: 20,
-      wrapDepth: 0.1,
+      wrapDepth: 0.14,
       yRamp: [0.9, -0.8],
     },
   },
@@ -76,7 +88,7 @@ export const APPEARANCE_PARAMETERS = {
     varianceGain: 2.5,
     /** These map the mask, and the position between the two colours, to opacity. */
     maskRamp: [0.35, 0.75],
-    colorRamp: [0.08, 0.92],
+    colorRamp: [0.13, 0.92],
     /** The share of background that is removed even from an opaque pixel. */
     opaqueSpill: 0.15,
   },
@@ -86,11 +98,12 @@ export const APPEARANCE_PARAMETERS = {
     maxRadius: 0.24,
     swatchRadius: 0.04,
     /** The outline of stubble is mostly sheen, so it takes this share of the brows' colour. */
-    stubbleBrowWeight: 0.6,
+    stubbleBrowWeight: 0.8,
     /** The distance of a hat's edge from the head's origin. */
     meanRadius: 1.15,
     gapRadius: 3,
-    exemplarCount: 100,
+    exemplarCount: 80,
+    swatchCount: 60,
     /** The share of the exemplars that is kept, and the weight of their length in that choice. */
     typicalRatio: 0.5,
     lengthPreference: 0.4,
@@ -100,46 +113,86 @@ export const APPEARANCE_PARAMETERS = {
     /** Strands with less coherence than this tend to be taken as vertical. */
     verticalBias: 0.15,
     maxAspect: 2.5,
-    /** The coherence and the height of the hair's ends over which patches reach `maxStretch`. */
-    stretchCoherenceRamp: [0.42, 0.62],
-    stretchYRamp: [0.4, -1.3],
+    /** The coherence over which patches of long hair go from `minStretchWeight` to all of `maxStretch`. */
+    stretchCoherenceRamp: [0.28, 0.55],
+
     maxStretch: 2.6,
+    minStretchWeight: 0.7,
+    /** Areas below the ears over which hair counts as long. */
+    hangingAreaRamp: [0.05, 0.3],
     maxHalfLength: 0.8,
     /** Between the centres of patches, in their half extents. */
     spacing: 1.1,
     reliefWeight: 0.2,
     /** The weight of horizontal against vertical distance in the choice of exemplars and colours. */
     sideWeight: 0.25,
-    /** Contrast of a swatch in 8-bit levels, over which a material counts as patterned. */
-    patternRamp: [5, 11],
+
     maxDetailGain: 1.3,
     /** Small patches with much contrast look like scales. These limits span `radiusRamp`. */
     maxRelativeContrasts: [0.2, 0.55],
-    radiusRamp: [0.06, 0.18],
+    radiusRamp: [0.06, 0.2],
     /** Brightness past one standard deviation loses this share. */
     highlightCompression: 0.65,
+    /** Light and shade that are wider than this many radii of a patch are removed from it. */
+    flatteningRadius: 0.45,
+    /** Heights above the skin, over the crown's, over which hair has more than `shortDetail` of its texture. */
+    lengthRamp: [0.2, 0.85],
+    shortDetail: 0.3,
+    /** The weight of the height above the skin against the position in the choice of exemplars. */
+    heightWeight: 2.2,
+    /** Noise stands in for strands that the photo does not resolve. Its deviation is in 8-bit levels. */
+    grain: {
+      level: 2.5,
+      relativeLevel: 0.13,
+      width: 0.009,
+      maxAspect: 16,
+      coherenceRamp: [0.2, 0.4],
+    },
+    /** Hair is loose past `minHeight` from the skull. With `minArea` past twice that, it gives the texture. */
+    loose: {
+      minHeight: 0.1,
+      minArea: 0.15,
+      maxHeight: 0.3,
+      radiusQuantile: 0.82,
+      lumaQuantiles: [0.03, 0.72],
+      maxLumaRatio: 1.2,
+      sheenWeight: 0.6,
+      /** Light shines through it, so it may exceed the hair on the skull by only this many 8-bit levels. */
+      maxLumaExcess: 42,
+    },
+    /** Hair on the skull without the `rimRatio` nearest to its outline. Redness is red less green, in 8-bit levels. */
+    inner: { rimRatio: 0.45, maxExcessRedness: 1, lumaQuantiles: [0.05, 0.8], maxLumaRatio: 1.15 },
+    print: {
+      /** A printed cloth has this contrast in a swatch, in 8-bit levels, and this deviation of hue. */
+      minContrast: 6,
+      minHueDeviation: 0.12,
+      radiusQuantile: 0.62,
+      /** The photo foreshortens the pattern, so its patches are enlarged by this factor. */
+      scale: 2.4,
+      feather: 0.5,
+    },
     hair: {
       /** The share of the area that is too near its edge for an exemplar's centre. */
-      radiusQuantile: 0.72,
+      radiusQuantile: 0.66,
       typicalQuantiles: { luma: 0.45, contrast: 0.5 },
       /** Rim light, and scalp that shows through, make the visible hair brighter than the rest. */
-      lumaQuantiles: [0, 0.65],
+      lumaQuantiles: [0, 0.5],
       /** No swatch is brighter than this many times their median. */
       maxLumaRatio: 1.15,
-      /** A patch has more contrast than a small swatch, by these factors if plain and if patterned. */
-      contrastGains: [1.6, 1.6],
+      /** A patch has more contrast than a small swatch, by this factor. */
+      contrastGain: 1.6,
       brightnessJitter: 0.05,
       feather: 0.45,
       /** Swatches within this distance of a patch's height decide its colour. */
       localityDistance: 0.6,
     },
     cloth: {
-      radiusQuantile: 0.85,
+      radiusQuantile: 0.82,
       typicalQuantiles: { luma: 0.55, contrast: 0.2 },
       /** The lining of a hood and the underside of a brim are darker than the outside. */
       lumaQuantiles: [0.3, 0.95],
       maxLumaRatio: 3,
-      contrastGains: [1.1, 2],
+      contrastGain: 1.1,
       brightnessJitter: 0,
       feather: 0.7,
       localityDistance: 2,

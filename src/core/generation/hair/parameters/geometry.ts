@@ -19,17 +19,17 @@ export const GEOMETRY_PARAMETERS = {
     /** Cover beyond this much background is not part of the outline. */
     maxGap: 0.25,
     /** An outline this near to the picture's edge is cut off. */
-    edgeMargin: 0.035,
+    edgeMargin: 0.055,
     /** Of hair whose whole outline is cut off. */
     defaultThickness: 0.14,
     /** The radius of a hairline that is cut off, over the skull's. */
     hairlineRatio: 0.72,
-    /** Per row, which continues hanging hair by about 0.6. */
-    hangingDecay: 0.972,
+    /** Per row, which continues hanging hair by about 0.45. */
+    hangingDecay: 0.962,
     /** Distances inside the picture over which the reflected photo replaces the quilt. */
-    reflectionRamp: [-0.45, -0.05],
+    reflectionRamp: [-0.3, 0.02],
     /** The masks are unreliable this near to the picture's edge, so the completion starts there. */
-    inset: 0.05,
+    inset: 0.03,
     /** Distances inside the completed outline over which the reflection appears, and becomes opaque. */
     outlineRamp: [-0.03, 0.02],
     opaqueRamp: [0.02, 0.12],
@@ -50,15 +50,24 @@ export const GEOMETRY_PARAMETERS = {
     /** A hood that is this thick beside the cheeks does not lie on them. */
     looseHood: { row: 40, minThickness: 0.2, minY: -1.1 },
     hairlineRamp: [-0.16, 0.16],
+    /** Thicknesses above the ears over which hair counts as short, and how much that widens `hairlineRamp` at the nape. */
+    shortRamp: [0.22, 0.1],
+    napeTaper: 1.6,
+    /** The side of a turned head is on neither outline. It has at least this share of the crown's thickness. */
+    turnedSide: { crownRatio: 0.7, thicknessLimits: [0.07, 0.11], rowRamp: [33, 24] },
+    /** Locks end up to this many rows early. The frequency is in radians per column. */
+    unevenEnds: { rowCount: 3, frequency: 1.3 },
     backAzimuthRamp: [1.57, 2.36],
     /** Lower rows take the density of this one. */
     sideDensityRow: 24,
     /** Under a full crown, sides that look bare are a fade with this opacity, from its top down. */
     fade: {
       crownRowCount: 12,
-      backRise: 0.5,
-      yRamp: [-0.6, 0.75],
-      opacities: [0.36, 0.8],
+      /** Under a hat, the sides are bare if they show less hair than this. */
+      sideHair: { yRange: [-1, 0.3], minArea: 0.025 },
+      backRise: 0.35,
+      yRamp: [-0.3, 0.9],
+      opacities: [0.36, 0.68],
     },
     densityRamp: [0.15, 0.6],
     maxNapeThickness: 0.45,
@@ -78,6 +87,7 @@ export const GEOMETRY_PARAMETERS = {
     outline: -0.1,
     /** A head is longer than wide, so a turn moves its outline forwards on the far side. */
     outlineSkew: 0.2,
+    perspectiveAdvance: 1.5,
     outlineBlurRadius: 3,
     /** Hair that exposed skin hides ends here, behind the ears. */
     hidden: -0.25,
@@ -99,27 +109,19 @@ export const GEOMETRY_PARAMETERS = {
     /** Radius of curvature of buns, puffs and locks at their outline. */
     inflationRadius: 0.33,
     outlineInset: 0.015,
+    /** The card cannot restore the faded edge of a turned head's hair in the front view. Widening it does. */
+    turnedExpansion: { ratio: 0.04, yawRamp: [0.04, 0.16], yRamp: [-0.5, 0.2] },
     blendRadius: 0.08,
     /** Beyond this distance from the surface, a bound replaces the exact value. */
     exactDistance: 0.2,
     maxSkullRadius: 1.4,
-    /** Distances inside exposed skin over which the far side comes to mirror the near one. */
-    hiddenRamp: [-0.03, 0.1],
-    /** The lower face as the front view shows it. Hair beside it recedes per unit of X. */
-    face: {
-      centerY: -0.3,
-      halfWidth: 0.7,
-      halfHeight: 0.88,
-      minZ: 0.1,
-      maxZ: 1.25,
-      recession: 0.7,
-      recessionYRamp: [1.6, 0.4],
-    },
+
     /** The crown of a hat with a brim or a peak, and the hair that can hang below it. */
     hatMinY: -0.1,
     crownThickness: 0.1,
     /** Limits under a raised brim, which hides the crown, and over a level one. */
     crownHeights: [0.2, 0.7],
+    capHeight: 0.07,
     levelSlopeRamp: [0.6, 0.25],
     crownYRamp: [0.6, 1.4],
     hangingY: -0.6,
@@ -135,6 +137,8 @@ export const GEOMETRY_PARAMETERS = {
     /** Radians per unit. */
     frequency: 13,
     hangingAspect: 3,
+    /** Heights above the skin over which hair is long enough to form clumps. */
+    heightRamp: [0.08, 0.25],
   },
 
   surface: {
@@ -157,6 +161,9 @@ export const GEOMETRY_PARAMETERS = {
     outerDistance: 0.1,
     innerDistance: 0.2,
     edgeSoftness: 0.95,
+    /** The share of cover within `densityRadius` over which a wisp is kept. Sparse ones look detached. */
+    densityRadius: 5,
+    densityRamp: [0.05, 0.3],
     clothRadius: 8,
     maxClothProximity: 0.02,
   },

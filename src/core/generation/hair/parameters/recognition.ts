@@ -9,6 +9,8 @@ export const RECOGNITION_PARAMETERS = {
     hatClothesMinY: -0.3,
     hatMinY: -1.1,
     hairThreshold: 0.4,
+    /** The share of the product of the cover's and the background's masks that goes to the cover. */
+    coverBias: 0.8,
     minHairAnchorArea: 0.004,
     hairAnchor: { headHalfWidth: 1.1, neckHalfWidth: 0.75, neckY: -0.3 },
     /** A head has hair if it has enough anywhere, or above the ears. */
@@ -102,7 +104,7 @@ export const RECOGNITION_PARAMETERS = {
     length: 0.7,
     shape: { halfWidth: 0.9, curvature: 0.35 },
     edgeSlope: 0.3,
-    slopeLimits: [-0.5, 0.8],
+    slopeLimits: [-0.5, 0.62],
     maxSideDrop: 0.3,
     minRootY: 0.45,
     /** A front edge above this height belongs to a peak that is seen from below. */
