@@ -8,13 +8,13 @@ import { computeQuantile } from '../../../src/core/statistics';
 import { asset, createGenericFit, estimateShape } from '../generation/headFixtures';
 import { BACKGROUND, COLORS, COVERS, drawCoveredPortrait } from './coveredPortraits';
 
-const shape = estimateShape(createGenericFit());
 const results = new Map();
 
-async function buildCover(name, topY?) {
-  const key = `${name}/${topY}`;
+async function buildCover(name, { topY = Infinity, yaw = 0 } = {}) {
+  const key = `${name}/${topY}/${yaw}`;
   if (!results.has(key)) {
     const parsed = await drawCoveredPortrait(COVERS[name], topY);
+    const shape = estimateShape(createGenericFit({ yaw }));
     const head = fitShape(asset, shape, parsed);
     const portrait = { asset, parsed, camera: shape.camera, head, colors: { brow: COLORS.hair } };
     results.set(key, { head, ...buildOwnHair(portrait) });
@@ -75,6 +75,22 @@ describe('hair', () => {
     expect(castRay(cover, 'back', [0, 0.1, 0]).material).toBe('hair');
   });
 
+  it('leaves the sides of a fade shorn, below a full crown', async () => {
+    const [fade, short] = [await buildCover('fade'), await buildCover('short')];
+    expect(castRay(fade, 'left', [0, 0.95, -0.2]).material).toBe('hair');
+    expect(castRay(fade, 'left', [0, 0.1, 0.2])).toBeNull();
+    expect(castRay(short, 'left', [0, 0.1, 0.2]).material).toBe('hair');
+  });
+
+  it('mirrors the near side onto the side that a turn hides', async () => {
+    const cover = await buildCover('afro', { yaw: 28 });
+    for (const y of [0.3, 0.9]) {
+      const [left, right] = ['left', 'right'].map((view) => castRay(cover, view, [0, y, -0.2]).x);
+      expect(left).toBeGreaterThan(0.9);
+      expect(left).toBeCloseTo(-right, 1);
+    }
+  });
+
   it('is as deep as it is wide in an afro', async () => {
     const cover = await buildCover('afro');
     expect(castRay(cover, 'left', [0, 0.5, -0.1]).x).toBeCloseTo(1.35, 1);
@@ -105,13 +121,13 @@ describe('hair', () => {
   });
 
   it('closes a crown that the picture cuts off', async () => {
-    const crown = castRay(await buildCover('short', 0.9), 'top', [0, 0, 0]);
+    const crown = castRay(await buildCover('short', { topY: 0.9 }), 'top', [0, 0, 0]);
     expect(crown.material).toBe('hair');
     expect(Math.abs(crown.y - 1.25)).toBeLessThan(0.15);
   });
 
   it('completes an afro that the picture cuts off with a round outline', async () => {
-    const [cropped, whole] = [await buildCover('afro', 1.2), await buildCover('afro')];
+    const [cropped, whole] = [await buildCover('afro', { topY: 1.2 }), await buildCover('afro')];
     for (const x of [-0.8, 0, 0.8]) {
       const [actual, expected] = [cropped, whole].map(
         (cover) => castRay(cover, 'top', [x, 0, 0]).y,
@@ -121,7 +137,7 @@ describe('hair', () => {
   });
 
   it("shows no reflection above a crown that is near the picture's edge", async () => {
-    const { mesh, texture } = await buildCover('short', 1.27);
+    const { mesh, texture } = await buildCover('short', { topY: 1.27 });
     const matte = new Float64Array(3);
     const opaqueHeights = [...mesh.hairIndices].flatMap((vertex) => {
       const [u, v] = [2, 3].map((axis) => mesh.hairUvs[4 * vertex + axis] / 65535);
@@ -148,12 +164,15 @@ describe('hair', () => {
 });
 
 describe('headwear', () => {
-  it.each(['beanie', 'cap', 'brimmedHat', 'turban'])('has cloth all round: %s', async (name) => {
-    const cover = await buildCover(name);
-    expect(cover.mesh.hasHeadwear).toBe(true);
-    for (const view of Object.keys(VIEWS))
-      expect(castRay(cover, view, [0, 0.85, 0]).material).toBe('accessory');
-  });
+  it.each(['beanie', 'beanieWithLogo', 'cap', 'brimmedHat', 'turban'])(
+    'has cloth all round: %s',
+    async (name) => {
+      const cover = await buildCover(name);
+      expect(cover.mesh.hasHeadwear).toBe(true);
+      for (const view of Object.keys(VIEWS))
+        expect(castRay(cover, view, [0, 0.85, 0]).material).toBe('accessory');
+    },
+  );
 
   it('has a peak only if it shades the forehead', async () => {
     const findPeak = async (name) => castRay(await buildCover(name), 'top', [0, 0, 1.55]);
@@ -164,6 +183,14 @@ describe('headwear', () => {
   it('has hair below it only if the photo shows some', async () => {
     expect(castRay(await buildCover('cap'), 'back', [0, -0.35, 0]).material).toBe('hair');
     expect(castRay(await buildCover('turban'), 'back', [0, -0.35, 0]).material).toBe('accessory');
+  });
+
+  it('continues every colour of a print round the back', async () => {
+    const cover = await buildCover('printedWrap');
+    const materials = [0.5, 0.7, 0.9].flatMap((y) =>
+      [-0.4, -0.2, 0, 0.2, 0.4].map((x) => castRay(cover, 'back', [x, y, 0]).material),
+    );
+    expect(materials).toEqual(expect.arrayContaining(['accessory', 'clothes']));
   });
 
   it('has a brim in front and behind if it has one at the sides', async () => {

@@ -48,6 +48,7 @@ export const COVERS = {
   sidesOnly: {
     over: drawPath('hair', 'M0.64 0 H0.84 L0.78 0.55 H0.6Z M-0.64 0 H-0.84 L-0.78 0.55 H-0.6Z'),
   },
+  fade: { over: drawPath('hair', 'M-0.6 0.68 Q-0.65 1.3 0 1.3 T0.6 0.68Z') },
   neighbour: { behind: drawEllipse('hair', 1.6, -1, 0.4, 0.8), over: SHORT_HAIR },
   headphones: {
     over:
@@ -71,6 +72,11 @@ export const COVERS = {
       'accessory',
       'M-0.7 -0.4 Q-1.2 -0.3 -1.1 0.7 Q-0.9 1.6 0 1.6 Q0.9 1.6 1.1 0.7 Q1.2 -0.3 0.7 -0.4 Q0.65 0.3 0 0.68 Q-0.65 0.3 -0.7 -0.4Z',
     ),
+  },
+  beanieWithLogo: { over: CAP, shade: drawEllipse('clothes', 0, 0.85, 0.25, 0.18) },
+  printedWrap: {
+    over: CAP,
+    shade: `<defs><pattern id="print" width="0.24" height="1" patternUnits="userSpaceOnUse">${drawShapes('clothes', '<rect width="0.12" height="1"/>')}</pattern></defs>${CAP.replace(/fill="[^"]+"/, 'fill="url(#print)"')}`,
   },
   headscarf: {
     over: drawPath(

@@ -61,7 +61,7 @@ export function buildOwnHair(portrait: FittedPortrait): OwnHair {
   const chart = buildHairChart(context, headwear);
   const outlineDepths = computeOutlineDepths(context);
   const volume = createHairVolume(context, chart, headwear, outlineDepths);
-  const card = buildOutlineCard(context, headwear, bounds, outlineDepths);
+  const card = buildOutlineCard(context, bounds, outlineDepths);
 
   const { minCellSize, cellsPerSide, maxTriangleCount } = HAIR.surface;
   let cellSize = Math.max(minCellSize, bounds.size / CELLS_PER_UNIT / cellsPerSide);

@@ -1,5 +1,6 @@
 import { applyRamp } from '../../math';
 import { blurField } from '../../raster/blur';
+import { findComponents } from '../../raster/components';
 
 import { sampleMask, type PortraitMasks } from '../parsing/parsedPhoto';
 import type { BodySurface } from './bodySurface';
@@ -12,6 +13,7 @@ import {
   CELLS_PER_UNIT,
   getCellX,
   getCellY,
+  getViewX,
   GRID_SIZE,
   measureArea,
   measureDistances,
@@ -69,6 +71,16 @@ function selectOwnHair({ hair }: GridMasks, { lowerFace }: BodySurface): Float32
   });
 }
 
+/** Clears the small parts of `cover` that would float beside the rest. */
+function removeFragments(cover: Float32Array, background: Float32Array): void {
+  const { threshold, maxArea, minDistance } = REGIONS.fragment;
+  for (const { cells, column } of findComponents(cover, threshold)) {
+    if (cells.length > maxArea * CELLS_PER_UNIT ** 2 || Math.abs(getViewX(column)) < minDistance)
+      continue;
+    for (const cell of cells) [cover[cell], background[cell]] = [0, background[cell] + cover[cell]];
+  }
+}
+
 /** Returns null for a bare head. */
 export function findCoverRegions(
   portrait: FittedPortrait,
@@ -106,12 +118,12 @@ export function findCoverRegions(
           : accessory[cell] * applyRamp(REGIONS.lowerOrnamentRamp, surroundings[cell]);
       value = Math.max(value, hair[cell] + ornament);
     }
-    // Where the model is unsure between the cover and the background, it is more often the cover.
-    const unsure = REGIONS.coverBias * value * Math.max(0, valid[cell] - person[cell]);
-    cover[cell] = Math.min(1, value + unsure);
+
+    cover[cell] = Math.min(1, value);
     exposed[cell] = Math.max(0, person[cell] - value);
-    background[cell] = valid[cell] - person[cell] - unsure;
+    background[cell] = valid[cell] - person[cell];
   }
+  removeFragments(cover, background);
   const pictureDistances = measureDistances(valid);
   completeCover({ cover, headwear, background, pictureDistances }, body);
   return {

@@ -115,6 +115,19 @@ export function measureDisc(tile: TileView, cell: number, radius: number): Exemp
   };
 }
 
+/** Returns the direction of the strands around `disc`. Its own is noisy on knotted or beaded locks. */
+export function smoothStrandAngle(disc: Exemplar, discs: Exemplar[]): number {
+  let [sineSum, cosineSum] = [0, 0];
+  for (const { x, y, angle, coherence } of discs) {
+    if ((x - disc.x) ** 2 + (y - disc.y) ** 2 > QUILT.directionRadius ** 2) continue;
+    sineSum += coherence * Math.sin(2 * angle);
+    cosineSum += coherence * Math.cos(2 * angle);
+  }
+  return disc.coherence > QUILT.stretchCoherenceRamp[1]
+    ? disc.angle
+    : Math.atan2(sineSum, cosineSum) / 2;
+}
+
 /** Returns the half length of the longest ellipse along the strands that stays in the material. */
 export function measureStrandLength(
   distances: Float32Array,

@@ -66,7 +66,10 @@ export function paintHairTexture(
   };
   const visibleHair = regions.hasHair ? findMaterial('hair', regions.hair, view) : null;
   const hair = visibleHair && darkenStubble(visibleHair, browColor);
-  const cloth = headwear && findMaterial('cloth', selectHeadCloth(regions), view);
+  // The colours on a hat or a cap are mostly those of a badge or a band.
+  const cloth =
+    headwear &&
+    findMaterial('cloth', selectHeadCloth(regions), view, { canBePrinted: !headwear.brim });
   const source = { colors: tile.colors, scale: (CELLS_PER_UNIT * HAIR_TILE_SIZE) / bounds.size };
   const createQuilt = (material: Material | null, side: number): Int32Array | null =>
     material &&

@@ -14,7 +14,7 @@ const { hairline: HAIRLINE } = HAIR;
  * it. `side` is -1 or 1 along X.
  */
 function extendTemple(vertices: HairVertex[], { opacities }: HairChart, side: number): void {
-  const { azimuthRange, recessionPerRow, azimuthRamp } = HAIRLINE.temple;
+  const { azimuthRange, recessionsPerRow, cornerRamp, azimuthRamp } = HAIRLINE.temple;
   const points: { vertex: HairVertex; azimuth: number; row: number }[] = [];
   const denseAzimuths = new Array<number>(EQUATOR_ROW + 1).fill(Math.PI);
   for (const vertex of vertices) {
@@ -28,7 +28,9 @@ function extendTemple(vertices: HairVertex[], { opacities }: HairChart, side: nu
     denseAzimuths[Math.round(row)] = Math.min(denseAzimuths[Math.round(row)], azimuth);
   }
   for (let row = 1; row <= EQUATOR_ROW; row++) {
-    denseAzimuths[row] = Math.min(denseAzimuths[row], denseAzimuths[row - 1] + recessionPerRow);
+    const above = denseAzimuths[row - 1];
+    const recession = lerp(...recessionsPerRow, applyRamp(cornerRamp, above));
+    denseAzimuths[row] = Math.min(denseAzimuths[row], above + recession);
   }
   const hairlineAzimuths = smoothProfile(denseAzimuths, 1);
   for (const { vertex, azimuth, row } of points) {

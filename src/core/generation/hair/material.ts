@@ -6,7 +6,13 @@ import { computeQuantile } from '../../statistics';
 import { HAIR } from './hairParameters';
 import { CELLS_PER_UNIT, measureArea } from './viewGrid';
 import { blurField } from '../../raster/blur';
-import { measureDisc, measureStrandLength, type Exemplar, type TileView } from './exemplars';
+import {
+  measureDisc,
+  measureStrandLength,
+  smoothStrandAngle,
+  type Exemplar,
+  type TileView,
+} from './exemplars';
 import { sampleCloth, sampleHair, selectEvenly, selectUpperCells } from './swatches';
 
 const { quilt: QUILT } = HAIR;
@@ -31,11 +37,16 @@ export interface Material {
   grainAspect: number;
 }
 
-/** Returns the mean deviation of red less blue, over the luma. Shading hardly changes that ratio. */
+/** Returns the deviation of red less blue, over the luma. Shading hardly changes that ratio. */
 function measureHueDeviation(swatches: Exemplar[]): number {
-  const hues = swatches.map(({ color, luma }) => (color[0] - color[2]) / (luma + QUILT.noiseLevel));
-  const mean = computeMean(hues);
-  return computeMean(hues.map((hue) => Math.abs(hue - mean)));
+  const hues = swatches.map(
+    ({ color, luma }) => (color[0] - color[2]) / (luma + QUILT.print.lumaOffset),
+  );
+  const median = computeQuantile(hues, 0.5);
+  return computeQuantile(
+    hues.map((hue) => Math.abs(hue - median)),
+    1 - QUILT.print.maxLogoRatio,
+  );
 }
 
 /** Fills the gaps between locks, which the photo tile has filled with their colour. */
@@ -68,6 +79,7 @@ export function findMaterial(
   kind: Material['kind'],
   mask: Float32Array,
   tile: TileView,
+  { canBePrinted = false } = {},
 ): Material | null {
   const distances = computeSignedDistances(closeGaps(mask));
   const getDistance = (cell: number): number => distances[cell];
@@ -79,12 +91,11 @@ export function findMaterial(
     tile,
     innerCells,
   );
-  const measureTypical = (getContrast: (swatch: Exemplar) => number): number =>
-    computeQuantile(swatches.map(getContrast), QUILT[kind].typicalQuantiles.contrast);
+
   const isPrinted =
-    kind === 'cloth' &&
+    canBePrinted &&
     measureHueDeviation(swatches) > QUILT.print.minHueDeviation &&
-    measureTypical(({ contrast }) => contrast) > QUILT.print.minContrast;
+    computeMean(swatches.map(({ contrast }) => contrast)) > QUILT.print.minContrast;
 
   const centers = selectUpperCells(
     textureCells,
@@ -93,21 +104,20 @@ export function findMaterial(
     QUILT.maxRadius * CELLS_PER_UNIT,
   );
   const radius = Math.max(QUILT.minRadius, (centers.minValue - 1) / CELLS_PER_UNIT);
-  const discs = selectEvenly(centers.cells, QUILT.exemplarCount).map((cell) => ({
-    cell,
-    disc: measureDisc(tile, cell, radius),
-  }));
-  const coherence = kind === 'hair' ? computeMean(discs.map(({ disc }) => disc.coherence)) : 0;
-  // Curls and ribs keep the direction that they have in the photo. That of a print would form stripes.
-  const candidates = discs.map(({ cell, disc }, index) =>
-    coherence < QUILT.minStrandCoherence
-      ? { ...disc, angle: isPrinted ? index : Math.PI / 2 }
-      : { ...disc, halfLength: measureStrandLength(distances, cell, disc) },
-  );
+  const discCells = selectEvenly(centers.cells, QUILT.exemplarCount);
+  const discs = discCells.map((cell) => measureDisc(tile, cell, radius));
+  const coherence = kind === 'hair' ? computeMean(discs.map((disc) => disc.coherence)) : 0;
+  const candidates = discs.map((disc, index) => {
+    // Curls and ribs keep the direction that they have in the photo. That of a print would form stripes.
+    if (coherence < QUILT.minStrandCoherence)
+      return { ...disc, angle: isPrinted ? index : Math.PI / 2 };
+    const strand = { ...disc, angle: smoothStrandAngle(disc, discs) };
+    return { ...strand, halfLength: measureStrandLength(distances, discCells[index], strand) };
+  });
   const exemplars = isPrinted ? candidates : selectTypical(candidates, kind);
   const lengthWeight =
     kind === 'hair'
-      ? applyRamp(QUILT.hangingAreaRamp, measureArea(mask, [-2, 2], [-2, HAIR.volume.hangingY]))
+      ? applyRamp(QUILT.hangingAreaRamp, measureArea(mask, [-2, 2], [-2, HAIR.vertex.jawY]))
       : 0;
   // Long, parallel strands can be stretched along their length unnoticed.
   const stretchWeight =
@@ -136,7 +146,11 @@ export function findMaterial(
     grainAspect: lerp(1, QUILT.grain.maxAspect, applyRamp(QUILT.grain.coherenceRamp, coherence)),
     relativeContrast: Math.min(
       lerp(...QUILT.maxRelativeContrasts, applyRamp(QUILT.radiusRamp, radius)),
-      QUILT[kind].contrastGain * measureTypical(({ contrast, color }) => contrast / (color[1] + 1)),
+      QUILT[kind].contrastGain *
+        computeQuantile(
+          swatches.map(({ contrast, color }) => contrast / (color[1] + 1)),
+          QUILT[kind].typicalQuantiles.contrast,
+        ),
     ),
   };
 }

@@ -5,7 +5,7 @@ import type { HairGeometry } from './hairGeometry';
 import { HAIR } from './hairParameters';
 import type { CoverBounds } from './coverBounds';
 import { CELLS_PER_UNIT, sampleGrid } from './viewGrid';
-import type { HeadwearShape } from './headwearShape';
+
 import { blurField } from '../../raster/blur';
 
 const { card: CARD } = HAIR;
@@ -13,7 +13,7 @@ const { card: CARD } = HAIR;
 /** Returns a sheet along the cover's outline, which shows the wisps that the volume is too coarse for. */
 export function buildOutlineCard(
   { camera, unproject, regions }: HairContext,
-  headwear: HeadwearShape | null,
+
   { left, top, size }: CoverBounds,
   outlineDepths: Float32Array,
 ): HairGeometry {
@@ -21,8 +21,7 @@ export function buildOutlineCard(
   const [x, y, z] = computeCameraRotation(camera).slice(6);
   const step = size / CARD.cellCount;
   const cellRadius = (0.7 * step) / CELLS_PER_UNIT;
-  const clothProximity =
-    headwear && headwear.kind !== 'brimmed' ? blurField(regions.headwear, CARD.clothRadius) : null;
+  const clothProximity = regions.hasHeadwear ? blurField(regions.headwear, CARD.clothRadius) : null;
   const densities = blurField(regions.cover, CARD.densityRadius);
   const stride = CARD.cellCount + 1;
   for (let index = 0; index < stride * stride; index++) {
@@ -49,7 +48,7 @@ export function buildOutlineCard(
     const distance = sampleGrid(regions.coverDistances, center);
     if (distance < -CARD.outerDistance - cellRadius || distance > CARD.innerDistance + cellRadius)
       continue;
-    // Cloth has no wisps, but a brim can have a wavy edge.
+    // Cloth has no wisps.
     if (clothProximity && sampleGrid(clothProximity, center) > CARD.maxClothProximity) continue;
     const opposite = index - stride - 1;
     indices.push(index, index - stride, opposite, index, opposite, index - 1);

@@ -15,7 +15,7 @@ import { GRID_SIZE } from './viewGrid';
 const { matte: MATTE } = HAIR;
 
 /** Texels per side of a block, within which the local colours are constant. */
-const BLOCK_SIZE = 3;
+const BLOCK_SIZE = 4;
 
 export interface PhotoTile {
   /** Packed pixels of the cover, extended past its outline without the background's colour. */

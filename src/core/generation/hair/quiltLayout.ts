@@ -27,7 +27,9 @@ export function getQuiltUv(rowCount: number, x: number, y: number, z: number): [
 }
 
 export function layOutQuilt({ vertices, indices }: HairGeometry): QuiltLayout {
-  const usedVertices = [...new Set(indices)].map((index) => vertices[index]);
+  const isIndexed = new Uint8Array(vertices.length);
+  for (const index of indices) isIndexed[index] = 1;
+  const usedVertices = vertices.filter((_, index) => isIndexed[index]);
   const minY = usedVertices.reduce((y, { position }) => Math.min(y, position.y), 0);
   const rowCount = getChartRow(1, minY) + 1;
   const heights = new Float32Array(LAYOUT_SIZE ** 2);

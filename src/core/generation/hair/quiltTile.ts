@@ -24,9 +24,8 @@ type SurfacePoint = Point3 & { height: number };
 function computeProximity(
   { x, y, height }: Exemplar,
   point: SurfacePoint,
-  kind: Material['kind'],
+  localityDistance: number,
 ): number {
-  const { localityDistance } = QUILT[kind];
   const offsetX = QUILT.sideWeight * (x - point.x);
   const offsetY = y - point.y;
   const heightOffset = QUILT.heightWeight * (height - point.height);
@@ -43,20 +42,22 @@ function chooseExemplar(
   point: SurfacePoint,
   random: () => number,
 ): Exemplar {
+  const { localityDistance } = QUILT[kind];
   let [chosen] = exemplars;
   let weightSum = 0;
   for (const exemplar of exemplars) {
-    const weight = computeProximity(exemplar, point, kind);
+    const weight = computeProximity(exemplar, point, localityDistance);
     if (random() * (weightSum += weight) < weight) chosen = exemplar;
   }
   return chosen;
 }
 
 function interpolateColor({ swatches, kind }: Material, point: SurfacePoint): number[] {
+  const { localityDistance } = QUILT[kind];
   const color = [0, 0, 0];
   let weightSum = 0;
   for (const swatch of swatches) {
-    const weight = computeProximity(swatch, point, kind);
+    const weight = computeProximity(swatch, point, localityDistance);
     weightSum += weight;
     for (let channel = 0; channel < 3; channel++) color[channel] += swatch.color[channel] * weight;
   }

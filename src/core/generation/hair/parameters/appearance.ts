@@ -1,15 +1,20 @@
 /** The part of `HAIR` that decides what each vertex and texel shows. */
 export const APPEARANCE_PARAMETERS = {
   hairline: {
-    /** A hairline recedes by at most `recessionPerRow` on its way down, and is `azimuthRamp` wide. */
-    temple: { azimuthRange: [0.6, 1.8], recessionPerRow: 0.06, azimuthRamp: [-0.15, 0.12] },
+    temple: {
+      azimuthRange: [0.42, 1.8],
+      /** On its way down, a hairline recedes by at most this much before and behind `cornerRamp`. */
+      recessionsPerRow: [0.16, 0.05],
+      cornerRamp: [0.6, 1],
+      azimuthRamp: [-0.22, 0.06],
+    },
     hiddenFacingRamp: [0.55, 0.3],
     /** Hair with this coverage is dense enough to continue. */
-    minDenseCoverage: 0.75,
+    minDenseCoverage: 0.6,
     relaxationWeights: [0.7, 0.7],
     /** Over these cosines, the matte comes to apply only where the quilt has this coverage. */
     grazingRamp: [0.7, 0.5],
-    matteCoverageRamp: [0.1, 0.45],
+    matteCoverageRamp: [0.2, 0.55],
   },
 
   observation: {
@@ -113,16 +118,18 @@ export const APPEARANCE_PARAMETERS = {
     /** Strands with less coherence than this tend to be taken as vertical. */
     verticalBias: 0.15,
     maxAspect: 2.5,
+    /** The direction of strands is averaged over the exemplars within this distance. */
+    directionRadius: 0.3,
     /** The coherence over which patches of long hair go from `minStretchWeight` to all of `maxStretch`. */
     stretchCoherenceRamp: [0.28, 0.55],
 
     maxStretch: 2.6,
     minStretchWeight: 0.7,
-    /** Areas below the ears over which hair counts as long. */
-    hangingAreaRamp: [0.05, 0.3],
+    /** Areas below `vertex.jawY` over which hair counts as long. */
+    hangingAreaRamp: [0.03, 0.3],
     maxHalfLength: 0.8,
     /** Between the centres of patches, in their half extents. */
-    spacing: 1.1,
+    spacing: 1.18,
     reliefWeight: 0.2,
     /** The weight of horizontal against vertical distance in the choice of exemplars and colours. */
     sideWeight: 0.25,
@@ -164,8 +171,12 @@ export const APPEARANCE_PARAMETERS = {
     inner: { rimRatio: 0.45, maxExcessRedness: 1, lumaQuantiles: [0.05, 0.8], maxLumaRatio: 1.15 },
     print: {
       /** A printed cloth has this contrast in a swatch, in 8-bit levels, and this deviation of hue. */
-      minContrast: 6,
+      minContrast: 11,
       minHueDeviation: 0.12,
+      /** Discounts the hue of dark cloth, which is mostly noise. */
+      lumaOffset: 60,
+      /** A share of the cloth up to this can have any colours. */
+      maxLogoRatio: 0.3,
       radiusQuantile: 0.62,
       /** The photo foreshortens the pattern, so its patches are enlarged by this factor. */
       scale: 2.4,

@@ -40,7 +40,7 @@ export const GEOMETRY_PARAMETERS = {
     /** An average hairline every 10° from the forehead to the nape. */
     // prettier-ignore
     hairlineYs: [
-      0.74, 0.74, 0.74, 0.72, 0.62, 0.44, 0.2, -0.1, 0.02, 0.08, 0.04, -0.16, -0.36, -0.5, -0.57,
+      0.74, 0.74, 0.74, 0.72, 0.62, 0.44, 0.18, -0.17, -0.17, 0.05, 0.04, -0.16, -0.36, -0.5, -0.57,
       -0.6, -0.62, -0.62, -0.62,
     ],
     /** The hairline over a covered ear, from this share of the way to the nape. */
@@ -54,7 +54,7 @@ export const GEOMETRY_PARAMETERS = {
     shortRamp: [0.22, 0.1],
     napeTaper: 1.6,
     /** The side of a turned head is on neither outline. It has at least this share of the crown's thickness. */
-    turnedSide: { crownRatio: 0.7, thicknessLimits: [0.07, 0.11], rowRamp: [33, 24] },
+    turnedSide: { crownRatio: 0.7, thicknessLimits: [0.06, 0.11], rowRamp: [31, 20] },
     /** Locks end up to this many rows early. The frequency is in radians per column. */
     unevenEnds: { rowCount: 3, frequency: 1.3 },
     backAzimuthRamp: [1.57, 2.36],
@@ -142,7 +142,7 @@ export const GEOMETRY_PARAMETERS = {
   },
 
   surface: {
-    minCellSize: 0.07,
+    minCellSize: 0.074,
     cellsPerSide: 44,
     maxTriangleCount: 12_000,
     /** The sampled box holds at least this, and the cover's outline with `margin`. */

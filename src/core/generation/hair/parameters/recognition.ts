@@ -9,8 +9,8 @@ export const RECOGNITION_PARAMETERS = {
     hatClothesMinY: -0.3,
     hatMinY: -1.1,
     hairThreshold: 0.4,
-    /** The share of the product of the cover's and the background's masks that goes to the cover. */
-    coverBias: 0.8,
+    /** A detached part of the cover is dropped if it is this small and this far from the middle. */
+    fragment: { threshold: 0.5, maxArea: 0.03, minDistance: 0.9 },
     minHairAnchorArea: 0.004,
     hairAnchor: { headHalfWidth: 1.1, neckHalfWidth: 0.75, neckY: -0.3 },
     /** A head has hair if it has enough anywhere, or above the ears. */
