@@ -60,6 +60,7 @@ describe('hair', () => {
     const cover = await buildCover('short');
     expect(castRay(cover, 'top', [0, 0, 0]).y).toBeCloseTo(1.25, 1);
     expect(castRay(cover, 'back', [0, -0.3, 0]).material).toBe('hair');
+    expect(castRay(cover, 'left', [0, 0.25, 0.2]).material).toBe('hair');
     expect(castRay(cover, 'front', [0, 0.4, 0])).toBeNull();
     expect(castRay(cover, 'left', [0, -0.3, 0.05])).toBeNull();
     expect(castRay(cover, 'back', [0, -1, 0])).toBeNull();
@@ -75,11 +76,11 @@ describe('hair', () => {
     expect(castRay(cover, 'back', [0, 0.1, 0]).material).toBe('hair');
   });
 
-  it('leaves the sides of a fade shorn, below a full crown', async () => {
-    const [fade, short] = [await buildCover('fade'), await buildCover('short')];
+  it('leaves the sides and the nape of a fade shorn, below a full crown', async () => {
+    const fade = await buildCover('fade');
     expect(castRay(fade, 'left', [0, 0.95, -0.2]).material).toBe('hair');
     expect(castRay(fade, 'left', [0, 0.1, 0.2])).toBeNull();
-    expect(castRay(short, 'left', [0, 0.1, 0.2]).material).toBe('hair');
+    expect(castRay(fade, 'back', [0, -0.3, 0])).toBeNull();
   });
 
   it('mirrors the near side onto the side that a turn hides', async () => {

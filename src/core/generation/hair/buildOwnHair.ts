@@ -4,6 +4,7 @@ import { createSolidImage, type RgbaImage } from '../../raster/image';
 import type { FittedPortrait } from '../fittedPortrait';
 import { measureBodySurface } from './bodySurface';
 import { findCoverRegions } from './coverRegions';
+import { findCoveredEars, measureEarBounds } from './ears';
 import { buildHairChart } from './hairChart';
 import { packHairGeometry } from './hairGeometry';
 import { HAIR } from './hairParameters';
@@ -14,7 +15,7 @@ import { fitHeadwear } from './headwearShape';
 import { buildOutlineCard } from './outlineCard';
 import { layOutQuilt } from './quiltLayout';
 import { findCoverBounds } from './coverBounds';
-import { CELLS_PER_UNIT, sampleGrid } from './viewGrid';
+import { CELLS_PER_UNIT } from './viewGrid';
 import { createGridCamera } from './gridCamera';
 import { computeOutlineDepths } from './frontDepths';
 import type { HairContext } from './hairContext';
@@ -26,24 +27,6 @@ interface OwnHair {
   hairColor: Rgb | null;
 }
 
-/** An ear that a turn hides counts as the visible one does. */
-function findCoveredEars(
-  { camera, project, body, regions }: Omit<HairContext, 'coveredEars'>,
-  { asset, head: { positions } }: FittedPortrait,
-): [boolean, boolean] {
-  const balances = [0, 0];
-  asset.earWeights.forEach((weight, vertex) => {
-    if (weight < 255) return;
-    const x = positions[3 * vertex];
-    const point = project(x, positions[3 * vertex + 1], positions[3 * vertex + 2]);
-    if (sampleGrid(body.lowerFace, point) > 0.5) return;
-    balances[Number(x > 0)] +=
-      sampleGrid(regions.cover, point) - HAIR.coveredEarRatio * sampleGrid(regions.exposed, point);
-  });
-  if (Math.abs(camera.yaw) > HAIR.mirrorYawRamp[0]) balances.fill(balances[Number(camera.yaw < 0)]);
-  return [regions.isDraped || balances[0] > 0, regions.isDraped || balances[1] > 0];
-}
-
 /** Builds the person's hair and headwear as one mesh around the bare head. */
 export function buildOwnHair(portrait: FittedPortrait): OwnHair {
   const { camera, parsed } = portrait;
@@ -53,7 +36,13 @@ export function buildOwnHair(portrait: FittedPortrait): OwnHair {
   if (!regions) {
     return { mesh: NO_OWN_HAIR, texture: createSolidImage([0, 0, 0]), hairColor: null };
   }
-  const measurements = { ...gridCamera, camera, body, regions };
+  const measurements = {
+    ...gridCamera,
+    camera,
+    body,
+    regions,
+    earBounds: measureEarBounds(portrait),
+  };
   const coveredEars = findCoveredEars(measurements, portrait);
   const context = { ...measurements, coveredEars };
   const bounds = findCoverBounds(context);

@@ -122,7 +122,7 @@ export function buildHairChart(context: HairContext, headwear: HeadwearShape | n
     const phase = CHART.unevenEnds.frequency * column;
     const endOffset = context.regions.isDraped
       ? 0
-      : CHART.unevenEnds.rowCount * Math.sin(phase) * Math.sin(phase / Math.E);
+      : (CHART.unevenEnds.rowCount * (1 + Math.sin(phase) * Math.sin(phase / Math.E))) / 2;
     for (let row = 0, index = column; row < HAIR_ROW_COUNT; row++, index += HAIR_ROW_COUNT) {
       const skinRadius = skullRadii[Math.min(row, CHART_SIZE - 1) * CHART_SIZE + column];
       const { y, z } = getChartPoint(column, row, skinRadius);

@@ -116,7 +116,7 @@ export function buildHairSurface(
           layer: 'brim',
         };
   });
-  refineHairline(vertices, indices, shape.chart);
+  refineHairline(context, vertices, indices, shape.chart);
   const geometry = { vertices, indices: sortVisibleTriangles(vertices, indices) };
   addMirrorLayer(geometry);
   return geometry;

@@ -1,9 +1,11 @@
-import { applyRamp, lerp } from '../../math';
+import { applyRamp, clamp, lerp } from '../../math';
 import { EQUATOR_ROW, getChartRow } from '../../mesh/headChart';
 import { relaxValues } from '../../mesh/surfaceNets';
 import { sampleProfile, smoothProfile } from '../../raster/profile';
 import { sampleHairChart } from './bodySurface';
+import { measureEarOverlap } from './ears';
 import type { HairChart } from './hairChart';
+import type { HairContext } from './hairContext';
 import type { HairVertex } from './hairGeometry';
 import { HAIR } from './hairParameters';
 
@@ -14,23 +16,33 @@ const { hairline: HAIRLINE } = HAIR;
  * it. `side` is -1 or 1 along X.
  */
 function extendTemple(vertices: HairVertex[], { opacities }: HairChart, side: number): void {
-  const { azimuthRange, recessionsPerRow, cornerRamp, azimuthRamp } = HAIRLINE.temple;
+  const { azimuthRange, recessionsPerRow, cornerRamp, sweep, azimuthRamp } = HAIRLINE.temple;
   const points: { vertex: HairVertex; azimuth: number; row: number }[] = [];
   const denseAzimuths = new Array<number>(EQUATOR_ROW + 1).fill(Math.PI);
   for (const vertex of vertices) {
     const { x, y, z } = vertex.position;
     if (y < 0 || side * x < 0 || vertex.hairWeight < 0.5) continue;
     const azimuth = Math.atan2(side * x, z);
-    if (azimuth < azimuthRange[0] || azimuth > azimuthRange[1]) continue;
+    if (azimuth > azimuthRange[1]) continue;
     const row = getChartRow(Math.sqrt(x * x + z * z), y);
     points.push({ vertex, azimuth, row });
     if (vertex.coverage < HAIRLINE.minDenseCoverage) continue;
-    denseAzimuths[Math.round(row)] = Math.min(denseAzimuths[Math.round(row)], azimuth);
+    // Vertices are further apart than rows.
+    for (const index of [Math.floor(row), Math.ceil(row)])
+      denseAzimuths[index] = Math.min(denseAzimuths[index], azimuth);
   }
+  // A fringe that is swept to this side descends over several rows, and goes on as steeply.
+  const sweptRowCount = denseAzimuths.filter(
+    (azimuth, row) => row > sweep.minRow && azimuth > sweep.minAzimuth && azimuth < cornerRamp[0],
+  ).length;
+  const sweepWeight = applyRamp(sweep.rowCountRamp, sweptRowCount);
   for (let row = 1; row <= EQUATOR_ROW; row++) {
-    const above = denseAzimuths[row - 1];
-    const recession = lerp(...recessionsPerRow, applyRamp(cornerRamp, above));
-    denseAzimuths[row] = Math.min(denseAzimuths[row], above + recession);
+    const above = Math.max(azimuthRange[0], denseAzimuths[row - 1]);
+    const recession = lerp(
+      ...recessionsPerRow,
+      Math.max(sweepWeight, applyRamp(cornerRamp, above)),
+    );
+    denseAzimuths[row] = clamp(denseAzimuths[row], azimuthRange[0], above + recession);
   }
   const hairlineAzimuths = smoothProfile(denseAzimuths, 1);
   for (const { vertex, azimuth, row } of points) {
@@ -46,12 +58,16 @@ function extendTemple(vertices: HairVertex[], { opacities }: HairChart, side: nu
 
 /** Closes notches in the hairline, and smooths it where grazing angles magnify the mask's noise. */
 export function refineHairline(
+  context: HairContext,
   vertices: HairVertex[],
   indices: Uint16Array,
   chart: HairChart,
 ): void {
   for (const side of [-1, 1]) extendTemple(vertices, chart, side);
-  const coverages = vertices.map(({ coverage }) => coverage);
+  const coverages = vertices.map(
+    ({ coverage, hairWeight, position, height }) =>
+      coverage * (1 - hairWeight * measureEarOverlap(context, position, height)),
+  );
   for (const weight of HAIRLINE.relaxationWeights) relaxValues(coverages, 1, indices, weight);
   vertices.forEach((vertex, index) => {
     vertex.coverage = coverages[index];

@@ -37,18 +37,6 @@ export interface Material {
   grainAspect: number;
 }
 
-/** Returns the deviation of red less blue, over the luma. Shading hardly changes that ratio. */
-function measureHueDeviation(swatches: Exemplar[]): number {
-  const hues = swatches.map(
-    ({ color, luma }) => (color[0] - color[2]) / (luma + QUILT.print.lumaOffset),
-  );
-  const median = computeQuantile(hues, 0.5);
-  return computeQuantile(
-    hues.map((hue) => Math.abs(hue - median)),
-    1 - QUILT.print.maxLogoRatio,
-  );
-}
-
 /** Fills the gaps between locks, which the photo tile has filled with their colour. */
 function closeGaps(mask: Float32Array): Float32Array {
   const closed = blurField(mask, QUILT.gapRadius);
@@ -87,15 +75,8 @@ export function findMaterial(
   for (let cell = 0; cell < distances.length; cell++) if (distances[cell] > 0) cells.push(cell);
   if (cells.length === 0) return null;
   const innerCells = selectUpperCells(cells, getDistance, 0.5, 1).cells;
-  const { isLoose, textureCells, swatches } = (kind === 'hair' ? sampleHair : sampleCloth)(
-    tile,
-    innerCells,
-  );
-
-  const isPrinted =
-    canBePrinted &&
-    measureHueDeviation(swatches) > QUILT.print.minHueDeviation &&
-    computeMean(swatches.map(({ contrast }) => contrast)) > QUILT.print.minContrast;
+  const { isLoose, isPrinted, textureCells, swatches } =
+    kind === 'hair' ? sampleHair(tile, innerCells) : sampleCloth(tile, innerCells, canBePrinted);
 
   const centers = selectUpperCells(
     textureCells,

@@ -9,6 +9,7 @@ const { quilt: QUILT } = HAIR;
 
 interface MaterialSamples {
   isLoose: boolean;
+  isPrinted: boolean;
   /** The cells of the view grid that exemplars are taken from. */
   textureCells: number[];
   swatches: Exemplar[];
@@ -82,19 +83,41 @@ export function sampleHair(tile: TileView, cells: number[]): MaterialSamples {
       return height >= minHeight && height < maxHeight;
     });
   if (selectCells(2 * loose.minHeight).length < loose.minArea * CELLS_PER_UNIT ** 2) {
-    return { isLoose: false, textureCells: cells, swatches: sampleSkullSwatches(tile, cells) };
+    return {
+      isLoose: false,
+      isPrinted: false,
+      textureCells: cells,
+      swatches: sampleSkullSwatches(tile, cells),
+    };
   }
   const textureCells = selectCells(loose.minHeight);
   const swatches = sampleSkullSwatches(tile, selectCells(0, loose.minHeight));
   const lumaLimit = getMedianLuma(swatches) + loose.maxLumaExcess;
   swatches.push(...sampleSwatches(tile, textureCells, loose, lumaLimit));
-  return { isLoose: true, textureCells, swatches };
+  return { isLoose: true, isPrinted: false, textureCells, swatches };
 }
 
-export function sampleCloth(tile: TileView, cells: number[]): MaterialSamples {
-  return {
-    isLoose: false,
-    textureCells: cells,
-    swatches: sampleSwatches(tile, cells, QUILT.cloth),
-  };
+/** A print has several hues all over. Any other cloth loses the swatches of its logo. */
+export function sampleCloth(
+  tile: TileView,
+  cells: number[],
+  canBePrinted: boolean,
+): MaterialSamples {
+  const { print } = QUILT;
+  const candidates = sampleSwatches(tile, cells, QUILT.cloth);
+  // Shading hardly changes this ratio.
+  const hues = candidates.map(
+    ({ color, luma }) => (color[0] - color[2]) / (luma + print.lumaOffset),
+  );
+  const medianHue = computeQuantile(hues, 0.5);
+  const deviations = hues.map((hue) => Math.abs(hue - medianHue));
+  const deviation = computeQuantile(deviations, 1 - print.maxLogoRatio);
+  const isPrinted =
+    canBePrinted &&
+    deviation > print.minHueDeviation &&
+    computeMean(candidates.map(({ contrast }) => contrast)) > print.minContrast;
+  const swatches = candidates.filter(
+    (_, index) => isPrinted || deviations[index] <= Math.max(deviation, print.minHueDeviation),
+  );
+  return { isLoose: false, isPrinted, textureCells: cells, swatches };
 }

@@ -2,13 +2,16 @@
 export const APPEARANCE_PARAMETERS = {
   hairline: {
     temple: {
-      azimuthRange: [0.42, 1.8],
+      azimuthRange: [0.38, 1.8],
       /** On its way down, a hairline recedes by at most this much before and behind `cornerRamp`. */
-      recessionsPerRow: [0.16, 0.05],
+      recessionsPerRow: [0.35, 0.065],
       cornerRamp: [0.6, 1],
-      azimuthRamp: [-0.22, 0.06],
+      sweep: { minRow: 10, minAzimuth: 0.13, rowCountRamp: [1.5, 3.5] },
+      azimuthRamp: [-0.19, 0.09],
     },
     hiddenFacingRamp: [0.55, 0.3],
+    /** Ratios of an ear's radius, and the heights over which hair clears it. */
+    ear: { radiusRamp: [1.03, 0.83], heightRamp: [0.14, 0.08] },
     /** Hair with this coverage is dense enough to continue. */
     minDenseCoverage: 0.6,
     relaxationWeights: [0.7, 0.7],
@@ -203,7 +206,7 @@ export const APPEARANCE_PARAMETERS = {
       /** The lining of a hood and the underside of a brim are darker than the outside. */
       lumaQuantiles: [0.3, 0.95],
       maxLumaRatio: 3,
-      contrastGain: 1.1,
+      contrastGain: 0.7,
       brightnessJitter: 0,
       feather: 0.7,
       localityDistance: 2,

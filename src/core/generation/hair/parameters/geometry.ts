@@ -56,7 +56,7 @@ export const GEOMETRY_PARAMETERS = {
     /** The side of a turned head is on neither outline. It has at least this share of the crown's thickness. */
     turnedSide: { crownRatio: 0.7, thicknessLimits: [0.06, 0.11], rowRamp: [31, 20] },
     /** Locks end up to this many rows early. The frequency is in radians per column. */
-    unevenEnds: { rowCount: 3, frequency: 1.3 },
+    unevenEnds: { rowCount: 3.5, frequency: 1.3 },
     backAzimuthRamp: [1.57, 2.36],
     /** Lower rows take the density of this one. */
     sideDensityRow: 24,

@@ -1,0 +1,61 @@
+import { applyRamp } from '../../math';
+import { listVertices } from '../../mesh/headAsset';
+import type { FittedPortrait } from '../fittedPortrait';
+import type { Point3 } from '../shape/controls';
+import type { HairContext } from './hairContext';
+import { HAIR } from './hairParameters';
+import { sampleGrid } from './viewGrid';
+
+/** An ear's extent along each axis of the side view. */
+export type EarBounds = Record<'y' | 'z', { center: number; radius: number }>;
+
+/** Returns the bounds of the ear at -X and of the ear at +X. */
+export function measureEarBounds({ asset, head: { positions } }: FittedPortrait): EarBounds[] {
+  return [-1, 1].map((side) => {
+    const vertices = listVertices(
+      asset,
+      (vertex) => asset.earWeights[vertex] > 127 && side * positions[3 * vertex] > 0,
+    );
+    const [y, z] = [1, 2].map((axis) => {
+      const values = vertices.map((vertex) => positions[3 * vertex + axis]);
+      const [min, max] = [Math.min(...values), Math.max(...values)];
+      return { center: (min + max) / 2, radius: (max - min) / 2 };
+    });
+    return { y, z };
+  });
+}
+
+/** Returns 1 where short hair, `height` above the skull, would lie in an exposed ear. */
+export function measureEarOverlap(
+  { coveredEars, earBounds }: HairContext,
+  { x, y, z }: Point3,
+  height: number,
+): number {
+  const { radiusRamp, heightRamp } = HAIR.hairline.ear;
+  if (coveredEars[Number(x > 0)]) return 0;
+  const bounds = earBounds[Number(x > 0)];
+  const ratioY = (y - bounds.y.center) / bounds.y.radius;
+  const ratioZ = (z - bounds.z.center) / bounds.z.radius;
+  return (
+    applyRamp(radiusRamp, Math.sqrt(ratioY * ratioY + ratioZ * ratioZ)) *
+    applyRamp(heightRamp, height)
+  );
+}
+
+/** An ear that a turn hides counts as the visible one does. */
+export function findCoveredEars(
+  { camera, project, body, regions }: Omit<HairContext, 'coveredEars'>,
+  { asset, head: { positions } }: FittedPortrait,
+): [boolean, boolean] {
+  const balances = [0, 0];
+  asset.earWeights.forEach((weight, vertex) => {
+    if (weight < 255) return;
+    const x = positions[3 * vertex];
+    const point = project(x, positions[3 * vertex + 1], positions[3 * vertex + 2]);
+    if (sampleGrid(body.lowerFace, point) > 0.5) return;
+    balances[Number(x > 0)] +=
+      sampleGrid(regions.cover, point) - HAIR.coveredEarRatio * sampleGrid(regions.exposed, point);
+  });
+  if (Math.abs(camera.yaw) > HAIR.mirrorYawRamp[0]) balances.fill(balances[Number(camera.yaw < 0)]);
+  return [regions.isDraped || balances[0] > 0, regions.isDraped || balances[1] > 0];
+}
