@@ -22,7 +22,7 @@ export function buildOutlineCard(
   const step = size / CARD.cellCount;
   const cellRadius = (0.7 * step) / CELLS_PER_UNIT;
   const clothProximity = regions.hasHeadwear ? blurField(regions.headwear, CARD.clothRadius) : null;
-  const densities = blurField(regions.cover, CARD.densityRadius);
+
   const stride = CARD.cellCount + 1;
   for (let index = 0; index < stride * stride; index++) {
     const [nodeX, nodeY] = [index % stride, Math.floor(index / stride)];
@@ -31,9 +31,10 @@ export function buildOutlineCard(
     vertices.push({
       position,
       normal: { x, y, z },
-      photoFacing:
-        applyRamp(HAIR.completion.reflectionRamp, sampleGrid(regions.pictureDistances, point)) *
-        applyRamp(CARD.densityRamp, sampleGrid(densities, point)),
+      photoFacing: applyRamp(
+        HAIR.completion.reflectionRamp,
+        sampleGrid(regions.pictureDistances, point),
+      ),
       height: 0,
       coverage: 0,
       matteWeight: 1,

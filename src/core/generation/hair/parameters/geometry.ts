@@ -161,9 +161,7 @@ export const GEOMETRY_PARAMETERS = {
     outerDistance: 0.1,
     innerDistance: 0.2,
     edgeSoftness: 0.95,
-    /** The share of cover within `densityRadius` over which a wisp is kept. Sparse ones look detached. */
-    densityRadius: 5,
-    densityRamp: [0.05, 0.3],
+
     clothRadius: 8,
     maxClothProximity: 0.02,
   },
