@@ -26,7 +26,7 @@ async function visitAboutPages() {
     ['Help', 'Choosing a photo'],
     ['Privacy', 'Facelet collects nothing'],
     ['Check this phone', 'Finding a face'],
-    ['Licences', 'Head and hairstyles'],
+    ['Licences', 'The head'],
   ]) {
     await pressButton(page, 2);
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();

@@ -11,6 +11,11 @@ jest.mock('expo-audio', () => ({}));
 
 jest.mock('expo-video', () => jest.requireActual('../fakes/expoVideo').fakeExpoVideo);
 
+jest.mock('expo-image-picker', () => ({
+  getCameraPermissionsAsync: async () => ({ granted: false }),
+  requestCameraPermissionsAsync: async () => ({ granted: false }),
+}));
+
 jest.mock('expo-media-library', () => ({
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   Asset: { create: jest.fn() },

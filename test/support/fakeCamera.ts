@@ -11,7 +11,7 @@ import type { MediaWorker } from '../../src/types/mediaWorker';
 
 /** Chromium plays a Motion JPEG file at 30 frames a second. */
 export const CAMERA_FRAME_MS = 1000 / 30;
-export const CAMERA_SIZE = 384;
+const CAMERA_SIZE = 384;
 
 /** Returns one JPEG file of `head` per entry of `poses`. */
 export async function renderPoses(

@@ -3,13 +3,13 @@ import { HEAD_UNITS_PER_PHOTO } from '../../../src/constants/headSpace';
 import { FACE_GUIDE } from '../../../src/constants/limits';
 import { sampleMouthOpening, sampleOutline } from '../../../src/core/layout/outline';
 import { HEAD_PART } from '../../../src/core/mesh/headAsset';
-import { computeLuma, sampleImage } from '../../../src/core/raster/image';
+import { sampleImage } from '../../../src/core/raster/image';
 import { generateHead } from '../../support/generateHead';
 import { asset, createGenericFit, genericHead } from './headFixtures';
 import { createParsedPhoto } from '../../support/parsedPhoto';
 
-export const SKIN = [190, 140, 115];
-export const HAIR = [40, 28, 22];
+const SKIN = [190, 140, 115];
+const HAIR = [40, 28, 22];
 const BACKGROUND = '#30c0f0';
 const PORTRAIT_SIZE = 512;
 
@@ -85,10 +85,4 @@ export function readSkinColors(atlas, predicate = (_x, _y, _z) => true) {
     .map((vertex) => sampleAtlas(atlas, asset.uvs[vertex * 2], asset.uvs[vertex * 2 + 1]));
   expect(colors.length).toBeGreaterThan(0);
   return colors;
-}
-
-export function readSkinLumas(atlas, predicate) {
-  return readSkinColors(atlas, predicate).map(([red, green, blue]) =>
-    computeLuma(red, green, blue),
-  );
 }
