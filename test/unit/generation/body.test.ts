@@ -150,6 +150,25 @@ test('a turtleneck rises all around the neck', () => {
   expect(Math.min(...shape.collarHeights)).toBeGreaterThan(0.2);
 });
 
+test('cloth beside one side of the neck only is no collar', () => {
+  const farShoulder = { ...SHIRT, contains: (x, y) => x > 0.3 && x < 1 && y < -0.8 };
+  const { shape } = createBody([farShoulder, NECK, NECKLINE, SHIRT]);
+  expect(Math.max(...shape.collarHeights)).toBeLessThan(0.03);
+});
+
+test('a stripe near the neck runs out beyond the end of the visible cloth', () => {
+  const isVisible = (x, y) => isInTorso(x, y) && y > -2.1;
+  const stripe = {
+    ...SHIRT,
+    color: WHITE,
+    contains: (x, y) => isVisible(x, y) && abs(x - 0.5) < 0.15,
+  };
+  const hair = { name: 'hair', color: [0, 0, 0], contains: isInTorso };
+  const { readColors } = createBody([NECK, stripe, { ...SHIRT, contains: isVisible }, hair]);
+  const colors = readColors((x, y, z) => abs(x - 0.5) < 0.1 && abs(y + 2.17) < 0.07 && z > 0);
+  expect(Math.min(...colors.map(([red]) => red))).toBeGreaterThan(150);
+});
+
 test('the roll of the shoulders is fitted apart from that of the head', () => {
   const roll = 0.2;
   const contains = (x, y) =>

@@ -71,6 +71,10 @@ describe('fitCamera', () => {
     },
   );
 
+  test('takes a slight yaw for the asymmetry of a frontal face', () => {
+    expect(fitPortrait({ pose: { yaw: 2 } }).camera.yaw).toBe(0);
+  });
+
   test('removes at least half of the narrowing of a selfie', () => {
     const { shape } = fitPortrait({ pose: { perspective: 0.4 } });
     expect(measureAspectError(shape.targets)).toBeLessThan(

@@ -67,6 +67,13 @@ test('one-sided light is reduced around its mean', () => {
   expect((after[0] + after[1]) / 2 / SKIN_LUMA).toBeCloseTo(1, 1);
 });
 
+test('mild light from one side is kept', () => {
+  const { parsed, corrected } = correctPortrait({
+    applyLight: (color, { x }) => color.map((value) => value * (1 + 0.14 * Math.tanh(6 * x))),
+  });
+  expect(corrected === parsed).toBe(true);
+});
+
 test('an underexposed photo is brightened, but not beyond the skin tone', () => {
   const exposure = 0.3;
   const { readAfter } = correctPortrait({

@@ -57,6 +57,22 @@ test('a slender neck has the photographed width', () => {
   );
 });
 
+test('the neck behind a narrow jaw is no narrower than its base', () => {
+  const deform = (point) => ({
+    ...point,
+    x: point.x * (1 - 0.15 * smoothstep(-0.4, -0.8, point.y) * Number(point.z > 0.35)),
+  });
+  const { positions } = fitPortrait({ deform }).head;
+  const [top, base] = [-0.85, -1.15].map((height) =>
+    readMax(
+      positions,
+      selectSkin(({ y, z }) => Math.abs(y - height) < 0.06 && z < 0.05),
+      X,
+    ),
+  );
+  expect(top).toBeGreaterThan(base - 0.015);
+});
+
 test.each([0.86, 1.08])('a bald crown has the photographed height, at a scale of %d', (scale) => {
   const deform = (point) => ({
     ...point,
@@ -120,6 +136,16 @@ describe('beard', () => {
     expect(Math.abs(head.positions[end] - BEARD_END_Y)).toBeLessThan(TOLERANCE);
     const deltas = blendTargets(asset, head.morphDeltas, createWeightArray({ jawOpen: 1 }));
     expect(deltas[end] / deltas[asset.controlIndices[CONTROL.chin] * 3 + Y]).toBeGreaterThan(0.75);
+  });
+
+  test('has no corners where an occluder cuts it off', () => {
+    const { positions } = fitPortrait({
+      paintOverlay: ({ x, y }) =>
+        y < -0.85 && y > BEARD_END_Y && Math.abs(x) < 0.7 && [COLORS.hair, 'faceSkin'],
+    }).head;
+    const end = jaw.filter((vertex) => positions[vertex * 3 + Y] < BEARD_END_Y + 0.1);
+    expect(end.length).toBeGreaterThan(0);
+    expect(readMax(positions, end, X)).toBeLessThan(0.4);
   });
 
   test('is not made of bare skin outside the contour', () => {

@@ -167,3 +167,23 @@ test('a face that the segmentation misses keeps the picture inside its contour o
   );
   expect(countBlueVertices()).toBe(0);
 });
+
+test('the frontal shades give the ears their photographed light', () => {
+  const ears = selectSkin(({ x }, vertex) => asset.earWeights[vertex] === 255 && Math.abs(x) > 0.8);
+  const [lit, shaded] = [1, 0.6].map((gain) => {
+    const { readLumas, skinShades } = paintPortrait({
+      applyLight: (color, { x }) => color.map((value) => value * (Math.abs(x) > 0.74 ? gain : 1)),
+    });
+    return computeMean(readLumas(ears)) * readMeanShade(skinShades, ears);
+  });
+  expect(Math.abs(shaded / lit - 0.6)).toBeLessThan(0.1);
+});
+
+test('a shadow on the throat does not stain the side of the jaw', () => {
+  const portrait = paintPortrait({
+    paintSkin: ({ y, z }) =>
+      y < -0.9 && z < 0.4 && [COLORS.skin.map((value) => value / 2), 'bodySkin'],
+  });
+  const jawSide = selectSkin(({ y, z }) => Math.hypot(y + 0.68, z - 0.33) < 0.08);
+  expect(computeMean(readRelativeLumas(portrait, jawSide))).toBeGreaterThan(0.95);
+});

@@ -104,8 +104,8 @@ export const CLOTHES = {
   skinLike: { shade: 0.66, saturation: 0.6, reach: 2 },
   /** The photo fades out over `radius` cells, at these distances from the neck. */
   edgeFade: { radius: 5, shareRamp: [0.5, 0.95], sideRamp: [0.8, 1.3], heightRamp: [-2.1, -2.7] },
-  /** Near the neck, cloth continues below its end as its last rows, stretched. Lengths are in cells. */
-  runOut: { maxLength: 16, lengthPerHeight: 1.5, stretch: 5, smoothingRadius: 4 },
+  /** Near the neck, cloth continues below its end as its last rows, stretched. The length follows the cloth's height; both are in cells. */
+  runOut: { lengthRange: [3, 16], heightRamp: [5, 15], stretch: 5, smoothingRadius: 4 },
   /** Cosines between the normal and the camera over which the photo fades in. */
   facingRamp: [0.12, 0.42],
   /** Rows below the neck's base over which the back becomes clothed, and stops following the shoulders; its half-width in cells. */

@@ -93,11 +93,13 @@ function extendColors(
   reach: number = CLOTHES.colorReach,
 ): Float32Array[] {
   const proximities = blurField(weights, reach, 2);
-  return extendFields(colors, weights, radius).map((channel, index) =>
-    channel.map((value, cell) =>
-      lerp(farColor[index], value, smoothstep(0, CLOTHES.fullProximity, proximities[cell])),
-    ),
-  );
+  const channels = extendFields(colors, weights, radius);
+  for (let cell = 0; cell < proximities.length; cell++) {
+    const weight = smoothstep(0, CLOTHES.fullProximity, proximities[cell]);
+    for (let index = 0; index < 3; index++)
+      channels[index][cell] = lerp(farColor[index], channels[index][cell], weight);
+  }
+  return channels;
 }
 
 /** Continues the clothes and the neckline of `map`. Unseen skin follows the face's `skinColor`. */

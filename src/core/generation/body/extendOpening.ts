@@ -201,9 +201,10 @@ function fadePhoto(
     radius,
     2,
   );
-  const { maxLength, lengthPerHeight } = CLOTHES.runOut;
-  const lengths = new Float32Array(size).fill(1);
-  cloth.forEach((value, cell) => (lengths[cell % size] += lengthPerHeight * value));
+  const { lengthRange, heightRamp: clothHeightRamp } = CLOTHES.runOut;
+  const heights = new Float32Array(size);
+  cloth.forEach((value, cell) => (heights[cell % size] += value));
+  const lengths = heights.map((height) => lerp(...lengthRange, applyRamp(clothHeightRamp, height)));
   return createField(size, (cell, column, row) => {
     const photoRow = getPhotoRow(column, row);
     const opacity =
@@ -212,7 +213,7 @@ function fadePhoto(
         : Math.max(
             Math.min(known[cell], sampleField(known, size, column, photoRow)),
             sampleField(cloth, size, column, photoRow) *
-              smoothstep(Math.min(maxLength, lengths[column]), 0, row - photoRow) *
+              smoothstep(lengths[column], 0, row - photoRow) *
               (1 - skin[cell]),
           );
     if (opacity === 0) return 0;

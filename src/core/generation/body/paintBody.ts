@@ -37,9 +37,10 @@ interface BodyTextures {
 }
 
 function packFields([red, green, blue]: Float32Array[], scale = 1): Int32Array {
-  return new Int32Array(red.length).map((_, cell) =>
-    packPixel(red[cell] * scale, green[cell] * scale, blue[cell] * scale),
-  );
+  const pixels = new Int32Array(red.length);
+  for (let cell = 0; cell < pixels.length; cell++)
+    pixels[cell] = packPixel(red[cell] * scale, green[cell] * scale, blue[cell] * scale);
+  return pixels;
 }
 
 function sampleMap(pixels: Int32Array, column: number, row: number): number {

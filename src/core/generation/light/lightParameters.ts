@@ -33,7 +33,7 @@ export const LIGHT = {
 
   exposure: {
     /** Luma of the sclera and the highlights in a well-exposed photo. */
-    whiteLuma: 135,
+    whiteLuma: 150,
     /** A sclera in shadow counts as at least this share of the highlights. */
     whitePerHighlight: 0.7,
     /** Over the gain: a small shortfall is left as it is. */

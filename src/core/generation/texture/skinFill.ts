@@ -22,22 +22,19 @@ function extendWithMirror(
   weights: Float32Array,
   radius: number,
 ): Float32Array[] {
-  const weightSums = createField(
-    SKIN_GRID_SIZE,
-    (cell) => weights[cell] + FILL.mirrorWeight * weights[getMirrorCell(cell)],
-  );
-  const joined = channels.map((channel) =>
-    createField(SKIN_GRID_SIZE, (cell) =>
-      weightSums[cell] > 0
-        ? lerp(channel[getMirrorCell(cell)], channel[cell], weights[cell] / weightSums[cell])
-        : 0,
-    ),
-  );
-  return extendFields(
-    joined,
-    createField(SKIN_GRID_SIZE, (cell) => weightSums[cell] / Math.sqrt(FILL.mirrorWeight)),
-    radius,
-  );
+  const joined = channels.map(() => new Float32Array(weights.length));
+  const joinedWeights = new Float32Array(weights.length);
+  for (let cell = 0; cell < weights.length; cell++) {
+    const mirrorCell = getMirrorCell(cell);
+    const weightSum = weights[cell] + FILL.mirrorWeight * weights[mirrorCell];
+    if (weightSum <= 0) continue;
+    joinedWeights[cell] = weightSum / Math.sqrt(FILL.mirrorWeight);
+    for (let index = 0; index < channels.length; index++) {
+      const channel = channels[index];
+      joined[index][cell] = lerp(channel[mirrorCell], channel[cell], weights[cell] / weightSum);
+    }
+  }
+  return extendFields(joined, joinedWeights, radius);
 }
 
 /** Returns the typical colour of the samples under `weights`; `defaultTone` if there are none. */

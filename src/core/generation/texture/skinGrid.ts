@@ -142,9 +142,8 @@ export function createSkinGrid(portrait: FittedPortrait, indices: Uint16Array): 
   const attributes = new Float32Array(parts.length * FIELD_NAMES.length);
   for (const vertex of listVertices(portrait.asset, (index) => parts[index] === HEAD_PART.skin)) {
     const values = describeVertex(portrait, vertex, isHidden[vertex] === 1);
-    FIELD_NAMES.forEach(
-      (name, index) => (attributes[vertex * FIELD_NAMES.length + index] = values[name]),
-    );
+    for (let index = 0; index < FIELD_NAMES.length; index++)
+      attributes[vertex * FIELD_NAMES.length + index] = values[FIELD_NAMES[index]];
   }
   const fields = FIELD_NAMES.map((name) =>
     new Float32Array(SKIN_GRID_SIZE ** 2).fill(Number(name === 'shade')),

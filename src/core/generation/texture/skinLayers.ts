@@ -106,6 +106,21 @@ function listCoefficients({
   ];
 }
 
+/** Writes the values of `fields` at the fractional row `gridY` to `rowValues`, interleaved. */
+function interpolateRow(fields: Float32Array[], gridY: number, rowValues: Float64Array): void {
+  const start = (gridY | 0) * SKIN_GRID_SIZE;
+  const ratio = gridY % 1;
+  for (let index = 0; index < fields.length; index++) {
+    const field = fields[index];
+    for (
+      let cell = start, offset = index;
+      offset < rowValues.length;
+      cell++, offset += fields.length
+    )
+      rowValues[offset] = field[cell] + (field[cell + SKIN_GRID_SIZE] - field[cell]) * ratio;
+  }
+}
+
 /** Writes to `pixels` the weighted sum of the photo, its mirror image and the detailed fill. */
 export function composeSkin(
   pixels: Int32Array,
@@ -118,23 +133,22 @@ export function composeSkin(
   const values = new Float64Array(count);
   const steps = new Float64Array(count);
   const lastCell = SKIN_GRID_SIZE - 1;
+  const rowValues = new Float64Array(count * SKIN_GRID_SIZE);
+  const { skin: skinTile, beard: beardTile } = tiles;
   for (let row = 0; row < ATLAS_SIZE; row++) {
     const rowStart = row * ATLAS_SIZE;
-    const gridY = clamp((row + 0.5) / TEXELS_PER_CELL - 0.5, 0, lastCell - 1);
-    const ratioY = gridY % 1;
+    interpolateRow(fields, clamp((row + 0.5) / TEXELS_PER_CELL - 0.5, 0, lastCell - 1), rowValues);
     // Each run of texels lies between the centres of two cells.
     for (let column = -1; column <= lastCell; column++) {
       const start = rowStart + Math.max(0, column * TEXELS_PER_CELL + TEXELS_PER_CELL / 2);
       const end =
         rowStart + Math.min(ATLAS_SIZE, (column + 1) * TEXELS_PER_CELL + TEXELS_PER_CELL / 2);
       if (photoPixels[start] === 0 && photoPixels[end - 1] === 0) continue;
-      const left = (gridY | 0) * SKIN_GRID_SIZE + Math.max(0, column);
-      const right = (gridY | 0) * SKIN_GRID_SIZE + Math.min(lastCell, column + 1);
+      const left = count * Math.max(0, column);
+      const right = count * Math.min(lastCell, column + 1);
       for (let index = 0; index < count; index++) {
-        const field = fields[index];
-        values[index] = field[left] + (field[left + SKIN_GRID_SIZE] - field[left]) * ratioY;
-        steps[index] =
-          field[right] + (field[right + SKIN_GRID_SIZE] - field[right]) * ratioY - values[index];
+        values[index] = rowValues[left + index];
+        steps[index] = rowValues[right + index] - values[index];
       }
       const hasMirror = values[mirrorGain] > 0 || steps[mirrorGain] > 0;
       const sideCount = hasMirror ? 2 : Number(values[ownGain] > 0 || steps[ownGain] > 0);
@@ -143,10 +157,10 @@ export function composeSkin(
         if (ownPixel === 0) continue;
         const ratio = (texel - start + 0.5) / TEXELS_PER_CELL;
         const exposure = (ownPixel >>> 24) / 255;
-        const skinDetail = tiles.skin[tileCells[texel]];
+        const skinDetail = skinTile[tileCells[texel]];
         const detail =
           skinDetail +
-          (tiles.beard[tileCells[texel]] - skinDetail) * (values[beard] + steps[beard] * ratio);
+          (beardTile[tileCells[texel]] - skinDetail) * (values[beard] + steps[beard] * ratio);
         const fillWeight =
           (shades[texel] / SHADE_SCALE) *
           (1 -
