@@ -180,7 +180,10 @@ function drawWedge(
 /** Returns the row of the photo that a position shows. Below `lastRows`, that is their stretched reflection. */
 function createRowMapping(lastRows: Int32Array): Opening['getPhotoRow'] {
   const { stretch, smoothingRadius } = CLOTHES.runOut;
-  const edgeRows = smoothProfile([...lastRows], smoothingRadius);
+  const edgeRows = smoothProfile([...lastRows], smoothingRadius).map((row, column) =>
+    // Smoothing must not move the edge above known cells, which would be stretched.
+    Math.max(row, Math.max(...lastRows.subarray(Math.max(0, column - 1), column + 2)) - 1),
+  );
   return (column, row) => {
     const edgeRow = sampleProfile(edgeRows, column);
     return row > edgeRow ? edgeRow - (row - edgeRow) / stretch : row;

@@ -1,4 +1,4 @@
-import { clamp } from '../../math';
+import { clamp, lerp } from '../../math';
 import { HEAD_PART } from '../../mesh/headAsset';
 import { DRAPERY_LEVEL } from '../../mesh/torsoSurface';
 import { sampleField } from '../../raster/field';
@@ -176,10 +176,12 @@ function createNeckShader(
         samplePhoto(column, row),
         photoWeight | 0,
       );
+      // Where the body has only a flat colour, the neck keeps its texture nearly to the seam.
+      const opacity = values[skinWeight] + step * steps[skinWeight];
       pixels[texel] = blendPixels(
         pixels[texel],
         pixel,
-        (256 * (values[skinWeight] + step * steps[skinWeight])) | 0,
+        (opacity * lerp(photoWeight, 256, opacity ** 4)) | 0,
       );
     }
   };

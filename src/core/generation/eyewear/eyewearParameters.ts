@@ -17,7 +17,7 @@ export const EYEWEAR = {
   harmonicCount: 9,
   /** A frame is lifted if the accessory mask exceeds `minMask` on this share of one rim. */
   detection: { minMask: 0.08, minShare: 0.7, minBridgeMask: 0.1 },
-  halfWidth: { min: 0.005, max: 0.03 },
+  halfWidth: { min: 0.008, max: 0.03 },
   /** From this yaw in radians, only the near lens is trusted. */
   maxFrontalYaw: 0.12,
   /** Heights between which the bridge is searched. */
@@ -34,7 +34,7 @@ export const EYEWEAR = {
     /** The square around the eyes that is repainted, and its cells per side. */
     side: 2.1,
     size: 256,
-    margin: 0.012,
+    margin: 0.009,
     /** Outside the lenses, pads, hinges and temples are removed where the mask exceeds this. */
     maskRamp: [0.12, 0.3],
   },

@@ -68,7 +68,10 @@ export function fitSkull(
       maxWeight = Math.max(maxWeight, weight);
     }
     const [x, y, z] = [positions[vertex * 3], positions[vertex * 3 + 1], positions[vertex * 3 + 2]];
-    const offset = (offsetSum / weightSum) * maxWeight * applyRamp(heightRamp, y);
+    const offset =
+      (offsetSum / weightSum) *
+      maxWeight *
+      applyRamp(offsetSum < 0 ? SHAPE.skull.narrowingRamp : heightRamp, y);
     const scale = 1 + offset / Math.sqrt(x * x + y * y + z * z);
     for (let axis = 0; axis < 3; axis++) positions[vertex * 3 + axis] *= scale;
   }

@@ -77,6 +77,8 @@ export const SHAPE = {
     smoothingRadius: 6,
     /** Over Y: the outlines decide the shape up to the brows. */
     heightRamp: [0, 0.85],
+    /** Narrowing starts lower, since temples outside the silhouette would show beside the hair. */
+    narrowingRamp: [0, 0.35],
   },
 
   ears: {
