@@ -11,7 +11,12 @@ export const BODY_FIT = {
   neckRatio: { typical: 0.7, min: 0.68, max: 0.82 },
   minNeckRadius: 0.4,
   /** Over the distance from the jaw's edge, Y and Z: the skin behind the jaw that is cylindrical too. */
-  upperNeck: { jawRamp: [0, 0.25], heightRamp: [-0.55, -0.85], depthRamp: [0.35, 0.05] },
+  upperNeck: {
+    jawRamp: [0, 0.25],
+    heightRamp: [-0.55, -0.85],
+    depthRamp: [0.35, 0.05],
+    napeRamp: [-0.62, -0.2],
+  },
   /** Heights in the photo at which the neck is measured, from the pivot. */
   neckScanYs: [0.4, 0.35, 0.3, 0.25, 0.2, 0.15, 0.1],
   faceHalfWidthRange: [0.6, 0.82],

@@ -167,22 +167,17 @@ function createNeckShader(
     for (let texel = start, step = 0; texel < end; texel++, step++) {
       const column = values[mapColumn] + step * steps[mapColumn];
       const row = values[mapRow] + step * steps[mapRow];
-      const photoWeight =
-        256 *
-        sampleField(knownSkin, CLOTHES.map.size, column, row) *
-        (values[visibility] + step * steps[visibility]);
+      const viewWeight = values[visibility] + step * steps[visibility];
+      const photoWeight = viewWeight * sampleField(knownSkin, CLOTHES.map.size, column, row);
       const pixel = blendPixels(
         scalePixel(sampleMap(skin, column, row), values[shade] + step * steps[shade]),
         samplePhoto(column, row),
-        photoWeight | 0,
+        (256 * photoWeight) | 0,
       );
-      // Where the body has only a flat colour, the neck keeps its texture nearly to the seam.
+      // Where the chin hides the body's skin, the throat keeps its texture nearly to the seam.
       const opacity = values[skinWeight] + step * steps[skinWeight];
-      pixels[texel] = blendPixels(
-        pixels[texel],
-        pixel,
-        (opacity * lerp(photoWeight, 256, opacity ** 4)) | 0,
-      );
+      const weight = lerp(opacity, opacity ** 5, viewWeight - photoWeight);
+      pixels[texel] = blendPixels(pixels[texel], pixel, (256 * weight) | 0);
     }
   };
 }

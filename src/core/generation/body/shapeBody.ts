@@ -29,12 +29,13 @@ export function shapeBody(asset: HeadAsset, positions: Float32Array, shape: Tors
     positions[offset + 1] += ((y - positions[offset + 1]) * asset.torsoWeights[vertex]) / 255;
     // The warp of a narrow jaw would pinch the neck behind it, which would then bulge further down.
     const genericZ = asset.positions[offset + 2];
-    const { jawRamp, heightRamp, depthRamp } = BODY_FIT.upperNeck;
+    const { jawRamp, heightRamp, depthRamp, napeRamp } = BODY_FIT.upperNeck;
     const weight = Math.max(
       computeNeckShapeWeight(genericY, genericZ),
       applyRamp(jawRamp, measureJawDistance(genericY, genericZ)) *
         applyRamp(heightRamp, genericY) *
-        applyRamp(depthRamp, genericZ),
+        applyRamp(depthRamp, genericZ) *
+        applyRamp(napeRamp, genericZ),
     );
     moveOntoNeck(positions, offset, shape.neckRadius, weight);
   });
