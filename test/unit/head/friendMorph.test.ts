@@ -55,7 +55,9 @@ test('long hair retracts to short hair, and glasses widen with the head', async 
   const hair = root.getObjectByName('hair').children[0].geometry.attributes;
   expect(findMax(hair.position, 1, -1)).toBeGreaterThan(2);
   const { array } = hair.mergedPosition;
-  const rearHeights = array.filter((_, index) => index % 3 === 1 && array[index + 1] < 0);
+  const rearHeights = array.filter(
+    (_, index) => index % 3 === 1 && hair.position.array[index + 1] < 0,
+  );
   expect(Math.min(...rearHeights)).toBeGreaterThan(-1);
   const frame = root.getObjectByName('glassesFrame').geometry.attributes;
   expect(findMax(frame.switchPosition, 0) / findMax(frame.position, 0)).toBeCloseTo(1.1, 1);
