@@ -37,7 +37,8 @@ function createIframeWorker(
   const client = createMediaWorkerClient({
     assets: browserAssets,
     // A sandboxed iframe has an opaque origin, which no target origin can name.
-    postFrame: (frame) => iframeRef.current?.contentWindow?.postMessage(frame, '*'),
+    postFrame: (header, payload) =>
+      iframeRef.current?.contentWindow?.postMessage(header + payload, '*'),
   });
 
   function WorkerIframe({ html, onFrame }: WorkerPageProps): ReactNode {

@@ -43,9 +43,9 @@ export async function openMediaWorker<Jobs = WorkerJobs>({
   const client = createMediaWorkerClient({
     assets: nodeAssets,
     stallTimeoutMs: STALL_TIMEOUT_MS,
-    postFrame: (frame) => {
+    postFrame: (header, payload) => {
       devTools
-        .send('Runtime.evaluate', { expression: createDeliveryScript(frame) })
+        .send('Runtime.evaluate', { expression: createDeliveryScript(header, payload) })
         .catch((error: Error) => client.restartPage(error.message));
     },
   });

@@ -38,8 +38,8 @@ async function mountHost() {
 /** Runs a page in the newest WebView, connected only through `injectJavaScript` and `onMessage`. */
 async function startPage(runJob) {
   const webView = mockWebViews.at(-1);
-  const { rpc, receiveFrame, takeData } = createRpcChannel({ runJob }, (data) =>
-    webView.props.onMessage({ nativeEvent: { data } }),
+  const { rpc, receiveFrame, takeData } = createRpcChannel({ runJob }, (header, payload) =>
+    webView.props.onMessage({ nativeEvent: { data: header + payload } }),
   );
   webView.injectJavaScript = (script) =>
     runInNewContext(script, { window: { receiveHostFrame: receiveFrame } });

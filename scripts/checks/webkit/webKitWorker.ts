@@ -35,7 +35,7 @@ export async function runInWebKit(
   const outgoingFrames: string[] = [];
   const client = createMediaWorkerClient({
     assets: nodeAssets,
-    postFrame: (frame) => outgoingFrames.push(frame),
+    postFrame: (header, payload) => outgoingFrames.push(header + payload),
   });
   let isRunning = true;
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { colors, radii, spacing } from '../../constants/theme';
 import { TRACKING_HINTS } from '../../data/trackingText';
+import { useIsCompactHeight } from '../../hooks/common/useIsCompactHeight';
 import { useHeadScene } from '../../hooks/scene/useHeadScene';
 import { useSceneActivity } from '../../hooks/scene/useSceneActivity';
 import { useSceneStores } from '../../hooks/scene/useSceneStores';
@@ -16,7 +17,7 @@ import { SceneFailure } from '../scene/SceneFailure';
 import { ControlPanel } from './ControlPanel';
 import { SelfView } from './SelfView';
 
-/** Closer than the 3D Scene, so that small expressions show. */
+/** A tall stage has room to come closer, so that small expressions show. */
 const INITIAL_ZOOM = 1.2;
 
 interface TrackedSceneProps {
@@ -37,11 +38,12 @@ export function TrackedScene({ record, onExport }: TrackedSceneProps): ReactElem
   // main thread waits for the GL queue, which waits for the main thread.
   const canMountCanvas = useStore(trackingStore, (state) => state.isPermissionSettled);
   const isRecording = useStore(trackingStore, ({ recording }) => recording.status === 'recording');
+  const isCompact = useIsCompactHeight();
   useEffect(() => {
     const { setViewMode, moveView } = cameraStore.getState();
     setViewMode(viewMode);
-    if (viewMode === '3d') moveView({ zoom: INITIAL_ZOOM });
-  }, [cameraStore, viewMode]);
+    if (viewMode === '3d' && !isCompact) moveView({ zoom: INITIAL_ZOOM });
+  }, [cameraStore, viewMode, isCompact]);
 
   if (failure) return <SceneFailure error={failure.error} onRetry={retryLoad} />;
   return (

@@ -10,6 +10,9 @@ const MAX_PAYLOAD_LENGTH = 192 * 1024;
  */
 const PREFIX = { continued: '+', final: '.', data: '#' };
 
+/** Sends the frame `header + payload`. The parts are separate so that a transport copies them once. */
+export type FrameSender = (header: string, payload: string) => void;
+
 export interface RpcChannel<Remote extends object, Local extends object> {
   rpc: BirpcReturn<Remote, Local>;
   /** Must receive the frames that the other end posts, in order. */
@@ -50,7 +53,7 @@ function isHighSurrogate(codeUnit: number): boolean {
 /** Connects `localMethods` to the other end of an ordered transport that carries only strings. */
 export function createRpcChannel<Remote extends object, Local extends object>(
   localMethods: Local,
-  postFrame: (frame: string) => void,
+  postFrame: FrameSender,
 ): RpcChannel<Remote, Local> {
   let dispatchMessage: ((text: string) => void) | null = null;
   const payloads: string[] = [];
@@ -62,7 +65,7 @@ export function createRpcChannel<Remote extends object, Local extends object>(
       end = start + MAX_PAYLOAD_LENGTH;
       // A native bridge converts each frame to UTF-8, which would corrupt half a surrogate pair.
       if (isHighSurrogate(text.charCodeAt(end - 1))) end -= 1;
-      postFrame((end < text.length ? continuedPrefix : finalPrefix) + text.slice(start, end));
+      postFrame(end < text.length ? continuedPrefix : finalPrefix, text.slice(start, end));
     }
   }
 
@@ -101,8 +104,9 @@ export function createRpcChannel<Remote extends object, Local extends object>(
   };
 }
 
-/** Returns JavaScript that delivers `frame` when the host evaluates it in the worker page. */
-export function createDeliveryScript(frame: string): string {
-  const literal = frame.startsWith(PREFIX.data) ? `"${frame}"` : JSON.stringify(frame);
-  return `window.receiveHostFrame(${literal});true`;
+/** Returns JavaScript that delivers a frame when the host evaluates it in the worker page. */
+export function createDeliveryScript(header: string, payload: string): string {
+  return header.startsWith(PREFIX.data)
+    ? `window.receiveHostFrame("${header}${payload}");true`
+    : `window.receiveHostFrame(${JSON.stringify(header + payload)});true`;
 }

@@ -23,7 +23,8 @@ export function createDeviceWorkerServices(): WorkerServices {
   const boundsStore = createStore<SelfViewBounds | null>(() => null);
   const client = createMediaWorkerClient({
     assets: deviceAssets,
-    postFrame: (frame) => webViewRef.current?.injectJavaScript(createDeliveryScript(frame)),
+    postFrame: (header, payload) =>
+      webViewRef.current?.injectJavaScript(createDeliveryScript(header, payload)),
   });
 
   function handleTermination(): void {

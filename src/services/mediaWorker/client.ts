@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { FrameSender } from '../../core/rpc/rpcChannel';
 import type { JobOptions, MediaWorker } from '../../types/mediaWorker';
 import type { AssetRangeReader } from '../../types/workerProtocol';
 import { WorkerUnavailableError } from './errors';
@@ -9,7 +10,7 @@ const DEFAULT_STALL_TIMEOUT_MS = 45_000;
 interface MediaWorkerClientOptions {
   assets: AssetRangeReader;
   /** Delivers `frame` to the mounted page. */
-  postFrame(frame: string): void;
+  postFrame: FrameSender;
   /** Maximum time without a frame from the page while a job is pending. */
   stallTimeoutMs?: number;
 }

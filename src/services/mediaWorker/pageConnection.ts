@@ -1,4 +1,4 @@
-import { createRpcChannel } from '../../core/rpc/rpcChannel';
+import { createRpcChannel, type FrameSender } from '../../core/rpc/rpcChannel';
 import type { JobOptions } from '../../types/mediaWorker';
 import type { AssetRangeReader, HostMethods, PageMethods } from '../../types/workerProtocol';
 import { JobCancelledError, WebAssemblyUnavailableError } from './errors';
@@ -8,7 +8,7 @@ const STALL_CHECK_INTERVAL_MS = 1000;
 interface PageConnectionOptions {
   assets: AssetRangeReader;
   stallTimeoutMs: number;
-  postFrame(frame: string): void;
+  postFrame: FrameSender;
   onFailure(reason: string): void;
 }
 

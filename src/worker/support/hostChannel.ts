@@ -33,7 +33,7 @@ async function runJob(jobId: number, name: string, request: unknown): Promise<un
 
 const { rpc, receiveFrame, takeData } = createRpcChannel<HostMethods, PageMethods>(
   { runJob, cancelJob: (jobId) => abortControllers.get(jobId)?.abort() },
-  (frame) => pageGlobals.ReactNativeWebView.postMessage(frame),
+  (header, payload) => pageGlobals.ReactNativeWebView.postMessage(header + payload),
 );
 
 export const hostAssets: AssetRangeReader = {

@@ -19,11 +19,14 @@ function createClient() {
   const client = createMediaWorkerClient({
     assets: {},
     stallTimeoutMs: STALL_TIMEOUT_MS,
-    postFrame: (frame) => page.receiveFrame(frame),
+    postFrame: (header, payload) => page.receiveFrame(header + payload),
   });
   async function mountPage(runJob, hasWebAssembly = true) {
     const methods = { runJob: jest.fn(runJob), cancelJob: jest.fn() };
-    page = createRpcChannel(methods, client.pageStore.getState().connection.receiveFrame);
+    const { connection } = client.pageStore.getState();
+    page = createRpcChannel(methods, (header, payload) =>
+      connection.receiveFrame(header + payload),
+    );
     await page.rpc.reportReady.asEvent(hasWebAssembly);
     await jest.advanceTimersByTimeAsync(0);
     return { ...methods, host: page.rpc };

@@ -9,8 +9,10 @@ function connectChannels(methods) {
     frames.push(frame);
     channel.receiveFrame(Buffer.from(frame).toString());
   };
-  const caller = createRpcChannel({}, (frame) => transmitFrame(callee, frame));
-  const callee = createRpcChannel(methods, (frame) => transmitFrame(caller, frame));
+  const caller = createRpcChannel({}, (header, payload) => transmitFrame(callee, header + payload));
+  const callee = createRpcChannel(methods, (header, payload) =>
+    transmitFrame(caller, header + payload),
+  );
   return { rpc: caller.rpc, frames };
 }
 
@@ -42,7 +44,11 @@ test('the delivery script passes any text as data', () => {
   const frame = '.");throw 1;//\\\n</script>\u2028`${x}`';
   const receiveHostFrame = jest.fn();
 
-  expect(runInNewContext(createDeliveryScript(frame), { window: { receiveHostFrame } })).toBe(true);
+  expect(
+    runInNewContext(createDeliveryScript(frame[0], frame.slice(1)), {
+      window: { receiveHostFrame },
+    }),
+  ).toBe(true);
   expect(receiveHostFrame.mock.calls).toEqual([[frame]]);
 });
 
@@ -58,8 +64,8 @@ test('an error keeps its cause', async () => {
 test('data arrives whole through the delivery script, without JSON', () => {
   const receiver = createRpcChannel({}, () => {});
   const window = { receiveHostFrame: receiver.receiveFrame };
-  const sender = createRpcChannel({}, (frame) =>
-    runInNewContext(createDeliveryScript(frame), { window }),
+  const sender = createRpcChannel({}, (header, payload) =>
+    runInNewContext(createDeliveryScript(header, payload), { window }),
   );
   const transfers = [400_000, 1].map((byteCount) => randomBytes(byteCount).toString('base64'));
   const stringify = jest.spyOn(JSON, 'stringify');
