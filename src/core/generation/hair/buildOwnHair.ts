@@ -18,7 +18,6 @@ import { findCoverBounds } from './coverBounds';
 import { CELLS_PER_UNIT } from './viewGrid';
 import { createGridCamera } from './gridCamera';
 import { computeOutlineDepths } from './frontDepths';
-import type { HairContext } from './hairContext';
 
 interface OwnHair {
   mesh: OwnHairMesh;

@@ -9,7 +9,10 @@ import { CELLS_PER_UNIT, getCellAt, getViewX, getViewY, GRID_SIZE } from './view
 const { completion: COMPLETION, outline: OUTLINE } = HAIR;
 
 /** Fields over the view grid. */
-type CoverFields = Record<'cover' | 'headwear' | 'background' | 'pictureDistances', Float32Array>;
+type CoverFields = Record<
+  'cover' | 'headwear' | 'exposed' | 'background' | 'pictureDistances',
+  Float32Array
+>;
 
 /** The cover's outline along a ray from the head's origin. */
 interface OutlineRay {
@@ -55,7 +58,7 @@ function interpolateCroppedRays(rays: OutlineRay[], values: number[], fallback: 
  * outline leaves the picture. Below them, hair hangs down and tapers.
  */
 export function completeCover(fields: CoverFields, body: BodySurface): void {
-  const { cover, headwear, background, pictureDistances } = fields;
+  const { cover, headwear, exposed, background, pictureDistances } = fields;
   const directions = listRayDirections(1);
   const rays = directions.map((direction) => traceOutline(fields, body, direction));
   const skullRadii = smoothProfile(excludeEarRays(rays.map((ray) => ray.skullRadius)), 2);
@@ -92,7 +95,12 @@ export function completeCover(fields: CoverFields, body: BodySurface): void {
       if (y < 0) {
         const above = cell - GRID_SIZE;
         const mean = (readHair(above - 1) + readHair(above) + readHair(above + 1)) / 3;
-        cover[cell] = Math.max(cover[cell], COMPLETION.hangingDecay * mean);
+        // Hair must not spread onto the part of the chest that the picture shows uncovered.
+        exposed[cell] = Math.max(exposed[cell], exposed[above]);
+        cover[cell] = Math.max(
+          cover[cell],
+          COMPLETION.hangingDecay * Math.min(mean, 1 - exposed[cell]),
+        );
         continue;
       }
       const x = getViewX(column);

@@ -125,7 +125,7 @@ export function findCoverRegions(
   }
   removeFragments(cover, background);
   const pictureDistances = measureDistances(valid);
-  completeCover({ cover, headwear, background, pictureDistances }, body);
+  completeCover({ cover, headwear, exposed, background, pictureDistances }, body);
   return {
     hair,
     headwear,
