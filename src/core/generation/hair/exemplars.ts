@@ -8,7 +8,6 @@ import type { CoverBounds } from './coverBounds';
 import { CELLS_PER_UNIT, getCellX, getCellY, GRID_SIZE } from './viewGrid';
 
 const { quilt: QUILT } = HAIR;
-const TAP_RADIUS = 5;
 
 /** A disc of the photo tile that shows one material only. */
 export interface Exemplar {
@@ -62,23 +61,24 @@ const measureCoherence = ({ xx, xy, yy }: StructureTensor): number =>
 
 /** Measures the mean colour and the structure tensor within `radius` of a cell of the view grid. */
 export function measureDisc(tile: TileView, cell: number, radius: number): Exemplar {
+  const tapRadius = radius > QUILT.swatchRadius ? QUILT.tapRadius : QUILT.swatchTapRadius;
   const { colors, bounds } = tile;
   const texelsPerCell = HAIR_TILE_SIZE / bounds.size;
   const texelX = ((cell % GRID_SIZE) - bounds.left) * texelsPerCell;
   const texelY = (Math.floor(cell / GRID_SIZE) - bounds.top) * texelsPerCell;
   const color: Rgb = [0, 0, 0];
   let squaredGreen = 0;
-  const tapWeight = 1 / (2 * TAP_RADIUS + 1) ** 2;
-  const spacing = (Math.SQRT1_2 * radius * CELLS_PER_UNIT * texelsPerCell) / TAP_RADIUS;
+  const tapWeight = 1 / (2 * tapRadius + 1) ** 2;
+  const spacing = (Math.SQRT1_2 * radius * CELLS_PER_UNIT * texelsPerCell) / tapRadius;
   // Gradients between texels find strands, and those between taps find locks.
   const [fine, coarse] = [createTensor(), createTensor()];
-  const tapCount = 2 * TAP_RADIUS + 1;
+  const tapCount = 2 * tapRadius + 1;
   const greens = new Float32Array(tapCount * tapCount);
   const readGreen = (texel: number): number => (colors[texel] >> 8) & 255;
 
-  for (let tapY = -TAP_RADIUS; tapY <= TAP_RADIUS; tapY++) {
+  for (let tapY = -tapRadius; tapY <= tapRadius; tapY++) {
     const start = (clamp(texelY + tapY * spacing, 2, HAIR_TILE_SIZE - 3) | 0) * HAIR_TILE_SIZE;
-    for (let tapX = -TAP_RADIUS; tapX <= TAP_RADIUS; tapX++) {
+    for (let tapX = -tapRadius; tapX <= tapRadius; tapX++) {
       const texel = start + (clamp(texelX + tapX * spacing, 2, HAIR_TILE_SIZE - 3) | 0);
       for (let channel = 0; channel < 3; channel++) {
         color[channel] += ((colors[texel] >> (8 * channel)) & 255) * tapWeight;
@@ -90,9 +90,9 @@ export function measureDisc(tile: TileView, cell: number, radius: number): Exemp
         readGreen(texel + 2 * HAIR_TILE_SIZE),
       ];
       addGradient(fine, right - left, below - above);
-      const tap = (tapY + TAP_RADIUS) * tapCount + tapX + TAP_RADIUS;
+      const tap = (tapY + tapRadius) * tapCount + tapX + tapRadius;
       greens[tap] = (left + right + above + below) / 4;
-      if (tapX === -TAP_RADIUS || tapY === -TAP_RADIUS) continue;
+      if (tapX === -tapRadius || tapY === -tapRadius) continue;
       const falling = greens[tap] - greens[tap - tapCount - 1];
       const rising = greens[tap - tapCount] - greens[tap - 1];
       addGradient(coarse, falling + rising, falling - rising);

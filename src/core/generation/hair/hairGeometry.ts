@@ -31,6 +31,18 @@ export interface HairGeometry {
   indices: number[];
 }
 
+/** Writes two values in [0, 1] as normalised integers. */
+function writeRatios(
+  array: Uint8Array | Uint16Array,
+  offset: number,
+  first: number,
+  second: number,
+): void {
+  const maxValue = array instanceof Uint8Array ? 0xff : 0xffff;
+  array[offset] = Math.round(maxValue * clamp(first, 0, 1));
+  array[offset + 1] = Math.round(maxValue * clamp(second, 0, 1));
+}
+
 /** Joins `card` and `surface`, without the vertices that no triangle uses. */
 export function packHairGeometry(
   card: HairGeometry,
@@ -60,32 +72,26 @@ export function packHairGeometry(
   };
 
   usedVertices.forEach((vertex, index) => {
-    const writeRatios = (array: Uint8Array | Uint16Array, ratios: number[]): void => {
-      const maxValue = 256 ** array.BYTES_PER_ELEMENT - 1;
-      ratios.forEach((ratio, offset) => {
-        array[index * ratios.length + offset] = Math.round(maxValue * clamp(ratio, 0, 1));
-      });
-    };
     const { x, y, z } = vertex.position;
     const { column, row } = context.project(vertex.layer === 'mirror' ? -x : x, y, z);
     AXES.forEach((axis, offset) => {
       mesh.hairPositions[3 * index + offset] = vertex.position[axis];
       mesh.hairNormals[3 * index + offset] = Math.round(127 * vertex.normal[axis]);
     });
-    writeRatios(mesh.hairUvs, [
-      ...(vertex.layer === 'brim'
+    const [u, v] =
+      vertex.layer === 'brim'
         ? getQuiltUv(rowCount, x, HAIR.brim.quiltCenter.y, z + HAIR.brim.quiltCenter.z)
-        : getQuiltUv(rowCount, x, y, z)),
-      (column - left) / size,
-      (row - top) / size,
-    ]);
-    writeRatios(mesh.hairBlendWeights, [
-      vertex.photoFacing,
-      vertex.coverage,
-      vertex.matteWeight,
-      vertex.edgeSoftness,
-    ]);
-    writeRatios(mesh.hairMaterialWeights, [vertex.shade / MAX_HAIR_SHADE, vertex.hairWeight]);
+        : getQuiltUv(rowCount, x, y, z);
+    writeRatios(mesh.hairUvs, 4 * index, u, v);
+    writeRatios(mesh.hairUvs, 4 * index + 2, (column - left) / size, (row - top) / size);
+    writeRatios(mesh.hairBlendWeights, 4 * index, vertex.photoFacing, vertex.coverage);
+    writeRatios(mesh.hairBlendWeights, 4 * index + 2, vertex.matteWeight, vertex.edgeSoftness);
+    writeRatios(
+      mesh.hairMaterialWeights,
+      2 * index,
+      vertex.shade / MAX_HAIR_SHADE,
+      vertex.hairWeight,
+    );
   });
   return mesh;
 }

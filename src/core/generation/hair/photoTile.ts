@@ -2,13 +2,14 @@ import { applyRamp, clamp, lerp } from '../../math';
 import { HAIR_TILE_SIZE } from '../../mesh/ownHairMesh';
 import { blurField } from '../../raster/blur';
 import { sampleField } from '../../raster/field';
-import { blendPixels, packPixel, samplePixels, viewPackedPixels } from '../../raster/packedPixels';
-import { mapCropToFrame, type ParsedPhoto } from '../parsing/parsedPhoto';
+import { blendPixels, packPixel, samplePixels } from '../../raster/packedPixels';
+import type { ParsedPhoto } from '../parsing/parsedPhoto';
 import type { CoverBounds } from './coverBounds';
 import type { CoverRegions } from './coverRegions';
 import type { HairContext } from './hairContext';
 import { HAIR } from './hairParameters';
 import { COLOR_GRID_SIZE, estimateLocalColors, type PixelReader } from './localColors';
+import { createBlockReader } from './photoReader';
 import { reflectTile } from './reflectTile';
 import { GRID_SIZE } from './viewGrid';
 
@@ -34,27 +35,6 @@ interface EdgeEstimate {
   variance: number;
   /** How fully the background's colour is removed, in [0, 1]. */
   spillWeight: number;
-}
-
-/** Reads the crop where it has pixels, since it is sharper than the frame. */
-function createPixelReader(
-  { locateInPhoto }: HairContext,
-  { photo, frameImage }: ParsedPhoto,
-): PixelReader {
-  const [cropPixels, framePixels] = [photo, frameImage].map(({ data }) => viewPackedPixels(data));
-  const [cropSize, frameSize] = [photo.width, frameImage.width];
-  const maxOffset = 0.5 - 1 / cropSize;
-  return (column, row) => {
-    const { x, y } = locateInPhoto(column, row);
-    const isInCrop = Math.abs(x - 0.5) < maxOffset && Math.abs(y - 0.5) < maxOffset;
-    const size = isInCrop ? cropSize : frameSize;
-    return samplePixels(
-      isInCrop ? cropPixels : framePixels,
-      size,
-      ((isInCrop ? x : mapCropToFrame(x)) * size * 256 - 128) | 0,
-      ((isInCrop ? y : mapCropToFrame(y)) * size * 256 - 128) | 0,
-    );
-  };
 }
 
 /** Writes the opacity of `pixel`, which is its position between the two local colours, and its pure colour. */
@@ -114,7 +94,12 @@ export function cutOutCover(
   bounds: CoverBounds,
 ): PhotoTile {
   const { cover, coverDistances, pictureDistances } = context.regions;
-  const readPixel = createPixelReader(context, parsed);
+  const readBlock = createBlockReader(context, parsed);
+  const [block, singlePixel] = [new Int32Array(BLOCK_SIZE ** 2), new Int32Array(1)];
+  const readPixel: PixelReader = (column, row) => {
+    readBlock(singlePixel, column, row, 0);
+    return singlePixel[0];
+  };
   const getDistance = (column: number, row: number): number =>
     sampleField(coverDistances, GRID_SIZE, column, row);
   const isValid = (column: number, row: number): boolean =>
@@ -167,15 +152,25 @@ export function cutOutCover(
         MATTE.varianceGain * sampleField(variances, COLOR_GRID_SIZE, colorX, colorY);
       estimate.spillWeight = applyRamp(MATTE.innerTrustRamp, distance);
     }
-    for (let y = top; y < top + BLOCK_SIZE; y++) {
-      const row = bounds.top + (y + 0.5) * step;
-      for (let x = left, texel = y * HAIR_TILE_SIZE + x; x < left + BLOCK_SIZE; x++, texel++) {
-        const column = bounds.left + (x + 0.5) * step;
-        const pixel = isVisible ? readPixel(column, row) : estimate.foreground;
+    const firstColumn = bounds.left + (left + 0.5) * step;
+    const firstRow = bounds.top + (top + 0.5) * step;
+    if (isVisible) readBlock(block, firstColumn, firstRow, step);
+    for (let y = 0, index = 0; y < BLOCK_SIZE; y++) {
+      for (
+        let x = 0, texel = (top + y) * HAIR_TILE_SIZE + left;
+        x < BLOCK_SIZE;
+        x++, texel++, index++
+      ) {
         if (isEdge) {
-          unmixPixel(tile, texel, pixel, sampleField(cover, GRID_SIZE, column, row), estimate);
+          const probability = sampleField(
+            cover,
+            GRID_SIZE,
+            firstColumn + x * step,
+            firstRow + y * step,
+          );
+          unmixPixel(tile, texel, block[index], probability, estimate);
         } else {
-          tile.colors[texel] = pixel;
+          tile.colors[texel] = isOpaque ? block[index] : estimate.foreground;
           tile.matte[texel] = isOpaque ? 255 : 0;
         }
       }

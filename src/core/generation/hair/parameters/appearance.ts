@@ -105,6 +105,9 @@ export const APPEARANCE_PARAMETERS = {
     minRadius: 0.05,
     maxRadius: 0.24,
     swatchRadius: 0.04,
+    /** Samples from the centre of a disc to its side. */
+    tapRadius: 5,
+    swatchTapRadius: 3,
     /** The outline of stubble is mostly sheen, so it takes this share of the brows' colour. */
     stubbleBrowWeight: 0.8,
     /** The distance of a hat's edge from the head's origin. */
@@ -132,7 +135,7 @@ export const APPEARANCE_PARAMETERS = {
     hangingAreaRamp: [0.03, 0.3],
     maxHalfLength: 0.8,
     /** Between the centres of patches, in their half extents. */
-    spacing: 1.18,
+    spacing: 1.24,
     reliefWeight: 0.2,
     /** The weight of horizontal against vertical distance in the choice of exemplars and colours. */
     sideWeight: 0.25,
