@@ -152,20 +152,21 @@ export function describeVertex(
   // Under an exposed ear, hair beside the jaw and the neck hangs behind them.
   const isBehindEar = y < VERTEX.jawY && !coveredEars[Number(x > 0)];
   const ignoreCover = (observation: Observation): Observation => ({ ...observation, cover: 0 });
+  const coverage = computeCoverage(
+    shape,
+    position,
+    height,
+    isBehindEar ? [own, mirror].map(ignoreCover) : [own, mirror],
+  );
+  const thinnedWeight = coverage * hairWeight * (1 - seenWeight);
+  const thinning = thinnedWeight > 0 ? thinnedWeight * measureThinning(shape, position, normal) : 0;
   return {
     layer: 'volume',
     position,
     normal,
     photoFacing,
     mirrorFacing: mirror.facing * mirrorWeight,
-    coverage:
-      computeCoverage(
-        shape,
-        position,
-        height,
-        isBehindEar ? [own, mirror].map(ignoreCover) : [own, mirror],
-      ) *
-      (1 - hairWeight * (1 - seenWeight) * measureThinning(shape, position, normal)),
+    coverage: coverage - thinning,
     height,
     matteWeight,
     edgeSoftness: hairWeight * computeEdgeSoftness(y, height, [own, mirror]),

@@ -50,7 +50,7 @@ export interface Patch {
   sourceHalfWidth: number;
 }
 
-export interface PatchSource {
+interface PatchSource {
   /** The photo tile, and its texels per head space unit. */
   colors: Int32Array;
   scale: number;

@@ -100,6 +100,7 @@ export function createHairVolume(
     }
     return Math.min(Math.max(distance, outsideDistance), skinDistance - HAIR.skinClearance);
   };
+  if (Math.abs(context.camera.yaw) <= HAIR.mirrorYawRamp[0]) return measureDistance;
   return (x, y, z) => {
     const symmetry = computeSymmetry(context.camera, x, y, z);
     return lerp(
