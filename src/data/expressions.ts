@@ -60,9 +60,8 @@ export const EXPRESSIONS: Record<ExpressionId, Expression> = {
       browDown: 0.3,
       mouthFrown: 1,
       mouthShrugLower: 0.8,
-      mouthStretch: 0.25,
-      eyeSquint: 0.3,
-      eyeBlink: 0.18,
+      mouthStretch: 0.3,
+      eyeBlink: 0.24,
     }),
   },
   fear: {
