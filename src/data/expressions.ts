@@ -61,7 +61,7 @@ export const EXPRESSIONS: Record<ExpressionId, Expression> = {
       mouthFrown: 1,
       mouthShrugLower: 0.8,
       mouthStretch: 0.3,
-      eyeBlink: 0.24,
+      eyeSquint: 0.6,
     }),
   },
   fear: {
