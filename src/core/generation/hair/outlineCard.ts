@@ -1,4 +1,5 @@
 import { applyRamp } from '../../math';
+import { blurField } from '../../raster/blur';
 import { computeCameraRotation } from '../camera/photoCamera';
 import type { HairContext } from './hairContext';
 import type { HairGeometry } from './hairGeometry';
@@ -6,14 +7,11 @@ import { HAIR } from './hairParameters';
 import type { CoverBounds } from './coverBounds';
 import { CELLS_PER_UNIT, sampleGrid } from './viewGrid';
 
-import { blurField } from '../../raster/blur';
-
 const { card: CARD } = HAIR;
 
 /** Returns a sheet along the cover's outline, which shows the wisps that the volume is too coarse for. */
 export function buildOutlineCard(
   { camera, unproject, regions }: HairContext,
-
   { left, top, size }: CoverBounds,
   outlineDepths: Float32Array,
 ): HairGeometry {

@@ -161,7 +161,6 @@ export const GEOMETRY_PARAMETERS = {
     outerDistance: 0.1,
     innerDistance: 0.2,
     edgeSoftness: 0.95,
-
     clothRadius: 8,
     maxClothProximity: 0.02,
   },
