@@ -1,7 +1,7 @@
 import { BufferAttribute, Group, type Texture } from 'three';
 import type { ShadedMesh } from './shaderMaterial';
 
-/** Blended meshes are drawn after what shows through them. Own hair has 0 and 1. */
+/** Blended meshes are drawn after what shows through them. Own hair has 0 to 1. */
 export const RENDER_ORDER = { solid: -1, hairStyle: 2, lenses: 9 };
 
 export const ACCESSORY_SHADER_CHUNK = /* glsl */ `

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { useModelStoreApi } from '../../contexts/ModelStoreContext';
 import { useProjectStore } from '../../contexts/ProjectStoreContext';
 
-/** Longer than the interval between repeated taps on an adjustment button. */
-const PREFETCH_DEBOUNCE_MS = 400;
+/** Lets an edit be drawn first. The next edit cancels the job, so an early start costs little. */
+const PREFETCH_DEBOUNCE_MS = 50;
 
 /** After this time the scene opens, and creates its GL context while the generation completes. */
 const SCENE_OPEN_DELAY_MS = 250;

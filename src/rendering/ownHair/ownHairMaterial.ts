@@ -1,11 +1,4 @@
-import {
-  CustomBlending,
-  DoubleSide,
-  FrontSide,
-  OneFactor,
-  type RawShaderMaterial,
-  type Texture,
-} from 'three';
+import { CustomBlending, OneFactor, type RawShaderMaterial, type Texture } from 'three';
 import { HAIR_TILE_COUNT, HAIR_TILES, MAX_HAIR_SHADE } from '../../core/mesh/ownHairMesh';
 import { HAIR_FRAGMENT_CHUNK, HAIR_VERTEX_CHUNK } from '../hair/hairShaderChunks';
 import { createShaderMaterial } from '../shaderMaterial';
@@ -77,13 +70,13 @@ void main() {
 }`;
 
 /** Returns the unlit material of `OwnHairMesh`, whose texture is `map`. */
-export function createOwnHairMaterial(map: Texture, depthWrite: boolean): RawShaderMaterial {
+export function createOwnHairMaterial(
+  map: Texture,
+  options: Pick<RawShaderMaterial, 'side' | 'depthWrite'>,
+): RawShaderMaterial {
   return createShaderMaterial({
+    ...options,
     transparent: true,
-    depthWrite,
-    // The volume's inside shows through the gap between its edge and the skin.
-    side: depthWrite ? DoubleSide : FrontSide,
-    forceSinglePass: true,
     blending: CustomBlending,
     blendSrcAlpha: OneFactor,
     vertexShader: VERTEX_SHADER,
