@@ -2,7 +2,7 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { colors } from '../../../src/constants/theme';
-import { getButton, tapButton } from '../../../test/e2e/support/flows';
+import { tapButton, tapOption } from '../../../test/e2e/support/flows';
 import { waitForHead } from '../../../test/e2e/support/scene';
 import { openAppPage } from '../../benchmark/harness';
 import { startAppServer } from '../../support/appServer';
@@ -19,22 +19,24 @@ async function captureScreens(page: Page): Promise<Buffer[]> {
   };
 
   await page.goto('/');
-  await captureScreen();
   await tapButton(page, 'New face');
   await tapButton(page, 'Use Default Face');
   await captureScreen();
   await tapButton(page, 'Next');
   await waitForHead(page);
-  await page.getByLabel('Glasses', { exact: true }).tap();
   await tapButton(page, 'Speech');
   await captureScreen();
-  await page.getByLabel('Glasses', { exact: true }).tap();
-  await tapButton(page, 'Hair');
-  await page.getByText('Tousled').tap();
-  await page.getByRole('radio', { name: 'Auburn' }).tap();
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Glasses');
+  await tapOption(page, 'Crown', 'checkbox');
   await captureScreen();
-  await tapButton(page, 'Back');
+  await tapOption(page, 'Crown', 'checkbox');
+  await tapButton(page, 'Glasses');
   await tapButton(page, 'Video');
+  await tapOption(page, 'Birthday');
+  await captureScreen();
+  await tapOption(page, 'Stickers');
+  await page.getByText('Save all').waitFor();
   await captureScreen();
   return screenshots;
 }
@@ -46,11 +48,8 @@ async function buildScreenshots(): Promise<void> {
   const join = { across: screenshots.length, shim: 18, background: colors.strongBorder };
   await sharp(screenshots, { join }).jpeg({ quality: 86 }).toFile('docs/images/screens.jpg');
 
-  await page.getByRole('radio', { name: 'GIF' }).tap();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Render').tap(),
-  ]);
+  for (const name of ['GIF', 'Custom']) await tapOption(page, name);
+  const [download] = await Promise.all([page.waitForEvent('download'), tapButton(page, 'Render')]);
   await sharp(await download.path(), { animated: true })
     .resize(240)
     .toFile('docs/images/head.gif');

@@ -143,8 +143,8 @@ export const GEOMETRY_PARAMETERS = {
 
   surface: {
     minCellSize: 0.074,
-    cellsPerSide: 44,
-    maxTriangleCount: 12_000,
+    cellsPerSide: 41,
+    maxTriangleCount: 9900,
     /** The sampled box holds at least this, and the cover's outline with `margin`. */
     minBox: { halfWidth: 1.3, halfDepth: 1.7, minY: -1.1, maxY: 1.7 },
     margin: 0.3,
