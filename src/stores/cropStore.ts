@@ -50,6 +50,13 @@ export function createCropStore(
   const enqueueTask = createTaskQueue();
   const { prepareCrop, clearPreparation } = createPreparationCache(services);
   let parseTimer: ReturnType<typeof setTimeout> | undefined;
+  /** Null once the crop is saved, because its model then needs the result. */
+  let parseController: AbortController | null = null;
+
+  function cancelParsing(): void {
+    clearTimeout(parseTimer);
+    parseController?.abort();
+  }
 
   function getSession(): ReadyCropSession {
     const { session } = store.getState();
@@ -70,7 +77,9 @@ export function createCropStore(
   async function parseCrop(): Promise<void> {
     const { faceIndex } = getSession();
     const { cropped, photoFileName } = prepareCrop(getSession());
-    if (!(await parseCroppedPhoto(services, await cropped, photoFileName))) return;
+    parseController = new AbortController();
+    const parseSignal = parseController.signal;
+    if (!(await parseCroppedPhoto(services, await cropped, photoFileName, parseSignal))) return;
     const faces = getSession().faces.map((face, index): SelectableFace =>
       index === faceIndex ? { ...face, advice: 'occluded' } : face,
     );
@@ -82,7 +91,7 @@ export function createCropStore(
     parseDelayMs = PARSE_DEBOUNCE_MS,
   ): void {
     updateSession(changes);
-    clearTimeout(parseTimer);
+    cancelParsing();
     if (getSession().faces.length === 0 || signal.aborted) return;
     parseTimer = setTimeout(() => void logRejection('parseCrop', parseCrop()), parseDelayMs);
   }
@@ -109,7 +118,7 @@ export function createCropStore(
   }
 
   function endGesture(crop: Crop): void {
-    clearTimeout(parseTimer);
+    cancelParsing();
     updateSession({ crop, hasUserEdit: true });
     void enqueueTask(() => snapCrop(crop));
   }
@@ -146,6 +155,7 @@ export function createCropStore(
 
   async function saveCrop(): Promise<ConfirmOutcome> {
     clearTimeout(parseTimer);
+    parseController = null;
     const session = getSession();
     const { saved } = session;
     const face = session.faces.at(session.faceIndex);
@@ -258,7 +268,7 @@ export function createCropStore(
 
     cancelCrop() {
       controller.abort();
-      clearTimeout(parseTimer);
+      cancelParsing();
       return enqueueTask(async () => {
         const record = getSavedRecord();
         const isUnedited = record?.project.status === 'points' && record.previousFit === null;

@@ -8,11 +8,15 @@ export async function parseCroppedPhoto(
   { mediaWorker }: Pick<WorkerServices, 'mediaWorker'>,
   { pictures, fit }: CroppedPhoto,
   photoKey: string,
+  signal: AbortSignal,
 ): Promise<boolean> {
-  await mediaWorker.parsePhoto({
-    photoKey,
-    portrait: { photo: pictures.photo, source: pictures.sourcePicture },
-  });
+  await mediaWorker.parsePhoto(
+    {
+      photoKey,
+      portrait: { photo: pictures.photo, source: pictures.sourcePicture },
+    },
+    { signal },
+  );
   if (fit.isCharacter) return false;
   const points = (['nose', 'mouth'] as const).flatMap(
     (groupId) => getFeatureGroup(fit.featureGroups, groupId).points,

@@ -7,7 +7,7 @@ export const parsingJobs: JobHandlers<ParsingJobs> = {
   async warmUpParsing() {
     await segmentationModel.compile();
   },
-  async parsePhoto({ photoKey, portrait }) {
-    await (getParsedPhoto(photoKey) ?? cacheParsedPhoto(photoKey, parsePortrait(portrait)));
+  async parsePhoto({ photoKey, portrait }, { signal }) {
+    await (getParsedPhoto(photoKey) ?? cacheParsedPhoto(photoKey, parsePortrait(portrait, signal)));
   },
 };

@@ -37,7 +37,11 @@ async function drawPortraitFrame({ photo, source }: PortraitInput): Promise<Imag
   return pixels;
 }
 
-export async function parsePortrait(portrait: PortraitInput): Promise<ParsedPhoto> {
+/** Rejects before the next inference or refinement once `signal` is aborted. */
+export async function parsePortrait(
+  portrait: PortraitInput,
+  signal?: AbortSignal,
+): Promise<ParsedPhoto> {
   const [photo, frameImage] = await Promise.all([
     decodePixels(portrait.photo),
     drawPortraitFrame(portrait),
@@ -45,6 +49,7 @@ export async function parsePortrait(portrait: PortraitInput): Promise<ParsedPhot
   const images = { photo: copyImageFields(photo), frameImage: copyImageFields(frameImage) };
   const bitmap = await createImageBitmap(frameImage);
   return parsePhoto(images, async ({ centerX, centerY, size }) => {
+    signal?.throwIfAborted();
     const [logits] = await segmentationModel.runOnCrop(bitmap, {
       centerX: centerX * FRAME_IMAGE_SIZE,
       centerY: centerY * FRAME_IMAGE_SIZE,
@@ -53,6 +58,7 @@ export async function parsePortrait(portrait: PortraitInput): Promise<ParsedPhot
       isMirrored: false,
     });
     await yieldToEventLoop();
+    signal?.throwIfAborted();
     return logits;
   }).finally(() => bitmap.close());
 }

@@ -133,6 +133,18 @@ test("the proposal is parsed under the project's later photoKey, and an occlusio
   expect(parsePhoto.mock.calls[1][0]).toEqual(parsePhoto.mock.calls[0][0]);
 });
 
+test('an edit cancels the parsing of the previous crop, unless that crop is saved', async () => {
+  const parsePhoto = jest.fn(() => new Promise(() => {}));
+  const fixture = await openFixture({ parsePhoto });
+  const mirrorCrop = () => fixture.editCrop((crop) => ({ ...crop, isMirrored: !crop.isMirrored }));
+  await jest.advanceTimersByTimeAsync(1);
+  mirrorCrop();
+  await jest.advanceTimersByTimeAsync(1000);
+  await fixture.confirmCrop();
+  mirrorCrop();
+  expect(parsePhoto.mock.calls.map(([, { signal }]) => signal.aborted)).toEqual([true, false]);
+});
+
 describe('after the project is created', () => {
   test.each(['the same store', 'a store for the project'])(
     'a new crop in %s updates it, and its outlines keep their position in the picture',
