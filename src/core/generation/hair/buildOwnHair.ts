@@ -6,7 +6,7 @@ import { measureBodySurface } from './bodySurface';
 import { findCoverRegions } from './coverRegions';
 import { findCoveredEars, measureEarBounds } from './ears';
 import { buildHairChart } from './hairChart';
-import { packHairGeometry } from './hairGeometry';
+import { packHairGeometry } from './packHairGeometry';
 import { HAIR } from './hairParameters';
 import { buildHairSurface } from './hairSurface';
 import { paintHairTexture } from './hairTexture';

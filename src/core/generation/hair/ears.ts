@@ -2,12 +2,9 @@ import { applyRamp } from '../../math';
 import { listVertices } from '../../mesh/headAsset';
 import type { FittedPortrait } from '../fittedPortrait';
 import type { Point3 } from '../shape/controls';
-import type { HairContext } from './hairContext';
+import type { EarBounds, HairContext } from './hairContext';
 import { HAIR } from './hairParameters';
 import { sampleGrid } from './viewGrid';
-
-/** An ear's extent along each axis of the side view. */
-export type EarBounds = Record<'y' | 'z', { center: number; radius: number }>;
 
 /** Returns the bounds of the ear at -X and of the ear at +X. */
 export function measureEarBounds({ asset, head: { positions } }: FittedPortrait): EarBounds[] {

@@ -1,8 +1,10 @@
 import type { PhotoCamera } from '../camera/photoCamera';
 import type { BodySurface } from './bodySurface';
 import type { CoverRegions } from './coverRegions';
-import type { EarBounds } from './ears';
 import type { GridCamera } from './gridCamera';
+
+/** An ear's extent along each axis of the side view. */
+export type EarBounds = Record<'y' | 'z', { center: number; radius: number }>;
 
 /** The measurements that every step of the hair stage reads. */
 export interface HairContext extends GridCamera {
