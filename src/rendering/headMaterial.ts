@@ -46,6 +46,19 @@ out vec2 vUv;
 out vec4 vShadeWeights;
 out vec4 vFeature;
 
+// The sRGB brightness of skin under a light beside the camera, at the cosine \`facing\`.
+float computeHeadlight(float facing) {
+  return 1.0 - 0.42 * pow(1.0 - clamp(facing, 0.0, 0.999), 1.5);
+}
+
+// Moves the light of the frontal view with the viewer. The head counts as a cylinder, because the
+// mesh's normals would add the generic head's features to the person's.
+float computeViewShade() {
+  vec3 normal = normalize(vec3(position.x, 0.0, 0.8 * position.z + 1e-4));
+  float shade = computeHeadlight((mat3(modelViewMatrix) * normal).z) / computeHeadlight(max(normal.z, 0.55));
+  return mix(shade, 1.0, torsoWeight);
+}
+
 void main() {
   vec3 point = mix(position, switchPosition, switchWeight) + blendMorphTargets(switchWeight);
   vec3 featurePoint = feature.xyz;
@@ -61,7 +74,7 @@ void main() {
   float frontalWeight = smoothstep(0.87, 1.0, modelViewMatrix[2].z);
   float skinShadeWeight = mix(frontalWeight, 1.0, skinShade.a) * (1.0 - switchWeight);
   vSkinShade = mix(vec3(1.0), skinShade.rgb * ${255 / NEUTRAL_SKIN_SHADE}, skinShadeWeight);
-  float shade = computeLashShade(switchPosition) * (feature.w == 0.0 ? feature.x : 1.0);
+  float shade = computeLashShade(switchPosition) * (feature.w == 0.0 ? feature.x * mix(computeViewShade(), 1.0, frontalWeight) : 1.0);
   vShadeWeights = vec4(float(hasMorphTargets) * selectCreaseWeights(switchPosition), shade);
 }`;
 

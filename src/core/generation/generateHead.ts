@@ -9,6 +9,7 @@ import { liftSpectacles } from './eyewear/liftSpectacles';
 import { pinFrame } from './eyewear/pinFrame';
 import { paintFeatures, rigHead } from './features/rigHead';
 import { buildOwnHair } from './hair/buildOwnHair';
+import { shadeScalp } from './hair/shadeScalp';
 import { correctLight } from './light/correctLight';
 import { measureFaceColors } from './light/faceColors';
 import type { ParsedPhoto } from './parsing/parsedPhoto';
@@ -56,6 +57,7 @@ export function* generateHeadInSteps(
   yield;
   const { atlas, skinShades } = yield* bakeAtlas(genericAtlas, portrait);
   paintFeatures(atlas, portrait, features);
+  if (hair.hairColor) shadeScalp(skinShades, portrait, hair.scalpCover, hair.hairColor);
 
   return {
     mesh: {

@@ -1,14 +1,12 @@
 /** Angles are in degrees and lengths in head space units. */
 export const CAMERA = {
   maxYaw: 45,
-  /** Detected outlines exaggerate the face's depth, and with it the yaw. */
-  yawGain: 0.915,
   /** The apparent yaw that the asymmetry of a frontal face can cause. */
-  yawTolerance: 4,
+  yawTolerance: 6.5,
   maxPitch: 25,
   /** The landmarks' mean pitch among level heads, and the deviation that is a trait of the face. */
   levelPitch: 1.3,
-  pitchTolerance: 10,
+  pitchTolerance: 13,
   /** The eyelids and nostrils keep the photo's viewpoint, and look distorted after a full correction. */
   pitchGain: 0.7,
   /** The vertices that can form the silhouette beside a point of the contour. */

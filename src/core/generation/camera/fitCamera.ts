@@ -45,7 +45,7 @@ function estimateYaw(asset: HeadAsset, photoPoints: Point[], pitch: number): num
     });
     yaw = clamp(yaw + covariance / variance, -maxYaw, maxYaw);
   }
-  return shrinkEstimate(yaw * CAMERA.yawGain, CAMERA.yawTolerance * RADIANS_PER_DEGREE);
+  return shrinkEstimate(yaw, CAMERA.yawTolerance * RADIANS_PER_DEGREE);
 }
 
 /** The outlines cannot tell a lowered head from a long nose, so the pitch is the landmark model's. */

@@ -14,6 +14,8 @@ import { createHairVolume } from './hairVolume';
 import { fitHeadwear } from './headwearShape';
 import { buildOutlineCard } from './outlineCard';
 import { layOutQuilt } from './quiltLayout';
+import { measureScalpCover } from './shadeScalp';
+import { measureSideOpacity } from './sideOpacity';
 import { findCoverBounds } from './coverBounds';
 import { CELLS_PER_UNIT } from './viewGrid';
 import { createGridCamera } from './gridCamera';
@@ -24,6 +26,8 @@ interface OwnHair {
   texture: RgbaImage;
   /** Null if the photo shows no hair. */
   hairColor: Rgb | null;
+  /** Over the head chart, 1 where opaque hair covers the skin. */
+  scalpCover: Float32Array;
 }
 
 /** Builds the person's hair and headwear as one mesh around the bare head. */
@@ -33,7 +37,12 @@ export function buildOwnHair(portrait: FittedPortrait): OwnHair {
   const body = measureBodySurface(portrait, gridCamera.project);
   const regions = findCoverRegions(portrait, gridCamera, body);
   if (!regions) {
-    return { mesh: NO_OWN_HAIR, texture: createSolidImage([0, 0, 0]), hairColor: null };
+    return {
+      mesh: NO_OWN_HAIR,
+      texture: createSolidImage([0, 0, 0]),
+      hairColor: null,
+      scalpCover: new Float32Array(),
+    };
   }
   const measurements = {
     ...gridCamera,
@@ -43,7 +52,11 @@ export function buildOwnHair(portrait: FittedPortrait): OwnHair {
     earBounds: measureEarBounds(portrait),
   };
   const coveredEars = findCoveredEars(measurements, portrait);
-  const context = { ...measurements, coveredEars };
+  const context = {
+    ...measurements,
+    coveredEars,
+    sideOpacity: measureSideOpacity(measurements, portrait),
+  };
   const bounds = findCoverBounds(context);
   const headwear = fitHeadwear(context, parsed);
   const chart = buildHairChart(context, headwear);
@@ -67,6 +80,7 @@ export function buildOwnHair(portrait: FittedPortrait): OwnHair {
       hasHeadwear: regions.hasHeadwear,
       coveredEars,
     },
+    scalpCover: measureScalpCover(surface),
     ...paintHairTexture(context, {
       ...shape,
       bounds,

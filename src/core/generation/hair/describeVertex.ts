@@ -7,7 +7,7 @@ import type { HairContext } from './hairContext';
 import type { HairVertex } from './hairGeometry';
 import { HAIR } from './hairParameters';
 import { measureClothHeight, type HeadwearShape } from './headwearShape';
-import { computeSymmetry } from './mirrorLayer';
+import { computeMirrorReach, computeSymmetry } from './mirrorLayer';
 import {
   applyObservation,
   computeTrust,
@@ -148,7 +148,7 @@ export function describeVertex(
     applyRamp(VERTEX.mirrorRatioRamp, photoFacing / (mirror.facing || 1)) *
     applyRamp(HAIR.hairline.hiddenFacingRamp, photoFacing) *
     applyRamp(HAIR.mirrorYawRamp, Math.sign(x) * camera.yaw) *
-    (1 - applyRamp(HAIR.bodyYRamp, y));
+    computeMirrorReach(camera.yaw, y);
   // Under an exposed ear, hair beside the jaw and the neck hangs behind them.
   const isBehindEar = y < VERTEX.jawY && !coveredEars[Number(x > 0)];
   const ignoreCover = (observation: Observation): Observation => ({ ...observation, cover: 0 });

@@ -41,7 +41,7 @@ export function measureEarOverlap(
 
 /** An ear that a turn hides counts as the visible one does. */
 export function findCoveredEars(
-  { camera, project, body, regions }: Omit<HairContext, 'coveredEars'>,
+  { camera, project, body, regions }: Omit<HairContext, 'coveredEars' | 'sideOpacity'>,
   { asset, head: { positions } }: FittedPortrait,
 ): [boolean, boolean] {
   const balances = [0, 0];

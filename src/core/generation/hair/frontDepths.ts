@@ -1,4 +1,4 @@
-import { applyRamp, lerp } from '../../math';
+import { applyRamp, clamp, lerp } from '../../math';
 import { blurField } from '../../raster/blur';
 import { inpaintFields, sampleField } from '../../raster/field';
 import type { HairContext } from './hairContext';
@@ -9,18 +9,44 @@ const { depth: DEPTH } = HAIR;
 const ANCHOR_GRID_SIZE = 64;
 const CELLS_PER_ANCHOR = GRID_SIZE / ANCHOR_GRID_SIZE;
 
-/** Returns the depth of the cover's outline: beside the head, and lower down on the torso. */
-export function computeOutlineDepths({ camera, body }: HairContext): Float32Array {
+/** Returns how far the cover extends to the side that the face is turned to, in `row` of the grid. */
+function measureFarWidth({ camera, regions }: HairContext, row: number): number {
+  let width: number = DEPTH.rear.minHalfWidth;
+  for (let column = 0; column < GRID_SIZE; column++) {
+    if (regions.cover[row * GRID_SIZE + column] > 0.5)
+      width = Math.max(width, Math.sign(camera.yaw) * getViewX(column));
+  }
+  return width;
+}
+
+/**
+ * Returns the depth of the cover's outline: beside the head, and lower down on the torso. What a
+ * turned head has on its near side alone, such as a bun, lies behind it.
+ */
+export function computeOutlineDepths(context: HairContext): Float32Array {
+  const { camera, body, regions } = context;
+  const [sine, cosine] = [Math.sin(Math.abs(camera.yaw)), Math.cos(camera.yaw)];
+  const rearWeight = regions.hasHeadwear ? 0 : applyRamp(DEPTH.rear.yawRamp, Math.abs(camera.yaw));
   const slope = DEPTH.outlineSkew * Math.sin(2 * camera.yaw);
   const depths = new Float32Array(GRID_SIZE ** 2);
   for (let row = 0, cell = 0; row < GRID_SIZE; row++) {
     const weight = applyRamp(DEPTH.hangingYRamp, getViewY(row));
     const maxSkew = getViewY(row) > 0 ? Infinity : 0;
+    const farWidth = rearWeight > 0 ? measureFarWidth(context, row) : 0;
     for (let column = 0; column < GRID_SIZE; column++, cell++) {
       const x = getViewX(column);
       // The rays of a near camera touch the head in front of its widest section.
       const advance = camera.perspective * DEPTH.perspectiveAdvance;
-      const headDepth = DEPTH.outline + advance + Math.min(maxSkew, slope * x);
+      let headDepth = DEPTH.outline + advance + Math.min(maxSkew, slope * x);
+      if (rearWeight > 0 && body.distances[cell] < 0) {
+        const rearDepth =
+          (farWidth * DEPTH.rear.widthRatio + Math.sign(camera.yaw) * x * cosine) / sine;
+        const maxSetback = Math.min(
+          DEPTH.rear.maxSetback,
+          -DEPTH.rear.slope * body.distances[cell],
+        );
+        headDepth -= rearWeight * clamp(headDepth - rearDepth, 0, maxSetback);
+      }
       depths[cell] = lerp(
         headDepth,
         Math.max(DEPTH.outline, body.depths[cell] + DEPTH.torsoClearance),

@@ -14,4 +14,6 @@ export interface HairContext extends GridCamera {
   /** The ear at -X, and the ear at +X. */
   coveredEars: [boolean, boolean];
   earBounds: EarBounds[];
+  /** Under 1 for a fade. */
+  sideOpacity: number;
 }

@@ -21,6 +21,7 @@ export const HAIR = {
     fringeOffset: 0.35,
     fringeYRamp: [0.3, 0.8],
     fringeZRamp: [0, 0.5],
+    shoulderYawRamp: [0.45, 0.35],
   },
   /** An ear is covered if this many times more of it lies under the cover than is exposed. */
   coveredEarRatio: 2,

@@ -8,6 +8,7 @@ import type { HairChart } from './hairChart';
 import type { HairContext } from './hairContext';
 import type { HairVertex } from './hairGeometry';
 import { HAIR } from './hairParameters';
+import { getMaxOpacity } from './sideOpacity';
 
 const { hairline: HAIRLINE } = HAIR;
 
@@ -51,8 +52,10 @@ function extendTemple(vertices: HairVertex[], { opacities }: HairChart, side: nu
       sampleHairChart(opacities, x, y, z) *
       applyRamp(azimuthRamp, azimuth - sampleProfile(hairlineAzimuths, row));
     vertex.coverage +=
-      applyRamp(HAIRLINE.hiddenFacingRamp, vertex.photoFacing) *
-      Math.max(0, coverage - vertex.coverage);
+      applyRamp(
+        HAIRLINE.hiddenFacingRamp,
+        Math.max(vertex.photoFacing, vertex.mirrorFacing * (1 - sweepWeight)),
+      ) * Math.max(0, coverage - vertex.coverage);
   }
 }
 
@@ -66,7 +69,15 @@ export function refineHairline(
   for (const side of [-1, 1]) extendTemple(vertices, chart, side);
   const coverages = vertices.map(
     ({ coverage, hairWeight, position, height }) =>
-      coverage * (1 - hairWeight * measureEarOverlap(context, position, height)),
+      Math.min(
+        coverage,
+        lerp(
+          getMaxOpacity(context, position.y, position.z),
+          1,
+          applyRamp(HAIR.vertex.opaqueHeightRamp, height),
+        ),
+      ) *
+      (1 - hairWeight * measureEarOverlap(context, position, height)),
   );
   for (const weight of HAIRLINE.relaxationWeights) relaxValues(coverages, 1, indices, weight);
   vertices.forEach((vertex, index) => {

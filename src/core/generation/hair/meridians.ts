@@ -45,16 +45,20 @@ function inferBack(
   return { ...mean, azimuth: Math.PI, presences, thicknesses: smoothProfile(thicknesses, 6) };
 }
 
-/** Returns the profile above the ears of a turned head. */
-function inferSide(near: OutlineProfile): OutlineProfile {
-  const { crownRatio, thicknessLimits, rowRamp } = CHART.turnedSide;
+/** Returns the profile at the ears of a turned head. The near outline lies behind them, where a bun or a ponytail can be. */
+function inferSide(near: OutlineProfile, far: OutlineProfile): OutlineProfile {
+  const { crownRatio, thicknessLimits, rowRamp, farRatio, maxExcess } = CHART.turnedSide;
   const crownThickness = computeMean(near.thicknesses.slice(0, CHART.fade.crownRowCount));
   const minThickness = clamp(crownRatio * crownThickness, ...thicknessLimits);
+  const farThickness = Math.max(...far.thicknesses.slice(CHART.fade.crownRowCount));
+  const maxThickness = Math.max(minThickness, farRatio * farThickness) + maxExcess;
   const thicknesses = near.thicknesses.map((thickness, row) => {
     const weight = applyRamp(CHART.densityRamp, near.densities[row]) * applyRamp(rowRamp, row);
-    return lerp(thickness, Math.max(thickness, minThickness), weight);
+    const limited =
+      row < CHART.fade.crownRowCount / 2 ? thickness : Math.min(thickness, maxThickness);
+    return lerp(limited, Math.max(limited, minThickness), weight);
   });
-  return { ...near, thicknesses };
+  return { ...near, thicknesses: smoothProfile(thicknesses, 2) };
 }
 
 /** Returns profiles from azimuth -π to π. The side that a turn hides mirrors the visible one. */
@@ -69,16 +73,18 @@ export function listMeridians(context: HairContext): OutlineProfile[] {
   const back = inferBack(context, [near, far], blendProfiles(far, near, 0.5 + turnWeight / 2, 0));
   const sortMeridians = (meridians: OutlineProfile[]): OutlineProfile[] =>
     meridians.sort((first, second) => first.azimuth - second.azimuth);
+  const side = context.regions.hasHeadwear ? near : inferSide(near, far);
+  const rearWeight = applyRamp(HAIR.depth.rear.yawRamp, Math.abs(context.camera.yaw));
+  const rear = blendProfiles(near, side, rearWeight, near.azimuth);
   const meridians = sortMeridians([
     { ...back, azimuth: -Math.PI },
-    near,
+    rear,
     blendProfiles(far, near, 0.5 - turnWeight / 2, 0),
     far,
-    blendProfiles(far, near, turnWeight, -near.azimuth),
+    blendProfiles(far, rear, turnWeight, -near.azimuth),
     back,
   ]);
   if (turnWeight === 0) return meridians;
-  const side = context.regions.hasHeadwear ? near : inferSide(near);
   return sortMeridians([
     ...meridians,
     ...[-Math.PI / 2, Math.PI / 2].map((azimuth) =>

@@ -3,6 +3,11 @@ import type { PhotoCamera } from '../camera/photoCamera';
 import type { HairGeometry } from './hairGeometry';
 import { HAIR } from './hairParameters';
 
+/** Hair on the shoulders keeps its own two sides, unless the turn is so great that the chin hides one. */
+export function computeMirrorReach(yaw: number, y: number): number {
+  return 1 - applyRamp(HAIR.bodyYRamp, y) * applyRamp(HAIR.symmetry.shoulderYawRamp, Math.abs(yaw));
+}
+
 /** Returns how far the cover at a point on the far side of a turned head mirrors the near side. */
 export function computeSymmetry({ yaw }: PhotoCamera, x: number, y: number, z: number): number {
   const { xRamp, fringeOffset, fringeYRamp, fringeZRamp } = HAIR.symmetry;
@@ -12,7 +17,7 @@ export function computeSymmetry({ yaw }: PhotoCamera, x: number, y: number, z: n
   return (
     applyRamp(HAIR.mirrorYawRamp, Math.abs(yaw)) *
     applyRamp(xRamp, Math.abs(x) - offset) *
-    (1 - applyRamp(HAIR.bodyYRamp, y))
+    computeMirrorReach(yaw, y)
   );
 }
 

@@ -82,10 +82,17 @@ export function applyObservation(
 ): number {
   const { facing, cover, exposure, bodyDistance } = observation;
   const { ramp, templeZ, bias } = OBSERVATION.decision;
-  const evidence = (cover - exposure) * applyRamp(OBSERVATION.facingRamp, facing * trust);
+  const isBesideEar = cover < exposure && y < HAIR.browY;
+  const facingRamp = isBesideEar ? OBSERVATION.bareFacingRamp : OBSERVATION.facingRamp;
+  const evidence = (cover - exposure) * applyRamp(facingRamp, facing * trust);
   // One pixel spans a whole temple. The bias puts the hairline at one depth along it.
   const skinBias = 1 + clamp(bias * (z - templeZ), -0.3, 0.3);
-  if (evidence < 0) return coverage * (1 - applyRamp(ramp, -evidence * skinBias));
+  if (evidence < 0) {
+    // The photographed ear rarely lines up with the mesh's, and would bare the scalp behind it.
+    const { yRamp, zRamp } = OBSERVATION.behindEar;
+    const earWeight = applyRamp(yRamp, y) * applyRamp(zRamp, z);
+    return coverage * (1 - applyRamp(ramp, -evidence * skinBias) * (1 - earWeight));
+  }
   // Hair at the very outline of the head is more often behind it than on it.
   const outlineWeight = applyRamp(OBSERVATION.outlineDistanceRamp, bodyDistance);
   // So is a thin layer beside the eye.

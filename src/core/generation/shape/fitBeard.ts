@@ -5,11 +5,12 @@ import { measurePatch } from '../../raster/image';
 import { smoothProfile } from '../../raster/profile';
 import { computeQuantile } from '../../statistics';
 import { mapViewToPhoto, projectToView, type PhotoCamera } from '../camera/photoCamera';
-import { sampleMask, type ParsedPhoto, type PortraitMasks } from '../parsing/parsedPhoto';
+import { sampleMask, type ParsedPhoto } from '../parsing/parsedPhoto';
 import { CONTROL } from './controls';
 import type { FaceShape } from './faceShape';
 import { SHAPE } from './shapeParameters';
 import {
+  advanceAlongRay,
   excludeEarRays,
   listRayDirections,
   measureHullRadii,
@@ -18,20 +19,21 @@ import {
   traceMask,
 } from './silhouetteRays';
 
+type Surface = ReturnType<typeof measurePatch>;
+
 /** Returns the median luma and contrast of the face at `ratios` of the way from `start` to `end`. */
 function measureSurface(
   { photo, masks }: ParsedPhoto,
   camera: PhotoCamera,
   lines: [start: Point, end: Point][],
   ratios: readonly number[],
-): ReturnType<typeof measurePatch> | null {
+  offsets: readonly number[] = SHAPE.beard.samples.offsets,
+): Surface | null {
   const patches = lines
     .flatMap(([start, end]) =>
       ratios.map((ratio) => ({ x: lerp(start.x, end.x, ratio), y: lerp(start.y, end.y, ratio) })),
     )
-    .flatMap(({ x, y }) =>
-      SHAPE.beard.samples.offsets.map((offset) => mapViewToPhoto(camera, { x: x + offset, y })),
-    )
+    .flatMap(({ x, y }) => offsets.map((offset) => mapViewToPhoto(camera, { x: x + offset, y })))
     .filter(({ x, y }) => sampleMask(masks.faceSkin, x, y) + sampleMask(masks.hair, x, y) > 0.5)
     .map(({ x, y }) => measurePatch(photo, x, y));
   if (patches.length === 0) return null;
@@ -48,17 +50,29 @@ function measureSurface(
   };
 }
 
-/** Returns 1 if the chin is much darker or coarser than the cheeks, and 0 if it is like them. */
-export function estimateBeardWeight(
-  parsed: ParsedPhoto,
-  { camera, viewPoints }: FaceShape,
-): number {
-  const { samples, darknessRamp, contrastRamp, excessContrastRamp } = SHAPE.beard;
-  const cheekLines = [CONTROL.lowerEyelidL, CONTROL.lowerEyelidR].map((index): [Point, Point] => [
+function measureCheeks(parsed: ParsedPhoto, { camera, viewPoints }: FaceShape): Surface | null {
+  const lines = [CONTROL.lowerEyelidL, CONTROL.lowerEyelidR].map((index): [Point, Point] => [
     viewPoints[index],
     { x: viewPoints[index].x, y: viewPoints[CONTROL.noseTip].y },
   ]);
-  const cheeks = measureSurface(parsed, camera, cheekLines, samples.ratios);
+  return measureSurface(parsed, camera, lines, SHAPE.beard.samples.ratios);
+}
+
+/** Returns 1 if `surface` is much darker or coarser than `cheeks`, and 0 if it is like them. */
+function rateBeard(surface: Surface, cheeks: Surface): number {
+  const { darknessRamp, contrastRamp, excessContrastRamp } = SHAPE.beard;
+  return Math.max(
+    applyRamp(darknessRamp, surface.luma / cheeks.luma),
+    applyRamp(contrastRamp, surface.contrast),
+    applyRamp(excessContrastRamp, surface.contrast - cheeks.contrast),
+  );
+}
+
+/** Returns 0 for a shaven chin and 1 for a bearded one. */
+export function estimateBeardWeight(parsed: ParsedPhoto, shape: FaceShape): number {
+  const { camera, viewPoints } = shape;
+  const { samples, darknessRamp, excessContrastRamp } = SHAPE.beard;
+  const cheeks = measureCheeks(parsed, shape);
   const [chin, chinEdge] = [samples.ratios, samples.edgeRatios].map((ratios) =>
     measureSurface(
       parsed,
@@ -73,12 +87,7 @@ export function estimateBeardWeight(
     ? applyRamp(darknessRamp, chinEdge.luma / cheeks.luma) *
       applyRamp(excessContrastRamp, chinEdge.contrast - cheeks.contrast)
     : 0;
-  return Math.max(
-    edgeWeight,
-    applyRamp(darknessRamp, chin.luma / cheeks.luma),
-    applyRamp(contrastRamp, chin.contrast),
-    applyRamp(excessContrastRamp, chin.contrast - cheeks.contrast),
-  );
+  return Math.max(edgeWeight, rateBeard(chin, cheeks));
 }
 
 /** Returns the fan `lengths` without the corners that a turn or an occluder adds to a beard. */
@@ -105,11 +114,13 @@ export function fitBeard(
   asset: HeadAsset,
   positions: Float32Array,
   viewPoints: Float32Array,
-  { camera, symmetry }: FaceShape,
-  masks: PortraitMasks,
+  shape: FaceShape,
+  parsed: ParsedPhoto,
   beardWeight: number,
 ): void {
-  if (beardWeight === 0) return;
+  const cheeks = beardWeight > 0 && measureCheeks(parsed, shape);
+  if (!cheeks) return;
+  const { camera, symmetry } = shape;
   const { center, maxLength, heightRamp, radiusRamp, depthRamp, undersideRamp } = SHAPE.beard;
   const vertices = listVertices(
     asset,
@@ -120,12 +131,27 @@ export function fitBeard(
   const viewRadii = measureHullRadii(viewPoints, jawVertices, origin, -1);
   const rawLengths = listRayDirections(-1).map((direction, index) => {
     const radius = viewRadii[index];
-    const length = traceMask(masks.faceSkin, camera, origin, direction, radius) - radius;
-    return beardWeight * clamp(length, 0, lerp(maxLength.side, maxLength.chin, direction.y ** 6));
+    const length = Math.min(
+      traceMask(parsed.masks.faceSkin, camera, origin, direction, radius) - radius,
+      lerp(maxLength.side, maxLength.chin, direction.y ** 6),
+    );
+    // The near cheek of a turned head, and a face behind the far one, have the beard's class too.
+    const [start, end] = [radius, radius + length].map((distance) =>
+      advanceAlongRay(origin, direction, distance),
+    );
+    const surface = measureSurface(
+      parsed,
+      camera,
+      [[start, end]],
+      SHAPE.beard.samples.rayRatios,
+      [0],
+    );
+    return surface ? beardWeight * rateBeard(surface, cheeks) * length : 0;
   });
   // Skin that extends one side only is more often a neighbour's face or a hand.
+  const maxSideRatio = camera.yaw === 0 ? SHAPE.beard.maxSideRatio : 1;
   const limitedLengths = rawLengths.map((length, index) =>
-    Math.min(length, SHAPE.beard.maxSideRatio * rawLengths[SHAPE.rays.count - index]),
+    Math.min(length, maxSideRatio * rawLengths[SHAPE.rays.count - index]),
   );
   const frontalPoints = positions.filter((_, offset) => offset % 3 < 2);
   const jawRadii = measureHullRadii(frontalPoints, jawVertices, center, -1);

@@ -2,7 +2,7 @@ import { applyRamp, clamp, lerp } from '../../math';
 import type { HeadAsset } from '../../mesh/headAsset';
 import { computeMean } from '../../raster/profile';
 import { unprojectToPlane } from '../camera/photoCamera';
-import { CONTROL, readControls } from './controls';
+import { CONTROL } from './controls';
 import { applyDepthOffsets } from './depthOffsets';
 import type { FaceShape } from './faceShape';
 import { SHAPE } from './shapeParameters';
@@ -13,7 +13,9 @@ const { regions, narrowNoseRamp, fullLipsRamp, asymmetryPerDepth, maxMeasuredDep
 /** Each list is symmetric about the face's midline. */
 const REFERENCE_CONTROLS = [CONTROL.lowerEyelidL, CONTROL.lowerEyelidR];
 const MEASURED_REGIONS = [
-  { region: regions.noseTip, controls: [CONTROL.noseTip, CONTROL.alaL, CONTROL.alaR] },
+  { region: regions.nasion, controls: [CONTROL.noseBridge] },
+  { region: regions.dorsum, controls: [CONTROL.noseBridge, CONTROL.noseTip] },
+  { region: regions.noseTip, controls: [CONTROL.noseTip, CONTROL.noseBase] },
   { region: regions.lips, controls: [CONTROL.upperLip, CONTROL.lowerLip] },
   { region: regions.chin, controls: [CONTROL.chin] },
 ];
@@ -42,23 +44,26 @@ function applyParallax(
   positions: Float32Array,
   { camera, viewPoints }: FaceShape,
 ): void {
-  const [fitted, generic] = [positions, asset.positions].map((source) =>
-    readControls(source, asset.controlIndices),
-  );
+  const readDepth = (source: Float32Array, index: number): number =>
+    source[3 * asset.controlIndices[index] + 2];
   const measureCenterX = (controls: number[]): number =>
     computeMean(
       controls.map((index) => {
-        const z = asset.outlineAnchors[index * 3 + 2] + fitted[index].z - generic[index].z;
+        const z =
+          asset.outlineAnchors[index * 3 + 2] +
+          readDepth(positions, index) -
+          readDepth(asset.positions, index);
         return unprojectToPlane(camera, viewPoints[index], z).x;
       }),
     );
   const slope = Math.tan(camera.yaw);
   const depthPerOffset = slope / (slope ** 2 + asymmetryPerDepth ** 2);
-  const offsets = MEASURED_REGIONS.map(({ region, controls }) => {
-    const depth = (measureCenterX(controls) - measureCenterX(REFERENCE_CONTROLS)) * depthPerOffset;
-    return { ...region, depth: clamp(depth, -maxMeasuredDepth, maxMeasuredDepth) };
-  });
-  applyDepthOffsets(asset.positions, positions, offsets);
+  // The regions overlap, so each is measured after the previous one has moved.
+  for (const { region, controls } of MEASURED_REGIONS) {
+    const offset = measureCenterX(controls) - measureCenterX(REFERENCE_CONTROLS);
+    const depth = clamp(offset * depthPerOffset, -maxMeasuredDepth, maxMeasuredDepth);
+    applyDepthOffsets(asset.positions, positions, [{ ...region, depth }]);
+  }
 }
 
 /** Sets the depth of the face in `positions`. */

@@ -32,7 +32,7 @@ export function fitShape(asset: HeadAsset, shape: FaceShape, parsed: ParsedPhoto
     const { viewPoints } = projectMesh(shape.camera, positions, asset.normals, viewOffsets);
     fitSkull(asset, positions, viewPoints, shape, parsed.masks);
     visibleEarSides = fitEars(asset, positions, viewOffsets, shape, parsed.masks);
-    fitBeard(asset, positions, viewPoints, shape, parsed.masks, beardWeight);
+    fitBeard(asset, positions, viewPoints, shape, parsed, beardWeight);
   }
   const body = fitBody(shape, parsed.masks);
   shapeBody(asset, positions, body.shape);

@@ -1,4 +1,4 @@
-import { applyRamp, clamp } from '../../math';
+import { applyRamp, clamp, lerp } from '../../math';
 import { HEAD_PART, listVertices, type HeadAsset } from '../../mesh/headAsset';
 import { smoothProfile } from '../../raster/profile';
 import { mirrorVectors, projectMesh } from '../camera/projectMesh';
@@ -47,9 +47,15 @@ export function fitSkull(
     const offset = clamp(radii[index], skinEdge, maxRadius) - radii[index];
     return clamp(offset, ...offsetRange);
   });
-  const offsets = smoothProfile(
+  const outlineOffsets = smoothProfile(
     smoothProfile(excludeEarRays(rawOffsets), smoothingRadius),
     smoothingRadius,
+  );
+  // The sides of a turned head are on no outline, so they follow the crown's height.
+  const crownOffset = symmetry * sampleFan(outlineOffsets, 0, 1);
+  const crownRadius = sampleFan(radii, 0, 1);
+  const offsets = listRayDirections(1).map(
+    ({ y }, index) => outlineOffsets[index] - crownOffset * y ** 3,
   );
   // A turned head shows its silhouette on one side of the forehead and on the other of the occiput.
   const sides = [positions, mirrorVectors(positions)].map(
@@ -72,7 +78,12 @@ export function fitSkull(
       (offsetSum / weightSum) *
       maxWeight *
       applyRamp(offsetSum < 0 ? SHAPE.skull.narrowingRamp : heightRamp, y);
-    const scale = 1 + offset / Math.sqrt(x * x + y * y + z * z);
-    for (let axis = 0; axis < 3; axis++) positions[vertex * 3 + axis] *= scale;
+    const growth = offset / Math.sqrt(x * x + y * y + z * z);
+    // The outline of a turned head shows its length, which varies more than its width.
+    const widthShare = lerp(1, SHAPE.skull.turnedWidthShare, growth > 0 ? symmetry : 0);
+    positions[vertex * 3] *= 1 + growth * widthShare;
+    positions[vertex * 3 + 1] =
+      y * (1 + growth * widthShare) + crownOffset * (y / crownRadius) ** 2;
+    positions[vertex * 3 + 2] *= 1 + growth;
   }
 }

@@ -48,16 +48,17 @@ export const SHAPE = {
     fullLipsRamp: [0.12, 0.26],
     /** Ratio of the typical asymmetry of a face to the typical deviation of its depth. */
     asymmetryPerDepth: 0.4,
-    maxMeasuredDepth: 0.05,
+    maxMeasuredDepth: 0.09,
     regions: {
-      browRidge: { x: 0, y: 0.2, radiusX: 0.35, radiusY: 0.14, depths: [-0.027, -0.003] },
-      outerCanthus: { x: 0.48, y: 0, radiusX: 0.14, radiusY: 0.14, depths: [-0.005, -0.025] },
-      eyeSocket: { x: 0.29, y: 0, radiusX: 0.17, radiusY: 0.13, depths: [-0.015, -0.03] },
+      browRidge: { x: 0, y: 0.2, radiusX: 0.35, radiusY: 0.14, depths: [-0.02, 0.004] },
+      outerCanthus: { x: 0.48, y: 0, radiusX: 0.14, radiusY: 0.14, depths: [-0.02, -0.04] },
+      eyeSocket: { x: 0.29, y: 0, radiusX: 0.17, radiusY: 0.13, depths: [-0.01, -0.025] },
+      nasion: { x: 0, y: 0, radiusX: 0.12, radiusY: 0.12, depths: [0.006, 0.006] },
       dorsum: { x: 0, y: -0.2, radiusX: 0.115, radiusY: 0.19, depths: [-0.012, 0.042] },
-      noseTip: { x: 0, y: -0.38, radiusX: 0.13, radiusY: 0.13, depths: [-0.05, -0.02] },
-      ala: { x: 0.18, y: -0.4, radiusX: 0.08, radiusY: 0.1, depths: [0.01, -0.02] },
-      cheek: { x: 0.42, y: -0.42, radiusX: 0.18, radiusY: 0.24, depths: [-0.005, -0.045] },
-      lips: { x: 0, y: -0.7, radiusX: 0.32, radiusY: 0.18, depths: [0.03, -0.025] },
+      noseTip: { x: 0, y: -0.38, radiusX: 0.13, radiusY: 0.13, depths: [-0.06, -0.03] },
+      ala: { x: 0.18, y: -0.4, radiusX: 0.08, radiusY: 0.1, depths: [-0.003, -0.033] },
+      cheek: { x: 0.42, y: -0.42, radiusX: 0.18, radiusY: 0.24, depths: [0.003, -0.037] },
+      lips: { x: 0, y: -0.7, radiusX: 0.32, radiusY: 0.18, depths: [0.024, -0.031] },
       chin: { x: 0, y: -1.05, radiusX: 0.3, radiusY: 0.18, depths: [-0.02, 0.005] },
     },
   },
@@ -73,6 +74,7 @@ export const SHAPE = {
     fixedRadius: 0.45,
     offsetRange: [-0.2, 0.12],
     minHairThickness: 0.03,
+    turnedWidthShare: 0.2,
     /** In rays. */
     smoothingRadius: 6,
     /** Over Y: the outlines decide the shape up to the brows. */
@@ -90,7 +92,7 @@ export const SHAPE = {
     /** Distance along Z from an ear's root to its rim. */
     rimDepth: 0.2,
     /** The lobe moves outwards by this share of the width, over the height above the ear's centre. */
-    lobeRatio: 0.14,
+    lobeRatio: 0.26,
     lobeRamp: [0.15, -0.1],
     maxShift: 0.14,
     heightRange: [0.57, 0.7],
@@ -135,6 +137,7 @@ export const SHAPE = {
     samples: {
       ratios: [0.5, 0.6, 0.7, 0.8, 0.9],
       edgeRatios: [0.76, 0.84, 0.92, 1, 1.08],
+      rayRatios: [0.1, 0.25, 0.4, 0.55, 0.7, 0.85],
       offsets: [-0.12, -0.08, -0.04, 0, 0.04, 0.08, 0.12],
     },
     maxSideRatio: 2,

@@ -19,8 +19,9 @@ export function measureEdgeLight(
   grid: SkinGrid,
   { colors, plainWeights, edgeWeights }: SkinSamples,
   fill: SkinFill,
+  reachRadius: number = SKIN.edgeLight.reachRadius,
 ): Float32Array[] {
-  const { gainRange, reachRadius, reachRamp } = SKIN.edgeLight;
+  const { gainRange, reachRamp } = SKIN.edgeLight;
   const proximity = blurField(plainWeights, reachRadius, 2);
   const strengths = blurField(edgeWeights, 1);
   return extendFields(colors, plainWeights, 1).map((means, channel) =>
@@ -51,7 +52,12 @@ export function computeSkinShades(
       (isFarSide ? 1 - shape.symmetry : 1)
     );
   });
-  const edgeLight = measureEdgeLight(grid, { ...samples, plainWeights }, fill);
+  const edgeLight = measureEdgeLight(
+    grid,
+    { ...samples, plainWeights },
+    fill,
+    SKIN.edgeLight.frontalReachRadius,
+  );
   const shades = new Uint8Array(asset.parts.length * 4).fill(NEUTRAL_SKIN_SHADE);
   asset.parts.forEach((part, vertex) => {
     if (part !== HEAD_PART.skin) return;

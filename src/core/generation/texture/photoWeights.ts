@@ -15,7 +15,7 @@ export interface PhotoWeights {
 
 export function computePhotoWeights(
   grid: SkinGrid,
-  { clearWeights, beardWeights }: SkinSamples,
+  { clearWeights, beardWeights, jawMargins }: SkinSamples,
 ): PhotoWeights {
   const { relief, feature, eye, ear, earSurround } = grid;
   const { skinRamp, beardRamp, mirrorRamp, obliqueRamp, blurRadius } = SKIN.facing;
@@ -30,6 +30,7 @@ export function computePhotoWeights(
     return (
       Math.max(relief[cell], feature[cell], facingWeight) *
       clearWeights[cell] *
+      (1 - jawMargins[cell]) *
       lerp(1 - earSurround[cell], SKIN.ears.photoWeight, ear[cell] ** 2)
     );
   });

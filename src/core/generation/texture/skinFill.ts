@@ -96,16 +96,24 @@ function continueSkin(
 /** Returns how far the beard covers each cell. It continues as far as beards grow. */
 function continueBeard(
   { plainWeights, beardWeights }: SkinSamples,
-  { beardZone }: SkinGrid,
+  { beardZone, sideburn, neck }: SkinGrid,
 ): Float32Array {
   const zoneWeights = createField(
     SKIN_GRID_SIZE,
     (cell) => plainWeights[cell] * Math.max(0, 2 * beardZone[cell] - 1),
   );
   const [densities] = extendWithMirror([beardWeights], zoneWeights, 1);
-  return createField(SKIN_GRID_SIZE, (cell) =>
-    applyRamp(FILL.beardEdgeRamp, densities[cell] * beardZone[cell]),
-  );
+  // A sideburn is edge-on in the photo. It is as dense as the beard at the angle of the jaw.
+  let [densitySum, weightSum] = [0, Number.EPSILON];
+  sideburn.forEach((value, cell) => {
+    const weight = value * beardZone[cell] * neck[cell] * (1 - neck[cell]);
+    densitySum += weight * densities[cell];
+    weightSum += weight;
+  });
+  return createField(SKIN_GRID_SIZE, (cell) => {
+    const density = Math.max(densities[cell], (sideburn[cell] * densitySum) / weightSum);
+    return applyRamp(FILL.beardEdgeRamp, density * beardZone[cell]);
+  });
 }
 
 /** Continues the photographed skin and beard over the whole head. */

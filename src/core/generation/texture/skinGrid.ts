@@ -26,6 +26,7 @@ const FIELD_NAMES = [
   'ear',
   'earSurround',
   'beardZone',
+  'sideburn',
   'forehead',
   'neck',
   'shade',
@@ -128,6 +129,9 @@ function describeVertex(
       applyRamp(beardZone.backRamp, z + beardZone.backSlope * Math.max(0, beardZone.lobeY - y)) *
       applyRamp(beardZone.throatRamp, asset.torsoWeights[vertex] / 255) *
       (1 - asset.earWeights[vertex] / 255),
+    sideburn:
+      applyRamp(beardZone.sideburnFrontRamp, z + beardZone.sideburnSlope * y) *
+      applyRamp(SKIN.earSurround.sideRamp, x),
     forehead: applyRamp(SKIN.foreheadRamp, y),
     neck:
       applyRamp(SKIN.neck.jawRamp, measureJawDistance(y, z)) * applyRamp(SKIN.neck.heightRamp, y),

@@ -43,6 +43,9 @@ export const SKIN = {
     topRamp: [-0.15, -0.4],
     sideburnRise: 0.35,
     sideburnRamp: [0.55, 0.25],
+    /** Over Z plus `sideburnSlope` times Y: the strip before the ear that joins a beard to the hair. */
+    sideburnFrontRamp: [0.42, 0.22],
+    sideburnSlope: 0.15,
     /** Over Z plus `backSlope` times the depth below the earlobe at `lobeY`. */
     backRamp: [-0.06, 0.24],
     backSlope: -0.25,
@@ -94,6 +97,8 @@ export const SKIN = {
     blurRadius: 2,
     /** A vertex further than this behind the nearest surface is hidden. */
     depthTolerance: 0.1,
+    /** Over the visible share within `radius`, and over the distance from the atlas's middle in half-widths. */
+    jawMargin: { radius: 1, shareRamp: [1, 0.75], sideRamp: [0.15, 0.35] },
   },
 
   fill: {
@@ -179,12 +184,14 @@ export const SKIN = {
   },
 
   edgeLight: {
-    gainRange: [0.35, 1.8],
+    gainRange: [0.2, 1.8],
     maxRestoredGain: 1.5,
     /** Over the share of a vertex that follows the torso, which has no shades. */
     torsoRamp: [0.95, 0.5],
     /** Over the share of visible skin within `reachRadius`. */
     reachRadius: 5,
+    /** The frontal view foreshortens the whole temple, which takes the shade of its front edge. */
+    frontalReachRadius: 14,
     reachRamp: [0, 0.1],
     /** The shade of edge-on skin where the photo gives no measurement, over the normal's Z. */
     typicalShade: 0.8,

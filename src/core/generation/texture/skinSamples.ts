@@ -24,6 +24,20 @@ export interface SkinSamples {
   hairlineWeights: Float32Array;
   /** 1 where the light holds for this view alone: sheen, rim light, shadows and the background's bleed. */
   edgeWeights: Float32Array;
+  /** 1 on the sides of the neck next to the jaw, where the photo can show the jaw's own edge. */
+  jawMargins: Float32Array;
+}
+
+function findJawMargins({ visibility, neck }: SkinGrid): Float32Array {
+  const { radius, shareRamp, sideRamp } = SKIN.facing.jawMargin;
+  const visibleShares = blurField(visibility, radius, 2);
+  return createField(
+    SKIN_GRID_SIZE,
+    (cell, column) =>
+      neck[cell] *
+      applyRamp(shareRamp, visibleShares[cell]) *
+      applyRamp(sideRamp, Math.abs((2 * column + 1) / SKIN_GRID_SIZE - 1)),
+  );
 }
 
 /** Narrows `mask` by the occluders' edges. `lumaRatios` are relative to the skin nearby. */
@@ -139,7 +153,9 @@ export function sampleSkin(portrait: FittedPortrait, grid: SkinGrid): SkinSample
     SKIN_GRID_SIZE,
     (cell) => shadow[cell] * (1 - Math.max(relief[cell], ear[cell])),
   );
+  const jawMargins = findJawMargins(grid);
   return {
+    jawMargins,
     colors,
     contrasts,
     beardWeights,
@@ -151,7 +167,6 @@ export function sampleSkin(portrait: FittedPortrait, grid: SkinGrid): SkinSample
       (cell) =>
         getPlainWeight(cell) *
         hairline[cell] *
-        applyRamp(SKIN.facing.skinRamp, facing[cell]) *
         (1 - nearAccessory[cell]) *
         Number(lumaRatios[cell] < 1),
     ),
@@ -163,7 +178,11 @@ export function sampleSkin(portrait: FittedPortrait, grid: SkinGrid): SkinSample
         ),
         edge[cell] * beardWeights[cell],
       );
-      return Math.max(shadowWeights[cell], rimWeight * (1 - Math.max(relief[cell], ear[cell])));
+      return Math.max(
+        shadowWeights[cell],
+        jawMargins[cell],
+        rimWeight * (1 - Math.max(relief[cell], ear[cell])),
+      );
     }),
   };
 }

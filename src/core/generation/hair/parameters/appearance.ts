@@ -20,22 +20,28 @@ export const APPEARANCE_PARAMETERS = {
     matteCoverageRamp: [0.2, 0.55],
   },
 
+  /** The skin that takes the hair's colour, over the mean opacity of the hair within `blurRadius` cells of the chart. */
+  scalp: { maxZ: 0.4, minY: -0.4, blurRadius: 2, minCount: 0.001, coverRamp: [0.8, 0.97] },
+
   observation: {
     /** Distances behind the nearest surface over which a point becomes visible. */
     occlusionDepthRamp: [0.3, 0.12],
     /** Cosines over which the photo replaces the average hairline. */
     facingRamp: [0.1, 0.4],
-    outlineDistanceRamp: [0.03, 0.11],
+    /** Skin that is seen at a grazing angle hides any sideburn behind it, so it needs a better view. */
+    bareFacingRamp: [0.25, 0.5],
+    outlineDistanceRamp: [-0.05, 0.02],
     /** Evidence, with a bias per unit of Z from the temple, over which a point changes its class. */
     decision: { ramp: [0.3, 0.7], templeZ: 0.5, bias: 1 },
 
+    behindEar: { yRamp: [-0.7, -0.5], zRamp: [0, -0.12] },
     mirrorTrust: 0.8,
     /** The weight with which a better view of a point's mirror image discounts its own view. */
     mirrorDominance: 2,
     thinLayerRamp: [0.32, 0.2],
 
     /** The front edge of a sideburn, and its gain in Z per unit above the brows. */
-    sideburn: { zRamp: [0.25, 0.45], advance: 2 },
+    sideburn: { zRamp: [0.4, 0.6], advance: 2 },
   },
 
   vertex: {

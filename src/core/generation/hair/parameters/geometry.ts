@@ -40,7 +40,7 @@ export const GEOMETRY_PARAMETERS = {
     /** An average hairline every 10° from the forehead to the nape. */
     // prettier-ignore
     hairlineYs: [
-      0.74, 0.74, 0.74, 0.72, 0.62, 0.44, 0.18, -0.17, -0.17, 0.05, 0.04, -0.16, -0.36, -0.5, -0.57,
+      0.74, 0.74, 0.74, 0.72, 0.62, 0.42, 0.06, -0.28, -0.24, 0.05, 0.04, -0.16, -0.36, -0.5, -0.57,
       -0.6, -0.62, -0.62, -0.62,
     ],
     /** The hairline over a covered ear, from this share of the way to the nape. */
@@ -54,7 +54,13 @@ export const GEOMETRY_PARAMETERS = {
     shortRamp: [0.22, 0.1],
     napeTaper: 1.6,
     /** The side of a turned head is on neither outline. It has at least this share of the crown's thickness. */
-    turnedSide: { crownRatio: 0.7, thicknessLimits: [0.06, 0.11], rowRamp: [31, 20] },
+    turnedSide: {
+      crownRatio: 0.7,
+      thicknessLimits: [0.06, 0.11],
+      rowRamp: [31, 20],
+      farRatio: 1.2,
+      maxExcess: 0.04,
+    },
     /** Locks end up to this many rows early. The frequency is in radians per column. */
     unevenEnds: { rowCount: 3.5, frequency: 1.3 },
     backAzimuthRamp: [1.57, 2.36],
@@ -68,6 +74,15 @@ export const GEOMETRY_PARAMETERS = {
       backRise: 0.35,
       yRamp: [-0.3, 0.9],
       opacities: [0.36, 0.68],
+      sideYRange: [0, 0.45],
+      crownYRange: [0.8, 1.6],
+      crownLumaQuantile: 0.3,
+      /** Between the crown and the skin, in 8-bit levels. */
+      minContrast: 25,
+      /** Hair on the sides is a fade over its area outside the skull, and its share of that contrast. */
+      outerAreaRamp: [0.07, 0.04],
+      skinShareRamp: [0.12, 0.4],
+      blendRamp: [0.1, 1],
     },
     densityRamp: [0.15, 0.6],
     maxNapeThickness: 0.45,
@@ -88,6 +103,8 @@ export const GEOMETRY_PARAMETERS = {
     /** A head is longer than wide, so a turn moves its outline forwards on the far side. */
     outlineSkew: 0.2,
     perspectiveAdvance: 1.5,
+    /** The near outline recedes until it is within `widthRatio` of the far side's width, by at most `slope` times its height. */
+    rear: { yawRamp: [0.15, 0.4], minHalfWidth: 0.2, widthRatio: 0.6, slope: 2, maxSetback: 0.65 },
     outlineBlurRadius: 3,
     /** Hair that exposed skin hides ends here, behind the ears. */
     hidden: -0.25,

@@ -1,0 +1,51 @@
+import { applyRamp, lerp } from '../../math';
+import { computeLuma } from '../../raster/image';
+import { computeQuantile } from '../../statistics';
+import type { FittedPortrait } from '../fittedPortrait';
+import { readColor } from '../light/faceColors';
+import type { HairContext } from './hairContext';
+import { HAIR } from './hairParameters';
+import { CELLS_PER_UNIT, getGridRow, GRID_SIZE } from './viewGrid';
+
+const { fade: FADE } = HAIR.chart;
+
+/**
+ * Returns the opacity of the hair above the ears, in [0, 1]. The segmentation counts a fade as hair,
+ * so it is recognised by being thin, and by a luma between the crown's and the skin's.
+ */
+export function measureSideOpacity(
+  { regions, body, locateInPhoto }: Omit<HairContext, 'coveredEars' | 'sideOpacity'>,
+  { photo, colors }: FittedPortrait,
+): number {
+  const listHairCells = ([minY, maxY]: readonly number[]): number[] => {
+    const cells: number[] = [];
+    const [start, end] = [maxY, minY].map((y) => Math.round(getGridRow(y)) * GRID_SIZE);
+    for (let cell = start; cell < end; cell++) if (regions.hair[cell] > 0.6) cells.push(cell);
+    return cells;
+  };
+  const [sideCells, crownCells] = [FADE.sideYRange, FADE.crownYRange].map(listHairCells);
+  if (sideCells.length === 0 || crownCells.length === 0 || regions.hasHeadwear) return 1;
+  const measureLuma = (cells: number[], quantile: number): number =>
+    computeQuantile(
+      cells.map((cell) =>
+        computeLuma(
+          ...readColor(photo, locateInPhoto(cell % GRID_SIZE, Math.floor(cell / GRID_SIZE))),
+        ),
+      ),
+      quantile,
+    );
+  const crownLuma = measureLuma(crownCells, FADE.crownLumaQuantile);
+  const contrast = computeLuma(...colors.skin) - crownLuma;
+  if (contrast < FADE.minContrast) return 1;
+  const outerArea =
+    sideCells.filter((cell) => body.distances[cell] < 0).length / CELLS_PER_UNIT ** 2;
+  const fadeWeight =
+    applyRamp(FADE.outerAreaRamp, outerArea) *
+    applyRamp(FADE.skinShareRamp, (measureLuma(sideCells, 0.5) - crownLuma) / contrast);
+  return lerp(1, FADE.opacities[0], fadeWeight);
+}
+
+/** Returns the greatest opacity of short hair at a point of the skin. */
+export function getMaxOpacity({ sideOpacity }: HairContext, y: number, z: number): number {
+  return lerp(sideOpacity, 1, applyRamp(FADE.blendRamp, y - FADE.backRise * Math.min(0, z)));
+}
