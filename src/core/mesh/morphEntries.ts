@@ -46,6 +46,17 @@ export function getTargetEntries(
   };
 }
 
+/** Multiplies the motion of each vertex in every target by its entry of `factors`. */
+export function scaleMorphDeltas(
+  asset: HeadAsset,
+  morphDeltas: Float32Array,
+  factors: Float32Array,
+): void {
+  asset.morphVertexIndices.forEach((vertex, entry) => {
+    for (let axis = 0; axis < 3; axis++) morphDeltas[3 * entry + axis] *= factors[vertex];
+  });
+}
+
 /** Writes `morphWeights` and the weights of the correctives to `output`. */
 export function resolveCorrectives(
   morphWeights: Float32Array,

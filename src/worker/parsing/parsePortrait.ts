@@ -5,6 +5,7 @@ import {
   type ParsedPhoto,
 } from '../../core/generation/parsing/parsedPhoto';
 import { parsePhoto, SEGMENTATION_SIZE } from '../../core/generation/parsing/parsePhoto';
+import { liftShadows } from '../../core/generation/parsing/liftShadows';
 import { clearPadding } from '../../core/generation/parsing/validArea';
 import { dequantizeModel } from '../../core/quantizedModel';
 import type { RgbaImage } from '../../core/raster/image';
@@ -47,7 +48,8 @@ export async function parsePortrait(
     drawPortraitFrame(portrait),
   ]);
   const images = { photo: copyImageFields(photo), frameImage: copyImageFields(frameImage) };
-  const bitmap = await createImageBitmap(frameImage);
+  const { data } = liftShadows(images.frameImage);
+  const bitmap = await createImageBitmap(new ImageData(data as ImageDataArray, FRAME_IMAGE_SIZE));
   return parsePhoto(images, async ({ centerX, centerY, size }) => {
     signal?.throwIfAborted();
     const [logits] = await segmentationModel.runOnCrop(bitmap, {

@@ -1,8 +1,8 @@
 /** Angles are in degrees and lengths in head space units. */
 export const CAMERA = {
   maxYaw: 45,
-  /** The apparent yaw that the asymmetry of a frontal face can cause. */
-  yawTolerance: 6.5,
+  /** Over the apparent yaw: a smaller one counts as the face's own asymmetry. */
+  yawRamp: [5.5, 11],
   maxPitch: 25,
   /** The landmarks' mean pitch among level heads, and the deviation that is a trait of the face. */
   levelPitch: 1.3,

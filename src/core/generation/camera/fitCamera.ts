@@ -45,7 +45,7 @@ function estimateYaw(asset: HeadAsset, photoPoints: Point[], pitch: number): num
     });
     yaw = clamp(yaw + covariance / variance, -maxYaw, maxYaw);
   }
-  return shrinkEstimate(yaw, CAMERA.yawTolerance * RADIANS_PER_DEGREE);
+  return yaw * applyRamp(CAMERA.yawRamp, Math.abs(yaw) / RADIANS_PER_DEGREE) || 0;
 }
 
 /** The outlines cannot tell a lowered head from a long nose, so the pitch is the landmark model's. */

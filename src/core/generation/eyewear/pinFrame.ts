@@ -1,5 +1,6 @@
 import { applyRamp } from '../../math';
 import { HEAD_PART } from '../../mesh/headAsset';
+import { scaleMorphDeltas } from '../../mesh/morphEntries';
 import type { FittedPortrait } from '../fittedPortrait';
 import { sampleMask } from '../parsing/parsedPhoto';
 import { EYEWEAR } from './eyewearParameters';
@@ -28,7 +29,5 @@ export function pinFrame({ asset, parsed, head }: FittedPortrait): void {
     );
     return 1 - applyRamp(maskRamp, Math.max(...values));
   });
-  asset.morphVertexIndices.forEach((vertex, entry) => {
-    for (let axis = 0; axis < 3; axis++) head.morphDeltas[3 * entry + axis] *= mobilities[vertex];
-  });
+  scaleMorphDeltas(asset, head.morphDeltas, mobilities);
 }

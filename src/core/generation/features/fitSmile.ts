@@ -27,16 +27,16 @@ const SMILE = {
   /** The rest of a smiling photo keeps this lift, because its texture keeps the smile's folds. */
   restLift: 0.026,
   /** The share of the excess width that relaxing removes, and the most that it removes. */
-  narrowingRatio: 0.55,
-  maxNarrowing: 0.048,
+  narrowingRatio: 0.3,
+  maxNarrowing: 0.028,
   /** Limits of the weight of `mouthSmile` that relaxing subtracts. Below 0, it lifts low corners. */
   restWeightLimits: [-0.3, 1.3],
   /** A smile with closed lips is a fine rest as it is, and is relaxed only by this share. */
   closedRelaxRatio: 0.3,
   /** The share of the photo's raised cheeks that relaxing removes. */
-  cheekRatio: 0.5,
+  cheekRatio: 0.3,
   /** The `eyeSquint` that relaxing subtracts. It grows to 1 as the eye's height falls along the ramp. */
-  squintWeight: 0.17,
+  squintWeight: 0.08,
   narrowEyeRamp: [0.075, 0.038],
   /** The gap between the lips in happiness, unless the photo's smile weight and gap pass these ramps. */
   defaultGap: 0.1,

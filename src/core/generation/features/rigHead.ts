@@ -11,6 +11,7 @@ import { createViewSampler } from './opening';
 import { paintEyes } from './paintEyes';
 import { paintMouth, type MouthLight } from './paintMouth';
 import { createMouthOpening, measureLipColor } from './photoMouth';
+import { stillCoveredMouth } from './stillCoveredMouth';
 
 interface RiggedFeatures {
   eyes: FittedEye[];
@@ -32,6 +33,7 @@ export function rigHead(portrait: FittedPortrait): RiggedFeatures {
   const smile = fitSmile(portrait, teeth?.opening ?? opening);
   const ownTeeth = fitTeeth(portrait, smile, teeth);
   const eyes = fitEyes(portrait);
+  stillCoveredMouth(portrait);
   const [scleraColor] = eyes
     .map((eye) => eye.scleraColor)
     .sort((first, second) => computeLuma(...second) - computeLuma(...first));

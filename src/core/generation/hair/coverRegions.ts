@@ -59,14 +59,15 @@ function resampleMasks(masks: PortraitMasks, { locateInPhoto }: GridCamera): Gri
 }
 
 /** Hair that lies only on the lower face is a beard, and hair that is apart is someone else's. */
-function selectOwnHair({ hair }: GridMasks, { lowerFace }: BodySurface): Float32Array {
-  const { headHalfWidth, neckHalfWidth, neckY } = REGIONS.hairAnchor;
+function selectOwnHair({ hair }: GridMasks, { lowerFace, distances }: BodySurface): Float32Array {
+  const { maxDistance, headHalfWidth, neckHalfWidth, neckY } = REGIONS.hairAnchor;
   return selectAnchoredParts(hair, {
     cores: hair,
     threshold: REGIONS.hairThreshold,
     minAnchorArea: REGIONS.minHairAnchorArea,
     isAnchor: (cell) =>
       lowerFace[cell] < 0.5 &&
+      distances[cell] > -maxDistance &&
       Math.abs(getCellX(cell)) < (getCellY(cell) > neckY ? headHalfWidth : neckHalfWidth),
   });
 }

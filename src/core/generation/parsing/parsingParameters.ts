@@ -6,6 +6,8 @@ export const PARSING = {
   maxSingleWindowSize: 0.7,
   /** Width over which the head's window fades into the wide one, in sides of that window. */
   windowFeather: 0.12,
+  /** A darker picture is brought towards this mean luma for the model. */
+  shadowLift: { meanLuma: 90, minGamma: 0.55 },
   /** Multiplies the logits. The model's probabilities stay near 0.9 inside a class. */
   logitGain: 1.6,
   filterRadius: 3,

@@ -60,9 +60,13 @@ function measureCheeks(parsed: ParsedPhoto, { camera, viewPoints }: FaceShape): 
 
 /** Returns 1 if `surface` is much darker or coarser than `cheeks`, and 0 if it is like them. */
 function rateBeard(surface: Surface, cheeks: Surface): number {
-  const { darknessRamp, contrastRamp, excessContrastRamp } = SHAPE.beard;
+  const { darknessRamp, shadowContrastRamp, contrastRamp, excessContrastRamp } = SHAPE.beard;
   return Math.max(
-    applyRamp(darknessRamp, surface.luma / cheeks.luma),
+    applyRamp(darknessRamp, surface.luma / cheeks.luma) *
+      applyRamp(
+        shadowContrastRamp,
+        (surface.contrast + Number.EPSILON) / (cheeks.contrast + Number.EPSILON),
+      ),
     applyRamp(contrastRamp, surface.contrast),
     applyRamp(excessContrastRamp, surface.contrast - cheeks.contrast),
   );

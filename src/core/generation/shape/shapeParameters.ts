@@ -155,8 +155,10 @@ export const SHAPE = {
     advancePerLength: 0.3,
     maxAdvance: 0.09,
     /** Over the chin's luma relative to the cheeks', its contrast, and its excess over theirs. */
-    darknessRamp: [0.72, 0.52],
+    darknessRamp: [0.64, 0.46],
     contrastRamp: [0.08, 0.12],
     excessContrastRamp: [0.02, 0.06],
+    /** Over the chin's contrast relative to the cheeks': a dark chin with less is in shadow. */
+    shadowContrastRamp: [0.8, 1],
   },
 } as const;

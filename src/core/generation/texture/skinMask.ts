@@ -141,7 +141,7 @@ export function createSkinMask(
 ): SkinMask {
   const face = fillPhotoPolygon(samplePhotoOutline(portrait.shape, 'contour'));
   const { skin, covering, hair, occluders } = classifyCrop(portrait, face);
-  const chin = selectBelow(portrait, face, CONTROL.upperLip);
+  const chin = selectBelow(portrait, face, CONTROL.noseBase);
   const chinOccluders = createField(SIZE, (cell) => chin[cell] * occluders[cell]);
   const mapToGrid = (
     field: Float32Array,

@@ -34,6 +34,8 @@ export const APPEARANCE_PARAMETERS = {
     /** Evidence, with a bias per unit of Z from the temple, over which a point changes its class. */
     decision: { ramp: [0.3, 0.7], templeZ: 0.5, bias: 1 },
 
+    /** Smoothing turns the normals of a visible ridge away from the camera. It counts as seen at this cosine. */
+    ridge: { facing: 0.1, cosineRamp: [-0.45, -0.25] },
     behindEar: { yRamp: [-0.7, -0.5], zRamp: [0, -0.12] },
     mirrorTrust: 0.8,
     /** The weight with which a better view of a point's mirror image discounts its own view. */

@@ -12,7 +12,7 @@ export const RECOGNITION_PARAMETERS = {
     /** A detached part of the cover is dropped if it is this small and this far from the middle. */
     fragment: { threshold: 0.5, maxArea: 0.03, minDistance: 0.9 },
     minHairAnchorArea: 0.004,
-    hairAnchor: { headHalfWidth: 1.1, neckHalfWidth: 0.75, neckY: -0.3 },
+    hairAnchor: { maxDistance: 0.08, headHalfWidth: 1.1, neckHalfWidth: 0.75, neckY: -0.3 },
     /** A head has hair if it has enough anywhere, or above the ears. */
     hairTests: [
       { yRange: [-2, 2.5], minArea: 0.12 },
