@@ -48,14 +48,14 @@ out vec4 vFeature;
 
 // The sRGB brightness of skin under a light beside the camera, at the cosine \`facing\`.
 float computeHeadlight(float facing) {
-  return 1.0 - 0.42 * pow(1.0 - clamp(facing, 0.0, 0.999), 1.5);
+  return 1.0 - 0.3 * pow(1.0 - clamp(facing, 0.25, 0.999), 1.5);
 }
 
 // Moves the light of the frontal view with the viewer. The head counts as a cylinder, because the
 // mesh's normals would add the generic head's features to the person's.
 float computeViewShade() {
   vec3 normal = normalize(vec3(position.x, 0.0, 0.8 * position.z + 1e-4));
-  float shade = computeHeadlight((mat3(modelViewMatrix) * normal).z) / computeHeadlight(max(normal.z, 0.55));
+  float shade = computeHeadlight((mat3(modelViewMatrix) * normal).z) / computeHeadlight(max(normal.z, 0.7));
   return mix(shade, 1.0, torsoWeight);
 }
 

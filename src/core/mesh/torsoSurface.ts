@@ -39,6 +39,8 @@ const BODY = {
   minCollarHeight: 0.03,
   /** A lower collar is also thinner. */
   fullCollarHeight: 0.2,
+  /** The nape flares out towards the skull, and would cut through a close collar. */
+  napeClearance: 0.07,
 };
 
 const ARM_CREASE = { x: 1.68, halfWidth: 0.2, depth: 0.16, startY: -2.4, fullY: -3.6 };
@@ -159,7 +161,8 @@ export function getCollarHeight({ collarHeights }: TorsoShape, azimuth: number):
 
 function getCollarThickness(shape: TorsoShape, azimuth: number): number {
   return (
-    shape.collarThickness * smoothstep(0, BODY.fullCollarHeight, getCollarHeight(shape, azimuth))
+    (shape.collarThickness + BODY.napeClearance * Math.max(0, -Math.cos(azimuth))) *
+    smoothstep(0, BODY.fullCollarHeight, getCollarHeight(shape, azimuth))
   );
 }
 

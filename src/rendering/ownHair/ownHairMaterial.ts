@@ -14,6 +14,7 @@ out vec2 vMaterialWeights;
 out float vViewFacing;
 out float vInnerFacing;
 out float vSheen;
+out float vInsideWeight;
 
 void main() {
   vec4 viewPosition = modelViewMatrix * getHairPosition();
@@ -26,6 +27,8 @@ void main() {
   // Only the outline of the whole fades. A ridge inside it would reveal the scalp.
   vec3 ray = normalize(vec3(position.x, max(position.y, 0.0), position.z));
   vInnerFacing = (abs((mat3(modelViewMatrix) * ray).z) - 0.15) * blendWeights.y * smoothstep(-0.8, -0.4, max(normal.y, 2.0 * position.y));
+  // From the front, the inside of the back shows through the faded outline, and its quilt would draw a dark line.
+  vInsideWeight = (1.0 - smoothstep(-0.05, 0.1, vViewFacing)) * smoothstep(0.9, 0.98, modelViewMatrix[2].z);
   vTileUvs = tileUvs;
   vBlendWeights = blendWeights;
   vMaterialWeights = materialWeights;
@@ -43,6 +46,7 @@ in vec2 vMaterialWeights;
 in float vViewFacing;
 in float vInnerFacing;
 in float vSheen;
+in float vInsideWeight;
 
 vec2 getTileUv(vec2 uv, int tile) {
   // The margin keeps a mipmap of the adjacent tile out.
@@ -64,7 +68,7 @@ void main() {
   float edge = max(abs(vViewFacing), vInnerFacing) / max(vBlendWeights.w, 0.01) + 0.3 * relief * vBlendWeights.y;
   alpha = min(alpha, 1.0) * mix(1.0, smoothstep(0.35, 1.0, edge), smoothstep(0.06, 0.2, vBlendWeights.w));
   if (alpha < 0.02 + getMinAlpha()) discard;
-  vec3 color = mix(quilt * vMaterialWeights.x, photo, photoWeight);
+  vec3 color = mix(quilt * vMaterialWeights.x, photo, max(photoWeight, vInsideWeight));
   float sheen = vSheen * (1.0 + relief) * (1.0 - photoWeight) * (1.0 - smoothstep(0.0, 0.25, meanGreen));
   fragmentColor = vec4(dyeHair(color, vMaterialWeights.y) + sheen, alpha * opacity);
 }`;

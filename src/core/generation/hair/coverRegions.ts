@@ -59,7 +59,11 @@ function resampleMasks(masks: PortraitMasks, { locateInPhoto }: GridCamera): Gri
 }
 
 /** Hair that lies only on the lower face is a beard, and hair that is apart is someone else's. */
-function selectOwnHair({ hair }: GridMasks, { lowerFace, distances }: BodySurface): Float32Array {
+function selectOwnHair(
+  { hair }: GridMasks,
+  { lowerFace, distances }: BodySurface,
+  beardWeight: number,
+): Float32Array {
   const { maxDistance, headHalfWidth, neckHalfWidth, neckY } = REGIONS.hairAnchor;
   return selectAnchoredParts(hair, {
     cores: hair,
@@ -68,7 +72,8 @@ function selectOwnHair({ hair }: GridMasks, { lowerFace, distances }: BodySurfac
     isAnchor: (cell) =>
       lowerFace[cell] < 0.5 &&
       distances[cell] > -maxDistance &&
-      Math.abs(getCellX(cell)) < (getCellY(cell) > neckY ? headHalfWidth : neckHalfWidth),
+      Math.abs(getCellX(cell)) <
+        (getCellY(cell) > neckY ? headHalfWidth : neckHalfWidth * (1 - beardWeight)),
   });
 }
 
@@ -97,7 +102,7 @@ export function findCoverRegions(
     portrait.parsed,
     camera,
   );
-  const hair = selectOwnHair(masks, body);
+  const hair = selectOwnHair(masks, body, portrait.head.beardWeight);
   const hasHeadwear = headwear.some((value) => value > 0.5);
   // The dark outline of a bald crown is often misclassified as a thin strip of hair.
   const hairTests = hasHeadwear ? REGIONS.coveredHairTests : REGIONS.hairTests;

@@ -65,7 +65,8 @@ export function paintHairTexture(
     backgroundDistances: regions.backgroundDistances,
   };
   const visibleHair = regions.hasHair ? findMaterial('hair', regions.hair, view) : null;
-  const hair = visibleHair && darkenStubble(visibleHair, browColor);
+  // Under headwear, a narrow strip of hair is no sign of stubble.
+  const hair = visibleHair && !headwear ? darkenStubble(visibleHair, browColor) : visibleHair;
   // The colours on a hat or a cap are mostly those of a badge or a band.
   const cloth =
     headwear &&
@@ -82,8 +83,12 @@ export function paintHairTexture(
   const hairQuilt = createQuilt(headwear?.kind === 'draped' ? null : hair, -1);
   const clothQuilt = createQuilt(cloth, 1);
   if (hairQuilt && clothQuilt) {
+    const overlap = headwear?.brim ? HAIR.brim.clothOverlap : 0;
     overlayQuilt(hairQuilt, clothQuilt, layout, (y, z) =>
-      applyRamp(HAIR.clothEdgeRamp, measureClothHeight(headwear, y, z)),
+      applyRamp(
+        HAIR.clothEdgeRamp,
+        measureClothHeight(headwear, y, z) + overlap * Math.max(0, z) ** 2,
+      ),
     );
   }
   const quilt = hairQuilt ?? clothQuilt ?? tile.colors;

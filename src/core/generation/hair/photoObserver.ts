@@ -48,11 +48,7 @@ export function createPhotoObserver(context: HairContext, depths: Float32Array):
     const cover = sampleGrid(regions.cover, point);
     const personDistance = -sampleGrid(regions.backgroundDistances, point);
     return {
-      facing:
-        Math.max(
-          cosine,
-          OBSERVATION.ridge.facing * applyRamp(OBSERVATION.ridge.cosineRamp, cosine),
-        ) * visibility,
+      facing: Math.max(0, cosine) * visibility,
       cover,
       cloth: sampleGrid(regions.headwear, point),
       exposure: sampleGrid(regions.exposed, point),

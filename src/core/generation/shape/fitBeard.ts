@@ -94,6 +94,16 @@ export function estimateBeardWeight(parsed: ParsedPhoto, shape: FaceShape): numb
   return Math.max(edgeWeight, rateBeard(chin, cheeks));
 }
 
+/** Returns the fan `lengths` without the notches that an occluder cuts into a beard. */
+function fillNotches(lengths: number[], jawRadii: number[]): number[] {
+  const points = listRayDirections(-1).flatMap(({ x, y }, index) =>
+    [x, y].map((value) => value * (jawRadii[index] + lengths[index])),
+  );
+  return measureHullRadii(Float32Array.from(points), [...lengths.keys()], { x: 0, y: 0 }, -1).map(
+    (radius, index) => Math.max(0, radius - jawRadii[index]),
+  );
+}
+
 /** Returns the fan `lengths` without the corners that a turn or an occluder adds to a beard. */
 function roundOutline(lengths: number[], jawRadii: number[]): number[] {
   const directions = listRayDirections(-1);
@@ -160,7 +170,10 @@ export function fitBeard(
   const frontalPoints = positions.filter((_, offset) => offset % 3 < 2);
   const jawRadii = measureHullRadii(frontalPoints, jawVertices, center, -1);
   const lengths = smoothProfile(
-    roundOutline(symmetrizeFan(excludeEarRays(limitedLengths), symmetry), jawRadii),
+    roundOutline(
+      fillNotches(symmetrizeFan(excludeEarRays(limitedLengths), symmetry), jawRadii),
+      jawRadii,
+    ),
     2,
   );
   for (const vertex of vertices) {

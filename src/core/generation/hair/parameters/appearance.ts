@@ -34,8 +34,6 @@ export const APPEARANCE_PARAMETERS = {
     /** Evidence, with a bias per unit of Z from the temple, over which a point changes its class. */
     decision: { ramp: [0.3, 0.7], templeZ: 0.5, bias: 1 },
 
-    /** Smoothing turns the normals of a visible ridge away from the camera. It counts as seen at this cosine. */
-    ridge: { facing: 0.1, cosineRamp: [-0.45, -0.25] },
     behindEar: { yRamp: [-0.7, -0.5], zRamp: [0, -0.12] },
     mirrorTrust: 0.8,
     /** The weight with which a better view of a point's mirror image discounts its own view. */
@@ -103,7 +101,7 @@ export const APPEARANCE_PARAMETERS = {
     noiseVariance: 220,
     varianceGain: 2.5,
     /** These map the mask, and the position between the two colours, to opacity. */
-    maskRamp: [0.35, 0.75],
+    maskRamp: [0.22, 0.62],
     colorRamp: [0.13, 0.92],
     /** The share of background that is removed even from an opaque pixel. */
     opaqueSpill: 0.15,

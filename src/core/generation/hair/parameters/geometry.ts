@@ -104,7 +104,13 @@ export const GEOMETRY_PARAMETERS = {
     outlineSkew: 0.2,
     perspectiveAdvance: 1.5,
     /** The near outline recedes until it is within `widthRatio` of the far side's width, by at most `slope` times its height. */
-    rear: { yawRamp: [0.15, 0.4], minHalfWidth: 0.2, widthRatio: 0.6, slope: 2, maxSetback: 0.65 },
+    rear: {
+      yawRamp: [0.22, 0.45],
+      minHalfWidth: 0.2,
+      widthRatio: 0.75,
+      slope: 2,
+      maxSetback: 0.65,
+    },
     outlineBlurRadius: 3,
     /** Hair that exposed skin hides ends here, behind the ears. */
     hidden: -0.25,
@@ -125,9 +131,9 @@ export const GEOMETRY_PARAMETERS = {
   volume: {
     /** Radius of curvature of buns, puffs and locks at their outline. */
     inflationRadius: 0.33,
-    outlineInset: 0.015,
+    outlineInset: 0.002,
     /** The card cannot restore the faded edge of a turned head's hair in the front view. Widening it does. */
-    turnedExpansion: { ratio: 0.04, yawRamp: [0.04, 0.16], yRamp: [-0.5, 0.2] },
+    turnedExpansion: { ratio: 0.07, yawRamp: [0.04, 0.16], yRamp: [-0.5, 0.2] },
     blendRadius: 0.08,
     /** Beyond this distance from the surface, a bound replaces the exact value. */
     exactDistance: 0.2,

@@ -90,6 +90,8 @@ export const RECOGNITION_PARAMETERS = {
     lift: 0.05,
     /** The band that shows under the brim. */
     bandHeight: 0.09,
+    /** Per squared unit of Z, the cloth's quilt reaches this much lower, since the crown overhangs the hair. */
+    clothOverlap: 0.45,
     halfThickness: 0.018,
     faceOverlap: 0.03,
     minSpokeRatio: 0.5,
