@@ -49,9 +49,9 @@ const ARM_CREASE = { x: 1.68, halfWidth: 0.2, depth: 0.16, startY: -2.4, fullY: 
 const COLLAR_ROWS = [
   { height: 0.5, thickness: 0, offset: -0.04 },
   { height: 1, thickness: 0.8, offset: -0.004 },
-  { height: 0.88, thickness: 1, offset: 0.002 },
-  { height: 0.45, thickness: 1.15, offset: 0.004 },
-  { height: 0, thickness: 1.1, offset: 0.008 },
+  { height: 0.88, thickness: 1, offset: 0.008 },
+  { height: 0.45, thickness: 1.15, offset: 0.011 },
+  { height: 0, thickness: 1.1, offset: 0.013 },
 ];
 
 /** A cross-section: a superellipse whose height varies between its front, sides and back. */

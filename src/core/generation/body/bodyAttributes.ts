@@ -132,6 +132,7 @@ function setTorsoAttributes(
   attributes: Float32Array,
   asset: HeadAsset,
   { positions, body }: FittedHead,
+  mirroredSide: number,
 ): void {
   const { skinWeight, shade, visibility, fabricX, fabricY } = BODY_ATTRIBUTE;
   const { lining, collarFoot } = CLOTHES.shading;
@@ -147,6 +148,7 @@ function setTorsoAttributes(
     const collarWeight = applyRamp(CLOTHES.raisedCollarRange, getCollarHeight(body.shape, azimuth));
     if (Math.abs(column - TORSO_CENTER_COLUMN) > SHOULDER_COLUMN_OFFSET)
       wrapNeckline(attributes, firstVertex, column);
+    const viewAngle = (direction === mirroredSide ? -azimuth : azimuth) + body.camera.yaw;
     const backWeight = smoothstep(0, -0.5, Math.cos(azimuth));
     for (let row = 0; row < TORSO_ROW_COUNT; row++) {
       const vertex = firstVertex + row * TORSO_COLUMN_COUNT + column;
@@ -169,17 +171,17 @@ function setTorsoAttributes(
       values[shade] = row === NECK_BASE_ROW + 1 ? 1 - collarFoot * collarWeight : 1;
       if (row === 0) values[shade] = 1 - lining * collarWeight;
       // The collar's edge faces up and inwards, but shows what its outside shows.
-      if (isCollar)
-        values[visibility] = applyRamp(CLOTHES.facingRamp, Math.cos(azimuth + body.camera.yaw));
+      if (isCollar) values[visibility] = applyRamp(CLOTHES.facingRamp, Math.cos(viewAngle));
     }
   }
 }
 
-/** Returns `BODY_ATTRIBUTE_COUNT` values per vertex, set for the neck and the torso. */
+/** Returns `BODY_ATTRIBUTE_COUNT` values per vertex, set for the neck and the torso. The half on the side of X `mirroredSide`, unless that is 0, shows the other. */
 export function computeBodyAttributes(
   asset: HeadAsset,
   head: FittedHead,
   cloth: Float32Array,
+  mirroredSide: number,
 ): Float32Array {
   const { positions, normals, body } = head;
   const posed = positions.slice();
@@ -189,8 +191,13 @@ export function computeBodyAttributes(
   asset.torsoWeights.forEach((torsoWeight, vertex) => {
     if (asset.neckWeights[vertex] === 0 && torsoWeight === 0) return;
     const offset = 3 * vertex;
-    const { x, y } = projectToBodyView(body.camera, posed.subarray(offset, offset + 3));
-    const facing = normals[offset + 2] * Math.cos(yaw) - normals[offset] * Math.sin(yaw);
+    const sign = posed[offset] * mirroredSide > 0 ? -1 : 1;
+    const { x, y } = projectToBodyView(body.camera, [
+      sign * posed[offset],
+      posed[offset + 1],
+      posed[offset + 2],
+    ]);
+    const facing = normals[offset + 2] * Math.cos(yaw) - sign * normals[offset] * Math.sin(yaw);
     const height =
       positions[offset + 1] -
       computeNeckBaseY(body.shape.lift, measureNeckCosine(positions, offset));
@@ -209,6 +216,6 @@ export function computeBodyAttributes(
     );
   });
   slideOntoCloth(attributes, asset.parts.indexOf(HEAD_PART.torso), body.shape, cloth);
-  setTorsoAttributes(attributes, asset, head);
+  setTorsoAttributes(attributes, asset, head, mirroredSide);
   return attributes;
 }

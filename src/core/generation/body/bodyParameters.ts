@@ -46,6 +46,8 @@ export const BODY_FIT = {
   necklineHeight: 0.15,
   maxNecklineDrop: 1.5,
   maxYawSine: 0.55,
+  /** A body typically turns by this share of the head's yaw. */
+  headYawShare: 0.5,
   collar: {
     sampleCount: 7,
     maxHeight: 0.5,
@@ -113,6 +115,8 @@ export const CLOTHES = {
   runOut: { lengthRange: [3, 16], heightRamp: [5, 15], stretch: 5, smoothingRadius: 4 },
   /** Cosines between the normal and the camera over which the photo fades in. */
   facingRamp: [0.12, 0.42],
+  /** From this yaw of the head, the body's far half mirrors the near one, unless the cloth has a print. */
+  mirror: { minYaw: 0.22, maxPrintArea: 0.015 },
   /** Rows below the neck's base over which the back becomes clothed, and stops following the shoulders; its half-width in cells. */
   back: { clothedRows: [2, 5], wrapRows: [4, 12], halfWidth: 16 },
   /** The neck takes the torso's colours between these heights above its base. */

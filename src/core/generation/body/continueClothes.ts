@@ -3,7 +3,7 @@ import { applyRamp, lerp, smoothstep } from '../../math';
 import { blurField } from '../../raster/blur';
 import { createField, extendFields } from '../../raster/field';
 import { computeLuma, computeTrimmedMean } from '../../raster/image';
-import { getMapX, getMapY, readMapColor, type BodyMap } from './bodyMap';
+import { getMapX, getMapY, measureMapArea, readMapColor, type BodyMap } from './bodyMap';
 import { CLOTHES } from './bodyParameters';
 import { extendOpening, type Opening } from './extendOpening';
 
@@ -18,6 +18,8 @@ export interface ContinuedClothes extends Opening {
   skinColors: Float32Array[];
   /** 0 where `fabricColors` continues a second fabric, which the main one's pattern does not suit. */
   patternWeights: Float32Array;
+  /** The area of cloth that differs from its surroundings, such as lettering, a badge or a tie. */
+  printArea: number;
 }
 
 function scaleColor([red, green, blue]: Rgb, gain: number): Rgb {
@@ -146,6 +148,15 @@ export function continueClothes(map: BodyMap, skinColor: Rgb): ContinuedClothes 
     fabricColors,
     patternWeights: createField(size, (cell) => matchMainColor(fabricColors, cell)),
     skinColors,
+    printArea: measureMapArea(
+      createField(size, (cell) =>
+        Number(
+          cloth[cell] > 0.9 &&
+            measureColorDistance(readMapColor(colors, cell), readMapColor(localColors, cell)) >
+              fabricTolerance,
+        ),
+      ),
+    ),
     ...extendOpening(map, inner, skinColors),
   };
 }

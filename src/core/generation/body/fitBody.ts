@@ -142,7 +142,7 @@ export function fitBody(face: FaceShape, masks: PortraitMasks): FittedBody {
     lift: clamp(posture.lift, ...BODY_FIT.photoLiftRange),
   });
   const level = moveCamera(centered, posture.offsetX, posture.roll);
-  const camera = { ...level, yaw: measureBodyYaw(level, posed, masks) };
+  const camera = { ...level, yaw: measureBodyYaw(level, posed, masks, face.camera.yaw) };
   const photoShape = { ...posed, ...measureCollar(camera, posed, masks) };
   // A neck wider than the jaw would stand out in a corner below it.
   const jawHalfWidth = Math.abs(face.targets[CONTROL.jawL].x - face.targets[CONTROL.jawR].x) / 2;

@@ -58,7 +58,10 @@ export function measureBodyYaw(
   camera: PhotoCamera,
   { neckRadius, lift }: TorsoShape,
   masks: PortraitMasks,
+  headYaw: number,
 ): number {
+  const { necklineDepth, maxYawSine, headYawShare } = BODY_FIT;
+  const expectedX = necklineDepth * Math.sin(headYawShare * headYaw);
   const topY = computeNeckBaseY(lift, 0);
   const columns: { x: number; depth: number; isClosed: boolean }[] = [];
   for (let x = -neckRadius; x <= neckRadius; x += scanStep) {
@@ -78,10 +81,9 @@ export function measureBodyYaw(
   for (const { x, depth, isClosed } of columns) {
     const weight = Math.max(0, depth - minDepth);
     totalWeight += weight;
-    // Where the chin, hair or the picture's edge ends the skin, the column votes for no turn.
-    if (isClosed) moment += x * weight;
+    // Where the chin, hair or the picture's edge ends the skin, the column votes for a typical turn.
+    moment += (isClosed ? x : expectedX) * weight;
   }
-  const { necklineDepth, maxYawSine } = BODY_FIT;
   return Math.asin(clamp(moment / totalWeight / necklineDepth, -maxYawSine, maxYawSine));
 }
 

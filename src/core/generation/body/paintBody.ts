@@ -183,7 +183,10 @@ function createNeckShader(
 }
 
 /** Paints the torso, and the base of the neck over the skin that is already in `atlas`. */
-export function paintBody(atlas: Atlas, { asset, parsed, head, colors }: FittedPortrait): void {
+export function paintBody(
+  atlas: Atlas,
+  { asset, parsed, head, colors, camera }: FittedPortrait,
+): void {
   const map = createBodyMap(parsed, head.body);
   const clothes = continueClothes(map, colors.skin);
   const samplePhoto = createPhotoSampler(parsed, head.body.camera);
@@ -198,7 +201,15 @@ export function paintBody(atlas: Atlas, { asset, parsed, head, colors }: FittedP
       addPixels(samplePhoto(column, row), sampleMap(fabric, column, row), -1, 1),
     ),
   };
-  const attributes = computeBodyAttributes(asset, head, map.cloth);
+  // A turn hides the far side of the neckline. Lettering or a badge must not be mirrored.
+  const isMirrored =
+    Math.abs(camera.yaw) > CLOTHES.mirror.minYaw && clothes.printArea < CLOTHES.mirror.maxPrintArea;
+  const attributes = computeBodyAttributes(
+    asset,
+    head,
+    map.cloth,
+    isMirrored ? Math.sign(camera.yaw) : 0,
+  );
   const neckIndices = selectPartIndices(asset, HEAD_PART.skin).filter((_, index, indices) => {
     const start = index - (index % 3);
     const getOpacity = (corner: number): number =>

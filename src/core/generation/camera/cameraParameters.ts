@@ -2,7 +2,7 @@
 export const CAMERA = {
   maxYaw: 45,
   /** Over the apparent yaw: a smaller one counts as the face's own asymmetry. */
-  yawRamp: [5.5, 11],
+  yawRamp: [6, 12.5],
   maxPitch: 25,
   /** The landmarks' mean pitch among level heads, and the deviation that is a trait of the face. */
   levelPitch: 1.3,

@@ -21,7 +21,7 @@ const PARTING = {
   cornerRatio: 0.41,
   chinRatio: 0.63,
   /** Motion of a lip's outer edge relative to its inner edge. Lips that a smile thins fill out. */
-  outerEdgeRatios: { thin: 0.45, full: 0.75 },
+  outerEdgeRatios: { thin: 0.45, full: 0.9 },
   /** Over the height of both lips in head space units. */
   fullLipsRamp: [0.1, 0.2],
   /** The share by which the closed lips' line approaches a parabola. */

@@ -25,12 +25,12 @@ const SMILE = {
   /** The lift of the generic head's `mouthSmile`. */
   genericLift: 0.075,
   /** The rest of a smiling photo keeps this lift, because its texture keeps the smile's folds. */
-  restLift: 0.026,
+  restLift: 0.038,
   /** The share of the excess width that relaxing removes, and the most that it removes. */
   narrowingRatio: 0.3,
   maxNarrowing: 0.028,
   /** Limits of the weight of `mouthSmile` that relaxing subtracts. Below 0, it lifts low corners. */
-  restWeightLimits: [-0.3, 1.3],
+  restWeightLimits: [-0.5, 1.3],
   /** A smile with closed lips is a fine rest as it is, and is relaxed only by this share. */
   closedRelaxRatio: 0.3,
   /** The share of the photo's raised cheeks that relaxing removes. */

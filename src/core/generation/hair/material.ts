@@ -139,10 +139,12 @@ export function findMaterial(
 /** Returns `hair`, darkened towards `browColor` if it is too thin to show a colour of its own. */
 export function darkenStubble(hair: Material, browColor: Rgb): Material {
   if (hair.radius > QUILT.minRadius) return hair;
-  const darkenColor = (color: Rgb): Rgb =>
-    color.map((value, channel) =>
+  const darkenColor = (color: Rgb): Rgb => {
+    const darkened = color.map((value, channel) =>
       Math.min(value, lerp(value, browColor[channel], QUILT.stubbleBrowWeight)),
-    ) as Rgb;
+    );
+    return darkened.map((value) => lerp(darkened[1], value, QUILT.stubbleSaturation)) as Rgb;
+  };
   const swatches = hair.swatches.map((swatch) => ({ ...swatch, color: darkenColor(swatch.color) }));
   return {
     ...hair,

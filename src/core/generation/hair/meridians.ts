@@ -54,8 +54,10 @@ function inferSide(near: OutlineProfile, far: OutlineProfile): OutlineProfile {
   const maxThickness = Math.max(minThickness, farRatio * farThickness) + maxExcess;
   const thicknesses = near.thicknesses.map((thickness, row) => {
     const weight = applyRamp(CHART.densityRamp, near.densities[row]) * applyRamp(rowRamp, row);
-    const limited =
-      row < CHART.fade.crownRowCount / 2 ? thickness : Math.min(thickness, maxThickness);
+    const limited = Math.min(
+      thickness,
+      Math.max(maxThickness, near.thicknesses[0] * applyRamp(rowRamp, 2 * row)),
+    );
     return lerp(limited, Math.max(limited, minThickness), weight);
   });
   return { ...near, thicknesses: smoothProfile(thicknesses, 2) };

@@ -47,6 +47,8 @@ export const LIGHT = {
   haze: {
     maxBlackLuma: 22,
     maxLuma: 50,
+    /** Removing more than this share of the skin's weakest channel would oversaturate it. */
+    maxSkinShare: 0.33,
     /** Over the luma of the darkest shadows: a matte look is kept. */
     blackRamp: [30, 56],
   },
@@ -61,7 +63,7 @@ export const LIGHT = {
     minFacing: 0.25,
     /** Over the mean log ratio of the two sides. Less is natural shading, and is kept. */
     imbalanceRamp: [0.28, 0.55],
-    maxStrength: 0.6,
+    maxStrength: 0.45,
     gainRange: [0.85, 1.3],
   },
 

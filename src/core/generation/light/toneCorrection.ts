@@ -98,8 +98,9 @@ export function estimateToneCorrection(parsed: ParsedPhoto, shape: FaceShape): T
     measureLuma(readColors(PHOTO_CORNERS, parsed.masks.person), quantiles.black),
     skinLuma / 2,
   );
+  const maxHaze = Math.min(LIGHT.haze.maxLuma, LIGHT.haze.maxSkinShare * Math.min(...skin));
   const haze =
-    clamp(blackLuma - LIGHT.haze.maxBlackLuma, 0, LIGHT.haze.maxLuma) *
+    clamp(blackLuma - LIGHT.haze.maxBlackLuma, 0, maxHaze) *
     applyRamp(LIGHT.haze.blackRamp, blackLuma);
   const gain = (exposureGain * skinLuma) / (skinLuma - haze);
   return { haze, gains: estimateCastGains(skin, sclera).map((value) => value * gain) as Rgb };

@@ -4,7 +4,13 @@ import type { HeadAsset } from '../../mesh/headAsset';
 import { mapPhotoToView, unprojectToPlane, type PhotoCamera } from '../camera/photoCamera';
 import { locateVisibleAnchors } from '../camera/visibleAnchors';
 import { closeMouth, MAX_MOUTH_GAP } from '../features/closeMouth';
-import { getControlIndex, INNER_LIP_PAIRS, MIRROR_CONTROL_INDICES, readAnchors } from './controls';
+import {
+  getControlIndex,
+  getGroupControls,
+  INNER_LIP_PAIRS,
+  MIRROR_CONTROL_INDICES,
+  readAnchors,
+} from './controls';
 import { encloseFeatures, limitDeformation } from './preventFolds';
 import { SHAPE } from './shapeParameters';
 
@@ -27,6 +33,17 @@ function mergeInnerLips(points: Point[]): void {
     points[upper] = { x, y };
     points[lower] = { x, y };
   }
+}
+
+/** The landmark model's contour slides over the face as the head turns. Moves it back in `targets`. */
+function correctTurnedContour(targets: Point[], yaw: number): void {
+  const { xs, ys } = SHAPE.turnedContour;
+  const weight = Math.sin(yaw) ** 2;
+  getGroupControls(targets, 'contour').forEach((point, index, { length }) => {
+    const leftIndex = Math.min(index, length - index);
+    point.x += weight * xs[leftIndex] * (leftIndex === index ? 1 : -1);
+    point.y += weight * ys[leftIndex];
+  });
 }
 
 /** Removes `camera` and the mouth opening from `fit`. */
@@ -59,6 +76,7 @@ export function estimateFaceShape(asset: HeadAsset, fit: FaceFit, camera: PhotoC
     targets[pair.lower].x += anchors[pair.lower].x - anchors[pair.upper].x;
     targets[pair.lower].y += anchors[pair.lower].y - anchors[pair.upper].y;
   }
+  correctTurnedContour(targets, camera.yaw);
   encloseFeatures(targets);
   return { camera, viewPoints, targets: limitDeformation(anchors, targets), mouthGap, symmetry };
 }

@@ -8,6 +8,15 @@ export const SHAPE = {
   /** The contour lies furthest from the features' plane, so a smaller turn already distorts it. */
   contourSymmetryRamp: [3, 9],
 
+  /**
+   * Added to the left half of the contour, from the forehead to the chin, per squared sine of the yaw.
+   * It is the mean difference between frontal and three-quarter photos of the same eight people.
+   */
+  turnedContour: {
+    xs: [0, 0, -0.12, -0.06, 0.015, 0, 0.04, 0.04, 0.085, 0],
+    ys: [0.06, 0.05, 0.015, -0.06, -0.04, -0.06, -0.04, -0.05, -0.06, -0.08],
+  },
+
   /** The least skin around the features, whatever the layout. */
   margins: { besideEyes: 0.1, besideMouth: 0.1, belowLips: 0.15, belowLipLine: 0.28 },
 

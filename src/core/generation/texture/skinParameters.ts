@@ -184,7 +184,7 @@ export const SKIN = {
   },
 
   edgeLight: {
-    gainRange: [0.2, 1.8],
+    gainRange: [0.35, 1.8],
     maxRestoredGain: 1.5,
     /** Over the share of a vertex that follows the torso, which has no shades. */
     torsoRamp: [0.95, 0.5],

@@ -101,7 +101,7 @@ export const APPEARANCE_PARAMETERS = {
     noiseVariance: 220,
     varianceGain: 2.5,
     /** These map the mask, and the position between the two colours, to opacity. */
-    maskRamp: [0.22, 0.62],
+    maskRamp: [0.28, 0.68],
     colorRamp: [0.13, 0.92],
     /** The share of background that is removed even from an opaque pixel. */
     opaqueSpill: 0.15,
@@ -116,6 +116,8 @@ export const APPEARANCE_PARAMETERS = {
     swatchTapRadius: 3,
     /** The outline of stubble is mostly sheen, so it takes this share of the brows' colour. */
     stubbleBrowWeight: 0.8,
+    /** The scalp reddens it too, so it keeps only this share of its saturation. */
+    stubbleSaturation: 0.5,
     /** The distance of a hat's edge from the head's origin. */
     meanRadius: 1.15,
     gapRadius: 3,

@@ -56,10 +56,10 @@ export const GEOMETRY_PARAMETERS = {
     /** The side of a turned head is on neither outline. It has at least this share of the crown's thickness. */
     turnedSide: {
       crownRatio: 0.7,
-      thicknessLimits: [0.06, 0.11],
+      thicknessLimits: [0.03, 0.11],
       rowRamp: [31, 20],
       farRatio: 1.2,
-      maxExcess: 0.04,
+      maxExcess: 0.015,
     },
     /** Locks end up to this many rows early. The frequency is in radians per column. */
     unevenEnds: { rowCount: 3.5, frequency: 1.3 },
@@ -133,7 +133,7 @@ export const GEOMETRY_PARAMETERS = {
     inflationRadius: 0.33,
     outlineInset: 0.002,
     /** The card cannot restore the faded edge of a turned head's hair in the front view. Widening it does. */
-    turnedExpansion: { ratio: 0.07, yawRamp: [0.04, 0.16], yRamp: [-0.5, 0.2] },
+    turnedExpansion: { ratio: 0.045, yawRamp: [0.04, 0.16], yRamp: [-0.5, 0.2] },
     blendRadius: 0.08,
     /** Beyond this distance from the surface, a bound replaces the exact value. */
     exactDistance: 0.2,
