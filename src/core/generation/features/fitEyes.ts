@@ -32,6 +32,8 @@ const EYE_FIT = {
   genericHeightRatio: 0.6,
   /** A greater gain would close a narrow eye when it looks down. */
   maxFollowGain: 1.7,
+  /** From this yaw in radians, the photo shows too little of the far eye, which takes the near one's colours. */
+  minMirrorYaw: 0.42,
 };
 
 const LID_ACTIONS = ['Blink', 'Squeeze', 'Squint', 'Wide', 'LookUp', 'LookDown'] as const;
@@ -42,6 +44,8 @@ export interface FittedEye extends EyeAppearance {
   sphere: Sphere;
   restOpening: Opening;
   restIrisRadius: number;
+  /** True if the appearance and the iris are those of the other eye. */
+  isMirrored: boolean;
 }
 
 function readPoint(
@@ -152,7 +156,10 @@ export function fitEyes(portrait: FittedPortrait): FittedEye[] {
   const controls = readControls(head.positions, asset.controlIndices);
 
   return EYE_GROUP_IDS.map((groupId, index) => {
-    const [{ opening }, iris, side] = [eyes[index], irises[index], EYE_SIDES[index]];
+    const side = EYE_SIDES[index];
+    const isMirrored = (side === 'left' ? camera.yaw : -camera.yaw) > EYE_FIT.minMirrorYaw;
+    const sourceIndex = isMirrored ? 1 - index : index;
+    const [{ opening }, iris] = [eyes[sourceIndex], irises[sourceIndex]];
     const points = getGroupControls(controls, groupId);
     const restOpening = createEyeOpening(controls, groupId);
     const restIrisRadius = iris.radius * (1 - camera.perspective * points[2].z);
@@ -185,6 +192,6 @@ export function fitEyes(portrait: FittedPortrait): FittedEye[] {
       ),
     );
     placeEyeball(portrait, side, sphere);
-    return { ...eyes[index], iris, sphere, restOpening, restIrisRadius };
+    return { ...eyes[sourceIndex], iris, sphere, restOpening, restIrisRadius, isMirrored };
   });
 }

@@ -163,7 +163,7 @@ function paintShade(atlas: Atlas, sampleView: ViewSampler, eye: FittedEye, side:
       0,
       1,
     );
-    const sideRatio = clamp(getSideRatio(restOpening, restX), -1, 1);
+    const sideRatio = (eye.isMirrored ? -1 : 1) * clamp(getSideRatio(restOpening, restX), -1, 1);
     const x = lerp(opening.minX, opening.maxX, (sideRatio + 1) / 2);
     const y = lerp(getLowerY(opening, x), getUpperY(opening, x), heightRatio);
     const irisDistance = Math.sqrt((x - iris.x) ** 2 + 0.6 * (y - iris.y) ** 2) / iris.radius;

@@ -17,6 +17,9 @@ export const SHAPE = {
     ys: [0.06, 0.05, 0.015, -0.06, -0.04, -0.06, -0.04, -0.05, -0.06, -0.08],
   },
 
+  /** The ridge of the nose takes its texels from `inset` times the squared sine of the yaw further in. */
+  turnedDorsum: { inset: 0.125, y: -0.14, radiusX: 0.1, radiusY: 0.26, minZ: 0.8 },
+
   /** The least skin around the features, whatever the layout. */
   margins: { besideEyes: 0.1, besideMouth: 0.1, belowLips: 0.15, belowLipLine: 0.28 },
 

@@ -4,7 +4,20 @@ import { locateVisibleAnchors } from '../camera/visibleAnchors';
 import { computePhotoOpening } from '../features/photoMouth';
 import { INNER_LIP_PAIRS, readAnchors } from './controls';
 import type { FaceShape } from './faceShape';
+import { SHAPE } from './shapeParameters';
 import { fitThinPlateSpline } from './thinPlateSpline';
+
+/** The ridge of a turned nose is next to its outline in the photo, beyond which lie a shadow and the far eye. */
+function insetDorsum({ positions }: HeadAsset, offsets: Float32Array, yaw: number): void {
+  const { inset, y, radiusX, radiusY, minZ } = SHAPE.turnedDorsum;
+  const shift = -inset * Math.sin(yaw) * Math.abs(Math.sin(yaw));
+  for (let start = 0; start < offsets.length; start += 3) {
+    if (positions[start + 2] < minZ) continue;
+    offsets[start] +=
+      shift *
+      Math.exp(-((positions[start] / radiusX) ** 2) - ((positions[start + 1] - y) / radiusY) ** 2);
+  }
+}
 
 /**
  * Returns, as XYZ per vertex, the view space offset from the projection of `positions` to the
@@ -38,5 +51,6 @@ export function computeViewOffsets(
     for (const { upper, lower } of INNER_LIP_PAIRS) residuals[lower] = residuals[upper];
   }
   fitThinPlateSpline(controls, residuals)(opened, offsets);
+  insetDorsum(asset, offsets, shape.camera.yaw);
   return offsets;
 }

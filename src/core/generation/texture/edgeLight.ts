@@ -41,8 +41,15 @@ export function computeSkinShades(
   samples: SkinSamples,
   fill: SkinFill,
 ): Uint8Array {
-  const { typicalShade, normalRamp, maxRestoredGain, torsoRamp, shadowRamp, shadowNormalRamp } =
-    SKIN.edgeLight;
+  const {
+    typicalShade,
+    normalRamp,
+    maxRestoredGain,
+    torsoRamp,
+    shadowRamp,
+    shadowNormalRamp,
+    turnedNose,
+  } = SKIN.edgeLight;
   const { shadowWeights, hairlineWeights } = samples;
   // The hair's own pixels darken the skin under its thin edge. A turned head's far side gives no light.
   const plainWeights = createField(SKIN_GRID_SIZE, (cell) => {
@@ -58,15 +65,19 @@ export function computeSkinShades(
     fill,
     SKIN.edgeLight.frontalReachRadius,
   );
+  const turnWeight = applyRamp(turnedNose.yawRamp, Math.abs(shape.camera.yaw));
   const shades = new Uint8Array(asset.parts.length * 4).fill(NEUTRAL_SKIN_SHADE);
   asset.parts.forEach((part, vertex) => {
     if (part !== HEAD_PART.skin) return;
     const sampleValue = (field: Float32Array): number => sampleAtVertex(field, asset.uvs, vertex);
     // The photo of a turned head does not show the rim of the frontal view.
+    const normalZ = head.normals[vertex * 3 + 2];
+    const relief = sampleValue(grid.relief);
+    // Nor does it show the sides of the nose in shade: the near one faces its camera.
+    const noseWeight = Math.max(0, relief - sampleValue(grid.feature)) * turnWeight;
     const rimWeight =
-      shape.symmetry *
-      applyRamp(normalRamp, head.normals[vertex * 3 + 2]) *
-      (1 - sampleValue(grid.relief));
+      shape.symmetry * applyRamp(normalRamp, normalZ) * (1 - relief) +
+      noseWeight * applyRamp(turnedNose.normalRamp, normalZ);
     for (let channel = 0; channel < 3; channel++) {
       const shade =
         Math.min(maxRestoredGain, sampleValue(edgeLight[channel])) *

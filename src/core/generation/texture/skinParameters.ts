@@ -196,6 +196,8 @@ export const SKIN = {
     /** The shade of edge-on skin where the photo gives no measurement, over the normal's Z. */
     typicalShade: 0.8,
     normalRamp: [0.6, 0.05],
+    /** The same for the nose, over the photo's yaw in radians. */
+    turnedNose: { normalRamp: [0.95, 0.25], yawRamp: [0.25, 0.7] },
     /** Over the blue gain: light near the hair that is no shadow holds in the frontal view only. */
     shadowRamp: [1, 0.9],
     /** Over the normal's Z: on the temple, the photographed shadow would stretch into a stain. */
