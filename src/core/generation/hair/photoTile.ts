@@ -11,7 +11,7 @@ import { HAIR } from './hairParameters';
 import { COLOR_GRID_SIZE, estimateLocalColors, type PixelReader } from './localColors';
 import { createBlockReader } from './photoReader';
 import { reflectTile } from './reflectTile';
-import { GRID_SIZE } from './viewGrid';
+import { getViewY, GRID_SIZE } from './viewGrid';
 
 const { matte: MATTE } = HAIR;
 
@@ -35,6 +35,8 @@ interface EdgeEstimate {
   variance: number;
   /** How fully the background's colour is removed, in [0, 1]. */
   spillWeight: number;
+  /** 1 if skin lies behind the cover. The skin shows in the portrait too, so its colour need not be removed. */
+  skinWeight: number;
 }
 
 /** Writes the opacity of `pixel`, which is its position between the two local colours, and its pure colour. */
@@ -59,7 +61,7 @@ function unmixPixel(
   const confidence =
     estimate.trust * applyRamp(MATTE.errorRamp, residual + estimate.variance / squaredContrast);
   const alpha = lerp(
-    applyRamp(MATTE.maskRamp, probability),
+    applyRamp(MATTE.maskRamp, probability - MATTE.skin.maskBias * estimate.skinWeight),
     applyRamp(MATTE.colorRamp, ratio),
     confidence,
   );
@@ -70,7 +72,11 @@ function unmixPixel(
     ((pixel >> 16) & 255) + spill * blueContrast,
   );
   tile.matte[texel] = 255 * alpha;
-  tile.colors[texel] = blendPixels(foreground, color, (256 * alpha * alpha) | 0);
+  tile.colors[texel] = blendPixels(
+    blendPixels(foreground, color, (256 * alpha * alpha) | 0),
+    pixel,
+    (256 * estimate.skinWeight * applyRamp(MATTE.skin.alphaRamp, alpha)) | 0,
+  );
 }
 
 function computeTrust(
@@ -119,7 +125,14 @@ export function cutOutCover(
     colors: new Int32Array(HAIR_TILE_SIZE ** 2),
     matte: new Uint8Array(HAIR_TILE_SIZE ** 2),
   };
-  const estimate = { foreground: 0, background: 0, trust: 0.5, variance: 0.5, spillWeight: 0.5 };
+  const estimate = {
+    foreground: 0,
+    background: 0,
+    trust: 0.5,
+    variance: 0.5,
+    spillWeight: 0.5,
+    skinWeight: 0.5,
+  };
   const step = bounds.size / HAIR_TILE_SIZE;
   const getColorPosition = (index: number): number =>
     clamp((index * COLOR_GRID_SIZE) / HAIR_TILE_SIZE - 0.5, 0, COLOR_GRID_SIZE - 1.01);
@@ -151,6 +164,11 @@ export function cutOutCover(
         MATTE.noiseVariance +
         MATTE.varianceGain * sampleField(variances, COLOR_GRID_SIZE, colorX, colorY);
       estimate.spillWeight = applyRamp(MATTE.innerTrustRamp, distance);
+      estimate.skinWeight =
+        applyRamp(
+          MATTE.skin.insetRamp,
+          sampleField(context.body.distances, GRID_SIZE, centerColumn, centerRow),
+        ) * applyRamp(MATTE.skin.yRamp, getViewY(centerRow));
     }
     const firstColumn = bounds.left + (left + 0.5) * step;
     const firstRow = bounds.top + (top + 0.5) * step;
