@@ -28,7 +28,7 @@ const NECK = {
 const NECKLINE = { ...NECK, contains: (x, y) => isInTorso(x, y) && hypot(x, y + 1.15) < 0.8 };
 const SHIRT = { name: 'clothes', color: BLUE, contains: isInTorso };
 
-function createBody(layers) {
+function createBody(layers, { headYaw = 0 } = {}) {
   const { parsed, shape } = drawPhoto(6, [FACE, ...layers]);
   const body = fitBody(shape, parsed.masks);
   const positions = asset.positions.slice();
@@ -37,7 +37,7 @@ function createBody(layers) {
   const head = { positions, normals: asset.normals, body };
   paintBody(
     { pixels, isPainted: new Uint8Array(pixels.length) },
-    { asset, parsed, head, colors: { skin: SKIN } },
+    { asset, parsed, head, camera: { yaw: headYaw }, colors: { skin: SKIN } },
   );
   /** Returns the colours of the torso's vertices whose XYZ position satisfies `predicate`. */
   const readColors = (predicate) => {
@@ -90,13 +90,13 @@ test('a hand in front of the chest is replaced with the fabric', () => {
   expect(listOtherHues(readColors(isOnChest), BLUE)).toEqual([]);
 });
 
-test('a print stays on its own side of the chest', () => {
+test.each([0, -0.5])('a print stays on its own side of the chest at headYaw=%d', (headYaw) => {
   const print = {
     ...SHIRT,
     color: WHITE,
     contains: (x, y) => abs(x - 0.9) < 0.3 && abs(y + 2.7) < 0.3,
   };
-  const { readColors } = createBody([NECK, print, SHIRT]);
+  const { readColors } = createBody([NECK, print, SHIRT], { headYaw });
   const isAtPrint = (x, y, z) => hypot(x - 0.9, y + 2.7) < 0.2 && z > 0;
   expect(listOtherHues(readColors(isAtPrint), WHITE)).toEqual([]);
   expect(
@@ -105,6 +105,16 @@ test('a print stays on its own side of the chest', () => {
       BLUE,
     ),
   ).toEqual([]);
+});
+
+test("a turned head's far shoulder does not cover the far half of its neckline", () => {
+  const farShoulder = { ...SHIRT, contains: (x, y) => isInTorso(x, y) && x > 0.3 && y > -1.75 };
+  const isFarNeckline = (x, y, z) => x > 0.35 && z > 0 && y < -1.5 && hypot(x, y + 1.15) < 0.68;
+  const [frontal, turned] = [0, 0.5].map((headYaw) =>
+    createBody([farShoulder, NECK, NECKLINE, SHIRT], { headYaw }).readColors(isFarNeckline),
+  );
+  expect(listOtherHues(frontal, SKIN)).not.toEqual([]);
+  expect(listOtherHues(turned, SKIN)).toEqual([]);
 });
 
 test('a shirt under a jacket continues where it is hidden', () => {

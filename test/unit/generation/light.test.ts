@@ -56,6 +56,15 @@ test('haze is removed from the shadows, and the skin keeps its luma', () => {
   ).toBeCloseTo(1, 1);
 });
 
+test('haze removal does not oversaturate skin that has little blue', () => {
+  const { readBefore, readAfter } = correctPortrait({
+    skin: [130, 70, 5],
+    applyLight: (color) => color.map((value) => 50 + 0.75 * value),
+  });
+  const [before, after] = [readBefore, readAfter].map((read) => read(LEFT_CHEEK));
+  expect(after[2] / before[2]).toBeGreaterThan(0.75);
+});
+
 test('one-sided light is reduced around its mean', () => {
   const { readBefore, readAfter } = correctPortrait({
     applyLight: (color, { x }) => color.map((value) => value * (1 + 0.3 * Math.tanh(6 * x))),

@@ -148,6 +148,32 @@ describe('beard', () => {
     expect(readMax(positions, end, X)).toBeLessThan(0.4);
   });
 
+  test('has no notch where an occluder crosses it', () => {
+    const [whole, crossed] = [false, true].map(
+      (hasOccluder) =>
+        fitPortrait({
+          paintOverlay: ({ x, y }) =>
+            y < -0.85 &&
+            Math.hypot(x / 0.6, (y + 0.85) / 0.7) < 1 && [
+              COLORS.hair,
+              hasOccluder && x > 0.3 && y < -1.05 && y > -1.2 ? 'accessory' : 'faceSkin',
+            ],
+        }).head.positions,
+    );
+    const deviations = jaw.map((vertex) =>
+      Math.abs(whole[vertex * 3 + Y] - crossed[vertex * 3 + Y]),
+    );
+    expect(Math.max(...deviations)).toBeLessThan(0.06);
+  });
+
+  test('is not a shadow on the chin, which is smoother than the cheeks', () => {
+    const { head } = fitPortrait({
+      applyLight: (color, { x, y }) =>
+        color.map((value) => value * (y < -0.6 ? 0.25 : 1 + 0.06 * Math.sin(200 * x))),
+    });
+    expect(head.beardWeight).toBe(0);
+  });
+
   test('is not made of bare skin outside the contour', () => {
     const head = fitBeardOf(COLORS.skin);
     expect(head.positions[findLowest(head) * 3 + Y]).toBeCloseTo(

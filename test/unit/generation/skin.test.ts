@@ -107,7 +107,7 @@ test.each([
   expect(Math.min(...readRelativeLumas(portrait, coveredSkin))).toBeGreaterThan(0.8);
 });
 
-test('a beard continues under the jaw and towards the ears, but not behind them', () => {
+test('a beard continues under the jaw and up to the sideburns, but not behind the ears', () => {
   const portrait = paintPortrait({
     paintSkin: ({ x, y, z }) =>
       z > 0.25 &&
@@ -117,6 +117,10 @@ test('a beard continues under the jaw and towards the ears, but not behind them'
   const readMeanLuma = (predicate) => computeMean(portrait.readLumas(selectSkin(predicate)));
   expect(readMeanLuma(({ x, y, z }) => Math.abs(x) < 0.25 && y < -1 && z > 0.55)).toBeLessThan(0.4);
   expect(readMeanLuma(({ y, z }) => Math.hypot(y + 0.7, z - 0.42) < 0.1)).toBeLessThan(0.4);
+  const sideburn = selectSkin(
+    ({ y, z }, vertex) => Math.hypot(y + 0.15, z - 0.24) < 0.08 && asset.earWeights[vertex] === 0,
+  );
+  expect(computeMean(readRelativeLumas(portrait, sideburn))).toBeLessThan(0.8);
   const rearSkin = selectSkin(({ z }) => z < -0.2);
   expect(computeMean(readRelativeLumas(portrait, rearSkin))).toBeGreaterThan(0.9);
 });

@@ -49,6 +49,15 @@ export const COVERS = {
     over: drawPath('hair', 'M0.64 0 H0.84 L0.78 0.55 H0.6Z M-0.64 0 H-0.84 L-0.78 0.55 H-0.6Z'),
   },
   fade: { over: drawPath('hair', 'M-0.6 0.68 Q-0.65 1.3 0 1.3 T0.6 0.68Z') },
+  paleSides: {
+    over: drawPath('hair', 'M-0.76 0 Q-0.8 1.3 0 1.3 T0.76 0 H0.66 Q0.7 0.7 0 0.7 T-0.66 0Z'),
+    shade: drawShapes(
+      'bodySkin',
+      '<path d="M-0.76 0 H-0.66 L-0.6 0.5 H-0.74Z M0.76 0 H0.66 L0.6 0.5 H0.74Z"/>',
+    ),
+  },
+  rearBun: { behind: drawEllipse('hair', -1.15, 0.6, 0.4), over: SHORT_HAIR },
+  closeNeighbour: { behind: drawEllipse('hair', 1.4, -0.6, 0.38, 0.8), over: SHORT_HAIR },
   neighbour: { behind: drawEllipse('hair', 1.6, -1, 0.4, 0.8), over: SHORT_HAIR },
   headphones: {
     over:

@@ -6,7 +6,7 @@ export const CAMERA = {
   maxPitch: 25,
   /** The landmarks' mean pitch among level heads, and the deviation that is a trait of the face. */
   levelPitch: 1.3,
-  pitchTolerance: 13,
+  pitchTolerance: 10,
   /** The eyelids and nostrils keep the photo's viewpoint, and look distorted after a full correction. */
   pitchGain: 0.7,
   /** The vertices that can form the silhouette beside a point of the contour. */

@@ -61,7 +61,7 @@ function unmixPixel(
   const confidence =
     estimate.trust * applyRamp(MATTE.errorRamp, residual + estimate.variance / squaredContrast);
   const alpha = lerp(
-    applyRamp(MATTE.maskRamp, probability - MATTE.skin.maskBias * estimate.skinWeight),
+    applyRamp(MATTE.maskRamp, probability),
     applyRamp(MATTE.colorRamp, ratio),
     confidence,
   );
@@ -91,6 +91,14 @@ function computeTrust(
     applyRamp(MATTE.outerTrustRamp, -distance) *
     applyRamp(MATTE.innerTrustRamp, distance)
   );
+}
+
+function computeSkinWeight({ body, regions }: HairContext, column: number, row: number): number {
+  const inset = Math.min(
+    sampleField(body.distances, GRID_SIZE, column, row),
+    -sampleField(regions.backgroundDistances, GRID_SIZE, column, row) - MATTE.clearDistance,
+  );
+  return applyRamp(MATTE.skin.insetRamp, inset) * applyRamp(MATTE.skin.yRamp, getViewY(row));
 }
 
 /** Cuts the cover out of the photo, at a finer resolution than the masks have. */
@@ -164,11 +172,7 @@ export function cutOutCover(
         MATTE.noiseVariance +
         MATTE.varianceGain * sampleField(variances, COLOR_GRID_SIZE, colorX, colorY);
       estimate.spillWeight = applyRamp(MATTE.innerTrustRamp, distance);
-      estimate.skinWeight =
-        applyRamp(
-          MATTE.skin.insetRamp,
-          sampleField(context.body.distances, GRID_SIZE, centerColumn, centerRow),
-        ) * applyRamp(MATTE.skin.yRamp, getViewY(centerRow));
+      estimate.skinWeight = computeSkinWeight(context, centerColumn, centerRow);
     }
     const firstColumn = bounds.left + (left + 0.5) * step;
     const firstRow = bounds.top + (top + 0.5) * step;

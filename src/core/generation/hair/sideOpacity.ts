@@ -2,7 +2,7 @@ import { applyRamp, lerp } from '../../math';
 import { computeLuma } from '../../raster/image';
 import { computeQuantile } from '../../statistics';
 import type { FittedPortrait } from '../fittedPortrait';
-import { readColor } from '../light/faceColors';
+import { sampleFrameImage } from '../parsing/parsedPhoto';
 import type { HairContext } from './hairContext';
 import { HAIR } from './hairParameters';
 import { CELLS_PER_UNIT, getGridRow, GRID_SIZE } from './viewGrid';
@@ -15,7 +15,7 @@ const { fade: FADE } = HAIR.chart;
  */
 export function measureSideOpacity(
   { regions, body, locateInPhoto }: Omit<HairContext, 'coveredEars' | 'sideOpacity'>,
-  { photo, colors }: FittedPortrait,
+  { parsed, colors }: FittedPortrait,
 ): number {
   const listHairCells = ([minY, maxY]: readonly number[]): number[] => {
     const cells: number[] = [];
@@ -25,23 +25,23 @@ export function measureSideOpacity(
   };
   const [sideCells, crownCells] = [FADE.sideYRange, FADE.crownYRange].map(listHairCells);
   if (sideCells.length === 0 || crownCells.length === 0 || regions.hasHeadwear) return 1;
-  const measureLuma = (cells: number[], quantile: number): number =>
-    computeQuantile(
-      cells.map((cell) =>
-        computeLuma(
-          ...readColor(photo, locateInPhoto(cell % GRID_SIZE, Math.floor(cell / GRID_SIZE))),
-        ),
-      ),
-      quantile,
-    );
-  const crownLuma = measureLuma(crownCells, FADE.crownLumaQuantile);
+  const color = new Float64Array(3);
+  const readLuma = (cell: number): number => {
+    const { x, y } = locateInPhoto(cell % GRID_SIZE, Math.floor(cell / GRID_SIZE));
+    sampleFrameImage(parsed, x, y, color);
+    return computeLuma(color[0], color[1], color[2]);
+  };
+  const crownLuma = computeQuantile(crownCells.map(readLuma), FADE.crownLumaQuantile);
   const contrast = computeLuma(...colors.skin) - crownLuma;
   if (contrast < FADE.minContrast) return 1;
   const outerArea =
     sideCells.filter((cell) => body.distances[cell] < 0).length / CELLS_PER_UNIT ** 2;
   const fadeWeight =
     applyRamp(FADE.outerAreaRamp, outerArea) *
-    applyRamp(FADE.skinShareRamp, (measureLuma(sideCells, 0.5) - crownLuma) / contrast);
+    applyRamp(
+      FADE.skinShareRamp,
+      (computeQuantile(sideCells.map(readLuma), 0.5) - crownLuma) / contrast,
+    );
   return lerp(1, FADE.opacities[0], fadeWeight);
 }
 

@@ -63,7 +63,7 @@ export const LIGHT = {
     minFacing: 0.25,
     /** Over the mean log ratio of the two sides. Less is natural shading, and is kept. */
     imbalanceRamp: [0.28, 0.55],
-    maxStrength: 0.45,
+    maxStrength: 0.6,
     gainRange: [0.85, 1.3],
   },
 

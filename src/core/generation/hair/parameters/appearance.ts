@@ -104,7 +104,7 @@ export const APPEARANCE_PARAMETERS = {
     maskRamp: [0.28, 0.68],
     colorRamp: [0.13, 0.92],
     /** The hairline: this far inside the bare head's outline and this high, from these opacities. */
-    skin: { insetRamp: [0, 0.06], yRamp: [-0.6, -0.2], alphaRamp: [0, 0.3], maskBias: 0.07 },
+    skin: { insetRamp: [0, 0.06], yRamp: [-0.6, -0.2], alphaRamp: [0, 0.3] },
     /** The share of background that is removed even from an opaque pixel. */
     opaqueSpill: 0.15,
   },
