@@ -8,6 +8,9 @@ export const NEUTRAL_SKIN_SHADE = 128;
 /** Over Y in head space: above the cheeks, the frontal shades are the own hair's too. */
 const SCALP_RAMP = [-0.3, 0.1] as const;
 
+/** Over the share of a shade that is the own hair's. A partial removal would leave a stain. */
+const OWN_SHADE_RAMP = [0, 0.25] as const;
+
 /** Exponent of an ear's ambient occlusion, and its brightness at a normal's Y of 0 and per unit of it. */
 const EAR_RELIEF = { occlusion: 0.55, gain: 1.02, topLight: 0.16 };
 
@@ -33,7 +36,7 @@ export function removeOwnHairShadow(
     if (earWeight > 0) return;
     const shareOffset = 4 * vertex + 3;
     const scalpWeight = applyRamp(SCALP_RAMP, positions[3 * vertex + 1]);
-    const weight = Math.max(scalpWeight, skinShades[shareOffset] / 255);
+    const weight = Math.max(scalpWeight, applyRamp(OWN_SHADE_RAMP, skinShades[shareOffset] / 255));
     for (let offset = 4 * vertex; offset < shareOffset; offset++)
       skinShades[offset] = lerp(skinShades[offset], NEUTRAL_SKIN_SHADE, weight);
     skinShades[shareOffset] = 0;
