@@ -15,8 +15,9 @@ import { measureFaceColors } from './light/faceColors';
 import type { ParsedPhoto } from './parsing/parsedPhoto';
 import { estimateFaceShape } from './shape/faceShape';
 import { fitShape } from './shape/fitShape';
+import { invalidateStages, selectCamera, type StageCache } from './stageCache';
 import { viewAtlasImage } from './texture/atlas';
-import { bakeAtlas } from './texture/bakeAtlas';
+import { bakeAtlas, bakeTorso } from './texture/bakeAtlas';
 
 export interface GenericHead {
   asset: HeadAsset;
@@ -36,13 +37,14 @@ export interface GeneratedHead {
   hairTexture: RgbaImage;
 }
 
-/** Builds one person's head. The result depends only on the arguments, which are not modified. */
+/** Builds one person's head. `cache` belongs to `source.parsed`, and is the only argument that is modified. */
 export function* generateHeadInSteps(
   { asset, genericAtlas }: GenericHead,
   source: HeadSource,
+  cache: StageCache = {},
 ): Steps<GeneratedHead> {
   const { fit, landmarks } = source;
-  const camera = fitCamera(asset, fit, landmarks, source.parsed.masks);
+  const camera = selectCamera(cache, fitCamera(asset, fit, landmarks, source.parsed.masks));
   const shape = estimateFaceShape(asset, fit, camera);
   const head = fitShape(asset, shape, source.parsed);
   yield;
@@ -53,9 +55,11 @@ export function* generateHeadInSteps(
   yield;
   const features = rigHead(portrait);
   if (!spectacles) pinFrame(portrait);
-  const hair = buildOwnHair(portrait);
+  invalidateStages(cache, portrait);
+  const hair = (cache.hair ??= buildOwnHair(portrait));
+  const torso = (cache.torso ??= bakeTorso(genericAtlas, portrait));
   yield;
-  const { atlas, skinShades } = yield* bakeAtlas(genericAtlas, portrait);
+  const { atlas, skinShades } = yield* bakeAtlas(torso, portrait);
   paintFeatures(atlas, portrait, features);
   if (hair.hairColor) shadeScalp(skinShades, portrait, hair.scalpCover, hair.hairColor);
 

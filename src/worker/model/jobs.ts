@@ -5,11 +5,14 @@ import {
   type GenericHead,
   type HeadSource,
 } from '../../core/generation/generateHead';
+import type { ParsedPhoto } from '../../core/generation/parsing/parsedPhoto';
+import type { StageCache } from '../../core/generation/stageCache';
 import { getFeatureGroup } from '../../core/layout/featureGroups';
 import { memoizeAsync } from '../../core/memoizeAsync';
 import { encodeFaceMesh } from '../../core/mesh/faceMesh';
 import { GENERIC_ATLAS_NAME, HEAD_ASSET_NAME, parseHeadAsset } from '../../core/mesh/headAsset';
 import type { RgbaImage } from '../../core/raster/image';
+import type { Base64 } from '../../types/binary';
 import type { FaceFit } from '../../types/layout';
 import type { JobHandlers } from '../../types/mediaWorker';
 import type { GeneratedModel, ModelJobs } from '../../types/model';
@@ -34,17 +37,28 @@ const loadGenericHead = memoizeAsync(async (): Promise<GenericHead> => {
 /** Of the outlines, only the contour decides where the landmark model looks. */
 const loadLandmarks = createAsyncCache<Landmarks | null>(1);
 
+/** Their entries are released with the parsed photo. */
+const stageCaches = new WeakMap<ParsedPhoto, StageCache>();
+const hairFiles = new WeakMap<RgbaImage, Base64>();
+
 async function findLandmarks({ data, width }: RgbaImage, fit: FaceFit): Promise<Landmarks | null> {
   const bitmap = await createImageBitmap(new ImageData(data as ImageDataArray, width));
   return findLayoutLandmarks(bitmap, fit.featureGroups).finally(() => bitmap.close());
 }
 
 function* generateModelFiles(genericHead: GenericHead, source: HeadSource): Steps<GeneratedModel> {
-  const { mesh, atlas, hairTexture: hairPixels } = yield* generateHeadInSteps(genericHead, source);
+  const cache = stageCaches.get(source.parsed) ?? {};
+  stageCaches.set(source.parsed, cache);
+  const {
+    mesh,
+    atlas,
+    hairTexture: hairPixels,
+  } = yield* generateHeadInSteps(genericHead, source, cache);
   yield;
   const texture = encodePixels(atlas, 'image/jpeg').data;
   yield;
-  const hairTexture = encodePixels(hairPixels, 'image/jpeg').data;
+  const hairTexture = hairFiles.get(hairPixels) ?? encodePixels(hairPixels, 'image/jpeg').data;
+  hairFiles.set(hairPixels, hairTexture);
   yield;
   return {
     mesh: encodeBase64(encodeFaceMesh(mesh)),

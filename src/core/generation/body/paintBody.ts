@@ -182,11 +182,11 @@ function createNeckShader(
   };
 }
 
-/** Paints the torso, and the base of the neck over the skin that is already in `atlas`. */
+/** Paints the torso. Returns the function that paints the base of the neck over the skin of an atlas. */
 export function paintBody(
   atlas: Atlas,
   { asset, parsed, head, colors, camera }: FittedPortrait,
-): void {
+): (skinAtlas: Atlas) => void {
   const map = createBodyMap(parsed, head.body);
   const clothes = continueClothes(map, colors.skin);
   const samplePhoto = createPhotoSampler(parsed, head.body.camera);
@@ -217,13 +217,14 @@ export function paintBody(
     return getOpacity(0) + getOpacity(1) + getOpacity(2) > 0;
   });
   const { uvs } = asset;
-  paintLayers(atlas, { uvs, attributes, indices: neckIndices }, [
-    createNeckShader(atlas, textures, samplePhoto),
-  ]);
   paintLayers(atlas, { uvs, attributes, indices: selectPartIndices(asset, HEAD_PART.torso) }, [
     createFabricShader(atlas, textures),
     createFrontShader(atlas, textures, (column, row) =>
       samplePhoto(column, clothes.getPhotoRow(column, row)),
     ),
   ]);
+  return (skinAtlas) =>
+    paintLayers(skinAtlas, { uvs, attributes, indices: neckIndices }, [
+      createNeckShader(skinAtlas, textures, samplePhoto),
+    ]);
 }

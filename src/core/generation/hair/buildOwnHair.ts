@@ -21,7 +21,7 @@ import { CELLS_PER_UNIT } from './viewGrid';
 import { createGridCamera } from './gridCamera';
 import { computeOutlineDepths } from './frontDepths';
 
-interface OwnHair {
+export interface OwnHair {
   mesh: OwnHairMesh;
   texture: RgbaImage;
   /** Null if the photo shows no hair. */

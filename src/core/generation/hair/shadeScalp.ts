@@ -3,7 +3,7 @@ import { applyRamp, lerp } from '../../math';
 import { HEAD_PART } from '../../mesh/headAsset';
 import { CHART_SIZE, getChartColumn, getChartRow } from '../../mesh/headChart';
 import { NEUTRAL_SKIN_SHADE } from '../../mesh/skinShades';
-import { blurField } from '../../raster/blur';
+import { extendFields } from '../../raster/field';
 import type { FittedPortrait } from '../fittedPortrait';
 import { sampleHairChart } from './bodySurface';
 import type { HairGeometry } from './hairGeometry';
@@ -22,8 +22,8 @@ export function measureScalpCover({ vertices }: HairGeometry): Float32Array {
     sums[cell] += coverage * hairWeight;
     counts[cell]++;
   }
-  const [meanSums, meanCounts] = [sums, counts].map((field) => blurField(field, SCALP.blurRadius));
-  return meanSums.map((sum, cell) => sum / (meanCounts[cell] + SCALP.minCount));
+  const means = sums.map((sum, cell) => sum / Math.max(1, counts[cell]));
+  return extendFields([means], counts, SCALP.blurRadius)[0];
 }
 
 /** Gives the skin under opaque hair the hair's colour in `shades`, so that no gap in the hair shows skin. */

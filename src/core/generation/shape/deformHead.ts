@@ -1,10 +1,10 @@
 import type { Point } from '../../../types/layout';
-import { lerp } from '../../math';
-import { CONTROL, getControlIndex, readAnchors } from './controls';
+import { applyRamp, lerp } from '../../math';
+import { CONTROL, getControlIndex, getGroupControls, readAnchors } from './controls';
 import type { FaceShape } from './faceShape';
 import { fitMorphTargets } from '../features/fitMorphTargets';
 import { fitProfile } from './fitProfile';
-import type { HeadAsset } from '../../mesh/headAsset';
+import { HEAD_PART, listVertices, type HeadAsset } from '../../mesh/headAsset';
 import { SHAPE } from './shapeParameters';
 import { createWarp } from './warp';
 
@@ -39,11 +39,40 @@ function relaxForehead(sources: Point[], targets: Point[]): Point[] {
   return relaxed;
 }
 
+/** The back of the head lies behind the features, but its nearest controls are the contour's. Warps it by those. */
+function warpRear(
+  asset: HeadAsset,
+  positions: Float32Array,
+  sources: Point[],
+  targets: Point[],
+): void {
+  const getWeight = (vertex: number): number =>
+    applyRamp(SHAPE.warp.rearRamp, asset.positions[3 * vertex + 2]);
+  const vertices = listVertices(
+    asset,
+    (vertex) => asset.parts[vertex] === HEAD_PART.skin && getWeight(vertex) > 0,
+  );
+  const generic = new Float32Array(3 * vertices.length).map(
+    (_, offset) => asset.positions[3 * vertices[(offset / 3) | 0] + (offset % 3)],
+  );
+  const warp = createWarp(
+    getGroupControls(sources, 'contour'),
+    getGroupControls(targets, 'contour'),
+  );
+  const warped = warp.transformPositions(generic);
+  vertices.forEach((vertex, index) => {
+    for (let axis = 0, offset = 3 * vertex; axis < 2; axis++, offset++)
+      positions[offset] = lerp(positions[offset], warped[3 * index + axis], getWeight(vertex));
+  });
+}
+
 /** Warps the generic head onto `shape`. */
 export function deformHead(asset: HeadAsset, shape: FaceShape): DeformedHead {
   const sources = readAnchors(asset);
-  const warp = createWarp(sources, relaxForehead(sources, shape.targets));
+  const targets = relaxForehead(sources, shape.targets);
+  const warp = createWarp(sources, targets);
   const positions = warp.transformPositions(asset.positions);
+  warpRear(asset, positions, sources, targets);
   const morphDeltas = fitMorphTargets(asset, warp, positions);
   fitProfile(asset, positions, shape);
   return { positions, morphDeltas };

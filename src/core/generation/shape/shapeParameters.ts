@@ -38,6 +38,8 @@ export const SHAPE = {
     blurRadii: [4, 2, 1],
     /** Over Y: the warp fades out down the neck. */
     strengthRamp: [-1.9, -1.15],
+    /** Over Z: the skin that follows the contour alone. */
+    rearRamp: [0.5, 0.15],
     /** The contour marks no anatomical feature on the forehead, so it has only this weight there. */
     foreheadWeight: 0.25,
   },

@@ -21,7 +21,7 @@ export const APPEARANCE_PARAMETERS = {
   },
 
   /** The skin that takes the hair's colour, over the mean opacity of the hair within `blurRadius` cells of the chart. */
-  scalp: { maxZ: 0.4, minY: -0.4, blurRadius: 2, minCount: 0.001, coverRamp: [0.8, 0.97] },
+  scalp: { maxZ: 0.4, minY: -0.4, blurRadius: 1, coverRamp: [0.8, 0.97] },
 
   observation: {
     /** Distances behind the nearest surface over which a point becomes visible. */
