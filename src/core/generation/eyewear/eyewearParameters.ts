@@ -14,7 +14,8 @@ export const EYEWEAR = {
   /** Cost per squared step by which the rim's radius changes from one ray to the next. */
   smoothness: 0.003,
   maxJump: 9,
-  harmonicCount: 7,
+  harmonicCount: 9,
+  dentIterationCount: 12,
   /** A frame is lifted if the accessory mask exceeds `minMask` on this share of one rim. */
   detection: { minMask: 0.08, minShare: 0.7, minBridgeMask: 0.1 },
   halfWidth: { min: 0.008, max: 0.03 },

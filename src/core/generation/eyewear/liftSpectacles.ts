@@ -68,6 +68,22 @@ function measureLensColor(front: FrontHalf, rim: Point[]): Rgb | null {
   return isDark ? computeTrimmedMean(points.map(front.sampleColor), 0.2, 0.7) : null;
 }
 
+/** Returns the counter-clockwise `rim` without the dents that reflections and brows cause. Lenses are convex. */
+function removeDents(rim: Point[]): Point[] {
+  let points = rim;
+  for (let iteration = 0; iteration < EYEWEAR.dentIterationCount; iteration++) {
+    points = points.map((point, index, previousPoints) => {
+      const [before, after] = [-1, 1].map(
+        (offset) => previousPoints[(index + offset + rim.length) % rim.length],
+      );
+      const turn =
+        (point.x - before.x) * (after.y - point.y) - (point.y - before.y) * (after.x - point.x);
+      return turn < 0 ? computeCentroid([before, after]) : point;
+    });
+  }
+  return points;
+}
+
 /** Returns one symmetric rim: the mean of `trustedRims`, at the distance that all `rims` keep. */
 function mergeRims(
   rims: TracedRim[],
@@ -91,7 +107,10 @@ function mergeRims(
     (values) => computeTrimmedMean(values, 0.2, 0.75),
   );
   return {
-    rim: mean.filter((_, ray) => ray % 2 === 0).map(({ x, y }) => ({ x: x + shift, y })),
+    rim: removeDents(mean.filter((_, ray) => ray % 2 === 0)).map(({ x, y }) => ({
+      x: x + shift,
+      y,
+    })),
     rimHalfWidths: [bottomWidth, Math.max(bottomWidth, topWidth)],
     rimColors: [bottomColor, topColor],
     hingeY: lerp(minY, maxY, EYEWEAR.hingeHeightRatio),

@@ -78,10 +78,12 @@ export function computeSkinShades(
     const rimWeight =
       shape.symmetry * applyRamp(normalRamp, normalZ) * (1 - relief) +
       noseWeight * applyRamp(turnedNose.normalRamp, normalZ);
+    const gains = edgeLight.map(sampleValue);
+    // A limit per channel would turn a white highlight on dark skin orange.
+    const scale =
+      Math.min(1, maxRestoredGain / Math.max(...gains)) * lerp(1, typicalShade, rimWeight);
     for (let channel = 0; channel < 3; channel++) {
-      const shade =
-        Math.min(maxRestoredGain, sampleValue(edgeLight[channel])) *
-        lerp(1, typicalShade, rimWeight);
+      const shade = gains[channel] * scale;
       shades[vertex * 4 + channel] = Math.round(
         NEUTRAL_SKIN_SHADE * lerp(1, shade, applyRamp(torsoRamp, asset.torsoWeights[vertex] / 255)),
       );

@@ -111,11 +111,16 @@ function classifyCrop(
     isCovered ? face[cell] * (accessory[cell] + clothes[cell]) : 0,
   );
   const neckWeight = 1 - detectHand(portrait, bodySkin, face);
+  const mouth = blurField(fillPhotoPolygon(samplePhotoOutline(shape, 'mouth')), 1);
   const skin = createField(SIZE, (cell, column, row) => {
     if (Math.min(column, row) === 0 || Math.max(column, row) === SIZE - 1) return 0;
     const beard = hair[cell] * lowerFace[cell] * head.beardWeight;
+    const wire =
+      isCovered || mouth[cell] > 0
+        ? 0
+        : lowerFace[cell] * applyRamp(MASK.wireRamp, accessory[cell]);
     return (
-      faceSkin[cell] +
+      faceSkin[cell] * (1 - wire) +
       bodySkin[cell] * neckWeight +
       beard +
       Math.max(covering[cell], accessory[cell] * spectacles[cell])

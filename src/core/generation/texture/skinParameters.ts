@@ -76,6 +76,8 @@ export const SKIN = {
       [0.62, 0.26, 0.9],
       [-0.62, 0.26, 0.9],
     ],
+    /** Over the accessory mask, which is faint on a thin boom or cable before the cheek. */
+    wireRamp: [0.05, 0.16],
     /** With this share of the lower face under an accessory or cloth, the covering stays on. */
     minCoveredRatio: 0.55,
     /** Body skin further than this from the neck's axis and above `minY` is a hand. */
@@ -184,8 +186,8 @@ export const SKIN = {
   },
 
   edgeLight: {
-    gainRange: [0.35, 1.8],
-    maxRestoredGain: 1.5,
+    gainRange: [0.35, 2.6],
+    maxRestoredGain: 1.9,
     /** Over the share of a vertex that follows the torso, which has no shades. */
     torsoRamp: [0.95, 0.5],
     /** Over the share of visible skin within `reachRadius`. */
