@@ -13,9 +13,9 @@ export const BODY_FIT = {
   /** Over the distance from the jaw's edge, Y and Z: the skin behind the jaw that is cylindrical too. */
   upperNeck: {
     jawRamp: [0, 0.25],
-    heightRamp: [-0.55, -0.85],
+    heightRamp: [-0.48, -0.95],
     depthRamp: [0.35, 0.05],
-    napeRamp: [-0.62, -0.2],
+    napeRamp: [-0.9, -0.4],
   },
   /** Heights in the photo at which the neck is measured, from the pivot. */
   neckScanYs: [0.4, 0.35, 0.3, 0.25, 0.2, 0.15, 0.1],
