@@ -68,7 +68,7 @@ void main() {
   float edge = max(abs(vViewFacing), vInnerFacing) / max(vBlendWeights.w, 0.01) + 0.3 * relief * vBlendWeights.y;
   alpha = min(alpha, 1.0) * mix(1.0, smoothstep(0.35, 1.0, edge), smoothstep(0.06, 0.2, vBlendWeights.w));
   if (alpha < 0.02 + getMinAlpha()) discard;
-  vec3 color = mix(quilt * vMaterialWeights.x, photo, max(photoWeight, vInsideWeight));
+  vec3 color = mix(quilt * vMaterialWeights.x, photo, max(photoWeight, vInsideWeight * matte));
   float sheen = vSheen * (1.0 + relief) * (1.0 - photoWeight) * (1.0 - smoothstep(0.0, 0.25, meanGreen));
   fragmentColor = vec4(dyeHair(color, vMaterialWeights.y) + sheen, alpha * opacity);
 }`;

@@ -16,6 +16,7 @@ export function buildOutlineCard(
   outlineDepths: Float32Array,
 ): HairGeometry {
   const { vertices, indices }: HairGeometry = { vertices: [], indices: [] };
+  if (Math.abs(camera.yaw) > CARD.maxYaw) return { vertices, indices };
   const [x, y, z] = computeCameraRotation(camera).slice(6);
   const step = size / CARD.cellCount;
   const cellRadius = (0.7 * step) / CELLS_PER_UNIT;

@@ -14,7 +14,7 @@ const { fade: FADE } = HAIR.chart;
  * so it is recognised by being thin, and by a luma between the crown's and the skin's.
  */
 export function measureSideOpacity(
-  { regions, body, locateInPhoto }: Omit<HairContext, 'coveredEars' | 'sideOpacity'>,
+  { camera, regions, body, locateInPhoto }: Omit<HairContext, 'coveredEars' | 'sideOpacity'>,
   { parsed, colors }: FittedPortrait,
 ): number {
   const listHairCells = ([minY, maxY]: readonly number[]): number[] => {
@@ -24,6 +24,8 @@ export function measureSideOpacity(
     return cells;
   };
   const [sideCells, crownCells] = [FADE.sideYRange, FADE.crownYRange].map(listHairCells);
+  // The photo of a turned head shows the sides themselves.
+  if (Math.abs(camera.yaw) > HAIR.mirrorYawRamp[0]) return 1;
   if (sideCells.length === 0 || crownCells.length === 0 || regions.hasHeadwear) return 1;
   const color = new Float64Array(3);
   const readLuma = (cell: number): number => {

@@ -13,8 +13,7 @@ const { regions, narrowNoseRamp, fullLipsRamp, asymmetryPerDepth, maxMeasuredDep
 /** Each list is symmetric about the face's midline. */
 const REFERENCE_CONTROLS = [CONTROL.lowerEyelidL, CONTROL.lowerEyelidR];
 const MEASURED_REGIONS = [
-  { region: regions.nasion, controls: [CONTROL.noseBridge] },
-  { region: regions.dorsum, controls: [CONTROL.noseBridge, CONTROL.noseTip] },
+  { region: regions.dorsum, controls: [CONTROL.noseBridge] },
   { region: regions.noseTip, controls: [CONTROL.noseTip, CONTROL.noseBase] },
   { region: regions.lips, controls: [CONTROL.upperLip, CONTROL.lowerLip] },
   { region: regions.chin, controls: [CONTROL.chin] },

@@ -62,7 +62,7 @@ export const SHAPE = {
     fullLipsRamp: [0.12, 0.26],
     /** Ratio of the typical asymmetry of a face to the typical deviation of its depth. */
     asymmetryPerDepth: 0.4,
-    maxMeasuredDepth: 0.09,
+    maxMeasuredDepth: 0.06,
     regions: {
       browRidge: { x: 0, y: 0.2, radiusX: 0.35, radiusY: 0.14, depths: [-0.02, 0.004] },
       outerCanthus: { x: 0.48, y: 0, radiusX: 0.14, radiusY: 0.14, depths: [-0.035, -0.05] },

@@ -49,6 +49,7 @@ export function computeSkinShades(
     shadowRamp,
     shadowNormalRamp,
     turnedNose,
+    unseen,
   } = SKIN.edgeLight;
   const { shadowWeights, hairlineWeights } = samples;
   // The hair's own pixels darken the skin under its thin edge. A turned head's far side gives no light.
@@ -78,7 +79,11 @@ export function computeSkinShades(
     const rimWeight =
       shape.symmetry * applyRamp(normalRamp, normalZ) * (1 - relief) +
       noseWeight * applyRamp(turnedNose.normalRamp, normalZ);
-    const gains = edgeLight.map(sampleValue);
+    // A selfie hides the temples, whose shade is that of their edge but not that of the hair beyond it.
+    const minGain =
+      unseen.minGain *
+      applyRamp(unseen.facingRamp, head.facings[vertex] - head.normals[vertex * 3 + 2]);
+    const gains = edgeLight.map((field) => Math.max(minGain, sampleValue(field)));
     // A limit per channel would turn a white highlight on dark skin orange.
     const scale =
       Math.min(1, maxRestoredGain / Math.max(...gains)) * lerp(1, typicalShade, rimWeight);

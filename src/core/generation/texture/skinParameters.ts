@@ -198,6 +198,8 @@ export const SKIN = {
     /** The shade of edge-on skin where the photo gives no measurement, over the normal's Z. */
     typicalShade: 0.8,
     normalRamp: [0.6, 0.05],
+    /** Over the amount by which skin faces the photo's camera more than the frontal view's. */
+    unseen: { minGain: 0.72, facingRamp: [0, -0.03] },
     /** The same for the nose, over the photo's yaw in radians. */
     turnedNose: { normalRamp: [0.95, 0.25], yawRamp: [0.25, 0.7] },
     /** Over the blue gain: light near the hair that is no shadow holds in the frontal view only. */

@@ -119,7 +119,7 @@ export const APPEARANCE_PARAMETERS = {
     /** The outline of stubble is mostly sheen, so it takes this share of the brows' colour. */
     stubbleBrowWeight: 0.8,
     /** The scalp reddens it too, so it keeps only this share of its saturation. */
-    stubbleSaturation: 0.5,
+    stubbleSaturation: 0.75,
     /** The distance of a hat's edge from the head's origin. */
     meanRadius: 1.15,
     gapRadius: 3,
