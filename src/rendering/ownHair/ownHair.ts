@@ -32,7 +32,8 @@ export async function loadOwnHair(
     { index: cardIndex, renderOrder: 0, side: FrontSide, depthWrite: false },
     { index: volumeIndex, renderOrder: 1, side: FrontSide, depthWrite: true },
     // The inside shows through the translucent hairline, so it must be drawn before the outside.
-    { index: volumeIndex, renderOrder: 0.5, side: BackSide, depthWrite: true },
+    // It writes no depth, or its own translucent hairline would hide the opaque hair behind.
+    { index: volumeIndex, renderOrder: 0.5, side: BackSide, depthWrite: false },
   ].map(({ index, renderOrder, ...options }) => {
     const geometry = new BufferGeometry().setIndex(index);
     geometry.attributes = { ...attributes };
