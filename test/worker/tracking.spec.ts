@@ -68,7 +68,8 @@ test('the portrait mirrors a rendered performance', async ({ mediaWorker, head, 
   const { events } = await startCamera([
     ...(await Promise.all(repeatFrame(neutral, 120).map(addSensorNoise))),
     ...[wink, neutral, blink, neutral, turn, neutral].flatMap((frame) => repeatFrame(frame, 15)),
-    ...repeatFrame(smile, 180),
+    // The smile outlasts the 5.5 s that are checked, even if dropped frames delay its detection.
+    ...repeatFrame(smile, 255),
     ...repeatFrame(await fillFrame(150), 45),
     ...repeatFrame(await fillFrame(10), 60),
   ]);
