@@ -13,9 +13,10 @@ import { paintHairTexture } from './hairTexture';
 import { createHairVolume } from './hairVolume';
 import { fitHeadwear } from './headwearShape';
 import { buildOutlineCard } from './outlineCard';
-import { layOutQuilt } from './quiltLayout';
+import { choosePoleTilt, layOutQuilt } from './quiltLayout';
 import { measureScalpCover } from './shadeScalp';
 import { measureSideOpacity } from './sideOpacity';
+import { findTiedHair } from './tiedHair';
 import { findCoverBounds } from './coverBounds';
 import { CELLS_PER_UNIT } from './viewGrid';
 import { createGridCamera } from './gridCamera';
@@ -54,6 +55,7 @@ export function buildOwnHair(portrait: FittedPortrait): OwnHair {
   const coveredEars = findCoveredEars(measurements, portrait);
   const context = {
     ...measurements,
+    ...findTiedHair(measurements, coveredEars),
     coveredEars,
     sideOpacity: measureSideOpacity(measurements, portrait),
   };
@@ -73,7 +75,7 @@ export function buildOwnHair(portrait: FittedPortrait): OwnHair {
     cellSize *= 1.02 * Math.sqrt(surface.indices.length / maxIndexCount);
     surface = buildHairSurface(context, shape, bounds, cellSize);
   }
-  const layout = layOutQuilt(surface);
+  const layout = layOutQuilt(surface, choosePoleTilt(context));
   return {
     mesh: {
       ...packHairGeometry(card, surface, context, bounds, layout),

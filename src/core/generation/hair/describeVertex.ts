@@ -5,6 +5,7 @@ import { measureSkinHeight, sampleHairChart } from './bodySurface';
 import type { HairChart } from './hairChart';
 import type { HairContext } from './hairContext';
 import type { HairVertex } from './hairGeometry';
+import { unrollPonytail } from './tiedHairVolume';
 import { HAIR } from './hairParameters';
 import { measureClothHeight, type HeadwearShape } from './headwearShape';
 import { computeMirrorReach, computeSymmetry } from './mirrorLayer';
@@ -126,7 +127,7 @@ export function describeVertex(
   position: Point3,
   normal: Point3,
 ): HairVertex {
-  const { camera, body, coveredEars } = context;
+  const { camera, body, coveredEars, ponytail } = context;
   const { x, y, z } = position;
   const height = measureSkinHeight(body, x, y, z);
   const symmetry = computeSymmetry(camera, x, y, z);
@@ -163,6 +164,7 @@ export function describeVertex(
   return {
     layer: 'volume',
     position,
+    quiltPoint: ponytail ? unrollPonytail(ponytail, position, height) : position,
     normal,
     photoFacing,
     mirrorFacing: mirror.facing * mirrorWeight,

@@ -2,7 +2,7 @@ import { applyRamp } from '../../math';
 import { listVertices } from '../../mesh/headAsset';
 import type { FittedPortrait } from '../fittedPortrait';
 import type { Point3 } from '../shape/controls';
-import type { EarBounds, HairContext } from './hairContext';
+import type { CoverMeasurements, EarBounds, HairContext } from './hairContext';
 import { HAIR } from './hairParameters';
 import { sampleGrid } from './viewGrid';
 
@@ -22,26 +22,39 @@ export function measureEarBounds({ asset, head: { positions } }: FittedPortrait)
   });
 }
 
+/** Returns the distance from an ear's centre in the side view, in its radii; infinite if the ear is covered. */
+function measureEarRatio(
+  { coveredEars, earBounds }: HairContext,
+  x: number,
+  y: number,
+  z: number,
+): number {
+  if (coveredEars[Number(x > 0)]) return Infinity;
+  const bounds = earBounds[Number(x > 0)];
+  const ratioY = (y - bounds.y.center) / bounds.y.radius;
+  const ratioZ = (z - bounds.z.center) / bounds.z.radius;
+  return Math.sqrt(ratioY * ratioY + ratioZ * ratioZ);
+}
+
+/** Returns the signed distance from the space beside an exposed ear, which the volume leaves free. */
+export function measureEarDistance(context: HairContext, x: number, y: number, z: number): number {
+  const { freeRatio, meanRadius } = HAIR.hairline.ear;
+  return Math.min(1, (measureEarRatio(context, x, y, z) - freeRatio) * meanRadius);
+}
+
 /** Returns 1 where short hair, `height` above the skull, would lie in an exposed ear. */
 export function measureEarOverlap(
-  { coveredEars, earBounds }: HairContext,
+  context: HairContext,
   { x, y, z }: Point3,
   height: number,
 ): number {
   const { radiusRamp, heightRamp } = HAIR.hairline.ear;
-  if (coveredEars[Number(x > 0)]) return 0;
-  const bounds = earBounds[Number(x > 0)];
-  const ratioY = (y - bounds.y.center) / bounds.y.radius;
-  const ratioZ = (z - bounds.z.center) / bounds.z.radius;
-  return (
-    applyRamp(radiusRamp, Math.sqrt(ratioY * ratioY + ratioZ * ratioZ)) *
-    applyRamp(heightRamp, height)
-  );
+  return applyRamp(radiusRamp, measureEarRatio(context, x, y, z)) * applyRamp(heightRamp, height);
 }
 
 /** An ear that a turn hides counts as the visible one does. */
 export function findCoveredEars(
-  { camera, project, body, regions }: Omit<HairContext, 'coveredEars' | 'sideOpacity'>,
+  { camera, project, body, regions }: CoverMeasurements,
   { asset, head: { positions } }: FittedPortrait,
 ): [boolean, boolean] {
   const balances = [0, 0];

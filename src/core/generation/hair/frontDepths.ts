@@ -1,11 +1,12 @@
 import { applyRamp, clamp, lerp } from '../../math';
 import { blurField } from '../../raster/blur';
 import { inpaintFields, sampleField } from '../../raster/field';
+import { projectToView } from '../camera/photoCamera';
 import type { HairContext } from './hairContext';
 import { HAIR } from './hairParameters';
 import { CELLS_PER_UNIT, getViewX, getViewY, GRID_SIZE } from './viewGrid';
 
-const { depth: DEPTH } = HAIR;
+const { depth: DEPTH, bun: BUN, ponytail: PONYTAIL } = HAIR;
 const ANCHOR_GRID_SIZE = 64;
 const CELLS_PER_ANCHOR = GRID_SIZE / ANCHOR_GRID_SIZE;
 
@@ -24,13 +25,16 @@ function measureFarWidth({ camera, regions }: HairContext, row: number): number 
  * turned head has on its near side alone, such as a bun, lies behind it.
  */
 export function computeOutlineDepths(context: HairContext): Float32Array {
-  const { camera, body, regions } = context;
+  const { camera, body, regions, bun, ponytail } = context;
+  const bunView = bun && projectToView(camera, bun.center);
+  const tailZ = ponytail?.end.z ?? 0;
   const [sine, cosine] = [Math.sin(Math.abs(camera.yaw)), Math.cos(camera.yaw)];
   const rearWeight = regions.hasHeadwear ? 0 : applyRamp(DEPTH.rear.yawRamp, Math.abs(camera.yaw));
   const slope = DEPTH.outlineSkew * Math.sin(2 * camera.yaw);
   const depths = new Float32Array(GRID_SIZE ** 2);
   for (let row = 0, cell = 0; row < GRID_SIZE; row++) {
     const weight = applyRamp(DEPTH.hangingYRamp, getViewY(row));
+    const tailWeight = ponytail ? applyRamp(PONYTAIL.outlineYRamp, getViewY(row)) : 0;
     const maxSkew = getViewY(row) > 0 ? Infinity : 0;
     const farWidth = rearWeight > 0 ? measureFarWidth(context, row) : 0;
     for (let column = 0; column < GRID_SIZE; column++, cell++) {
@@ -47,11 +51,13 @@ export function computeOutlineDepths(context: HairContext): Float32Array {
         );
         headDepth -= rearWeight * clamp(headDepth - rearDepth, 0, maxSetback);
       }
-      depths[cell] = lerp(
-        headDepth,
-        Math.max(DEPTH.outline, body.depths[cell] + DEPTH.torsoClearance),
-        weight,
-      );
+      if (bun && bunView) {
+        const distance = Math.hypot(x - bunView.x, getViewY(row) - bunView.y) - bun.radius;
+        headDepth = lerp(headDepth, bunView.z, applyRamp(BUN.outlineRamp, distance));
+      }
+      const torsoDepth = Math.max(DEPTH.outline, body.depths[cell] + DEPTH.torsoClearance);
+      const tailDepth = (tailZ + sine * Math.sign(camera.yaw) * x) / cosine;
+      depths[cell] = lerp(lerp(headDepth, torsoDepth, weight), tailDepth, tailWeight);
     }
   }
   return blurField(depths, DEPTH.outlineBlurRadius, 2);

@@ -2,18 +2,22 @@ import type { PhotoCamera } from '../camera/photoCamera';
 import type { BodySurface } from './bodySurface';
 import type { CoverRegions } from './coverRegions';
 import type { GridCamera } from './gridCamera';
+import type { TiedHair } from './tiedHair';
 
 /** An ear's extent along each axis of the side view. */
 export type EarBounds = Record<'y' | 'z', { center: number; radius: number }>;
 
-/** The measurements that every step of the hair stage reads. */
-export interface HairContext extends GridCamera {
+export interface CoverMeasurements extends GridCamera {
   camera: PhotoCamera;
   body: BodySurface;
   regions: CoverRegions;
+  earBounds: EarBounds[];
+}
+
+/** What every step of the hair stage reads. */
+export interface HairContext extends CoverMeasurements, TiedHair {
   /** The ear at -X, and the ear at +X. */
   coveredEars: [boolean, boolean];
-  earBounds: EarBounds[];
   /** Under 1 for a fade. */
   sideOpacity: number;
 }

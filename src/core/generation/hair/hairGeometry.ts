@@ -3,6 +3,8 @@ import type { Point3 } from '../shape/controls';
 /** One vertex of `OwnHairMesh`, which describes the weights. */
 export interface HairVertex {
   position: Point3;
+  /** The point whose part of the quilt the vertex shows. */
+  quiltPoint: Point3;
   normal: Point3;
   /** Above the skin. */
   height: number;

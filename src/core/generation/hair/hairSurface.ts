@@ -108,6 +108,11 @@ export function buildHairSurface(
       ? vertex
       : {
           ...vertex,
+          quiltPoint: {
+            x: vertex.position.x,
+            y: HAIR.brim.quiltCenter.y,
+            z: vertex.position.z + HAIR.brim.quiltCenter.z,
+          },
           coverage: 1,
           matteWeight: 0,
           edgeSoftness: 0,

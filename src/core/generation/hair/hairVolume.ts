@@ -8,6 +8,8 @@ import { computeClumps, measureRoughness } from './clumps';
 import { computeFrontDepths, computeSlopeFactors } from './frontDepths';
 import type { HairChart } from './hairChart';
 import type { HairContext } from './hairContext';
+import { measureEarDistance } from './ears';
+import { measureBunDistance, measurePonytailDistance } from './tiedHairVolume';
 import { HAIR } from './hairParameters';
 import { measureClothHeight, type HeadwearShape } from './headwearShape';
 import { computeSymmetry } from './mirrorLayer';
@@ -52,7 +54,7 @@ export function createHairVolume(
   headwear: HeadwearShape | null,
   outlineDepths: Float32Array,
 ): ImplicitVolume {
-  const { project, body, regions } = context;
+  const { project, body, regions, bun, ponytail } = context;
   const freeSpace = createFreeSpace(context);
   const backgroundDistances = blurField(regions.backgroundDistances, 1);
   const hasHangingHair =
@@ -89,9 +91,16 @@ export function createHairVolume(
     } else {
       const offset = point.depth - sampleGrid(outlineDepths, point);
       const inset = VOLUME.outlineInset + (offset * offset) / (2 * VOLUME.inflationRadius);
-      distance = blendMinimum(distance, inset - sampleGrid(coverDistances, point)) - expansion;
+      // The ponytail stands in for the part of it that the outline shows.
+      const tailInset = ponytail ? applyRamp(HAIR.ponytail.outlineYRamp, y) : 0;
+      distance =
+        blendMinimum(distance, inset + tailInset - sampleGrid(coverDistances, point)) - expansion;
     }
+    if (bun) distance = blendMinimum(distance, measureBunDistance(bun, x, y, z));
+    if (ponytail && z < 0)
+      distance = blendMinimum(distance, measurePonytailDistance(ponytail, x, y, z));
     if (distance < VOLUME.exactDistance) {
+      distance = -blendMinimum(-distance, measureEarDistance(context, x, y, z));
       if (clumpHeight > 0) {
         distance +=
           clumpHeight * applyRamp(HAIR.clumps.heightRamp, skinDistance) * computeClumps(x, y, z);

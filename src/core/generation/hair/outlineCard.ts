@@ -29,6 +29,7 @@ export function buildOutlineCard(
     const position = unproject({ ...point, depth: sampleGrid(outlineDepths, point) });
     vertices.push({
       position,
+      quiltPoint: position,
       normal: { x, y, z },
       photoFacing: applyRamp(
         HAIR.completion.reflectionRamp,

@@ -1,4 +1,4 @@
-import { smoothstep } from '../../math';
+import { applyRamp, smoothstep } from '../../math';
 import { CHART_SIZE, EQUATOR_ROW, getChartColumn, getChartPoint } from '../../mesh/headChart';
 import { sampleField } from '../../raster/field';
 import { smoothProfile } from '../../raster/profile';
@@ -65,7 +65,13 @@ export function measureOutline(context: HairContext, side: number): OutlineProfi
     const ray = traceRay(context, column, row);
     const { skullRadii } = context.body;
     const baseRadius = sampleField(skullRadii, CHART_SIZE, column, Math.min(row, EQUATOR_ROW));
-    return { ...ray, thickness: ray.radius - baseRadius };
+    const thickness = Math.min(ray.radius - baseRadius, context.bun?.baseThickness ?? Infinity);
+    // What hangs from tied hair does not run round the head.
+    return {
+      ...ray,
+      thickness,
+      presence: (context.bun ?? context.ponytail) && row > EQUATOR_ROW ? 0 : ray.presence,
+    };
   });
 
   const smoothValues = (name: 'thickness' | 'presence' | 'density'): number[] =>
@@ -73,9 +79,17 @@ export function measureOutline(context: HairContext, side: number): OutlineProfi
       rays.map((ray) => ray[name]),
       2,
     );
+  const thicknesses = smoothValues('thickness');
+  // A low peak on the crown would otherwise be a ridge from ear to ear.
+  const ringThicknesses = openProfile(thicknesses, OUTLINE.featureRowRadius).map((opened, row) =>
+    Math.min(
+      thicknesses[row],
+      opened + OUTLINE.maxCrownPeak * applyRamp(OUTLINE.crownRowRamp, row),
+    ),
+  );
   return {
     azimuth,
-    thicknesses: smoothProfile(openProfile(smoothValues('thickness'), OUTLINE.featureRowRadius), 3),
+    thicknesses: smoothProfile(ringThicknesses, 3),
     presences: smoothValues('presence'),
     densities: smoothProfile(smoothValues('density'), OUTLINE.densityRowRadius),
   };

@@ -4,7 +4,6 @@ import type { CoverBounds } from './coverBounds';
 import { getQuiltUv, type QuiltLayout } from './quiltLayout';
 import type { HairContext } from './hairContext';
 import type { HairGeometry, HairVertex } from './hairGeometry';
-import { HAIR } from './hairParameters';
 
 const AXES = ['x', 'y', 'z'] as const;
 
@@ -26,7 +25,7 @@ export function packHairGeometry(
   surface: HairGeometry,
   context: HairContext,
   { left, top, size }: CoverBounds,
-  { rowCount }: QuiltLayout,
+  layout: QuiltLayout,
 ): Omit<OwnHairMesh, 'hasHeadwear' | 'coveredEars'> {
   const usedVertices: HairVertex[] = [];
   const [cardIndices, surfaceIndices] = [card, surface].map(({ vertices, indices }) => {
@@ -55,10 +54,7 @@ export function packHairGeometry(
       mesh.hairPositions[3 * index + offset] = vertex.position[axis];
       mesh.hairNormals[3 * index + offset] = Math.round(127 * vertex.normal[axis]);
     });
-    const [u, v] =
-      vertex.layer === 'brim'
-        ? getQuiltUv(rowCount, x, HAIR.brim.quiltCenter.y, z + HAIR.brim.quiltCenter.z)
-        : getQuiltUv(rowCount, x, y, z);
+    const [u, v] = getQuiltUv(layout, vertex.quiltPoint);
     writeRatios(mesh.hairUvs, 4 * index, u, v);
     writeRatios(mesh.hairUvs, 4 * index + 2, (column - left) / size, (row - top) / size);
     writeRatios(mesh.hairBlendWeights, 4 * index, vertex.photoFacing, vertex.coverage);

@@ -3,13 +3,13 @@ import { HAIR_TILE_SIZE } from '../../mesh/ownHairMesh';
 import { createRandom } from '../../random';
 import { sampleField } from '../../raster/field';
 import type { Point3 } from '../shape/controls';
-import { HAIR_ROW_COUNT } from './bodySurface';
+import { sampleHairChart } from './bodySurface';
 import type { Exemplar } from './exemplars';
 import type { Material } from './material';
 import { HAIR } from './hairParameters';
 import { createPatchSource, drawPatch, type Patch, type PatchStyle } from './drawPatch';
 import type { HairChart } from './hairChart';
-import { getQuiltUv, LAYOUT_SIZE, type QuiltLayout } from './quiltLayout';
+import { getQuiltUv, LAYOUT_SIZE, tiltPoint, type QuiltLayout } from './quiltLayout';
 import { applyRamp, lerp } from '../../math';
 import { blurField } from '../../raster/blur';
 import { blendPixels, packPixel } from '../../raster/packedPixels';
@@ -100,21 +100,21 @@ function stylePatch(
 
 /** Returns a tile of overlapping patches of `material`, at least where `isCovered` is true. */
 export function quiltMaterial(
-  { radii, rowCount, heights, usages }: QuiltLayout & Pick<HairChart, 'radii'>,
+  layout: QuiltLayout & Pick<HairChart, 'radii'>,
   /** The photo tile, and its texels per head space unit. */
   source: { colors: Int32Array; scale: number },
   material: Material,
   isCovered: (point: Point3) => boolean,
 ): Int32Array {
+  const { radii, poleTilt, rowCount, heights, usages } = layout;
   const random = createRandom(1);
   const scale = material.isPrinted ? QUILT.print.scale : 1;
   const [radius, halfLength] = [scale * material.radius, scale * material.halfLength];
-  const crownHeight = sampleField(
-    blurField(heights, 2),
-    LAYOUT_SIZE,
-    LAYOUT_SIZE / 2,
-    LAYOUT_SIZE / 2,
-  );
+  const sampleLayout = (field: Float32Array, point: Point3): number => {
+    const [u, v] = getQuiltUv(layout, point);
+    return sampleField(field, LAYOUT_SIZE, u * LAYOUT_SIZE - 0.5, v * LAYOUT_SIZE - 0.5);
+  };
+  const crownHeight = sampleLayout(blurField(heights, 2), { x: 0, y: 1, z: 0 });
   const texelsPerRow = CENTER / rowCount;
   const halfRowCount = halfLength / CHART_CELL_SIZE;
   const patches: { order: number; patch: Patch }[] = [];
@@ -126,14 +126,13 @@ export function quiltMaterial(
     for (let azimuth = -Math.PI; azimuth < Math.PI;) {
       const row = Math.max(0.5, ringRow + (random() - 0.5) * 0.7 * halfRowCount);
       const column = getChartColumn(azimuth);
-      const surfaceRadius = Math.max(0.7, sampleField(radii, HAIR_ROW_COUNT, column, row));
-      const point = getChartPoint(column, row, surfaceRadius);
-      const halfAngle = radius / Math.hypot(point.x, point.z);
-      const [layoutX, layoutY] = getQuiltUv(rowCount, point.x, point.y, point.z).map(
-        (ratio) => ratio * LAYOUT_SIZE - 0.5,
-      );
-      if (sampleField(usages, LAYOUT_SIZE, layoutX, layoutY) > 0.001 && isCovered(point)) {
-        const height = sampleField(heights, LAYOUT_SIZE, layoutX, layoutY);
+      const ray = tiltPoint(getChartPoint(column, row, 1), -poleTilt);
+      const surfaceRadius = Math.max(0.7, sampleHairChart(radii, ray.x, ray.y, ray.z));
+      const polarPoint = getChartPoint(column, row, surfaceRadius);
+      const point = tiltPoint(polarPoint, -poleTilt);
+      const halfAngle = radius / Math.hypot(polarPoint.x, polarPoint.z);
+      if (sampleLayout(usages, point) > 0.001 && isCovered(point)) {
+        const height = sampleLayout(heights, point);
         const lengthWeight =
           material.kind === 'hair'
             ? applyRamp(QUILT.lengthRamp, height / Math.min(crownHeight, QUILT.maxRadius))

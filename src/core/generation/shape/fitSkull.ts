@@ -51,8 +51,8 @@ export function fitSkull(
     smoothProfile(excludeEarRays(rawOffsets), smoothingRadius),
     smoothingRadius,
   );
-  // The sides of a turned head are on no outline, so they follow the crown's height.
-  const crownOffset = symmetry * sampleFan(outlineOffsets, 0, 1);
+  // The forehead and the occiput are on no outline, so they follow the crown's height.
+  const crownOffset = sampleFan(outlineOffsets, 0, 1);
   const crownRadius = sampleFan(radii, 0, 1);
   const offsets = listRayDirections(1).map(
     ({ y }, index) => outlineOffsets[index] - crownOffset * y ** 3,

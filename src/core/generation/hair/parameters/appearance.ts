@@ -10,8 +10,8 @@ export const APPEARANCE_PARAMETERS = {
       azimuthRamp: [-0.19, 0.09],
     },
     hiddenFacingRamp: [0.55, 0.3],
-    /** Ratios of an ear's radius, and the heights over which hair clears it. */
-    ear: { radiusRamp: [1.03, 0.83], heightRamp: [0.14, 0.08] },
+    /** Ratios of an ear's radius, and the heights over which hair clears it. Thick hair stays outside `freeRatio`. */
+    ear: { radiusRamp: [1.03, 0.83], heightRamp: [0.14, 0.08], freeRatio: 0.95, meanRadius: 0.22 },
     /** Hair with this coverage is dense enough to continue. */
     minDenseCoverage: 0.6,
     relaxationWeights: [0.7, 0.7],
@@ -110,6 +110,8 @@ export const APPEARANCE_PARAMETERS = {
   },
 
   quilt: {
+    /** The angle from the crown back to the point where the strands meet. */
+    poleTilts: { short: 1.95, bun: 0.35, ponytail: 1.5 },
     minRadius: 0.05,
     maxRadius: 0.24,
     swatchRadius: 0.04,

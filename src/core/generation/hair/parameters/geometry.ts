@@ -12,6 +12,9 @@ export const GEOMETRY_PARAMETERS = {
 
     /** A peak of the outline that is narrower than twice this many rows does not run round the head. */
     featureRowRadius: 6,
+    /** On the crown, this much of such a peak does. */
+    maxCrownPeak: 0.12,
+    crownRowRamp: [16, 8],
   },
 
   completion: {
@@ -76,12 +79,12 @@ export const GEOMETRY_PARAMETERS = {
       opacities: [0.36, 0.68],
       sideYRange: [0, 0.45],
       crownYRange: [0.8, 1.6],
-      crownLumaQuantile: 0.3,
-      /** Between the crown and the skin, in 8-bit levels. */
-      minContrast: 25,
+      lumaQuantiles: [0.3, 0.7],
+      /** The Euclidean distance between the crown's colour and the skin's, in 8-bit levels. */
+      minContrast: 45,
       /** Hair on the sides is a fade over its area outside the skull, and its share of that contrast. */
       outerAreaRamp: [0.07, 0.04],
-      skinShareRamp: [0.12, 0.4],
+      skinShareRamp: [0.3, 0.7],
       blendRamp: [0.1, 1],
     },
     densityRamp: [0.15, 0.6],

@@ -38,6 +38,50 @@ export const RECOGNITION_PARAMETERS = {
     yRamp: [0.3, 1.1],
   },
 
+  bun: {
+    /** The Y of the lowest ray that is traced, and of the lowest one on which a bun can peak. */
+    minDirectionY: 0.55,
+    minTopDirectionY: 0.9,
+    minHeight: 0.22,
+    /** The sum over both sides of its neck. */
+    minConcavity: 0.05,
+    baseThicknessLimits: [0.05, 0.18],
+    radiusLimits: [0.3, 0.5],
+    z: -0.42,
+    /** The outline recedes to the bun over these distances from its surface. */
+    outlineRamp: [0.3, 0.05],
+  },
+  ponytail: {
+    /** The hair below this height is measured, and must reach `maxEndY`. */
+    topY: -0.6,
+    maxEndY: -0.95,
+    minArea: 0.012,
+    maxArea: 0.2,
+    /** The limit if the lesser side has at most `maxSideRatio` of the area. */
+    maxOneSidedArea: 0.55,
+    maxSideRatio: 0.15,
+    /** The hair beside the ears that is further than `earClearance` from them. */
+    maxEarArea: 0.06,
+    earClearance: 0.05,
+    maxEndX: 0.7,
+    rootY: 0.12,
+    highRootY: 0.65,
+    /** The root's height above the skin. */
+    rootHeight: 0.07,
+    /** The cross-sections from the tie to the tip, and their distances behind the straight line. */
+    radii: [0.16, 0.2, 0.23, 0.23, 0.21, 0.17, 0.1],
+    setbacks: [0, 0.13, 0.15, 0.1, 0.04, -0.02, -0.06],
+    /** The ramps select the ponytail by its height above the skin, its Z and its Y above the root. */
+    unrolling: {
+      radius: 0.24,
+      drop: 0.3,
+      heightRamp: [0.1, 0.2],
+      zRamp: [-0.5, -0.7],
+      yRamp: [0.3, 0.15],
+    },
+    /** Heights over which the outline recedes to the ponytail. */
+    outlineYRamp: [-0.1, -0.5],
+  },
   drape: {
     /** Degrees from the crown. Cloth must border `minBorderRatio` of each. */
     sectors: [
