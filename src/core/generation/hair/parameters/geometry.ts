@@ -59,7 +59,7 @@ export const GEOMETRY_PARAMETERS = {
     /** The side of a turned head is on neither outline. It has at least this share of the crown's thickness. */
     turnedSide: {
       crownRatio: 0.7,
-      thicknessLimits: [0.03, 0.11],
+      thicknessLimits: [0.08, 0.13],
       rowRamp: [31, 20],
       farRatio: 1.2,
       maxExcess: 0.015,
