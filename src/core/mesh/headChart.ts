@@ -14,7 +14,7 @@ export const EQUATOR_ROW = 31;
 export const CHART_CELL_SIZE = 0.056;
 
 const CENTER_COLUMN = (CHART_SIZE - 1) / 2;
-const ROWS_PER_RADIAN = EQUATOR_ROW / (Math.PI / 2);
+export const ROWS_PER_RADIAN = EQUATOR_ROW / (Math.PI / 2);
 
 export function getChartAzimuth(column: number): number {
   return (column / CENTER_COLUMN - 1) * Math.PI;

@@ -8,6 +8,8 @@ export interface FrameDesign {
   /** Half the width of the rim at its bottom and at its top. */
   rimHalfWidths: [bottom: number, top: number];
   rimHalfDepth: number;
+  /** The rim's half-width grows outwards by this much at the hinge. */
+  hingeFlare?: number;
   /** Each bar runs from the midline at `centerY` to the rim at (`endX`, `endY`). */
   bridges: { centerY: number; endX: number; endY: number; radius: number }[];
   /** X at which the rim is level with the hinge. */

@@ -13,6 +13,7 @@ const FRAME = {
   minHalfDepth: 0.008,
   maxHalfDepth: 0.02,
   templeRatio: 1.5,
+  flareRatio: 0.6,
   /** The photo already has the reflections of the frame and of clear lenses. */
   roughness: 0.5,
   clearLensRoughness: 0.8,
@@ -52,6 +53,7 @@ export function designOwnSpectacles(
     design: {
       rimKnots: rim.flatMap(scalePoint),
       rimHalfWidths,
+      hingeFlare: FRAME.flareRatio * rimHalfWidths[1],
       rimHalfDepth: clamp(rimHalfWidths[1], FRAME.minHalfDepth, FRAME.maxHalfDepth),
       bridges: [
         { centerY: (bridge.y - originY) / halfWidth, endX, endY, radius: bridge.halfHeight },

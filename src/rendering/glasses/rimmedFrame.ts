@@ -11,6 +11,8 @@ const LENS_RING_RADII = [1, 0.75, 0.4, 0.001];
 /** A lens and its rim recede by this factor times the squared distance from the lens's centre. */
 const LENS_CURVATURE = 0.14;
 const LENS_BULGE = 0.026;
+/** The reach of `FrameDesign.hingeFlare` along the rim, in units of `GlassesFit.halfWidth`. */
+const FLARE_RADIUS = 0.24;
 
 function projectToFront({ halfWidth, frontZ }: GlassesFit, x: number, y: number): Vector3 {
   const point = new Vector3(x * halfWidth, y * halfWidth);
@@ -71,7 +73,8 @@ export function createRimmedFrame(
   fit: GlassesFit,
   design: FrameDesign,
 ): { frame: Surface[]; lens: Surface } {
-  const { rimKnots, rimHalfWidths, rimHalfDepth, finish, lens } = design;
+  const { rimKnots, rimHalfWidths, rimHalfDepth, hingeFlare = 0, finish, lens } = design;
+  const flareCenter = new Vector3(design.hingeStartX, HINGE_Y + FLARE_RADIUS / 4);
   const knots = Array.from(
     { length: rimKnots.length / 2 },
     (_, index) => new Vector3(rimKnots[2 * index], rimKnots[2 * index + 1]),
@@ -88,9 +91,10 @@ export function createRimmedFrame(
     const previous = outline[(index + outline.length - 1) % outline.length];
     const tangent = outline[(index + 1) % outline.length].clone().sub(previous);
     const halfWidth = lerp(...rimHalfWidths, smoothstep(-0.1, 0.26, point.y));
-    const outward = new Vector3(tangent.y, -tangent.x).setLength(halfWidth);
+    const flare = hingeFlare * smoothstep(FLARE_RADIUS, 0, point.distanceTo(flareCenter));
+    const outward = new Vector3(tangent.y, -tangent.x).setLength(halfWidth + flare);
     return createRing(
-      projectToLens(point),
+      projectToLens(point).add(outward.clone().setLength(flare)),
       new Vector3(0, 0, rimHalfDepth),
       outward,
       BAR_SIDE_COUNT,

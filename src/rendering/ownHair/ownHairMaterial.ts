@@ -32,7 +32,10 @@ void main() {
   vTileUvs = tileUvs;
   vBlendWeights = blendWeights;
   vMaterialWeights = materialWeights;
-  vMaterialWeights.x *= ${MAX_HAIR_SHADE} * (0.86 + (vViewFacing > 0.0 ? 0.2 : 0.35) * vViewFacing);
+  // Plain cloth has no texture that shows its form, so it is shaded more, by a light above the viewer.
+  float hairShade = 0.86 + (vViewFacing > 0.0 ? 0.2 : 0.35) * vViewFacing;
+  float clothShade = 0.7 + 0.4 * dot(viewNormal, vec3(0.0, 0.34, 0.94));
+  vMaterialWeights.x *= ${MAX_HAIR_SHADE} * mix(max(clothShade, 0.5), hairShade, materialWeights.y);
 }`;
 
 // The photo shows wherever this view does not stretch it, and the quilt elsewhere. The relief, a
@@ -68,6 +71,9 @@ void main() {
   float edge = max(abs(vViewFacing), vInnerFacing) / max(vBlendWeights.w, 0.01) + 0.3 * relief * vBlendWeights.y;
   alpha = min(alpha, 1.0) * mix(1.0, smoothstep(0.35, 1.0, edge), smoothstep(0.06, 0.2, vBlendWeights.w));
   if (alpha < 0.02 + getMinAlpha()) discard;
+  // Beside the photo, the quilt takes on the photo's local colour, which hides their seam.
+  vec3 tint = (textureLod(map, getTileUv(vTileUvs.zw, ${HAIR_TILES.photo}), 5.0).rgb + 0.03) / (textureLod(map, quiltUv, 5.0).rgb + 0.03);
+  quilt *= mix(vec3(1.0), clamp(tint, 0.6, 1.7), 0.85 * smoothstep(0.0, 0.35, vBlendWeights.x) * vMaterialWeights.y);
   vec3 color = mix(quilt * vMaterialWeights.x, photo, max(photoWeight, vInsideWeight * matte));
   float sheen = vSheen * (1.0 + relief) * (1.0 - photoWeight) * (1.0 - smoothstep(0.0, 0.25, meanGreen));
   fragmentColor = vec4(dyeHair(color, vMaterialWeights.y) + sheen, alpha * opacity);

@@ -32,6 +32,8 @@ export const BODY_ATTRIBUTE = {
   /** Position in pixels of the fabric tile. */
   fabricX: 5,
   fabricY: 6,
+  /** 1 on a raised collar. */
+  collar: 7,
 } as const;
 
 export const BODY_ATTRIBUTE_COUNT = Object.keys(BODY_ATTRIBUTE).length;
@@ -134,7 +136,7 @@ function setTorsoAttributes(
   { positions, body }: FittedHead,
   mirroredSide: number,
 ): void {
-  const { skinWeight, shade, visibility, fabricX, fabricY } = BODY_ATTRIBUTE;
+  const { skinWeight, shade, visibility, fabricX, fabricY, collar } = BODY_ATTRIBUTE;
   const { lining, collarFoot } = CLOTHES.shading;
   const firstVertex = asset.parts.indexOf(HEAD_PART.torso);
   // Columns are visited from the midline outwards, since `fabricX` accumulates along a row.
@@ -149,6 +151,7 @@ function setTorsoAttributes(
     if (Math.abs(column - TORSO_CENTER_COLUMN) > SHOULDER_COLUMN_OFFSET)
       wrapNeckline(attributes, firstVertex, column);
     const viewAngle = (direction === mirroredSide ? -azimuth : azimuth) + body.camera.yaw;
+    const pointRowCount = CLOTHES.collarZone.pointRowCount * Math.max(0, Math.cos(azimuth));
     const backWeight = smoothstep(0, -0.5, Math.cos(azimuth));
     for (let row = 0; row < TORSO_ROW_COUNT; row++) {
       const vertex = firstVertex + row * TORSO_COLUMN_COUNT + column;
@@ -168,6 +171,7 @@ function setTorsoAttributes(
         backWeight * applyRamp(CLOTHES.back.clothedRows, row - NECK_BASE_ROW),
         collarWeight * (isCollar ? 1 : Math.sin(azimuth) ** 2),
       );
+      values[collar] = row <= NECK_BASE_ROW + pointRowCount ? collarWeight : 0;
       values[shade] = row === NECK_BASE_ROW + 1 ? 1 - collarFoot * collarWeight : 1;
       if (row === 0) values[shade] = 1 - lining * collarWeight;
       // The collar's edge faces up and inwards, but shows what its outside shows.

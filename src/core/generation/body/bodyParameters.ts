@@ -103,8 +103,14 @@ export const CLOTHES = {
   innerHalfWidth: 0.75,
   /** Weight of other cloth against the main fabric in the colour that is continued. */
   secondFabricWeight: 0.3,
-  /** Cloth within `radius` cells of the crew neck is a collar, whose colour goes round the neck. */
-  collarZone: { radius: 2, shareRamp: [0.05, 0.35], minArea: 0.015 },
+  /** Cloth within `radius` cells of the crew neck is a collar, whose colour goes round the neck and `pointRowCount` rows down the chest. */
+  collarZone: {
+    radius: 2,
+    shareRamp: [0.05, 0.35],
+    minArea: 0.015,
+    edgeRamp: [0.6, 0.85],
+    pointRowCount: 4,
+  },
   /** In cells: the furthest that a collar's texture slides, the erosion of the cloth, and the length that gives way. */
   collarSlide: { maxDistance: 9, margin: 0.5, reach: 20 },
   /** A fabric in the skin's colour continues darker and greyer, within `reach` cells of the photo. */
@@ -124,7 +130,16 @@ export const CLOTHES = {
   /** Heights over which a neckline becomes a raised collar. */
   raisedCollarRange: [0.005, 0.048],
   /** Brightness of unseen neck skin relative to the face. */
-  neckShade: 0.84,
+  neckShade: 0.9,
+  /** Its loss of brightness in the chin's shadow, over Y, and at the sides of the throat, over X. `radius` is the reach of known skin in cells. */
+  unseenSkin: {
+    radius: 3,
+    shareRamp: [0.3, 0],
+    chinShadow: 0.24,
+    yRamp: [-1.75, -1.1],
+    sideShadow: 0.1,
+    xRamp: [0.1, 0.6],
+  },
   /** Relative darkening of what the photo does not show. */
   shading: { hem: 0.14, lining: 0.55, collarFoot: 0.2, underChin: 0.25 },
 } as const;

@@ -15,6 +15,8 @@ export interface ContinuedClothes extends Opening {
   fabric: Float32Array;
   /** The fabric's colour without its pattern. */
   fabricColors: Float32Array[];
+  /** Null unless the collar is of another fabric. */
+  collarColor: Rgb | null;
   skinColors: Float32Array[];
   /** 0 where `fabricColors` continues a second fabric, which the main one's pattern does not suit. */
   patternWeights: Float32Array;
@@ -65,25 +67,19 @@ function findMainColor(colors: Float32Array[], clothCells: number[]): Rgb {
   );
 }
 
-/** Gives `fabricColors` around the neck the colour of a collar of another fabric. */
-function continueCollar(
+/** Returns the cells around the neck and their colour, or null unless they are of another fabric than `mainColor`. */
+function findCollar(
   { crewNeck }: BodyMap,
   colors: Float32Array[],
   clothCells: number[],
   mainColor: Rgb,
-  fabricColors: Float32Array[],
-): void {
+): { zone: Float32Array; color: Rgb } | null {
   const { radius, shareRamp, minArea } = CLOTHES.collarZone;
   const zone = blurField(crewNeck, radius, 2).map((share) => applyRamp(shareRamp, share));
   const cells = clothCells.filter((cell) => zone[cell] > 0.9);
-  if (cells.length * cellSize ** 2 < minArea) return;
+  if (cells.length * cellSize ** 2 < minArea) return null;
   const color = findCommonColor(colors, cells);
-  if (measureColorDistance(color, mainColor) < CLOTHES.fabricTolerance) return;
-  color.forEach((value, index) => {
-    const channel = fabricColors[index];
-    for (let cell = 0; cell < zone.length; cell++)
-      channel[cell] = lerp(channel[cell], value, zone[cell]);
-  });
+  return measureColorDistance(color, mainColor) < CLOTHES.fabricTolerance ? null : { zone, color };
 }
 
 /** Returns `colors`, blurred by `radius`, where `weights` is 1, blending into `farColor` away from there. */
@@ -104,9 +100,24 @@ function extendColors(
   return channels;
 }
 
+/** Continues the skin of the neck and the chest, with drawn light where the photo has none of it. */
+function continueSkin({ colors, skin }: BodyMap, faceColor: Rgb): Float32Array[] {
+  const { radius, shareRamp, chinShadow, yRamp, sideShadow, xRamp } = CLOTHES.unseenSkin;
+  const knownShares = blurField(skin, radius, 2);
+  const shades = createField(size, (cell, column, row) => {
+    const shadow =
+      chinShadow * applyRamp(yRamp, getMapY(row)) +
+      sideShadow * applyRamp(xRamp, Math.abs(getMapX(column)));
+    return 1 - shadow * applyRamp(shareRamp, knownShares[cell]);
+  });
+  return extendColors(colors, skin, 1, scaleColor(faceColor, CLOTHES.neckShade)).map((channel) =>
+    createField(size, (cell) => channel[cell] * shades[cell]),
+  );
+}
+
 /** Continues the clothes and the neckline of `map`. Unseen skin follows the face's `skinColor`. */
 export function continueClothes(map: BodyMap, skinColor: Rgb): ContinuedClothes {
-  const { colors, cloth, skin } = map;
+  const { colors, cloth } = map;
   const { fabricTolerance, patternRadius } = CLOTHES;
   const localColors = extendFields(colors, cloth, patternRadius / 2);
   const clothCells = [...cloth.keys()].filter((cell) => cloth[cell] > 0.5);
@@ -126,11 +137,13 @@ export function continueClothes(map: BodyMap, skinColor: Rgb): ContinuedClothes 
     (cell) => cloth[cell] - Math.max(fabric[cell], plainFabric[cell]),
   );
 
-  const skinColors = extendColors(colors, skin, 1, scaleColor(skinColor, CLOTHES.neckShade));
-  // Sleeves and collars of another colour continue in it; a shirt front does not spread.
+  const skinColors = continueSkin(map, skinColor);
+  const collar = findCollar(map, colors, clothCells, mainColor);
+  // Sleeves of another colour continue in it; a shirt front and a collar do not spread.
   const colorWeights = createField(size, (cell, column, row) => {
     const isShirtFront =
       Math.abs(getMapX(column)) < CLOTHES.innerHalfWidth && getMapY(row) < map.shoulderY;
+    if (collar && collar.zone[cell] > 0) return plainFabric[cell];
     return Math.max(fabric[cell], isShirtFront ? 0 : CLOTHES.secondFabricWeight * cloth[cell]);
   });
   // A garment in the colour of the skin would look like bare skin where it has no detail.
@@ -142,10 +155,10 @@ export function continueClothes(map: BodyMap, skinColor: Rgb): ContinuedClothes 
     measureColorDistance(mainColor, skinColor) < fabricTolerance / 2
       ? extendColors(colors, colorWeights, patternRadius, mutedColor, reach)
       : extendColors(colors, colorWeights, patternRadius, mainColor);
-  continueCollar(map, localColors, clothCells, mainColor, fabricColors);
   return {
     fabric,
     fabricColors,
+    collarColor: collar?.color ?? null,
     patternWeights: createField(size, (cell) => matchMainColor(fabricColors, cell)),
     skinColors,
     printArea: measureMapArea(

@@ -1,4 +1,5 @@
-import { clamp, lerp } from '../../math';
+import type { Rgb } from '../../../types/model';
+import { applyRamp, clamp, lerp } from '../../math';
 import { HEAD_PART } from '../../mesh/headAsset';
 import { DRAPERY_LEVEL } from '../../mesh/torsoSurface';
 import { sampleField } from '../../raster/field';
@@ -20,7 +21,8 @@ import { CLOTHES } from './bodyParameters';
 import { continueClothes } from './continueClothes';
 import { createFabricTile } from './fabricTile';
 
-const { mapColumn, mapRow, visibility, skinWeight, shade, fabricX, fabricY } = BODY_ATTRIBUTE;
+const { mapColumn, mapRow, visibility, skinWeight, shade, fabricX, fabricY, collar } =
+  BODY_ATTRIBUTE;
 
 /** Returns the packed pixel at a position in cells of `CLOTHES.map`. */
 type Sampler = (column: number, row: number) => number;
@@ -90,15 +92,27 @@ function addPixels(first: number, second: number, sign: number, gain: number): n
 function createFabricShader(
   { pixels }: Atlas,
   { weights, fabric, tile }: BodyTextures,
+  collarColor: Rgb | null,
 ): SpanShader {
   const tileSize = Math.sqrt(tile.length) | 0;
+  const collarPixel = collarColor ? packPixel(...collarColor) : 0;
   const plainDetail = packPixel(128, 128, 128);
   return (start, end, values, steps) => {
     // A span is a few cells long, so the blurred colour is linear along it.
     const length = end - start;
-    const startColor = sampleSpan(fabric, values, steps, 0);
-    const endColor = sampleSpan(fabric, values, steps, length);
-    const patternWeight = (sampleSpan(weights, values, steps, length / 2) >> 16) & 255;
+    const collarWeight = collarColor
+      ? (256 *
+          applyRamp(CLOTHES.collarZone.edgeRamp, values[collar] + (length / 2) * steps[collar])) |
+        0
+      : 0;
+    const startColor = blendPixels(sampleSpan(fabric, values, steps, 0), collarPixel, collarWeight);
+    const endColor = blendPixels(
+      sampleSpan(fabric, values, steps, length),
+      collarPixel,
+      collarWeight,
+    );
+    const patternWeight =
+      (((sampleSpan(weights, values, steps, length / 2) >> 16) & 255) * (256 - collarWeight)) >> 8;
     const gainPerLevel = (values[shade] + (length / 2) * steps[shade]) / DRAPERY_LEVEL;
     const stepX = (steps[fabricX] * 256) | 0;
     const stepY = (steps[fabricY] * 256) | 0;
@@ -218,7 +232,7 @@ export function paintBody(
   });
   const { uvs } = asset;
   paintLayers(atlas, { uvs, attributes, indices: selectPartIndices(asset, HEAD_PART.torso) }, [
-    createFabricShader(atlas, textures),
+    createFabricShader(atlas, textures, clothes.collarColor),
     createFrontShader(atlas, textures, (column, row) =>
       samplePhoto(column, clothes.getPhotoRow(column, row)),
     ),

@@ -11,7 +11,7 @@ import { createViewSampler } from './opening';
 import { paintEyes } from './paintEyes';
 import { paintMouth, type MouthLight } from './paintMouth';
 import { createMouthOpening, measureLipColor } from './photoMouth';
-import { stillCoveredMouth } from './stillCoveredMouth';
+import { fitFaceMask } from './fitFaceMask';
 
 interface RiggedFeatures {
   eyes: FittedEye[];
@@ -33,7 +33,7 @@ export function rigHead(portrait: FittedPortrait): RiggedFeatures {
   const smile = fitSmile(portrait, teeth?.opening ?? opening);
   const ownTeeth = fitTeeth(portrait, smile, teeth);
   const eyes = fitEyes(portrait);
-  stillCoveredMouth(portrait);
+  fitFaceMask(portrait);
   const [scleraColor] = eyes
     .map((eye) => eye.scleraColor)
     .sort((first, second) => computeLuma(...second) - computeLuma(...first));

@@ -20,6 +20,7 @@ import {
 } from './viewGrid';
 import type { FittedPortrait } from '../fittedPortrait';
 import { trimFarSide } from './trimFarSide';
+import { trimTufts } from './trimTufts';
 import { reclassifyDrape } from './reclassifyDrape';
 
 const { regions: REGIONS } = HAIR;
@@ -95,6 +96,7 @@ export function findCoverRegions(
 ): CoverRegions | null {
   const masks = resampleMasks(portrait.parsed.masks, camera);
   trimFarSide(masks, body, portrait.camera.yaw);
+  trimTufts(masks);
   const { clothes, accessory, person, valid } = masks;
   const { headwear, isDraped } = reclassifyDrape(
     findHeadwearRegion(masks, body),

@@ -18,7 +18,12 @@ export const HAIR = {
   /** Distances from the middle of the head over which it does, and their increase at the fringe. */
   symmetry: {
     xRamp: [0.15, 0.5],
+    /** Beside the throat, the far side shows hair that hangs behind the neck. */
+    throat: { xRamp: [0, 0.06], topRamp: [-0.7, -0.9], bottomRamp: [-2, -1.7] },
     fringeOffset: 0.35,
+    /** Over `fringeYawRamp`, this offset gives way to the fringe's. */
+    strongTurnOffset: -0.3,
+    fringeYawRamp: [0.52, 0.4],
     fringeYRamp: [0.3, 0.8],
     fringeZRamp: [0, 0.5],
     shoulderYawRamp: [0.45, 0.35],

@@ -16,7 +16,12 @@ const { hairline: HAIRLINE } = HAIR;
  * Hair that the photo shows at a temple continues backwards and down, where the photo does not see
  * it. `side` is -1 or 1 along X.
  */
-function extendTemple(vertices: HairVertex[], { opacities }: HairChart, side: number): void {
+function extendTemple(
+  vertices: HairVertex[],
+  { opacities }: HairChart,
+  side: number,
+  yaw: number,
+): void {
   const { azimuthRange, recessionsPerRow, cornerRamp, sweep, azimuthRamp } = HAIRLINE.temple;
   const points: { vertex: HairVertex; azimuth: number; row: number }[] = [];
   const denseAzimuths = new Array<number>(EQUATOR_ROW + 1).fill(Math.PI);
@@ -36,7 +41,10 @@ function extendTemple(vertices: HairVertex[], { opacities }: HairChart, side: nu
   const sweptRowCount = denseAzimuths.filter(
     (azimuth, row) => row > sweep.minRow && azimuth > sweep.minAzimuth && azimuth < cornerRamp[0],
   ).length;
-  const sweepWeight = applyRamp(sweep.rowCountRamp, sweptRowCount);
+  // On the far side of a strong turn, hair behind the forehead looks the same.
+  const sweepWeight =
+    applyRamp(sweep.rowCountRamp, sweptRowCount) *
+    applyRamp(HAIR.symmetry.fringeYawRamp, side * yaw);
   for (let row = 1; row <= EQUATOR_ROW; row++) {
     const above = Math.max(azimuthRange[0], denseAzimuths[row - 1]);
     const recession = lerp(
@@ -66,7 +74,7 @@ export function refineHairline(
   indices: Uint16Array,
   chart: HairChart,
 ): void {
-  for (const side of [-1, 1]) extendTemple(vertices, chart, side);
+  for (const side of [-1, 1]) extendTemple(vertices, chart, side, context.camera.yaw);
   const coverages = vertices.map(
     ({ coverage, hairWeight, position, height }) =>
       Math.min(

@@ -1,4 +1,4 @@
-import { applyRamp } from '../../math';
+import { applyRamp, lerp } from '../../math';
 import type { PhotoCamera } from '../camera/photoCamera';
 import type { HairGeometry } from './hairGeometry';
 import { HAIR } from './hairParameters';
@@ -10,13 +10,22 @@ export function computeMirrorReach(yaw: number, y: number): number {
 
 /** Returns how far the cover at a point on the far side of a turned head mirrors the near side. */
 export function computeSymmetry({ yaw }: PhotoCamera, x: number, y: number, z: number): number {
-  const { xRamp, fringeOffset, fringeYRamp, fringeZRamp } = HAIR.symmetry;
+  const { xRamp, throat, fringeOffset, strongTurnOffset, fringeYawRamp, fringeYRamp, fringeZRamp } =
+    HAIR.symmetry;
   if (x * yaw <= 0) return 0;
-  // The photo shows the fringe on both sides, and it is rarely symmetric.
-  const offset = fringeOffset * applyRamp(fringeYRamp, y) * applyRamp(fringeZRamp, z);
+  // After a slight turn the photo shows the fringe on both sides, and it is rarely symmetric.
+  const offset = lerp(
+    strongTurnOffset,
+    fringeOffset * applyRamp(fringeYRamp, y) * applyRamp(fringeZRamp, z),
+    applyRamp(fringeYawRamp, Math.abs(yaw)),
+  );
+  const throatWeight =
+    applyRamp(throat.xRamp, Math.abs(x)) *
+    applyRamp(throat.topRamp, y) *
+    applyRamp(throat.bottomRamp, y);
   return (
     applyRamp(HAIR.mirrorYawRamp, Math.abs(yaw)) *
-    applyRamp(xRamp, Math.abs(x) - offset) *
+    Math.max(applyRamp(xRamp, Math.abs(x) - offset), throatWeight) *
     computeMirrorReach(yaw, y)
   );
 }

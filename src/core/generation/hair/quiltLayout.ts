@@ -1,5 +1,10 @@
-import { applyRamp } from '../../math';
-import { getChartRow } from '../../mesh/headChart';
+import {
+  EQUATOR_ROW,
+  getChartColumn,
+  getChartPoint,
+  getChartRow,
+  ROWS_PER_RADIAN,
+} from '../../mesh/headChart';
 import { blurField } from '../../raster/blur';
 import { inpaintFields } from '../../raster/field';
 import type { Point3 } from '../shape/controls';
@@ -8,8 +13,9 @@ import type { HairGeometry } from './hairGeometry';
 import { HAIR } from './hairParameters';
 import { measureArea } from './viewGrid';
 
-// The quilt is an azimuthal map of the head chart about a pole. It has no seam, and strands run along
-// its radii: down from the crown, or back to a point behind the head.
+// The quilt is an azimuthal map about a pole. It has no seam, and strands run along its radii. About
+// the crown its rows are the head chart's, which continue down hanging hair. About any other pole
+// they are polar angles throughout.
 
 /** Cells per side of the fields of `QuiltLayout`, which span the quilt. */
 export const LAYOUT_SIZE = 32;
@@ -31,26 +37,52 @@ export interface QuiltLayout extends QuiltMap {
 /** Hair that leaves both ears free is combed back, unless it hangs loose behind them. */
 export function choosePoleTilt(context: HairContext): number {
   const { regions, coveredEars, bun, ponytail } = context;
-  const { poleTilts, hangingAreaRamp } = HAIR.quilt;
+  const { poleTilts, maxCombedHangingArea } = HAIR.quilt;
   if (regions.hasHeadwear || coveredEars.includes(true)) return 0;
   if (bun) return poleTilts.bun;
   if (ponytail) return poleTilts.ponytail;
   const hangingArea = measureArea(regions.hair, [-2, 2], [-2, HAIR.volume.hangingY]);
-  return poleTilts.short * (1 - applyRamp(hangingAreaRamp, hangingArea));
+  return hangingArea < maxCombedHangingArea ? poleTilts.short : 0;
 }
 
 /** Rotates `point` about the X axis, so that a pole at `tilt` becomes the crown. */
-export function tiltPoint({ x, y, z }: Point3, tilt: number): Point3 {
+function tiltPoint({ x, y, z }: Point3, tilt: number): Point3 {
   const [sine, cosine] = [Math.sin(tilt), Math.cos(tilt)];
   return { x, y: y * cosine - z * sine, z: y * sine + z * cosine };
 }
 
+function getQuiltRow(poleTilt: number, { x, y, z }: Point3): number {
+  const axisDistance = Math.sqrt(x * x + z * z);
+  return poleTilt === 0
+    ? getChartRow(axisDistance, y)
+    : Math.atan2(axisDistance, y) * ROWS_PER_RADIAN;
+}
+
+/** Returns the head space point at `radius` along the quilt's ray, and its distance from the pole's axis. */
+export function getQuiltPoint(
+  poleTilt: number,
+  azimuth: number,
+  row: number,
+  radius: number,
+): Point3 & { axisDistance: number } {
+  const isFlipped = poleTilt !== 0 && row > EQUATOR_ROW;
+  const point = getChartPoint(
+    getChartColumn(azimuth),
+    isFlipped ? 2 * EQUATOR_ROW - row : row,
+    radius,
+  );
+  if (isFlipped) point.y *= -1;
+  const { x, y, z } = tiltPoint(point, -poleTilt);
+  return { x, y, z, axisDistance: Math.sqrt(point.x * point.x + point.z * point.z) };
+}
+
 /** Returns the position of a head space point in the quilt, in [0, 1]. */
 export function getQuiltUv({ poleTilt, rowCount }: QuiltMap, point: Point3): [number, number] {
-  const { x, y, z } = tiltPoint(point, poleTilt);
-  const axisDistance = Math.sqrt(x * x + z * z);
+  const tilted = tiltPoint(point, poleTilt);
+  const { x, z } = tilted;
   const scale =
-    Math.min(0.495, getChartRow(axisDistance, y) / (2 * rowCount)) / (axisDistance || 1);
+    Math.min(0.495, getQuiltRow(poleTilt, tilted) / (2 * rowCount)) /
+    (Math.sqrt(x * x + z * z) || 1);
   return [0.5 + x * scale, 0.5 + z * scale];
 }
 
@@ -58,11 +90,11 @@ export function layOutQuilt({ vertices, indices }: HairGeometry, poleTilt: numbe
   const isIndexed = new Uint8Array(vertices.length);
   for (const index of indices) isIndexed[index] = 1;
   const usedVertices = vertices.filter((_, index) => isIndexed[index]);
-  const minY = usedVertices.reduce(
-    (y, { quiltPoint }) => Math.min(y, tiltPoint(quiltPoint, poleTilt).y),
-    0,
+  const maxRow = usedVertices.reduce(
+    (row, { quiltPoint }) => Math.max(row, getQuiltRow(poleTilt, tiltPoint(quiltPoint, poleTilt))),
+    EQUATOR_ROW,
   );
-  const map = { poleTilt, rowCount: getChartRow(1, minY) + 1 };
+  const map = { poleTilt, rowCount: maxRow + 1 };
   const heights = new Float32Array(LAYOUT_SIZE ** 2);
   const counts = new Float32Array(heights.length);
   for (const { quiltPoint, height } of usedVertices) {

@@ -9,7 +9,7 @@ import type { Material } from './material';
 import { HAIR } from './hairParameters';
 import { createPatchSource, drawPatch, type Patch, type PatchStyle } from './drawPatch';
 import type { HairChart } from './hairChart';
-import { getQuiltUv, LAYOUT_SIZE, tiltPoint, type QuiltLayout } from './quiltLayout';
+import { getQuiltPoint, getQuiltUv, LAYOUT_SIZE, type QuiltLayout } from './quiltLayout';
 import { applyRamp, lerp } from '../../math';
 import { blurField } from '../../raster/blur';
 import { blendPixels, packPixel } from '../../raster/packedPixels';
@@ -125,12 +125,10 @@ export function quiltMaterial(
   ) {
     for (let azimuth = -Math.PI; azimuth < Math.PI;) {
       const row = Math.max(0.5, ringRow + (random() - 0.5) * 0.7 * halfRowCount);
-      const column = getChartColumn(azimuth);
-      const ray = tiltPoint(getChartPoint(column, row, 1), -poleTilt);
+      const ray = getQuiltPoint(poleTilt, azimuth, row, 1);
       const surfaceRadius = Math.max(0.7, sampleHairChart(radii, ray.x, ray.y, ray.z));
-      const polarPoint = getChartPoint(column, row, surfaceRadius);
-      const point = tiltPoint(polarPoint, -poleTilt);
-      const halfAngle = radius / Math.hypot(polarPoint.x, polarPoint.z);
+      const point = getQuiltPoint(poleTilt, azimuth, row, surfaceRadius);
+      const halfAngle = radius / Math.max(point.axisDistance, radius / Math.PI);
       if (sampleLayout(usages, point) > 0.001 && isCovered(point)) {
         const height = sampleLayout(heights, point);
         const lengthWeight =

@@ -7,7 +7,7 @@ import { advanceAlongRay, listRayDirections } from '../shape/silhouetteRays';
 import { NO_DEPTH, sampleHairChart } from './bodySurface';
 import type { CoverMeasurements } from './hairContext';
 import { HAIR } from './hairParameters';
-import { CELLS_PER_UNIT, getCellAt, getCellX, getCellY, measureArea } from './viewGrid';
+import { CELLS_PER_UNIT, getCellX, getCellY, measureArea, traceOutlineRadius } from './viewGrid';
 
 const { bun: BUN, ponytail: PONYTAIL } = HAIR;
 
@@ -49,12 +49,7 @@ function findBun({ camera, body, regions }: CoverMeasurements, minConcavity: num
   const directions = listRayDirections(1).filter(({ y }) => y > BUN.minDirectionY);
   const traceRays = (isInside: (cell: number) => boolean): number[] =>
     smoothProfile(
-      directions.map(({ x, y }) => {
-        let radius: number = HAIR.completion.maxRadius;
-        while (radius > 0 && !isInside(getCellAt(radius * x, radius * y)))
-          radius -= HAIR.outline.rayStep;
-        return radius;
-      }),
+      directions.map((direction) => traceOutlineRadius(direction, isInside)),
       1,
     );
   const radii = traceRays((cell) => regions.cover[cell] > 0.5);

@@ -1,3 +1,4 @@
+import type { Point } from '../../../types/layout';
 import { sampleField } from '../../raster/field';
 import { computeSignedDistances } from '../../raster/signedDistance';
 
@@ -18,6 +19,13 @@ export const getCellY = (cell: number): number => getViewY((cell / GRID_SIZE) | 
 
 export function getCellAt(x: number, y: number): number {
   return Math.round(getGridRow(y)) * GRID_SIZE + Math.round(getGridColumn(x));
+}
+
+/** Returns the distance from the origin to the last cell along the upward `direction` that `isInside` accepts. */
+export function traceOutlineRadius({ x, y }: Point, isInside: (cell: number) => boolean): number {
+  let radius = ORIGIN_ROW / CELLS_PER_UNIT;
+  while (radius > 0 && !isInside(getCellAt(radius * x, radius * y))) radius -= 1 / CELLS_PER_UNIT;
+  return radius;
 }
 
 export interface GridPoint {

@@ -165,7 +165,7 @@ export const SHAPE = {
     radiusRamp: [0.62, 1],
     /** Over Z: the underside tapers towards the throat, and the sides towards the ears. */
     depthRamp: [0.05, 0.4],
-    undersideRamp: [0.25, 0.7],
+    undersideRamp: [0.15, 0.52],
     /** Forward growth per unit of length, and its limit. */
     advancePerLength: 0.3,
     maxAdvance: 0.09,

@@ -112,6 +112,7 @@ export const APPEARANCE_PARAMETERS = {
   quilt: {
     /** The angle from the crown back to the point where the strands meet. */
     poleTilts: { short: 1.95, bun: 0.35, ponytail: 1.5 },
+    maxCombedHangingArea: 0.1,
     minRadius: 0.05,
     maxRadius: 0.24,
     swatchRadius: 0.04,
@@ -176,14 +177,14 @@ export const APPEARANCE_PARAMETERS = {
     /** Hair is loose past `minHeight` from the skull. With `minArea` past twice that, it gives the texture. */
     loose: {
       minHeight: 0.1,
-      minArea: 0.15,
+      minArea: 0.05,
       maxHeight: 0.3,
       radiusQuantile: 0.82,
       lumaQuantiles: [0.03, 0.72],
       maxLumaRatio: 1.2,
       sheenWeight: 0.6,
       /** Light shines through it, so it may exceed the hair on the skull by only this many 8-bit levels. */
-      maxLumaExcess: 42,
+      maxLumaExcess: 55,
     },
     /** Hair on the skull without the `rimRatio` nearest to its outline. Redness is red less green, in 8-bit levels. */
     inner: { rimRatio: 0.45, maxExcessRedness: 1, lumaQuantiles: [0.05, 0.8], maxLumaRatio: 1.15 },

@@ -30,7 +30,7 @@ export const GEOMETRY_PARAMETERS = {
     /** Per row, which continues hanging hair by about 0.45. */
     hangingDecay: 0.962,
     /** Distances inside the picture over which the reflected photo replaces the quilt. */
-    reflectionRamp: [-0.22, 0.04],
+    reflectionRamp: [-0.12, 0.04],
     /** The masks are unreliable this near to the picture's edge, so the completion starts there. */
     inset: 0.03,
     /** Distances inside the completed outline over which the reflection appears, and becomes opaque. */

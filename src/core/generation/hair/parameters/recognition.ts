@@ -38,6 +38,8 @@ export const RECOGNITION_PARAMETERS = {
     yRamp: [0.3, 1.1],
   },
 
+  /** A tuft exceeds the median outline over `rayRadius` rays to each side, and `minRadius`, by `excessRamp`. */
+  tufts: { rayRadius: 5, minRadius: 1.2, excessRamp: [0.1, 0.17], yRamp: [0.35, 0.55] },
   bun: {
     /** The Y of the lowest ray that is traced, and of the lowest one on which a bun can peak. */
     minDirectionY: 0.55,
