@@ -40,6 +40,7 @@ in vec3 switchPosition;
 in vec4 feature;
 in vec2 hairShadows;
 out float vHairShadow;
+out float vSheen;
 in vec4 skinShade;
 out vec3 vSkinShade;
 out vec2 vUv;
@@ -59,6 +60,13 @@ float computeViewShade() {
   return mix(shade, 1.0, torsoWeight);
 }
 
+// The photo has no reflections for the side of the head, which looks like felt without one.
+float computeSheen() {
+  vec3 normal = normalize(mat3(modelViewMatrix) * vec3(position.x, position.y - 0.15, 0.7 * position.z + 1e-4));
+  float lobe = pow(max(dot(normal, vec3(0.0, 0.55, 0.835)), 0.001), 14.0);
+  return 0.13 * lobe * (1.0 - smoothstep(0.3, 0.75, position.z)) * smoothstep(0.1, 0.3, position.y);
+}
+
 void main() {
   vec3 point = mix(position, switchPosition, switchWeight) + blendMorphTargets(switchWeight);
   vec3 featurePoint = feature.xyz;
@@ -74,6 +82,7 @@ void main() {
   float frontalWeight = smoothstep(0.87, 1.0, modelViewMatrix[2].z);
   float skinShadeWeight = mix(frontalWeight, 1.0, skinShade.a) * (1.0 - switchWeight);
   vSkinShade = mix(vec3(1.0), skinShade.rgb * ${255 / NEUTRAL_SKIN_SHADE}, skinShadeWeight);
+  vSheen = computeSheen() * (1.0 - frontalWeight) * (1.0 - skinShade.a);
   float shade = computeLashShade(switchPosition) * (feature.w == 0.0 ? feature.x * mix(computeViewShade(), 1.0, frontalWeight) : 1.0);
   vShadeWeights = vec4(float(hasMorphTargets) * selectCreaseWeights(switchPosition), shade);
 }`;
@@ -87,6 +96,7 @@ in vec4 vShadeWeights;
 in vec4 vFeature;
 in vec3 vSkinShade;
 in float vHairShadow;
+in float vSheen;
 uniform bool isShadowOnly;
 
 vec3 sampleAtlases(vec2 uv) {
@@ -111,7 +121,7 @@ void main() {
   else if (featureId > 0) color = shadeEyeball(color, vFeature.xy, featureId == ${FEATURE_IDS.leftEye});
   else if (vShadeWeights.rgb != vec3(0.0)) color = shadeCreases(color, vUv, vShadeWeights.rgb);
   color *= 1.0 - vHairShadow * vec3(0.93, 1.0, 1.03);
-  fragmentColor = vec4(color * vSkinShade * vShadeWeights.a, 1.0);
+  fragmentColor = vec4(mix(color * vSkinShade * vShadeWeights.a, vec3(1.0), vSheen), 1.0);
   if (isShadowOnly) fragmentColor = vec4(0.0, 0.0, 0.0, vHairShadow);
 }`;
 

@@ -2,6 +2,7 @@ import type { IndexedSurface } from '../../mesh/surfaceNets';
 import { smoothProfile } from '../../raster/profile';
 import type { Point3 } from '../shape/controls';
 import type { HairContext } from './hairContext';
+import type { HairVertex } from './hairGeometry';
 import { HAIR } from './hairParameters';
 import { sampleGrid } from './viewGrid';
 
@@ -56,9 +57,10 @@ export function appendBrim(
   const spokeRatios = Array.from({ length: spokeCount }, (_, spoke) =>
     fitSpoke(context, brim, spoke),
   );
-  const ratios = smoothProfile([...spokeRatios, ...spokeRatios, ...spokeRatios], 2).slice(
-    spokeCount,
-  );
+  const ratios = smoothProfile(
+    [...spokeRatios, ...spokeRatios, ...spokeRatios],
+    BRIM.smoothingRadius,
+  ).slice(spokeCount);
   const firstVertex = positions.length / 3;
   // Rings run from the centre of the upper face over the edge to the centre of the lower face.
   for (let ring = 0; ring < 2 * ringCount; ring++) {
@@ -75,4 +77,20 @@ export function appendBrim(
       indices.push(vertex - spokeCount, vertex, next, vertex - spokeCount, next, next - spokeCount);
     }
   }
+}
+
+/** Returns `vertex` as opaque cloth. */
+export function describeBrimVertex(vertex: HairVertex): HairVertex {
+  const { x, z } = vertex.position;
+  return {
+    ...vertex,
+    layer: 'brim',
+    quiltPoint: { x, y: BRIM.quiltCenter.y, z: z + BRIM.quiltCenter.z },
+    mirrorFacing: 0,
+    coverage: 1,
+    matteWeight: 0,
+    edgeSoftness: 0,
+    shade: 1 + HAIR.vertex.topLight * vertex.normal.y,
+    hairWeight: 0,
+  };
 }

@@ -35,6 +35,11 @@ function computeShade(
   const shade =
     (1 + VERTEX.topLight * normal.y) *
     (1 - VERTEX.creaseShade * applyRamp(VERTEX.creaseRamp, openness));
+  if (headwear?.kind === 'brimmed') {
+    const height = measureClothHeight(headwear, y, z);
+    const { shade: bandShade, bottomRamp, topRamp } = VERTEX.hatBand;
+    return shade * (1 - bandShade * applyRamp(bottomRamp, height) * applyRamp(topRamp, height));
+  }
   if (headwear?.kind === 'close') {
     const height = Math.max(0, measureClothHeight(headwear, y, z));
     return shade * (1 - folds.wrapDepth * Math.cos(folds.wrapFrequency * height));

@@ -8,7 +8,7 @@ import {
 } from '../../mesh/surfaceNets';
 import type { Point3 } from '../shape/controls';
 import { drawDepths, measureSkinHeight } from './bodySurface';
-import { appendBrim } from './brimSurface';
+import { appendBrim, describeBrimVertex } from './brimSurface';
 import { describeVertex, type CoverShape } from './describeVertex';
 import type { HairContext } from './hairContext';
 import type { HairGeometry, HairVertex } from './hairGeometry';
@@ -104,22 +104,7 @@ export function buildHairSurface(
       readPoint(positions, index),
       readPoint(normals, index),
     );
-    return index < volumeVertexCount
-      ? vertex
-      : {
-          ...vertex,
-          quiltPoint: {
-            x: vertex.position.x,
-            y: HAIR.brim.quiltCenter.y,
-            z: vertex.position.z + HAIR.brim.quiltCenter.z,
-          },
-          coverage: 1,
-          matteWeight: 0,
-          edgeSoftness: 0,
-          hairWeight: 0,
-          mirrorFacing: 0,
-          layer: 'brim',
-        };
+    return index < volumeVertexCount ? vertex : describeBrimVertex(vertex);
   });
   refineHairline(context, vertices, indices, shape.chart);
   const geometry = { vertices, indices: sortVisibleTriangles(vertices, indices) };

@@ -14,6 +14,7 @@ import { cutOutCover, type PhotoTile } from './photoTile';
 import type { QuiltLayout } from './quiltLayout';
 import { overlayQuilt, quiltMaterial } from './quiltTile';
 import { CELLS_PER_UNIT, getCellAt, GRID_SIZE } from './viewGrid';
+import { drawCapSeams } from './capSeams';
 import { HAIR } from './hairParameters';
 import type { CoverBounds } from './coverBounds';
 
@@ -64,13 +65,10 @@ export function paintHairTexture(
     bodyDistances: context.body.distances,
     backgroundDistances: regions.backgroundDistances,
   };
-  const visibleHair = regions.hasHair ? findMaterial('hair', regions.hair, view) : null;
+  const visibleHair = regions.hasHair ? findMaterial(regions.hair, view) : null;
   // Under headwear, a narrow strip of hair is no sign of stubble.
   const hair = visibleHair && !headwear ? darkenStubble(visibleHair, browColor) : visibleHair;
-  // The colours on a hat or a cap are mostly those of a badge or a band.
-  const cloth =
-    headwear &&
-    findMaterial('cloth', selectHeadCloth(regions), view, { canBePrinted: !headwear.brim });
+  const cloth = headwear && findMaterial(selectHeadCloth(regions), view, headwear);
   const source = { colors: tile.colors, scale: (CELLS_PER_UNIT * HAIR_TILE_SIZE) / bounds.size };
   const createQuilt = (material: Material | null, side: number): Int32Array | null =>
     material &&
@@ -82,6 +80,7 @@ export function paintHairTexture(
     );
   const hairQuilt = createQuilt(headwear?.kind === 'draped' ? null : hair, -1);
   const clothQuilt = createQuilt(cloth, 1);
+  if (clothQuilt && headwear?.kind === 'peaked') drawCapSeams(clothQuilt, layout);
   if (hairQuilt && clothQuilt) {
     const overlap = headwear?.brim ? HAIR.brim.clothOverlap : 0;
     overlayQuilt(hairQuilt, clothQuilt, layout, (y, z) =>

@@ -4,6 +4,7 @@ import { computeMean } from '../../raster/profile';
 import { computeSignedDistances } from '../../raster/signedDistance';
 import { computeQuantile } from '../../statistics';
 import { HAIR } from './hairParameters';
+import type { HeadwearShape } from './headwearShape';
 import { CELLS_PER_UNIT, measureArea } from './viewGrid';
 import { blurField } from '../../raster/blur';
 import {
@@ -62,21 +63,22 @@ function selectTypical(candidates: Exemplar[], kind: Material['kind']): Exemplar
     .slice(0, Math.ceil(QUILT.typicalRatio * candidates.length));
 }
 
-/** Returns samples of the part of the photo tile that `mask` selects in the view grid. */
+/** Returns samples of the part of the photo tile that `mask` selects in the view grid: the cloth of `headwear`, or else hair. */
 export function findMaterial(
-  kind: Material['kind'],
   mask: Float32Array,
   tile: TileView,
-  { canBePrinted = false } = {},
+  headwear?: HeadwearShape,
 ): Material | null {
+  const kind = headwear ? 'cloth' : 'hair';
   const distances = computeSignedDistances(closeGaps(mask));
   const getDistance = (cell: number): number => distances[cell];
   const cells: number[] = [];
   for (let cell = 0; cell < distances.length; cell++) if (distances[cell] > 0) cells.push(cell);
   if (cells.length === 0) return null;
   const innerCells = selectUpperCells(cells, getDistance, 0.5, 1).cells;
-  const { isLoose, isPrinted, textureCells, swatches } =
-    kind === 'hair' ? sampleHair(tile, innerCells) : sampleCloth(tile, innerCells, canBePrinted);
+  const { isLoose, isPrinted, textureCells, swatches } = headwear
+    ? sampleCloth(tile, innerCells, headwear)
+    : sampleHair(tile, innerCells);
 
   const centers = selectUpperCells(
     textureCells,

@@ -80,8 +80,8 @@ function stylePatch(
   const contrastGain =
     lerp(QUILT.shortDetail, 1, lengthWeight) *
     Math.min(QUILT.maxDetailGain, (relativeContrast * color[1]) / (exemplar.contrast + 0.1));
-  const minContrast =
-    kind === 'hair' ? QUILT.grain.level + QUILT.grain.relativeLevel * color[1] : 0;
+  const { grainLevels } = QUILT[kind];
+  const minContrast = grainLevels.absolute + grainLevels.relative * color[1];
   return {
     exemplar,
     feather: QUILT[isPrinted ? 'print' : kind].feather,

@@ -3,6 +3,7 @@ import { computeMean } from '../../raster/profile';
 import { computeQuantile } from '../../statistics';
 import { measureDisc, measureHairHeight, type Exemplar, type TileView } from './exemplars';
 import { HAIR } from './hairParameters';
+import type { HeadwearShape } from './headwearShape';
 import { CELLS_PER_UNIT } from './viewGrid';
 
 const { quilt: QUILT } = HAIR;
@@ -101,7 +102,7 @@ export function sampleHair(tile: TileView, cells: number[]): MaterialSamples {
 export function sampleCloth(
   tile: TileView,
   cells: number[],
-  canBePrinted: boolean,
+  { brim }: HeadwearShape,
 ): MaterialSamples {
   const { print } = QUILT;
   const candidates = sampleSwatches(tile, cells, QUILT.cloth);
@@ -112,8 +113,9 @@ export function sampleCloth(
   const medianHue = computeQuantile(hues, 0.5);
   const deviations = hues.map((hue) => Math.abs(hue - medianHue));
   const deviation = computeQuantile(deviations, 1 - print.maxLogoRatio);
+  // The colours on a hat or a cap are mostly those of a badge or a band.
   const isPrinted =
-    canBePrinted &&
+    !brim &&
     deviation > print.minHueDeviation &&
     computeMean(candidates.map(({ contrast }) => contrast)) > print.minContrast;
   const swatches = candidates.filter(

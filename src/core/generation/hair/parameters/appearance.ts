@@ -73,6 +73,8 @@ export const APPEARANCE_PARAMETERS = {
     creaseShade: 0.35,
     creaseRamp: [0.6, -0.2],
     probeDistance: 0.15,
+    /** The crown of a hat is darker above its brim, over the height above its lower edge. */
+    hatBand: { shade: 0.38, bottomRamp: [-0.02, 0.05], topRamp: [0.42, 0.26] },
     /** A drape's folds fan out from the throat. Those of a wrap run along its edge. */
     folds: {
       originY: -1.7,
@@ -166,10 +168,8 @@ export const APPEARANCE_PARAMETERS = {
     shortDetail: 0.3,
     /** The weight of the height above the skin against the position in the choice of exemplars. */
     heightWeight: 2.2,
-    /** Noise stands in for strands that the photo does not resolve. Its deviation is in 8-bit levels. */
+    /** Noise stands in for strands that the photo does not resolve. */
     grain: {
-      level: 2.5,
-      relativeLevel: 0.13,
       width: 0.009,
       maxAspect: 16,
       coherenceRamp: [0.2, 0.4],
@@ -188,6 +188,15 @@ export const APPEARANCE_PARAMETERS = {
     },
     /** Hair on the skull without the `rimRatio` nearest to its outline. Redness is red less green, in 8-bit levels. */
     inner: { rimRatio: 0.45, maxExcessRedness: 1, lumaQuantiles: [0.05, 0.8], maxLumaRatio: 1.15 },
+    /** The ramps are over the distance from a seam. The peak takes its cloth from inside `polarAngleRamp`. */
+    seams: {
+      panelCount: 6,
+      grooveShade: 0.3,
+      grooveRamp: [0.022, 0.004],
+      panelShade: 0.14,
+      panelRamp: [0.2, 0],
+      polarAngleRamp: [0.4, 0.55],
+    },
     print: {
       /** A printed cloth has this contrast in a swatch, in 8-bit levels, and this deviation of hue. */
       minContrast: 11,
@@ -212,6 +221,8 @@ export const APPEARANCE_PARAMETERS = {
       /** A patch has more contrast than a small swatch, by this factor. */
       contrastGain: 1.6,
       brightnessJitter: 0.05,
+      /** The deviation of the grain in 8-bit levels, and per level of the colour. */
+      grainLevels: { absolute: 2.5, relative: 0.13 },
       feather: 0.45,
       /** Swatches within this distance of a patch's height decide its colour. */
       localityDistance: 0.6,
@@ -224,6 +235,7 @@ export const APPEARANCE_PARAMETERS = {
       maxLumaRatio: 3,
       contrastGain: 0.7,
       brightnessJitter: 0,
+      grainLevels: { absolute: 1.5, relative: 0.04 },
       feather: 0.7,
       localityDistance: 2,
     },

@@ -145,6 +145,7 @@ export const RECOGNITION_PARAMETERS = {
     /** A brim takes the quilt of the crown's back, as a level plate about this point would. */
     quiltCenter: { y: 2.2, z: -1.3 },
     spokeCount: 48,
+    smoothingRadius: 4,
     ringCount: 9,
   },
 
