@@ -24,7 +24,8 @@ export function rasterizeMesh(
   height: number,
   shadeSpan: SpanShader,
 ): void {
-  const stride = (2 * attributes.length) / points.length;
+  const stride = ((2 * attributes.length) / points.length) | 0;
+  const topValues = new Float64Array(stride);
   const values = new Float64Array(stride);
   const stepsX = new Float64Array(stride);
   const stepsY = new Float64Array(stride);
@@ -46,30 +47,33 @@ export function rasterizeMesh(
     const bottomX = points[bottom * 2] - topX;
     const bottomY = points[bottom * 2 + 1] - topY;
     const area = middleX * bottomY - bottomX * middleY;
-    if (area === 0) continue;
+    const firstRow = Math.max(0, Math.ceil(topY) | 0);
+    const rowEnd = Math.min(height, Math.ceil(topY + bottomY) | 0);
+    if (area === 0 || firstRow >= rowEnd) continue;
+    const inverseArea = 1 / area;
     for (let index = 0; index < stride; index++) {
-      const middleDelta = attributes[middle * stride + index] - attributes[top * stride + index];
-      const bottomDelta = attributes[bottom * stride + index] - attributes[top * stride + index];
-      stepsX[index] = (middleDelta * bottomY - bottomDelta * middleY) / area;
-      stepsY[index] = (bottomDelta * middleX - middleDelta * bottomX) / area;
+      const topValue = (topValues[index] = attributes[top * stride + index]);
+      const middleDelta = attributes[middle * stride + index] - topValue;
+      const bottomDelta = attributes[bottom * stride + index] - topValue;
+      stepsX[index] = (middleDelta * bottomY - bottomDelta * middleY) * inverseArea;
+      stepsY[index] = (bottomDelta * middleX - middleDelta * bottomX) * inverseArea;
     }
-    const rowEnd = Math.min(height, Math.ceil(topY + bottomY));
-    for (let row = Math.max(0, Math.ceil(topY)); row < rowEnd; row++) {
+    const longSlope = bottomX / bottomY;
+    const upperSlope = middleX / middleY;
+    const lowerSlope = (bottomX - middleX) / (bottomY - middleY);
+    for (let row = firstRow; row < rowEnd; row++) {
       const y = row - topY;
-      const longEdgeX = topX + (bottomX * y) / bottomY;
+      const longEdgeX = topX + longSlope * y;
       const shortEdgeX =
-        topX +
-        (y < middleY
-          ? (middleX * y) / middleY
-          : middleX + ((bottomX - middleX) * (y - middleY)) / (bottomY - middleY));
-      const columnStart = Math.max(0, Math.ceil(Math.min(longEdgeX, shortEdgeX)));
-      const columnEnd = Math.min(width, Math.ceil(Math.max(longEdgeX, shortEdgeX)));
+        topX + (y < middleY ? upperSlope * y : middleX + lowerSlope * (y - middleY));
+      const columnStart = Math.max(0, Math.ceil(area > 0 ? longEdgeX : shortEdgeX) | 0);
+      const columnEnd = Math.min(width, Math.ceil(area > 0 ? shortEdgeX : longEdgeX) | 0);
       if (columnStart >= columnEnd) continue;
       const x = columnStart - topX;
       for (let index = 0; index < stride; index++) {
-        values[index] = attributes[top * stride + index] + stepsX[index] * x + stepsY[index] * y;
+        values[index] = topValues[index] + stepsX[index] * x + stepsY[index] * y;
       }
-      shadeSpan((row * width + columnStart) | 0, (row * width + columnEnd) | 0, values, stepsX);
+      shadeSpan(row * width + columnStart, row * width + columnEnd, values, stepsX);
     }
   }
 }

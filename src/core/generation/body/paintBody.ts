@@ -182,16 +182,20 @@ function createNeckShader(
       const column = values[mapColumn] + step * steps[mapColumn];
       const row = values[mapRow] + step * steps[mapRow];
       const viewWeight = values[visibility] + step * steps[visibility];
-      const photoWeight = viewWeight * sampleField(knownSkin, CLOTHES.map.size, column, row);
-      const pixel = blendPixels(
-        scalePixel(sampleMap(skin, column, row), values[shade] + step * steps[shade]),
-        samplePhoto(column, row),
-        (256 * photoWeight) | 0,
-      );
+      const photoWeight =
+        viewWeight > 0 ? viewWeight * sampleField(knownSkin, CLOTHES.map.size, column, row) : 0;
       // Where the chin hides the body's skin, the throat keeps its texture nearly to the seam.
       const opacity = values[skinWeight] + step * steps[skinWeight];
-      const weight = lerp(opacity, opacity ** 5, viewWeight - photoWeight);
-      pixels[texel] = blendPixels(pixels[texel], pixel, (256 * weight) | 0);
+      const squaredOpacity = opacity * opacity;
+      const weight =
+        (256 * opacity * lerp(1, squaredOpacity * squaredOpacity, viewWeight - photoWeight)) | 0;
+      if (weight <= 0) continue;
+      const fill = scalePixel(sampleMap(skin, column, row), values[shade] + step * steps[shade]);
+      const pixel =
+        photoWeight > 0
+          ? blendPixels(fill, samplePhoto(column, row), (256 * photoWeight) | 0)
+          : fill;
+      pixels[texel] = blendPixels(pixels[texel], pixel, weight);
     }
   };
 }
