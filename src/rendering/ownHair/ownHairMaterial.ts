@@ -73,7 +73,7 @@ void main() {
   if (alpha < 0.02 + getMinAlpha()) discard;
   // Beside the photo, the quilt takes on the photo's local colour, which hides their seam.
   vec3 tint = (textureLod(map, getTileUv(vTileUvs.zw, ${HAIR_TILES.photo}), 5.0).rgb + 0.03) / (textureLod(map, quiltUv, 5.0).rgb + 0.03);
-  quilt *= mix(vec3(1.0), clamp(tint, 0.6, 1.7), 0.85 * smoothstep(0.0, 0.35, vBlendWeights.x) * vMaterialWeights.y);
+  quilt *= mix(vec3(1.0), clamp(tint, 0.6, 1.3), 0.85 * smoothstep(0.0, 0.35, vBlendWeights.x) * vMaterialWeights.y);
   vec3 color = mix(quilt * vMaterialWeights.x, photo, max(photoWeight, vInsideWeight * matte));
   float sheen = vSheen * (1.0 + relief) * (1.0 - photoWeight) * (1.0 - smoothstep(0.0, 0.25, meanGreen));
   fragmentColor = vec4(dyeHair(color, vMaterialWeights.y) + sheen, alpha * opacity);

@@ -130,15 +130,14 @@ export const CLOTHES = {
   /** Heights over which a neckline becomes a raised collar. */
   raisedCollarRange: [0.005, 0.048],
   /** Brightness of unseen neck skin relative to the face. */
-  neckShade: 0.9,
-  /** Its loss of brightness in the chin's shadow, over Y, and at the sides of the throat, over X. `radius` is the reach of known skin in cells. */
+  neckShade: 0.86,
+  /** Its loss of brightness in the chin's shadow, over Y and X. `radius` is the reach of known skin in cells. */
   unseenSkin: {
     radius: 3,
     shareRamp: [0.3, 0],
-    chinShadow: 0.24,
+    chinShadow: 0.2,
     yRamp: [-1.75, -1.1],
-    sideShadow: 0.1,
-    xRamp: [0.1, 0.6],
+    xRamp: [0.5, 0.15],
   },
   /** Relative darkening of what the photo does not show. */
   shading: { hem: 0.14, lining: 0.55, collarFoot: 0.2, underChin: 0.25 },

@@ -102,12 +102,11 @@ function extendColors(
 
 /** Continues the skin of the neck and the chest, with drawn light where the photo has none of it. */
 function continueSkin({ colors, skin }: BodyMap, faceColor: Rgb): Float32Array[] {
-  const { radius, shareRamp, chinShadow, yRamp, sideShadow, xRamp } = CLOTHES.unseenSkin;
+  const { radius, shareRamp, chinShadow, yRamp, xRamp } = CLOTHES.unseenSkin;
   const knownShares = blurField(skin, radius, 2);
   const shades = createField(size, (cell, column, row) => {
     const shadow =
-      chinShadow * applyRamp(yRamp, getMapY(row)) +
-      sideShadow * applyRamp(xRamp, Math.abs(getMapX(column)));
+      chinShadow * applyRamp(yRamp, getMapY(row)) * applyRamp(xRamp, Math.abs(getMapX(column)));
     return 1 - shadow * applyRamp(shareRamp, knownShares[cell]);
   });
   return extendColors(colors, skin, 1, scaleColor(faceColor, CLOTHES.neckShade)).map((channel) =>

@@ -4,7 +4,7 @@ import { computeQuantile } from '../../statistics';
 import { measureDisc, measureHairHeight, type Exemplar, type TileView } from './exemplars';
 import { HAIR } from './hairParameters';
 import type { HeadwearShape } from './headwearShape';
-import { CELLS_PER_UNIT } from './viewGrid';
+import { CELLS_PER_UNIT, getCellY } from './viewGrid';
 
 const { quilt: QUILT } = HAIR;
 
@@ -83,7 +83,11 @@ export function sampleHair(tile: TileView, cells: number[]): MaterialSamples {
       const height = measureHairHeight(tile, cell);
       return height >= minHeight && height < maxHeight;
     });
-  if (selectCells(2 * loose.minHeight).length < loose.minArea * CELLS_PER_UNIT ** 2) {
+  const looseCount = selectCells(2 * loose.minHeight).reduce(
+    (count, cell) => count + (getCellY(cell) < loose.side.maxY ? loose.side.weight : 1),
+    0,
+  );
+  if (looseCount < loose.minArea * CELLS_PER_UNIT ** 2) {
     return {
       isLoose: false,
       isPrinted: false,

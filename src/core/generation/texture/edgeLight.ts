@@ -14,7 +14,7 @@ import type { SkinSamples } from './skinSamples';
 // would outline the hair under another style. The atlas is divided by both, and the material
 // multiplies by them where they hold.
 
-/** Returns the red, green and blue ratios of the photo to `fill` at the edges; 1 elsewhere. */
+/** Returns the red, green and blue ratios of the photo to `fill` at the edges, and its side light elsewhere. */
 export function measureEdgeLight(
   grid: SkinGrid,
   { colors, plainWeights, edgeWeights }: SkinSamples,
@@ -29,7 +29,11 @@ export function measureEdgeLight(
       const ratio = (means[cell] + NOISE_LUMA / 4) / (fill.colors[channel][cell] + NOISE_LUMA / 4);
       const strength =
         strengths[cell] * applyRamp(reachRamp, proximity[cell]) * (1 - grid.ear[cell]);
-      return lerp(1, clamp(ratio, gainRange[0], gainRange[1]), strength);
+      return lerp(
+        fill.sideLight[channel][cell],
+        clamp(ratio, gainRange[0], gainRange[1]),
+        strength,
+      );
     }),
   );
 }

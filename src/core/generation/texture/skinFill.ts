@@ -5,6 +5,7 @@ import { createField, extendFields } from '../../raster/field';
 import { computeLuma, computeTrimmedMean } from '../../raster/image';
 import type { FittedPortrait } from '../fittedPortrait';
 import { getMirrorCell, SKIN_GRID_SIZE, type SkinGrid } from './skinGrid';
+import { measureSideLight } from './sideLight';
 import { SKIN } from './skinParameters';
 import type { SkinSamples } from './skinSamples';
 
@@ -14,7 +15,10 @@ const { fill: FILL } = SKIN;
 const TONE_STRIDE = 5;
 
 /** The skin without its fine detail, as fields of the skin grid. */
-export type SkinFill = Pick<SkinSamples, 'colors' | 'contrasts' | 'beardWeights'>;
+export interface SkinFill extends Pick<SkinSamples, 'colors' | 'contrasts' | 'beardWeights'> {
+  /** See `measureSideLight`. `colors` has been divided by it. */
+  sideLight: Float32Array[];
+}
 
 /** Returns `channels` under `weights`, joined by their mirror image and continued over the grid. */
 function extendWithMirror(
@@ -120,8 +124,15 @@ function continueBeard(
 export function computeSkinFill(
   { colors: { skin: cheekColor } }: FittedPortrait,
   grid: SkinGrid,
-  samples: SkinSamples,
+  litSamples: SkinSamples,
 ): SkinFill {
+  const sideLight = measureSideLight(grid, litSamples, cheekColor);
+  const samples = {
+    ...litSamples,
+    colors: litSamples.colors.map((field, channel) =>
+      createField(SKIN_GRID_SIZE, (cell) => field[cell] / sideLight[channel][cell]),
+    ),
+  };
   const selectSamples = (getWeight: (beardWeight: number) => number): Float32Array =>
     createField(
       SKIN_GRID_SIZE,
@@ -185,5 +196,5 @@ export function computeSkinFill(
       4 * weight * (1 - weight) * difference * FILL.beardEdgeContrast
     );
   });
-  return { colors, contrasts, beardWeights };
+  return { colors, contrasts, beardWeights, sideLight };
 }

@@ -185,6 +185,15 @@ export const SKIN = {
     maxLumaRatio: 0.45,
   },
 
+  /** Natural logarithms of ratios to the skin tone. Within the tolerances they are the skin's own, or mild shading. */
+  sideLight: {
+    radius: 6,
+    lumaTolerance: 0.25,
+    lumaStrength: 0.45,
+    chromaTolerance: 0.06,
+    chromaStrength: 0.9,
+    gainRange: [0.55, 1.4],
+  },
   edgeLight: {
     gainRange: [0.35, 2.6],
     maxRestoredGain: 1.9,

@@ -177,14 +177,16 @@ export const APPEARANCE_PARAMETERS = {
     /** Hair is loose past `minHeight` from the skull. With `minArea` past twice that, it gives the texture. */
     loose: {
       minHeight: 0.1,
-      minArea: 0.05,
+      minArea: 0.15,
+      /** Hair below this height counts this many times, since a quiff is not loose. */
+      side: { maxY: 0.5, weight: 3 },
       maxHeight: 0.3,
       radiusQuantile: 0.82,
       lumaQuantiles: [0.03, 0.72],
       maxLumaRatio: 1.2,
       sheenWeight: 0.6,
       /** Light shines through it, so it may exceed the hair on the skull by only this many 8-bit levels. */
-      maxLumaExcess: 55,
+      maxLumaExcess: 42,
     },
     /** Hair on the skull without the `rimRatio` nearest to its outline. Redness is red less green, in 8-bit levels. */
     inner: { rimRatio: 0.45, maxExcessRedness: 1, lumaQuantiles: [0.05, 0.8], maxLumaRatio: 1.15 },
