@@ -130,13 +130,13 @@ export const CLOTHES = {
   /** Heights over which a neckline becomes a raised collar. */
   raisedCollarRange: [0.005, 0.048],
   /** Brightness of unseen neck skin relative to the face. */
-  neckShade: 0.86,
+  neckShade: 0.8,
   /** Its loss of brightness in the chin's shadow, over Y and X. `radius` is the reach of known skin in cells. */
   unseenSkin: {
     radius: 3,
     shareRamp: [0.3, 0],
-    chinShadow: 0.2,
-    yRamp: [-1.75, -1.1],
+    chinShadow: 0.17,
+    yRamp: [-1.95, -1.25],
     xRamp: [0.5, 0.15],
   },
   /** Relative darkening of what the photo does not show. */

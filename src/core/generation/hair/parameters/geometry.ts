@@ -146,7 +146,7 @@ export const GEOMETRY_PARAMETERS = {
     hatMinY: -0.1,
     crownThickness: 0.1,
     /** Limits under a raised brim, which hides the crown, and over a level one. */
-    crownHeights: [0.14, 0.7],
+    crownHeights: [0.2, 0.7],
     capHeight: 0.07,
     levelSlopeRamp: [0.6, 0.25],
     crownYRamp: [0.6, 1.4],

@@ -131,7 +131,7 @@ export const RECOGNITION_PARAMETERS = {
     minHalfWidth: 1.25,
     maxSideRise: 0.3,
     slopeLimits: [-0.5, 0.75],
-    lengthRatio: 1.05,
+    lengthRatio: 1.2,
     /** Height above the edge on the forehead. */
     lift: 0.05,
     /** The band that shows under the brim. */
