@@ -15,7 +15,7 @@ import {
 import { sampleField } from '../../raster/field';
 import { sampleProfile, smoothProfile } from '../../raster/profile';
 import type { FittedHead } from '../shape/fitShape';
-import { getMapColumn, getMapRow } from './bodyMap';
+import { getMapColumn, getMapRow } from './mapCoordinates';
 import { CLOTHES, FABRIC } from './bodyParameters';
 import { projectToBodyView } from './bodyView';
 import { measureNeckCosine, shapeBody } from './shapeBody';

@@ -1,16 +1,17 @@
 import type { Rgb } from '../../../types/model';
 import { smoothstep } from '../../math';
-import { computeNeckBaseY, type TorsoShape } from '../../mesh/torsoSurface';
+import { computeNeckBaseY } from '../../mesh/torsoSurface';
 import { blurField } from '../../raster/blur';
-import { findComponents } from '../../raster/components';
 import { createField } from '../../raster/field';
 import { mapViewToPhoto } from '../camera/photoCamera';
 import { sampleFrameImage, type ParsedPhoto } from '../parsing/parsedPhoto';
 import { CLOTHES } from './bodyParameters';
+import { findLimbs } from './findLimbs';
+import { getMapX, getMapY } from './mapCoordinates';
 import { sampleViewMask } from './bodyView';
 import type { FittedBody } from './fitBody';
 
-const { size, cellSize, left, top } = CLOTHES.map;
+const { size, cellSize } = CLOTHES.map;
 
 /** What the photo shows of the body, as fields over `CLOTHES.map`. */
 export interface BodyMap {
@@ -27,11 +28,6 @@ export interface BodyMap {
   shoulderY: number;
   hasCollar: boolean;
 }
-
-export const getMapX = (column: number): number => left + column * cellSize;
-export const getMapY = (row: number): number => top - row * cellSize;
-export const getMapColumn = (x: number): number => (x - left) / cellSize;
-export const getMapRow = (y: number): number => (top - y) / cellSize;
 
 export function measureMapArea(field: Float32Array): number {
   return field.reduce((sum, value) => sum + value, 0) * cellSize ** 2;
@@ -52,27 +48,6 @@ function createCrewNeck({ camera, photoShape: { neckRadius, lift } }: FittedBody
   });
 }
 
-/** Returns 1 on hands and arms: skin in front of the clothes, or raised beside the face. */
-function findLimbs(skin: Float32Array, cloth: Float32Array, shape: TorsoShape): Float32Array {
-  const { minArea, coverHeight, minNeckDistance, maxIslandArea } = CLOTHES.limb;
-  const clothAbove = new Float32Array(size);
-  const shoulderY = computeNeckBaseY(0, 0);
-  const evidence = createField(size, (cell, column, row) => {
-    clothAbove[column] += cloth[cell] * cellSize;
-    const isRaised =
-      getMapY(row) > shoulderY && Math.abs(getMapX(column)) > shape.neckRadius + minNeckDistance;
-    return Number(isRaised || clothAbove[column] > coverHeight);
-  });
-  const limbs = new Float32Array(skin.length);
-  for (const { cells, row } of findComponents(skin, 0.4)) {
-    const area = cells.reduce((sum, cell) => sum + evidence[cell], 0) * cellSize ** 2;
-    const isFingertip =
-      cells.length * cellSize ** 2 < maxIslandArea && getMapY(row) < CLOTHES.maxAccessoryY;
-    if (area > minArea || isFingertip) for (const cell of cells) limbs[cell] = 1;
-  }
-  return limbs;
-}
-
 function erodeField(field: Float32Array): Float32Array {
   const { min, full } = CLOTHES.knownShare;
   return blurField(field, 1).map((share) => smoothstep(min, full, share));
@@ -86,22 +61,26 @@ export function createBodyMap(parsed: ParsedPhoto, body: FittedBody): BodyMap {
     ),
   );
   const crewNeck = createCrewNeck(body);
-  const limbs = blurField(findLimbs(skin, cloth, body.photoShape), 1);
   const clothArea = measureMapArea(erodeField(cloth));
   const colors = [0, 1, 2].map(() => new Float32Array(size * size));
   const color = new Float64Array(3);
+  const coverages = createField(size, (cell, column, row) => {
+    const y = getMapY(row);
+    const coverage = cloth[cell] + skin[cell] + (y < CLOTHES.maxAccessoryY ? accessories[cell] : 0);
+    if (coverage === 0) return 0;
+    const point = mapViewToPhoto(body.camera, { x: getMapX(column), y });
+    sampleFrameImage(parsed, point.x, point.y, color);
+    for (let channel = 0; channel < 3; channel++) colors[channel][cell] = color[channel];
+    return smoothstep(0.4, 0.85, coverage);
+  });
+  const limbs = blurField(
+    findLimbs({ skin, cloth, accessories, greens: colors[1] }, body.photoShape),
+    1,
+  );
   const known = erodeField(
-    createField(size, (cell, column, row) => {
-      const y = getMapY(row);
-      const coverage =
-        cloth[cell] + skin[cell] + (y < CLOTHES.maxAccessoryY ? accessories[cell] : 0);
-      if (coverage === 0) return 0;
-      const point = mapViewToPhoto(body.camera, { x: getMapX(column), y });
-      sampleFrameImage(parsed, point.x, point.y, color);
-      for (let channel = 0; channel < 3; channel++) colors[channel][cell] = color[channel];
-      const isReplaced = limbs[cell] > 0.01 || clothArea < CLOTHES.minClothArea;
-      return isReplaced ? 0 : smoothstep(0.4, 0.85, coverage);
-    }),
+    createField(size, (cell) =>
+      limbs[cell] > 0.01 || clothArea < CLOTHES.minClothArea ? 0 : coverages[cell],
+    ),
   );
   const selectKnown = (field: Float32Array): Float32Array =>
     erodeField(field).map((value, cell) => value * known[cell]);

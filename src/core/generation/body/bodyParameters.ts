@@ -78,7 +78,14 @@ export const CLOTHES = {
   /** A neighbourhood with a lower share of known cells is not painted from the photo. */
   knownShare: { min: 0.72, full: 0.97 },
   /** Skin is a hand or an arm if this area of it has `coverHeight` of cloth above it. */
-  limb: { minArea: 0.16, coverHeight: 0.25, minNeckDistance: 0.3, maxIslandArea: 0.1 },
+  limb: {
+    minArea: 0.16,
+    coverHeight: 0.25,
+    minNeckDistance: 0.3,
+    maxIslandArea: 0.1,
+    /** The roughness is the mean absolute Laplacian of the logarithm of the skin's green channel. */
+    hand: { coreThreshold: 0.95, minCellCount: 20, neckHalfWidth: 0.25, minRoughness: 0.3 },
+  },
   /** Accessories below this height are necklaces and badges. */
   maxAccessoryY: -1.45,
   /** With less visible cloth than this area, the person wears the plain T-shirt. */
@@ -108,6 +115,8 @@ export const CLOTHES = {
     radius: 2,
     shareRamp: [0.05, 0.35],
     minArea: 0.015,
+    minShare: 0.2,
+    minDistance: 0.45,
     edgeRamp: [0.6, 0.85],
     pointRowCount: 4,
   },

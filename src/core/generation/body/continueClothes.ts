@@ -3,7 +3,8 @@ import { applyRamp, lerp, smoothstep } from '../../math';
 import { blurField } from '../../raster/blur';
 import { createField, extendFields } from '../../raster/field';
 import { computeLuma, computeTrimmedMean } from '../../raster/image';
-import { getMapX, getMapY, measureMapArea, readMapColor, type BodyMap } from './bodyMap';
+import { measureMapArea, readMapColor, type BodyMap } from './bodyMap';
+import { getMapX, getMapY } from './mapCoordinates';
 import { CLOTHES } from './bodyParameters';
 import { extendOpening, type Opening } from './extendOpening';
 
@@ -74,12 +75,14 @@ function findCollar(
   clothCells: number[],
   mainColor: Rgb,
 ): { zone: Float32Array; color: Rgb } | null {
-  const { radius, shareRamp, minArea } = CLOTHES.collarZone;
+  const { radius, shareRamp, minArea, minShare, minDistance } = CLOTHES.collarZone;
   const zone = blurField(crewNeck, radius, 2).map((share) => applyRamp(shareRamp, share));
-  const cells = clothCells.filter((cell) => zone[cell] > 0.9);
-  if (cells.length * cellSize ** 2 < minArea) return null;
-  const color = findCommonColor(colors, cells);
-  return measureColorDistance(color, mainColor) < CLOTHES.fabricTolerance ? null : { zone, color };
+  const zoneCells = clothCells.filter((cell) => zone[cell] > 0.9);
+  const cells = zoneCells.filter(
+    (cell) => measureColorDistance(readMapColor(colors, cell), mainColor) > minDistance,
+  );
+  const isCollar = cells.length > Math.max(minArea / cellSize ** 2, minShare * zoneCells.length);
+  return isCollar ? { zone, color: findCommonColor(colors, cells) } : null;
 }
 
 /** Returns `colors`, blurred by `radius`, where `weights` is 1, blending into `farColor` away from there. */

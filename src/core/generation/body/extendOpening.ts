@@ -4,14 +4,8 @@ import { blurField } from '../../raster/blur';
 import { createField, sampleField } from '../../raster/field';
 import { computeLuma, computeTrimmedMean } from '../../raster/image';
 import { sampleProfile, smoothProfile } from '../../raster/profile';
-import {
-  getMapColumn,
-  getMapX,
-  getMapY,
-  measureMapArea,
-  readMapColor,
-  type BodyMap,
-} from './bodyMap';
+import { measureMapArea, readMapColor, type BodyMap } from './bodyMap';
+import { getMapColumn, getMapX, getMapY } from './mapCoordinates';
 import { CLOTHES, OPENING } from './bodyParameters';
 
 // The opening is where skin or an inner garment shows instead of the main fabric.

@@ -20,7 +20,7 @@ import {
 } from './viewGrid';
 import type { FittedPortrait } from '../fittedPortrait';
 import { trimFarSide } from './trimFarSide';
-import { trimTufts } from './trimTufts';
+import { trimOutline } from './trimOutline';
 import { reclassifyDrape } from './reclassifyDrape';
 
 const { regions: REGIONS } = HAIR;
@@ -96,7 +96,6 @@ export function findCoverRegions(
 ): CoverRegions | null {
   const masks = resampleMasks(portrait.parsed.masks, camera);
   trimFarSide(masks, body, portrait.camera.yaw);
-  trimTufts(masks);
   const { clothes, accessory, person, valid } = masks;
   const { headwear, isDraped } = reclassifyDrape(
     findHeadwearRegion(masks, body),
@@ -131,6 +130,7 @@ export function findCoverRegions(
     exposed[cell] = Math.max(0, person[cell] - value);
     background[cell] = valid[cell] - person[cell];
   }
+  if (!hasHeadwear) trimOutline({ cover, hair, background });
   removeFragments(cover, background);
   const pictureDistances = measureDistances(valid);
   completeCover({ cover, headwear, exposed, background, pictureDistances }, body);

@@ -88,7 +88,9 @@ export function findHeadwearRegion(masks: GridMasks, body: BodySurface): Headwea
     threshold: REGIONS.clothThreshold,
     minAnchorArea: REGIONS.minCrownClothArea,
     isAnchor: (cell) =>
-      Math.abs(getCellX(cell)) < REGIONS.crown.halfWidth && getCellY(cell) > REGIONS.crown.minY,
+      Math.abs(getCellX(cell)) < REGIONS.crown.halfWidth &&
+      getCellY(cell) > REGIONS.crown.minY &&
+      body.distances[cell] > -REGIONS.crown.maxHeight,
   });
   return { headwear, isDraped: false };
 }

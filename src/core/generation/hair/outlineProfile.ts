@@ -61,16 +61,19 @@ function openProfile(profile: number[], radius: number): number[] {
 export function measureOutline(context: HairContext, side: number): OutlineProfile {
   const azimuth = (side * Math.PI) / 2 - context.camera.yaw;
   const column = getChartColumn(azimuth);
+  const { bun, ponytail } = context;
+  const isTied = ponytail !== null || bun?.hasLooseHair === false;
   const rays = Array.from({ length: HAIR_ROW_COUNT }, (_, row) => {
     const ray = traceRay(context, column, row);
     const { skullRadii } = context.body;
     const baseRadius = sampleField(skullRadii, CHART_SIZE, column, Math.min(row, EQUATOR_ROW));
-    const thickness = Math.min(ray.radius - baseRadius, context.bun?.baseThickness ?? Infinity);
-    // What hangs from tied hair does not run round the head.
+    const maxThickness =
+      bun && (isTied || row < HAIR.chart.aboveEarRow) ? bun.baseThickness : Infinity;
     return {
       ...ray,
-      thickness,
-      presence: (context.bun ?? context.ponytail) && row > EQUATOR_ROW ? 0 : ray.presence,
+      thickness: Math.min(ray.radius - baseRadius, maxThickness),
+      // What hangs from tied hair does not run round the head.
+      presence: isTied && row > EQUATOR_ROW ? 0 : ray.presence,
     };
   });
 

@@ -16,6 +16,8 @@ export interface Bun {
   center: Point3;
   radius: number;
   baseThickness: number;
+  /** True if more than a few strands hang below it. */
+  hasLooseHair: boolean;
 }
 
 /** A tube from `root`, on the back of the head, down to `end`. */
@@ -76,6 +78,7 @@ function findBun({ camera, body, regions }: CoverMeasurements, minConcavity: num
   return {
     center: unprojectToPlane(camera, view, BUN.z),
     radius,
+    hasLooseHair: measureArea(regions.hair, [-2, 2], [-2.5, PONYTAIL.topY]) > BUN.minLooseArea,
     baseThickness: clamp(baseThickness, ...BUN.baseThicknessLimits),
   };
 }
@@ -110,13 +113,12 @@ function findPonytail({ camera, body, regions }: CoverMeasurements): Ponytail | 
   };
 }
 
-/** Recognises a bun on the crown and a ponytail. Hair that covers an ear is loose. */
+/** Recognises a bun on the crown and a ponytail. */
 export function findTiedHair(measurements: CoverMeasurements, coveredEars: boolean[]): TiedHair {
-  if (measurements.regions.hasHeadwear || coveredEars.includes(true))
-    return { bun: null, ponytail: null };
+  if (measurements.regions.hasHeadwear) return { bun: null, ponytail: null };
   const bun = findBun(measurements, BUN.minConcavity);
-  // What hangs below a bun is loose strands.
-  const ponytail = bun ? null : findPonytail(measurements);
+  // What hangs below a bun, or over an ear, is loose.
+  const ponytail = bun || coveredEars.includes(true) ? null : findPonytail(measurements);
   if (!ponytail) return { bun, ponytail };
   // Above a ponytail, any peak is its tie.
   const tie = findBun(measurements, 0);

@@ -1,7 +1,8 @@
 /** The part of `HAIR` that decides which kind of cover the photo shows. */
 export const RECOGNITION_PARAMETERS = {
   regions: {
-    crown: { halfWidth: 0.7, minY: 0.5 },
+    /** Cloth that lies wholly further than `maxHeight` from the skull is not worn on it. */
+    crown: { halfWidth: 0.7, minY: 0.5, maxHeight: 0.15 },
     minCrownClothArea: 0.04,
     clothErosionRadius: 2,
     clothThreshold: 0.8,
@@ -40,6 +41,8 @@ export const RECOGNITION_PARAMETERS = {
 
   /** A tuft exceeds the median outline over `rayRadius` rays to each side, and `minRadius`, by `excessRamp`. */
   tufts: { rayRadius: 5, minRadius: 1.2, excessRamp: [0.1, 0.17], yRamp: [0.35, 0.55] },
+  /** Hair ends at `xRamp` beside the jaw. Above and below it, the limit grows by `widening` per unit, up to `maxHeight`. */
+  spread: { xRamp: [1.6, 1.75], narrowestY: -0.5, widening: 0.3, maxHeight: 1.2 },
   bun: {
     /** The Y of the lowest ray that is traced, and of the lowest one on which a bun can peak. */
     minDirectionY: 0.55,
@@ -49,6 +52,7 @@ export const RECOGNITION_PARAMETERS = {
     minConcavity: 0.05,
     baseThicknessLimits: [0.05, 0.18],
     radiusLimits: [0.3, 0.5],
+    minLooseArea: 0.3,
     z: -0.42,
     /** The outline recedes to the bun over these distances from its surface. */
     outlineRamp: [0.3, 0.05],
