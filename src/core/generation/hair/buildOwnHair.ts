@@ -16,6 +16,8 @@ import { buildOutlineCard } from './outlineCard';
 import { choosePoleTilt, layOutQuilt } from './quiltLayout';
 import { measureScalpCover } from './shadeScalp';
 import { measureSideOpacity } from './sideOpacity';
+import { measureRoughness } from './clumps';
+import { measureMirrorWeight } from './mirrorLayer';
 import { findTiedHair } from './tiedHair';
 import { findCoverBounds } from './coverBounds';
 import { CELLS_PER_UNIT } from './viewGrid';
@@ -45,18 +47,14 @@ export function buildOwnHair(portrait: FittedPortrait): OwnHair {
       scalpCover: new Float32Array(),
     };
   }
-  const measurements = {
-    ...gridCamera,
-    camera,
-    body,
-    regions,
-    earBounds: measureEarBounds(portrait),
-  };
+  const surfaces = { ...gridCamera, camera, body, regions, earBounds: measureEarBounds(portrait) };
+  const measurements = { ...surfaces, mirrorWeight: measureMirrorWeight(surfaces) };
   const coveredEars = findCoveredEars(measurements, portrait);
   const context = {
     ...measurements,
     ...findTiedHair(measurements, coveredEars),
     coveredEars,
+    roughness: regions.hasHeadwear ? 0 : measureRoughness(regions),
     sideOpacity: measureSideOpacity(measurements, portrait),
   };
   const bounds = findCoverBounds(context);

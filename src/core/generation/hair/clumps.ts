@@ -1,13 +1,13 @@
 import { clamp } from '../../math';
 import { blurField } from '../../raster/blur';
-import type { HairContext } from './hairContext';
+import type { CoverRegions } from './coverRegions';
 import { HAIR } from './hairParameters';
 import { CELLS_PER_UNIT } from './viewGrid';
 
 const { clumps: CLUMPS } = HAIR;
 
 /** Returns the height of clumps that make every outline as uneven as the photo's. */
-export function measureRoughness({ regions }: HairContext): number {
+export function measureRoughness(regions: CoverRegions): number {
   const { backgroundDistances: distances, hair } = regions;
   const smoothDistances = blurField(distances, CLUMPS.smoothingRadius);
   let [count, sum, squaredSum] = [1, 0, 0];

@@ -89,7 +89,7 @@ function measureThinning({ volume }: CoverShape, { x, y, z }: Point3, normal: Po
 
 /** Returns the cosine at which the photo sees a point, less wherever its colour is unreliable. */
 function computePhotoFacing(
-  { camera, regions }: HairContext,
+  { camera, regions, mirrorWeight }: HairContext,
   own: Observation,
   { x, y }: Point3,
 ): number {
@@ -98,8 +98,7 @@ function computePhotoFacing(
   const rimWeight = lerp(
     rim.weight,
     0,
-    applyRamp(HAIR.mirrorYawRamp, Math.sign(x) * camera.yaw) *
-      applyRamp(HAIR.symmetry.xRamp, Math.abs(x)),
+    mirrorWeight * Number(x * camera.yaw > 0) * applyRamp(HAIR.symmetry.xRamp, Math.abs(x)),
   );
   // Hair that stands out past a hood would be a lump in its outline, so that shows cloth.
   const strayWeight =
@@ -135,7 +134,7 @@ export function describeVertex(
   const { camera, body, coveredEars, ponytail } = context;
   const { x, y, z } = position;
   const height = measureSkinHeight(body, x, y, z);
-  const symmetry = computeSymmetry(camera, x, y, z);
+  const symmetry = computeSymmetry(context, x, y, z);
   const own = observePoint(position, normal, 1);
   own.facing *= 1 - symmetry * symmetry;
   const mirror = observePoint(position, normal, -1);
@@ -153,7 +152,8 @@ export function describeVertex(
   const mirrorWeight =
     applyRamp(VERTEX.mirrorRatioRamp, photoFacing / (mirror.facing || 1)) *
     applyRamp(HAIR.hairline.hiddenFacingRamp, photoFacing) *
-    applyRamp(HAIR.mirrorYawRamp, Math.sign(x) * camera.yaw) *
+    context.mirrorWeight *
+    Number(x * camera.yaw > 0) *
     computeMirrorReach(camera.yaw, y);
   // Under an exposed ear, hair beside the jaw and the neck hangs behind them.
   const isBehindEar = y < VERTEX.jawY && !coveredEars[Number(x > 0)];

@@ -52,9 +52,9 @@ export function measureEarOverlap(
   return applyRamp(radiusRamp, measureEarRatio(context, x, y, z)) * applyRamp(heightRamp, height);
 }
 
-/** An ear that a turn hides counts as the visible one does. */
+/** An ear that a turn hides counts as the visible one does, unless its side has the fuller hair. */
 export function findCoveredEars(
-  { camera, project, body, regions }: CoverMeasurements,
+  { camera, project, body, regions, mirrorWeight }: CoverMeasurements,
   { asset, head: { positions } }: FittedPortrait,
 ): [boolean, boolean] {
   const balances = [0, 0];
@@ -66,6 +66,9 @@ export function findCoveredEars(
     balances[Number(x > 0)] +=
       sampleGrid(regions.cover, point) - HAIR.coveredEarRatio * sampleGrid(regions.exposed, point);
   });
-  if (Math.abs(camera.yaw) > HAIR.mirrorYawRamp[0]) balances.fill(balances[Number(camera.yaw < 0)]);
+  if (Math.abs(camera.yaw) > HAIR.mirrorYawRamp[0]) {
+    const farIndex = Number(camera.yaw > 0);
+    balances[farIndex] = mirrorWeight > 0 ? balances[1 - farIndex] : 1;
+  }
   return [regions.isDraped || balances[0] > 0, regions.isDraped || balances[1] > 0];
 }

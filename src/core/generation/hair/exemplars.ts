@@ -36,6 +36,8 @@ export interface TileView {
   /** Signed distances over the view grid. */
   bodyDistances: Float32Array;
   backgroundDistances: Float32Array;
+  /** See `HairContext`. */
+  roughness: number;
 }
 
 /** Returns how far the hair in `cell` of the view grid is from the skull. */

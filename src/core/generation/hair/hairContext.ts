@@ -12,6 +12,8 @@ export interface CoverMeasurements extends GridCamera {
   body: BodySurface;
   regions: CoverRegions;
   earBounds: EarBounds[];
+  /** 1 if the far side of a turned head is the mirror image of the near side. */
+  mirrorWeight: number;
 }
 
 /** What every step of the hair stage reads. */
@@ -20,4 +22,6 @@ export interface HairContext extends CoverMeasurements, TiedHair {
   coveredEars: [boolean, boolean];
   /** Under 1 for a fade. */
   sideOpacity: number;
+  /** The height of the bumps in the hair's outline. */
+  roughness: number;
 }

@@ -26,6 +26,8 @@ export const HAIR = {
     fringeYawRamp: [0.52, 0.4],
     fringeYRamp: [0.3, 0.8],
     fringeZRamp: [0, 0.5],
+    /** The far side's hair beside the head over the near side's plus `minArea`, and the yaw up to which that counts. */
+    fullerSide: { yRange: [-1.3, 0.2], minArea: 0.1, ratioRamp: [1, 1.3], yawRamp: [0.5, 0.42] },
     shoulderYawRamp: [0.45, 0.35],
   },
   /** An ear is covered if this many times more of it lies under the cover than is exposed. */

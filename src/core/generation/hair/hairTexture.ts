@@ -64,6 +64,7 @@ export function paintHairTexture(
     bounds,
     bodyDistances: context.body.distances,
     backgroundDistances: regions.backgroundDistances,
+    roughness: context.roughness,
   };
   const visibleHair = regions.hasHair ? findMaterial(regions.hair, view) : null;
   // Under headwear, a narrow strip of hair is no sign of stubble.

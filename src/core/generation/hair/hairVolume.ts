@@ -4,7 +4,7 @@ import type { ImplicitVolume } from '../../mesh/surfaceNets';
 import { blurField } from '../../raster/blur';
 import { sampleField } from '../../raster/field';
 import { HAIR_ROW_COUNT } from './bodySurface';
-import { computeClumps, measureRoughness } from './clumps';
+import { computeClumps } from './clumps';
 import { computeFrontDepths, computeSlopeFactors } from './frontDepths';
 import type { HairChart } from './hairChart';
 import type { HairContext } from './hairContext';
@@ -54,7 +54,7 @@ export function createHairVolume(
   headwear: HeadwearShape | null,
   outlineDepths: Float32Array,
 ): ImplicitVolume {
-  const { project, body, regions, bun, ponytail } = context;
+  const { project, body, regions, bun, ponytail, roughness } = context;
   const freeSpace = createFreeSpace(context);
   const backgroundDistances = blurField(regions.backgroundDistances, 1);
   const hasHangingHair =
@@ -64,7 +64,6 @@ export function createHairVolume(
   const turnWeight = headwear
     ? 0
     : applyRamp(turnedExpansion.yawRamp, Math.abs(context.camera.yaw));
-  const clumpHeight = headwear ? 0 : measureRoughness(context);
 
   const measureDistance: ImplicitVolume = (x, y, z) => {
     const point = project(x, y, z);
@@ -101,17 +100,17 @@ export function createHairVolume(
       distance = blendMinimum(distance, measurePonytailDistance(ponytail, x, y, z));
     if (distance < VOLUME.exactDistance) {
       distance = -blendMinimum(-distance, measureEarDistance(context, x, y, z));
-      if (clumpHeight > 0) {
+      if (roughness > 0) {
         distance +=
-          clumpHeight * applyRamp(HAIR.clumps.heightRamp, skinDistance) * computeClumps(x, y, z);
+          roughness * applyRamp(HAIR.clumps.heightRamp, skinDistance) * computeClumps(x, y, z);
       }
       distance = -blendMinimum(-distance, -freeSpace(x, y, z));
     }
     return Math.min(Math.max(distance, outsideDistance), skinDistance - HAIR.skinClearance);
   };
-  if (Math.abs(context.camera.yaw) <= HAIR.mirrorYawRamp[0]) return measureDistance;
+  if (context.mirrorWeight === 0) return measureDistance;
   return (x, y, z) => {
-    const symmetry = computeSymmetry(context.camera, x, y, z);
+    const symmetry = computeSymmetry(context, x, y, z);
     return lerp(
       symmetry < 1 ? measureDistance(x, y, z) : 0,
       symmetry > 0 ? measureDistance(-x, y, z) : 0,

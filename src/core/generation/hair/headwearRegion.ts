@@ -88,9 +88,7 @@ export function findHeadwearRegion(masks: GridMasks, body: BodySurface): Headwea
     threshold: REGIONS.clothThreshold,
     minAnchorArea: REGIONS.minCrownClothArea,
     isAnchor: (cell) =>
-      Math.abs(getCellX(cell)) < REGIONS.crown.halfWidth &&
-      getCellY(cell) > REGIONS.crown.minY &&
-      body.distances[cell] > -REGIONS.crown.maxHeight,
+      Math.abs(getCellX(cell)) < REGIONS.crown.halfWidth && getCellY(cell) > REGIONS.crown.minY,
   });
   return { headwear, isDraped: false };
 }

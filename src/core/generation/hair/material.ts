@@ -89,7 +89,11 @@ export function findMaterial(
   const radius = Math.max(QUILT.minRadius, (centers.minValue - 1) / CELLS_PER_UNIT);
   const discCells = selectEvenly(centers.cells, QUILT.exemplarCount);
   const discs = discCells.map((cell) => measureDisc(tile, cell, radius));
-  const coherence = kind === 'hair' ? computeMean(discs.map((disc) => disc.coherence)) : 0;
+  const meanCoherence = kind === 'hair' ? computeMean(discs.map((disc) => disc.coherence)) : 0;
+  // Ringlets have a faint direction, but a rough outline tells them from strands.
+  const isCurly =
+    tile.roughness > QUILT.curls.minRoughness && meanCoherence < QUILT.curls.maxCoherence;
+  const coherence = isCurly ? 0 : meanCoherence;
   const candidates = discs.map((disc, index) => {
     // Curls and ribs keep the direction that they have in the photo. That of a print would form stripes.
     if (coherence < QUILT.minStrandCoherence)

@@ -71,7 +71,7 @@ export function listMeridians(context: HairContext): OutlineProfile[] {
   near.densities = far.densities = near.densities.map((density, row) =>
     Math.max(density, far.densities[row]),
   );
-  const turnWeight = applyRamp(HAIR.mirrorYawRamp, Math.abs(context.camera.yaw));
+  const turnWeight = context.mirrorWeight;
   const back = inferBack(context, [near, far], blendProfiles(far, near, 0.5 + turnWeight / 2, 0));
   const sortMeridians = (meridians: OutlineProfile[]): OutlineProfile[] =>
     meridians.sort((first, second) => first.azimuth - second.azimuth);

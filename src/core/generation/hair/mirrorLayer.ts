@@ -1,7 +1,24 @@
 import { applyRamp, lerp } from '../../math';
-import type { PhotoCamera } from '../camera/photoCamera';
+import type { CoverMeasurements } from './hairContext';
 import type { HairGeometry } from './hairGeometry';
 import { HAIR } from './hairParameters';
+import { CELLS_PER_UNIT, getCellAt, getCellX } from './viewGrid';
+
+/** Returns how far the far side of a turned head is inferred from the near one. Hair that hangs fuller on the far side is seen as it is. */
+export function measureMirrorWeight({
+  camera: { yaw },
+  body,
+  regions,
+}: Omit<CoverMeasurements, 'mirrorWeight'>): number {
+  const { yRange, minArea, ratioRamp, yawRamp } = HAIR.symmetry.fullerSide;
+  const areas = [minArea, 0];
+  for (let cell = getCellAt(0, yRange[1]), end = getCellAt(0, yRange[0]); cell < end; cell++) {
+    if (body.distances[cell] < 0)
+      areas[Number(getCellX(cell) * yaw > 0)] += regions.hair[cell] / CELLS_PER_UNIT ** 2;
+  }
+  const seenWeight = applyRamp(ratioRamp, areas[1] / areas[0]) * applyRamp(yawRamp, Math.abs(yaw));
+  return applyRamp(HAIR.mirrorYawRamp, Math.abs(yaw)) * (1 - seenWeight);
+}
 
 /** Hair on the shoulders keeps its own two sides, unless the turn is so great that the chin hides one. */
 export function computeMirrorReach(yaw: number, y: number): number {
@@ -9,7 +26,12 @@ export function computeMirrorReach(yaw: number, y: number): number {
 }
 
 /** Returns how far the cover at a point on the far side of a turned head mirrors the near side. */
-export function computeSymmetry({ yaw }: PhotoCamera, x: number, y: number, z: number): number {
+export function computeSymmetry(
+  { camera: { yaw }, mirrorWeight }: CoverMeasurements,
+  x: number,
+  y: number,
+  z: number,
+): number {
   const { xRamp, throat, fringeOffset, strongTurnOffset, fringeYawRamp, fringeYRamp, fringeZRamp } =
     HAIR.symmetry;
   if (x * yaw <= 0) return 0;
@@ -24,7 +46,7 @@ export function computeSymmetry({ yaw }: PhotoCamera, x: number, y: number, z: n
     applyRamp(throat.topRamp, y) *
     applyRamp(throat.bottomRamp, y);
   return (
-    applyRamp(HAIR.mirrorYawRamp, Math.abs(yaw)) *
+    mirrorWeight *
     Math.max(applyRamp(xRamp, Math.abs(x) - offset), throatWeight) *
     computeMirrorReach(yaw, y)
   );

@@ -4,6 +4,7 @@ import { computeCameraRotation } from '../camera/photoCamera';
 import type { HairContext } from './hairContext';
 import type { HairGeometry } from './hairGeometry';
 import { HAIR } from './hairParameters';
+import { computeSymmetry } from './mirrorLayer';
 import type { CoverBounds } from './coverBounds';
 import { CELLS_PER_UNIT, sampleGrid } from './viewGrid';
 
@@ -11,10 +12,11 @@ const { card: CARD } = HAIR;
 
 /** Returns a sheet along the cover's outline, which shows the wisps that the volume is too coarse for. */
 export function buildOutlineCard(
-  { camera, unproject, regions }: HairContext,
+  context: HairContext,
   { left, top, size }: CoverBounds,
   outlineDepths: Float32Array,
 ): HairGeometry {
+  const { camera, unproject, regions } = context;
   const { vertices, indices }: HairGeometry = { vertices: [], indices: [] };
   if (Math.abs(camera.yaw) > CARD.maxYaw) return { vertices, indices };
   const [x, y, z] = computeCameraRotation(camera).slice(6);
@@ -31,10 +33,10 @@ export function buildOutlineCard(
       position,
       quiltPoint: position,
       normal: { x, y, z },
-      photoFacing: applyRamp(
-        HAIR.completion.reflectionRamp,
-        sampleGrid(regions.pictureDistances, point),
-      ),
+      // Where the volume is a mirror image, it does not meet the card.
+      photoFacing:
+        applyRamp(HAIR.completion.reflectionRamp, sampleGrid(regions.pictureDistances, point)) *
+        (1 - computeSymmetry(context, position.x, position.y, position.z)),
       height: 0,
       coverage: 0,
       matteWeight: 1,

@@ -136,6 +136,7 @@ export const APPEARANCE_PARAMETERS = {
     /** In 8-bit levels. */
     noiseLevel: 4,
     minStrandCoherence: 0.27,
+    curls: { minRoughness: 0.03, maxCoherence: 0.4 },
     /** Strands with less coherence than this tend to be taken as vertical. */
     verticalBias: 0.15,
     maxAspect: 2.5,

@@ -1,8 +1,7 @@
 /** The part of `HAIR` that decides which kind of cover the photo shows. */
 export const RECOGNITION_PARAMETERS = {
   regions: {
-    /** Cloth that lies wholly further than `maxHeight` from the skull is not worn on it. */
-    crown: { halfWidth: 0.7, minY: 0.5, maxHeight: 0.15 },
+    crown: { halfWidth: 0.5, minY: 0.5 },
     minCrownClothArea: 0.04,
     clothErosionRadius: 2,
     clothThreshold: 0.8,
