@@ -10,7 +10,7 @@ export const CREDIT_SECTIONS = [
     icon: 'face-recognition',
     title: 'Finding faces',
     paragraphs: [
-      'Facelet runs Google’s MediaPipe face detection, face landmark and multiclass selfie segmentation models with LiteRT, all under the Apache License 2.0.',
+      'Facelet runs Google’s MediaPipe face detection, face landmark, hand and multiclass selfie segmentation models with LiteRT, all under the Apache License 2.0.',
     ],
   },
   {

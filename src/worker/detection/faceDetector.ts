@@ -1,16 +1,18 @@
-import { decodeFaceBoxes, DETECTOR_INPUT_SIZE, type FaceBox } from '../../core/detection/faceBoxes';
+import { decodeBoxes, FACE_DETECTOR, type DetectedBox } from '../../core/detection/detectorBoxes';
 import type { Crop } from '../../types/photo';
 import { defineImageModel } from './liteRtModel';
 
 const detectorModel = defineImageModel({
   assetName: 'face_detection_model',
-  inputSize: DETECTOR_INPUT_SIZE,
+  inputSize: FACE_DETECTOR.inputSize,
   minValue: -1,
 });
 
 export const warmUpFaceDetector = detectorModel.warmUp;
 
-export async function predictFaceBoxes(image: CanvasImageSource, window: Crop): Promise<FaceBox[]> {
-  const [regressors, logits] = await detectorModel.runOnCrop(image, window);
-  return decodeFaceBoxes(regressors, logits, window);
+export async function predictFaceBoxes(
+  image: CanvasImageSource,
+  window: Crop,
+): Promise<DetectedBox[]> {
+  return decodeBoxes(FACE_DETECTOR, await detectorModel.runOnCrop(image, window), window);
 }

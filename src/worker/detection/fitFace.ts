@@ -1,6 +1,6 @@
 import { MIN_CROP_SIZE } from '../../core/crop/cropEditing';
 import { getCropToPhotoMatrix, getPhotoToCropMatrix } from '../../core/crop/cropTransform';
-import type { FaceBox } from '../../core/detection/faceBoxes';
+import type { DetectedBox } from '../../core/detection/detectorBoxes';
 import {
   FACE_PATCH_SIZE,
   getFacePatchCrop,
@@ -59,7 +59,7 @@ async function findUprightLandmarks(bitmap: ImageBitmap, crop: Crop): Promise<La
 /** Both models must agree. A weak box is scored again with the face upright and centred. */
 async function isFaceConfirmed(
   bitmap: ImageBitmap,
-  box: FaceBox,
+  box: DetectedBox,
   { landmarks, presenceLogit }: LandmarkPrediction,
 ): Promise<boolean> {
   if (presenceLogit < FIT_LIMITS.minPresenceLogit) return false;
@@ -90,7 +90,7 @@ function analyzeFacePatch(
 }
 
 /** Returns the face in the detector's `box`, or null if there is none that can become a head. */
-export async function fitFace(bitmap: ImageBitmap, box: FaceBox): Promise<DetectedFace | null> {
+export async function fitFace(bitmap: ImageBitmap, box: DetectedBox): Promise<DetectedFace | null> {
   const prediction = await findUprightLandmarks(bitmap, box.crop);
   const { landmarks } = prediction;
   const outlines = selectOutlines(landmarks);

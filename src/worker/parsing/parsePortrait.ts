@@ -4,7 +4,11 @@ import {
   FRAME_SCALE,
   type ParsedPhoto,
 } from '../../core/generation/parsing/parsedPhoto';
-import { parsePhoto, SEGMENTATION_SIZE } from '../../core/generation/parsing/parsePhoto';
+import {
+  parsePhoto,
+  SEGMENTATION_SIZE,
+  type FrameWindow,
+} from '../../core/generation/parsing/parsePhoto';
 import { liftShadows } from '../../core/generation/parsing/liftShadows';
 import { clearPadding } from '../../core/generation/parsing/validArea';
 import { dequantizeModel } from '../../core/quantizedModel';
@@ -14,6 +18,7 @@ import { drawCrop } from '../detection/drawCrop';
 import { defineImageModel } from '../detection/liteRtModel';
 import { decodeBitmap, decodePixels } from '../support/images';
 import { yieldToEventLoop } from '../support/yieldToEventLoop';
+import { findHands } from './findHands';
 
 export const segmentationModel = defineImageModel({
   assetName: 'portrait_segmentation_model',
@@ -50,7 +55,7 @@ export async function parsePortrait(
   const images = { photo: copyImageFields(photo), frameImage: copyImageFields(frameImage) };
   const { data } = liftShadows(images.frameImage);
   const bitmap = await createImageBitmap(new ImageData(data as ImageDataArray, FRAME_IMAGE_SIZE));
-  return parsePhoto(images, async ({ centerX, centerY, size }) => {
+  async function segmentWindow({ centerX, centerY, size }: FrameWindow): Promise<Float32Array> {
     signal?.throwIfAborted();
     const [logits] = await segmentationModel.runOnCrop(bitmap, {
       centerX: centerX * FRAME_IMAGE_SIZE,
@@ -62,5 +67,10 @@ export async function parsePortrait(
     await yieldToEventLoop();
     signal?.throwIfAborted();
     return logits;
-  }).finally(() => bitmap.close());
+  }
+  try {
+    return await parsePhoto(images, segmentWindow, await findHands(bitmap));
+  } finally {
+    bitmap.close();
+  }
 }

@@ -73,10 +73,7 @@ export function createBodyMap(parsed: ParsedPhoto, body: FittedBody): BodyMap {
     for (let channel = 0; channel < 3; channel++) colors[channel][cell] = color[channel];
     return smoothstep(0.4, 0.85, coverage);
   });
-  const limbs = blurField(
-    findLimbs({ skin, cloth, accessories, greens: colors[1] }, body.photoShape),
-    1,
-  );
+  const limbs = blurField(findLimbs(skin, cloth, body.photoShape), 1);
   const known = erodeField(
     createField(size, (cell) =>
       limbs[cell] > 0.01 || clothArea < CLOTHES.minClothArea ? 0 : coverages[cell],

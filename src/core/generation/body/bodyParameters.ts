@@ -83,8 +83,6 @@ export const CLOTHES = {
     coverHeight: 0.25,
     minNeckDistance: 0.3,
     maxIslandArea: 0.1,
-    /** The roughness is the mean absolute Laplacian of the logarithm of the skin's green channel. */
-    hand: { coreThreshold: 0.95, minCellCount: 20, neckHalfWidth: 0.25, minRoughness: 0.3 },
   },
   /** Accessories below this height are necklaces and badges. */
   maxAccessoryY: -1.45,

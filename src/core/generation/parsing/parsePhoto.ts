@@ -1,6 +1,7 @@
 import { smoothstep } from '../../math';
 import { sampleField } from '../../raster/field';
 import { readImageFields } from '../../raster/imageFields';
+import { clearHand, type Hand } from './clearHand';
 import { createGuidedFilter } from './guidedFilter';
 import { MASK_SIZE, PERSON_CLASSES, type ParsedPhoto, type PortraitMasks } from './parsedPhoto';
 import { PARSING } from './parsingParameters';
@@ -107,6 +108,7 @@ function restrictMasks(masks: PortraitMasks, weights: Float32Array): void {
 export async function parsePhoto(
   images: Omit<ParsedPhoto, 'masks'>,
   segmentWindow: SegmentWindow,
+  hands: Hand[] = [],
 ): Promise<ParsedPhoto> {
   const [red, green, blue, valid] = readImageFields(images.frameImage, MASK_SIZE, 4);
   const scores = Array.from({ length: CLASS_COUNT }, createMask);
@@ -122,5 +124,6 @@ export async function parsePhoto(
   const masks = { valid, person: createMask(), hair, bodySkin, faceSkin, clothes, accessory };
   restrictMasks(masks, valid);
   restrictMasks(masks, selectSubject(masks));
+  for (const hand of hands) clearHand(masks, hand);
   return { ...images, masks };
 }

@@ -18,7 +18,7 @@ export const PERSON_CLASSES = ['hair', 'bodySkin', 'faceSkin', 'clothes', 'acces
 
 /**
  * Fields in [0, 1] over the portrait frame. `valid` is 1 where the picture has opaque pixels, and
- * `person` is the sum of the classes. Beards and ears are `faceSkin`, caps and spectacles are
+ * `person` is the sum of the classes and of hands, which have none. Beards and ears are `faceSkin`, caps and spectacles are
  * `accessory`, and hoods and headscarves are `clothes` or `accessory`. Other people are 0.
  */
 export type PortraitMasks = Record<

@@ -25,6 +25,18 @@ export const PARSING = {
   minHairContactRatio: 0.65,
   /** Distance from the subject within which translucent hair is kept. */
   wispRadius: 5,
+  hands: {
+    /** The detector's window, in sides of the frame. */
+    window: { centerX: 0.5, centerY: 0.6, size: 0.78 },
+    maxCount: 3,
+    /** The landmark model rates a hand over 0.9, and the detector's false finds under 0.65. */
+    minPresence: 0.8,
+    /** In lengths of the palm. */
+    radii: { bone: 0.1, finger: 0.19, palm: 0.3, forearm: 0.5 },
+    forearmLength: 2,
+    heldMargin: 0.15,
+    feather: 2,
+  },
   /** The fill of crops that were stored without their source picture. */
   paddingColor: [217, 217, 220],
   /** Sum over the channels, in 8-bit levels. */

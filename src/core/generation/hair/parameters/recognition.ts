@@ -1,7 +1,7 @@
 /** The part of `HAIR` that decides which kind of cover the photo shows. */
 export const RECOGNITION_PARAMETERS = {
   regions: {
-    crown: { halfWidth: 0.5, minY: 0.5 },
+    crown: { halfWidth: 0.7, minY: 0.5 },
     minCrownClothArea: 0.04,
     clothErosionRadius: 2,
     clothThreshold: 0.8,
