@@ -138,6 +138,26 @@ test('a shirt under a jacket continues where it is hidden', () => {
   ).toEqual([]);
 });
 
+test('a collar of another colour runs round the neck, and ends at its base', () => {
+  const collar = {
+    ...SHIRT,
+    color: WHITE,
+    contains: (x, y) => abs(x) < 0.6 && y < -0.95 && y > -1.6,
+  };
+  const { readColors } = createBody([collar, NECK, SHIRT]);
+  const isBehindNeck = (x, y, z) => abs(x) < 0.3 && y > -1.05 && z < -0.4;
+  // The collar's top row lies on the edge of the painted texels.
+  const paintedColors = readColors(isBehindNeck).filter(([red]) => red > 0);
+  expect(paintedColors.length).toBeGreaterThan(3);
+  expect(listOtherHues(paintedColors, WHITE)).toEqual([]);
+  expect(
+    listOtherHues(
+      readColors((x, y, z) => y < -1.45 && y > -2 && z < -0.6),
+      BLUE,
+    ),
+  ).toEqual([]);
+});
+
 test('stripes continue on the back', () => {
   const stripes = {
     ...SHIRT,

@@ -187,13 +187,18 @@ test('the mouth is grey for a monochrome photo and coloured otherwise', async ()
   expect(Math.min(...measureChroma(await generateDrawnHead()))).toBeGreaterThan(30);
 });
 
-test('a face mask keeps the lips together, and the chin still moves', async () => {
+test('a face mask spans the lips and keeps them together, and the chin still moves', async () => {
   const fit = createGenericFit();
   const noseY = fit.featureGroups[4].points[6].y;
   const { mesh } = await generateDrawnHead({
     fit,
     getClass: (_, y) => (y > noseY ? 'accessory' : 'faceSkin'),
   });
+  const [noseZ, baseZ, lipZ] = [CONTROL.noseTip, CONTROL.noseBase, CONTROL.upperLip].map(
+    (control) => mesh.positions[3 * asset.controlIndices[control] + 2],
+  );
+  expect(noseZ - baseZ).toBeLessThan(0.03);
+  expect(baseZ).toBeGreaterThan(lipZ);
   for (const weights of [{ jawOpen: 1 }, EXPRESSIONS.happiness.morphWeights])
     expect(measureMouth(mesh, weights).gap).toBeLessThan(0.002);
   const offsets = blendTargets(asset, mesh.morphDeltas, createWeightArray({ jawOpen: 1 }));

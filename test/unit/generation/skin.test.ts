@@ -191,3 +191,20 @@ test('a shadow on the throat does not stain the side of the jaw', () => {
   const jawSide = selectSkin(({ y, z }) => Math.hypot(y + 0.68, z - 0.33) < 0.08);
   expect(computeMean(readRelativeLumas(portrait, jawSide))).toBeGreaterThan(0.95);
 });
+
+test("a coloured lamp's light on one cheek is in skinShades, not in the atlas", () => {
+  const lampGain = 0.6;
+  const cheek = selectSkin((point) => isNear(point, 0.42, -0.35, 0.1));
+  const measureBlueness = (colors) => computeMean(colors.map(([red, , blue]) => blue / red));
+  const { readColors, skinShades } = paintPortrait({
+    applyLight: ([red, green, blue], { x }) => [
+      red,
+      green,
+      blue * (1 + (lampGain - 1) * smoothstep(0.05, 0.2, x)),
+    ],
+  });
+  const atlasBlueness = measureBlueness(readColors(cheek)) / measureBlueness([COLORS.skin]);
+  const shadeBlueness = measureBlueness(cheek.map((vertex) => skinShades.subarray(4 * vertex)));
+  expect(atlasBlueness).toBeGreaterThan(lampGain + 0.1);
+  expect(atlasBlueness * shadeBlueness).toBeCloseTo(lampGain, 1);
+});

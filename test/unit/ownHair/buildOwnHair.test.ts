@@ -53,9 +53,15 @@ function castRay({ mesh, texture }, view, target) {
   const [u, v] = [0, 1].map((axis) => mesh.hairUvs[4 * hit.face.a + axis] / 65535);
   const color = new Float64Array(3);
   sampleImage(texture, (u + HAIR_TILES.quilt) / HAIR_TILE_COUNT, v, color);
-  const material = Object.keys(COLORS).find((name) =>
-    COLORS[name].every((value, channel) => Math.abs(value - color[channel]) < 30),
-  );
+  // Seams and grain darken a material by up to half.
+  const material = Object.keys(COLORS).find((name) => {
+    const gain = Math.max(...color) / Math.max(...COLORS[name]);
+    return (
+      gain > 0.5 &&
+      gain < 1.5 &&
+      COLORS[name].every((value, channel) => Math.abs(gain * value - color[channel]) < 15)
+    );
+  });
   return { ...hit.point, material };
 }
 
@@ -98,6 +104,10 @@ describe('hair', () => {
     expect(castRay(fade, 'left', [0, 0.15, 0.1])).toBeNull();
   });
 
+  it('is no fade where the sides are grey', async () => {
+    expect(castRay(await buildCover('greySides'), 'left', [0, 0.25, 0.1])).not.toBeNull();
+  });
+
   it('has a sideburn before the ear', async () => {
     expect(castRay(await buildCover('short'), 'left', [0, -0.05, 0.28]).material).toBe('hair');
   });
@@ -133,12 +143,63 @@ describe('hair', () => {
     expect(castRay(cover, 'back', [0, 0.5, 0]).z).toBeLessThan(-1.25);
   });
 
-  it('makes a ball of a bun', async () => {
+  it('makes a ball of a bun, behind the crown', async () => {
     const cover = await buildCover('bun');
-    expect(castRay(cover, 'top', [0, 0, -0.1]).y).toBeCloseTo(1.55 + 0.38, 1);
-    const depth =
-      castRay(cover, 'front', [0, 1.55, -0.1]).z - castRay(cover, 'back', [0, 1.55, -0.1]).z;
-    expect(depth / (2 * 0.38)).toBeCloseTo(1, 0);
+    const [frontZ, backZ] = ['front', 'back'].map(
+      (view) => castRay(cover, view, [0, 1.55, -0.4]).z,
+    );
+    const centerZ = (frontZ + backZ) / 2;
+    expect(centerZ).toBeLessThan(-0.3);
+    expect((frontZ - backZ) / (2 * 0.38)).toBeCloseTo(1, 0);
+    expect(castRay(cover, 'top', [0, 0, centerZ]).y).toBeCloseTo(1.55 + 0.38, 1);
+    expect(castRay(cover, 'top', [0, 0, 0.4]).y).toBeLessThan(1.3);
+  });
+
+  it('hangs a ponytail from the back of the head, clear of the neck', async () => {
+    const cover = await buildCover('ponytail');
+    for (const y of [0, -0.5, -1])
+      expect(castRay(cover, 'left', [0, y, -1.15]).material).toBe('hair');
+    for (const z of [-0.1, -0.5]) expect(castRay(cover, 'left', [0, -1, z])).toBeNull();
+    expect(castRay(await buildCover('short'), 'left', [0, -0.5, -1.15])).toBeNull();
+  });
+
+  it.each([
+    ['short', true],
+    ['ponytail', true],
+    ['long', false],
+  ])('has strands that meet behind the head: %s, %s', async (name, isCombed) => {
+    const { hairPositions, hairUvs } = (await buildCover(name)).mesh;
+    const poleVertex = [...Array(hairPositions.length / 3).keys()]
+      .map((vertex) => [
+        vertex,
+        Math.hypot(hairUvs[4 * vertex] - 32768, hairUvs[4 * vertex + 1] - 32768),
+      ])
+      .sort((first, second) => first[1] - second[1])[0][0];
+    const [, y, z] = hairPositions.subarray(3 * poleVertex);
+    expect([z < -0.7, y > 1]).toEqual([isCombed, !isCombed]);
+  });
+
+  it('leaves an ear free when it is tucked behind it', async () => {
+    const cover = await buildCover('tucked');
+    expect(cover.mesh.coveredEars).toEqual([false, false]);
+    expect(castRay(cover, 'left', [0.7, -0.2, -0.05])).toBeNull();
+    expect(castRay(cover, 'left', [0.7, -0.2, -0.45]).material).toBe('hair');
+  });
+
+  it('keeps the far side of a turned head if that has the fuller hair', async () => {
+    const cover = await buildCover('sweptAside', { yaw: 18 });
+    const [left, right] = ['left', 'right'].map((view) => castRay(cover, view, [0, -0.2, -0.3]).x);
+    expect(left).toBeGreaterThan(0.3 - right);
+    expect(cover.mesh.coveredEars[1]).toBe(true);
+  });
+
+  it('shortens a single tuft, and hair that is swept far to one side', async () => {
+    const measureExtent = async (name, axis) =>
+      Math.max(
+        ...(await buildCover(name)).mesh.hairPositions.filter((_, offset) => offset % 3 === axis),
+      );
+    expect(await measureExtent('tuft', 1)).toBeLessThan(1.7);
+    expect(await measureExtent('windblown', 0)).toBeLessThan(2.2);
   });
 
   it('keeps two puffs apart', async () => {

@@ -26,6 +26,11 @@ const SHORT_HAIR = drawPath(
   'hair',
   'M-0.84 0.1 A0.84 1.15 0 0 0 0.84 0.1 H0.68 Q0.7 0.7 0 0.7 T-0.68 0.1Z',
 );
+const THIN_SIDES = drawPath(
+  'hair',
+  'M-0.76 0 Q-0.8 1.3 0 1.3 T0.76 0 H0.66 Q0.7 0.7 0 0.7 T-0.66 0Z',
+);
+const SIDE_STRIPS = '<path d="M-0.76 0 H-0.66 L-0.6 0.5 H-0.74Z M0.76 0 H0.66 L0.6 0.5 H0.74Z"/>';
 const FACE_OPENING = 'M0 0.6 A0.64 0.86 0 0 0 0 -1.12 A0.64 0.86 0 0 0 0 0.6Z';
 const CAP = drawPath('accessory', 'M-0.87 0.25 A0.87 1.05 0 0 0 0.87 0.25 Q0 0.65 -0.87 0.25Z');
 
@@ -49,13 +54,19 @@ export const COVERS = {
     over: drawPath('hair', 'M0.64 0 H0.84 L0.78 0.55 H0.6Z M-0.64 0 H-0.84 L-0.78 0.55 H-0.6Z'),
   },
   fade: { over: drawPath('hair', 'M-0.6 0.68 Q-0.65 1.3 0 1.3 T0.6 0.68Z') },
-  paleSides: {
-    over: drawPath('hair', 'M-0.76 0 Q-0.8 1.3 0 1.3 T0.76 0 H0.66 Q0.7 0.7 0 0.7 T-0.66 0Z'),
-    shade: drawShapes(
-      'bodySkin',
-      '<path d="M-0.76 0 H-0.66 L-0.6 0.5 H-0.74Z M0.76 0 H0.66 L0.6 0.5 H0.74Z"/>',
-    ),
+  paleSides: { over: THIN_SIDES, shade: drawShapes('bodySkin', SIDE_STRIPS) },
+  greySides: {
+    over: THIN_SIDES,
+    shade: `${THIN_SIDES.replace(/fill="[^"]+"/, 'fill="rgb(120,120,120)"')}<g fill="rgb(140,140,140)">${SIDE_STRIPS}</g>`,
   },
+  ponytail: { behind: drawEllipse('hair', 0.6, -1, 0.2, 0.55), over: SHORT_HAIR },
+  tucked: {
+    behind: drawPath('hair', 'M-1.15 -1.6 V0.1 A1.15 1.2 0 0 0 1.15 0.1 V-1.6Z'),
+    over: SHORT_HAIR,
+  },
+  sweptAside: { behind: drawEllipse('hair', 0.85, -0.4, 0.6, 1.2), over: SHORT_HAIR },
+  windblown: { behind: drawEllipse('hair', 1.5, -0.4, 1.2, 0.6), over: SHORT_HAIR },
+  tuft: { over: SHORT_HAIR + drawPath('hair', 'M0.3 1.1 L0.52 1.85 L0.64 1.8 L0.45 1Z') },
   rearBun: { behind: drawEllipse('hair', -1.15, 0.6, 0.4), over: SHORT_HAIR },
   closeNeighbour: { behind: drawEllipse('hair', 1.4, -0.6, 0.38, 0.8), over: SHORT_HAIR },
   neighbour: { behind: drawEllipse('hair', 1.6, -1, 0.4, 0.8), over: SHORT_HAIR },

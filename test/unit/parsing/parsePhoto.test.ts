@@ -79,6 +79,18 @@ describe('parsePhoto', () => {
     expect(readMask('hair', 0.5, 0.28 + 1 / MASK_SIZE)).toBeGreaterThan(0.9);
   });
 
+  it('gives a hand before the face no class, and keeps it in the person', async () => {
+    const fingers = [0, 1, 2, 3, 4].flatMap((finger) =>
+      [0, 1, 2, 3].map((joint) => ({ x: 0.51 + 0.02 * finger, y: 0.64 - 0.03 * joint })),
+    );
+    const { masks } = await parsePhoto(images, segmentWindow, [[{ x: 0.55, y: 0.74 }, ...fingers]]);
+    const readClass = (name, x, y) => sampleMask(masks[name], mapFrameToCrop(x), mapFrameToCrop(y));
+    expect(readClass('faceSkin', 0.55, 0.58)).toBe(0);
+    expect(readClass('person', 0.55, 0.58)).toBeCloseTo(1, 1);
+    expect(readClass('faceSkin', 0.45, 0.58)).toBeCloseTo(1, 1);
+    expect(readClass('clothes', 0.55, 0.8)).toBeCloseTo(1, 1);
+  });
+
   it("rejects with the model's error", async () => {
     const error = new Error('inference failed');
     await expect(parsePhoto(images, () => Promise.reject(error))).rejects.toBe(error);

@@ -81,7 +81,9 @@ function stylePatch(
     lerp(QUILT.shortDetail, 1, lengthWeight) *
     Math.min(QUILT.maxDetailGain, (relativeContrast * color[1]) / (exemplar.contrast + 0.1));
   const { grainLevels } = QUILT[kind];
-  const minContrast = grainLevels.absolute + grainLevels.relative * color[1];
+  // The grain is added to the green channel, and scales the others with it.
+  const minContrast =
+    color[1] * (grainLevels.absolute / Math.max(1, ...color) + grainLevels.relative);
   return {
     exemplar,
     feather: QUILT[isPrinted ? 'print' : kind].feather,

@@ -39,7 +39,7 @@ export const RECOGNITION_PARAMETERS = {
   },
 
   /** A tuft exceeds the median outline over `rayRadius` rays to each side, and `minRadius`, by `excessRamp`. */
-  tufts: { rayRadius: 5, minRadius: 1.2, excessRamp: [0.1, 0.17], yRamp: [0.35, 0.55] },
+  tufts: { rayRadius: 3, minRadius: 1.2, excessRamp: [0.1, 0.17], yRamp: [0.35, 0.55] },
   /** Hair ends at `xRamp` beside the jaw. Above and below it, the limit grows by `widening` per unit, up to `maxHeight`. */
   spread: { xRamp: [1.6, 1.75], narrowestY: -0.5, widening: 0.3, maxHeight: 1.2 },
   bun: {
