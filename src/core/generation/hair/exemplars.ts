@@ -33,6 +33,7 @@ export interface Exemplar {
 export interface TileView {
   colors: Int32Array;
   bounds: CoverBounds;
+  cover: Float32Array;
   /** Signed distances over the view grid. */
   bodyDistances: Float32Array;
   backgroundDistances: Float32Array;

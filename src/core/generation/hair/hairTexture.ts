@@ -4,7 +4,7 @@ import { HAIR_TILE_COUNT, HAIR_TILE_SIZE, HAIR_TILES } from '../../mesh/ownHairM
 import type { RgbaImage } from '../../raster/image';
 import { packPixel, viewPackedPixels } from '../../raster/packedPixels';
 import type { ParsedPhoto } from '../parsing/parsedPhoto';
-import { darkenStubble, findMaterial, type Material } from './material';
+import { brightenLining, darkenStubble, findMaterial, type Material } from './material';
 import { createField } from '../../raster/field';
 import type { CoverRegions } from './coverRegions';
 import type { HairChart } from './hairChart';
@@ -15,6 +15,7 @@ import type { QuiltLayout } from './quiltLayout';
 import { overlayQuilt, quiltMaterial } from './quiltTile';
 import { CELLS_PER_UNIT, getCellAt, GRID_SIZE } from './viewGrid';
 import { drawCapSeams } from './capSeams';
+import type { TileView } from './exemplars';
 import { HAIR } from './hairParameters';
 import type { CoverBounds } from './coverBounds';
 
@@ -27,13 +28,24 @@ interface TextureInput {
   layout: QuiltLayout;
 }
 
-/** The lower part of a drape's region is often another garment. */
-function selectHeadCloth({ headwear, pictureDistances }: CoverRegions): Float32Array {
-  const endCell = getCellAt(0, HAIR.drape.minExemplarY);
-  return createField(
-    GRID_SIZE,
-    (cell) => headwear[cell] * Number(cell < endCell && pictureDistances[cell] > 0),
-  );
+/** The lower part of a drape's region is often another garment, so it is sampled apart. */
+function findCloth(
+  { headwear: region, pictureDistances }: CoverRegions,
+  view: TileView,
+  headwear: HeadwearShape,
+): Material | null {
+  const hemCell = getCellAt(0, HAIR.drape.minExemplarY);
+  const findPart = (isHem: boolean): Material | null =>
+    findMaterial(
+      createField(
+        GRID_SIZE,
+        (cell) => region[cell] * Number(cell >= hemCell === isHem && pictureDistances[cell] > 0),
+      ),
+      view,
+      headwear,
+    );
+  const cloth = findPart(false);
+  return cloth && headwear.kind === 'draped' ? brightenLining(cloth, findPart(true)) : cloth;
 }
 
 function joinTiles({ colors, matte }: PhotoTile, quilt: Int32Array): RgbaImage {
@@ -62,6 +74,7 @@ export function paintHairTexture(
   const view = {
     colors: tile.colors,
     bounds,
+    cover: regions.cover,
     bodyDistances: context.body.distances,
     backgroundDistances: regions.backgroundDistances,
     roughness: context.roughness,
@@ -69,7 +82,7 @@ export function paintHairTexture(
   const visibleHair = regions.hasHair ? findMaterial(regions.hair, view) : null;
   // Under headwear, a narrow strip of hair is no sign of stubble.
   const hair = visibleHair && !headwear ? darkenStubble(visibleHair, browColor) : visibleHair;
-  const cloth = headwear && findMaterial(selectHeadCloth(regions), view, headwear);
+  const cloth = headwear && findCloth(regions, view, headwear);
   const source = { colors: tile.colors, scale: (CELLS_PER_UNIT * HAIR_TILE_SIZE) / bounds.size };
   const createQuilt = (material: Material | null, side: number): Int32Array | null =>
     material &&

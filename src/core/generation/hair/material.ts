@@ -1,5 +1,5 @@
 import type { Rgb } from '../../../types/model';
-import { applyRamp, lerp } from '../../math';
+import { applyRamp, clamp, lerp } from '../../math';
 import { computeMean } from '../../raster/profile';
 import { computeSignedDistances } from '../../raster/signedDistance';
 import { computeQuantile } from '../../statistics';
@@ -38,11 +38,11 @@ export interface Material {
   grainAspect: number;
 }
 
-/** Fills the gaps between locks, which the photo tile has filled with their colour. */
-function closeGaps(mask: Float32Array): Float32Array {
+/** Fills the gaps between locks, which the photo tile has filled with their colour, but not those with a band or a clip of `cover`. */
+function closeGaps(mask: Float32Array, cover: Float32Array): Float32Array {
   const closed = blurField(mask, QUILT.gapRadius);
   for (let cell = 0; cell < mask.length; cell++)
-    closed[cell] = Math.max(mask[cell], closed[cell] ** 2);
+    closed[cell] = Math.max(mask[cell], closed[cell] ** 2 - 2 * (cover[cell] - mask[cell]));
   return closed;
 }
 
@@ -70,7 +70,7 @@ export function findMaterial(
   headwear?: HeadwearShape,
 ): Material | null {
   const kind = headwear ? 'cloth' : 'hair';
-  const distances = computeSignedDistances(closeGaps(mask));
+  const distances = computeSignedDistances(closeGaps(mask, tile.cover));
   const getDistance = (cell: number): number => distances[cell];
   const cells: number[] = [];
   for (let cell = 0; cell < distances.length; cell++) if (distances[cell] > 0) cells.push(cell);
@@ -158,5 +158,22 @@ export function darkenStubble(hair: Material, browColor: Rgb): Material {
     relativeContrast: QUILT.shortDetail * hair.relativeContrast,
     grainAspect: (1 + hair.grainAspect) / 2,
     color: darkenColor(hair.color),
+  };
+}
+
+/** Returns a hood's `cloth`, of which the photo shows the shaded inside, as bright as its `hem` of the same hue. */
+export function brightenLining(cloth: Material, hem: Material | null): Material {
+  if (!hem) return cloth;
+  const { maxShareDifference, maxGain } = HAIR.drape.lining;
+  const [sum, hemSum] = [cloth, hem].map(({ color }) => color[0] + color[1] + color[2] + 1);
+  const isSameHue = cloth.color.every(
+    (value, channel) => Math.abs(value / sum - hem.color[channel] / hemSum) < maxShareDifference,
+  );
+  const gain = isSameHue ? clamp(hemSum / sum, 1, maxGain) : 1;
+  const scaleColor = (color: Rgb): Rgb => color.map((value) => value * gain) as Rgb;
+  return {
+    ...cloth,
+    color: scaleColor(cloth.color),
+    swatches: cloth.swatches.map((swatch) => ({ ...swatch, color: scaleColor(swatch.color) })),
   };
 }

@@ -2,34 +2,13 @@ import type { Point } from '../../../types/layout';
 import { clamp } from '../../math';
 import { smoothProfile } from '../../raster/profile';
 import { unprojectToPlane } from '../camera/photoCamera';
-import type { Point3 } from '../shape/controls';
 import { advanceAlongRay, listRayDirections } from '../shape/silhouetteRays';
 import { NO_DEPTH, sampleHairChart } from './bodySurface';
-import type { CoverMeasurements } from './hairContext';
+import type { Bun, CoverMeasurements, Ponytail, TiedHair } from './hairContext';
 import { HAIR } from './hairParameters';
 import { CELLS_PER_UNIT, getCellX, getCellY, measureArea, traceOutlineRadius } from './viewGrid';
 
 const { bun: BUN, ponytail: PONYTAIL } = HAIR;
-
-/** A ball in head space, on hair that is `baseThickness` thick. */
-export interface Bun {
-  center: Point3;
-  radius: number;
-  baseThickness: number;
-  /** True if more than a few strands hang below it. */
-  hasLooseHair: boolean;
-}
-
-/** A tube from `root`, on the back of the head, down to `end`. */
-export interface Ponytail {
-  root: Point3;
-  end: Point3;
-}
-
-export interface TiedHair {
-  bun: Bun | null;
-  ponytail: Ponytail | null;
-}
 
 /** Returns how far the ray `index` ends inside the longest chord between two other `points`. */
 function measureConcavity(points: Point[], index: number): number {

@@ -2,7 +2,7 @@ import { applyRamp, clamp, lerp } from '../../math';
 import { sampleProfile } from '../../raster/profile';
 import type { Point3 } from '../shape/controls';
 import { HAIR } from './hairParameters';
-import type { Bun, Ponytail } from './tiedHair';
+import type { Bun, Ponytail } from './hairContext';
 
 const { ponytail: PONYTAIL } = HAIR;
 

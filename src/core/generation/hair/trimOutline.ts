@@ -15,11 +15,14 @@ export function trimOutline({
   hair,
   background,
 }: Record<'cover' | 'hair' | 'background', Float32Array>): void {
-  const radii = smoothProfile(
-    listRayDirections(1).map((direction) =>
-      traceOutlineRadius(direction, (cell) => hair[cell] > 0.5),
-    ),
-    TUFTS.rayRadius,
+  const outline = listRayDirections(1).map((direction) =>
+    traceOutlineRadius(direction, (cell) => hair[cell] > 0.5),
+  );
+  const [sideRadii, topRadii] = [TUFTS.rayRadii.side, TUFTS.rayRadii.top].map((radius) =>
+    smoothProfile(outline, radius),
+  );
+  const radii = listRayDirections(1).map(({ y }, index) =>
+    Math.max(sideRadii[index], y > TUFTS.minTopY ? topRadii[index] : 0),
   );
   for (let cell = 0; cell < cover.length; cell++) {
     if (cover[cell] < 0.01) continue;

@@ -38,8 +38,14 @@ export const RECOGNITION_PARAMETERS = {
     yRamp: [0.3, 1.1],
   },
 
-  /** A tuft exceeds the median outline over `rayRadius` rays to each side, and `minRadius`, by `excessRamp`. */
-  tufts: { rayRadius: 3, minRadius: 1.2, excessRamp: [0.1, 0.17], yRamp: [0.35, 0.55] },
+  /** A tuft exceeds the median outline over `rayRadii` rays to each side, and `minRadius`, by `excessRamp`. The top's spares a bun. */
+  tufts: {
+    rayRadii: { side: 5, top: 3 },
+    minTopY: 0.9,
+    minRadius: 1.2,
+    excessRamp: [0.1, 0.17],
+    yRamp: [0.35, 0.55],
+  },
   /** Hair ends at `xRamp` beside the jaw. Above and below it, the limit grows by `widening` per unit, up to `maxHeight`. */
   spread: { xRamp: [1.6, 1.75], narrowestY: -0.5, widening: 0.3, maxHeight: 1.2 },
   bun: {
@@ -108,6 +114,8 @@ export const RECOGNITION_PARAMETERS = {
     hemCurvature: 0.15,
     edgeY: -4,
     minExemplarY: -1.45,
+    /** The hem has the cloth's own brightness if their shares of each channel differ by less than this. */
+    lining: { maxShareDifference: 0.1, maxGain: 2.6 },
   },
 
   falseDrape: {
