@@ -2,7 +2,7 @@ import type { FaceFit } from '../../types/layout';
 import type { Crop } from '../../types/photo';
 
 /** Increment when generation or the head asset changes, so that stored models are regenerated. */
-const GENERATOR_VERSION = 5;
+const GENERATOR_VERSION = 6;
 
 /** Steps per image width: a quarter of a pixel of the 1024 px photo. */
 const QUANTIZATION_STEP_COUNT = 4096;

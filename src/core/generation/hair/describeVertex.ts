@@ -37,8 +37,8 @@ function computeShade(
     (1 - VERTEX.creaseShade * applyRamp(VERTEX.creaseRamp, openness));
   if (headwear?.kind === 'brimmed') {
     const height = measureClothHeight(headwear, y, z);
-    const { shade: bandShade, bottomRamp, topRamp } = VERTEX.hatBand;
-    return shade * (1 - bandShade * applyRamp(bottomRamp, height) * applyRamp(topRamp, height));
+    const { shade: shadowShade, bottomRamp, topRamp } = VERTEX.brimShadow;
+    return shade * (1 - shadowShade * applyRamp(bottomRamp, height) * applyRamp(topRamp, height));
   }
   if (headwear?.kind === 'close') {
     const height = Math.max(0, measureClothHeight(headwear, y, z));

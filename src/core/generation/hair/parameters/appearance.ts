@@ -74,7 +74,7 @@ export const APPEARANCE_PARAMETERS = {
     creaseRamp: [0.6, -0.2],
     probeDistance: 0.15,
     /** The crown of a hat is darker above its brim, over the height above its lower edge. */
-    hatBand: { shade: 0.38, bottomRamp: [-0.02, 0.05], topRamp: [0.42, 0.26] },
+    brimShadow: { shade: 0.12, bottomRamp: [-0.02, 0.05], topRamp: [0.42, 0.26] },
     /** A drape's folds fan out from the throat. Those of a wrap run along its edge. */
     folds: {
       originY: -1.7,
