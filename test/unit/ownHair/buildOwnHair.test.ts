@@ -266,6 +266,10 @@ describe('hair', () => {
 });
 
 describe('headwear', () => {
+  it('is as bright at the back of a hood as its hem, not as its shaded inside', async () => {
+    expect(castRay(await buildCover('shadedHood'), 'back', [0, 0.3, 0]).material).toBe('clothes');
+  });
+
   it.each(['beanie', 'beanieWithLogo', 'cap', 'brimmedHat', 'turban'])(
     'has cloth all round: %s',
     async (name) => {

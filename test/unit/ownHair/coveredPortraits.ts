@@ -32,6 +32,10 @@ const THIN_SIDES = drawPath(
 );
 const SIDE_STRIPS = '<path d="M-0.76 0 H-0.66 L-0.6 0.5 H-0.74Z M0.76 0 H0.66 L0.6 0.5 H0.74Z"/>';
 const FACE_OPENING = 'M0 0.6 A0.64 0.86 0 0 0 0 -1.12 A0.64 0.86 0 0 0 0 0.6Z';
+const DRAPE = drawPath(
+  'clothes',
+  `M-1.2 -1.9 L-0.8 -1 L-0.88 0.1 A0.88 1.15 0 0 0 0.88 0.1 L0.8 -1 L1.2 -1.9Z ${FACE_OPENING}`,
+);
 const CAP = drawPath('accessory', 'M-0.87 0.25 A0.87 1.05 0 0 0 0.87 0.25 Q0 0.65 -0.87 0.25Z');
 
 /** SVG in head space: `behind` the body, `over` the face, and a `shade` that changes no class. */
@@ -98,11 +102,10 @@ export const COVERS = {
     over: CAP,
     shade: `<defs><pattern id="print" width="0.24" height="1" patternUnits="userSpaceOnUse">${drawShapes('clothes', '<rect width="0.12" height="1"/>')}</pattern></defs>${CAP.replace(/fill="[^"]+"/, 'fill="url(#print)"')}`,
   },
-  headscarf: {
-    over: drawPath(
-      'clothes',
-      `M-1.2 -1.9 L-0.8 -1 L-0.88 0.1 A0.88 1.15 0 0 0 0.88 0.1 L0.8 -1 L1.2 -1.9Z ${FACE_OPENING}`,
-    ),
+  headscarf: { over: DRAPE },
+  shadedHood: {
+    over: DRAPE,
+    shade: `<path fill-rule="evenodd" opacity="0.6" d="M-1.2 -1.45 V1.4 H1.2 V-1.45Z ${FACE_OPENING}"/>`,
   },
 };
 

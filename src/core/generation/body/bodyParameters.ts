@@ -114,7 +114,7 @@ export const CLOTHES = {
     shareRamp: [0.05, 0.35],
     minArea: 0.015,
     minShare: 0.2,
-    minDistance: 0.45,
+    minDistance: 0.35,
     edgeRamp: [0.6, 0.85],
     pointRowCount: 4,
   },

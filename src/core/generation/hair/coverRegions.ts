@@ -4,6 +4,7 @@ import { findComponents } from '../../raster/components';
 
 import { sampleMask, type PortraitMasks } from '../parsing/parsedPhoto';
 import type { BodySurface } from './bodySurface';
+import { centerParting } from './centerParting';
 import { completeCover } from './completeCover';
 import type { GridCamera } from './gridCamera';
 import { HAIR } from './hairParameters';
@@ -104,6 +105,7 @@ export function findCoverRegions(
     camera,
   );
   const hair = selectOwnHair(masks, body, portrait.head.beardWeight);
+  centerParting(hair, camera, body, portrait.camera.yaw);
   const hasHeadwear = headwear.some((value) => value > 0.5);
   // The dark outline of a bald crown is often misclassified as a thin strip of hair.
   const hairTests = hasHeadwear ? REGIONS.coveredHairTests : REGIONS.hairTests;

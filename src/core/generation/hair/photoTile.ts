@@ -5,7 +5,6 @@ import { sampleField } from '../../raster/field';
 import { blendPixels, packPixel, samplePixels } from '../../raster/packedPixels';
 import type { ParsedPhoto } from '../parsing/parsedPhoto';
 import type { CoverBounds } from './coverBounds';
-import type { CoverRegions } from './coverRegions';
 import type { HairContext } from './hairContext';
 import { HAIR } from './hairParameters';
 import { COLOR_GRID_SIZE, estimateLocalColors, type PixelReader } from './localColors';
@@ -80,15 +79,17 @@ function unmixPixel(
 }
 
 function computeTrust(
-  { exposed }: CoverRegions,
+  { regions: { exposed }, roughness }: HairContext,
   column: number,
   row: number,
   distance: number,
 ): number {
+  // What stands off a smooth outline is more often a dark detail of the background than a wisp.
+  const wispScale = lerp(MATTE.smoothWispScale, 1, applyRamp(MATTE.roughnessRamp, roughness));
   // Brows and shadows resemble hair, so colour alone adds none over the person.
   return (
     applyRamp(MATTE.exposureRamp, sampleField(exposed, GRID_SIZE, column, row)) *
-    applyRamp(MATTE.outerTrustRamp, -distance) *
+    applyRamp(MATTE.outerTrustRamp, -distance / wispScale) *
     applyRamp(MATTE.innerTrustRamp, distance)
   );
 }
@@ -167,7 +168,7 @@ export function cutOutCover(
         (256 * colorX) | 0,
         (256 * colorY) | 0,
       );
-      estimate.trust = computeTrust(context.regions, centerColumn, centerRow, distance);
+      estimate.trust = computeTrust(context, centerColumn, centerRow, distance);
       estimate.variance =
         MATTE.noiseVariance +
         MATTE.varianceGain * sampleField(variances, COLOR_GRID_SIZE, colorX, colorY);

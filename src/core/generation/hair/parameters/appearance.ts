@@ -95,6 +95,9 @@ export const APPEARANCE_PARAMETERS = {
     solidRamp: [0, 0.08],
     /** Distances outside and inside the outline, and exposures, over which colour comes to decide. */
     outerTrustRamp: [0.16, 0.05],
+    /** Scales `outerTrustRamp` around a smooth outline, and rises to 1 over the roughness. */
+    smoothWispScale: 0.25,
+    roughnessRamp: [0.005, 0.03],
     innerTrustRamp: [0.14, 0.05],
     exposureRamp: [1, 0.8],
     /** Squared errors of a pixel's colour, over the squared contrast, at which it is trusted. */

@@ -48,6 +48,14 @@ export const RECOGNITION_PARAMETERS = {
   },
   /** Hair ends at `xRamp` beside the jaw. Above and below it, the limit grows by `widening` per unit, up to `maxHeight`. */
   spread: { xRamp: [1.6, 1.75], narrowestY: -0.5, widening: 0.3, maxHeight: 1.2 },
+  /** The hairline is searched over these rows and azimuths of the head chart. A step is under one cell of the grid. */
+  parting: {
+    minHangingArea: 0.3,
+    rowRange: [10, 25],
+    rowStep: 0.25,
+    maxAzimuth: 0.55,
+    azimuthStep: 0.015,
+  },
   bun: {
     /** The Y of the lowest ray that is traced, and of the lowest one on which a bun can peak. */
     minDirectionY: 0.55,
