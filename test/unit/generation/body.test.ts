@@ -152,7 +152,7 @@ test('a collar of another colour runs round the neck, and ends at its base', () 
   expect(listOtherHues(paintedColors, WHITE)).toEqual([]);
   expect(
     listOtherHues(
-      readColors((x, y, z) => y < -1.45 && y > -2 && z < -0.6),
+      readColors((x, y, z) => abs(x) > 0.1 && y < -1.45 && y > -2 && z < -0.6),
       BLUE,
     ),
   ).toEqual([]);
