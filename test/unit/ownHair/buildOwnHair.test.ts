@@ -1,69 +1,12 @@
-import { BufferAttribute, BufferGeometry, Mesh, Raycaster, Vector3 } from 'three';
-import { buildOwnHair } from '../../../src/core/generation/hair/buildOwnHair';
 import { shadeScalp } from '../../../src/core/generation/hair/shadeScalp';
-import { fitShape } from '../../../src/core/generation/shape/fitShape';
-import { fitHeadUnderCover } from '../../../src/core/mesh/coveredHead';
 import { HAIR_TILE_COUNT, HAIR_TILES } from '../../../src/core/mesh/ownHairMesh';
 import { NEUTRAL_SKIN_SHADE } from '../../../src/core/mesh/skinShades';
 import { sampleImage } from '../../../src/core/raster/image';
 import { computeQuantile } from '../../../src/core/statistics';
-import { asset, createGenericFit, estimateShape } from '../generation/headFixtures';
+import { asset } from '../generation/headFixtures';
 import { selectSkin } from '../generation/renderedPortrait';
-import { BACKGROUND, COLORS, COVERS, drawCoveredPortrait } from './coveredPortraits';
-
-const results = new Map();
-
-async function buildCover(name, { topY = Infinity, yaw = 0 } = {}) {
-  const key = `${name}/${topY}/${yaw}`;
-  if (!results.has(key)) {
-    const parsed = await drawCoveredPortrait(COVERS[name], topY);
-    const shape = estimateShape(createGenericFit({ yaw }));
-    const head = fitShape(asset, shape, parsed);
-    const portrait = {
-      asset,
-      parsed,
-      camera: shape.camera,
-      head,
-      colors: { brow: COLORS.hair, skin: COLORS.faceSkin },
-    };
-    results.set(key, { head, portrait, ...buildOwnHair(portrait) });
-  }
-  return results.get(key);
-}
-
-const VIEWS = {
-  front: [0, 0, 1],
-  left: [1, 0, 0],
-  right: [-1, 0, 0],
-  back: [0, 0, -1],
-  top: [0, 1, 0],
-};
-
-/** Returns the first opaque point of the volume on the ray from `view` to `target`, and its quilt's class. */
-function castRay({ mesh, texture }, view, target) {
-  const geometry = new BufferGeometry()
-    .setAttribute('position', new BufferAttribute(mesh.hairPositions, 3))
-    .setIndex(new BufferAttribute(mesh.hairIndices.subarray(mesh.hairCardIndexCount), 1));
-  const direction = new Vector3(...VIEWS[view]);
-  const origin = new Vector3(...target).addScaledVector(direction, 5);
-  const hit = new Raycaster(origin, direction.negate(), 0, 5)
-    .intersectObject(new Mesh(geometry))
-    .find(({ face }) => mesh.hairBlendWeights[4 * face.a + 1] > 127);
-  if (!hit) return null;
-  const [u, v] = [0, 1].map((axis) => mesh.hairUvs[4 * hit.face.a + axis] / 65535);
-  const color = new Float64Array(3);
-  sampleImage(texture, (u + HAIR_TILES.quilt) / HAIR_TILE_COUNT, v, color);
-  // Seams and grain darken a material by up to half.
-  const material = Object.keys(COLORS).find((name) => {
-    const gain = Math.max(...color) / Math.max(...COLORS[name]);
-    return (
-      gain > 0.5 &&
-      gain < 1.5 &&
-      COLORS[name].every((value, channel) => Math.abs(gain * value - color[channel]) < 15)
-    );
-  });
-  return { ...hit.point, material };
-}
+import { BACKGROUND, COLORS } from './coveredPortraits';
+import { buildCover, castRay } from './builtCovers';
 
 describe('hair', () => {
   it.each(['bald', 'headphones'])('is absent on a bald head: %s', async (name) => {
@@ -262,76 +205,6 @@ describe('hair', () => {
         maxBlueExcess = Math.max(maxBlueExcess, data[4 * texel + 2] - data[4 * texel]);
     }
     expect(maxBlueExcess).toBeLessThan(BACKGROUND[2] / 16);
-  });
-});
-
-describe('headwear', () => {
-  it('is as bright at the back of a hood as its hem, not as its shaded inside', async () => {
-    expect(castRay(await buildCover('shadedHood'), 'back', [0, 0.3, 0]).material).toBe('clothes');
-  });
-
-  it.each(['beanie', 'beanieWithLogo', 'cap', 'brimmedHat', 'turban'])(
-    'has cloth all round: %s',
-    async (name) => {
-      const cover = await buildCover(name);
-      expect(cover.mesh.hasHeadwear).toBe(true);
-      for (const view of Object.keys(VIEWS))
-        expect(castRay(cover, view, [0, 0.85, 0]).material).toBe('accessory');
-    },
-  );
-
-  it('has a peak only if it shades the forehead', async () => {
-    const findPeak = async (name) => castRay(await buildCover(name), 'top', [0, 0, 1.55]);
-    expect((await findPeak('cap')).material).toBe('accessory');
-    expect([await findPeak('beanie'), await findPeak('turban')]).toEqual([null, null]);
-  });
-
-  it('has hair below it only if the photo shows some', async () => {
-    expect(castRay(await buildCover('cap'), 'back', [0, -0.35, 0]).material).toBe('hair');
-    expect(castRay(await buildCover('turban'), 'back', [0, -0.35, 0]).material).toBe('accessory');
-  });
-
-  it('continues every colour of a print round the back', async () => {
-    const cover = await buildCover('printedWrap');
-    const materials = [0.5, 0.7, 0.9].flatMap((y) =>
-      [-0.4, -0.2, 0, 0.2, 0.4].map((x) => castRay(cover, 'back', [x, y, 0]).material),
-    );
-    expect(materials).toEqual(expect.arrayContaining(['accessory', 'clothes']));
-  });
-
-  it('has a brim in front and behind if it has one at the sides', async () => {
-    const cover = await buildCover('brimmedHat');
-    for (const target of [
-      [1.4, 0, 0],
-      [-1.4, 0, 0],
-      [0, 0, 1.4],
-      [0, 0, -1.4],
-    ]) {
-      expect(Math.abs(castRay(cover, 'top', target).y - 0.58)).toBeLessThan(0.2);
-    }
-  });
-
-  it('covers the ears and the neck from every side as a headscarf, without hair', async () => {
-    const cover = await buildCover('headscarf');
-    for (const view of ['left', 'right', 'back']) {
-      for (const y of [0.6, -0.2, -0.7, -1.1])
-        expect(castRay(cover, view, [0, y, 0]).material).toBe('clothes');
-    }
-    expect(castRay(cover, 'front', [0, -1.4, 0]).material).toBe('clothes');
-    expect(castRay(cover, 'front', [0.3, -0.3, 0])).toBeNull();
-    expect(cover.hairColor).toBeNull();
-  });
-
-  it('keeps the ears inside a headscarf on both heads of Switch', async () => {
-    const cover = await buildCover('headscarf');
-    const drawn = fitHeadUnderCover(asset, { ...cover.head, ...cover.mesh });
-    const clothX = castRay(cover, 'left', [0, -0.1, 0]).x;
-    for (const { positions } of [drawn.asset, drawn.faceMesh]) {
-      const earXs = positions.filter(
-        (_, offset) => offset % 3 === 0 && asset.earWeights[offset / 3] > 0,
-      );
-      expect(Math.max(...earXs)).toBeLessThan(clothX);
-    }
   });
 });
 
